@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid().toLowerCase();
+export const timeSchema = z.iso.datetime({ offset: true });
+export const seqSchema = z.int32().nonnegative();
+
+export const idParams = z.object({ id: idSchema });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** A number in a path or query. Unlike plain coercion, it does not read a blank as zero. */
+export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
+  return z.preprocess(
+    (value: number | string) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+    schema
+  ) as z.ZodType<number, number>;
+}
+
+/** Why a request or event was refused. Codes are listed in `errorCatalog`. */
+export const refusalSchema = z
+  .object({ code: z.string(), message: z.string(), retryAt: timeSchema.optional() })
+  .meta({ id: 'Refusal' });
+export type RefusalBody = z.infer<typeof refusalSchema>;
+
+export type ErrorTable = Record<string, { status: number; message: string }>;

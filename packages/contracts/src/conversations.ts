@@ -1,0 +1,181 @@
+import { z } from 'zod';
+import { idParams, idSchema, pageOf, seqSchema, timeSchema, type ErrorTable } from './common';
+import type { EndpointTable } from './endpoint';
+import { lifetimeSchema } from './fading';
+import { limits } from './limits';
+import { messageSchema } from './messages';
+import { personSchema } from './person';
+import { lineSchema } from './text';
+
+const roleSchema = z.enum(['admin', 'member']);
+
+/** A conversation as one of its participants sees it. */
+export const conversationSchema = z
+  .object({
+    /** A pulse and its conversation share one id. */
+    id: idSchema,
+    kind: z.enum(['direct', 'group', 'pulse', 'meet']),
+    title: z.string().nullable(),
+    /** The other person in a direct or meet chat. */
+    peer: personSchema.nullable(),
+    /** How I appear here. */
+    me: personSchema,
+    /** Mine. A pulse's creator is its admin. */
+    role: roleSchema,
+    muted: z.boolean(),
+    participantCount: z.int(),
+    createdAt: timeSchema,
+    lastMessageAt: timeSchema,
+    /** A preview: long text is cut short, and quotes and reactions are left out. */
+    lastMessage: messageSchema.nullable(),
+    unreadCount: z.int(),
+    lastReadSeq: seqSchema,
+    /** The furthest that anyone else has read; 0 in a crowd. */
+    othersReadSeq: seqSchema,
+    rev: seqSchema,
+    /** Changes when cached history is no longer right: a block, a new name, a deleted account. */
+    epoch: seqSchema,
+    /** Pulses and meet chats only. */
+    lifetime: lifetimeSchema.nullable(),
+  })
+  .meta({ id: 'Conversation' });
+export type Conversation = z.infer<typeof conversationSchema>;
+export type ConversationKind = Conversation['kind'];
+
+/** `role` is told in groups only. */
+const participantSchema = personSchema.extend({ role: roleSchema.optional() });
+export type Participant = z.infer<typeof participantSchema>;
+
+/** Whether people appear under personas, so that a `Person.id` there is not an account's. */
+export function usesPersonas(kind: ConversationKind): boolean {
+  return kind === 'pulse' || kind === 'meet';
+}
+
+const groupTitleSchema = lineSchema(1, limits.group.titleLength);
+const userIdsSchema = z.array(idSchema).min(1).max(limits.group.maxOthers);
+
+export const conversationEndpoints = {
+  list: {
+    method: 'get',
+    path: '/conversations',
+    summary: 'All my conversations, latest first',
+    response: pageOf(conversationSchema),
+  },
+  create: {
+    method: 'post',
+    path: '/conversations',
+    summary: 'Open the direct chat with one person, or start a named group with several',
+    body: z.object({ userIds: userIdsSchema, title: groupTitleSchema.optional() }),
+    response: conversationSchema,
+  },
+  get: {
+    method: 'get',
+    path: '/conversations/:id',
+    summary: 'One of my conversations',
+    params: idParams,
+    response: conversationSchema,
+  },
+  mute: {
+    method: 'put',
+    path: '/conversations/:id/muted',
+    summary: 'Mute or unmute',
+    params: idParams,
+    body: z.object({ muted: z.boolean() }),
+    response: conversationSchema,
+  },
+  read: {
+    method: 'put',
+    path: '/conversations/:id/read',
+    summary: 'Move my read position forward, as the read event does',
+    params: idParams,
+    body: z.object({ seq: seqSchema }),
+  },
+  leave: {
+    method: 'post',
+    path: '/conversations/:id/leave',
+    summary: 'Leave a group or a pulse',
+    params: idParams,
+  },
+  participants: {
+    method: 'get',
+    path: '/conversations/:id/participants',
+    summary: 'A page of participants, in id order',
+    params: idParams,
+    query: z.object({ cursor: idSchema.optional() }),
+    response: pageOf(participantSchema),
+  },
+  removeParticipant: {
+    method: 'delete',
+    path: '/conversations/:id/participants/:personId',
+    summary: 'As admin, remove someone from a group, or for good from a pulse',
+    params: idParams.extend({ personId: idSchema }),
+  },
+} as const satisfies EndpointTable;
+
+export const groupEndpoints = {
+  rename: {
+    method: 'patch',
+    path: '/conversations/:id',
+    summary: 'As admin, rename a group',
+    params: idParams,
+    body: z.object({ title: groupTitleSchema }),
+    response: conversationSchema,
+  },
+  add: {
+    method: 'post',
+    path: '/conversations/:id/participants',
+    summary: 'As admin, add people to a group',
+    params: idParams,
+    body: z.object({ userIds: userIdsSchema }),
+    response: conversationSchema,
+  },
+} as const satisfies EndpointTable;
+
+/**
+ * System lines of groups. `values` holds the title for `created` and `renamed`; `people` holds
+ * those added, removed or made admin.
+ */
+export type GroupEvent = `group.${'created' | 'renamed' | 'added' | 'removed' | 'left' | 'admin'}`;
+
+export const conversationClientEvents = [
+  z.object({ type: z.literal('typing'), conversationId: idSchema }),
+  z.object({ type: z.literal('read'), conversationId: idSchema, seq: seqSchema }),
+] as const;
+
+export const conversationServerEvents = [
+  // `person` is typing or, in a crowd, `count` people are.
+  z.object({
+    type: z.literal('typing'),
+    conversationId: idSchema,
+    person: personSchema.optional(),
+    count: z.int().optional(),
+  }),
+  // Someone else has read up to `seq` or, with `mine`, I have on another device.
+  z.object({
+    type: z.literal('read'),
+    conversationId: idSchema,
+    seq: seqSchema,
+    mine: z.boolean(),
+  }),
+  // It is new to me, or its details changed: fetch it again.
+  z.object({ type: z.literal('conversation.changed'), conversationId: idSchema }),
+  // I left, was removed, or it was deleted: erase it.
+  z.object({
+    type: z.literal('conversation.gone'),
+    conversationId: idSchema,
+    reason: z.enum(['left', 'removed', 'deleted']),
+  }),
+  // A pulse or a meet chat faded or was ended.
+  z.object({
+    type: z.literal('pulse.faded'),
+    pulseId: idSchema.optional(),
+    conversationId: idSchema,
+    lifetime: lifetimeSchema,
+  }),
+] as const;
+
+export const conversationErrors = {
+  faded: { status: 409, message: 'This conversation has faded.' },
+  removed: { status: 403, message: 'You were removed from this pulse.' },
+  group_full: { status: 409, message: 'This group is full.' },
+} as const satisfies ErrorTable;

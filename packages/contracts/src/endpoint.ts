@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+
+/** One HTTP call. The server's routes, the app's client and the OpenAPI document all read it. */
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** With `:name` for each of `params`. */
+  path: string;
+  summary: string;
+  /** `member`, the default, needs a finished profile; `session` needs only a token. */
+  access?: 'public' | 'session' | 'member';
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** For the few bodies that may be larger than `limits.transport.jsonBytes`. */
+  maxBodyBytes?: number;
+  /** Without one, the answer is an empty 204. */
+  response?: z.ZodType;
+  /** Set where the answer is a file of this media type. */
+  mediaType?: string;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller hands in. */
+export type EndpointInput<E extends Endpoint> = {
+  [P in Part & keyof E]: z.input<E[P]>;
+};
+
+/** What a handler receives, after validation. */
+export type EndpointRequest<E extends Endpoint> = {
+  [P in Part & keyof E]: z.output<E[P]>;
+};
+
+export type EndpointResponse<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : void;
+
+export type EndpointTable = Record<string, Endpoint>;

@@ -1,0 +1,95 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every size, count and duration that the product promises. Lengths are in code points. */
+export const limits = {
+  transport: {
+    jsonBytes: 64 * 1024,
+    frameBytes: 64 * 1024,
+    heartbeatMs: 20 * SECOND_MS,
+    /** How long the app waits for the answer to a heartbeat. */
+    heartbeatGraceMs: 8 * SECOND_MS,
+  },
+  code: {
+    digits: 6,
+    validMs: 10 * MINUTE_MS,
+    resendMs: MINUTE_MS,
+    wrongTries: 5,
+    lockMs: 10 * MINUTE_MS,
+    perNumberPerDay: 10,
+  },
+  profile: { nameLength: 40, avatarBytes: 20 * 1024 * 1024, avatarPixels: 512 },
+  search: { queryLength: 60, results: 30 },
+  contacts: { hashesPerRequest: 5000, lookupsPerDay: 20_000 },
+  blocks: { total: 1000, unblocksPerDay: 10 },
+  group: { titleLength: 60, minOthers: 2, maxOthers: 50 },
+  conversation: {
+    historyPage: 50,
+    changesPage: 200,
+    participantsPage: 50,
+    /** Above this many participants, typing is a count and read state is not shared. */
+    crowd: 50,
+    /** Unread messages are counted among this many of the newest. */
+    unreadCount: 1000,
+    typingEveryMs: 3 * SECOND_MS,
+    typingShownMs: 6 * SECOND_MS,
+    listRefreshMs: MINUTE_MS,
+  },
+  message: { length: 4000, quoteLength: 120, queuedMs: DAY_MS },
+  pulse: {
+    minTitleLength: 3,
+    titleLength: 60,
+    descriptionLength: 280,
+    radiiM: [100, 500, 1000, 5000],
+    lifetimesH: [1, 3, 6, 12],
+    activePerOwner: 3,
+    positionDecimals: 4,
+    distanceStepM: 50,
+    nearbyPage: 50,
+    refreshMoveM: 50,
+    refreshMs: MINUTE_MS,
+  },
+  fading: {
+    extensionMs: 30 * MINUTE_MS,
+    quietMs: 2 * HOUR_MS,
+    maxAgeMs: DAY_MS,
+    readOnlyMs: DAY_MS,
+    goingQuietMs: 30 * MINUTE_MS,
+    lastMinutesMs: 5 * MINUTE_MS,
+    warningMs: 10 * MINUTE_MS,
+  },
+  meet: {
+    openMinutes: [30, 60, 120],
+    interests: 3,
+    languages: 5,
+    lineLength: 80,
+    placeLength: 80,
+    cards: 30,
+    cellM: 500,
+    cellChangesPerHour: 12,
+    pendingWaves: 5,
+    wavesPerDay: 20,
+    waveMs: HOUR_MS,
+    passMs: 7 * DAY_MS,
+    chatMs: DAY_MS,
+  },
+  poll: {
+    questionLength: 200,
+    optionLength: 100,
+    minOptions: 2,
+    maxOptions: 10,
+    maxDeadlineMs: 30 * DAY_MS,
+  },
+  call: { ringMs: 45 * SECOND_MS, setupMs: 30 * SECOND_MS, absenceMs: MINUTE_MS },
+  ai: {
+    requestsPerHour: 30,
+    drafts: 3,
+    draftLength: 280,
+    catchUpFromUnread: 3,
+    catchUpConversations: 10,
+    catchUpMessages: 200,
+  },
+  report: { noteLength: 500, evidenceMs: 30 * DAY_MS, perDay: 30 },
+} as const;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema } from './common';
+
+/**
+ * Somebody as the viewer may know them. In pulses and meet chats `id` is a persona's, which exists
+ * only in that conversation; elsewhere it is the account's.
+ */
+export const personSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    /** `earlier` wrote under their name and has since taken an alias. */
+    kind: z.enum(['named', 'alias', 'earlier', 'deleted']),
+    /** The account, for `named` only. */
+    userId: idSchema.optional(),
+    /** A path on the server, for `named` only. */
+    avatarUrl: z.string().optional(),
+  })
+  .meta({ id: 'Person' });
+export type Person = z.infer<typeof personSchema>;

@@ -1,0 +1,121 @@
+/** Everything the app needs from the phone. The entry point builds one and hands it to `<App>`. */
+export interface Device {
+  /** The server's HTTP address, with no trailing slash. */
+  serverUrl: string;
+  /** The ISO 3166 code of the phone's region, such as `GB`, if its settings name one. */
+  region: string | null;
+  storage: DeviceStorage;
+  keychain: DeviceKeychain;
+  network: DeviceNetwork;
+  location: DeviceLocation;
+  images: DeviceImages;
+  contacts: DeviceContacts;
+  notifications: DeviceNotifications;
+  clipboard: { copy(text: string): void };
+  /** Opens the system's share sheet. Dismissing it is not an error. */
+  share(text: string): Promise<void>;
+  /** Rejects when nothing on the phone can open the address. */
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+/**
+ * `undetermined` means that a request may show the system's prompt. Android reveals a refusal only
+ * in answer to a request, so there a check never says `denied`.
+ */
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface DeviceStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  keys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
+export interface DeviceKeychain {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface DeviceNetwork {
+  /** Calls the listener soon with the present state, then on every change. */
+  subscribe(listener: (online: boolean) => void): Unsubscribe;
+}
+
+export interface LocationFix {
+  kind: 'fix';
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  /** The member allowed only an approximate position. */
+  approximate: boolean;
+}
+
+export type LocationOutcome =
+  LocationFix | { kind: 'denied' } | { kind: 'servicesOff' } | { kind: 'timedOut' };
+
+export interface DeviceLocation {
+  /** Never prompts. */
+  checkPermission(): Promise<PermissionState>;
+  /** Prompts if the system still allows it. */
+  requestPermission(): Promise<'granted' | 'denied' | 'servicesOff'>;
+  /** A fresh position. Never asks for permission, and never rejects. */
+  getFix(): Promise<LocationOutcome>;
+  /** Reports moves of about ten metres, and failures, while the app is in front. Never prompts. */
+  watch(listener: (outcome: LocationOutcome) => void): Unsubscribe;
+}
+
+export type ImageOutcome =
+  { kind: 'picked'; base64: string; mimeType: string } | { kind: 'cancelled' };
+
+export interface DeviceImages {
+  /** Opens the system's photo picker. Rejects when the chosen photo cannot be read. */
+  pick(): Promise<ImageOutcome>;
+}
+
+export type ContactsOutcome = { kind: 'granted'; numbers: string[] } | { kind: 'denied' };
+
+export interface DeviceContacts {
+  /** Never prompts. */
+  checkPermission(): Promise<PermissionState>;
+  /** Prompts if needed, then gives every number just as the address book spells it. */
+  readNumbers(): Promise<ContactsOutcome>;
+}
+
+/** Android lets a member silence each channel apart. `reminders` is for warnings about fading. */
+export type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
+
+export type NotificationData = Record<string, string>;
+
+export interface LocalNotification {
+  /** Replaces the notification, shown or scheduled, that has the same id. */
+  id: string;
+  channel: NotificationChannel;
+  /** Notifications of one group, such as a conversation's id, stack and are cancelled together. */
+  group?: string;
+  /** Plain text, like `body`. */
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
+export interface DeviceNotifications {
+  /** Never prompts. */
+  checkPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<'granted' | 'denied'>;
+  /** Does nothing without permission, like `schedule`. */
+  show(notification: LocalNotification): Promise<void>;
+  /** `atMs` is on the phone's own clock. A time that has passed shows it now. */
+  schedule(notification: LocalNotification, atMs: number): Promise<void>;
+  /** Each way of cancelling covers both shown and scheduled notifications. */
+  cancel(id: string): Promise<void>;
+  cancelGroup(group: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** A press made while nobody listened, such as the one that launched the app, comes first. */
+  onPress(listener: (data: NotificationData) => void): Unsubscribe;
+}

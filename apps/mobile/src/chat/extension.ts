@@ -1,0 +1,112 @@
+import type { Conversation, ConversationKind, Message, Person } from '@hereabouts/contracts';
+import type { IconName } from '@hereabouts/design';
+import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
+
+/** The text field of the open conversation. It cannot send: only a tap on Send does. */
+export interface ComposerHandle {
+  getText: () => string;
+  setText: (text: string) => void;
+  focus: () => void;
+  /** Hears every change of the text. Returns the way to stop. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+export interface ConversationProps {
+  conversation: Conversation;
+}
+
+/** What every part of the open conversation is given. */
+export interface SlotProps extends ConversationProps {
+  composer: ComposerHandle;
+}
+
+export interface MessageActionProps extends SlotProps {
+  message: Message;
+}
+
+export interface ParticipantActionProps extends ConversationProps {
+  person: Person;
+}
+
+/** Cards are not given the conversation, which would redraw them all with each new message. */
+export interface MessageCardProps {
+  message: Message;
+  /** The conversation has faded or ended. */
+  closed: boolean;
+}
+
+/** A message in one line, for Chats and for notifications. */
+export interface MessageSummary {
+  text: string;
+  icon?: IconName;
+  /** Draws the icon in the danger colour. */
+  alarming?: boolean;
+}
+
+/** How one kind of conversation differs from a plain chat. */
+export interface KindExtension {
+  /** The line under the title, as bare text. */
+  Subtitle?: ComponentType<ConversationProps>;
+  /** Replaces the info button, at the end of the header. */
+  InfoButton?: ComponentType<SlotProps>;
+  /** Under the header. */
+  Banner?: ComponentType<SlotProps>;
+  /** In place of the messages while there are none. */
+  EmptyHint?: ComponentType<SlotProps>;
+  /** In place of the composer once the conversation has faded. `children` are `ClosingActions`. */
+  ClosingCard?: ComponentType<PropsWithChildren<SlotProps>>;
+  /** In place of the avatar in Chats. */
+  RowPicture?: ComponentType<ConversationProps & { size: number }>;
+  /** Beside the title in Chats. */
+  rowTag?: () => string;
+}
+
+/** How messages of one type are shown. */
+export interface MessageTypeExtension {
+  Card: ComponentType<MessageCardProps>;
+  summarize: (message: Message) => MessageSummary;
+}
+
+/** What a feature adds to conversations. A slot that does not apply renders null. */
+export interface ChatExtension {
+  kinds?: Partial<Record<ConversationKind, KindExtension>>;
+  messageTypes?: Partial<Record<Message['type'], MessageTypeExtension>>;
+  /** The words for a system line, or undefined for another feature's event. */
+  describeSystemLine?: (message: Message) => string | undefined;
+
+  /** Around the open conversation, for state that a feature's slots share. */
+  Provider?: ComponentType<PropsWithChildren<SlotProps>>;
+  /** Icon buttons in the header, before the info button. */
+  HeaderActions?: ComponentType<SlotProps>;
+  /** Above the composer, while the conversation is open for writing. */
+  ComposerPanel?: ComponentType<SlotProps>;
+  /** Inside the text field, at its end. */
+  ComposerButton?: ComponentType<SlotProps>;
+  /** `MenuItem`s behind the composer's plus button. */
+  ComposerMenuItems?: ComponentType<SlotProps>;
+  /** `MenuItem`s in a message's menu. */
+  MessageMenuItems?: ComponentType<MessageActionProps>;
+  /** `MenuItem`s in a participant's sheet. */
+  ParticipantMenuItems?: ComponentType<ParticipantActionProps>;
+  /** Results and buttons that join another feature's closing card. */
+  ClosingActions?: ComponentType<SlotProps>;
+  /** Above the list in Chats. */
+  ChatsHeader?: ComponentType;
+}
+
+export const ChatExtensionsContext = createContext<readonly ChatExtension[]>([]);
+
+export function useChatExtensions(): readonly ChatExtension[] {
+  return useContext(ChatExtensionsContext);
+}
+
+export function useKindExtension(kind: ConversationKind): KindExtension {
+  return useChatExtensions().find(({ kinds }) => kinds?.[kind])?.kinds?.[kind] ?? {};
+}
+
+export function messageTypeExtension(
+  extensions: readonly ChatExtension[],
+  type: Message['type']
+): MessageTypeExtension | undefined {
+  return extensions.find(({ messageTypes }) => messageTypes?.[type])?.messageTypes?.[type];
+}

@@ -1,0 +1,50 @@
+import { playwright } from '@vitest/browser-playwright';
+import { defaultExclude, defineConfig } from 'vitest/config';
+import { reactNativeWeb } from './dev/preview/reactNativeWeb.ts';
+import { chromiumLaunchOptions } from './test/chromium.ts';
+
+// These need programs beyond MySQL and Chromium, so they have a script of their own.
+const exclude = [...defaultExclude, '**/*.services.test.ts'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,apps/mobile,dev,test}/**/*.test.ts'],
+          exclude,
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/**/*.test.ts'],
+          exclude,
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+          // Each file has a server and a database of its own, so a worker can load TypeORM once.
+          isolate: false,
+        },
+      },
+      {
+        plugins: [reactNativeWeb()],
+        test: {
+          name: 'components',
+          include: ['{packages,apps/mobile,dev,test}/**/*.test.tsx'],
+          setupFiles: ['test/components/setup.ts'],
+          testTimeout: 30_000,
+          browser: {
+            enabled: true,
+            headless: true,
+            screenshotFailures: false,
+            viewport: { width: 390, height: 844 },
+            provider: playwright({ launchOptions: chromiumLaunchOptions }),
+            instances: [{ browser: 'chromium' }],
+          },
+        },
+      },
+    ],
+  },
+});

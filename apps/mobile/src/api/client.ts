@@ -1,0 +1,109 @@
+import {
+  refusalSchema,
+  SECOND_MS,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@hereabouts/contracts';
+import axios, { AxiosError, isCancel, type AxiosResponse, type GenericAbortSignal } from 'axios';
+import { z } from 'zod';
+import { ApiError } from './ApiError';
+import type { Clock } from './clock';
+
+const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
+
+const errorBodySchema = z.object({ error: refusalSchema });
+
+interface CallOptions {
+  signal?: GenericAbortSignal;
+  timeoutMs?: number;
+}
+
+type CallArguments<E extends Endpoint> = keyof EndpointInput<E> extends never
+  ? [input?: Record<string, never>, options?: CallOptions]
+  : [input: EndpointInput<E>, options?: CallOptions];
+
+interface RequestParts {
+  params?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+export interface Api {
+  /** Resolves with the validated answer, or throws an `ApiError`. */
+  call: <E extends Endpoint>(
+    endpoint: E,
+    ...rest: CallArguments<E>
+  ) => Promise<EndpointResponse<E>>;
+  /** The full address of a path on the server, such as an `avatarUrl`. */
+  url: (path: string) => string;
+}
+
+interface ApiOptions {
+  serverUrl: string;
+  clock: Clock;
+  token: () => string | null;
+  onSessionEnded: () => void;
+}
+
+function fillPath(path: string, params: RequestParts['params']): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
+}
+
+function transportError(error: unknown): ApiError {
+  if (isCancel(error)) return new ApiError('cancelled');
+  const timedOut = error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT;
+  return new ApiError(timedOut ? 'timeout' : 'offline');
+}
+
+function refusalOf({ data, status }: AxiosResponse<unknown>): ApiError {
+  const body = errorBodySchema.safeParse(data);
+  if (body.success) return ApiError.fromRefusal(body.data.error);
+  // Something in between answered: a proxy, or the sign-in page of a public network.
+  if (status === 413) return new ApiError('too_large');
+  return new ApiError(status >= 500 ? 'unavailable' : 'bad_response');
+}
+
+export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOptions): Api {
+  const http = axios.create({
+    baseURL: serverUrl,
+    validateStatus: null,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function call(
+    endpoint: Endpoint,
+    { params, query, body }: RequestParts = {},
+    { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {}
+  ): Promise<unknown> {
+    const bearer = endpoint.access === 'public' ? null : token();
+    const correctClock = clock.expectReading();
+    const response = await http
+      .request<unknown>({
+        method: endpoint.method,
+        url: fillPath(endpoint.path, params),
+        params: query,
+        data: body,
+        headers: bearer ? { Authorization: `Bearer ${bearer}` } : {},
+        timeout: timeoutMs,
+        signal,
+      })
+      .catch((error: unknown) => {
+        throw transportError(error);
+      });
+    correctClock(String(response.headers[SERVER_TIME_HEADER]));
+
+    if (response.status >= 300) {
+      const refusal = refusalOf(response);
+      if (bearer && refusal.code === 'unauthorized') onSessionEnded();
+      throw refusal;
+    }
+    if (!endpoint.response && response.status === 204) return undefined;
+    const answer = endpoint.response?.safeParse(response.data);
+    if (!answer?.success) throw new ApiError('bad_response');
+    return answer.data;
+  }
+
+  return { call: call as Api['call'], url: path => http.getUri({ url: path }) };
+}

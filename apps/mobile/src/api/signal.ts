@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Signal<Value = void> {
+  emit: (value: Value) => void;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+}
+
+export function createSignal<Value = void>(): Signal<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import type { ClientEvent, ServerEvent, ServerEventOf } from '@hereabouts/contracts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { backoffMs } from './backoff';
+import type { Cancel, Clock } from './clock';
+import { watchConnection, type Connection, type WebSocketLike } from './connection';
+import { createSignal, type Unsubscribe } from './signal';
+
+const SESSION_ENDED = 4401;
+
+/** `offline` means that the phone has no network; `connecting` covers the waits between tries. */
+export type SocketStatus = 'stopped' | 'offline' | 'connecting' | 'open';
+
+export interface Socket {
+  status: StoreApi<SocketStatus>;
+  on: <Type extends ServerEvent['type']>(
+    type: Type,
+    handler: (event: ServerEventOf<Type>) => void
+  ) => Unsubscribe;
+  /** Events may have been missed: called on every connect, and when the server says so. */
+  onResync: (handler: () => void) => Unsubscribe;
+  /** False if there is no open connection. True does not mean that the event arrived. */
+  send: (event: ClientEvent) => boolean;
+  /** Checks an open connection now, or cuts short the wait for the next try. */
+  probe: () => void;
+  setOnline: (online: boolean) => void;
+  start: (token: string) => void;
+  stop: () => void;
+}
+
+interface SocketOptions {
+  serverUrl: string;
+  clock: Clock;
+  openWebSocket: (url: string, protocols: string[]) => WebSocketLike;
+  onSessionEnded: () => void;
+  /** A WebSocket does not tell why it failed to open, so a refused token looks like this too. */
+  onFailedToOpen?: () => void;
+  random?: () => number;
+}
+
+export function createSocket(options: SocketOptions): Socket {
+  const { clock } = options;
+  const url = `${options.serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  const status = createStore<SocketStatus>(() => 'stopped');
+  const events = createSignal<ServerEvent>();
+  const resync = createSignal();
+
+  let token: string | undefined;
+  let online = true;
+  let failures = 0;
+  let connection: Connection | undefined;
+  let cancelRetry: Cancel | undefined;
+
+  const isOpen = (): boolean => status.getState() === 'open';
+
+  function reconnect(): void {
+    cancelRetry?.();
+    connection?.close();
+    connection = undefined;
+    if (!token) return status.setState('stopped');
+    if (!online) return status.setState('offline');
+    const webSocket = options.openWebSocket(url, ['bearer', token]);
+    connection = watchConnection(webSocket, clock, { onOpen, onEvent, onLost });
+    status.setState('connecting');
+  }
+
+  function onOpen(): void {
+    status.setState('open');
+    resync.emit();
+  }
+
+  function onEvent(event: ServerEvent): void {
+    // Not on opening: a server that accepts and then drops everyone must still be backed off from.
+    failures = 0;
+    if (event.type === 'resync') {
+      clock.expectReading()(event.now);
+      resync.emit();
+    }
+    events.emit(event);
+  }
+
+  function onLost(closeCode?: number): void {
+    connection = undefined;
+    if (closeCode === SESSION_ENDED) {
+      stop();
+      return options.onSessionEnded();
+    }
+    if (!isOpen()) options.onFailedToOpen?.();
+    cancelRetry = clock.after(backoffMs(failures++, options.random), reconnect);
+    status.setState('connecting');
+  }
+
+  function stop(): void {
+    token = undefined;
+    reconnect();
+  }
+
+  return {
+    status,
+    stop,
+    onResync: resync.subscribe,
+    on: (type, handler) =>
+      events.subscribe(event => {
+        if (event.type === type) handler(event as ServerEventOf<typeof type>);
+      }),
+    send(event) {
+      if (!isOpen()) return false;
+      connection?.send(event);
+      return true;
+    },
+    probe() {
+      if (!connection) reconnect();
+      else if (isOpen()) connection.probe();
+    },
+    setOnline(next) {
+      if (next === online) return;
+      online = next;
+      failures = 0;
+      reconnect();
+    },
+    start(sessionToken) {
+      token = sessionToken;
+      reconnect();
+    },
+  };
+}

@@ -1,0 +1,151 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
+const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+
+/**
+ * Each folder may import itself, the layers after its own, and the base, so features cannot form a
+ * cycle. Folders of the base may import one another.
+ */
+function layered(root, { layers, base }) {
+  const zone = (folder, allowed) => ({
+    target: `${root}/${folder}`,
+    from: root,
+    except: [...new Set([folder, ...allowed])],
+    message: `${folder}/ may import only ${allowed.join(', ')}.`,
+  });
+  return [
+    ...layers.flatMap((layer, index) =>
+      layer.map(folder => zone(folder, [...layers.slice(index + 1).flat(), ...base]))
+    ),
+    ...base.map(folder => zone(folder, base)),
+  ];
+}
+
+const importZones = [
+  ...layered(SERVER, {
+    layers: [
+      ['moderation'],
+      ['ai'],
+      ['meet'],
+      ['pulses', 'polls', 'calls', 'groups'],
+      ['conversations'],
+      ['blocks'],
+      ['auth'],
+      ['people'],
+    ],
+    base: ['http', 'realtime', 'db', 'platform'],
+  }),
+  ...layered(APP, {
+    layers: [
+      ['meet'],
+      ['polls', 'calls'],
+      ['pulses', 'ai'],
+      ['settings'],
+      ['chat'],
+      ['people'],
+      ['auth'],
+    ],
+    base: ['core', 'api', 'i18n', 'native', 'navigation/routes'],
+  }),
+  { target: `${APP}/native`, from: APP, except: ['native'], message: 'native/ is a leaf.' },
+  {
+    target: [`${APP}/*.*`, `${APP}/!(native)/**`, `${APP}/native/*.*`, 'dev'],
+    from: `${APP}/native/adapters`,
+    message: 'Only index.js reaches the adapters. Use the Device that it hands in.',
+  },
+  {
+    target: ['apps', 'packages'],
+    from: ['dev', 'test', 'bench'],
+    message: 'The product must work with dev/, test/ and bench/ deleted.',
+  },
+  { target: 'packages', from: 'apps' },
+  { target: ['packages/contracts', 'apps/server'], from: ['packages/design', 'apps/mobile'] },
+  { target: 'apps/mobile', from: 'apps/server' },
+];
+
+const COLOUR = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
+
+const outsideTheTokens = [
+  `Literal[value=${COLOUR}]`,
+  `TemplateElement[value.raw=${COLOUR}]`,
+  'Property[key.name=/color$/i] > Literal[value=/^(white|black|red|green|blue|gr[ae]y)$/]',
+  'Property[key.name=/^font(Size|Family)$/] > Literal',
+].map(selector => ({ selector, message: 'Take colours and type from @hereabouts/design.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist/', 'test-results/', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  js.configs.recommended,
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['apps/mobile/index.js'],
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.strict],
+    rules: {
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      eqeqeq: ['error', 'smart'],
+      'max-lines': ['error', 300],
+      // A Playwright fixture that needs no other must still destructure its first argument.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'vi', property: 'mock', message: 'Hand the stand-in in as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: {
+        project: ['apps/mobile/tsconfig.json', 'tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}', 'apps/mobile/index.js'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: [`{${APP},packages/design,dev/preview}/**/*.{ts,tsx}`],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: [`${APP}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens] },
+  }
+);

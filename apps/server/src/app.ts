@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { authEntities } from './auth/entities';
+import { Sessions } from './auth/sessions';
+import type { SmsSender } from './auth/smsSender';
+import { Database } from './db/database';
+import { Router } from './http/router';
+import { installServiceRoutes } from './http/serviceRoutes';
+import { peopleEntities } from './people/entities';
+import type { Bus } from './platform/bus';
+import type { Clock } from './platform/clock';
+import { Deadlines } from './platform/deadlines';
+import type { Logger } from './platform/log';
+import type { Platform } from './platform/platform';
+import { Gateway } from './realtime/gateway';
+import { Sockets } from './realtime/sockets';
+
+/** Room for a whole festival that reconnects at once. */
+const ACCEPT_BACKLOG = 4096;
+
+/** All that touches the outside world is handed in. */
+export interface AppDependencies {
+  db: Database;
+  clock: Clock;
+  bus: Bus;
+  log: Logger;
+  sms: SmsSender;
+  /** Keys the hashes of codes and suspended numbers. */
+  secret: string;
+  operatorContact: string;
+}
+
+export interface App {
+  platform: Platform;
+  /** Resolves to the port, which is useful when asking for port 0. */
+  listen(port: number, host: string): Promise<number>;
+  /** Lets requests under way finish. The database and the bus stay the caller's to close. */
+  close(): Promise<void>;
+}
+
+export function connectDatabase(url: string): Promise<Database> {
+  return Database.connect(url, [...peopleEntities, ...authEntities]);
+}
+
+export function createApp(dependencies: AppDependencies): App {
+  const { db, clock, bus, log, operatorContact } = dependencies;
+  const sessions = new Sessions(db);
+  const http = new Router(sessions.authenticate, clock, log);
+  const sockets = new Sockets(bus, clock);
+  const deadlines = new Deadlines(clock, log);
+  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines };
+
+  installServiceRoutes(platform, { aiAvailable: false, operatorContact });
+
+  const gateway = new Gateway(sockets, sessions.authenticate, log);
+  const server = createServer(http.listener);
+  server.on('upgrade', (request, stream, head) => void gateway.upgrade(request, stream, head));
+
+  return {
+    platform,
+    async listen(port, host) {
+      await once(server.listen({ port, host, backlog: ACCEPT_BACKLOG }), 'listening');
+      deadlines.start();
+      return (server.address() as AddressInfo).port;
+    },
+    async close() {
+      const closed = new Promise(resolve => server.close(resolve));
+      await Promise.all([closed, gateway.close(), deadlines.stop()]);
+    },
+  };
+}

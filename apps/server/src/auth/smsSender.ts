@@ -1,0 +1,4 @@
+export interface SmsSender {
+  /** Rejects if the code could not be handed over for delivery. */
+  sendCode(phone: string, code: string): Promise<void>;
+}

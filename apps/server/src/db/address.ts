@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import type { ConnectionOptions } from 'mysql2';
+
+const LOOPBACK = new Set(['localhost', '127.0.0.1', '::1']);
+
+/**
+ * Reads `mysql://user:password@host:port/database`, which may end in `?socket=PATH`, `?tls=true`
+ * or `?ca=PEM_FILE`.
+ */
+export function connectionOptions(databaseUrl: string): ConnectionOptions {
+  const url = new URL(databaseUrl);
+  const host = url.hostname.replace(/^\[|\]$/g, '');
+  const caFile = url.searchParams.get('ca');
+  const usesTls = caFile !== null || url.searchParams.get('tls') === 'true';
+  return {
+    host,
+    port: Number(url.port || 3306),
+    socketPath: url.searchParams.get('socket') ?? undefined,
+    user: decodeURIComponent(url.username),
+    password: decodeURIComponent(url.password),
+    database: decodeURIComponent(url.pathname.slice(1)) || undefined,
+    ssl: usesTls
+      ? { ca: caFile ? readFileSync(caFile) : undefined, verifyIdentity: true }
+      : undefined,
+    // Across a network an impostor could hand over its own key, so there MySQL's login needs TLS.
+    allowPublicKeyRetrieval: LOOPBACK.has(host),
+  };
+}

@@ -1,0 +1,79 @@
+import {
+  DataSource,
+  QueryFailedError,
+  type EntityManager,
+  type ObjectLiteral,
+  type ObjectType,
+} from 'typeorm';
+import { connectionOptions } from './address';
+import { migrations } from './migrations';
+
+const POOL_SIZE = 20;
+const DEADLOCK_TRIES = 5;
+
+/** One transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
+export interface Tx {
+  manager: EntityManager;
+  /** For telling the world: runs only if the transaction commits. */
+  afterCommit(effect: () => void): void;
+}
+
+function hasSqlCode(error: unknown, code: string): boolean {
+  return (
+    error instanceof QueryFailedError && (error.driverError as { code?: string }).code === code
+  );
+}
+
+export function isDuplicateKey(error: unknown): boolean {
+  return hasSqlCode(error, 'ER_DUP_ENTRY');
+}
+
+export class Database {
+  private constructor(readonly source: DataSource) {}
+
+  static async connect(url: string, entities: ObjectType<ObjectLiteral>[]): Promise<Database> {
+    const source = new DataSource({
+      type: 'mysql',
+      entities,
+      migrations,
+      // MySQL commits each schema change by itself.
+      migrationsTransactionMode: 'none',
+      isolationLevel: 'READ COMMITTED',
+      charset: 'utf8mb4_bin',
+      timezone: 'Z',
+      bigNumberStrings: false,
+      trace: false,
+      poolSize: POOL_SIZE,
+      extra: { ...connectionOptions(url), decimalNumbers: true },
+    });
+    return new Database(await source.initialize());
+  }
+
+  get manager(): EntityManager {
+    return this.source.manager;
+  }
+
+  /** `work` runs again after a deadlock, so it must leave its effects to `afterCommit`. */
+  async transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt++) {
+      const effects: (() => void)[] = [];
+      try {
+        const result = await this.source.transaction(manager =>
+          work({ manager, afterCommit: effect => void effects.push(effect) })
+        );
+        for (const effect of effects) effect();
+        return result;
+      } catch (error) {
+        if (attempt === DEADLOCK_TRIES || !hasSqlCode(error, 'ER_LOCK_DEADLOCK')) throw error;
+      }
+    }
+  }
+
+  async migrate(): Promise<void> {
+    await this.source.runMigrations();
+  }
+
+  close(): Promise<void> {
+    return this.source.destroy();
+  }
+}

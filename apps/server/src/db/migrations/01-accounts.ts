@@ -1,0 +1,39 @@
+import { ASCII, cascade, ID, TablesMigration, TIME } from './tablesMigration';
+
+export class AccountsMigration extends TablesMigration {
+  readonly name = 'Accounts1799280000001';
+
+  protected readonly tables = {
+    users: `
+      id ${ID} NOT NULL PRIMARY KEY,
+      phone CHAR(20) ${ASCII} NULL,
+      phoneHash CHAR(64) ${ASCII} NULL,
+      displayName VARCHAR(40) COLLATE utf8mb4_unicode_520_ci NULL,
+      avatarId ${ID} NULL,
+      pulseAlias VARCHAR(40) NOT NULL,
+      pulseVisibility ENUM('named', 'alias') NOT NULL,
+      messagePolicy ENUM('everyone', 'contacts') NOT NULL,
+      locationSharing TINYINT NOT NULL,
+      aiEnabled TINYINT NOT NULL,
+      aiDrafts TINYINT NOT NULL,
+      aiCatchUp TINYINT NOT NULL,
+      aiPollOptions TINYINT NOT NULL,
+      createdAt ${TIME} NOT NULL,
+      deletedAt ${TIME} NULL,
+      UNIQUE KEY users_phoneHash (phoneHash)`,
+    sessions: `
+      id ${ID} NOT NULL PRIMARY KEY,
+      tokenHash CHAR(64) ${ASCII} NOT NULL,
+      userId ${ID} NOT NULL,
+      createdAt ${TIME} NOT NULL,
+      UNIQUE KEY sessions_tokenHash (tokenHash),
+      ${cascade('Session', 'userId', 'users')}`,
+    contacts: `
+      ownerId ${ID} NOT NULL,
+      contactUserId ${ID} NOT NULL,
+      addedAt ${TIME} NOT NULL,
+      PRIMARY KEY (ownerId, contactUserId),
+      ${cascade('Contact', 'ownerId', 'users')},
+      ${cascade('Contact', 'contactUserId', 'users')}`,
+  };
+}

@@ -1,0 +1,3 @@
+import { AccountsMigration } from './01-accounts';
+
+export const migrations = [AccountsMigration];

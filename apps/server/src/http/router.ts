@@ -1,0 +1,121 @@
+import type { RequestListener } from 'node:http';
+import {
+  errorCatalog,
+  limits,
+  SECOND_MS,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@hereabouts/contracts';
+import { getRequestListener, type HttpBindings } from '@hono/node-server';
+import { Hono, type Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { Authenticate, Caller } from '../platform/caller';
+import type { Clock } from '../platform/clock';
+import { asRefusal, type Logger } from '../platform/log';
+import { parseInput, parseJson, Refusal } from '../platform/refusal';
+import { openApiDocument } from './openApi';
+
+interface Env {
+  Bindings: HttpBindings;
+  Variables: { caller?: Caller };
+}
+
+type HandlerRequest<E extends Endpoint> = EndpointRequest<E> &
+  (E extends { access: 'public' } ? unknown : Caller) & {
+    /** Aborted when the caller hangs up. */
+    signal: AbortSignal;
+  };
+
+type Answer<E extends Endpoint> = E extends { mediaType: string } ? Response : EndpointResponse<E>;
+type Handler<E extends Endpoint> = (request: HandlerRequest<E>) => Promise<Answer<E>> | Answer<E>;
+
+/** Serves the contracts' endpoints: signs the caller in, validates, and shapes refusals. */
+export class Router {
+  readonly endpoints: Endpoint[] = [];
+  private readonly hono = new Hono<Env>();
+
+  constructor(
+    private readonly authenticate: Authenticate,
+    private readonly clock: Clock,
+    private readonly log: Logger
+  ) {
+    let document: object | undefined;
+    this.hono.get('/openapi.json', () => this.json((document ??= openApiDocument(this.endpoints))));
+    this.hono.notFound(() => this.refuse(new Refusal('not_found')));
+    this.hono.onError(error => this.refuse(asRefusal(error, log, 'http')));
+  }
+
+  get listener(): RequestListener {
+    const listener = getRequestListener(this.hono.fetch);
+    return (request, response) => void listener(request, response);
+  }
+
+  route<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
+    const { method, path, access = 'member' } = endpoint;
+    this.endpoints.push(endpoint);
+
+    if (access !== 'public') {
+      this.hono.on(method, path, async (context, next) => {
+        const token = /^Bearer +(\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1];
+        if (!token) throw new Refusal('unauthorized');
+        context.set('caller', await this.authenticate(token, access));
+        await next();
+      });
+    }
+    if (endpoint.body) {
+      const maxSize = endpoint.maxBodyBytes ?? limits.transport.jsonBytes;
+      const onError = (): Response => this.refuse(new Refusal('too_large'));
+      this.hono.on(method, path, bodyLimit({ maxSize, onError }));
+    }
+    this.hono.on(method, path, async context => {
+      try {
+        const answer = await handler((await readRequest(endpoint, context)) as HandlerRequest<E>);
+        if (endpoint.mediaType) return answer as Response;
+        return endpoint.response ? this.json(answer) : this.respond(null, 204);
+      } catch (error) {
+        return this.refuse(asRefusal(error, this.log, `${method} ${path}`));
+      }
+    });
+  }
+
+  private refuse(refusal: Refusal): Response {
+    const response = this.json({ error: refusal.body }, errorCatalog[refusal.code].status);
+    if (refusal.retryAt !== undefined) {
+      const seconds = Math.ceil((refusal.retryAt - this.clock.now()) / SECOND_MS);
+      response.headers.set('retry-after', String(Math.max(seconds, 0)));
+    }
+    return response;
+  }
+
+  private json(value: unknown, status = 200): Response {
+    return this.respond(JSON.stringify(value), status);
+  }
+
+  private respond(json: string | null, status: number): Response {
+    return new Response(json, {
+      status,
+      headers: {
+        ...(json && { 'content-type': 'application/json' }),
+        'cache-control': 'no-store',
+        'x-content-type-options': 'nosniff',
+        [SERVER_TIME_HEADER]: new Date(this.clock.now()).toISOString(),
+      },
+    });
+  }
+}
+
+async function readRequest(endpoint: Endpoint, context: Context<Env>): Promise<object> {
+  const { params, query, body } = endpoint;
+  return {
+    ...context.get('caller'),
+    params: params && parseInput(params, context.req.param()),
+    query: query && parseInput(query, context.req.query()),
+    body: body && parseInput(body, parseJson(await context.req.text())),
+    // Made only when asked for: it costs more than most handlers do.
+    get signal() {
+      return context.req.raw.signal;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { serviceEndpoints, type EndpointResponse } from '@hereabouts/contracts';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+
+export function installServiceRoutes(
+  { http, db }: Platform,
+  about: EndpointResponse<typeof serviceEndpoints.about>
+): void {
+  http.route(serviceEndpoints.health, () => ({ status: 'ok' as const }));
+  http.route(serviceEndpoints.about, () => about);
+  http.route(serviceEndpoints.ready, async () => {
+    await db.manager.query('SELECT 1').catch(() => Promise.reject(new Refusal('unavailable')));
+    return { status: 'ok' as const };
+  });
+}

@@ -1,0 +1,34 @@
+import type { Me } from '@hereabouts/contracts';
+import { Column, Entity, Index } from 'typeorm';
+import { AsciiColumn, EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
+
+/** A deleted account keeps an emptied row, so that its past messages still have a sender. */
+@Entity('users')
+@Index('users_phoneHash', ['phoneHash'], { unique: true })
+export class User {
+  @IdColumn({ primary: true }) id!: string;
+  @AsciiColumn(20, { nullable: true }) phone!: string | null;
+  @AsciiColumn(64, { nullable: true }) phoneHash!: string | null;
+  @Column({ type: 'varchar', length: 40, collation: 'utf8mb4_unicode_520_ci', nullable: true })
+  displayName!: string | null;
+  @IdColumn({ nullable: true }) avatarId!: string | null;
+  @Column({ type: 'varchar', length: 40 }) pulseAlias!: string;
+  @EnumColumn(['named', 'alias']) pulseVisibility!: Me['pulseVisibility'];
+  @EnumColumn(['everyone', 'contacts']) messagePolicy!: Me['messagePolicy'];
+  @FlagColumn() locationSharing!: boolean;
+  @FlagColumn() aiEnabled!: boolean;
+  @FlagColumn() aiDrafts!: boolean;
+  @FlagColumn() aiCatchUp!: boolean;
+  @FlagColumn() aiPollOptions!: boolean;
+  @TimeColumn() createdAt!: Date;
+  @TimeColumn({ nullable: true }) deletedAt!: Date | null;
+}
+
+@Entity('contacts')
+export class Contact {
+  @IdColumn({ primary: true, references: 'users' }) ownerId!: string;
+  @IdColumn({ primary: true, references: 'users' }) contactUserId!: string;
+  @TimeColumn() addedAt!: Date;
+}
+
+export const peopleEntities = [User, Contact];

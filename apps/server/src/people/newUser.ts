@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { hashPhone, randomAlias } from '@hereabouts/contracts';
+import type { User } from './entities';
+
+/** An account as it is right after its number is verified. */
+export function newUser(phone: string, now: number): User {
+  return {
+    id: randomUUID(),
+    phone,
+    phoneHash: hashPhone(phone),
+    displayName: null,
+    avatarId: null,
+    pulseAlias: randomAlias(),
+    pulseVisibility: 'alias',
+    messagePolicy: 'everyone',
+    locationSharing: true,
+    aiEnabled: true,
+    aiDrafts: true,
+    aiCatchUp: true,
+    aiPollOptions: true,
+    createdAt: new Date(now),
+    deletedAt: null,
+  };
+}

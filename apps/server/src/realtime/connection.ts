@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import type { Duplex } from 'node:stream';
+import type { ServerEvent } from '@hereabouts/contracts';
+import { WebSocket } from 'ws';
+import type { Caller } from '../platform/caller';
+import { encodeFrames } from './frames';
+
+/** A reader this far behind is dropped. It catches up from the database when it reconnects. */
+const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
+
+let corked: Duplex[] = [];
+
+function flush(): void {
+  const streams = corked;
+  corked = [];
+  for (const stream of streams) stream.uncork();
+}
+
+/** One device's open socket. */
+export class Connection {
+  readonly id = randomUUID();
+  readonly userId: string;
+  readonly sessionId: string;
+  /** Set once the server has asked the device to go. */
+  dismissed = false;
+
+  constructor(
+    caller: Caller,
+    private readonly socket: WebSocket,
+    private readonly stream: Duplex
+  ) {
+    this.userId = caller.userId;
+    this.sessionId = caller.sessionId;
+  }
+
+  send(event: ServerEvent): void {
+    this.write(encodeFrames([JSON.stringify(event)]));
+  }
+
+  /** All that is written in one turn of the event loop leaves in one system call. */
+  write(frames: Buffer): void {
+    if (this.socket.readyState !== WebSocket.OPEN) return;
+    if (this.stream.writableCorked === 0) {
+      if (this.stream.writableLength > MAX_UNREAD_BYTES) {
+        this.socket.terminate();
+        return;
+      }
+      if (corked.push(this.stream) === 1) process.nextTick(flush);
+      this.stream.cork();
+    }
+    this.stream.write(frames);
+  }
+
+  close(code: number, reason: string): void {
+    this.dismissed = true;
+    this.socket.close(code, reason);
+  }
+}

@@ -1,0 +1,109 @@
+import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { errorCatalog, limits, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
+import { WebSocket, WebSocketServer } from 'ws';
+import type { Authenticate } from '../platform/caller';
+import { asRefusal, type Logger } from '../platform/log';
+import { Refusal } from '../platform/refusal';
+import { Connection } from './connection';
+import { handleFrame } from './inbound';
+import type { Sockets } from './sockets';
+
+const GOING_AWAY = 1001;
+/** With this many frames waiting, a socket is not read until they are handled. */
+const MAX_WAITING_FRAMES = 64;
+
+// A broken connection is the peer's affair: 'close' follows and cleans up.
+function ignore(): void {}
+
+/** Accepts sockets at /ws, feeds their frames to the handlers, and drops the dead ones. */
+export class Gateway {
+  private readonly server = new WebSocketServer({
+    noServer: true,
+    maxPayload: limits.transport.frameBytes,
+    handleProtocols: () => 'bearer',
+  });
+  private readonly unanswered = new WeakSet<WebSocket>();
+  private readonly sweeper = setInterval(() => {
+    this.sweep();
+  }, MINUTE_MS).unref();
+
+  constructor(
+    private readonly sockets: Sockets,
+    private readonly authenticate: Authenticate,
+    private readonly log: Logger
+  ) {}
+
+  async upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    stream.on('error', ignore);
+    try {
+      if (request.url !== '/ws') throw new Refusal('not_found');
+      const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
+      if (!token) throw new Refusal('unauthorized');
+      const caller = await this.authenticate(token, 'member');
+      stream.off('error', ignore);
+      this.server.handleUpgrade(request, stream, head, socket => {
+        this.serve(socket, new Connection(caller, socket, stream));
+      });
+    } catch (error) {
+      refuseUpgrade(stream, asRefusal(error, this.log, 'upgrade'));
+    }
+  }
+
+  /** Resolves once every socket has closed. Apps reconnect to another process, or wait. */
+  async close(): Promise<void> {
+    clearInterval(this.sweeper);
+    for (const socket of this.server.clients) socket.close(GOING_AWAY, 'Server is stopping');
+    const impatience = setTimeout(() => {
+      for (const socket of this.server.clients) socket.terminate();
+    }, SECOND_MS);
+    await new Promise(resolve => {
+      this.server.close(resolve);
+    });
+    clearTimeout(impatience);
+  }
+
+  private serve(socket: WebSocket, connection: Connection): void {
+    let waiting = 0;
+    let turn = this.sockets.attach(connection).catch(this.logFailure);
+
+    socket.on('message', (data: Buffer) => {
+      // A peer that ignores our close frame has still lost its session.
+      if (connection.dismissed) return;
+      if (++waiting === MAX_WAITING_FRAMES) socket.pause();
+      turn = turn.then(async () => {
+        await handleFrame(data.toString(), connection, this.sockets, this.log);
+        if (--waiting === 0 && socket.isPaused) socket.resume();
+      });
+    });
+    socket.on('pong', () => this.unanswered.delete(socket));
+    socket.on('error', ignore);
+    socket.on('close', () => {
+      turn.then(() => this.sockets.detach(connection)).catch(this.logFailure);
+    });
+  }
+
+  private sweep(): void {
+    for (const socket of this.server.clients) {
+      if (this.unanswered.has(socket)) socket.terminate();
+      else if (socket.readyState === WebSocket.OPEN) socket.ping();
+      this.unanswered.add(socket);
+    }
+  }
+
+  private readonly logFailure = (error: unknown): void => {
+    this.log.error({ err: error }, 'socket listener failed');
+  };
+}
+
+function refuseUpgrade(stream: Duplex, refusal: Refusal): void {
+  const { status } = errorCatalog[refusal.code];
+  const body = JSON.stringify({ error: refusal.body });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  stream.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => stream.destroy());
+}

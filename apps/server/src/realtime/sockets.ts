@@ -1,0 +1,122 @@
+import type { ClientEvent, ClientEventOf, ServerEvent } from '@hereabouts/contracts';
+import type { Bus, Topic } from '../platform/bus';
+import type { Clock } from '../platform/clock';
+import { Hook } from '../platform/hook';
+import type { Connection } from './connection';
+import { encodeFrames } from './frames';
+
+const SESSION_ENDED = 4401;
+
+/** Serialised events, and whose devices get them. */
+export interface Delivery {
+  events: string[];
+  userIds: readonly string[];
+  /** Connection ids. */
+  only?: string;
+  except?: string;
+}
+
+type Handler<Event> = (event: Event, connection: Connection) => Promise<void> | void;
+
+interface SessionEnd {
+  userId: string;
+  sessionId?: string;
+}
+
+/** Reaches members' devices, whichever process holds their sockets. */
+export class Sockets {
+  readonly opened = new Hook<Connection>();
+  readonly closed = new Hook<Connection>();
+  private readonly handlers = new Map<string, Handler<ClientEvent>>();
+  private readonly byUser = new Map<string, Connection[]>();
+  private readonly deliveries: Topic<Delivery[]>;
+  private readonly sessionEnds: Topic<SessionEnd>;
+
+  constructor(
+    bus: Bus,
+    private readonly clock: Clock
+  ) {
+    this.deliveries = bus.topic('deliveries');
+    this.deliveries.subscribe(deliveries => {
+      for (const delivery of deliveries) this.write(delivery);
+    });
+    this.sessionEnds = bus.topic('sessionEnds');
+    this.sessionEnds.subscribe(({ userId, sessionId }) => {
+      for (const connection of this.byUser.get(userId) ?? []) {
+        if (sessionId && connection.sessionId !== sessionId) continue;
+        connection.close(SESSION_ENDED, 'Session ended');
+      }
+    });
+    bus.onGap(() => {
+      this.resync();
+    });
+    this.on('ping', (_, connection) => {
+      connection.send({ type: 'pong', now: this.time() });
+    });
+  }
+
+  /** A connection's events are handled in order: the next waits for a returned promise. */
+  on<Type extends ClientEvent['type']>(type: Type, handler: Handler<ClientEventOf<Type>>): void {
+    this.handlers.set(type, handler as Handler<ClientEvent>);
+  }
+
+  send(
+    userIds: readonly string[],
+    event: ServerEvent,
+    devices: Pick<Delivery, 'only' | 'except'> = {}
+  ): void {
+    if (userIds.length > 0)
+      this.deliver([{ events: [JSON.stringify(event)], userIds, ...devices }]);
+  }
+
+  deliver(deliveries: Delivery[]): void {
+    if (deliveries.length > 0) this.deliveries.publish(deliveries);
+  }
+
+  /** Closes one session's sockets or, without `sessionId`, all of the member's. */
+  disconnect(userId: string, sessionId?: string): void {
+    this.sessionEnds.publish({ userId, sessionId });
+  }
+
+  /** Tells this process's devices to catch up from the database. */
+  resync(): void {
+    const event: ServerEvent = { type: 'resync', now: this.time() };
+    this.write({ events: [JSON.stringify(event)], userIds: [...this.byUser.keys()] });
+  }
+
+  /** The sockets that this process holds. */
+  get connections(): Connection[] {
+    return [...this.byUser.values()].flat();
+  }
+
+  attach(connection: Connection): Promise<void> {
+    const others = this.byUser.get(connection.userId) ?? [];
+    this.byUser.set(connection.userId, others.concat(connection));
+    return this.opened.run(connection);
+  }
+
+  detach(connection: Connection): Promise<void> {
+    const others = this.byUser.get(connection.userId)?.filter(other => other !== connection);
+    if (others?.length) this.byUser.set(connection.userId, others);
+    else this.byUser.delete(connection.userId);
+    return this.closed.run(connection);
+  }
+
+  dispatch(event: ClientEvent, connection: Connection): Promise<void> | void {
+    return this.handlers.get(event.type)?.(event, connection);
+  }
+
+  private write({ events, userIds, only, except }: Delivery): void {
+    let frames: Buffer | undefined;
+    for (const userId of userIds) {
+      for (const connection of this.byUser.get(userId) ?? []) {
+        if (connection.id === except || (only && connection.id !== only)) continue;
+        connection.write((frames ??= encodeFrames(events)));
+      }
+    }
+  }
+
+  private time(): string {
+    return new Date(this.clock.now()).toISOString();
+  }
+}

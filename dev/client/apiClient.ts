@@ -1,0 +1,69 @@
+import {
+  refusalSchema,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type RefusalBody,
+} from '@hereabouts/contracts';
+
+export class ApiRefusal extends Error {
+  readonly code: string;
+  readonly retryAt: string | undefined;
+
+  constructor(
+    refusal: RefusalBody,
+    readonly status?: number
+  ) {
+    super(`${refusal.code}: ${refusal.message}`);
+    this.code = refusal.code;
+    this.retryAt = refusal.retryAt;
+  }
+}
+
+interface LooseInput {
+  params?: Record<string, string | number>;
+  query?: Record<string, string | number | undefined>;
+  body?: unknown;
+}
+
+/** The public HTTP API from Node, for the demo town, tests and benchmarks. */
+export class ApiClient {
+  constructor(
+    readonly baseUrl: string,
+    readonly token?: string
+  ) {}
+
+  /** Checks the answer against its contract but hands it over untouched, extra fields and all. */
+  async call<E extends Endpoint>(
+    endpoint: E,
+    input?: EndpointInput<E>
+  ): Promise<EndpointResponse<E>> {
+    const response = await this.request(endpoint, input as LooseInput);
+    if (!response.ok) {
+      const { error } = (await response.json()) as { error: unknown };
+      throw new ApiRefusal(refusalSchema.parse(error), response.status);
+    }
+    const answer: unknown = endpoint.response && (await response.json());
+    endpoint.response?.parse(answer);
+    return answer as EndpointResponse<E>;
+  }
+
+  request(endpoint: Endpoint, input: LooseInput = {}, signal?: AbortSignal): Promise<Response> {
+    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+      encodeURIComponent(input.params?.[name] ?? '')
+    );
+    const url = new URL(this.baseUrl + path);
+    for (const [name, value] of Object.entries(input.query ?? {})) {
+      if (value !== undefined) url.searchParams.set(name, String(value));
+    }
+    return fetch(url, {
+      method: endpoint.method.toUpperCase(),
+      headers: {
+        'content-type': 'application/json',
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+      },
+      body: JSON.stringify(input.body),
+      signal,
+    });
+  }
+}

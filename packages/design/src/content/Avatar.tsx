@@ -1,0 +1,76 @@
+import { useId, type ReactElement } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { useTheme } from '../theme/ThemeProvider';
+import { useIdentityColors } from '../theme/useIdentityColors';
+import { radius, touchTarget } from '../tokens/layout';
+import { initials } from './initials';
+
+interface AvatarProps {
+  /** Chooses the gradient. */
+  seed: string;
+  name?: string;
+  uri?: string | null;
+  icon?: IconName;
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Avatar({
+  seed,
+  name = '',
+  uri,
+  icon,
+  size = touchTarget,
+  style,
+}: AvatarProps): ReactElement {
+  const { colors, drained } = useTheme();
+  const [from, to] = useIdentityColors(seed).gradient;
+  const gradientId = useId();
+  const letters = icon ? '' : initials(name);
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }, style]}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+              <Stop offset="0.1" stopColor={from} />
+              <Stop offset="0.9" stopColor={to} />
+            </LinearGradient>
+          </Defs>
+          <Circle cx={size / 2} cy={size / 2} r={size / 2} fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      {letters ? (
+        <Text
+          weight="extraBold"
+          color={colors.onAvatar}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
+          {letters}
+        </Text>
+      ) : (
+        <Icon name={icon ?? 'account'} size={Math.round(size * 0.56)} color={colors.onAvatar} />
+      )}
+      {/* The photo covers the initials, which show while it loads and if it never does. */}
+      {uri ? (
+        <View style={[StyleSheet.absoluteFill, drained && styles.drained]}>
+          <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+  drained: { filter: 'grayscale(1)' },
+});

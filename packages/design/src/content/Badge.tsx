@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { labelledAs } from '../accessibility';
+import { Text } from '../text/Text';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Tone } from '../tokens/colors';
+import { radius } from '../tokens/layout';
+
+const MOST_SHOWN = 99;
+
+interface BadgeProps {
+  count: number;
+  tone?: Tone;
+  /** What a screen reader says in place of the bare number. */
+  label?: string;
+  /** For a badge that sits on its own tone. */
+  inverted?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({
+  count,
+  tone = 'accent',
+  label,
+  inverted = false,
+  style,
+}: BadgeProps): ReactElement | null {
+  const { colors } = useTheme();
+  if (count <= 0) return null;
+  return (
+    <View
+      {...(label ? labelledAs('img', label) : null)}
+      style={[styles.badge, { backgroundColor: colors[inverted ? 'onAccent' : tone] }, style]}
+    >
+      <Text variant="meta" weight="bold" tone={inverted ? tone : 'onAccent'} align="center">
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 21, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.pill },
+});

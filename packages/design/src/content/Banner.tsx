@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { Icon, type IconName } from '../text/Icon';
+import { Subtitle } from '../text/Subtitle';
+import { Text } from '../text/Text';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Tone } from '../tokens/colors';
+import { radius, spacing, touchTarget } from '../tokens/layout';
+
+interface BannerProps {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Sits outside the pressable part, so it may be a control of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Has screen readers announce it. Leave it out for a countdown. */
+  role?: 'alert' | 'status';
+  'aria-label'?: string;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  title,
+  subtitle,
+  tone = 'accent',
+  icon,
+  leading,
+  trailing,
+  onPress,
+  role,
+  'aria-label': spokenLabel,
+  testID,
+  style,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const message = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <View style={styles.words}>
+        <Text variant="secondary" weight="bold" tone={tone} tabular>
+          {title}
+        </Text>
+        <Subtitle text={subtitle} />
+      </View>
+    </>
+  );
+  return (
+    <View
+      role={role}
+      aria-live={role && 'polite'}
+      testID={testID}
+      style={[styles.banner, { backgroundColor: colors.tint[tone] }, style]}
+    >
+      {onPress ? (
+        <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.main}>
+          {message}
+          {!trailing && <Icon name="chevron-right" size={20} tone="muted" />}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{message}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.button },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+  },
+  words: { flex: 1 },
+  trailing: { maxWidth: '45%', marginEnd: spacing.md, marginVertical: 6 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../text/Icon';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  clearLabel: string;
+}
+
+export function SearchField({ clearLabel, ...field }: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      placeholder={field.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="magnify" tone="muted" />}
+      trailing={
+        field.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            size="small"
+            tone="muted"
+            label={clearLabel}
+            onPress={() => field.onChangeText('')}
+          />
+        )
+      }
+      {...field}
+    />
+  );
+}

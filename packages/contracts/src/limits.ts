@@ -90,6 +90,9 @@ export const limits = {
     catchUpFromUnread: 3,
     catchUpConversations: 10,
     catchUpMessages: 200,
+    summaryLength: 600,
+    /** The longest that an operator may let the model take. */
+    waitMs: 5 * MINUTE_MS,
   },
   report: { noteLength: 500, evidenceMs: 30 * DAY_MS, perDay: 30 },
 } as const;

@@ -1,0 +1,80 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import type { ModelSettings } from './settings';
+
+/** Past this many waiting calls for each running one, waiting would only end in a timeout. */
+const QUEUE_PER_SLOT = 16;
+
+export interface Turn {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface Prompt<Answer> {
+  turns: Turn[];
+  /** Constrains the model's output, and validates it. */
+  answer: z.ZodType<Answer>;
+  maxTokens: number;
+  temperature: number;
+  seed?: number;
+}
+
+type Complete = <Answer>(prompt: Prompt<Answer>, signal: AbortSignal) => Promise<Answer>;
+
+const choiceSchema = z.object({ message: z.object({ content: z.string() }) });
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
+
+/** A client for `/v1/chat/completions`, as llama.cpp and Ollama serve it. */
+export function createCompletions(settings: ModelSettings): Complete {
+  const limit = pLimit(settings.AI_CONCURRENCY);
+
+  const post: Complete = async (prompt, signal) => {
+    const response = await fetch(`${settings.AI_BASE_URL}/chat/completions`, {
+      method: 'POST',
+      signal,
+      // Messages go to the address that the operator gave, and nowhere else.
+      redirect: 'error',
+      headers: {
+        'content-type': 'application/json',
+        ...(settings.AI_API_KEY && { authorization: `Bearer ${settings.AI_API_KEY}` }),
+      },
+      body: JSON.stringify({
+        model: settings.AI_MODEL,
+        messages: prompt.turns,
+        max_tokens: prompt.maxTokens,
+        temperature: prompt.temperature,
+        seed: prompt.seed,
+        response_format: {
+          type: 'json_schema',
+          json_schema: { name: 'answer', strict: true, schema: z.toJSONSchema(prompt.answer) },
+        },
+      }),
+    });
+    const body = await response.text();
+    if (!response.ok) throw new Error(`The model's server answered ${response.status}`);
+    try {
+      const { choices } = completionSchema.parse(JSON.parse(body));
+      return prompt.answer.parse(JSON.parse(choices[0].message.content));
+    } catch {
+      // A parser's error quotes what it read, and errors are logged.
+      throw new Error("The model's answer does not fit the schema");
+    }
+  };
+
+  return async (prompt, signal) => {
+    if (limit.pendingCount >= settings.AI_CONCURRENCY * QUEUE_PER_SLOT) {
+      throw new Error("The model's queue is full");
+    }
+    // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
+    const timeout = new AbortController();
+    const timer = setTimeout(
+      () => timeout.abort(new Error('The model took too long')),
+      settings.AI_TIMEOUT_MS
+    );
+    try {
+      return await limit(() => post(prompt, AbortSignal.any([signal, timeout.signal])));
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}

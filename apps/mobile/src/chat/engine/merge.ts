@@ -1,0 +1,65 @@
+import type { Message } from '@hereabouts/contracts';
+import type { History } from './state';
+
+/** Where the message with this `seq` is, or belongs. */
+function placeOf(messages: readonly Message[], seq: number): number {
+  let low = 0;
+  let high = messages.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((messages[middle]?.seq ?? seq) < seq) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function messageAt(history: History | undefined, seq?: number): Message | undefined {
+  if (!history || seq === undefined) return undefined;
+  const message = history.messages[placeOf(history.messages, seq)];
+  return message?.seq === seq ? message : undefined;
+}
+
+// Deleting a message does not revise its replies, so their copies of its text are dropped here.
+function withoutDeletedQuotes(messages: Message[], arrived: readonly Message[]): Message[] {
+  const deleted = new Set(arrived.filter(message => message.deleted).map(({ seq }) => seq));
+  if (deleted.size === 0) return messages;
+  return messages.map(message =>
+    message.quote?.sender && deleted.has(message.quote.seq)
+      ? { ...message, quote: { seq: message.quote.seq } }
+      : message
+  );
+}
+
+/** The higher revision of a message wins, so the order of arrival never matters. */
+export function mergeMessages(history: History, arrived: readonly Message[]): History {
+  const messages = history.messages.slice();
+  for (const message of arrived) {
+    if (message.seq < history.fromSeq) continue;
+    const place = placeOf(messages, message.seq);
+    const held = messages[place];
+    if (held?.id !== message.id) messages.splice(place, 0, message);
+    else if (message.rev > held.rev) messages[place] = message;
+  }
+  return { ...history, messages: withoutDeletedQuotes(messages, arrived) };
+}
+
+/** Records that all is held up to `rev`, and on through the revisions that arrived meanwhile. */
+export function syncedTo(history: History, rev: number): History {
+  const later = new Set(changedSince(history, rev).map(message => message.rev));
+  let syncedRev = Math.max(rev, history.syncedRev ?? 0);
+  while (later.has(syncedRev + 1)) syncedRev += 1;
+  return { ...history, syncedRev };
+}
+
+export function changedSince(history: History | undefined, rev: number): Message[] {
+  return history?.messages.filter(message => message.rev > rev) ?? [];
+}
+
+const KEPT_MESSAGES = 100;
+
+/** What is kept of a conversation that is not on screen. */
+export function recentPart(history: History): History {
+  const first = history.messages.at(-KEPT_MESSAGES);
+  if (!first || history.messages.length === KEPT_MESSAGES) return history;
+  return { ...history, messages: history.messages.slice(-KEPT_MESSAGES), fromSeq: first.seq };
+}

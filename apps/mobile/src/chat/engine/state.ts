@@ -1,0 +1,96 @@
+import {
+  idSchema,
+  messageSchema,
+  seqSchema,
+  type Conversation,
+  type Person,
+  type ServerEventOf,
+} from '@hereabouts/contracts';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+/** The newest stretch of a conversation. */
+export const historySchema = z.object({
+  /** Oldest first. */
+  messages: z.array(messageSchema),
+  /** Every change up to this revision is held. Null until a page has been fetched. */
+  syncedRev: seqSchema.nullable(),
+  epoch: seqSchema,
+  /** Messages before this one are not held. Zero when the stretch reaches the beginning. */
+  fromSeq: seqSchema,
+});
+export type History = z.infer<typeof historySchema>;
+
+export const draftSchema = z.object({ text: z.string(), replyToSeq: seqSchema.optional() });
+export type Draft = z.infer<typeof draftSchema>;
+
+/** A message of mine that the server has not accepted. */
+export const outgoingSchema = draftSchema.extend({
+  clientId: idSchema,
+  conversationId: idSchema,
+  queuedAt: z.number(),
+  failure: z.enum(['expired', 'faded', 'blockedByMe', 'refused']).optional(),
+});
+export type Outgoing = z.infer<typeof outgoingSchema>;
+
+/** In a crowd there is only a count. */
+export interface Typists {
+  people: Person[];
+  count: number;
+}
+
+export type GoneReason = ServerEventOf<'conversation.gone'>['reason'] | 'missing';
+
+export type ByConversation<Value> = Readonly<Record<string, Value>>;
+
+export interface ChatState {
+  /** Whether storage has been read. */
+  restored: boolean;
+  /** Whether the whole list has ever been fetched. */
+  listed: boolean;
+  listError: unknown;
+  conversations: ByConversation<Conversation>;
+  histories: ByConversation<History>;
+  historyErrors: ByConversation<unknown>;
+  outbox: readonly Outgoing[];
+  drafts: ByConversation<Draft>;
+  typing: ByConversation<Typists>;
+  gone: ByConversation<GoneReason>;
+}
+
+export type ChatStore = StoreApi<ChatState>;
+
+export const emptyState: ChatState = {
+  restored: false,
+  listed: false,
+  listError: undefined,
+  conversations: {},
+  histories: {},
+  historyErrors: {},
+  outbox: [],
+  drafts: {},
+  typing: {},
+  gone: {},
+};
+
+type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'gone';
+
+/** Sets one conversation's entry in a table, or removes it. */
+export function put<Name extends Table>(
+  store: ChatStore,
+  table: Name,
+  id: string,
+  value: ChatState[Name][string] | undefined
+): void {
+  if (store.getState()[table][id] === value) return;
+  const entries: Record<string, unknown> = { ...store.getState()[table], [id]: value };
+  if (value === undefined) Reflect.deleteProperty(entries, id);
+  store.setState({ [table]: entries });
+}
+
+export function latestFirst(conversations: ByConversation<Conversation>): Conversation[] {
+  return Object.values(conversations)
+    .map(conversation => ({ conversation, at: Date.parse(conversation.lastMessageAt) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ conversation }) => conversation);
+}

@@ -18,9 +18,15 @@ export interface Histories {
   receive: (conversation: Conversation, message: Message) => void;
   /** Keeps all loaded messages in memory until the result is called. */
   hold: (id: string) => () => void;
+  /** Whether it is on screen or cached. */
+  isKept: (id: string) => boolean;
 }
 
-export function createHistories(store: ChatStore, api: Pick<Api, 'call'>): Histories {
+export function createHistories(
+  store: ChatStore,
+  api: Pick<Api, 'call'>,
+  onFetched: (messages: readonly Message[]) => void
+): Histories {
   const held: string[] = [];
 
   const historyOf = (id: string): History | undefined => store.getState().histories[id];
@@ -52,6 +58,7 @@ export function createHistories(store: ChatStore, api: Pick<Api, 'call'>): Histo
     }
     const meanwhile = changedSince(historyOf(id), fresh.syncedRev);
     save(id, syncedTo(mergeMessages(fresh, meanwhile), fresh.syncedRev));
+    onFetched(fresh.messages);
   }
 
   /** What was cached may show someone who is now blocked, or a name that is now withdrawn. */
@@ -72,6 +79,7 @@ export function createHistories(store: ChatStore, api: Pick<Api, 'call'>): Histo
     if (!history || history.syncedRev === null) return;
     if (changes.epoch !== history.epoch) return replaceOutdated(id, history);
     save(id, syncedTo(mergeMessages(history, changes.items), changes.rev));
+    onFetched(changes.items);
     if (changes.hasMore) await catchUp(id, changes.rev);
   }
 
@@ -112,6 +120,7 @@ export function createHistories(store: ChatStore, api: Pick<Api, 'call'>): Histo
   return {
     sync,
     loadOlder,
+    isKept: id => held.includes(id) || historyOf(id) !== undefined,
     async reach(id, seq) {
       await sync(id);
       for (let pages = 0; pages < MOST_PAGES; pages += 1) {

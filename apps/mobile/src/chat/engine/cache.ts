@@ -1,0 +1,133 @@
+import { conversationSchema, SECOND_MS } from '@hereabouts/contracts';
+import { z } from 'zod';
+import type { Timers } from '../../api/clock';
+import { parseJson } from '../../api/parseJson';
+import type { DeviceStorage } from '../../native/device';
+import { recentPart } from './merge';
+import { coalesce, throttle } from './pacing';
+import {
+  draftSchema,
+  historySchema,
+  latestFirst,
+  outgoingSchema,
+  type ChatState,
+  type ChatStore,
+} from './state';
+
+const PREFIX = 'chat.v1.';
+const OUTBOX = `${PREFIX}outbox`;
+const DRAFTS = `${PREFIX}drafts`;
+const CONVERSATIONS = `${PREFIX}conversations`;
+const HISTORY = `${PREFIX}history.`;
+
+const STORED_CONVERSATIONS = 500;
+const STORED_HISTORIES = 30;
+const WRITE_EVERY_MS = SECOND_MS;
+
+export interface Cache {
+  /** What an earlier run stored. Whatever cannot be read is left out. */
+  read: () => Promise<Partial<ChatState>>;
+  /** Makes storage follow the state, erasures included, until the result is called. */
+  follow: () => () => void;
+  /** Writes what has changed, now. Never rejects. */
+  flush: () => Promise<void>;
+}
+
+interface CacheOptions {
+  store: ChatStore;
+  clock: Timers;
+  storage: DeviceStorage;
+  onOutboxNotStored: () => void;
+}
+
+/** `source` is compared to see whether the key needs writing; only then is `value` built. */
+interface Entry {
+  source: unknown;
+  value: () => unknown;
+}
+
+function entriesOf({ conversations, histories, outbox, drafts }: ChatState): Map<string, Entry> {
+  const latest = latestFirst(conversations).slice(0, STORED_CONVERSATIONS);
+  const historyEntries = latest.flatMap(({ id, epoch }): [string, Entry][] => {
+    const history = histories[id];
+    if (!history || history.epoch < epoch) return [];
+    return [[HISTORY + id, { source: history, value: () => recentPart(history) }]];
+  });
+  // The outbox goes first: a draft must not be cleared before its text is safe there.
+  return new Map<string, Entry>([
+    [OUTBOX, { source: outbox, value: () => outbox }],
+    [DRAFTS, { source: drafts, value: () => drafts }],
+    [CONVERSATIONS, { source: conversations, value: () => latest }],
+    ...historyEntries.slice(0, STORED_HISTORIES),
+  ]);
+}
+
+export function createCache({ store, clock, storage, onOutboxNotStored }: CacheOptions): Cache {
+  const written = new Map<string, unknown>();
+  let following = false;
+
+  async function readKey<Schema extends z.ZodType>(
+    key: string,
+    schema: Schema
+  ): Promise<z.output<Schema> | undefined> {
+    const value = parseJson((await storage.get(key).catch(() => null)) ?? '', schema);
+    written.set(key, value);
+    return value;
+  }
+
+  async function read(): Promise<Partial<ChatState>> {
+    const [outbox = [], drafts = {}, list = [], keys] = await Promise.all([
+      readKey(OUTBOX, z.array(outgoingSchema)),
+      readKey(DRAFTS, z.record(z.string(), draftSchema)),
+      readKey(CONVERSATIONS, z.array(conversationSchema)),
+      storage.keys().catch(() => []),
+    ]);
+    const conversations = Object.fromEntries(list.map(item => [item.id, item]));
+    const histories = await Promise.all(
+      keys
+        .filter(key => key.startsWith(HISTORY))
+        .map(async key => {
+          const id = key.slice(HISTORY.length);
+          const history = await readKey(key, historySchema);
+          return history && conversations[id] ? [[id, history] as const] : [];
+        })
+    );
+    return { outbox, drafts, conversations, histories: Object.fromEntries(histories.flat()) };
+  }
+
+  async function write(key: string, entry: Entry | undefined): Promise<void> {
+    if (!entry) {
+      await storage.remove(key);
+      written.delete(key);
+    } else if (written.get(key) !== entry.source) {
+      await storage.set(key, JSON.stringify(entry.value()));
+      written.set(key, entry.source);
+    }
+  }
+
+  const flush = coalesce(async () => {
+    const entries = entriesOf(store.getState());
+    for (const key of new Set([...entries.keys(), ...written.keys()])) {
+      // Signing out wipes storage, and nothing may be written after that.
+      if (!following) return;
+      // A key that could not be written is tried again with the next flush.
+      await write(key, entries.get(key)).catch(() => {
+        if (key === OUTBOX) onOutboxNotStored();
+      });
+    }
+  });
+
+  return {
+    read,
+    flush,
+    follow() {
+      following = true;
+      const flushSoon = throttle(clock, WRITE_EVERY_MS, () => void flush());
+      const unsubscribe = store.subscribe(() => flushSoon());
+      return () => {
+        following = false;
+        unsubscribe();
+      };
+    },
+  };
+}

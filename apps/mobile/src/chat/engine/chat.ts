@@ -1,0 +1,109 @@
+import type { Message } from '@hereabouts/contracts';
+import { createStore } from 'zustand/vanilla';
+import type { Api } from '../../api/client';
+import type { Clock } from '../../api/clock';
+import { createSignal, type Unsubscribe } from '../../api/signal';
+import type { Socket } from '../../api/socket';
+import type { DeviceStorage } from '../../native/device';
+import { createCache } from './cache';
+import type { Conversations } from './conversations';
+import { createDeadlines } from './deadlines';
+import type { Histories } from './histories';
+import { createOutbox, type Outbox } from './outbox';
+import { emptyState, put, type ChatStore, type Draft } from './state';
+import { createSync, type ChatSignals } from './sync';
+import { createTyping } from './typing';
+import { createView } from './view';
+
+export interface ChatDependencies {
+  api: Pick<Api, 'call'>;
+  socket: Socket;
+  clock: Clock;
+  storage: DeviceStorage;
+  /** Queued messages are still sent, but would not outlast a restart. */
+  onOutboxNotStored: () => void;
+}
+
+export interface Chat extends Omit<Conversations, 'update'> {
+  /** The state that screens draw. */
+  view: ChatStore;
+  events: ChatSignals;
+  histories: Pick<Histories, 'sync' | 'loadOlder' | 'reach' | 'hold'>;
+  outbox: Pick<Outbox, 'send' | 'retry' | 'remove'>;
+  receive: (message: Message) => void;
+  markRead: (id: string, seq: number) => void;
+  announceTyping: (id: string) => void;
+  saveDraft: (id: string, draft: Draft) => void;
+  /** For when the app leaves or regains the screen, since it may be killed or have been frozen. */
+  checkpoint: () => void;
+  /** Restores what is stored and keeps in step with the server, until the result is called. */
+  start: () => () => void;
+}
+
+export function createChat(dependencies: ChatDependencies): Chat {
+  const { socket, clock } = dependencies;
+  const store = createStore(() => emptyState);
+  const view = createView(store, clock);
+  const events: ChatSignals = {
+    message: createSignal(),
+    sent: createSignal(),
+    erased: createSignal(),
+  };
+  const cache = createCache({ ...dependencies, store });
+  const outbox = createOutbox({ store, clock, socket, persist: cache.flush });
+  const sync = createSync({ ...dependencies, store, outbox, events });
+  const { conversations } = sync;
+  const deadlines = createDeadlines({ store, clock, conversations, outbox });
+  const typing = createTyping(store, clock, socket);
+
+  const listen = (): Unsubscribe[] => [
+    cache.follow(),
+    events.erased.subscribe(() => void cache.flush()),
+    events.message.subscribe(({ message }) =>
+      typing.finish(message.conversationId, message.sender)
+    ),
+    socket.on('typing', typing.hear),
+    socket.onResync(outbox.resume),
+    clock.onJump(deadlines.check),
+    view.subscribe(deadlines.check),
+    ...sync.listen(),
+    deadlines.stop,
+    outbox.stop,
+  ];
+
+  function start(): () => void {
+    let stopped = false;
+    let subscriptions: Unsubscribe[] = [];
+    void cache.read().then(stored => {
+      if (stopped) return;
+      store.setState({ ...stored, restored: true });
+      subscriptions = listen();
+      deadlines.check();
+      outbox.drain();
+    });
+    return () => {
+      stopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
+  }
+
+  return {
+    ...conversations,
+    view,
+    events,
+    outbox,
+    start,
+    histories: sync.histories,
+    receive: sync.receive,
+    markRead: sync.markRead,
+    announceTyping: typing.announce,
+    saveDraft(id, draft) {
+      const isBlank = draft.text === '' && draft.replyToSeq === undefined;
+      if (store.getState().conversations[id]) put(store, 'drafts', id, isBlank ? undefined : draft);
+    },
+    checkpoint() {
+      deadlines.check();
+      void cache.flush();
+    },
+  };
+}

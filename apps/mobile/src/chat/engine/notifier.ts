@@ -1,0 +1,73 @@
+import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
+import type { Timers } from '../../api/clock';
+import type { Unsubscribe } from '../../api/signal';
+import type { DeviceNotifications } from '../../native/device';
+import type { Chat } from './chat';
+import { throttle } from './pacing';
+import { isUnread } from './summary';
+
+/** A busy conversation alerts at most this often, with its latest message. */
+const ALERT_EVERY_MS = 2 * SECOND_MS;
+/** Older notifications of a conversation are replaced, since the system caps an app's total. */
+const SHOWN_PER_CONVERSATION = 5;
+
+interface NotifierOptions {
+  chat: Pick<Chat, 'view' | 'events'>;
+  clock: Timers;
+  notifications: Pick<DeviceNotifications, 'show' | 'cancelGroup'>;
+  /** False while notifications are switched off, or this conversation is being looked at. */
+  isWanted: (conversationId: string) => boolean;
+  describe: (conversation: Conversation, message: Message) => { title: string; body: string };
+}
+
+// Not the bare id: reading a pulse must leave the warning scheduled for it in place.
+const groupOf = (conversationId: string): string => `messages:${conversationId}`;
+
+export function startNotifier(options: NotifierOptions): Unsubscribe {
+  const { chat, notifications } = options;
+  const due = new Map<string, { conversation: Conversation; message: Message }>();
+
+  const deservesAlert = (conversation: Conversation, message: Message): boolean =>
+    !conversation.muted &&
+    isUnread(message, conversation.lastReadSeq) &&
+    options.isWanted(conversation.id);
+
+  const alert = throttle(options.clock, ALERT_EVERY_MS, (conversationId: string) => {
+    const next = due.get(conversationId);
+    due.delete(conversationId);
+    if (!next) return;
+    void notifications.show({
+      ...options.describe(next.conversation, next.message),
+      id: `${groupOf(conversationId)}:${next.message.seq % SHOWN_PER_CONVERSATION}`,
+      channel: 'messages',
+      group: groupOf(conversationId),
+      data: { conversationId },
+    });
+  });
+
+  function clear(conversationId: string): void {
+    due.delete(conversationId);
+    void notifications.cancelGroup(groupOf(conversationId));
+  }
+
+  const subscriptions = [
+    chat.events.message.subscribe(({ conversation, message }) => {
+      if (!deservesAlert(conversation, message)) return;
+      due.set(conversation.id, { conversation, message });
+      alert(conversation.id);
+    }),
+    chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
+    // A badge that falls means read here or elsewhere, deleted, or from someone now blocked.
+    chat.view.subscribe(({ conversations }, previous) => {
+      if (conversations === previous.conversations) return;
+      for (const { id, unreadCount } of Object.values(conversations)) {
+        if (unreadCount < (previous.conversations[id]?.unreadCount ?? 0)) clear(id);
+      }
+    }),
+  ];
+
+  return () => {
+    due.clear();
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}

@@ -1,0 +1,166 @@
+import {
+  limits,
+  SECOND_MS,
+  type Conversation,
+  type Lifetime,
+  type Message,
+} from '@hereabouts/contracts';
+import type { Api } from '../../api/client';
+import type { Timers } from '../../api/clock';
+import type { Signal, Unsubscribe } from '../../api/signal';
+import type { Socket } from '../../api/socket';
+import { createConversations, type Conversations } from './conversations';
+import { createHistories, type Histories } from './histories';
+import type { Outbox } from './outbox';
+import { throttle } from './pacing';
+import { latestFirst, type ChatStore } from './state';
+import { withLifetime, withMessage, withRead } from './summary';
+
+/** Hidden messages leave gaps all the time, so a gap is looked into at most this often. */
+const GAP_CHECK_MS = 3 * SECOND_MS;
+const READ_REPORT_MS = SECOND_MS;
+/** So many of the latest conversations are fetched unopened, to be readable without signal. */
+const PREFETCHED = 10;
+
+export interface ChatEvents {
+  /** Each message that arrives live. */
+  message: { conversation: Conversation; message: Message };
+  /** The server accepted a message sent from this phone. */
+  sent: { conversationId: string; message: Message; gainedMs: number };
+  /** Nothing of this conversation may stay on the phone. */
+  erased: { conversationId: string };
+}
+
+export type ChatSignals = { [Name in keyof ChatEvents]: Signal<ChatEvents[Name]> };
+
+export interface Sync {
+  conversations: Conversations;
+  histories: Histories;
+  receive: (message: Message, lifetime?: Lifetime) => void;
+  markRead: (id: string, seq: number) => void;
+  listen: () => Unsubscribe[];
+}
+
+interface SyncOptions {
+  store: ChatStore;
+  api: Pick<Api, 'call'>;
+  socket: Socket;
+  clock: Timers;
+  outbox: Outbox;
+  events: ChatSignals;
+}
+
+/** The socket is a hint and the server's answers are the truth: any doubt leads to a fetch. */
+export function createSync({ store, api, socket, clock, outbox, events }: SyncOptions): Sync {
+  const histories = createHistories(store, api, settleOutbox);
+  const conversations = createConversations({
+    store,
+    api,
+    onFetched,
+    onErased: conversationId => events.erased.emit({ conversationId }),
+  });
+
+  const conversationOf = (id: string): Conversation | undefined =>
+    store.getState().conversations[id];
+
+  const refreshSoon = throttle(clock, GAP_CHECK_MS, (id: string) => void conversations.refresh(id));
+
+  const reportRead = throttle(clock, READ_REPORT_MS, (conversationId: string) => {
+    const seq = conversationOf(conversationId)?.lastReadSeq;
+    if (seq) socket.send({ type: 'read', conversationId, seq });
+  });
+
+  function settleOutbox(accepted: readonly Message[]): void {
+    for (const { clientId } of accepted) if (clientId) outbox.remove(clientId);
+  }
+
+  function onFetched(fetched: Conversation[]): void {
+    const state = store.getState();
+    const prefetched = latestFirst(state.conversations).slice(0, PREFETCHED);
+    for (const { id, lastReadSeq } of fetched) {
+      const held = conversationOf(id);
+      if (!held) continue;
+      // Read while offline, or the report was lost.
+      if (held.lastReadSeq > lastReadSeq) reportRead(id);
+      if (histories.isKept(id) || prefetched.includes(held)) void histories.sync(id);
+    }
+  }
+
+  function receive(message: Message, lifetime?: Lifetime): void {
+    const id = message.conversationId;
+    const before = conversationOf(id);
+    settleOutbox([message]);
+    if (!before) return refreshSoon(id);
+    histories.receive(before, message);
+    conversations.update(id, held => withLifetime(withMessage(held, message), lifetime));
+
+    const syncedRev = store.getState().histories[id]?.syncedRev ?? 0;
+    const unreadWasDeleted = message.deleted && message.seq > before.lastReadSeq;
+    if (syncedRev < message.rev || unreadWasDeleted) refreshSoon(id);
+  }
+
+  async function receiveNew(message: Message, lifetime?: Lifetime): Promise<void> {
+    const id = message.conversationId;
+    if (!conversationOf(id)) await conversations.refresh(id);
+    receive(message, lifetime);
+    const conversation = conversationOf(id);
+    if (conversation) events.message.emit({ conversation, message });
+  }
+
+  function moveReadPosition(id: string, seq: number): void {
+    conversations.update(id, held => withRead(held, seq, store.getState().histories[id]));
+  }
+
+  function refreshRegularly(): Unsubscribe {
+    let cancel: Unsubscribe;
+    const refresh = (): void => {
+      cancel = clock.after(limits.conversation.listRefreshMs, refresh);
+      void conversations.refreshAll();
+    };
+    refresh();
+    return () => cancel();
+  }
+
+  const listen = (): Unsubscribe[] => [
+    refreshRegularly(),
+    socket.onResync(() => void conversations.refreshAll()),
+    socket.on('message.new', ({ message, lifetime }) => void receiveNew(message, lifetime)),
+    socket.on('message.updated', ({ message }) => receive(message)),
+    socket.on('message.status', status => {
+      if (status.status === 'sent') {
+        const { message, lifetime, gainedMs = 0 } = status;
+        receive(message, lifetime);
+        return events.sent.emit({ conversationId: message.conversationId, message, gainedMs });
+      }
+      outbox.refuse(status.clientId, status.error);
+      // The refusal may be the first news that it faded, or that I was removed.
+      const refused = store.getState().outbox.find(({ clientId }) => clientId === status.clientId);
+      if (refused?.failure) refreshSoon(refused.conversationId);
+    }),
+    socket.on('read', ({ conversationId, seq, mine }) => {
+      if (mine) return moveReadPosition(conversationId, seq);
+      conversations.update(conversationId, held =>
+        seq > held.othersReadSeq ? { ...held, othersReadSeq: seq } : held
+      );
+    }),
+    socket.on('conversation.changed', event => void conversations.refresh(event.conversationId)),
+    socket.on('conversation.gone', event =>
+      conversations.erase(event.conversationId, event.reason)
+    ),
+    socket.on('pulse.faded', ({ conversationId, lifetime }) =>
+      conversations.update(conversationId, held => withLifetime(held, lifetime))
+    ),
+  ];
+
+  return {
+    conversations,
+    histories,
+    receive,
+    listen,
+    markRead(id, seq) {
+      if (seq <= (conversationOf(id)?.lastReadSeq ?? seq)) return;
+      moveReadPosition(id, seq);
+      reportRead(id);
+    },
+  };
+}

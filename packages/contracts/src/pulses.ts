@@ -1,6 +1,129 @@
-import type { ErrorTable } from './common';
+import { z } from 'zod';
+import { idParams, idSchema, numberParam, pageOf, timeSchema, type ErrorTable } from './common';
 import type { EndpointTable } from './endpoint';
+import { lifetimeSchema } from './fading';
+import { positionSchema } from './geo';
+import { limits } from './limits';
+import { lineSchema, textSchema } from './text';
 
-export const pulseEndpoints = {} as const satisfies EndpointTable;
+const radiusSchema = z.literal(limits.pulse.radiiM);
+const lifetimeHoursSchema = z.literal(limits.pulse.lifetimesH);
 
-export const pulseErrors = {} as const satisfies ErrorTable;
+/** The same for every viewer: it tells neither where the pulse is nor who started it. */
+const pulseSchema = z
+  .object({
+    id: idSchema,
+    /** Equal to `id`. */
+    conversationId: idSchema,
+    title: z.string(),
+    description: z.string().nullable(),
+    radiusM: radiusSchema,
+    /** The lifetime chosen at the start. */
+    lifetimeH: lifetimeHoursSchema,
+    participantCount: z.int(),
+    createdAt: timeSchema,
+    ...lifetimeSchema.shape,
+  })
+  .meta({ id: 'Pulse' });
+export type Pulse = z.infer<typeof pulseSchema>;
+
+const nearbyPulseSchema = pulseSchema
+  .extend({
+    /** Rounded to the nearest 50 m. */
+    distanceM: z.int(),
+  })
+  .meta({ id: 'NearbyPulse' });
+export type NearbyPulse = z.infer<typeof nearbyPulseSchema>;
+
+/** What a member chooses in the composer. */
+export const pulseDraftSchema = z.object({
+  title: lineSchema(limits.pulse.minTitleLength, limits.pulse.titleLength),
+  description: textSchema(0, limits.pulse.descriptionLength).nullish(),
+  radiusM: radiusSchema,
+  lifetimeH: lifetimeHoursSchema,
+});
+export type PulseDraft = z.infer<typeof pulseDraftSchema>;
+
+const nearbyQuerySchema = z.object({
+  lat: numberParam(positionSchema.shape.lat),
+  lng: numberParam(positionSchema.shape.lng),
+  /** Words that the title must hold, whatever their case, accents and order. */
+  q: lineSchema(0, limits.search.queryLength).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,4}_\d{1,15}_[0-9a-f-]{36}$/)
+    .optional(),
+});
+export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
+
+const pulseActivitySchema = z
+  .object({
+    /** Every text and poll that was accepted, including those deleted since. */
+    messageCount: z.int(),
+    bucketMs: z.int(),
+    /** Messages in each `bucketMs` from the start until now, or until it faded. */
+    buckets: z.array(z.int()),
+  })
+  .meta({ id: 'PulseActivity' });
+export type PulseActivity = z.infer<typeof pulseActivitySchema>;
+
+export const pulseEndpoints = {
+  create: {
+    method: 'post',
+    path: '/pulses',
+    summary: 'Start a pulse where I am; sent again with the same clientId, it starts only one',
+    body: pulseDraftSchema.extend({ ...positionSchema.shape, clientId: idSchema.optional() }),
+    response: pulseSchema,
+  },
+  nearby: {
+    method: 'get',
+    path: '/pulses/nearby',
+    summary: 'A page of the active pulses that reach me, nearest first, then by latest activity',
+    query: nearbyQuerySchema,
+    response: pageOf(nearbyPulseSchema),
+  },
+  mine: {
+    method: 'get',
+    path: '/pulses/mine',
+    summary: 'The active pulses that I started, oldest first',
+    response: pageOf(pulseSchema),
+  },
+  get: {
+    method: 'get',
+    path: '/pulses/:id',
+    summary: 'A pulse, until it is deleted',
+    params: idParams,
+    response: pulseSchema,
+  },
+  join: {
+    method: 'post',
+    path: '/pulses/:id/join',
+    summary: 'Join a pulse from inside its radius',
+    params: idParams,
+    body: positionSchema,
+    response: pulseSchema,
+  },
+  end: {
+    method: 'post',
+    path: '/pulses/:id/end',
+    summary: 'As its creator, end a pulse early',
+    params: idParams,
+    response: pulseSchema,
+  },
+  activity: {
+    method: 'get',
+    path: '/pulses/:id/activity',
+    summary: 'As a participant, how many messages a pulse has had over time',
+    params: idParams,
+    response: pulseActivitySchema,
+  },
+} as const satisfies EndpointTable;
+
+export const pulseErrors = {
+  pulse_limit: {
+    status: 409,
+    message: `You already have ${limits.pulse.activePerOwner} active pulses.`,
+  },
+  out_of_range: { status: 403, message: 'You are too far away to join this pulse.' },
+  location_sharing_off: { status: 403, message: 'Location sharing is switched off.' },
+} as const satisfies ErrorTable;

@@ -1,18 +1,22 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { CodeSettings } from './auth/codes';
 import { authEntities } from './auth/entities';
+import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
-import type { SmsSender } from './auth/smsSender';
 import { Database } from './db/database';
 import { Router } from './http/router';
 import { installServiceRoutes } from './http/serviceRoutes';
+import { AccountHooks } from './people/accountHooks';
 import { peopleEntities } from './people/entities';
+import { installPeople } from './people/installPeople';
 import type { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import { Deadlines } from './platform/deadlines';
 import type { Logger } from './platform/log';
 import type { Platform } from './platform/platform';
+import { Quotas, QuotaUsage } from './platform/quotas';
 import { Gateway } from './realtime/gateway';
 import { Sockets } from './realtime/sockets';
 
@@ -20,14 +24,11 @@ import { Sockets } from './realtime/sockets';
 const ACCEPT_BACKLOG = 4096;
 
 /** All that touches the outside world is handed in. */
-export interface AppDependencies {
+export interface AppDependencies extends CodeSettings {
   db: Database;
   clock: Clock;
   bus: Bus;
   log: Logger;
-  sms: SmsSender;
-  /** Keys the hashes of codes and suspended numbers. */
-  secret: string;
   operatorContact: string;
 }
 
@@ -40,7 +41,7 @@ export interface App {
 }
 
 export function connectDatabase(url: string): Promise<Database> {
-  return Database.connect(url, [...peopleEntities, ...authEntities]);
+  return Database.connect(url, [QuotaUsage, ...peopleEntities, ...authEntities]);
 }
 
 export function createApp(dependencies: AppDependencies): App {
@@ -49,9 +50,13 @@ export function createApp(dependencies: AppDependencies): App {
   const http = new Router(sessions.authenticate, clock, log);
   const sockets = new Sockets(bus, clock);
   const deadlines = new Deadlines(clock, log);
-  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines };
+  const quotas = new Quotas(db, clock, deadlines);
+  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas };
+  const accountHooks = new AccountHooks();
 
   installServiceRoutes(platform, { aiAvailable: false, operatorContact });
+  installPeople(platform, accountHooks);
+  installAuth(platform, dependencies);
 
   const gateway = new Gateway(sockets, sessions.authenticate, log);
   const server = createServer(http.listener);

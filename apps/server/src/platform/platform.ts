@@ -5,6 +5,7 @@ import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Deadlines } from './deadlines';
 import type { Logger } from './log';
+import type { Quotas } from './quotas';
 
 /** What every feature is built on. */
 export interface Platform {
@@ -15,4 +16,5 @@ export interface Platform {
   http: Router;
   sockets: Sockets;
   deadlines: Deadlines;
+  quotas: Quotas;
 }

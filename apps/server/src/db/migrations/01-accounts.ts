@@ -28,6 +28,26 @@ export class AccountsMigration extends TablesMigration {
       createdAt ${TIME} NOT NULL,
       UNIQUE KEY sessions_tokenHash (tokenHash),
       ${cascade('Session', 'userId', 'users')}`,
+    sign_ins: `
+      phoneKey CHAR(64) ${ASCII} NOT NULL PRIMARY KEY,
+      codeHash CHAR(64) ${ASCII} NULL,
+      sentAt ${TIME} NULL,
+      wrongTries INT NOT NULL,
+      lockedUntil ${TIME} NULL,
+      forgetAt ${TIME} NOT NULL,
+      KEY sign_ins_forgetAt (forgetAt)`,
+    suspensions: `
+      phoneKey CHAR(64) ${ASCII} NOT NULL PRIMARY KEY,
+      userId ${ID} NOT NULL,
+      createdAt ${TIME} NOT NULL,
+      ${cascade('Suspension', 'userId', 'users')}`,
+    quotas: `
+      name CHAR(32) ${ASCII} NOT NULL,
+      subject CHAR(64) ${ASCII} NOT NULL,
+      uses TEXT NOT NULL,
+      emptyAt ${TIME} NOT NULL,
+      PRIMARY KEY (name, subject),
+      KEY quotas_emptyAt (emptyAt)`,
     contacts: `
       ownerId ${ID} NOT NULL,
       contactUserId ${ID} NOT NULL,

@@ -1,0 +1,130 @@
+import { randomInt } from 'node:crypto';
+import { DAY_MS, limits, MINUTE_MS } from '@hereabouts/contracts';
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
+import type { Tx } from '../db/database';
+import { deleteDue } from '../platform/deleteDue';
+import type { Platform } from '../platform/platform';
+import type { Quota } from '../platform/quotas';
+import { Refusal } from '../platform/refusal';
+import { SignIn } from './entities';
+import { keyedHash } from './keyedHash';
+import type { SmsSender } from './smsSender';
+
+const DEFAULT_SMS_PER_DAY = 20_000;
+
+export interface CodeSettings {
+  sms: SmsSender;
+  /** Keys the hashes of codes and numbers. */
+  secret: string;
+  /** Bounds the SMS bill. */
+  smsPerDay?: number;
+  /** ISO codes of the only countries that are sent codes. */
+  smsCountries?: string[];
+}
+
+/** One-time codes, which prove that somebody holds a number. */
+export class Codes {
+  private readonly perNumber: Quota;
+  private readonly overall: Quota;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly settings: CodeSettings
+  ) {
+    const { db, deadlines, quotas } = platform;
+    const { smsPerDay = DEFAULT_SMS_PER_DAY } = settings;
+    const daily = { windowMs: DAY_MS, refusal: 'code_daily_limit' } as const;
+    this.perNumber = quotas.define({ name: 'codes', limit: limits.code.perNumberPerDay, ...daily });
+    this.overall = quotas.define({ name: 'sms', limit: smsPerDay, ...daily });
+    deadlines.add('sign-ins', deleteDue(db, SignIn, 'forgetAt'), MINUTE_MS);
+  }
+
+  /** Resolves to the time from which another code may be asked for. */
+  async send(phone: string): Promise<number> {
+    const { db, clock, log } = this.platform;
+    if (!this.serves(phone)) throw new Refusal('country_not_served');
+    const code = String(randomInt(10 ** limits.code.digits)).padStart(limits.code.digits, '0');
+    const codeHash = this.hash(phone + code);
+    const now = clock.now();
+
+    // Recorded before it is sent, so that requests made at once send one SMS between them.
+    const { before, uses } = await db.transact(async tx => {
+      const before = await this.lock(tx, phone);
+      const retryAt = (before.sentAt?.getTime() ?? 0) + limits.code.resendMs;
+      if (now < retryAt) throw new Refusal('code_too_soon', { retryAt });
+      await tx.manager.update(SignIn, before.phoneKey, { codeHash, sentAt: new Date(now) });
+      const own = await this.perNumber.take(tx, before.phoneKey);
+      return { before, uses: [own, await this.overall.take(tx, 'all')] };
+    });
+
+    try {
+      await this.settings.sms.sendCode(phone, code);
+      return now + limits.code.resendMs;
+    } catch (error) {
+      log.warn({ err: error }, 'SMS not sent');
+      await db.transact(async tx => {
+        const earlierCode = { codeHash: before.codeHash, sentAt: before.sentAt };
+        await tx.manager.update(SignIn, { phoneKey: before.phoneKey, codeHash }, earlierCode);
+        for (const use of uses) await use.refund(tx);
+      });
+      throw new Refusal('sms_failed');
+    }
+  }
+
+  /** Uses the code up and runs `admit`, in one transaction. */
+  async redeem<Result>(
+    phone: string,
+    code: string,
+    admit: (tx: Tx) => Promise<Result>
+  ): Promise<Result> {
+    const { db, clock } = this.platform;
+    // A wrong code is returned rather than thrown, which would roll its count back.
+    const outcome = await db.transact(async tx => {
+      const signIn = await this.lock(tx, phone);
+      if (!signIn.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
+        throw new Refusal('code_expired');
+      }
+      if (signIn.codeHash !== this.hash(phone + code)) return this.countWrong(tx, signIn);
+      await tx.manager.delete(SignIn, signIn.phoneKey);
+      return admit(tx);
+    });
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  }
+
+  private async countWrong({ manager }: Tx, { phoneKey, wrongTries }: SignIn): Promise<Refusal> {
+    if (wrongTries + 1 < limits.code.wrongTries) {
+      await manager.update(SignIn, phoneKey, { wrongTries: wrongTries + 1 });
+      return new Refusal('code_wrong');
+    }
+    const retryAt = this.platform.clock.now() + limits.code.lockMs;
+    const lockedUntil = new Date(retryAt);
+    await manager.update(SignIn, phoneKey, { lockedUntil, wrongTries: 0, codeHash: null });
+    return new Refusal('code_locked', { retryAt });
+  }
+
+  /** Makes a number's requests take turns, and refuses them during a lockout. */
+  private async lock({ manager }: Tx, phone: string): Promise<SignIn> {
+    const now = this.platform.clock.now();
+    const phoneKey = this.hash(phone);
+    const forgetAt = new Date(now + DAY_MS);
+    await manager.query(
+      `INSERT INTO sign_ins (phoneKey, wrongTries, forgetAt) VALUES (?, 0, ?)
+       ON DUPLICATE KEY UPDATE forgetAt = ?`,
+      [phoneKey, forgetAt, forgetAt]
+    );
+    const signIn = await manager.findOneByOrFail(SignIn, { phoneKey });
+    const retryAt = signIn.lockedUntil?.getTime() ?? 0;
+    if (now < retryAt) throw new Refusal('code_locked', { retryAt });
+    return signIn;
+  }
+
+  private serves(phone: string): boolean {
+    const { smsCountries } = this.settings;
+    return !smsCountries || smsCountries.includes(parsePhoneNumberWithError(phone).country ?? '');
+  }
+
+  private hash(text: string): string {
+    return keyedHash(this.settings.secret, text);
+  }
+}

@@ -1,0 +1,73 @@
+import { meSchema, type Me } from '@hereabouts/contracts';
+import { IsNull } from 'typeorm';
+import type { Tx } from '../db/database';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import type { AccountHooks } from './accountHooks';
+import { User } from './entities';
+import { avatarUrl } from './person';
+
+type Edit = (before: User, tx: Tx) => Promise<Partial<User>> | Partial<User>;
+
+function toMe(user: User): Me {
+  const createdAt = user.createdAt.toISOString();
+  return meSchema.parse({ ...user, avatarUrl: avatarUrl(user.avatarId), createdAt });
+}
+
+/** A request can overtake the deletion of its account on another device. */
+function stillThere(user: User | null): User {
+  if (!user) throw new Refusal('unauthorized');
+  return user;
+}
+
+export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
+  const where = { id, deletedAt: IsNull() };
+  return stillThere(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
+}
+
+/** The one way in which an account changes, so that its hooks and devices always hear of it. */
+export class Accounts {
+  constructor(
+    private readonly platform: Platform,
+    private readonly hooks: AccountHooks
+  ) {}
+
+  async read(id: string): Promise<Me> {
+    const { manager } = this.platform.db;
+    return toMe(stillThere(await manager.findOneBy(User, { id, deletedAt: IsNull() })));
+  }
+
+  change(userId: string, edit: Edit): Promise<Me> {
+    const { db, sockets } = this.platform;
+    return db.transact(async tx => {
+      const before = await lockAccount(tx, userId);
+      const changes = await edit(before, tx);
+      if (Object.keys(changes).length === 0) return toMe(before);
+
+      const after = { ...before, ...changes };
+      await tx.manager.update(User, userId, changes);
+      await this.hooks.changed.run({ tx, before, after });
+      const me = toMe(after);
+      tx.afterCommit(() => {
+        sockets.send([userId], { type: 'me.updated', me });
+      });
+      return me;
+    });
+  }
+
+  remove(userId: string): Promise<void> {
+    const { db, clock } = this.platform;
+    return db.transact(async tx => {
+      await lockAccount(tx, userId);
+      await tx.manager.update(User, userId, {
+        phone: null,
+        phoneHash: null,
+        displayName: null,
+        avatarId: null,
+        pulseAlias: '',
+        deletedAt: new Date(clock.now()),
+      });
+      await this.hooks.deleted.run({ tx, userId });
+    });
+  }
+}

@@ -15,7 +15,8 @@ export function withMessage(conversation: Conversation, message: Message): Conve
   const counts = message.seq > lastSeq && isUnread(message, conversation.lastReadSeq);
   return {
     ...revised,
-    lastMessage: message,
+    // A quote would outlive the deletion of what it quotes.
+    lastMessage: { ...message, quote: undefined },
     lastMessageAt: message.createdAt,
     unreadCount: conversation.unreadCount + Number(counts),
   };

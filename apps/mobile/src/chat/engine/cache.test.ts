@@ -1,0 +1,105 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
+import { describe, expect, it, vi } from 'vitest';
+import { aLifetime } from '../../../../../test/chat/builders';
+import { connectedPhone, pass, type TestPhone } from '../../../../../test/chat/testPhone';
+
+async function phoneWithPulse() {
+  const scene = await connectedPhone({
+    kind: 'pulse',
+    title: 'Secret gig',
+    lifetime: aLifetime(HOUR_MS),
+  });
+  const { server, phone, room, id } = scene;
+  server.loses = event => event.type === 'message.send';
+  room.say('Secret address');
+  phone.chat.saveDraft(id, { text: 'Secret draft', replyToSeq: 1 });
+  await phone.send(id, 'Secret reply');
+  await pass(2 * SECOND_MS);
+  return scene;
+}
+
+function expectNoTrace(phone: TestPhone, id: string) {
+  expect(JSON.stringify(phone.state)).not.toContain('Secret');
+  expect(phone.everythingStored).not.toMatch(new RegExp(`Secret|${id}`));
+}
+
+describe('the stored cache', () => {
+  it('opens offline with the list, history, draft and outbox', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    server.setReachable(false);
+    await phone.restart();
+    expect(phone.state.conversations[id]).toMatchObject({ title: 'Secret gig', unreadCount: 1 });
+    expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
+    expect(phone.state.drafts[id]).toEqual({ text: 'Secret draft', replyToSeq: 1 });
+  });
+
+  it('keeps the last 100 messages of 30 conversations', async () => {
+    const { server, phone, room, id } = await connectedPhone();
+    const { lastMessageAt } = room.facts;
+    const rooms = [room, ...Array.from({ length: 39 }, () => server.add({ lastMessageAt }))];
+    for (const each of rooms) phone.chat.histories.hold(each.id);
+    for (let n = 0; n < 300; n += 1) room.say(`Line ${n}`);
+    await pass(MINUTE_MS);
+    expect(Object.keys(phone.state.histories)).toHaveLength(40);
+    server.setReachable(false);
+    await phone.restart();
+    expect(Object.keys(phone.state.histories)).toHaveLength(30);
+    expect(phone.bubbles(id)).toEqual(room.texts.slice(-100));
+  });
+
+  it('fetches again what it cannot read, and keeps the outbox', async () => {
+    const { phone, id } = await phoneWithPulse();
+    for (const key of phone.disk.keys()) if (!key.endsWith('outbox')) phone.disk.set(key, '{"cut');
+    await phone.restart();
+    await pass();
+    expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
+  });
+
+  it('writes nothing once stopped, so that signing out leaves nothing', async () => {
+    const { phone, room, id } = await phoneWithPulse();
+    room.say('One more');
+    await pass(20);
+    phone.chat.saveDraft(id, { text: 'Unsaved' });
+    phone.kill();
+    phone.disk.clear();
+    await pass(MINUTE_MS);
+    expect(phone.everythingStored).toBe('');
+  });
+});
+
+describe('erasure', () => {
+  it('happens offline at the deletion time, and not before', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    server.setReachable(false);
+    await pass(HOUR_MS + DAY_MS - MINUTE_MS);
+    expect(phone.state.conversations[id]?.lifetime?.state).toBe('active');
+    await pass(MINUTE_MS);
+    expectNoTrace(phone, id);
+  });
+
+  it('happens on opening offline, if the time passed while the app was closed', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    server.setReachable(false);
+    phone.kill();
+    await pass(HOUR_MS + DAY_MS);
+    phone.launch();
+    const onErased = vi.fn();
+    const drawn: string[] = [];
+    phone.chat.events.erased.subscribe(onErased);
+    phone.chat.view.subscribe(({ conversations }) => drawn.push(...Object.keys(conversations)));
+    await pass(0);
+    expectNoTrace(phone, id);
+    expect(drawn).toEqual([]);
+    expect(onErased.mock.calls).toEqual([[{ conversationId: id }]]);
+  });
+
+  it.each(['deleted', 'missing'] as const)('follows when the pulse is %s', async reason => {
+    const { server, phone, id } = await phoneWithPulse();
+    server.conversations.delete(id);
+    if (reason === 'deleted')
+      server.emit({ type: 'conversation.gone', conversationId: id, reason });
+    await pass(reason === 'deleted' ? SECOND_MS : MINUTE_MS);
+    expectNoTrace(phone, id);
+    expect(phone.state.gone[id]).toBe(reason);
+  });
+});

@@ -1,0 +1,80 @@
+import { SECOND_MS, type Conversation } from '@hereabouts/contracts';
+import { describe, expect, it, vi } from 'vitest';
+import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
+import { systemTimers } from '../../api/clock';
+import type { LocalNotification } from '../../native/device';
+import { startNotifier } from './notifier';
+
+async function notifyingPhone(fields?: Partial<Conversation>, wanted = true) {
+  const scene = await connectedPhone(fields);
+  const tray = new Map<string, LocalNotification>();
+  const show = vi.fn((shown: LocalNotification) => Promise.resolve(void tray.set(shown.id, shown)));
+  startNotifier({
+    chat: scene.phone.chat,
+    clock: systemTimers,
+    isWanted: () => wanted,
+    describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
+    notifications: {
+      show,
+      cancelGroup(group) {
+        for (const shown of tray.values()) if (shown.group === group) tray.delete(shown.id);
+        return Promise.resolve();
+      },
+    },
+  });
+  return { ...scene, show, tray: () => [...tray.values()] };
+}
+
+describe('message notifications', () => {
+  it('are grouped by conversation, also for one that is new to this phone', async () => {
+    const { server, room, id, tray } = await notifyingPhone();
+    const begun = server.add();
+    room.say('Dinner?');
+    begun.say('Hello');
+    await pass();
+    expect(tray()).toMatchObject([
+      { body: 'Dinner?', data: { conversationId: id } },
+      { body: 'Hello', data: { conversationId: begun.id } },
+    ]);
+    expect(new Set(tray().map(({ group }) => group)).size).toBe(2);
+  });
+
+  it.each([
+    ['a muted conversation', { muted: true }, true, {}],
+    ['an open conversation, or when switched off', {}, false, {}],
+    ['a silent message', {}, true, { silent: true }],
+    ['my own message from another phone', {}, true, { mine: true }],
+  ] as const)('stay silent for %s', async (_, conversation, wanted, message) => {
+    const { phone, room, id, show } = await notifyingPhone(conversation, wanted);
+    room.say('Psst', message);
+    await pass();
+    expect(phone.bubbles(id)).toEqual(['Psst']);
+    expect(show).not.toHaveBeenCalled();
+  });
+
+  it.each(['read', 'read elsewhere', 'deleted', 'erased'])('are cleared once %s', async cause => {
+    const { server, phone, room, id, tray } = await notifyingPhone();
+    const message = room.say('Dinner?');
+    await pass();
+    expect(tray()).toHaveLength(1);
+    const { seq, conversationId } = message;
+    if (cause === 'read') phone.chat.markRead(id, seq);
+    if (cause === 'read elsewhere') server.emit({ type: 'read', conversationId, seq, mine: true });
+    if (cause === 'deleted') room.change(message, { text: null, deleted: 'withdrawn' });
+    if (cause === 'erased') phone.chat.erase(id, 'deleted');
+    await pass();
+    expect(tray()).toEqual([]);
+  });
+
+  it('do not flood the phone from a busy pulse', async () => {
+    const { room, show, tray } = await notifyingPhone();
+    for (let n = 1; n <= 400; n += 1) {
+      room.say(`Line ${n}`);
+      await pass(47);
+    }
+    await pass(3 * SECOND_MS);
+    expect(show.mock.calls.length).toBeLessThanOrEqual(11);
+    expect(tray().length).toBeLessThanOrEqual(5);
+    expect(show.mock.lastCall?.[0].body).toBe('Line 400');
+  });
+});

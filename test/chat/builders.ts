@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Conversation, Lifetime, Message, Person } from '@hereabouts/contracts';
+
+export function aPerson(name: string): Person {
+  const id = randomUUID();
+  return { id, userId: id, name, kind: 'named' };
+}
+
+export const me = aPerson('Sam Rivera');
+export const peer = aPerson('Noor Haddad');
+
+export function aConversation(fields: Partial<Conversation> = {}): Conversation {
+  const now = new Date().toISOString();
+  return {
+    id: randomUUID(),
+    kind: 'direct',
+    title: null,
+    peer,
+    me,
+    role: 'member',
+    muted: false,
+    participantCount: 2,
+    createdAt: now,
+    lastMessageAt: now,
+    lastMessage: null,
+    unreadCount: 0,
+    lastReadSeq: 0,
+    othersReadSeq: 0,
+    rev: 0,
+    epoch: 0,
+    lifetime: null,
+    ...fields,
+  };
+}
+
+export function aMessage(fields: Partial<Message> & { seq: number }): Message {
+  return {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    rev: fields.seq,
+    type: 'text',
+    text: `Message ${fields.seq}`,
+    sender: fields.mine ? me : peer,
+    mine: false,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+export function aLifetime(msLeft: number): Lifetime {
+  const fadesAt = new Date(Date.now() + msLeft).toISOString();
+  const lastActivityAt = new Date().toISOString();
+  return { state: 'active', cause: 'expiry', expiresAt: fadesAt, fadesAt, lastActivityAt };
+}

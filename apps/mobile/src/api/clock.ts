@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { createSignal, type Unsubscribe } from './signal';
+import type { Unsubscribe } from '../native/device';
+import { createSignal } from './signal';
 
 export type Cancel = () => void;
 

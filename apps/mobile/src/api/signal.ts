@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from '../native/device';
 
 export interface Signal<Value = void> {
   emit: (value: Value) => void;

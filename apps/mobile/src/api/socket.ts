@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { backoffMs } from './backoff';
 import type { Cancel, Clock } from './clock';
 import { watchConnection, type Connection, type WebSocketLike } from './connection';
-import { createSignal, type Unsubscribe } from './signal';
+import type { Unsubscribe } from '../native/device';
+import { createSignal } from './signal';
 
 const SESSION_ENDED = 4401;
 

@@ -1,0 +1,53 @@
+import type { ServerEvent, ServerEventOf } from '@hereabouts/contracts';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import type { SocketStatus } from '../api/socket';
+import type { Unsubscribe } from '../native/device';
+import type { Preferences } from './preferences';
+import { useServices } from './services';
+
+export function useServerEvent<Type extends ServerEvent['type']>(
+  type: Type,
+  handler: (event: ServerEventOf<Type>) => void
+): void {
+  const { socket } = useServices();
+  const onEvent = useEffectEvent(handler);
+  useEffect(() => socket.on(type, event => onEvent(event)), [socket, type]);
+}
+
+export function useSocketStatus(): SocketStatus {
+  return useStore(useServices().socket.status);
+}
+
+function subscribeToOnline(onChange: () => void): Unsubscribe {
+  return onlineManager.subscribe(onChange);
+}
+
+/** Whether the phone has a network. The server may still be out of reach. */
+export function useOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnline, () => onlineManager.isOnline());
+}
+
+export function useForeground(): boolean {
+  return useStore(useServices().foreground);
+}
+
+export function usePreferences(): Preferences {
+  return useStore(useServices().preferences);
+}
+
+/** The server's time. It renders again when that enters a new step of `granularityMs`, or jumps. */
+export function useNow(granularityMs: number): number {
+  const { clock, ticker } = useServices();
+  useSyncExternalStore(ticker.subscribe, () => Math.floor(clock.now() / granularityMs));
+  return clock.now();
+}
+
+/** `value`, once it has stayed the same for `delayMs`. */
+export function useDebounced<Value>(value: Value, delayMs = 250): Value {
+  const { clock } = useServices();
+  const [settled, setSettled] = useState(value);
+  useEffect(() => clock.after(delayMs, () => setSettled(value)), [clock, delayMs, value]);
+  return settled;
+}

@@ -1,0 +1,40 @@
+import { SECOND_MS } from '@hereabouts/contracts';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { ApiError } from '../api/ApiError';
+import { showError } from './toast';
+
+const QUERY_RETRIES = 1;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keep the answer on the phone, for the next start. Set `gcTime: Infinity` with it. */
+      persist?: boolean;
+      /** Socket events keep it fresh, so fetch it again whenever some may have been missed. */
+      live?: boolean;
+    };
+    mutationMeta: {
+      /** The screen shows the failure itself, so no toast is raised. */
+      inlineError?: boolean;
+    };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.inlineError) showError(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: 15 * SECOND_MS,
+        retry: (failures, error) =>
+          failures < QUERY_RETRIES && error instanceof ApiError && error.transient,
+      },
+      // Offline, an action fails at once instead of happening unexpectedly much later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,103 @@
+import { meEndpoints } from '@hereabouts/contracts';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../api/client';
+import { createClock, systemTimers, type Clock } from '../api/clock';
+import type { WebSocketLike } from '../api/connection';
+import { createSocket } from '../api/socket';
+import type { Device, Unsubscribe } from '../native/device';
+import { loadPreferences } from './preferences';
+import { createQueryClient } from './queryClient';
+import { persistQueries } from './queryPersistence';
+import type { Services } from './services';
+import { createStorage, type Storage } from './storage';
+import { createTicker } from './ticker';
+import { showError } from './toast';
+
+const CLOCK_OFFSET_KEY = 'clockOffset';
+
+async function loadClock(storage: Storage): Promise<Clock> {
+  const clock = createClock(systemTimers, await storage.read(CLOCK_OFFSET_KEY, z.number()));
+  clock.onJump(offsetMs => void storage.write(CLOCK_OFFSET_KEY, offsetMs));
+  return clock;
+}
+
+function followPhoneState({ device, socket, foreground, ticker }: Services): Unsubscribe {
+  const stopWatchingNetwork = device.network.subscribe(online => {
+    onlineManager.setOnline(online);
+    socket.setOnline(online);
+  });
+  const appState = AppState.addEventListener('change', state => {
+    const inFront = state === 'active';
+    foreground.setState(inFront);
+    focusManager.setFocused(inFront);
+    if (!inFront) return;
+    socket.probe();
+    ticker.tick();
+  });
+  return () => {
+    stopWatchingNetwork();
+    appState.remove();
+  };
+}
+
+/** Builds the services of one session from what the phone has stored. Needs no network. */
+export async function startServices(device: Device, onEnded: () => void): Promise<Services> {
+  const { serverUrl } = device;
+  const storage = createStorage(device.storage);
+  const queryClient = createQueryClient();
+  const [storedToken, clock, preferences] = await Promise.all([
+    device.keychain.getToken(),
+    loadClock(storage),
+    loadPreferences(storage),
+    persistQueries(queryClient, storage),
+  ]);
+
+  const token = createStore(() => storedToken);
+  const onSessionEnded = (): void => void services.session.end().catch(showError);
+  const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded });
+  const socket = createSocket({
+    serverUrl,
+    clock,
+    openWebSocket: (url, protocols) => new WebSocket(url, protocols) as WebSocketLike,
+    onSessionEnded,
+    // If the token was the reason, this is refused too, which ends the session.
+    onFailedToOpen: () => void api.call(meEndpoints.get).catch(() => undefined),
+  });
+  socket.onResync(
+    () => void queryClient.invalidateQueries({ predicate: query => !!query.meta?.live })
+  );
+
+  async function begin(newToken: string): Promise<void> {
+    await device.keychain.setToken(newToken);
+    token.setState(newToken);
+  }
+
+  async function wipePhone(): Promise<void> {
+    stopFollowing();
+    socket.stop();
+    await Promise.all([
+      device.keychain.clearToken(),
+      storage.wipe(),
+      device.notifications.cancelAll(),
+    ]).finally(onEnded);
+  }
+
+  let ending: Promise<void> | undefined;
+  const services: Services = {
+    device,
+    api,
+    socket,
+    clock,
+    ticker: createTicker(clock),
+    storage,
+    queryClient,
+    preferences,
+    foreground: createStore(() => AppState.currentState !== 'background'),
+    session: { token, begin, end: () => (ending ??= wipePhone()) },
+  };
+  const stopFollowing = followPhoneState(services);
+  return services;
+}

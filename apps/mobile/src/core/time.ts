@@ -1,0 +1,72 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
+import { DateTime, Duration } from 'luxon';
+import { t } from '../i18n';
+
+/** An ISO 8601 time, or epoch milliseconds. */
+type Moment = string | number;
+
+function local(moment: Moment): DateTime {
+  return DateTime.fromMillis(typeof moment === 'string' ? Date.parse(moment) : moment);
+}
+
+function calendarDaysAgo(moment: Moment, now: number): number {
+  return Math.round(local(now).startOf('day').diff(local(moment).startOf('day'), 'days').days);
+}
+
+export function isSameDay(first: Moment, second: Moment): boolean {
+  return local(first).hasSame(local(second), 'day');
+}
+
+/** "21:04", or "9:04 PM" where people write that. */
+export function formatTime(moment: Moment): string {
+  return local(moment).toLocaleString(DateTime.TIME_SIMPLE);
+}
+
+/** "Today", "Yesterday", "Tomorrow", a weekday within the past week, else the date. */
+export function formatDay(moment: Moment, now: number): string {
+  const daysAgo = calendarDaysAgo(moment, now);
+  if (daysAgo === 0) return t('time.today');
+  if (daysAgo === 1) return t('time.yesterday');
+  if (daysAgo === -1) return t('time.tomorrow');
+  const date = local(moment);
+  if (daysAgo > 0 && daysAgo < 7) return date.toLocaleString({ weekday: 'long' });
+  const year = date.hasSame(local(now), 'year') ? undefined : 'numeric';
+  return date.toLocaleString({ day: 'numeric', month: 'short', year });
+}
+
+/** The time for today, else the day: the stamp on a row in a list. */
+export function formatStamp(moment: Moment, now: number): string {
+  return isSameDay(moment, now) ? formatTime(moment) : formatDay(moment, now);
+}
+
+/** "21:40" for today, else "Tomorrow, 09:15". */
+export function formatDayAndTime(moment: Moment, now: number): string {
+  const time = formatTime(moment);
+  return isSameDay(moment, now)
+    ? time
+    : t('time.dayAndTime', { day: formatDay(moment, now), time });
+}
+
+/** "45 s", "18 min", "1 h 54 min", "14 h" or "3 days". Time left never reads as none. */
+export function formatDuration(ms: number): string {
+  const seconds = Math.max(Math.ceil(ms / SECOND_MS), 0);
+  if (seconds < 60) return t('time.seconds', { seconds });
+  const total = Math.round(ms / MINUTE_MS);
+  if (total < 60) return t('time.minutes', { minutes: total });
+  const hours = Math.round(ms / HOUR_MS);
+  if (hours >= 48) return t('time.days', { days: Math.round(hours / 24) });
+  if (total >= 10 * 60 || total % 60 === 0) return t('time.hours', { hours });
+  return t('time.hoursAndMinutes', { hours: Math.floor(total / 60), minutes: total % 60 });
+}
+
+/** "0:59", "9:41" or "1:02:03", as on a stopwatch. A started second counts. */
+export function formatCountdown(ms: number): string {
+  const duration = Duration.fromObject({ seconds: Math.max(Math.ceil(ms / SECOND_MS), 0) });
+  return duration.toFormat(duration.toMillis() < HOUR_MS ? 'm:ss' : 'h:mm:ss');
+}
+
+/** "just now" or "12 min ago". */
+export function formatAgo(moment: Moment, now: number): string {
+  const age = now - local(moment).toMillis();
+  return age < MINUTE_MS ? t('time.justNow') : t('time.ago', { duration: formatDuration(age) });
+}

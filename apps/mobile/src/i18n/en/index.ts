@@ -1,0 +1,25 @@
+import type { ErrorCode } from '@hereabouts/contracts';
+import { ai } from './ai';
+import { auth } from './auth';
+import { calls } from './calls';
+import { chat } from './chat';
+import { common } from './common';
+import { meet } from './meet';
+import { people } from './people';
+import { polls } from './polls';
+import { pulses } from './pulses';
+import { settings } from './settings';
+
+const errors = {
+  ...common.errors,
+  ...auth.errors,
+  ...people.errors,
+  ...chat.errors,
+  ...pulses.errors,
+  ...meet.errors,
+  ...polls.errors,
+  ...calls.errors,
+  ...ai.errors,
+} satisfies Record<ErrorCode, string>;
+
+export const en = { common, auth, people, settings, chat, pulses, meet, polls, calls, ai, errors };

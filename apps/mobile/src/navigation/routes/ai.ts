@@ -1,0 +1,1 @@
+export type AiRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+export type ChatRoutes = {
+  Conversation: { conversationId: string };
+};

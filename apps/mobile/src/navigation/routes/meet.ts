@@ -1,0 +1,1 @@
+export type MeetRoutes = Record<never, never>;

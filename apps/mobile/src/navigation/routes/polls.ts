@@ -1,0 +1,1 @@
+export type PollRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PulseRoutes = Record<never, never>;

@@ -1,0 +1,7 @@
+export type SettingsRoutes = {
+  EditProfile: undefined;
+  Blocked: undefined;
+  CommunityRules: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};

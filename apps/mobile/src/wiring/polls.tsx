@@ -1,0 +1,3 @@
+import type { AppFeature } from './AppFeature';
+
+export const pollsFeature: AppFeature = {};

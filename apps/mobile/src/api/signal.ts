@@ -1,5 +1,7 @@
 import type { Unsubscribe } from '../native/device';
 
+export type { Unsubscribe };
+
 export interface Signal<Value = void> {
   emit: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;

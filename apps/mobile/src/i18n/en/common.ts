@@ -30,6 +30,12 @@ export const common = {
   loadFailed: "Couldn't load this",
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },
   crash: { title: 'Something went wrong', body: 'Your conversations are safe.' },
+  discard: {
+    title: 'Discard your changes?',
+    body: "What you've entered here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: {
     Chats: 'Chats',
     Nearby: 'Pulse Around Me',

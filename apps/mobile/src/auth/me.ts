@@ -1,0 +1,75 @@
+import { meEndpoints, type Me, type MeUpdate } from '@hereabouts/contracts';
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, useContext, useMemo } from 'react';
+import type { Api } from '../api/client';
+import { useServerEvent } from '../core/hooks';
+import { useServices } from '../core/services';
+
+const ME_KEY = ['me'];
+const UPDATE_KEY = ['me', 'update'];
+
+type ChangeOptions = Pick<UseMutationOptions, 'meta' | 'mutationKey'>;
+
+export const MeContext = createContext<Me | null>(null);
+
+/** My account, including changes that are still being saved. */
+export function useMe(): Me {
+  const me = useContext(MeContext);
+  if (!me) throw new Error('useMe needs a signed-in member');
+  return me;
+}
+
+export function useMeQuery(): UseQueryResult<Me> {
+  const { api, queryClient } = useServices();
+  useServerEvent('me.updated', ({ me }) => queryClient.setQueryData(ME_KEY, me));
+  return useQuery({
+    queryKey: ME_KEY,
+    queryFn: ({ signal }) => api.call(meEndpoints.get, {}, { signal }),
+    gcTime: Infinity,
+    meta: { persist: true, live: true },
+  });
+}
+
+/** A switch moves at once this way, and moves back by itself if saving fails. */
+export function useWithPendingUpdates(saved: Me): Me {
+  const pending = useMutationState({
+    filters: { mutationKey: UPDATE_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables as MeUpdate,
+  });
+  return useMemo(
+    // A name counts only once accepted, because having one ends sign-up.
+    () => Object.assign({}, saved, ...pending, { displayName: saved.displayName }) as Me,
+    [saved, pending]
+  );
+}
+
+/** Any request that answers with my changed account. They run one at a time, in order. */
+export function useMeChange<Input = void>(
+  request: (api: Api, input: Input) => Promise<Me>,
+  options?: ChangeOptions
+): UseMutationResult<Me, Error, Input> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    ...options,
+    scope: { id: 'me' },
+    mutationFn: (input: Input) => request(api, input),
+    async onSuccess(me) {
+      await queryClient.cancelQueries({ queryKey: ME_KEY });
+      queryClient.setQueryData(ME_KEY, me);
+    },
+  });
+}
+
+export function useUpdateMe(options?: ChangeOptions): UseMutationResult<Me, Error, MeUpdate> {
+  return useMeChange((api, body: MeUpdate) => api.call(meEndpoints.update, { body }), {
+    ...options,
+    mutationKey: UPDATE_KEY,
+  });
+}

@@ -4,6 +4,7 @@ import { Session } from '../../apps/server/src/auth/entities';
 import { newSession } from '../../apps/server/src/auth/sessions';
 import type { Database } from '../../apps/server/src/db/database';
 import { User } from '../../apps/server/src/people/entities';
+import { indexName } from '../../apps/server/src/people/nameIndex';
 import { newUser } from '../../apps/server/src/people/newUser';
 import { LocalBus } from '../../apps/server/src/platform/bus';
 import { createLogger } from '../../apps/server/src/platform/log';
@@ -90,6 +91,7 @@ export class TestServer {
     const { token, session } = newSession(user.id, now);
     await this.db.manager.insert(User, user);
     await this.db.manager.insert(Session, session);
+    await this.db.transact(({ manager }) => indexName(manager, user.id, user.displayName));
     const member = new Member(this.url, token, user);
     member.socket = await member.connect();
     return member;

@@ -9,8 +9,7 @@ export class User {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(20, { nullable: true }) phone!: string | null;
   @AsciiColumn(64, { nullable: true }) phoneHash!: string | null;
-  @Column({ type: 'varchar', length: 40, collation: 'utf8mb4_unicode_520_ci', nullable: true })
-  displayName!: string | null;
+  @Column({ type: 'varchar', length: 40, nullable: true }) displayName!: string | null;
   @IdColumn({ nullable: true }) avatarId!: string | null;
   @Column({ type: 'varchar', length: 40 }) pulseAlias!: string;
   @EnumColumn(['named', 'alias']) pulseVisibility!: Me['pulseVisibility'];
@@ -31,4 +30,20 @@ export class Contact {
   @TimeColumn() addedAt!: Date;
 }
 
-export const peopleEntities = [User, Contact];
+@Entity('avatars')
+export class Avatar {
+  @IdColumn({ primary: true }) id!: string;
+  @IdColumn({ references: 'users' }) userId!: string;
+  @Column({ type: 'mediumblob' }) jpeg!: Buffer;
+}
+
+/** The index of name search: one row for each word of each name. */
+@Entity('name_words')
+export class NameWord {
+  @Column({ type: 'varchar', length: 24, primary: true }) word!: string;
+  @IdColumn({ primary: true, references: 'users' }) userId!: string;
+  /** Every word of the name, each after a space, so that matching several needs no join. */
+  @Column({ type: 'varchar', length: 1000 }) allWords!: string;
+}
+
+export const peopleEntities = [User, Contact, Avatar, NameWord];

@@ -1,10 +1,13 @@
-import { meEndpoints, randomAlias } from '@hereabouts/contracts';
+import { DAY_MS, limits, meEndpoints, randomAlias } from '@hereabouts/contracts';
 import type { Platform } from '../platform/platform';
 import type { AccountHooks } from './accountHooks';
 import { Accounts } from './accounts';
+import { installAvatars } from './avatars';
+import { installContacts } from './contacts';
+import { installDirectory } from './directory';
 
 export function installPeople(platform: Platform, hooks: AccountHooks): void {
-  const { http } = platform;
+  const { http, quotas } = platform;
   const accounts = new Accounts(platform, hooks);
 
   http.route(meEndpoints.get, ({ userId }) => accounts.read(userId));
@@ -13,4 +16,15 @@ export function installPeople(platform: Platform, hooks: AccountHooks): void {
   http.route(meEndpoints.shuffleAlias, ({ userId }) =>
     accounts.change(userId, ({ pulseAlias }) => ({ pulseAlias: randomAlias(pulseAlias) }))
   );
+
+  // One budget for both ways of asking whose a number is, so that nobody can try them all.
+  const lookups = quotas.define({
+    name: 'lookups',
+    limit: limits.contacts.lookupsPerDay,
+    windowMs: DAY_MS,
+    refusal: 'lookup_limit',
+  });
+  installAvatars(platform, hooks, accounts);
+  installDirectory(platform, hooks, lookups);
+  installContacts(platform, hooks, lookups);
 }

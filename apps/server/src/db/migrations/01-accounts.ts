@@ -8,7 +8,7 @@ export class AccountsMigration extends TablesMigration {
       id ${ID} NOT NULL PRIMARY KEY,
       phone CHAR(20) ${ASCII} NULL,
       phoneHash CHAR(64) ${ASCII} NULL,
-      displayName VARCHAR(40) COLLATE utf8mb4_unicode_520_ci NULL,
+      displayName VARCHAR(40) NULL,
       avatarId ${ID} NULL,
       pulseAlias VARCHAR(40) NOT NULL,
       pulseVisibility ENUM('named', 'alias') NOT NULL,
@@ -21,6 +21,17 @@ export class AccountsMigration extends TablesMigration {
       createdAt ${TIME} NOT NULL,
       deletedAt ${TIME} NULL,
       UNIQUE KEY users_phoneHash (phoneHash)`,
+    avatars: `
+      id ${ID} NOT NULL PRIMARY KEY,
+      userId ${ID} NOT NULL,
+      jpeg MEDIUMBLOB NOT NULL,
+      ${cascade('Avatar', 'userId', 'users')}`,
+    name_words: `
+      word VARCHAR(24) NOT NULL,
+      userId ${ID} NOT NULL,
+      allWords VARCHAR(1000) NOT NULL,
+      PRIMARY KEY (word, userId),
+      ${cascade('NameWord', 'userId', 'users')}`,
     sessions: `
       id ${ID} NOT NULL PRIMARY KEY,
       tokenHash CHAR(64) ${ASCII} NOT NULL,

@@ -1,0 +1,58 @@
+import { contactEndpoints, type Profile } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
+import type { Platform } from '../platform/platform';
+import type { Quota } from '../platform/quotas';
+import { found } from '../platform/refusal';
+import type { AccountHooks } from './accountHooks';
+import { Contact } from './entities';
+import { findProfiles } from './profiles';
+
+export function installContacts(
+  { http, db, clock }: Platform,
+  hooks: AccountHooks,
+  lookups: Quota
+): void {
+  async function add({ manager }: Tx, ownerId: string, people: Profile[]): Promise<Profile[]> {
+    const others = people.filter(person => person.id !== ownerId);
+    const addedAt = new Date(clock.now());
+    if (others.length > 0) {
+      await manager.query(
+        'INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt) VALUES ?',
+        [others.map(person => [ownerId, person.id, addedAt])]
+      );
+    }
+    return others.map(person => ({ ...person, isContact: true }));
+  }
+
+  http.route(contactEndpoints.list, async ({ userId }) => {
+    const contacts = await db.manager.findBy(Contact, { ownerId: userId });
+    const ids = contacts.map(contact => contact.contactUserId);
+    return { items: await findProfiles(db.manager, userId, 'id', ids), nextCursor: null };
+  });
+
+  http.route(contactEndpoints.match, ({ userId, body }) =>
+    db.transact(async tx => {
+      const hashes = [...new Set(body.hashes)];
+      await lookups.take(tx, userId, hashes.length);
+      const members = await findProfiles(tx.manager, userId, 'phoneHash', hashes);
+      return { items: await add(tx, userId, members), nextCursor: null };
+    })
+  );
+
+  http.route(contactEndpoints.add, ({ userId, params }) =>
+    db.transact(async tx => {
+      const people = await findProfiles(tx.manager, userId, 'id', [params.id]);
+      const [added] = await add(tx, userId, people);
+      found(added);
+    })
+  );
+
+  http.route(contactEndpoints.remove, async ({ userId, params }) => {
+    await db.manager.delete(Contact, { ownerId: userId, contactUserId: params.id });
+  });
+
+  hooks.deleted.add(async ({ tx, userId }) => {
+    await tx.manager.delete(Contact, { ownerId: userId });
+    await tx.manager.delete(Contact, { contactUserId: userId });
+  });
+}

@@ -1,0 +1,47 @@
+import type { NameWord } from './entities';
+
+const WORD_LENGTH = 24;
+const WORDS_PER_NAME = 40;
+
+/** Letters that Unicode doesn't take apart into a plain letter and an accent. */
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae', ð: 'd', đ: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th', ς: 'σ',
+};
+const ACCENTS_AND_INVISIBLES = /(?=\p{Mn})\p{Diacritic}|[\u0653-\u0655]|\p{DI}/gu;
+const APOSTROPHES = /['‘’ʻʼ]/g;
+// Chinese and Korean names have no spaces, so each of their characters starts a word.
+const WORD_STARTS = /[\p{sc=Han}\p{sc=Hangul}]|[\p{L}\p{M}\p{N}]+|./gu;
+
+function foldedChunks(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_INVISIBLES, '')
+    .replace(/\P{ASCII}/gu, letter => PLAIN_LETTERS[letter] ?? letter)
+    .normalize('NFC')
+    .split(/[\s\p{Pd}]+/u);
+}
+
+function asWords(chunks: string[]): string[] {
+  const words = chunks.map(chunk =>
+    Array.from(chunk.replace(APOSTROPHES, '')).slice(0, WORD_LENGTH).join('')
+  );
+  return [...new Set(words)].filter(Boolean).slice(0, WORDS_PER_NAME);
+}
+
+/** A name is found if each of these starts one of its words. */
+export function queryWords(query: string): string[] {
+  return asWords(foldedChunks(query));
+}
+
+/** "Zoë O’Neil" is indexed under "zoe", "oneil" and "neil". */
+export function nameWordRows(userId: string, name: string): NameWord[] {
+  const words = asWords(
+    foldedChunks(name).flatMap(chunk =>
+      Array.from(chunk.matchAll(WORD_STARTS), start => chunk.slice(start.index))
+    )
+  );
+  const allWords = ` ${words.join(' ')}`;
+  return words.map(word => ({ word, userId, allWords }));
+}

@@ -1,12 +1,11 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { CodeSettings } from './auth/codes';
 import { authEntities } from './auth/entities';
 import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
 import { Database } from './db/database';
+import { Admission, type AdmissionSettings } from './http/admission';
 import { Router } from './http/router';
+import { serve, type Service } from './http/serve';
 import { installServiceRoutes } from './http/serviceRoutes';
 import { AccountHooks } from './people/accountHooks';
 import { peopleEntities } from './people/entities';
@@ -17,14 +16,10 @@ import { Deadlines } from './platform/deadlines';
 import type { Logger } from './platform/log';
 import type { Platform } from './platform/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
-import { Gateway } from './realtime/gateway';
 import { Sockets } from './realtime/sockets';
 
-/** Room for a whole festival that reconnects at once. */
-const ACCEPT_BACKLOG = 4096;
-
 /** All that touches the outside world is handed in. */
-export interface AppDependencies extends CodeSettings {
+export interface AppDependencies extends CodeSettings, AdmissionSettings {
   db: Database;
   clock: Clock;
   bus: Bus;
@@ -32,12 +27,8 @@ export interface AppDependencies extends CodeSettings {
   operatorContact: string;
 }
 
-export interface App {
+export interface App extends Service {
   platform: Platform;
-  /** Resolves to the port, which is useful when asking for port 0. */
-  listen(port: number, host: string): Promise<number>;
-  /** Lets requests under way finish. The database and the bus stay the caller's to close. */
-  close(): Promise<void>;
 }
 
 export function connectDatabase(url: string): Promise<Database> {
@@ -46,32 +37,18 @@ export function connectDatabase(url: string): Promise<Database> {
 
 export function createApp(dependencies: AppDependencies): App {
   const { db, clock, bus, log, operatorContact } = dependencies;
-  const sessions = new Sessions(db);
-  const http = new Router(sessions.authenticate, clock, log);
   const sockets = new Sockets(bus, clock);
   const deadlines = new Deadlines(clock, log);
+  const sessions = new Sessions({ db, bus, sockets, deadlines });
+  const admission = new Admission(sessions.authenticate, clock, dependencies);
+  const http = new Router(admission, clock, log);
   const quotas = new Quotas(db, clock, deadlines);
   const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas };
   const accountHooks = new AccountHooks();
 
   installServiceRoutes(platform, { aiAvailable: false, operatorContact });
   installPeople(platform, accountHooks);
-  installAuth(platform, dependencies);
+  installAuth(platform, sessions, accountHooks, dependencies);
 
-  const gateway = new Gateway(sockets, sessions.authenticate, log);
-  const server = createServer(http.listener);
-  server.on('upgrade', (request, stream, head) => void gateway.upgrade(request, stream, head));
-
-  return {
-    platform,
-    async listen(port, host) {
-      await once(server.listen({ port, host, backlog: ACCEPT_BACKLOG }), 'listening');
-      deadlines.start();
-      return (server.address() as AddressInfo).port;
-    },
-    async close() {
-      const closed = new Promise(resolve => server.close(resolve));
-      await Promise.all([closed, gateway.close(), deadlines.stop()]);
-    },
-  };
+  return { platform, ...serve(platform, admission) };
 }

@@ -1,32 +1,48 @@
 import { authEndpoints, hashPhone } from '@hereabouts/contracts';
+import type { AccountHooks } from '../people/accountHooks';
 import { User } from '../people/entities';
 import { newUser } from '../people/newUser';
 import type { Platform } from '../platform/platform';
 import { Codes, type CodeSettings } from './codes';
 import { Session } from './entities';
-import { newSession } from './sessions';
+import { newSession, type Sessions } from './sessions';
+import { Suspensions } from './suspensions';
 
-export function installAuth(platform: Platform, settings: CodeSettings): void {
-  const { http, db, clock, sockets } = platform;
+export function installAuth(
+  platform: Platform,
+  sessions: Sessions,
+  accountHooks: AccountHooks,
+  settings: CodeSettings
+): Suspensions {
+  const { http, db, clock } = platform;
   const codes = new Codes(platform, settings);
+  const suspensions = new Suspensions(sessions, clock, settings.secret);
 
   http.route(authEndpoints.requestCode, async ({ body }) => ({
     resendAt: new Date(await codes.send(body.phone)).toISOString(),
   }));
 
   http.route(authEndpoints.verify, ({ body: { phone, code } }) =>
-    codes.redeem(phone, code, async ({ manager }) => {
-      const known = await manager.findOneBy(User, { phoneHash: hashPhone(phone) });
+    codes.redeem(phone, code, async tx => {
+      const known = await tx.manager.findOne(User, {
+        where: { phoneHash: hashPhone(phone) },
+        // Waits for a deletion or suspension under way.
+        lock: { mode: 'pessimistic_write' },
+      });
+      // Only now, so that nobody but the number's holder learns of a suspension.
+      await suspensions.refuseSuspended(tx, phone);
       const user = known ?? newUser(phone, clock.now());
-      if (!known) await manager.insert(User, user);
+      if (!known) await tx.manager.insert(User, user);
       const { token, session } = newSession(user.id, clock.now());
-      await manager.insert(Session, session);
+      await tx.manager.insert(Session, session);
       return { token, isNew: user.displayName === null };
     })
   );
 
-  http.route(authEndpoints.signOut, async ({ userId, sessionId }) => {
-    await db.manager.delete(Session, sessionId);
-    sockets.disconnect(userId, sessionId);
-  });
+  http.route(authEndpoints.signOut, ({ userId, sessionId }) =>
+    db.transact(tx => sessions.end(tx, { userId, id: sessionId }))
+  );
+  accountHooks.deleted.add(({ tx, userId }) => sessions.end(tx, { userId }));
+
+  return suspensions;
 }

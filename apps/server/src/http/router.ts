@@ -11,15 +11,17 @@ import {
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import type { Authenticate, Caller } from '../platform/caller';
+import type { Caller } from '../platform/caller';
 import type { Clock } from '../platform/clock';
+import { Hook } from '../platform/hook';
 import { asRefusal, type Logger } from '../platform/log';
 import { parseInput, parseJson, Refusal } from '../platform/refusal';
+import type { Admission } from './admission';
 import { openApiDocument } from './openApi';
 
 interface Env {
   Bindings: HttpBindings;
-  Variables: { caller?: Caller };
+  Variables: { caller?: Caller; route?: string };
 }
 
 type HandlerRequest<E extends Endpoint> = EndpointRequest<E> &
@@ -34,17 +36,32 @@ type Handler<E extends Endpoint> = (request: HandlerRequest<E>) => Promise<Answe
 /** Serves the contracts' endpoints: signs the caller in, validates, and shapes refusals. */
 export class Router {
   readonly endpoints: Endpoint[] = [];
+  /** `route` is the endpoint's pattern: a real path or query could hold a number or a position. */
+  readonly served = new Hook<{ route: string; status: number; ms: number }>();
   private readonly hono = new Hono<Env>();
 
   constructor(
-    private readonly authenticate: Authenticate,
+    private readonly admission: Admission,
     private readonly clock: Clock,
-    private readonly log: Logger
+    log: Logger
   ) {
+    this.hono.use(async (context, next) => {
+      const startedAt = performance.now();
+      await next();
+      const ms = Math.round((performance.now() - startedAt) * 10) / 10;
+      const request = { route: context.get('route') ?? 'other', status: context.res.status, ms };
+      log.info(request, 'request');
+      await this.served.run(request);
+    });
     let document: object | undefined;
     this.hono.get('/openapi.json', () => this.json((document ??= openApiDocument(this.endpoints))));
     this.hono.notFound(() => this.refuse(new Refusal('not_found')));
-    this.hono.onError(error => this.refuse(asRefusal(error, log, 'http')));
+    this.hono.onError((error, context) => {
+      // A body cut short by its sender is no failure of ours.
+      const { destroyed, complete } = context.env.incoming;
+      if (destroyed && !complete) return this.refuse(new Refusal('invalid_request'));
+      return this.refuse(asRefusal(error, log, context.get('route') ?? 'other'));
+    });
   }
 
   get listener(): RequestListener {
@@ -54,29 +71,29 @@ export class Router {
 
   route<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
     const { method, path, access = 'member' } = endpoint;
+    const route = `${method} ${path}`;
     this.endpoints.push(endpoint);
 
-    if (access !== 'public') {
-      this.hono.on(method, path, async (context, next) => {
-        const token = /^Bearer +(\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1];
-        if (!token) throw new Refusal('unauthorized');
-        context.set('caller', await this.authenticate(token, access));
-        await next();
-      });
-    }
+    this.hono.on(method, path, async (context, next) => {
+      const { incoming } = context.env;
+      context.set('route', route);
+      if (access === 'public') {
+        this.admission.admitVisitor(incoming, route);
+      } else {
+        const token = /^Bearer +(\S+)$/i.exec(incoming.headers.authorization ?? '')?.[1];
+        context.set('caller', await this.admission.admitCaller(incoming, route, token, access));
+      }
+      await next();
+    });
     if (endpoint.body) {
       const maxSize = endpoint.maxBodyBytes ?? limits.transport.jsonBytes;
       const onError = (): Response => this.refuse(new Refusal('too_large'));
       this.hono.on(method, path, bodyLimit({ maxSize, onError }));
     }
     this.hono.on(method, path, async context => {
-      try {
-        const answer = await handler((await readRequest(endpoint, context)) as HandlerRequest<E>);
-        if (endpoint.mediaType) return answer as Response;
-        return endpoint.response ? this.json(answer) : this.respond(null, 204);
-      } catch (error) {
-        return this.refuse(asRefusal(error, this.log, `${method} ${path}`));
-      }
+      const answer = await handler((await readRequest(endpoint, context)) as HandlerRequest<E>);
+      if (endpoint.mediaType) return answer as Response;
+      return endpoint.response ? this.json(answer) : this.respond(null, 204);
     });
   }
 

@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import type { Logger } from './log';
+import { logFailure, type Logger } from './log';
 
 /** Handles one bounded batch of what is due at `now`, and tells whether there may be more. */
 type Job = (now: number) => Promise<boolean>;
@@ -9,9 +9,12 @@ interface Runner {
   job: Job;
   everyMs: number;
   running?: Promise<void>;
+  /** A job that keeps failing, as all do in an outage, is not logged again before this. */
+  quietUntil?: number;
 }
 
 const DEFAULT_EVERY_MS = 250;
+const QUIET_MS = 30_000;
 
 /**
  * Deadlines are columns, and jobs claim the rows that are due. So they survive restarts, and fire
@@ -57,11 +60,13 @@ export class Deadlines {
     return runner.running;
   }
 
-  private async drain({ name, job }: Runner): Promise<void> {
+  private async drain(runner: Runner): Promise<void> {
     try {
-      while (!this.stopped && (await job(this.clock.now())));
+      while (!this.stopped && (await runner.job(this.clock.now())));
     } catch (error) {
-      this.log.error({ err: error, job: name }, 'deadline job failed');
+      if (this.clock.now() < (runner.quietUntil ?? 0)) return;
+      runner.quietUntil = this.clock.now() + QUIET_MS;
+      logFailure(error, this.log, runner.name);
     }
   }
 }

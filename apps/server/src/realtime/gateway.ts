@@ -2,8 +2,8 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { errorCatalog, limits, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import { WebSocket, WebSocketServer } from 'ws';
-import type { Authenticate } from '../platform/caller';
-import { asRefusal, type Logger } from '../platform/log';
+import type { Admission } from '../http/admission';
+import { asRefusal, logFailure, type Logger } from '../platform/log';
 import { Refusal } from '../platform/refusal';
 import { Connection } from './connection';
 import { handleFrame } from './inbound';
@@ -24,13 +24,16 @@ export class Gateway {
     handleProtocols: () => 'bearer',
   });
   private readonly unanswered = new WeakSet<WebSocket>();
+  private readonly openCounts = new Map<string, number>();
+  /** Closed sockets whose last frames and listeners are still being handled. */
+  private readonly leaving = new Set<Promise<void>>();
   private readonly sweeper = setInterval(() => {
     this.sweep();
   }, MINUTE_MS).unref();
 
   constructor(
     private readonly sockets: Sockets,
-    private readonly authenticate: Authenticate,
+    private readonly admission: Admission,
     private readonly log: Logger
   ) {}
 
@@ -39,8 +42,9 @@ export class Gateway {
     try {
       if (request.url !== '/ws') throw new Refusal('not_found');
       const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
-      if (!token) throw new Refusal('unauthorized');
-      const caller = await this.authenticate(token, 'member');
+      const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
+      const { burst } = this.admission.limiter.limits.socket;
+      if ((this.openCounts.get(caller.userId) ?? 0) >= burst) throw new Refusal('rate_limited');
       stream.off('error', ignore);
       this.server.handleUpgrade(request, stream, head, socket => {
         this.serve(socket, new Connection(caller, socket, stream));
@@ -61,9 +65,11 @@ export class Gateway {
       this.server.close(resolve);
     });
     clearTimeout(impatience);
+    await Promise.all(this.leaving);
   }
 
   private serve(socket: WebSocket, connection: Connection): void {
+    this.count(connection.userId, 1);
     let waiting = 0;
     let turn = this.sockets.attach(connection).catch(this.logFailure);
 
@@ -72,15 +78,30 @@ export class Gateway {
       if (connection.dismissed) return;
       if (++waiting === MAX_WAITING_FRAMES) socket.pause();
       turn = turn.then(async () => {
-        await handleFrame(data.toString(), connection, this.sockets, this.log);
+        await handleFrame(
+          data.toString(),
+          connection,
+          this.sockets,
+          this.admission.limiter,
+          this.log
+        );
         if (--waiting === 0 && socket.isPaused) socket.resume();
       });
     });
     socket.on('pong', () => this.unanswered.delete(socket));
     socket.on('error', ignore);
     socket.on('close', () => {
-      turn.then(() => this.sockets.detach(connection)).catch(this.logFailure);
+      this.count(connection.userId, -1);
+      const left = turn.then(() => this.sockets.detach(connection)).catch(this.logFailure);
+      this.leaving.add(left);
+      void left.then(() => this.leaving.delete(left));
     });
+  }
+
+  private count(userId: string, change: number): void {
+    const count = (this.openCounts.get(userId) ?? 0) + change;
+    if (count > 0) this.openCounts.set(userId, count);
+    else this.openCounts.delete(userId);
   }
 
   private sweep(): void {
@@ -92,7 +113,7 @@ export class Gateway {
   }
 
   private readonly logFailure = (error: unknown): void => {
-    this.log.error({ err: error }, 'socket listener failed');
+    logFailure(error, this.log, 'socket listener');
   };
 }
 

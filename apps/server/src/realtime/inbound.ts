@@ -1,6 +1,7 @@
 import { clientEventSchema, type RefusalBody, type ServerEvent } from '@hereabouts/contracts';
 import { z } from 'zod';
 import { asRefusal, type Logger } from '../platform/log';
+import type { RateLimiter } from '../platform/rateLimits';
 import { parseInput, parseJson } from '../platform/refusal';
 import type { Connection } from './connection';
 import type { Sockets } from './sockets';
@@ -20,12 +21,15 @@ export async function handleFrame(
   text: string,
   connection: Connection,
   sockets: Sockets,
+  limiter: RateLimiter,
   log: Logger
 ): Promise<void> {
   let frame: unknown;
   try {
     frame = parseJson(text);
-    await sockets.dispatch(parseInput(clientEventSchema, frame), connection);
+    const event = parseInput(clientEventSchema, frame);
+    limiter.admit('member', connection.userId, event.type);
+    await sockets.dispatch(event, connection);
   } catch (error) {
     const labels = labelsSchema.parse(frame);
     connection.send(refusalEvent(labels, asRefusal(error, log, labels.type ?? 'frame').body));

@@ -1,0 +1,72 @@
+import { SECOND_MS } from '@hereabouts/contracts';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from './clock';
+import { Refusal } from './refusal';
+
+interface Rate {
+  /** How many may come at once. */
+  burst: number;
+  perSecond: number;
+}
+
+/** Rows are named for a route or an event. `address` and `member` count those without a row. */
+export type RateLimits = Record<string, Rate> & Record<'address' | 'member' | 'socket', Rate>;
+
+/**
+ * Guards against floods, far above real use, and counted by each process for itself. Sizes and the
+ * product's own allowances are in the contracts' `limits`.
+ */
+const RATE_LIMITS: RateLimits = {
+  // Per address, for callers without a session. Loose, since a festival shares few addresses.
+  address: { burst: 20_000, perSecond: 2000 },
+  'post /auth/code': { burst: 10_000, perSecond: 20 },
+  'post /auth/verify': { burst: 20_000, perSecond: 50 },
+
+  // Per member.
+  member: { burst: 3000, perSecond: 100 },
+  // Opening one. The burst is also how many may be open.
+  socket: { burst: 200, perSecond: 2 },
+  'message.send': { burst: 1000, perSecond: 10 },
+  ping: { burst: 3000, perSecond: 10 },
+  typing: { burst: 300, perSecond: 5 },
+  'get /people': { burst: 300, perSecond: 10 },
+  'patch /me': { burst: 100, perSecond: 1 },
+  'post /me/alias': { burst: 100, perSecond: 1 },
+  'put /me/avatar': { burst: 20, perSecond: 0.1 },
+  'post /contacts/match': { burst: 50, perSecond: 0.5 },
+  'post /conversations': { burst: 600, perSecond: 1 },
+  'call.invite': { burst: 60, perSecond: 0.2 },
+};
+
+const CALLERS_PER_ROW = 50_000;
+
+export function scaledRateLimits(factor: number): RateLimits {
+  const scaled = { ...RATE_LIMITS };
+  for (const [row, { burst, perSecond }] of Object.entries(RATE_LIMITS)) {
+    scaled[row] = { burst: Math.ceil(burst * factor), perSecond: perSecond * factor };
+  }
+  return scaled;
+}
+
+/** Token buckets, each kept as the one time at which it is full again. */
+export class RateLimiter {
+  private readonly fullAt: Record<string, LRUCache<string, number>> = {};
+
+  constructor(
+    private readonly clock: Clock,
+    readonly limits = RATE_LIMITS
+  ) {}
+
+  /** Counts `action` against the address or member `caller`, or refuses it. */
+  admit(per: 'address' | 'member', caller: string, action: string = per): void {
+    const own = this.limits[action];
+    const { burst, perSecond } = own ?? this.limits[per];
+    const buckets = (this.fullAt[own ? action : per] ??= new LRUCache({ max: CALLERS_PER_ROW }));
+    const now = this.clock.now();
+    const costMs = SECOND_MS / perSecond;
+    const fullAt = Math.max(buckets.get(caller) ?? 0, now) + costMs;
+    const retryAt = Math.round(fullAt - burst * costMs);
+    if (retryAt > now) throw new Refusal('rate_limited', { retryAt });
+    buckets.set(caller, fullAt);
+  }
+}

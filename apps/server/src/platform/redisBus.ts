@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND_MS } from '@hereabouts/contracts';
+import { Redis, type RedisOptions } from 'ioredis';
+import { LocalBus, type Bus, type Topic } from './bus';
+import { GapWatch, type Stamp } from './gapWatch';
+import { logFailure, type Logger } from './log';
+
+interface RedisBusSettings {
+  url: string;
+  /** Pub/sub ignores database numbers, so deployments that share a Redis differ in this. */
+  channel: string;
+  beatMs?: number;
+}
+
+type Batch = [Stamp, ...[topic: string, payload: unknown][]];
+
+/** What Redis can't take now is dropped and reported as a gap. Sent late, it would mislead. */
+const CONNECTION_OPTIONS = {
+  lazyConnect: true,
+  enableOfflineQueue: false,
+  maxRetriesPerRequest: 0,
+  retryStrategy: () => SECOND_MS / 2,
+} satisfies RedisOptions;
+
+/** The bus of several processes, over Redis or Valkey. */
+export class RedisBus implements Bus {
+  private readonly id = randomUUID();
+  private readonly local = new LocalBus();
+  private readonly watch = new GapWatch(this.id);
+  private readonly publisher: Redis;
+  private readonly subscriber: Redis;
+  private heart?: NodeJS.Timeout;
+  private waiting: string[] = [];
+  private seq = 0;
+
+  private constructor(
+    private readonly settings: RedisBusSettings,
+    private readonly log: Logger
+  ) {
+    this.publisher = this.connection();
+    this.subscriber = this.connection();
+    this.subscriber.on('message', (_, text) => this.receive(text));
+  }
+
+  static async connect(settings: RedisBusSettings, log: Logger): Promise<RedisBus> {
+    const bus = new RedisBus(settings, log);
+    try {
+      await Promise.all([bus.publisher.connect(), bus.subscriber.connect()]);
+      await bus.subscriber.subscribe(settings.channel);
+    } catch (error) {
+      bus.disconnect();
+      throw error;
+    }
+    bus.flush();
+    bus.heart = setInterval(() => bus.beat(), settings.beatMs ?? SECOND_MS);
+    return bus;
+  }
+
+  topic<Payload>(name: string): Topic<Payload> {
+    const here = this.local.topic<Payload>(name);
+    return {
+      subscribe: here.subscribe,
+      publish: payload => {
+        const isFirst = this.waiting.push(JSON.stringify([name, payload])) === 1;
+        if (isFirst) setImmediate(() => this.flush());
+        here.publish(payload);
+      },
+    };
+  }
+
+  onGap(listener: () => void): void {
+    this.local.onGap(listener);
+  }
+
+  /** Says goodbye, so that the others don't take the silence for a crash. */
+  close(): void {
+    clearInterval(this.heart);
+    this.flush(true);
+    this.disconnect();
+  }
+
+  private connection(): Redis {
+    const redis = new Redis(this.settings.url, CONNECTION_OPTIONS);
+    return redis.on('error', error => this.log.debug({ err: error }, 'Redis connection failed'));
+  }
+
+  private disconnect(reconnect = false): void {
+    this.publisher.disconnect(reconnect);
+    this.subscriber.disconnect(reconnect);
+  }
+
+  private flush(last = false): void {
+    const stamp: Stamp = { from: this.id, seq: ++this.seq, last };
+    const batch = `[${[JSON.stringify(stamp), ...this.waiting].join()}]`;
+    this.waiting = [];
+    // A failure needs no handling here: everyone notices the missing number.
+    this.publisher.publish(this.settings.channel, batch).catch(() => undefined);
+  }
+
+  private receive(text: string): void {
+    try {
+      // Of our own batches only the stamp is news, and the rest isn't worth parsing.
+      const stamp = JSON.parse(text.slice(1, text.indexOf('}') + 1)) as Stamp;
+      this.watch.hear(stamp);
+      if (stamp.from === this.id) return;
+      const [, ...publishes] = JSON.parse(text) as Batch;
+      for (const [name, payload] of publishes) this.local.topic(name).publish(payload);
+    } catch (error) {
+      logFailure(error, this.log, 'bus');
+    }
+  }
+
+  private beat(): void {
+    this.flush();
+    const trouble = this.watch.beat();
+    if (!trouble) return;
+    this.log.warn({ trouble }, 'bus gap');
+    // A connection can be dead without having closed.
+    if (trouble === 'cut off') this.disconnect(true);
+    this.local.reportGap();
+  }
+}

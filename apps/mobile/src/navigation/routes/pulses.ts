@@ -1,1 +1,6 @@
-export type PulseRoutes = Record<never, never>;
+import type { PulseDraft } from '@hereabouts/contracts';
+
+export type PulseRoutes = {
+  PulseComposer: { draft?: Partial<PulseDraft> } | undefined;
+  PulseInfo: { conversationId: string };
+};

@@ -1,0 +1,61 @@
+import { Banner, Button } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../core/ErrorBanner';
+import { useServices } from '../core/services';
+import { showError } from '../core/toast';
+import { LocationError } from './freshPosition';
+import type { LocationState } from './useLocation';
+
+function SettingsButton(): ReactElement {
+  const { t } = useTranslation(['pulses', 'common']);
+  const { device } = useServices();
+  return (
+    <Button
+      size="small"
+      variant="secondary"
+      label={t('location.settings')}
+      aria-label={t('common:openSettings')}
+      onPress={() => void device.openSettings().catch(showError)}
+    />
+  );
+}
+
+interface LocationErrorBannerProps {
+  error: unknown;
+}
+
+/** Why an action that needs a position failed, whether the phone or the server refused. */
+export function LocationErrorBanner({ error }: LocationErrorBannerProps): ReactElement {
+  const { t } = useTranslation('pulses');
+  if (!(error instanceof LocationError)) return <ErrorBanner error={error} />;
+  const denied = error.kind === 'denied';
+  return (
+    <Banner
+      role="alert"
+      tone="danger"
+      icon="map-marker-off-outline"
+      title={t(`location.${error.kind}.title`)}
+      subtitle={denied ? undefined : t(`location.${error.kind}.body`)}
+      trailing={denied && <SettingsButton />}
+    />
+  );
+}
+
+interface PrecisionHintProps {
+  state: LocationState;
+}
+
+export function PrecisionHint({ state }: PrecisionHintProps): ReactElement | null {
+  const { t } = useTranslation('pulses');
+  if (state.kind !== 'fix' || !state.approximate) return null;
+  return (
+    <Banner
+      role="status"
+      tone="warning"
+      title={t('location.approximate.title')}
+      subtitle={t('location.approximate.body')}
+      trailing={<SettingsButton />}
+    />
+  );
+}

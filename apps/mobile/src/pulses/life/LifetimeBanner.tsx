@@ -1,0 +1,55 @@
+import { deletesAt, type Lifetime } from '@hereabouts/contracts';
+import { Banner } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration, formatTime } from '../../core/time';
+import { LifeRing } from './LifeRing';
+import { useLife, useTimeLeft, type Life } from './useLife';
+
+export interface BannerWords {
+  title: string;
+  subtitle: string;
+}
+
+interface LifetimeBannerProps {
+  lifetime: Lifetime;
+  /** The words while it counts down. */
+  describe: (life: Life) => BannerWords;
+  /** The title once somebody has ended it. */
+  endedTitle: string;
+  /** The time left at which the ring is whole. */
+  fullMs?: number;
+  onPress?: () => void;
+}
+
+/** The countdown above a conversation that fades: first to its fading, then to its deletion. */
+export function LifetimeBanner({
+  lifetime,
+  describe,
+  endedTitle,
+  fullMs,
+  onPress,
+}: LifetimeBannerProps): ReactElement {
+  const { t } = useTranslation('pulses');
+  const life = useLife(lifetime);
+  const untilDeleted = useTimeLeft(deletesAt(Date.parse(lifetime.fadesAt)));
+
+  function words(): BannerWords {
+    if (life.stage === 'unsure') return { title: t('stage.unsure'), subtitle: t('life.unsure') };
+    if (life.stage !== 'faded') return describe(life);
+    const fadedTitle = t('life.fadedAt', { time: formatTime(lifetime.fadesAt) });
+    return {
+      title: lifetime.state === 'ended' ? endedTitle : fadedTitle,
+      subtitle: t('life.deletedIn', { time: formatDuration(untilDeleted) }),
+    };
+  }
+
+  return (
+    <Banner
+      {...words()}
+      tone={life.tone}
+      leading={<LifeRing life={life} size={30} fullMs={fullMs} />}
+      onPress={onPress}
+    />
+  );
+}

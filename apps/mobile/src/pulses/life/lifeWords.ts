@@ -1,0 +1,25 @@
+import { HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
+import { formatCountdown, formatDuration } from '../../core/time';
+import { t } from '../../i18n';
+import { isCountingDown, type Life } from './useLife';
+
+/** "1 h 54 min", or "4:07" in the last minutes. */
+export function formatTimeLeft({ stage, msLeft }: Life): string {
+  return stage === 'lastMinutes' ? formatCountdown(msLeft) : formatDuration(msLeft);
+}
+
+/** "2h", "18m" or "4:07": what fits inside a ring. */
+export function formatTimeLeftShort({ stage, msLeft }: Life): string {
+  if (stage === 'lastMinutes') return formatCountdown(msLeft);
+  return msLeft < HOUR_MS
+    ? t('pulses:life.short.minutes', { amount: msLeft / MINUTE_MS })
+    : t('pulses:life.short.hours', { amount: Math.round(msLeft / HOUR_MS) });
+}
+
+/** "Going quiet · 18 min left", or "Faded". */
+export function describeLife(life: Life): string {
+  const stage = t(`pulses:stage.${life.stage}`);
+  return isCountingDown(life)
+    ? t('pulses:life.left', { stage, time: formatTimeLeft(life) })
+    : stage;
+}

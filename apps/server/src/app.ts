@@ -1,4 +1,5 @@
 import type { CodeSettings } from './auth/codes';
+import type { AiProvider } from './ai/provider';
 import { authEntities } from './auth/entities';
 import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
@@ -46,7 +47,7 @@ export function createApp(dependencies: AppDependencies): App {
   const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas };
   const accountHooks = new AccountHooks();
 
-  installServiceRoutes(platform, { aiAvailable: false, operatorContact });
+  installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });
   installPeople(platform, accountHooks);
   installAuth(platform, sessions, accountHooks, dependencies);
 

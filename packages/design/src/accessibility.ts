@@ -1,4 +1,5 @@
-import type { Role } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, type Role } from 'react-native';
 
 type GraphicProps =
   { accessible: true; role: Role; 'aria-label': string } | { 'aria-hidden': true };
@@ -6,4 +7,11 @@ type GraphicProps =
 /** A graphic with a label is announced as one element; without one it is decoration. */
 export function labelledAs(role: Role, label: string | undefined): GraphicProps {
   return label ? { accessible: true, role, 'aria-label': label } : { 'aria-hidden': true };
+}
+
+/** Speaks a message as it appears. Browsers do so for the alert role, but phones must be asked. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

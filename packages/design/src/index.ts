@@ -30,6 +30,7 @@ export { ListRow } from './rows/ListRow';
 export { Section } from './rows/Section';
 export { SwitchRow } from './rows/SwitchRow';
 export { textDirection } from './text/direction';
+export { ErrorText } from './text/ErrorText';
 export { Icon, type IconName } from './text/Icon';
 export { Text } from './text/Text';
 export { ThemeProvider, useTheme, type SchemePreference, type Theme } from './theme/ThemeProvider';

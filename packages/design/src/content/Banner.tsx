@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../accessibility';
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
@@ -38,6 +39,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(role && title);
   const message = (
     <>
       {leading}
@@ -53,7 +55,7 @@ export function Banner({
   return (
     <View
       role={role}
-      aria-live={role && 'polite'}
+
       testID={testID}
       style={[styles.banner, { backgroundColor: colors.tint[tone] }, style]}
     >

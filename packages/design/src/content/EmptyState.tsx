@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../accessibility';
 import { Button, type Action } from '../controls/Button';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
@@ -31,6 +32,7 @@ export function EmptyState({
   compact = false,
   style,
 }: EmptyStateProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? title : undefined);
   const content = (
     <>
       <Reach size={compact ? 104 : 160} tone={tone}>

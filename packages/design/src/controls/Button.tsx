@@ -85,7 +85,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.button },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    borderRadius: radius.button,
+    outlineOffset: 2,
+  },
   face: { justifyContent: 'center', borderRadius: radius.button, paddingVertical: spacing.sm },
   large: { minHeight: controlHeight, paddingHorizontal: spacing.lg + spacing.xs },
   small: { minHeight: 38, paddingHorizontal: 14 },

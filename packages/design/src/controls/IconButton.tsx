@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const SIZES = {
   small: { disc: touchTarget, glyph: 20 },
-  medium: { disc: touchTarget, glyph: 24 },
-  large: { disc: 56, glyph: 26 },
+  medium: { disc: touchTarget, glyph: 26 },
+  large: { disc: 56, glyph: 28 },
   call: { disc: 72, glyph: 32 },
 } as const;
 
@@ -46,7 +46,9 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { disc, glyph } = SIZES[size];
-  const { ground, ink } = selected ? paint('filled', 'text') : paint(variant, tone);
+  const { ground, ink } = selected
+    ? paint('filled', 'text')
+    : paint(variant, disabled ? undefined : tone);
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'switch'}
@@ -84,6 +86,6 @@ function paint(
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', gap: spacing.sm, borderRadius: radius.button },
+  target: { alignItems: 'center', gap: spacing.sm, borderRadius: radius.button, outlineOffset: 0 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });

@@ -18,7 +18,7 @@ import { ErrorText } from '../text/ErrorText';
 import { Subtitle } from '../text/Subtitle';
 import { useTheme } from '../theme/ThemeProvider';
 import { controlHeight, radius, spacing } from '../tokens/layout';
-import { typography } from '../tokens/typography';
+import { largestScale, typography } from '../tokens/typography';
 import { FieldLabel, type FieldLabelProps } from './FieldLabel';
 
 export type TextFieldRef = ComponentRef<typeof TextInput>;
@@ -73,7 +73,7 @@ export function TextField({
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={largestScale('body')}
             {...input}
             onFocus={event => {
               setFocused(true);

@@ -11,7 +11,7 @@ interface LargeHeaderProps {
 export function LargeHeader({ title, actions }: LargeHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
       {actions}

@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../tokens/layout';
+
+/** Kept in view beneath the caret: the rest of its field, and that field's error. */
+const CARET_CLEARANCE = 56;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,6 +28,7 @@ interface ScreenProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** When the keyboard opens, a scrolling body moves to the focused field and a fixed one shrinks. */
 export function Screen({
   header,
   children,
@@ -31,33 +39,51 @@ export function Screen({
   edges = ['top', 'bottom'],
   style,
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const ground = { backgroundColor: useTheme().colors.background };
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const safeArea = {
     paddingTop: edges.includes('top') ? insets.top : 0,
     paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const body = [padded && styles.paddedBody, style];
+  const hovering = floating ? <View style={styles.floating}>{floating}</View> : null;
+  const pinned = footer ? <View style={padded && styles.paddedFooter}>{footer}</View> : null;
   return (
-    <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-        {header}
-        <View style={styles.fill}>
-          {scroll ? (
-            <ScrollView
+    <View style={[styles.fill, safeArea, ground]}>
+      {header}
+      {scroll ? (
+        <>
+          <View style={styles.fill}>
+            <KeyboardAwareScrollView
+              tabIndex={0}
+              bottomOffset={footerHeight + CARET_CLEARANCE}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrolled, padded && styles.paddedBody, style]}
+              contentContainerStyle={[styles.scrolled, body]}
             >
               {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fill, padded && styles.paddedBody, style]}>{children}</View>
-          )}
-          {floating ? <View style={styles.floating}>{floating}</View> : null}
-        </View>
-        {footer ? <View style={padded && styles.paddedFooter}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+            </KeyboardAwareScrollView>
+            {hovering}
+          </View>
+          <KeyboardStickyView
+            offset={{ opened: safeArea.paddingBottom }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={ground}
+          >
+            {pinned}
+          </KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+          <View style={styles.fill}>
+            <View style={[styles.fill, body]}>{children}</View>
+            {hovering}
+          </View>
+          {pinned}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   fill: { flex: 1 },
-  grip: { minHeight: 28, gap: spacing.xs, paddingTop: 10, paddingBottom: spacing.sm },
+  grip: { minHeight: 28, gap: spacing.sm, paddingTop: 10, paddingBottom: spacing.md },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill },
   titleLine: {
     flexDirection: 'row',

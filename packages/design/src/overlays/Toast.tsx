@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../accessibility';
 import { Card } from '../content/Card';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
@@ -32,8 +33,9 @@ export function Toast({
   onPress,
 }: ToastProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.frame}>
+    <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.frame}>
       <Card
         padding="md"
         onPress={onPress}

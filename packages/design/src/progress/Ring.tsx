@@ -52,7 +52,7 @@ export function Ring({
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.line} />
+          <Circle {...circle} stroke={colors.track} />
           <AnimatedCircle
             {...circle}
             stroke={colors[tone]}

@@ -35,12 +35,12 @@ export function ListRow({
   );
   return (
     <View style={[styles.frame, style]}>
-      {onPress ? (
+      {(onPress ?? onLongPress) ? (
         <Touchable
           feedback="highlight"
           aria-label={spokenLabel}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={() => onPress?.()}
           onLongPress={onLongPress}
           style={[rowStyles.row, styles.main]}
         >

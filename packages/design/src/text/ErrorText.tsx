@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../accessibility';
 import { spacing } from '../tokens/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,13 +11,14 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message, id }: ErrorTextProps): ReactElement {
+  useAnnouncement(message);
   return (
     <View style={styles.row}>
       <Icon name="alert-circle-outline" size={16} tone="danger" />
       <Text
         id={id}
         role="alert"
-        aria-live="polite"
+
         variant="meta"
         tone="danger"
         style={styles.message}

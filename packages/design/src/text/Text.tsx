@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TextTone } from '../tokens/colors';
-import { fonts, typography, type TextVariant } from '../tokens/typography';
+import { fonts, largestScale, typography, type TextVariant } from '../tokens/typography';
 import { textDirection } from './direction';
 
 interface TextProps extends NativeTextProps {
@@ -33,7 +33,7 @@ export function Text({
   const written = userText === true ? props.children : userText;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={largestScale(variant)}
       {...props}
       style={[
         styles[variant],

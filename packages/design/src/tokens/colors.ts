@@ -7,6 +7,8 @@ export interface Colors extends Record<TextTone, string> {
   surface: string;
   raised: string;
   line: string;
+  /** The empty part of a ring. Translucent, so that it shows on tints too. */
+  track: string;
   scrim: string;
   shadow: string;
   onAvatar: string;
@@ -26,6 +28,7 @@ const dark: Colors = {
   warning: '#F5C451',
   danger: '#FB8A80',
   success: '#4ADE9F',
+  track: '#8FB0CC2E',
   scrim: '#000000A6',
   shadow: '#00000080',
   onAvatar: '#08131B',
@@ -50,6 +53,7 @@ const light: Colors = {
   warning: '#8A5A00',
   danger: '#B9291F',
   success: '#04714F',
+  track: '#2F5A7A2E',
   scrim: '#121C2473',
   shadow: '#121C2433',
   onAvatar: '#08131B',

@@ -29,3 +29,14 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+
+/** Text follows the phone's setting up to 200%. Headings stop before a long word outgrows 320 pt. */
+export function largestScale(variant: TextVariant): number {
+  return HEADING_SCALES[variant] ?? 2;
+}

@@ -10,7 +10,7 @@ const BACK_ICONS = { back: 'chevron-left', close: 'close' } as const;
 
 interface HeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   back?: { label: string; onPress: () => void; icon?: keyof typeof BACK_ICONS };
   leading?: ReactNode;
   actions?: ReactNode;

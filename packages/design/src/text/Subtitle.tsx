@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Text } from './Text';
 
 interface SubtitleProps extends Omit<ComponentProps<typeof Text>, 'children'> {
-  text: string | undefined;
+  text: ReactNode;
 }
 
 /** The optional muted line beneath a title or a field. */

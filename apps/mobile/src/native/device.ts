@@ -59,11 +59,13 @@ export interface LocationFix {
 export type LocationOutcome =
   LocationFix | { kind: 'denied' } | { kind: 'servicesOff' } | { kind: 'timedOut' };
 
+export type LocationAnswer = 'granted' | 'denied' | 'servicesOff';
+
 export interface DeviceLocation {
   /** Never prompts. */
   checkPermission(): Promise<PermissionState>;
   /** Prompts if the system still allows it. */
-  requestPermission(): Promise<'granted' | 'denied' | 'servicesOff'>;
+  requestPermission(): Promise<LocationAnswer>;
   /** A fresh position. Never asks for permission, and never rejects. */
   getFix(): Promise<LocationOutcome>;
   /** Reports moves of about ten metres, and failures, while the app is in front. Never prompts. */
@@ -96,7 +98,7 @@ export interface LocalNotification {
   /** Replaces the notification, shown or scheduled, that has the same id. */
   id: string;
   channel: NotificationChannel;
-  /** Notifications of one group, such as a conversation's id, stack and are cancelled together. */
+  /** Notifications of one group, such as a conversation's id, can be cancelled together. */
   group?: string;
   /** Plain text, like `body`. */
   title: string;

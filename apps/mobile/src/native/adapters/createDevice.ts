@@ -1,0 +1,32 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking, Share } from 'react-native';
+import { getCountry } from 'react-native-localize';
+import type { Device } from '../device';
+import { bindToInstall } from '../mapping/bindToInstall';
+import { contacts } from './contacts';
+import { images } from './images';
+import { keychain } from './keychain';
+import { location } from './location';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createStorage } from './storage';
+
+export function createDevice(serverUrl: string): Device {
+  return {
+    serverUrl,
+    region: getCountry(),
+    storage: createStorage('hereabouts'),
+    keychain: bindToInstall(keychain, createStorage('install')),
+    network: createNetwork(),
+    location,
+    images,
+    contacts,
+    notifications: createNotifications(),
+    clipboard: { copy: text => Clipboard.setString(text) },
+    async share(message) {
+      await Share.share({ message });
+    },
+    openUrl: url => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+  };
+}

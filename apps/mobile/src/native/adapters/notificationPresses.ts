@@ -1,0 +1,32 @@
+import notifee, { EventType, type Event } from '@notifee/react-native';
+import { AppState, Platform } from 'react-native';
+import type { NotificationData } from '../device';
+import { dataOf } from '../mapping/notificationContent';
+
+type OnPress = (data: NotificationData) => void;
+
+/**
+ * Notifee finds Android's JavaScript runtime through a flag that React Native has removed, so none
+ * of its events arrive there. It also keeps each press until asked, and a press focuses the app.
+ */
+function watchOnAndroid(onPress: OnPress): void {
+  async function collect(): Promise<void> {
+    const press = await notifee.getInitialNotification();
+    // An answer with no action only repeats the intent that the activity was started with.
+    if (press?.pressAction) onPress(dataOf(press.notification));
+  }
+  AppState.addEventListener('focus', () => void collect());
+  void collect();
+}
+
+/** The press that launched the app comes as an event too. */
+function watchOnIos(onPress: OnPress): void {
+  async function onEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS && detail.notification) onPress(dataOf(detail.notification));
+  }
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(onEvent);
+}
+
+export const watchPresses: (onPress: OnPress) => void =
+  Platform.OS === 'ios' ? watchOnIos : watchOnAndroid;

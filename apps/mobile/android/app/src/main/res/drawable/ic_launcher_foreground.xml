@@ -1,0 +1,43 @@
+<!-- Written by "npm run icons". -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="117"
+    android:viewportHeight="117">
+    <group android:translateX="58.5" android:translateY="58.5">
+        <path
+            android:pathData="M-32,0 A32,32 0 1 1 32,0 A32,32 0 1 1 -32,0 Z"
+            android:fillColor="#7DD3FC"
+            android:fillAlpha="0.08" />
+        <path
+            android:pathData="M-32,0 A32,32 0 1 1 32,0 A32,32 0 1 1 -32,0 Z"
+            android:strokeColor="#7DD3FC"
+            android:strokeAlpha="0.32"
+            android:strokeWidth="0.8"
+            android:strokeLineCap="round" />
+        <path
+            android:pathData="M-24,0 A24,24 0 1 1 24,0 A24,24 0 1 1 -24,0 Z"
+            android:fillColor="#7DD3FC"
+            android:fillAlpha="0.16" />
+        <path
+            android:pathData="M-24,0 A24,24 0 1 1 24,0 A24,24 0 1 1 -24,0 Z"
+            android:strokeColor="#7DD3FC"
+            android:strokeAlpha="0.64"
+            android:strokeWidth="0.8"
+            android:strokeLineCap="round" />
+        <path
+            android:pathData="M-16,0 A16,16 0 1 1 16,0 A16,16 0 1 1 -16,0 Z"
+            android:fillColor="#7DD3FC"
+            android:fillAlpha="1" />
+        <path
+            android:pathData="M-2.4,0 A2.4,2.4 0 1 1 2.4,0 A2.4,2.4 0 1 1 -2.4,0 Z"
+            android:fillColor="#08131B"
+            android:fillAlpha="1" />
+        <path
+            android:pathData="M4.10,-4.10 A5.8,5.8 0 0 1 4.10,4.10 M-4.10,4.10 A5.8,5.8 0 0 1 -4.10,-4.10 M7.07,-7.07 A10,10 0 0 1 7.07,7.07 M-7.07,7.07 A10,10 0 0 1 -7.07,-7.07"
+            android:strokeColor="#08131B"
+            android:strokeAlpha="1"
+            android:strokeWidth="2"
+            android:strokeLineCap="round" />
+    </group>
+</vector>

@@ -1,0 +1,7 @@
+<resources>
+    <string name="app_name">Hereabouts</string>
+    <string name="channel_messages">Messages</string>
+    <string name="channel_waves">Waves</string>
+    <string name="channel_reminders">Pulses about to fade</string>
+    <string name="channel_calls">Calls</string>
+</resources>

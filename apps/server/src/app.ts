@@ -3,8 +3,14 @@ import type { AiProvider } from './ai/provider';
 import { authEntities } from './auth/entities';
 import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
+import { blockEntities } from './blocks/entities';
+import { installBlocks } from './blocks/installBlocks';
+import { knownPersona } from './conversations/conversations';
+import { conversationEntities } from './conversations/entities';
+import { installConversations } from './conversations/installConversations';
 import { Database } from './db/database';
 import { Admission, type AdmissionSettings } from './http/admission';
+import { installGroups } from './groups/installGroups';
 import { Router } from './http/router';
 import { serve, type Service } from './http/serve';
 import { installServiceRoutes } from './http/serviceRoutes';
@@ -33,7 +39,13 @@ export interface App extends Service {
 }
 
 export function connectDatabase(url: string): Promise<Database> {
-  return Database.connect(url, [QuotaUsage, ...peopleEntities, ...authEntities]);
+  return Database.connect(url, [
+    QuotaUsage,
+    ...peopleEntities,
+    ...authEntities,
+    ...blockEntities,
+    ...conversationEntities,
+  ]);
 }
 
 export function createApp(dependencies: AppDependencies): App {
@@ -50,6 +62,17 @@ export function createApp(dependencies: AppDependencies): App {
   installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });
   installPeople(platform, accountHooks);
   installAuth(platform, sessions, accountHooks, dependencies);
+  const blocks = installBlocks(platform, accountHooks, knownPersona);
+  const conversations = installConversations(platform, accountHooks, blocks);
+  installGroups(platform, conversations);
 
-  return { platform, ...serve(platform, admission) };
+  const server = serve(platform, admission);
+  return {
+    ...server,
+    platform,
+    async close() {
+      await server.close();
+      await conversations.sends.idle();
+    },
+  };
 }

@@ -24,8 +24,9 @@ function hasSqlCode(error: unknown, code: string): boolean {
   );
 }
 
-export function isDuplicateKey(error: unknown): boolean {
-  return hasSqlCode(error, 'ER_DUP_ENTRY');
+/** With `index`, only a clash on the index of that name. */
+export function isDuplicateKey(error: unknown, index = ''): boolean {
+  return hasSqlCode(error, 'ER_DUP_ENTRY') && (error as Error).message.endsWith(`${index}'`);
 }
 
 export class Database {

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import type { ServerEvent } from '@hereabouts/contracts';
 import { WebSocket } from 'ws';
 import type { Caller } from '../platform/caller';
-import { encodeFrames } from './frames';
+import { encodeFrame } from './frames';
 
 /** A reader this far behind is dropped. It catches up from the database when it reconnects. */
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
@@ -34,7 +34,7 @@ export class Connection {
   }
 
   send(event: ServerEvent): void {
-    this.write(encodeFrames([JSON.stringify(event)]));
+    this.write(encodeFrame(JSON.stringify(event)));
   }
 
   /** All that is written in one turn of the event loop leaves in one system call. */

@@ -9,7 +9,7 @@ declare module 'ws' {
 
 const TEXT_FRAME = { fin: true, opcode: 1, mask: false };
 
-/** Frames are built once, however many sockets get them, and each socket gets one write. */
-export function encodeFrames(events: string[]): Buffer {
-  return Buffer.concat(events.flatMap(event => Sender.frame(Buffer.from(event), TEXT_FRAME)));
+/** A frame is built once, however many sockets get it. */
+export function encodeFrame(json: string): Buffer {
+  return Buffer.concat(Sender.frame(Buffer.from(json), TEXT_FRAME));
 }

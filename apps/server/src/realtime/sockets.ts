@@ -3,18 +3,9 @@ import type { Bus, Topic } from '../platform/bus';
 import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
 import type { Connection } from './connection';
-import { encodeFrames } from './frames';
+import { writeDelivery, type Delivery } from './delivery';
 
 const SESSION_ENDED = 4401;
-
-/** Serialised events, and whose devices get them. */
-export interface Delivery {
-  events: string[];
-  userIds: readonly string[];
-  /** Connection ids. */
-  only?: string;
-  except?: string;
-}
 
 type Handler<Event> = (event: Event, connection: Connection) => Promise<void> | void;
 
@@ -38,7 +29,7 @@ export class Sockets {
   ) {
     this.deliveries = bus.topic('deliveries');
     this.deliveries.subscribe(deliveries => {
-      for (const delivery of deliveries) this.write(delivery);
+      for (const delivery of deliveries) writeDelivery(delivery, this.byUser);
     });
     this.sessionEnds = bus.topic('sessionEnds');
     this.sessionEnds.subscribe(({ userId, sessionId }) => {
@@ -78,10 +69,11 @@ export class Sockets {
     this.sessionEnds.publish({ userId, sessionId });
   }
 
-  /** Tells this process's devices to catch up from the database. */
-  resync(): void {
-    const event: ServerEvent = { type: 'resync', now: this.time() };
-    this.write({ events: [JSON.stringify(event)], userIds: [...this.byUser.keys()] });
+  /** Tells a member's devices or, without one, all on this process to catch up from the database. */
+  resync(userId?: string): void {
+    const events = [JSON.stringify({ type: 'resync', now: this.time() } satisfies ServerEvent)];
+    if (userId) this.deliver([{ events, userIds: [userId] }]);
+    else writeDelivery({ events, userIds: [...this.byUser.keys()] }, this.byUser);
   }
 
   /** The sockets that this process holds. */
@@ -104,16 +96,6 @@ export class Sockets {
 
   dispatch(event: ClientEvent, connection: Connection): Promise<void> | void {
     return this.handlers.get(event.type)?.(event, connection);
-  }
-
-  private write({ events, userIds, only, except }: Delivery): void {
-    let frames: Buffer | undefined;
-    for (const userId of userIds) {
-      for (const connection of this.byUser.get(userId) ?? []) {
-        if (connection.id === except || (only && connection.id !== only)) continue;
-        connection.write((frames ??= encodeFrames(events)));
-      }
-    }
   }
 
   private time(): string {

@@ -1,0 +1,55 @@
+import { usesPersonas, type ConversationKind } from '@hereabouts/contracts';
+import { In, type EntityManager } from 'typeorm';
+import { Contact, type User } from '../people/entities';
+import type { BlockRow } from './entities';
+
+export type BlockEdge = Pick<BlockRow, 'blockerId' | 'blockedId' | 'kind'>;
+
+/** The blocks that a member has made, and those made against them. */
+export function blocksAround(manager: EntityManager, userId: string): Promise<BlockEdge[]> {
+  return manager.query(
+    `SELECT blockerId, blockedId, kind FROM blocks WHERE blockerId = ?
+     UNION ALL SELECT blockerId, blockedId, kind FROM blocks WHERE blockedId = ?`,
+    [userId, userId]
+  );
+}
+
+export function otherSide(block: BlockEdge, userId: string): string {
+  return block.blockerId === userId ? block.blockedId : block.blockerId;
+}
+
+/**
+ * Whether a block hides its two people from each other. Blocking an alias hides nothing where
+ * people go by name, since whoever vanished there would be unmasked. A direct chat keeps its
+ * history, and refuses new messages instead.
+ */
+export function hidesIn(kind: ConversationKind, block: BlockEdge): boolean {
+  return usesPersonas(kind) || (kind === 'group' && block.kind === 'named');
+}
+
+/** Why one member cannot message or call another. One's own block on an alias never shows here. */
+export function blockedReach(
+  blocks: BlockEdge[],
+  fromId: string,
+  toId: string
+): 'blocked_by_you' | 'not_delivered' | undefined {
+  const mine = blocks.filter(block => block.blockerId === fromId && block.blockedId === toId);
+  if (mine.some(block => block.kind === 'named')) return 'blocked_by_you';
+  const theirs = blocks.some(block => block.blockerId === toId && block.blockedId === fromId);
+  return theirs ? 'not_delivered' : undefined;
+}
+
+/** Those of `recipients` who hear only from contacts, and do not have the sender as one. */
+export async function closedToStranger(
+  manager: EntityManager,
+  fromId: string,
+  recipients: User[]
+): Promise<User[]> {
+  const guarded = recipients.filter(user => user.messagePolicy === 'contacts');
+  if (guarded.length === 0) return [];
+  const contacts = await manager.findBy(Contact, {
+    ownerId: In(guarded.map(user => user.id)),
+    contactUserId: fromId,
+  });
+  return guarded.filter(user => !contacts.some(contact => contact.ownerId === user.id));
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import type { BlockChange } from '../blocks/blocks';
+import { hidesIn } from '../blocks/rules';
+import type { Tx } from '../db/database';
+import type { User } from '../people/entities';
+import type { Sockets } from '../realtime/sockets';
+import { announce } from './announce';
+import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import { pulseGuise, type Membership } from './membership';
+import { lockConversations, newRosterStamp, saveConversations } from './rows';
+
+/** A locked conversation that the account is, or was, in. */
+interface Place {
+  conversation: ConversationRow;
+  participant: ParticipantRow;
+}
+
+/** What a new name or alias, a block and a deleted account mean for conversations. */
+export class AccountChanges {
+  constructor(
+    private readonly sockets: Sockets,
+    private readonly membership: Membership
+  ) {}
+
+  async profileChanged(tx: Tx, before: User, after: User): Promise<void> {
+    const renamed = before.displayName !== after.displayName || before.avatarId !== after.avatarId;
+    const disguised = pulseGuise(before).alias !== pulseGuise(after).alias;
+    if (!renamed && !disguised) return;
+
+    const places = await lockPlaces(tx, after.id);
+    const named = await tx.manager.findBy(Persona, { userId: after.id, kind: 'named' });
+    const namedIn = new Set(named.map(persona => persona.conversationId));
+    // Where only an alias is known nothing may stir, or the timing would link it to the account.
+    const outdated = places.filter(({ conversation: { id, kind }, participant }) => {
+      if (participant.personId === after.id) return renamed;
+      return namedIn.has(id) && (renamed || kind === 'pulse');
+    });
+    if (disguised) {
+      await startPersonas(
+        tx,
+        after,
+        places.filter(({ conversation }) => conversation.kind === 'pulse')
+      );
+    }
+    await this.refresh(tx, after.id, places, outdated);
+  }
+
+  async accountDeleted(tx: Tx, userId: string): Promise<void> {
+    const places = await lockPlaces(tx, userId);
+    await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
+    await this.refresh(tx, userId, places, places);
+    for (const { conversation, participant } of places) {
+      if (!participant.leftAt) await this.membership.dismiss(tx, conversation, userId);
+    }
+  }
+
+  async blockChanged({ tx, block }: BlockChange): Promise<void> {
+    const { blockerId, blockedId } = block;
+    const places = await lockPlaces(tx, blockerId);
+    await this.refresh(tx, blockerId, places, []);
+    // All of the blocker's, or they would learn which conversations they share with an alias.
+    await tx.manager.increment(ParticipantRow, { userId: blockerId }, 'ownEpoch', 1);
+
+    const hiding = places.filter(({ conversation }) => hidesIn(conversation.kind, block));
+    // The blocked person is told to reload only where they would see messages vanish anyway.
+    const { affectedRows } = await tx.manager.query<{ affectedRows: number }>(
+      `UPDATE participants SET ownEpoch = ownEpoch + 1 WHERE userId = ? AND conversationId IN (?)
+       AND conversationId IN (SELECT conversationId FROM messages WHERE senderId = ?)`,
+      [blockedId, ['', ...hiding.map(({ conversation }) => conversation.id)], blockerId]
+    );
+    if (affectedRows > 0) this.resync(tx, blockedId);
+  }
+
+  /** Drops the cached rosters of `places`, and everyone's cached history of `outdated`. */
+  private async refresh(tx: Tx, userId: string, places: Place[], outdated: Place[]): Promise<void> {
+    for (const { conversation } of places) conversation.rosterStamp = newRosterStamp();
+    for (const { conversation } of outdated) conversation.epoch++;
+    await saveConversations(
+      tx,
+      places.map(({ conversation }) => conversation),
+      ['rosterStamp', 'epoch']
+    );
+    const events = outdated
+      // The other side of an empty direct chat may not know that it was opened.
+      .filter(({ conversation }) => conversation.kind !== 'direct' || conversation.lastSeq > 0)
+      .map(({ conversation }) => ({
+        type: 'conversation.changed' as const,
+        conversationId: conversation.id,
+      }));
+    await announce(tx, this.sockets, events, userId);
+    this.resync(tx, userId);
+  }
+
+  private resync(tx: Tx, userId: string): void {
+    tx.afterCommit(() => {
+      this.sockets.resync(userId);
+    });
+  }
+}
+
+async function lockPlaces(tx: Tx, userId: string): Promise<Place[]> {
+  const known = await tx.manager.findBy(ParticipantRow, { userId });
+  const locked = await lockConversations(
+    tx,
+    known.map(row => row.conversationId)
+  );
+  const conversations = new Map(locked.map(row => [row.id, row]));
+  // Read again: before the locks were held, they could still be removed.
+  const participants = await tx.manager.findBy(ParticipantRow, { userId });
+  return participants.flatMap(participant => {
+    const conversation = conversations.get(participant.conversationId);
+    return conversation ? [{ conversation, participant }] : [];
+  });
+}
+
+/** Old alias messages keep their alias; old named ones lose the name. */
+async function startPersonas(tx: Tx, user: User, pulses: Place[]): Promise<void> {
+  await tx.manager.query(
+    `UPDATE personas SET kind = 'earlier' WHERE userId = ? AND kind = 'named' AND conversationId IN (?)`,
+    [user.id, ['', ...pulses.map(({ conversation }) => conversation.id)]]
+  );
+  const personas = pulses
+    .filter(({ participant }) => !participant.leftAt)
+    .map(({ conversation }) => ({
+      id: randomUUID(),
+      conversationId: conversation.id,
+      userId: user.id,
+      ...pulseGuise(user),
+    }));
+  if (personas.length === 0) return;
+  await tx.manager.insert(Persona, personas);
+  await tx.manager.query(
+    `UPDATE personas g JOIN participants p USING (conversationId, userId)
+     SET p.personId = g.id WHERE g.id IN (?)`,
+    [personas.map(persona => persona.id)]
+  );
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { Conversation } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import type { Tx } from '../db/database';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { Edits } from './edits';
+import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import { ConversationHooks } from './hooks';
+import { isGone } from './life';
+import { Lifetimes } from './lifetimes';
+import { Membership } from './membership';
+import { Presence } from './presence';
+import { Rosters } from './roster';
+import { lockConversations, requireSeat, type Seat } from './rows';
+import { Appender, type Sent } from './send/appender';
+import type { Draft } from './send/draft';
+import { SendQueue } from './send/sendQueue';
+import { describeConversation } from './view/summaries';
+
+/** The engine under direct chats, groups, pulses and meet chats. */
+export class Conversations {
+  readonly hooks = new ConversationHooks();
+  readonly rosters = new Rosters();
+  readonly membership: Membership;
+  readonly lifetimes: Lifetimes;
+  readonly edits: Edits;
+  readonly presence: Presence;
+  readonly sends: SendQueue;
+  private readonly appender: Appender;
+
+  constructor(private readonly platform: Platform) {
+    this.membership = new Membership(platform, this.hooks);
+    this.lifetimes = new Lifetimes(platform, this.hooks);
+    this.edits = new Edits(platform, this.rosters, this.hooks);
+    this.presence = new Presence(platform, this.rosters);
+    this.appender = new Appender(platform, this.rosters, this.hooks);
+    this.sends = new SendQueue(platform, this.appender);
+  }
+
+  /** Refuses anyone who is not a participant. */
+  seat(userId: string, conversationId: string): Promise<Seat> {
+    const { db, clock } = this.platform;
+    return requireSeat(db.manager, userId, conversationId, clock.now());
+  }
+
+  async lockSeat(tx: Tx, userId: string, conversationId: string): Promise<Seat> {
+    await lockConversations(tx, [conversationId]);
+    return requireSeat(tx.manager, userId, conversationId, this.platform.clock.now());
+  }
+
+  async lock(tx: Tx, conversationId: string): Promise<ConversationRow> {
+    const [row] = await lockConversations(tx, [conversationId]);
+    if (!row || isGone(row, this.platform.clock.now())) throw new Refusal('not_found');
+    return row;
+  }
+
+  async describe(userId: string, conversationId: string): Promise<Conversation> {
+    const { db, clock } = this.platform;
+    return describeConversation(db.manager, await this.seat(userId, conversationId), clock.now());
+  }
+
+  /** Stores a poll, call entry or system line, and tells the participants once `tx` commits. */
+  post(tx: Tx, draft: Omit<Draft, 'clientId'> & { clientId?: string }): Promise<Sent> {
+    return this.appender.appendOne(tx, { ...draft, clientId: draft.clientId ?? randomUUID() });
+  }
+}
+
+/** A persona of a conversation that `viewerId` is, or was, in. */
+export async function knownPersona(
+  manager: EntityManager,
+  viewerId: string,
+  personaId: string
+): Promise<Persona> {
+  const persona = found(await manager.findOneBy(Persona, { id: personaId }));
+  const { conversationId } = persona;
+  found(await manager.findOneBy(ParticipantRow, { conversationId, userId: viewerId }));
+  return persona;
+}

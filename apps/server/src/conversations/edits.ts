@@ -1,0 +1,98 @@
+import type { Message } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { ConversationRow, MessageRow, Reaction } from './entities';
+import type { ConversationHooks } from './hooks';
+import type { Rosters } from './roster';
+import type { Seat } from './rows';
+import { speechRefusal } from './send/draft';
+import { fanOut } from './send/fanOut';
+import { loadFacts } from './view/facts';
+import { canSee, messageView, type MessageFacts } from './view/messageView';
+
+/** Changes to stored messages. The caller holds the conversation's lock. */
+export class Edits {
+  constructor(
+    private readonly platform: Platform,
+    private readonly rosters: Rosters,
+    private readonly hooks: ConversationHooks
+  ) {}
+
+  /** Deleting stays possible after fading: it only ever leaves less behind. */
+  async remove(tx: Tx, seat: Seat, seq: number): Promise<Message> {
+    return this.edit(tx, seat, seq, row => {
+      const isMine = row.senderId === seat.userId;
+      if (!isMine && !(seat.kind === 'pulse' && seat.role === 'admin')) {
+        throw new Refusal('forbidden');
+      }
+      return this.tombstone(tx, seat, row, isMine ? 'withdrawn' : 'removed');
+    });
+  }
+
+  async react(tx: Tx, seat: Seat, seq: number, emoji: string | null): Promise<Message> {
+    const roster = await this.rosters.of(tx.manager, seat);
+    const refusal = speechRefusal(seat, roster, seat.userId, this.platform.clock.now());
+    if (refusal) throw new Refusal(refusal);
+
+    return this.edit(tx, seat, seq, async row => {
+      if (row.deleted) throw new Refusal('not_found');
+      const key = { conversationId: seat.id, seq, userId: seat.userId };
+      await tx.manager.delete(Reaction, key);
+      if (emoji) await tx.manager.insert(Reaction, { ...key, emoji });
+      return this.revise(tx, seat, row, { hasReactions: 1 });
+    });
+  }
+
+  /** Empties a message, on whoever's authority. */
+  async tombstone(
+    tx: Tx,
+    conversation: ConversationRow,
+    row: MessageRow,
+    how: NonNullable<MessageRow['deleted']>
+  ): Promise<MessageFacts> {
+    await tx.manager.delete(Reaction, { conversationId: row.conversationId, seq: row.seq });
+    if (!row.deleted) await this.hooks.messageDeleted.run({ tx, message: row });
+    return this.revise(tx, conversation, row, {
+      deleted: row.deleted ?? how,
+      text: null,
+      details: null,
+      replyToSeq: null,
+      hasReactions: 0,
+    });
+  }
+
+  private async edit(
+    tx: Tx,
+    seat: Seat,
+    seq: number,
+    change: (row: MessageRow) => Promise<MessageFacts>
+  ): Promise<Message> {
+    const viewer = (await this.rosters.of(tx.manager, seat)).viewer(seat.userId);
+    const row = await tx.manager.findOneBy(MessageRow, { conversationId: seat.id, seq });
+    if (!row || !canSee(viewer, row)) throw new Refusal('not_found');
+    if (row.type === 'system' || row.type === 'call') throw new Refusal('forbidden');
+    return messageView(await change(row), viewer);
+  }
+
+  private async revise(
+    tx: Tx,
+    conversation: ConversationRow,
+    row: MessageRow,
+    changes: Partial<MessageRow>
+  ): Promise<MessageFacts> {
+    const rev = ++conversation.rev;
+    const { conversationId, seq } = row;
+    await tx.manager.update(ConversationRow, conversationId, { rev });
+    await tx.manager.update(MessageRow, { conversationId, seq }, { ...changes, rev });
+
+    const facts = found((await loadFacts(tx.manager, [Object.assign(row, changes, { rev })]))[0]);
+    const delivery = fanOut(await this.rosters.of(tx.manager, conversation), [
+      { facts, toEvent: message => ({ type: 'message.updated', message }) },
+    ]);
+    tx.afterCommit(() => {
+      this.platform.sockets.deliver([delivery]);
+    });
+    return facts;
+  }
+}

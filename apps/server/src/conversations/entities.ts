@@ -1,0 +1,110 @@
+import type { Conversation, ConversationKind, Message } from '@hereabouts/contracts';
+import { Column, Entity, Index } from 'typeorm';
+import { GUISE_KINDS, type Guise } from '../blocks/guise';
+import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
+
+/** The busy paths read these tables in plain SQL, so their flags are typed as MySQL gives them. */
+type Bit = 0 | 1;
+
+/** Whatever changes a conversation locks this row first. */
+@Entity('conversations')
+@Index('conversations_fadeCheckAt', ['fadeCheckAt'])
+@Index('conversations_purgeAt', ['purgeAt'])
+export class ConversationRow {
+  @IdColumn({ primary: true }) id!: string;
+  @EnumColumn(['direct', 'group', 'pulse', 'meet']) kind!: ConversationKind;
+  @Column({ type: 'varchar', length: 60, nullable: true }) title!: string | null;
+  @IdColumn() createdBy!: string;
+  @TimeColumn() createdAt!: Date;
+  @Column({ type: 'int' }) lastSeq!: number;
+  @Column({ type: 'int' }) rev!: number;
+  @Column({ type: 'int' }) epoch!: number;
+  /** Changes with the participants, their names or the blocks among them. See `Rosters`. */
+  @Column({ type: 'int' }) rosterStamp!: number;
+  @Column({ type: 'int' }) participantCount!: number;
+  /** Texts and polls ever accepted. */
+  @Column({ type: 'int' }) activityCount!: number;
+  /** Null, like the times below, where the conversation is permanent. */
+  @TimeColumn({ nullable: true }) expiresAt!: Date | null;
+  @TimeColumn({ nullable: true }) lastActivityAt!: Date | null;
+  @TimeColumn({ nullable: true }) endedAt!: Date | null;
+  /** Never later than the fade, so sends leave it alone. Null once the fade is announced. */
+  @TimeColumn({ nullable: true }) fadeCheckAt!: Date | null;
+  @TimeColumn({ nullable: true }) purgeAt!: Date | null;
+}
+
+@Entity('participants')
+@Index('participants_personId', ['conversationId', 'personId'])
+export class ParticipantRow {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @IdColumn({ primary: true, references: 'users' }) userId!: string;
+  /** The id that others see: the current persona's, or else the account's. */
+  @IdColumn() personId!: string;
+  @EnumColumn(['admin', 'member']) role!: Conversation['role'];
+  @TimeColumn() joinedAt!: Date;
+  @TimeColumn({ nullable: true }) leftAt!: Date | null;
+  @Column({ type: 'tinyint' }) removed!: Bit;
+  /** Off for a direct chat that only the other person has opened: it shows once it has messages. */
+  @Column({ type: 'tinyint' }) listed!: Bit;
+  @Column({ type: 'tinyint' }) muted!: Bit;
+  /** They see messages after this one. */
+  @Column({ type: 'int' }) afterSeq!: number;
+  @Column({ type: 'int' }) lastReadSeq!: number;
+  /** Added to the conversation's epoch for this participant alone, so that a block stays private. */
+  @Column({ type: 'int' }) ownEpoch!: number;
+}
+
+@Entity('personas')
+export class Persona implements Guise {
+  @IdColumn({ primary: true }) id!: string;
+  @IdColumn({ references: 'conversations' }) conversationId!: string;
+  @IdColumn({ references: 'users' }) userId!: string;
+  @EnumColumn(GUISE_KINDS) kind!: Guise['kind'];
+  @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
+}
+
+/** No foreign key: the purge deletes these in batches, where a cascade would be one long lock. */
+@Entity('messages')
+@Index('messages_clientId', ['senderId', 'clientId'], { unique: true })
+@Index('messages_rev', ['conversationId', 'rev'])
+export class MessageRow {
+  @IdColumn({ primary: true }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  @IdColumn() id!: string;
+  @Column({ type: 'int' }) rev!: number;
+  @IdColumn() senderId!: string;
+  @IdColumn() personId!: string;
+  @IdColumn() clientId!: string;
+  @EnumColumn(['text', 'poll', 'call', 'system']) type!: Message['type'];
+  @Column({ type: 'text', nullable: true }) text!: string | null;
+  /** `MessageDetails`, as JSON. */
+  @Column({ type: 'text', nullable: true }) details!: string | null;
+  @Column({ type: 'int', nullable: true }) replyToSeq!: number | null;
+  @Column({ type: 'tinyint' }) silent!: Bit;
+  @Column({ type: 'tinyint' }) hasReactions!: Bit;
+  @EnumColumn(['withdrawn', 'removed'], { nullable: true })
+  deleted!: NonNullable<Message['deleted']> | null;
+  @TimeColumn() createdAt!: Date;
+}
+
+export interface MessageDetails extends Pick<Message, 'pollId' | 'poll' | 'call'> {
+  /** People are kept as ids, so that a line follows their renaming or deletion. */
+  system?: { event: string; userIds?: string[]; values?: string[] };
+}
+
+/** Purged in batches, as messages are. */
+@Entity('reactions')
+export class Reaction {
+  @IdColumn({ primary: true }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  @IdColumn({ primary: true }) userId!: string;
+  @Column({ type: 'varchar', length: 8 }) emoji!: string;
+}
+
+export const conversationEntities = [
+  ConversationRow,
+  ParticipantRow,
+  Persona,
+  MessageRow,
+  Reaction,
+];

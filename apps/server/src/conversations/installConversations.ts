@@ -1,0 +1,22 @@
+import type { Blocks } from '../blocks/blocks';
+import type { AccountHooks } from '../people/accountHooks';
+import type { Platform } from '../platform/platform';
+import { AccountChanges } from './accountChanges';
+import { Conversations } from './conversations';
+import { installConversationRoutes, installMessageRoutes } from './routes';
+
+export function installConversations(
+  platform: Platform,
+  accounts: AccountHooks,
+  blocks: Blocks
+): Conversations {
+  const engine = new Conversations(platform);
+  installConversationRoutes(platform, engine);
+  installMessageRoutes(platform, engine);
+
+  const changes = new AccountChanges(platform.sockets, engine.membership);
+  accounts.changed.add(({ tx, before, after }) => changes.profileChanged(tx, before, after));
+  accounts.deleted.add(({ tx, userId }) => changes.accountDeleted(tx, userId));
+  blocks.changed.add(change => changes.blockChanged(change));
+  return engine;
+}

@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import { closedFrom, limits, usesPersonas, type Conversation } from '@hereabouts/contracts';
+import { In } from 'typeorm';
+import { BY_NAME, type Guise } from '../blocks/guise';
+import type { Tx } from '../db/database';
+import type { User } from '../people/entities';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { announce } from './announce';
+import { ConversationRow, ParticipantRow, Persona } from './entities';
+import type { ConversationHooks } from './hooks';
+import { isOpen, lifeOf } from './life';
+import { newRosterStamp, saveConversations } from './rows';
+
+interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
+  id?: string;
+  title?: string;
+  /** Without one the conversation is permanent. */
+  lifetimeMs?: number;
+}
+
+export interface Entrant {
+  /** Locked by the caller, so that a block or a change of alias cannot slip past the entry. */
+  user: User;
+  role?: Conversation['role'];
+  /** How they appear where personas are used. Their pulse visibility decides by default. */
+  guise?: Guise;
+  /** False keeps the conversation off their list until it has a message. */
+  listed?: boolean;
+}
+
+export function pulseGuise(user: User): Guise {
+  return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
+}
+
+/** Who is in which conversation. The caller holds the conversation's lock. */
+export class Membership {
+  constructor(
+    private readonly platform: Platform,
+    private readonly hooks: ConversationHooks
+  ) {}
+
+  async create(tx: Tx, details: NewConversation, entrants: Entrant[]): Promise<ConversationRow> {
+    const { id = randomUUID(), kind, title = null, createdBy, lifetimeMs } = details;
+    const now = this.platform.clock.now();
+    const conversation: ConversationRow = {
+      id,
+      kind,
+      title,
+      createdBy,
+      createdAt: new Date(now),
+      lastSeq: 0,
+      rev: 0,
+      epoch: 0,
+      rosterStamp: 0,
+      participantCount: 0,
+      activityCount: 0,
+      expiresAt: lifetimeMs ? new Date(now + lifetimeMs) : null,
+      lastActivityAt: lifetimeMs ? new Date(now) : null,
+      endedAt: null,
+      fadeCheckAt: null,
+      purgeAt: null,
+    };
+    const life = lifeOf(conversation);
+    conversation.fadeCheckAt = life && new Date(closedFrom(life));
+    await tx.manager.insert(ConversationRow, conversation);
+    await this.admit(tx, conversation, entrants);
+    return conversation;
+  }
+
+  /** Returns the ids of those who were not in it already. */
+  async admit(tx: Tx, conversation: ConversationRow, entrants: Entrant[]): Promise<string[]> {
+    if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
+    const earlier = await tx.manager.findBy(ParticipantRow, {
+      conversationId: conversation.id,
+      userId: In(entrants.map(({ user }) => user.id)),
+    });
+    const seats: ParticipantRow[] = [];
+    for (const entrant of entrants) {
+      const former = earlier.find(row => row.userId === entrant.user.id);
+      if (former?.removed && conversation.kind === 'pulse') throw new Refusal('removed');
+      if (former?.leftAt !== null) seats.push(await this.seat(tx, conversation, entrant, former));
+    }
+    if (seats.length === 0) return [];
+
+    await tx.manager.upsert(ParticipantRow, seats, ['conversationId', 'userId']);
+    const told = seats.filter(seat => seat.listed).map(seat => seat.userId);
+    await this.recount(tx, conversation, seats.length, told);
+    return seats.map(seat => seat.userId);
+  }
+
+  /** Someone removed from a pulse cannot come back. */
+  async dismiss(
+    tx: Tx,
+    conversation: ConversationRow,
+    userId: string,
+    removedBy?: string
+  ): Promise<void> {
+    const conversationId = conversation.id;
+    await tx.manager.update(
+      ParticipantRow,
+      { conversationId, userId },
+      { leftAt: new Date(this.platform.clock.now()), removed: removedBy ? 1 : 0 }
+    );
+    await this.recount(tx, conversation, -1, []);
+    await this.hooks.left.run({ tx, conversation, userId, removedBy });
+    tx.afterCommit(() => {
+      const reason = removedBy ? 'removed' : 'left';
+      this.platform.sockets.send([userId], { type: 'conversation.gone', conversationId, reason });
+    });
+  }
+
+  private async seat(
+    tx: Tx,
+    conversation: ConversationRow,
+    { user, role, guise = pulseGuise(user), listed = true }: Entrant,
+    former: ParticipantRow | undefined
+  ): Promise<ParticipantRow> {
+    const { id: conversationId, kind, createdBy, lastSeq } = conversation;
+    const ownsPulse = kind === 'pulse' && createdBy === user.id;
+    const key = { conversationId, userId: user.id };
+    return {
+      ...key,
+      personId: usesPersonas(kind)
+        ? await personaFor(tx, { ...key, kind: guise.kind, alias: guise.alias }, former)
+        : user.id,
+      role: role ?? (ownsPulse ? 'admin' : 'member'),
+      joinedAt: new Date(this.platform.clock.now()),
+      leftAt: null,
+      removed: 0,
+      listed: listed ? 1 : 0,
+      muted: 0,
+      // A pulse shows its whole history, and none of it counts as unread.
+      afterSeq: kind === 'group' ? lastSeq : 0,
+      lastReadSeq: lastSeq,
+      ownEpoch: former ? former.ownEpoch + 1 : 0,
+    };
+  }
+
+  private async recount(
+    tx: Tx,
+    conversation: ConversationRow,
+    change: number,
+    newcomers: string[]
+  ): Promise<void> {
+    conversation.participantCount += change;
+    conversation.rosterStamp = newRosterStamp();
+    await saveConversations(tx, [conversation], ['participantCount', 'rosterStamp']);
+    await this.hooks.changed.run({ tx, conversations: [conversation] });
+
+    const { sockets } = this.platform;
+    const event = { type: 'conversation.changed', conversationId: conversation.id } as const;
+    // A crowd learns its size from the periodic refresh, not from a fetch per person per arrival.
+    if (
+      conversation.kind !== 'direct' &&
+      conversation.participantCount <= limits.conversation.crowd
+    ) {
+      await announce(tx, sockets, [event]);
+    } else {
+      tx.afterCommit(() => {
+        sockets.send(newcomers, event);
+      });
+    }
+  }
+}
+
+/** Someone who returns looking the same is the same persona. */
+async function personaFor(
+  tx: Tx,
+  wanted: Omit<Persona, 'id'>,
+  former: ParticipantRow | undefined
+): Promise<string> {
+  const last = former && (await tx.manager.findOneBy(Persona, { id: former.personId }));
+  if (last?.kind === wanted.kind && last.alias === wanted.alias) return last.id;
+  const id = randomUUID();
+  await tx.manager.insert(Persona, { ...wanted, id });
+  return id;
+}

@@ -1,0 +1,85 @@
+import { randomInt } from 'node:crypto';
+import type { EntityManager } from 'typeorm';
+import type { Tx } from '../db/database';
+import { Refusal } from '../platform/refusal';
+import type { ConversationRow, ParticipantRow } from './entities';
+import { isGone } from './life';
+
+/** A conversation, with one participant's place in it. */
+export type Seat = ConversationRow & ParticipantRow;
+
+export const SELECT_SEATS = `SELECT c.*, p.* FROM participants p
+  JOIN conversations c ON c.id = p.conversationId WHERE p.userId = ? AND p.leftAt IS NULL`;
+
+/** To an outsider a conversation does not exist. */
+export async function requireSeat(
+  manager: EntityManager,
+  userId: string,
+  conversationId: string,
+  now: number
+): Promise<Seat> {
+  const [seat] = await manager.query<Seat[]>(`${SELECT_SEATS} AND p.conversationId = ?`, [
+    userId,
+    conversationId,
+  ]);
+  if (!seat || isGone(seat, now)) throw new Refusal('not_found');
+  return seat;
+}
+
+/** Locks in id order, so that two transactions cannot each wait for the other. */
+export async function lockConversations(tx: Tx, ids: string[]): Promise<ConversationRow[]> {
+  if (ids.length === 0) return [];
+  return tx.manager.query(
+    'SELECT * FROM conversations FORCE INDEX (PRIMARY) WHERE id IN (?) ORDER BY id FOR UPDATE',
+    [ids]
+  );
+}
+
+/** An upsert must name these, though it only ever updates here. */
+const REQUIRED_COLUMNS = [
+  'id',
+  'kind',
+  'createdBy',
+  'createdAt',
+  'lastSeq',
+  'rev',
+  'epoch',
+  'rosterStamp',
+  'participantCount',
+  'activityCount',
+] as const;
+
+/** Writes `columns` of many locked rows in one statement. */
+export async function saveConversations(
+  tx: Tx,
+  rows: ConversationRow[],
+  columns: (keyof ConversationRow)[]
+): Promise<void> {
+  if (rows.length === 0) return;
+  const written = [...new Set([...REQUIRED_COLUMNS, ...columns])];
+  const assignments = columns.map(column => `${column} = VALUES(${column})`).join(', ');
+  await tx.manager.query(
+    `INSERT INTO conversations (??) VALUES ? ON DUPLICATE KEY UPDATE ${assignments}`,
+    [written, rows.map(row => written.map(column => row[column]))]
+  );
+}
+
+/** Random rather than counted, so that a rolled-back stamp is never met again. */
+export function newRosterStamp(): number {
+  return randomInt(2 ** 31);
+}
+
+/** The current participants' account ids, by conversation. */
+export async function audiencesOf(
+  manager: EntityManager,
+  conversationIds: string[]
+): Promise<Map<string, string[]>> {
+  const audiences = new Map(conversationIds.map(id => [id, [] as string[]]));
+  if (conversationIds.length === 0) return audiences;
+  const rows = await manager.query<Pick<ParticipantRow, 'conversationId' | 'userId'>[]>(
+    'SELECT conversationId, userId FROM participants WHERE conversationId IN (?) AND leftAt IS NULL',
+    [conversationIds]
+  );
+  for (const row of rows) audiences.get(row.conversationId)?.push(row.userId);
+  return audiences;
+}

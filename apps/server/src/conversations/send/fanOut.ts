@@ -1,0 +1,58 @@
+import type { Message, ServerEvent } from '@hereabouts/contracts';
+import type { Delivery, Variant } from '../../realtime/delivery';
+import { NOBODY, type Roster } from '../roster';
+import { canSee, messageView, type MessageFacts, type Viewer } from '../view/messageView';
+
+const BYSTANDER: Viewer = { userId: '', afterSeq: 0, hidden: NOBODY };
+
+export interface Broadcast {
+  facts: MessageFacts;
+  toEvent(message: Message): ServerEvent;
+  /** The sender's connection, which gets an ack instead. */
+  connectionId?: string;
+}
+
+/** Serialises each message once for the crowd, and once more for each distinct other view. */
+export function fanOut(roster: Roster, broadcasts: Broadcast[]): Delivery {
+  return {
+    userIds: roster.userIds,
+    events: broadcasts.map(broadcast => serialise(broadcast, BYSTANDER)),
+    variants: broadcasts.flatMap((broadcast, index) => variantsOf(roster, broadcast, index)),
+  };
+}
+
+function serialise(broadcast: Broadcast, viewer: Viewer): string {
+  return JSON.stringify(broadcast.toEvent(messageView(broadcast.facts, viewer)));
+}
+
+/** The few who may not see a message as a bystander does. */
+function involvedIn(roster: Roster, { row, quoted, reactions = [] }: MessageFacts): Set<string> {
+  const authors = [row.senderId, ...reactions.map(reaction => reaction.userId)];
+  const involved = new Set([...authors, ...roster.latecomers]);
+  for (const author of quoted ? [...authors, quoted.row.senderId] : authors) {
+    for (const userId of roster.hiddenFrom(author)) involved.add(userId);
+  }
+  return involved;
+}
+
+function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Variant[] {
+  const { row, reactions } = broadcast.facts;
+  const emojiOf = reactions && new Map(reactions.map(({ userId, emoji }) => [userId, emoji]));
+  const variants = new Map<string, Variant>();
+
+  for (const userId of involvedIn(roster, broadcast.facts)) {
+    const viewer = roster.viewer(userId);
+    const isSender = userId === row.senderId;
+    const isUnique = isSender || viewer.hidden.size > 0;
+    const view = isUnique ? userId : `${viewer.afterSeq} ${emojiOf?.get(userId) ?? ''}`;
+    const variant = variants.get(view) ?? {
+      userIds: [],
+      index,
+      event: canSee(viewer, row) ? serialise(broadcast, viewer) : null,
+      except: isSender ? broadcast.connectionId : undefined,
+    };
+    variant.userIds.push(userId);
+    variants.set(view, variant);
+  }
+  return [...variants.values()];
+}

@@ -1,0 +1,81 @@
+import {
+  limits,
+  type EndpointResponse,
+  type Message,
+  type messageEndpoints,
+} from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import { blocksAround } from '../../blocks/rules';
+import type { MessageRow } from '../entities';
+import type { Seat } from '../rows';
+import { loadFacts } from './facts';
+import { hiddenFrom, messageView, visibleWhere, type Viewer } from './messageView';
+
+export function epochOf(seat: Seat): number {
+  return seat.epoch + seat.ownEpoch;
+}
+
+export async function viewerAt(manager: EntityManager, seat: Seat): Promise<Viewer> {
+  const { userId, afterSeq, kind } = seat;
+  return {
+    userId,
+    afterSeq,
+    hidden: hiddenFrom(userId, kind, await blocksAround(manager, userId)),
+  };
+}
+
+async function present(
+  manager: EntityManager,
+  rows: MessageRow[],
+  viewer: Viewer
+): Promise<Message[]> {
+  return (await loadFacts(manager, rows)).map(facts => messageView(facts, viewer));
+}
+
+/** The newest `limit` messages that the viewer may see in a range of `seq`, newest first. */
+export async function readMessages(
+  manager: EntityManager,
+  conversationId: string,
+  viewer: Viewer,
+  { from = 1, to, limit }: { from?: number; to: number; limit: number }
+): Promise<Message[]> {
+  const [visible, values] = visibleWhere(conversationId, viewer);
+  const rows = await manager.query<MessageRow[]>(
+    `SELECT * FROM messages FORCE INDEX (PRIMARY)
+     WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq DESC LIMIT ?`,
+    [...values, from, to, limit]
+  );
+  return present(manager, rows, viewer);
+}
+
+/** `rev` was read before the rows, so whatever changed in between comes again as a change. */
+export async function historyPage(
+  manager: EntityManager,
+  seat: Seat,
+  cursor?: string
+): Promise<EndpointResponse<typeof messageEndpoints.history>> {
+  const size = limits.conversation.historyPage;
+  const range = { to: cursor ? Number(cursor) - 1 : seat.lastSeq, limit: size + 1 };
+  const messages = await readMessages(manager, seat.id, await viewerAt(manager, seat), range);
+  const items = messages.slice(0, size);
+  const nextCursor = messages.length > size ? String(items.at(-1)?.seq) : null;
+  return { items, nextCursor, rev: seat.rev, epoch: epochOf(seat) };
+}
+
+export async function changesAfter(
+  manager: EntityManager,
+  seat: Seat,
+  after: number
+): Promise<EndpointResponse<typeof messageEndpoints.changes>> {
+  const size = limits.conversation.changesPage;
+  const viewer = await viewerAt(manager, seat);
+  const [visible, values] = visibleWhere(seat.id, viewer);
+  const rows = await manager.query<MessageRow[]>(
+    `SELECT * FROM messages FORCE INDEX (messages_rev)
+     WHERE ${visible} AND rev > ? AND rev <= ? ORDER BY rev LIMIT ?`,
+    [...values, after, seat.rev, size]
+  );
+  const rev = rows[size - 1]?.rev ?? seat.rev;
+  const items = await present(manager, rows, viewer);
+  return { items, rev, epoch: epochOf(seat), hasMore: rev < seat.rev };
+}

@@ -1,0 +1,49 @@
+import type { Person } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import { personIn, type Guise } from '../../blocks/guise';
+
+/** Somebody in a conversation. Without a persona the two ids are the same. */
+export interface PersonRef {
+  userId: string;
+  personId: string;
+}
+
+export interface PersonColumns extends PersonRef {
+  displayName: string | null;
+  avatarId: string | null;
+  kind: Guise['kind'] | null;
+  alias: string | null;
+}
+
+export function toPerson(row: PersonColumns): Person {
+  const { userId, personId, displayName, avatarId, kind, alias } = row;
+  return personIn({ kind: kind ?? 'named', alias }, personId, {
+    id: userId,
+    displayName,
+    avatarId,
+  });
+}
+
+/** Reads everyone in one query, and returns a look-up by `personId`. */
+export async function loadPeople(
+  manager: EntityManager,
+  refs: PersonRef[]
+): Promise<(personId: string) => Person> {
+  // The empty id keeps each list valid SQL.
+  const accountIds = new Set(['']);
+  const personaIds = new Set(['']);
+  for (const ref of refs) (ref.personId === ref.userId ? accountIds : personaIds).add(ref.personId);
+
+  const rows =
+    refs.length === 0
+      ? []
+      : await manager.query<PersonColumns[]>(
+          `SELECT g.id AS personId, g.userId, u.displayName, u.avatarId, g.kind, g.alias
+           FROM personas g JOIN users u ON u.id = g.userId WHERE g.id IN (?)
+           UNION ALL SELECT id, id, displayName, avatarId, NULL, NULL FROM users WHERE id IN (?)`,
+          [[...personaIds], [...accountIds]]
+        );
+  const people = new Map(rows.map(row => [row.personId, toPerson(row)]));
+  // A persona is missing only if its conversation was purged since the caller read it.
+  return id => people.get(id) ?? { id, name: '', kind: 'deleted' };
+}

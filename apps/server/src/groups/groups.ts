@@ -1,0 +1,112 @@
+import { limits, type GroupEvent } from '@hereabouts/contracts';
+import { IsNull } from 'typeorm';
+import { lockMembers } from '../blocks/lockMembers';
+import { blockedReach, blocksAround, closedToStranger } from '../blocks/rules';
+import { announce } from '../conversations/announce';
+import type { Conversations } from '../conversations/conversations';
+import { ConversationRow, ParticipantRow } from '../conversations/entities';
+import type { Seat } from '../conversations/rows';
+import type { Tx } from '../db/database';
+import type { User } from '../people/entities';
+import { Refusal } from '../platform/refusal';
+import type { Sockets } from '../realtime/sockets';
+
+interface Line {
+  event: GroupEvent;
+  userIds?: string[];
+  values?: string[];
+}
+
+export class Groups {
+  constructor(
+    private readonly sockets: Sockets,
+    private readonly engine: Conversations
+  ) {}
+
+  async create(tx: Tx, adminId: string, title: string, userIds: string[]): Promise<string> {
+    const [admin, ...others] = await lockMembers(tx, [adminId, ...userIds]);
+    await assertCanAdd(tx, adminId, others);
+    const { id } = await this.engine.membership.create(
+      tx,
+      { kind: 'group', title, createdBy: adminId },
+      [{ user: admin, role: 'admin' }, ...others.map(user => ({ user }))]
+    );
+    await this.record(tx, id, adminId, { event: 'group.created', values: [title] });
+    return id;
+  }
+
+  async rename(tx: Tx, adminId: string, id: string, title: string): Promise<void> {
+    const seat = await this.lockAsAdmin(tx, adminId, id);
+    if (seat.title === title) return;
+    await tx.manager.update(ConversationRow, id, { title });
+    await this.record(tx, id, adminId, { event: 'group.renamed', values: [title] });
+    await announce(tx, this.sockets, [{ type: 'conversation.changed', conversationId: id }]);
+  }
+
+  async add(tx: Tx, adminId: string, id: string, userIds: string[]): Promise<void> {
+    const users = await lockMembers(tx, userIds);
+    const seat = await this.lockAsAdmin(tx, adminId, id);
+    const added = await this.engine.membership.admit(
+      tx,
+      seat,
+      users.map(user => ({ user }))
+    );
+    if (added.length === 0) return;
+    // A refusal undoes the admission, and those who were in it already are not asked again.
+    await assertCanAdd(
+      tx,
+      adminId,
+      users.filter(user => added.includes(user.id))
+    );
+    if (seat.participantCount > limits.group.maxOthers + 1) throw new Refusal('group_full');
+    await this.record(tx, id, adminId, { event: 'group.added', userIds: added });
+  }
+
+  /** Records a departure, and sees to it that the group still has an admin, or is deleted. */
+  async afterDeparture(tx: Tx, id: string, userId: string, removedBy?: string): Promise<void> {
+    const remaining = await tx.manager.find(ParticipantRow, {
+      where: { conversationId: id, leftAt: IsNull() },
+      order: { afterSeq: 'ASC', userId: 'ASC' },
+    });
+    const [longestStanding] = remaining;
+    if (!longestStanding) return this.engine.lifetimes.erase(tx, [id]);
+
+    if (removedBy)
+      await this.record(tx, id, removedBy, { event: 'group.removed', userIds: [userId] });
+    else await this.record(tx, id, userId, { event: 'group.left' });
+
+    if (remaining.some(participant => participant.role === 'admin')) return;
+    const heir = longestStanding.userId;
+    await tx.manager.update(
+      ParticipantRow,
+      { conversationId: id, userId: heir },
+      { role: 'admin' }
+    );
+    await this.record(tx, id, heir, { event: 'group.admin', userIds: [heir] });
+  }
+
+  private async lockAsAdmin(tx: Tx, userId: string, id: string): Promise<Seat> {
+    const seat = await this.engine.lockSeat(tx, userId, id);
+    if (seat.kind !== 'group' || seat.role !== 'admin') throw new Refusal('forbidden');
+    return seat;
+  }
+
+  private async record(tx: Tx, id: string, actorId: string, system: Line): Promise<void> {
+    await this.engine.post(tx, {
+      conversationId: id,
+      senderId: actorId,
+      personId: actorId,
+      type: 'system',
+      details: { system },
+    });
+  }
+}
+
+async function assertCanAdd(tx: Tx, adminId: string, users: User[]): Promise<void> {
+  const blocks = await blocksAround(tx.manager, adminId);
+  const reasons = users.map(user => blockedReach(blocks, adminId, user.id));
+  if (reasons.includes('blocked_by_you')) throw new Refusal('blocked_by_you');
+  // Being blocked reads like the other's message policy, so that it stays private.
+  const closed = await closedToStranger(tx.manager, adminId, users);
+  if (closed.length > 0 || reasons.includes('not_delivered')) throw new Refusal('contacts_only');
+}

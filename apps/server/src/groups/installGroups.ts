@@ -1,0 +1,37 @@
+import { conversationEndpoints, groupEndpoints, limits } from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import { openDirect } from '../conversations/direct';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { Groups } from './groups';
+
+export function installGroups({ http, db, sockets }: Platform, engine: Conversations): void {
+  const groups = new Groups(sockets, engine);
+
+  http.route(conversationEndpoints.create, async ({ userId, body: { userIds, title } }) => {
+    const others = [...new Set(userIds)].filter(id => id !== userId);
+    const id = await db.transact(tx => {
+      if (others.length < limits.group.minOthers) {
+        return openDirect(tx, engine.membership, { userId, peerId: others[0] ?? userId });
+      }
+      if (!title) throw new Refusal('invalid_request', { message: 'title: A group needs a name' });
+      return groups.create(tx, userId, title, others);
+    });
+    return engine.describe(userId, id);
+  });
+
+  http.route(groupEndpoints.rename, async ({ userId, params, body }) => {
+    await db.transact(tx => groups.rename(tx, userId, params.id, body.title));
+    return engine.describe(userId, params.id);
+  });
+
+  http.route(groupEndpoints.add, async ({ userId, params, body }) => {
+    await db.transact(tx => groups.add(tx, userId, params.id, [...new Set(body.userIds)]));
+    return engine.describe(userId, params.id);
+  });
+
+  engine.hooks.left.add(async ({ tx, conversation, userId, removedBy }) => {
+    if (conversation.kind !== 'group') return;
+    await groups.afterDeparture(tx, conversation.id, userId, removedBy);
+  });
+}

@@ -38,14 +38,14 @@ export function useMeQuery(): UseQueryResult<Me> {
 }
 
 /** A switch moves at once this way, and moves back by itself if saving fails. */
-export function useWithPendingUpdates(saved: Me): Me {
+export function useWithPendingUpdates(saved: Me | undefined): Me | undefined {
   const pending = useMutationState({
     filters: { mutationKey: UPDATE_KEY, status: 'pending' },
     select: mutation => mutation.state.variables as MeUpdate,
   });
   return useMemo(
     // A name counts only once accepted, because having one ends sign-up.
-    () => Object.assign({}, saved, ...pending, { displayName: saved.displayName }) as Me,
+    () => saved && (Object.assign({}, saved, ...pending, { displayName: saved.displayName }) as Me),
     [saved, pending]
   );
 }

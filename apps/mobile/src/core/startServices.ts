@@ -1,5 +1,4 @@
 import { meEndpoints } from '@hereabouts/contracts';
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -7,7 +6,7 @@ import { createApi } from '../api/client';
 import { createClock, systemTimers, type Clock } from '../api/clock';
 import type { WebSocketLike } from '../api/connection';
 import { createSocket } from '../api/socket';
-import type { Device, Unsubscribe } from '../native/device';
+import type { Device } from '../native/device';
 import { loadPreferences } from './preferences';
 import { createQueryClient } from './queryClient';
 import { persistQueries } from './queryPersistence';
@@ -22,25 +21,6 @@ async function loadClock(storage: Storage): Promise<Clock> {
   const clock = createClock(systemTimers, await storage.read(CLOCK_OFFSET_KEY, z.number()));
   clock.onJump(offsetMs => void storage.write(CLOCK_OFFSET_KEY, offsetMs));
   return clock;
-}
-
-function followPhoneState({ device, socket, foreground, ticker }: Services): Unsubscribe {
-  const stopWatchingNetwork = device.network.subscribe(online => {
-    onlineManager.setOnline(online);
-    socket.setOnline(online);
-  });
-  const appState = AppState.addEventListener('change', state => {
-    const inFront = state === 'active';
-    foreground.setState(inFront);
-    focusManager.setFocused(inFront);
-    if (!inFront) return;
-    socket.probe();
-    ticker.tick();
-  });
-  return () => {
-    stopWatchingNetwork();
-    appState.remove();
-  };
 }
 
 /** Builds the services of one session from what the phone has stored. Needs no network. */
@@ -76,7 +56,6 @@ export async function startServices(device: Device, onEnded: () => void): Promis
   }
 
   async function wipePhone(): Promise<void> {
-    stopFollowing();
     socket.stop();
     await Promise.all([
       device.keychain.clearToken(),
@@ -98,6 +77,5 @@ export async function startServices(device: Device, onEnded: () => void): Promis
     foreground: createStore(() => AppState.currentState !== 'background'),
     session: { token, begin, end: () => (ending ??= wipePhone()) },
   };
-  const stopFollowing = followPhoneState(services);
   return services;
 }

@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType, ReactNode } from 'react';
 import type { ChatExtension } from '../chat/extension';
 import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
+import type { SettingsRows } from '../settings/FeatureRows';
 
 /** Everything that one feature adds to the signed-in app. */
 export interface AppFeature {
@@ -18,6 +19,6 @@ export interface AppFeature {
   Provider?: ComponentType<{ children: ReactNode }>;
   /** Stays mounted over the screens: live listeners, or something like an incoming call. */
   Overlay?: ComponentType;
-  settingsRows?: { privacy?: ComponentType; app?: ComponentType };
+  settingsRows?: SettingsRows;
   chat?: ChatExtension;
 }

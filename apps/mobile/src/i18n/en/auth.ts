@@ -2,6 +2,39 @@ import type { authErrors } from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const auth = {
+  welcome: {
+    tagline: 'Talk with the people around you. When the moment passes, the conversation fades.',
+    bubble: 'Anyone near the gate?',
+    phoneLabel: 'Your phone number',
+    missing: 'Enter your phone number.',
+    invalid: "That doesn't look like a phone number. Check the digits and the country.",
+    send: 'Send code',
+    promise: 'Nobody nearby ever sees your number.',
+  },
+  country: {
+    button: 'Country: {{name}} {{prefix}}',
+    title: 'Country',
+    search: 'Search by name or code',
+    none: 'No country found',
+    noneHint: 'Try its name, or a calling code such as +44.',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to {{phone}}.',
+    label: '6-digit code',
+    checking: 'Checking the code',
+    resend: 'Resend code',
+    resendIn: 'Resend code in {{countdown}}',
+    resent: 'A new code is on its way',
+    locked: 'Too many wrong codes',
+    lockedFor: 'Try again in {{countdown}}',
+    unlocked: 'You can try again with a new code.',
+  },
+  setup: {
+    title: 'Set up your profile',
+    agreement: 'By continuing, you agree to follow these rules.',
+    finish: 'Continue',
+  },
   errors: {
     code_wrong: "That code isn't right. Check it and try again.",
     code_expired: 'That code has expired. Ask for a new one.',

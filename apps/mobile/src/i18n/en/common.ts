@@ -27,6 +27,7 @@ export const common = {
   save: 'Save',
   tryAgain: 'Try again',
   somethingWentWrong: 'Something went wrong. Try again.',
+  tooLong: 'Use {{max}} characters or fewer.',
   loadFailed: "Couldn't load this",
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },
   crash: { title: 'Something went wrong', body: 'Your conversations are safe.' },

@@ -11,7 +11,7 @@ export const people = {
       "You won't see each other's messages here, and they won't be able to reach you. They won't be told.",
     done: '{{name}} is blocked',
   },
-  unblock: { action: 'Unblock', done: '{{name}} is unblocked' },
+  unblock: { action: 'Unblock', named: 'Unblock {{name}}', done: '{{name}} is unblocked' },
   report: {
     action: 'Report',
     titles: {

@@ -2,5 +2,4 @@ export type AuthRoutes = {
   Welcome: undefined;
   /** Times are epoch milliseconds on the server's clock. */
   CodeEntry: { phone: string; resendAt: number; lockedUntil: number };
-  ProfileSetup: undefined;
 };

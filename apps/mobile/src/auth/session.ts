@@ -1,0 +1,63 @@
+import { authEndpoints, meEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ApiError } from '../api/ApiError';
+import { useServices } from '../core/services';
+import type { Routes } from '../navigation/routes';
+
+const SIGN_OUT_TIMEOUT_MS = 4 * SECOND_MS;
+
+/** Being told to wait is no failure: Code entry counts the wait down. */
+export function useRequestCode(): UseMutationResult<Routes['CodeEntry'], Error, string> {
+  const { api } = useServices();
+  return useMutation({
+    meta: { inlineError: true },
+    async mutationFn(phone: string) {
+      try {
+        const { resendAt } = await api.call(authEndpoints.requestCode, { body: { phone } });
+        return { phone, resendAt: Date.parse(resendAt), lockedUntil: 0 };
+      } catch (error) {
+        if (error instanceof ApiError && error.retryAt) {
+          const waiting = { phone, resendAt: error.retryAt };
+          if (error.code === 'code_too_soon') return { ...waiting, lockedUntil: 0 };
+          if (error.code === 'code_locked') return { ...waiting, lockedUntil: error.retryAt };
+        }
+        throw error;
+      }
+    },
+  });
+}
+
+export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
+  const { api, session } = useServices();
+  return useMutation({
+    meta: { inlineError: true },
+    async mutationFn(code: string) {
+      const { token } = await api.call(authEndpoints.verify, { body: { phone, code } });
+      await session.begin(token);
+    },
+  });
+}
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { api, session } = useServices();
+  return useMutation({
+    async mutationFn() {
+      // It must work offline too; the only copy of the token is erased either way.
+      await api
+        .call(authEndpoints.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
+        .catch(() => undefined);
+      await session.end();
+    },
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { api, session } = useServices();
+  return useMutation({
+    meta: { inlineError: true },
+    async mutationFn() {
+      await api.call(meEndpoints.remove);
+      await session.end();
+    },
+  });
+}

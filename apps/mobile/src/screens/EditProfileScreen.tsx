@@ -1,0 +1,50 @@
+import { limits } from '@hereabouts/contracts';
+import { Button, ListRow, Screen, Section, TextField } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../auth/countries';
+import { useMe, useUpdateMe } from '../auth/me';
+import { DiscardGuard } from '../core/DiscardGuard';
+import { ScreenHeader } from '../core/ScreenHeader';
+import { useRequiredLine } from '../core/useRequiredLine';
+import type { ScreenProps } from '../navigation/routes';
+import { PhotoPicker } from '../settings/PhotoPicker';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const me = useMe();
+  const name = useRequiredLine(
+    me.displayName ?? '',
+    limits.profile.nameLength,
+    t('profile.nameMissing')
+  );
+  const update = useUpdateMe();
+  const unsaved = name.cleaned !== me.displayName;
+
+  function save(): void {
+    const leave = (): void => navigation.popToTop();
+    if (!unsaved) leave();
+    else if (name.validate()) update.mutate({ displayName: name.cleaned }, { onSuccess: leave });
+  }
+
+  return (
+    <Screen
+      scroll
+      header={<ScreenHeader title={t('profile.title')} />}
+      footer={<Button label={t('common:save')} loading={update.isPending} onPress={save} />}
+    >
+      <PhotoPicker name={name.cleaned} />
+      <TextField
+        {...name.field}
+        label={t('profile.nameLabel')}
+        hint={t('profile.nameHint')}
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
+      <Section label={t('profile.phoneLabel')} footnote={t('profile.phoneHint')}>
+        <ListRow icon="phone-outline" title={formatPhone(me.phone)} />
+      </Section>
+      <DiscardGuard unsaved={unsaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { normalizePhone } from '@hereabouts/contracts';
+import { Button, Screen, spacing, Text } from '@hereabouts/design';
+import { isSupportedCountry } from 'libphonenumber-js';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PhoneField, type PhoneEntry } from '../auth/PhoneField';
+import { useRequestCode } from '../auth/session';
+import { WelcomeArt } from '../auth/WelcomeArt';
+import { errorText } from '../core/errorText';
+import { useServices } from '../core/services';
+import type { ScreenProps } from '../navigation/routes';
+
+/** The picture takes the height that the words and the form leave over. */
+const ART = { smallest: 150, largest: 290, otherContent: 430 };
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const { region } = useServices().device;
+  const { height } = useWindowDimensions();
+  const [entry, setEntry] = useState<PhoneEntry>({
+    country: region && isSupportedCountry(region) ? region : 'US',
+    text: '',
+  });
+  const [problem, setProblem] = useState<string>();
+  const request = useRequestCode();
+
+  function edit(next: PhoneEntry): void {
+    setEntry(next);
+    setProblem(undefined);
+  }
+
+  function sendCode(): void {
+    const phone = normalizePhone(entry.text, entry.country);
+    if (!phone) return setProblem(t(entry.text.trim() ? 'welcome.invalid' : 'welcome.missing'));
+    setProblem(undefined);
+    request.mutate(phone, {
+      onSuccess: params => navigation.navigate('CodeEntry', params),
+      onError: error => setProblem(errorText(error)),
+    });
+  }
+
+  return (
+    <Screen
+      scroll
+      padded={false}
+      style={styles.body}
+      footer={
+        <View style={styles.form}>
+          <PhoneField value={entry} error={problem} onChange={edit} onSubmit={sendCode} />
+          <Button label={t('welcome.send')} loading={request.isPending} onPress={sendCode} />
+          <Text variant="meta" tone="muted" align="center">
+            {t('welcome.promise')}
+          </Text>
+        </View>
+      }
+    >
+      <WelcomeArt size={Math.min(Math.max(height - ART.otherContent, ART.smallest), ART.largest)} />
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {t('common:appName')}
+      </Text>
+      <Text tone="muted">{t('welcome.tagline')}</Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  form: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.md },
+});

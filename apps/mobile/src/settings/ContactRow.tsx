@@ -1,0 +1,64 @@
+import { Banner, Button, Card, Skeleton, Text } from '@hereabouts/design';
+import { useMutation } from '@tanstack/react-query';
+import { find as findLinks } from 'linkifyjs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../core/QueryState';
+import { useServices } from '../core/services';
+import { useAbout } from '../core/useAbout';
+import { SheetRow } from './SheetRow';
+
+interface OperatorContactProps {
+  contact: string;
+}
+
+function OperatorContact({ contact }: OperatorContactProps): ReactElement {
+  const { t } = useTranslation('settings');
+  const { device } = useServices();
+  const [copied, setCopied] = useState(false);
+  const [link] = findLinks(contact);
+  const open = useMutation({
+    mutationFn: (url: string) => device.openUrl(url),
+    meta: { inlineError: true },
+  });
+
+  function copy(): void {
+    device.clipboard.copy(contact);
+    setCopied(true);
+  }
+
+  return (
+    <>
+      <Card>
+        <Text selectable variant="rowTitle" align="center">
+          {contact}
+        </Text>
+      </Card>
+      {open.isError && <Banner role="alert" tone="warning" title={t('contact.cannotOpen')} />}
+      {link && (
+        <Button
+          label={t(link.type === 'email' ? 'contact.write' : 'contact.open')}
+          onPress={() => open.mutate(link.href)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon={copied ? 'check' : 'content-copy'}
+        label={t(copied ? 'contact.copied' : 'contact.copy')}
+        onPress={copy}
+      />
+    </>
+  );
+}
+
+export function ContactRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const about = useAbout();
+  return (
+    <SheetRow icon="email-outline" title={t('contact.title')} footnote={t('contact.footnote')}>
+      <QueryState compact query={about} skeleton={<Skeleton height={54} />}>
+        {({ operatorContact }) => <OperatorContact contact={operatorContact} />}
+      </QueryState>
+    </SheetRow>
+  );
+}

@@ -23,6 +23,8 @@ import { Deadlines } from './platform/deadlines';
 import type { Logger } from './platform/log';
 import type { Platform } from './platform/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
+import { pulseEntities } from './pulses/entities';
+import { installPulses } from './pulses/installPulses';
 import { Sockets } from './realtime/sockets';
 
 /** All that touches the outside world is handed in. */
@@ -45,6 +47,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...authEntities,
     ...blockEntities,
     ...conversationEntities,
+    ...pulseEntities,
   ]);
 }
 
@@ -65,6 +68,7 @@ export function createApp(dependencies: AppDependencies): App {
   const blocks = installBlocks(platform, accountHooks, knownPersona);
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
+  installPulses(platform, accountHooks, conversations);
 
   const server = serve(platform, admission);
   return {

@@ -1,4 +1,5 @@
 import { AccountsMigration } from './01-accounts';
 import { ConversationsMigration } from './02-conversations';
+import { PulsesMigration } from './03-pulses';
 
-export const migrations = [AccountsMigration, ConversationsMigration];
+export const migrations = [AccountsMigration, ConversationsMigration, PulsesMigration];

@@ -1,0 +1,64 @@
+import { pulseEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import type { AccountHooks } from '../people/accountHooks';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { requireLocationSharingOf } from './locationSharing';
+import { NearbyPulses } from './nearby/nearbyPulses';
+import { patchOf, presentPulse } from './pulseFacts';
+import { Pulses } from './pulses';
+import { activeInCells, activeOwnedBy, activityOf } from './queries';
+
+const CACHE_SWEEP_MS = 10 * SECOND_MS;
+
+export function installPulses(
+  platform: Platform,
+  accounts: AccountHooks,
+  conversations: Conversations
+): void {
+  const { db, clock, http } = platform;
+  const nearby = installNearby(platform, conversations);
+  const pulses = new Pulses(platform, conversations, nearby);
+  accounts.deleted.add(({ tx, userId }) => pulses.eraseAllOf(tx, userId));
+
+  // These two come before `/pulses/:id`, which would take their names for ids.
+  http.route(pulseEndpoints.nearby, async ({ userId, query }) => {
+    await requireLocationSharingOf(db.manager, userId);
+    return nearby.find(query);
+  });
+  http.route(pulseEndpoints.mine, async ({ userId }) => {
+    const now = clock.now();
+    const owned = await activeOwnedBy(db.manager, userId, now);
+    return { items: owned.map(pulse => presentPulse(pulse, now)), nextCursor: null };
+  });
+  http.route(pulseEndpoints.get, ({ params }) => pulses.get(params.id));
+  http.route(pulseEndpoints.create, ({ userId, body }) => pulses.start(userId, body));
+  http.route(pulseEndpoints.join, ({ userId, params, body }) =>
+    pulses.join(userId, params.id, body)
+  );
+  http.route(pulseEndpoints.end, ({ userId, params }) => pulses.end(userId, params.id));
+  http.route(pulseEndpoints.activity, async ({ userId, params }) => {
+    const seat = await conversations.seat(userId, params.id);
+    if (seat.kind !== 'pulse') throw new Refusal('not_found');
+    return activityOf(db.manager, seat, clock.now());
+  });
+}
+
+function installNearby(platform: Platform, { hooks }: Conversations): NearbyPulses {
+  const { db, deadlines } = platform;
+  const nearby = new NearbyPulses(platform, (cells, now) => activeInCells(db.manager, cells, now));
+
+  hooks.changed.add(({ tx, conversations }) => {
+    const news = conversations
+      .filter(({ kind }) => kind === 'pulse')
+      .map(conversation => ({ changed: patchOf(conversation) }));
+    if (news.length > 0) tx.afterCommit(() => nearby.announce(news));
+  });
+
+  const sweep = async (): Promise<boolean> => {
+    nearby.dropExpired();
+    return false;
+  };
+  deadlines.add('nearby cache', sweep, CACHE_SWEEP_MS);
+  return nearby;
+}

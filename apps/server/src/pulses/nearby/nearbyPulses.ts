@@ -1,0 +1,39 @@
+import type { NearbyPulse, NearbyQuery, Page } from '@hereabouts/contracts';
+import type { Topic } from '../../platform/bus';
+import type { Platform } from '../../platform/platform';
+import { CellCache, type PulseNews, type ReadCells } from './cellCache';
+import { cellsReaching } from './grid';
+import { PageSearch } from './pageSearch';
+
+/** Answers which pulses reach a position. It keeps nothing of who asked. */
+export class NearbyPulses {
+  private readonly cache: CellCache;
+  private readonly news: Topic<PulseNews[]>;
+
+  constructor(
+    private readonly platform: Pick<Platform, 'bus' | 'clock' | 'log'>,
+    readCells: ReadCells,
+    capacity?: number
+  ) {
+    this.cache = new CellCache(platform, readCells, capacity);
+    this.news = platform.bus.topic('pulses');
+    this.news.subscribe(batch => batch.forEach(news => this.cache.hear(news)));
+    platform.bus.onGap(() => this.cache.clear());
+  }
+
+  async find(query: NearbyQuery): Promise<Page<NearbyPulse>> {
+    const cells = await this.cache.get(cellsReaching(query));
+    const search = new PageSearch(query, this.platform.clock.now());
+    for (const cell of cells) cell.scan(search);
+    return search.page();
+  }
+
+  /** Tells every process what has been committed. */
+  announce(batch: PulseNews[]): void {
+    this.news.publish(batch);
+  }
+
+  dropExpired(): void {
+    this.cache.dropExpired();
+  }
+}

@@ -1,0 +1,91 @@
+import {
+  haversineM,
+  isAlive,
+  limits,
+  roundDistance,
+  type NearbyPulse,
+  type NearbyQuery,
+  type Page,
+} from '@hereabouts/contracts';
+import { pointOf, type Search } from './cell';
+import { searchWords, type Listing } from './listing';
+
+const { nearbyPage, distanceStepM } = limits.pulse;
+
+/** A place in the list. The exact distance has no say, or the order would give spots away. */
+interface Rank {
+  distanceM: number;
+  lastActivityAt: number;
+  id: string;
+}
+
+function precedes(a: Rank, b: Rank): boolean {
+  if (a.distanceM !== b.distanceM) return a.distanceM < b.distanceM;
+  if (a.lastActivityAt !== b.lastActivityAt) return a.lastActivityAt > b.lastActivityAt;
+  return a.id < b.id;
+}
+
+function formatCursor({ distanceM, lastActivityAt, id }: Rank): string {
+  return `${distanceM}_${lastActivityAt}_${id}`;
+}
+
+function parseCursor(cursor: string): Rank {
+  const [distanceM, lastActivityAt, id = ''] = cursor.split('_');
+  return { distanceM: Number(distanceM), lastActivityAt: Number(lastActivityAt), id };
+}
+
+/** Finds one page among any number of candidates, holding only the best so far. */
+export class PageSearch implements Search {
+  readonly origin: Search['origin'];
+  reachM = Infinity;
+  /** In order. One more than a page, to tell whether another page follows. */
+  private readonly best: (Rank & { listing: Listing })[] = [];
+  private readonly words: string[] | null;
+  private readonly after: Rank | null;
+
+  constructor(
+    private readonly query: NearbyQuery,
+    private readonly now: number
+  ) {
+    this.origin = pointOf(query);
+    this.words = query.q ? searchWords(query.q) : null;
+    this.after = query.cursor ? parseCursor(query.cursor) : null;
+  }
+
+  consider(listing: Listing): void {
+    const { facts } = listing;
+    if (!isAlive(facts, this.now) || (this.words && !listing.matches(this.words))) return;
+    const exactM = haversineM(this.query, facts);
+    if (exactM > facts.radiusM) return;
+
+    const { id, lastActivityAt } = facts;
+    const candidate = { distanceM: roundDistance(exactM), lastActivityAt, id, listing };
+    if (this.after && !precedes(this.after, candidate)) return;
+
+    const { best } = this;
+    best.splice(this.placeOf(candidate), 0, candidate);
+    if (best.length > nearbyPage + 1) best.pop();
+    const last = best[nearbyPage];
+    if (last) this.reachM = last.distanceM + distanceStepM / 2;
+  }
+
+  page(): Page<NearbyPulse> {
+    const shown = this.best.slice(0, nearbyPage);
+    const last = this.best.length > nearbyPage && shown.at(-1);
+    return {
+      items: shown.map(({ listing, distanceM }) => ({ distanceM, ...listing.present(this.now) })),
+      nextCursor: last ? formatCursor(last) : null,
+    };
+  }
+
+  private placeOf(rank: Rank): number {
+    let low = 0;
+    let high = this.best.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (precedes(rank, this.best[middle] as Rank)) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+}

@@ -1,0 +1,58 @@
+import { lifetimeAt, type LifeFacts, type Pulse } from '@hereabouts/contracts';
+import type { ConversationRow } from '../conversations/entities';
+import { lifeOf } from '../conversations/life';
+import { found } from '../platform/refusal';
+import type { PulseRow } from './entities';
+
+type Spot = Omit<PulseRow, 'creatorId' | 'clientId'>;
+
+/** A pulse joined with its conversation, as plain data that can cross the bus. */
+export interface PulseFacts extends Spot, LifeFacts, Pick<Pulse, 'title' | 'participantCount'> {}
+
+/** All that can change in a pulse. */
+export type PulsePatch = Pick<
+  PulseFacts,
+  'id' | 'expiresAt' | 'lastActivityAt' | 'endedAt' | 'participantCount'
+>;
+
+export function factsOf(pulse: Spot, conversation: ConversationRow): PulseFacts {
+  const life = found(lifeOf(conversation));
+  // Spelt out, since a search reads these by the thousand and spread objects are slower to read.
+  return {
+    id: pulse.id,
+    cell: pulse.cell,
+    lat: pulse.lat,
+    lng: pulse.lng,
+    radiusM: pulse.radiusM,
+    lifetimeH: pulse.lifetimeH,
+    description: pulse.description,
+    title: found(conversation.title),
+    participantCount: conversation.participantCount,
+    createdAt: life.createdAt,
+    expiresAt: life.expiresAt,
+    lastActivityAt: life.lastActivityAt,
+    endedAt: life.endedAt,
+    fadesWhenQuiet: life.fadesWhenQuiet,
+  };
+}
+
+export function patchOf(conversation: ConversationRow): PulsePatch {
+  const { expiresAt, lastActivityAt, endedAt } = found(lifeOf(conversation));
+  const { id, participantCount } = conversation;
+  return { id, expiresAt, lastActivityAt, endedAt, participantCount };
+}
+
+/** The one place where a pulse becomes an answer. Its spot is left behind. */
+export function presentPulse(pulse: PulseFacts, now: number): Pulse {
+  return {
+    id: pulse.id,
+    conversationId: pulse.id,
+    title: pulse.title,
+    description: pulse.description,
+    radiusM: pulse.radiusM,
+    lifetimeH: pulse.lifetimeH,
+    participantCount: pulse.participantCount,
+    createdAt: new Date(pulse.createdAt).toISOString(),
+    ...lifetimeAt(pulse, now),
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  haversineM,
+  HOUR_MS,
+  limits,
+  roundPosition,
+  type Position,
+  type Pulse,
+  type PulseDraft,
+} from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import { ConversationRow } from '../conversations/entities';
+import { isGone, isOpen } from '../conversations/life';
+import { lockConversations } from '../conversations/rows';
+import type { Tx } from '../db/database';
+import { lockAccount } from '../people/accounts';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { PulseRow } from './entities';
+import { requireLocationSharing } from './locationSharing';
+import { cellOf } from './nearby/grid';
+import type { NearbyPulses } from './nearby/nearbyPulses';
+import { factsOf, presentPulse } from './pulseFacts';
+
+interface NewPulse extends PulseDraft, Position {
+  clientId?: string;
+}
+
+/** Starting, joining and ending. All are decided on locked rows, never on the nearby cache. */
+export class Pulses {
+  constructor(
+    private readonly platform: Platform,
+    private readonly conversations: Conversations,
+    private readonly nearby: NearbyPulses
+  ) {}
+
+  start(userId: string, draft: NewPulse): Promise<Pulse> {
+    const { title, radiusM, lifetimeH, clientId = null } = draft;
+    return this.platform.db.transact(async tx => {
+      // This lock makes one member's starts take turns, which is what holds the limit.
+      const user = await lockAccount(tx, userId);
+      const earlier =
+        clientId && (await tx.manager.findOneBy(PulseRow, { creatorId: userId, clientId }));
+      if (earlier) return this.present(earlier, await this.conversations.lock(tx, earlier.id));
+      requireLocationSharing(user);
+      await this.requireFreeSlot(tx, userId);
+
+      const conversation = await this.conversations.membership.create(
+        tx,
+        { kind: 'pulse', title, createdBy: userId, lifetimeMs: lifetimeH * HOUR_MS },
+        [{ user }]
+      );
+      const spot = roundPosition(draft);
+      const pulse: PulseRow = {
+        ...spot,
+        id: conversation.id,
+        creatorId: userId,
+        clientId,
+        description: draft.description || null,
+        radiusM,
+        lifetimeH,
+        cell: cellOf(spot, radiusM),
+      };
+      await tx.manager.insert(PulseRow, pulse);
+      tx.afterCommit(() => this.nearby.announce([{ started: factsOf(pulse, conversation) }]));
+      return this.present(pulse, conversation);
+    });
+  }
+
+  async get(id: string): Promise<Pulse> {
+    const { db, clock } = this.platform;
+    const [pulse, conversation] = await Promise.all([
+      db.manager.findOneBy(PulseRow, { id }),
+      db.manager.findOneBy(ConversationRow, { id }),
+    ]);
+    if (!conversation || isGone(conversation, clock.now())) throw new Refusal('not_found');
+    return this.present(found(pulse), conversation);
+  }
+
+  join(userId: string, id: string, position: Position): Promise<Pulse> {
+    return this.platform.db.transact(async tx => {
+      const user = await lockAccount(tx, userId);
+      requireLocationSharing(user);
+      const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));
+      const conversation = await this.conversations.lock(tx, id);
+      if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
+      if (haversineM(position, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
+      await this.conversations.membership.admit(tx, conversation, [{ user }]);
+      return this.present(pulse, conversation);
+    });
+  }
+
+  /** Its creator may end it even after leaving it. Ending it again changes nothing. */
+  end(userId: string, id: string): Promise<Pulse> {
+    return this.platform.db.transact(async tx => {
+      const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));
+      if (pulse.creatorId !== userId) throw new Refusal('forbidden');
+      const conversation = await this.conversations.lock(tx, id);
+      if (!conversation.endedAt) await this.conversations.lifetimes.end(tx, conversation);
+      return this.present(pulse, conversation);
+    });
+  }
+
+  async eraseAllOf(tx: Tx, userId: string): Promise<void> {
+    await this.conversations.lifetimes.erase(tx, await idsOwnedBy(tx, userId));
+  }
+
+  private async requireFreeSlot(tx: Tx, userId: string): Promise<void> {
+    // Locked, so that a pulse which a send is saving at this very moment is counted.
+    const owned = await lockConversations(tx, await idsOwnedBy(tx, userId));
+    const active = owned.filter(conversation => isOpen(conversation, this.platform.clock.now()));
+    if (active.length >= limits.pulse.activePerOwner) throw new Refusal('pulse_limit');
+  }
+
+  private present(pulse: PulseRow, conversation: ConversationRow): Pulse {
+    return presentPulse(factsOf(pulse, conversation), this.platform.clock.now());
+  }
+}
+
+async function idsOwnedBy(tx: Tx, creatorId: string): Promise<string[]> {
+  const owned = await tx.manager.find(PulseRow, { select: { id: true }, where: { creatorId } });
+  return owned.map(pulse => pulse.id);
+}

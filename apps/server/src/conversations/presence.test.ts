@@ -1,0 +1,53 @@
+import { limits } from '@hereabouts/contracts';
+import { expect, test } from 'vitest';
+import { chatOf, directChat, groupChat } from '../../../../test/server/conversations';
+import { useServer } from '../../../../test/server/useServer';
+
+const server = useServer();
+
+test('a read position only moves forward, and never past the last message', async () => {
+  const [ana, ben] = await server.members(2);
+  const conversationId = await directChat(ana, ben);
+  const tablet = await ben.connect();
+  await ana.socket.say(conversationId, 'One');
+  await ana.socket.say(conversationId, 'Two');
+
+  for (const seq of [500, 1]) ben.socket.send({ type: 'read', conversationId, seq });
+  await ben.socket.settle();
+  await ana.socket.say(conversationId, 'Three');
+
+  expect(ana.socket.all('read')).toEqual([{ type: 'read', conversationId, seq: 2, mine: false }]);
+  expect(await tablet.next('read')).toMatchObject({ seq: 2, mine: true });
+  expect(await chatOf(ben, conversationId)).toMatchObject({ lastReadSeq: 2, unreadCount: 1 });
+  expect((await chatOf(ana, conversationId)).othersReadSeq).toBe(2);
+});
+
+test('typing names the typist', async () => {
+  const [ana, ben] = await server.members(2);
+  ana.socket.send({ type: 'typing', conversationId: await directChat(ana, ben) });
+  expect((await ben.socket.next('typing')).person.id).toBe(ana.id);
+});
+
+test('in a crowd typing is a count, and read state is not shared', async () => {
+  const [host, ...guests] = await server.members(limits.conversation.crowd + 1);
+  const conversationId = await groupChat(host, guests);
+  const { seq } = await host.socket.say(conversationId, 'Welcome');
+  const type = async guest => {
+    guest.socket.send({ type: 'typing', conversationId });
+    guest.socket.send({ type: 'read', conversationId, seq });
+    await guest.socket.settle();
+  };
+
+  await type(guests[0]);
+  await type(guests[1]);
+  server.clock.advance(limits.conversation.typingEveryMs);
+  await type(guests[2]);
+  await host.socket.settle();
+
+  expect(host.socket.all('typing')).toEqual(
+    [1, 3].map(count => ({ type: 'typing', conversationId, count }))
+  );
+  expect(guests[2].socket.all('typing').map(({ count }) => count)).toEqual([1, 2]);
+  expect(host.socket.all('read')).toEqual([]);
+  expect((await chatOf(host, conversationId)).othersReadSeq).toBe(0);
+});

@@ -1,0 +1,114 @@
+import {
+  contactEndpoints,
+  conversationEndpoints,
+  groupEndpoints,
+  limits,
+  meEndpoints,
+} from '@hereabouts/contracts';
+import { expect, test } from 'vitest';
+import {
+  block,
+  chatOf,
+  chatsOf,
+  directChat,
+  groupChat,
+  historyOf,
+  liveTexts,
+  textsOf,
+} from '../../../../test/server/conversations';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
+
+const server = useServer();
+
+const add = (admin, id, member) =>
+  admin.call(groupEndpoints.add, { params: { id }, body: { userIds: [member.id] } });
+const leave = (member, id) => member.call(conversationEndpoints.leave, { params: { id } });
+
+test('a pair has one direct chat, even when both open it at once', async () => {
+  const [ana, ben] = await server.members(2);
+  const ids = await Promise.all([directChat(ana, ben), directChat(ben, ana), directChat(ana, ben)]);
+  expect(new Set(ids).size).toBe(1);
+  await expectRefusal(directChat(ana, ana), 'invalid_request');
+});
+
+test('people see a group from when they are added until they are removed', async () => {
+  const [ana, ben, cy, dee] = await server.members(4);
+  const id = await groupChat(ana, [ben, cy]);
+  const early = await ben.socket.say(id, 'Before');
+  await add(ana, id, dee);
+  await ana.call(conversationEndpoints.removeParticipant, { params: { id, personId: cy.id } });
+  await ben.socket.say(id, 'After', { replyToSeq: early.seq });
+
+  expect(await textsOf(dee, id)).toEqual(['After']);
+  expect(await liveTexts(dee)).toEqual(['After']);
+  expect(JSON.stringify([dee.socket.received, await historyOf(dee, id)])).not.toContain('Before');
+  expect(await liveTexts(cy)).toEqual(['Before']);
+  expect(await cy.socket.next('conversation.gone')).toMatchObject({ reason: 'removed' });
+  expect(await chatsOf(cy)).toEqual([]);
+  await expectRefusal(cy.socket.say(id, 'Hello?'), 'not_found');
+});
+
+test('only the admin renames, adds and removes', async () => {
+  const [ana, ben, cy, dee] = await server.members(4);
+  const id = await groupChat(ana, [ben, cy]);
+  const rename = { params: { id }, body: { title: '  Saturday\nlunch ' } };
+  const removal = { params: { id, personId: cy.id } };
+
+  await expectRefusal(ben.call(groupEndpoints.rename, rename), 'forbidden');
+  await expectRefusal(add(ben, id, dee), 'forbidden');
+  await expectRefusal(ben.call(conversationEndpoints.removeParticipant, removal), 'forbidden');
+  expect((await ana.call(groupEndpoints.rename, rename)).title).toBe('Saturday lunch');
+  expect(await chatOf(ben, id)).toMatchObject({ title: 'Saturday lunch', unreadCount: 0 });
+});
+
+test('the longest-standing member takes over, and the last to leave deletes the group', async () => {
+  const [ana, ben, cy, dee] = await server.members(4);
+  const id = await groupChat(ana, [ben, cy], 'Short-lived');
+  await add(ana, id, dee);
+  await leave(ben, id);
+  await ana.call(meEndpoints.remove);
+
+  expect((await chatOf(cy, id)).role).toBe('admin');
+  const lines = await historyOf(cy, id);
+  expect(lines.map(({ system }) => system.event)).toEqual(
+    ['created', 'added', 'left', 'left', 'admin'].map(event => `group.${event}`)
+  );
+  expect(lines[0].sender).toEqual({ id: ana.id, name: 'Deleted user', kind: 'deleted' });
+
+  await leave(cy, id);
+  await leave(dee, id);
+  await server.advance(0);
+  expect(await server.tablesHolding(id)).toEqual([]);
+});
+
+test('a group needs a name, and has a largest size', async () => {
+  const [admin, extra, ...others] = await server.members(limits.group.maxOthers + 2);
+  const userIds = others.map(member => member.id);
+  await expectRefusal(
+    admin.call(conversationEndpoints.create, { body: { userIds } }),
+    'invalid_request'
+  );
+  const id = await groupChat(admin, others);
+  await expectRefusal(add(admin, id, extra), 'group_full');
+  await expectRefusal(extra.socket.say(id, 'Am I in?'), 'not_found');
+});
+
+test('"contacts only" guards new chats and groups, while existing chats go on', async () => {
+  const [guarded, old, friend, stranger] = await server.members(4);
+  const existing = await directChat(old, guarded);
+  await guarded.call(contactEndpoints.add, { params: { id: friend.id } });
+  await guarded.call(meEndpoints.update, { body: { messagePolicy: 'contacts' } });
+  await stranger.call(contactEndpoints.add, { params: { id: guarded.id } });
+
+  await expectRefusal(directChat(stranger, guarded), 'contacts_only');
+  await expectRefusal(groupChat(stranger, [guarded, old]), 'contacts_only');
+  await groupChat(friend, [guarded, old]);
+  await old.socket.say(await directChat(old, guarded), 'Still here');
+  expect(await textsOf(guarded, existing)).toEqual(['Still here']);
+});
+
+test('someone I blocked cannot add me to a group, and is not told why', async () => {
+  const [ana, ben, cy] = await server.members(3);
+  await block(ana, { userId: ben.id });
+  await expectRefusal(groupChat(ben, [ana, cy]), 'contacts_only');
+});

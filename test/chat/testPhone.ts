@@ -4,7 +4,7 @@ import { createClock, systemTimers } from '../../apps/mobile/src/api/clock';
 import { createSocket } from '../../apps/mobile/src/api/socket';
 import { createChat, type Chat } from '../../apps/mobile/src/chat/engine/chat';
 import type { ChatState } from '../../apps/mobile/src/chat/engine/state';
-import type { DeviceStorage } from '../../apps/mobile/src/native/device';
+import { createStorage } from '../../apps/mobile/src/core/storage';
 import type { FakeConversation } from './fakeConversation';
 import { FakeServer } from './fakeServer';
 
@@ -22,7 +22,7 @@ export class TestPhone {
   /** Ends the app with no chance to save anything. */
   kill!: () => void;
 
-  private readonly storage: DeviceStorage = {
+  private readonly storage = createStorage({
     get: key => Promise.resolve(this.disk.get(key) ?? null),
     set: (key, value) =>
       this.diskIsFull
@@ -31,7 +31,7 @@ export class TestPhone {
     remove: key => Promise.resolve(void this.disk.delete(key)),
     keys: () => Promise.resolve([...this.disk.keys()]),
     clear: () => Promise.resolve(this.disk.clear()),
-  };
+  });
 
   constructor(private readonly server: FakeServer) {
     this.launch();

@@ -1,8 +1,7 @@
 import { conversationSchema, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { Timers } from '../../api/clock';
-import { parseJson } from '../../api/parseJson';
-import type { DeviceStorage } from '../../native/device';
+import type { Storage } from '../../core/storage';
 import { recentPart } from './merge';
 import { coalesce, throttle } from './pacing';
 import {
@@ -14,11 +13,10 @@ import {
   type ChatStore,
 } from './state';
 
-const PREFIX = 'chat.v1.';
-const OUTBOX = `${PREFIX}outbox`;
-const DRAFTS = `${PREFIX}drafts`;
-const CONVERSATIONS = `${PREFIX}conversations`;
-const HISTORY = `${PREFIX}history.`;
+const OUTBOX = 'chat.outbox';
+const DRAFTS = 'chat.drafts';
+const CONVERSATIONS = 'chat.conversations';
+const HISTORY = 'chat.history.';
 
 const STORED_CONVERSATIONS = 500;
 const STORED_HISTORIES = 30;
@@ -36,7 +34,7 @@ export interface Cache {
 interface CacheOptions {
   store: ChatStore;
   clock: Timers;
-  storage: DeviceStorage;
+  storage: Storage;
   onOutboxNotStored: () => void;
 }
 
@@ -70,7 +68,7 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
     key: string,
     schema: Schema
   ): Promise<z.output<Schema> | undefined> {
-    const value = parseJson((await storage.get(key).catch(() => null)) ?? '', schema);
+    const value = await storage.read(key, schema).catch(() => undefined);
     written.set(key, value);
     return value;
   }
@@ -80,17 +78,15 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
       readKey(OUTBOX, z.array(outgoingSchema)),
       readKey(DRAFTS, z.record(z.string(), draftSchema)),
       readKey(CONVERSATIONS, z.array(conversationSchema)),
-      storage.keys().catch(() => []),
+      storage.keys(HISTORY).catch(() => []),
     ]);
     const conversations = Object.fromEntries(list.map(item => [item.id, item]));
     const histories = await Promise.all(
-      keys
-        .filter(key => key.startsWith(HISTORY))
-        .map(async key => {
-          const id = key.slice(HISTORY.length);
-          const history = await readKey(key, historySchema);
-          return history && conversations[id] ? [[id, history] as const] : [];
-        })
+      keys.map(async key => {
+        const id = key.slice(HISTORY.length);
+        const history = await readKey(key, historySchema);
+        return history && conversations[id] ? [[id, history] as const] : [];
+      })
     );
     return { outbox, drafts, conversations, histories: Object.fromEntries(histories.flat()) };
   }
@@ -100,7 +96,7 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
       await storage.remove(key);
       written.delete(key);
     } else if (written.get(key) !== entry.source) {
-      await storage.set(key, JSON.stringify(entry.value()));
+      await storage.write(key, entry.value());
       written.set(key, entry.source);
     }
   }
@@ -108,7 +104,7 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
   const flush = coalesce(async () => {
     const entries = entriesOf(store.getState());
     for (const key of new Set([...entries.keys(), ...written.keys()])) {
-      // Signing out wipes storage, and nothing may be written after that.
+      // Before storage is read, or after stopping, the state is not the one to keep.
       if (!following) return;
       // A key that could not be written is tried again with the next flush.
       await write(key, entries.get(key)).catch(() => {

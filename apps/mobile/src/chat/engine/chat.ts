@@ -4,7 +4,7 @@ import type { Api } from '../../api/client';
 import type { Clock } from '../../api/clock';
 import { createSignal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
-import type { DeviceStorage } from '../../native/device';
+import type { Storage } from '../../core/storage';
 import { createCache } from './cache';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
@@ -19,7 +19,7 @@ export interface ChatDependencies {
   api: Pick<Api, 'call'>;
   socket: Socket;
   clock: Clock;
-  storage: DeviceStorage;
+  storage: Storage;
   /** Queued messages are still sent, but would not outlast a restart. */
   onOutboxNotStored: () => void;
 }
@@ -28,6 +28,8 @@ export interface Chat extends Omit<Conversations, 'update'> {
   /** The state that screens draw. */
   view: ChatStore;
   events: ChatSignals;
+  /** The conversations that the member is looking at right now. */
+  watched: Set<string>;
   histories: Pick<Histories, 'sync' | 'loadOlder' | 'reach' | 'hold'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'remove'>;
   receive: (message: Message) => void;
@@ -93,6 +95,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     events,
     outbox,
     start,
+    watched: new Set(),
     histories: sync.histories,
     receive: sync.receive,
     markRead: sync.markRead,

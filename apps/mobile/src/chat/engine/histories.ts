@@ -13,8 +13,8 @@ export interface Histories {
   /** Fetches what is missing, if anything is. A failure is kept in `historyErrors`. */
   sync: (id: string) => Promise<void>;
   loadOlder: (id: string) => Promise<void>;
-  /** Pages back towards a message, within reason. */
-  reach: (id: string, seq: number) => Promise<void>;
+  /** Pages back towards a message, within reason, and tells the `fromSeq` that it got to. */
+  reach: (id: string, seq: number) => Promise<number>;
   receive: (conversation: Conversation, message: Message) => void;
   /** Keeps all loaded messages in memory until the result is called. */
   hold: (id: string) => () => void;
@@ -122,11 +122,13 @@ export function createHistories(
     loadOlder,
     isKept: id => held.includes(id) || historyOf(id) !== undefined,
     async reach(id, seq) {
+      const reached = (): number => historyOf(id)?.fromSeq ?? 0;
       await sync(id);
-      for (let pages = 0; pages < MOST_PAGES; pages += 1) {
-        if ((historyOf(id)?.fromSeq ?? 0) <= seq || store.getState().historyErrors[id]) return;
+      for (let pages = 0; pages < MOST_PAGES && reached() > seq; pages += 1) {
+        if (store.getState().historyErrors[id]) break;
         await loadOlder(id);
       }
+      return reached();
     },
     receive({ id, epoch, lastMessage }, message) {
       const unfetched = { messages: [], syncedRev: null, epoch, fromSeq: lastMessage?.seq ?? 0 };

@@ -3,16 +3,17 @@ import { describe, expect, it, vi } from 'vitest';
 import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
 import { systemTimers } from '../../api/clock';
 import type { LocalNotification } from '../../native/device';
+import { notificationLink } from '../../navigation/routes/notificationLink';
 import { startNotifier } from './notifier';
 
-async function notifyingPhone(fields?: Partial<Conversation>, wanted = true) {
+async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true) {
   const scene = await connectedPhone(fields);
   const tray = new Map<string, LocalNotification>();
   const show = vi.fn((shown: LocalNotification) => Promise.resolve(void tray.set(shown.id, shown)));
   startNotifier({
     chat: scene.phone.chat,
     clock: systemTimers,
-    isWanted: () => wanted,
+    isSwitchedOn: () => switchedOn,
     describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
     notifications: {
       show,
@@ -33,20 +34,17 @@ describe('message notifications', () => {
     begun.say('Hello');
     await pass();
     expect(tray()).toMatchObject([
-      { body: 'Dinner?', data: { conversationId: id } },
-      { body: 'Hello', data: { conversationId: begun.id } },
+      { body: 'Dinner?', data: notificationLink('Conversation', { conversationId: id }) },
+      { body: 'Hello', data: notificationLink('Conversation', { conversationId: begun.id }) },
     ]);
     expect(new Set(tray().map(({ group }) => group)).size).toBe(2);
   });
 
-  it.each([
-    ['a muted conversation', { muted: true }, true, {}],
-    ['an open conversation, or when switched off', {}, false, {}],
-    ['a silent message', {}, true, { silent: true }],
-    ['my own message from another phone', {}, true, { mine: true }],
-  ] as const)('stay silent for %s', async (_, conversation, wanted, message) => {
-    const { phone, room, id, show } = await notifyingPhone(conversation, wanted);
-    room.say('Psst', message);
+  it.each(['muted', 'switched off', 'open', 'silent', 'mine'])('stay silent when %s', async why => {
+    const muted = why === 'muted';
+    const { phone, room, id, show } = await notifyingPhone({ muted }, why !== 'switched off');
+    if (why === 'open') phone.chat.watched.add(id);
+    room.say('Psst', { mine: why === 'mine', silent: why === 'silent' || undefined });
     await pass();
     expect(phone.bubbles(id)).toEqual(['Psst']);
     expect(show).not.toHaveBeenCalled();

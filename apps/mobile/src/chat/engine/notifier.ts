@@ -2,6 +2,7 @@ import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contract
 import type { Timers } from '../../api/clock';
 import type { Unsubscribe } from '../../api/signal';
 import type { DeviceNotifications } from '../../native/device';
+import { notificationLink } from '../../navigation/routes/notificationLink';
 import type { Chat } from './chat';
 import { throttle } from './pacing';
 import { isUnread } from './summary';
@@ -12,11 +13,10 @@ const ALERT_EVERY_MS = 2 * SECOND_MS;
 const SHOWN_PER_CONVERSATION = 5;
 
 interface NotifierOptions {
-  chat: Pick<Chat, 'view' | 'events'>;
+  chat: Pick<Chat, 'view' | 'events' | 'watched'>;
   clock: Timers;
   notifications: Pick<DeviceNotifications, 'show' | 'cancelGroup'>;
-  /** False while notifications are switched off, or this conversation is being looked at. */
-  isWanted: (conversationId: string) => boolean;
+  isSwitchedOn: () => boolean;
   describe: (conversation: Conversation, message: Message) => { title: string; body: string };
 }
 
@@ -30,7 +30,8 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
   const deservesAlert = (conversation: Conversation, message: Message): boolean =>
     !conversation.muted &&
     isUnread(message, conversation.lastReadSeq) &&
-    options.isWanted(conversation.id);
+    !chat.watched.has(conversation.id) &&
+    options.isSwitchedOn();
 
   const alert = throttle(options.clock, ALERT_EVERY_MS, (conversationId: string) => {
     const next = due.get(conversationId);
@@ -41,7 +42,7 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
       id: `${groupOf(conversationId)}:${next.message.seq % SHOWN_PER_CONVERSATION}`,
       channel: 'messages',
       group: groupOf(conversationId),
-      data: { conversationId },
+      data: notificationLink('Conversation', { conversationId }),
     });
   });
 

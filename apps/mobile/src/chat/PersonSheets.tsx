@@ -1,0 +1,73 @@
+import { usesPersonas, type Person, type ReportTarget } from '@hereabouts/contracts';
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { BlockDialog } from '../people/BlockDialog';
+import { personName } from '../people/person';
+import { ReportSheet } from '../people/ReportSheet';
+import { useChat, useProvided } from './ChatContext';
+import type { ConversationProps } from './extension';
+import { MenuSheet } from './MenuItem';
+import { ParticipantMenu } from './ParticipantMenu';
+import { RemoveParticipantDialog } from './RemoveParticipantDialog';
+
+interface PersonSheetActions {
+  show: (person: Person) => void;
+  block: (person: Person) => void;
+  report: (target: ReportTarget) => void;
+}
+
+const PersonSheetsContext = createContext<PersonSheetActions | null>(null);
+
+export function usePersonSheets(): PersonSheetActions {
+  return useProvided(PersonSheetsContext);
+}
+
+/** Holds a participant's sheet, and the dialogs that outlive the menu they were chosen from. */
+export function PersonSheets({
+  conversation,
+  children,
+}: PropsWithChildren<ConversationProps>): ReactElement {
+  const chat = useChat();
+  const [shown, show] = useState<Person | null>(null);
+  const [blocking, block] = useState<Person | null>(null);
+  const [removing, remove] = useState<Person | null>(null);
+  const [reporting, report] = useState<ReportTarget | null>(null);
+  const actions = useMemo(() => ({ show, block, report }), []);
+  const byPersona = usesPersonas(conversation.kind);
+
+  function reportPerson({ id }: Person): void {
+    report(byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id });
+  }
+
+  return (
+    <PersonSheetsContext value={actions}>
+      {children}
+      <MenuSheet
+        visible={shown !== null}
+        title={shown ? personName(shown) : ''}
+        onClose={() => show(null)}
+      >
+        {shown && (
+          <ParticipantMenu
+            conversation={conversation}
+            person={shown}
+            onBlock={() => block(shown)}
+            onReport={() => reportPerson(shown)}
+            onRemove={() => remove(shown)}
+          />
+        )}
+      </MenuSheet>
+      <BlockDialog
+        target={blocking && (byPersona ? { personaId: blocking.id } : { userId: blocking.id })}
+        name={blocking ? personName(blocking) : ''}
+        onClose={() => block(null)}
+        onBlocked={() => void chat.refreshAll()}
+      />
+      <ReportSheet target={reporting} onClose={() => report(null)} />
+      <RemoveParticipantDialog
+        conversation={conversation}
+        person={removing}
+        onClose={() => remove(null)}
+      />
+    </PersonSheetsContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { conversationEndpoints, type Person } from '@hereabouts/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../core/services';
+import { showToast } from '../core/toast';
+import { personName } from '../people/person';
+import { useChat } from './ChatContext';
+import { ConfirmRequest } from './ConfirmRequest';
+import type { ConversationProps } from './extension';
+import { participantsKey } from './useParticipants';
+
+interface RemoveParticipantDialogProps extends ConversationProps {
+  person: Person | null;
+  onClose: () => void;
+}
+
+export function RemoveParticipantDialog({
+  conversation: { id, kind },
+  person,
+  onClose,
+}: RemoveParticipantDialogProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const { api, queryClient } = useServices();
+  const chat = useChat();
+
+  async function remove(unwanted: Person): Promise<void> {
+    const params = { id, personId: unwanted.id };
+    await api.call(conversationEndpoints.removeParticipant, { params });
+    showToast(t('participant.removed', { name: personName(unwanted) }));
+    void queryClient.invalidateQueries({ queryKey: participantsKey(id) });
+    void chat.refresh(id);
+  }
+
+  return (
+    <ConfirmRequest
+      subject={person}
+      title={t('participant.removeTitle', { name: person ? personName(person) : '' })}
+      body={t(kind === 'pulse' ? 'participant.pulse.body' : 'participant.group.body')}
+      confirmLabel={t('remove.confirm')}
+      request={remove}
+      onClose={onClose}
+    />
+  );
+}

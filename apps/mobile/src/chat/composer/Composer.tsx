@@ -1,0 +1,117 @@
+import { limits } from '@hereabouts/contracts';
+import {
+  IconButton,
+  spacing,
+  Text,
+  textDirection,
+  touchTarget,
+  typography,
+  useTheme,
+  type TextFieldRef,
+} from '@hereabouts/design';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Slot } from '../Slot';
+import { ComposerMenu } from './ComposerMenu';
+import { measure, type ComposerProps } from './composerModel';
+import { ReplyBar } from './ReplyBar';
+
+const MAX_LENGTH = limits.message.length;
+const COUNTED_FROM = 0.9 * MAX_LENGTH;
+const MOST_LINES = 5;
+
+export function Composer(slot: ComposerProps): ReactElement {
+  const { composer } = slot;
+  const { t } = useTranslation('chat');
+  const { colors, scheme } = useTheme();
+  const field = useRef<TextFieldRef>(null);
+  const [focused, setFocused] = useState(false);
+  const text = useStore(composer.draft, draft => draft.text);
+  const { length, sendable } = measure(text);
+  const tooLong = length > MAX_LENGTH;
+  const outline = focused ? colors.accent : colors.line;
+
+  useEffect(() => composer.focusWanted.subscribe(() => field.current?.focus()), [composer]);
+
+  function send(): void {
+    composer.send();
+    composer.focus();
+  }
+
+  return (
+    <View style={styles.composer}>
+      <ReplyBar {...slot} />
+      {length >= COUNTED_FROM && (
+        <Text tabular variant="meta" align="right" tone={tooLong ? 'danger' : 'muted'}>
+          {t(tooLong ? 'composer.tooLong' : 'composer.count', { length, max: MAX_LENGTH })}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <ComposerMenu {...slot} />
+        <View
+          style={[
+            styles.box,
+            { backgroundColor: colors.surface, borderColor: tooLong ? colors.danger : outline },
+          ]}
+        >
+          <TextInput
+            ref={field}
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t('composer.label')}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={2}
+            value={text}
+            onChangeText={composer.type}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            style={[styles.field, { color: colors.text, writingDirection: textDirection(text) }]}
+          />
+          <View style={styles.buttons}>
+            <Slot name="ComposerButton" {...slot} />
+          </View>
+        </View>
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          tone={sendable ? 'accent' : undefined}
+          label={t('composer.send')}
+          disabled={!sendable}
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}
+
+const FIELD_PADDING = (touchTarget - typography.body.lineHeight) / 2 - 1;
+
+const styles = StyleSheet.create({
+  composer: { gap: 6, paddingHorizontal: spacing.md, paddingTop: 6, paddingBottom: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderWidth: 1,
+    borderRadius: touchTarget / 2,
+  },
+  field: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    maxHeight: MOST_LINES * typography.body.lineHeight + 2 * FIELD_PADDING,
+    paddingStart: 14,
+    paddingEnd: spacing.sm,
+    paddingTop: FIELD_PADDING,
+    paddingBottom: FIELD_PADDING,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // Over the border, so that a full-size button makes the box no taller.
+  buttons: { flexDirection: 'row', margin: -1 },
+});

@@ -1,0 +1,40 @@
+import { EmptyState, Screen } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../core/ScreenHeader';
+import { useChat } from '../ChatContext';
+import { useChatState } from '../hooks';
+import { NotLoaded } from '../NotLoaded';
+
+interface AbsentConversationProps {
+  id: string;
+  /** Whether the server has been asked. Until then, one that I once left may be mine again. */
+  checked: boolean;
+}
+
+/** A conversation that this phone does not hold: not yet, or not any more. */
+export function AbsentConversation({ id, checked }: AbsentConversationProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const chat = useChat();
+  const reason = useChatState(state => state.gone[id]);
+  const error = useChatState(state => state.historyErrors[id]);
+  const toChats = (): void => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
+
+  return (
+    <Screen header={<ScreenHeader title="" />}>
+      {reason && checked ? (
+        <EmptyState
+          tone="muted"
+          icon="chat-remove-outline"
+          title={t(`gone.${reason}`)}
+          body={t('gone.body')}
+          action={{ label: t('gone.action'), onPress: toChats }}
+        />
+      ) : (
+        <NotLoaded shape="bubble" error={error} onRetry={() => chat.refresh(id)} />
+      )}
+    </Screen>
+  );
+}

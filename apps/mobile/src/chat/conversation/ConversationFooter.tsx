@@ -1,0 +1,115 @@
+import { cleanText } from '@hereabouts/contracts';
+import { Banner, Button, Card, spacing, Text } from '@hereabouts/design';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBlockOn, useUnblock } from '../../people/blocks';
+import { Composer } from '../composer/Composer';
+import type { ComposerProps } from '../composer/composerModel';
+import { conversationTitle, isClosed } from '../conversationFacts';
+import { useKindExtension } from '../extension';
+import { Slot } from '../Slot';
+import { useCopy } from '../useCopy';
+
+/** The composer with its panels, or the reason why nothing more can be written. */
+export function ConversationFooter(slot: ComposerProps): ReactElement {
+  const { conversation, composer } = slot;
+  const { t } = useTranslation(['chat', 'people']);
+  const { ClosingCard } = useKindExtension(conversation.kind);
+  const block = useBlockOn(conversation.peer?.id);
+  const unblock = useUnblock();
+
+  if (isClosed(conversation)) {
+    return (
+      <Panels>
+        <UnsentText text={cleanText(composer.getText())} />
+        {ClosingCard ? (
+          <ClosingCard {...slot}>
+            <Slot name="ClosingActions" {...slot} />
+          </ClosingCard>
+        ) : (
+          <Banner tone="muted" icon="lock-outline" title={t('errors.faded')} />
+        )}
+      </Panels>
+    );
+  }
+  if (conversation.peer?.kind === 'deleted') {
+    return (
+      <Panels>
+        <Banner tone="muted" icon="account-off-outline" title={t('composer.peerDeleted')} />
+      </Panels>
+    );
+  }
+  if (block) {
+    return (
+      <Panels>
+        <Banner
+          tone="muted"
+          icon="cancel"
+          title={t('composer.blocked', { name: conversationTitle(conversation) })}
+          trailing={
+            <Button
+              size="small"
+              label={t('people:unblock.action')}
+              loading={unblock.isPending}
+              onPress={() => unblock.mutate(block)}
+            />
+          }
+        />
+      </Panels>
+    );
+  }
+  return (
+    <>
+      <Panels aboveComposer>
+        <Slot name="ComposerPanel" {...slot} />
+      </Panels>
+      <Composer {...slot} />
+    </>
+  );
+}
+
+interface PanelsProps extends PropsWithChildren {
+  aboveComposer?: boolean;
+}
+
+/** Gives way and scrolls when the keyboard or a small screen leaves too little room. */
+function Panels({ aboveComposer, children }: PanelsProps): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.yielding}
+      contentContainerStyle={[styles.panels, !aboveComposer && styles.last]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function UnsentText({ text }: { text: string }): ReactElement | null {
+  const { t } = useTranslation('chat');
+  const copy = useCopy();
+  if (!text) return null;
+  return (
+    <Card padding="md" style={styles.unsent}>
+      <View style={styles.words}>
+        <Text variant="tag" tone="muted">
+          {t('composer.unsent')}
+        </Text>
+        <Text userText variant="secondary" numberOfLines={2}>
+          {text}
+        </Text>
+      </View>
+      <Button variant="secondary" size="small" label={t('copy')} onPress={() => copy(text)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  yielding: { flexGrow: 0, flexShrink: 1 },
+  panels: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 2 },
+  last: { paddingBottom: spacing.md },
+  unsent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { IconButton, Text } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../core/ScreenHeader';
+import { conversationTitle, isClosed } from '../conversationFacts';
+import { ConversationPicture } from '../ConversationPicture';
+import { useKindExtension, type SlotProps } from '../extension';
+import { useChatState } from '../hooks';
+import { Slot } from '../Slot';
+import { describeTyping } from '../wording';
+
+export function ConversationHeader(slot: SlotProps): ReactElement {
+  const { conversation } = slot;
+  const { id: conversationId, kind, peer, participantCount } = conversation;
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { Subtitle, InfoButton } = useKindExtension(kind);
+  const typists = useChatState(state => state.typing[conversationId]);
+  const userId = kind === 'direct' ? peer?.userId : undefined;
+  const hasInfo = kind === 'group' || userId !== undefined;
+
+  function openInfo(): void {
+    if (userId) navigation.navigate('Profile', { userId, conversationId });
+    else navigation.navigate('GroupInfo', { conversationId });
+  }
+
+  function subtitle(): ReactNode {
+    if (typists && !isClosed(conversation)) {
+      return (
+        <Text variant="meta" tone="accent">
+          {describeTyping(kind, typists)}
+        </Text>
+      );
+    }
+    if (Subtitle) return <Subtitle conversation={conversation} />;
+    return kind === 'group' ? t('people', { count: participantCount }) : undefined;
+  }
+
+  return (
+    <ScreenHeader
+      title={conversationTitle(conversation)}
+      subtitle={subtitle()}
+      leading={(peer || hasInfo) && <ConversationPicture conversation={conversation} size={36} />}
+      onTitlePress={hasInfo ? openInfo : undefined}
+      actions={
+        <>
+          <Slot name="HeaderActions" {...slot} />
+          {InfoButton && <InfoButton {...slot} />}
+          {hasInfo && (
+            <IconButton icon="information-outline" label={t('info')} onPress={openInfo} />
+          )}
+        </>
+      }
+    />
+  );
+}

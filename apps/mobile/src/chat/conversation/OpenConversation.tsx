@@ -1,0 +1,47 @@
+import { Screen, spacing } from '@hereabouts/design';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChat } from '../ChatContext';
+import { createComposer } from '../composer/composerModel';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { useChatExtensions, useKindExtension, type ConversationProps } from '../extension';
+import { Messages } from '../messages/Messages';
+import { PersonSheets } from '../PersonSheets';
+import { ConversationFooter } from './ConversationFooter';
+import { ConversationHeader } from './ConversationHeader';
+import { useReading } from './useReading';
+
+export function OpenConversation({ conversation }: ConversationProps): ReactElement {
+  const chat = useChat();
+  const { Banner } = useKindExtension(conversation.kind);
+  const [composer] = useState(() => createComposer(chat, conversation.id));
+  const slot = { conversation, composer };
+  useReading(conversation);
+
+  const screen = (
+    <PersonSheets conversation={conversation}>
+      <Screen header={<ConversationHeader {...slot} />}>
+        <ConnectionBanner />
+        {Banner && (
+          <View style={styles.banner}>
+            <Banner {...slot} />
+          </View>
+        )}
+        <View style={styles.messages}>
+          <Messages {...slot} />
+        </View>
+        <ConversationFooter {...slot} />
+      </Screen>
+    </PersonSheets>
+  );
+
+  return useChatExtensions().reduceRight(
+    (inner, { Provider }) => (Provider ? <Provider {...slot}>{inner}</Provider> : inner),
+    screen
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  messages: { flex: 1, minHeight: '15%' },
+});

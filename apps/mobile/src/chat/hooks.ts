@@ -1,0 +1,39 @@
+import type { Conversation } from '@hereabouts/contracts';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useChat } from './ChatContext';
+import { latestFirst, type ChatState } from './engine/state';
+import type { ChatEvents } from './engine/sync';
+
+export function useChatState<Selected>(select: (state: ChatState) => Selected): Selected {
+  return useStore(useChat().view, select);
+}
+
+/** Latest first. */
+export function useConversations(): Conversation[] {
+  const conversations = useChatState(state => state.conversations);
+  return useMemo(() => latestFirst(conversations), [conversations]);
+}
+
+export function useConversation(id: string): Conversation | undefined {
+  return useChatState(state => state.conversations[id]);
+}
+
+/** Unread messages outside muted conversations. */
+export function useUnreadTotal(): number {
+  return useChatState(({ conversations }) =>
+    Object.values(conversations).reduce(
+      (total, { muted, unreadCount }) => total + (muted ? 0 : unreadCount),
+      0
+    )
+  );
+}
+
+export function useChatEvent<Name extends keyof ChatEvents>(
+  name: Name,
+  handler: (event: ChatEvents[Name]) => void
+): void {
+  const signal = useChat().events[name];
+  const onEvent = useEffectEvent(handler);
+  useEffect(() => signal.subscribe(event => onEvent(event)), [signal]);
+}

@@ -1,0 +1,64 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
+import { Badge, Icon, spacing, Tag, Text, Touchable } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../core/hooks';
+import { formatStamp } from '../../core/time';
+import { conversationTitle } from '../conversationFacts';
+import { ConversationPicture } from '../ConversationPicture';
+import { useKindExtension, type ConversationProps } from '../extension';
+import { RowPreview } from './RowPreview';
+
+export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const now = useNow(MINUTE_MS);
+  const { id, kind, muted, unreadCount, lastMessageAt } = conversation;
+  const { rowTag } = useKindExtension(kind);
+
+  return (
+    <Touchable
+      feedback="highlight"
+      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+      style={styles.row}
+    >
+      <ConversationPicture key={id} conversation={conversation} size={52} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {conversationTitle(conversation)}
+          </Text>
+          {rowTag && <Tag label={rowTag()} />}
+          {muted && <Icon name="bell-off" size={15} tone="muted" label={t('list.muted')} />}
+          <Text variant="meta" tone="muted" style={styles.stamp}>
+            {formatStamp(lastMessageAt, now)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <RowPreview conversation={conversation} now={now} />
+          <Badge
+            count={unreadCount}
+            tone={muted ? 'muted' : 'accent'}
+            label={t('list.unread', { count: unreadCount })}
+          />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+  },
+  words: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+  stamp: { flexShrink: 0, marginStart: 'auto' },
+});

@@ -1,0 +1,99 @@
+import type { Person } from '@hereabouts/contracts';
+import {
+  radius,
+  spacing,
+  Text,
+  textDirection,
+  Touchable,
+  useIdentityColors,
+  useTheme,
+} from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatTime } from '../../core/time';
+import { personName, personSeed } from '../../people/person';
+import { hasManyVoices } from '../conversationFacts';
+import { BubbleQuote } from './BubbleQuote';
+import { LinkedText } from './LinkedText';
+import { useRowSetting } from './RowContext';
+import type { PlacedMessage } from './rows';
+import { Stamp, StampRoom } from './Stamp';
+
+export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
+  const { t } = useTranslation('chat');
+  const { colors } = useTheme();
+  const { kind, openMenu } = useRowSetting();
+  const { mine, deleted, quote, sender } = message;
+
+  const text = deleted ? t(`message.${deleted}`) : (message.text ?? '');
+  const filled = mine && !deleted;
+  const plainTone = deleted ? 'muted' : 'text';
+  // Right-to-left text ends on the far side from the stamp, so they cannot share a line.
+  const sharesLastLine = textDirection(text) === 'ltr';
+  const stamp = { time: formatTime(message.createdAt), status };
+  const showMenu = (): void => openMenu(message);
+
+  return (
+    // Screen readers and keyboards reach the menu by the stamp, and so can reach links and quotes.
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={showMenu}
+      onLongPress={showMenu}
+      style={[
+        styles.bubble,
+        mine ? styles.mine : styles.theirs,
+        !startsGroup && (mine ? styles.mineContinued : styles.theirsContinued),
+        { backgroundColor: filled ? colors.accent : colors.raised },
+      ]}
+    >
+      {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
+      {quote && !deleted && <BubbleQuote {...quote} />}
+      <Text userText={text} tone={filled ? 'onAccent' : plainTone}>
+        {kind === 'meet' ? (
+          text
+        ) : (
+          <LinkedText text={text} linkTone={filled ? 'onAccent' : 'accent'} />
+        )}
+        {sharesLastLine && <StampRoom {...stamp} />}
+      </Text>
+      <Stamp
+        {...stamp}
+        tone={filled ? 'onAccent' : 'muted'}
+        onPress={showMenu}
+        style={sharesLastLine && styles.inCorner}
+      />
+    </Touchable>
+  );
+}
+
+interface SenderNameProps {
+  sender: Person;
+}
+
+function SenderName({ sender }: SenderNameProps): ReactElement {
+  const { name: color } = useIdentityColors(personSeed(sender));
+  return (
+    <Text variant="meta" weight="bold" color={color} numberOfLines={1}>
+      {personName(sender)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '100%',
+    minHeight: 0,
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.bubble,
+  },
+  mine: { borderBottomEndRadius: radius.tag },
+  mineContinued: { borderTopEndRadius: radius.tag },
+  theirs: { borderBottomStartRadius: radius.tag },
+  theirsContinued: { borderTopStartRadius: radius.tag },
+  inCorner: { position: 'absolute', end: spacing.md, bottom: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import type { Message } from '@hereabouts/contracts';
+import { spacing, Touchable } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { senderName } from '../wording';
+import { Quote } from './Quote';
+import { useRowSetting } from './RowContext';
+
+export function BubbleQuote({ seq, sender, text }: NonNullable<Message['quote']>): ReactElement {
+  const { t } = useTranslation('chat');
+  const { myId, goTo } = useRowSetting();
+  if (!sender || !text) {
+    return (
+      <View style={styles.inset}>
+        <Quote text={t('message.quoteGone')} />
+      </View>
+    );
+  }
+  const name = senderName({ sender, mine: sender.id === myId });
+  return (
+    <Touchable
+      aria-label={t('message.quote', { name, text })}
+      onPress={() => goTo(seq)}
+      style={styles.inset}
+    >
+      <Quote author={sender} heading={name} text={text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: -spacing.xs, marginBottom: spacing.xs },
+});

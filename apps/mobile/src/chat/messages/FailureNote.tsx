@@ -1,0 +1,45 @@
+import { Button, spacing, Text } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useChat } from '../ChatContext';
+import type { Outgoing } from '../engine/state';
+import { useCopy } from '../useCopy';
+import { useRowSetting } from './RowContext';
+
+interface FailureNoteProps {
+  outgoing: Outgoing;
+}
+
+export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null {
+  const { t } = useTranslation('chat');
+  const { outbox } = useChat();
+  const { closed } = useRowSetting();
+  const copy = useCopy();
+  const { failure, text, clientId } = outgoing;
+  if (!failure) return null;
+
+  const remedies = [
+    failure === 'expired' && !closed
+      ? { label: t('failure.retry'), onPress: () => void outbox.retry(outgoing) }
+      : { label: t('copy'), onPress: () => copy(text) },
+    { label: t('menu.delete'), onPress: () => outbox.remove(clientId) },
+  ];
+  return (
+    <View style={styles.note}>
+      <Text role="alert" variant="meta" tone="danger" weight="semiBold" align="right">
+        {t(`failure.${failure}`)}
+      </Text>
+      <View style={styles.remedies}>
+        {remedies.map(remedy => (
+          <Button key={remedy.label} variant="secondary" size="small" {...remedy} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { alignItems: 'flex-end', gap: 2, paddingVertical: spacing.xs },
+  remedies: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,132 @@
+import { messageEndpoints, type Message } from '@hereabouts/contracts';
+import { spacing } from '@hereabouts/design';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../core/services';
+import { formatDayAndTime } from '../../core/time';
+import { useChat } from '../ChatContext';
+import type { ComposerProps } from '../composer/composerModel';
+import { ConfirmRequest } from '../ConfirmRequest';
+import { isClosed } from '../conversationFacts';
+import { useChatExtensions } from '../extension';
+import { MenuItem, MenuSheet } from '../MenuItem';
+import { usePersonSheets } from '../PersonSheets';
+import { Slot } from '../Slot';
+import { useCopy } from '../useCopy';
+import { senderName, summarize } from '../wording';
+import { Quote } from './Quote';
+import { ReactionPicker } from './Reactions';
+import type { MessageItem } from './rows';
+
+interface MessageMenuProps extends ComposerProps {
+  /** Null keeps the menu closed. */
+  item: MessageItem | null;
+  onClose: () => void;
+}
+
+export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): ReactElement {
+  const { conversation, composer } = slot;
+  const { t } = useTranslation(['chat', 'people']);
+  const { api, clock } = useServices();
+  const chat = useChat();
+  const extensions = useChatExtensions();
+  const sheets = usePersonSheets();
+  const copy = useCopy();
+  const [deleting, setDeleting] = useState<Message | null>(null);
+  const replying = useRef(false);
+
+  function reply({ seq }: Message): void {
+    composer.replyTo(seq);
+    replying.current = true;
+  }
+
+  // The field cannot take the focus while the sheet is over it.
+  function onClosed(): void {
+    if (replying.current) composer.focus();
+    replying.current = false;
+  }
+
+  async function remove({ conversationId: id, seq }: Message): Promise<void> {
+    chat.receive(await api.call(messageEndpoints.remove, { params: { id, seq } }));
+  }
+
+  function renderMenu({ message, outgoing }: MessageItem): ReactElement {
+    const { conversationId, seq, mine, text, sender } = message;
+    const name = senderName(message);
+    const stands = !outgoing && !message.deleted;
+    const answerable = stands && !isClosed(conversation);
+    const moderates = conversation.kind === 'pulse' && conversation.role === 'admin';
+    return (
+      <>
+        <View style={styles.excerpt}>
+          <Quote
+            raised
+            author={sender}
+            heading={`${name} · ${formatDayAndTime(message.createdAt, clock.now())}`}
+            text={summarize(message, extensions).text}
+          />
+        </View>
+        {answerable && (
+          <>
+            <ReactionPicker message={message} onChosen={onClose} />
+            <MenuItem icon="reply-outline" label={t('menu.reply')} onPress={() => reply(message)} />
+            <Slot name="MessageMenuItems" {...slot} message={message} />
+          </>
+        )}
+        {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
+        {stands && !mine && (
+          <MenuItem
+            icon="flag-outline"
+            label={t('people:report.action')}
+            onPress={() => sheets.report({ kind: 'message', conversationId, seq })}
+          />
+        )}
+        {!mine && sender.kind !== 'deleted' && (
+          <MenuItem
+            destructive
+            icon="cancel"
+            label={t('menu.block', { name })}
+            onPress={() => sheets.block(sender)}
+          />
+        )}
+        {(outgoing || (stands && (mine || moderates))) && (
+          <MenuItem
+            destructive
+            icon="trash-can-outline"
+            label={t(mine ? 'menu.delete' : 'menu.remove')}
+            onPress={() =>
+              outgoing ? chat.outbox.remove(outgoing.clientId) : setDeleting(message)
+            }
+          />
+        )}
+      </>
+    );
+  }
+
+  const words = deleting?.mine ? 'delete' : 'remove';
+  return (
+    <>
+      <MenuSheet
+        visible={item !== null}
+        title={t('menu.title')}
+        onClose={onClose}
+        onClosed={onClosed}
+      >
+        {item && renderMenu(item)}
+      </MenuSheet>
+      <ConfirmRequest
+        subject={deleting}
+        title={t(`${words}.title`)}
+        body={t(`${words}.body`)}
+        confirmLabel={t(`${words}.confirm`)}
+        request={remove}
+        onClose={() => setDeleting(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  excerpt: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,107 @@
+import type { Person } from '@hereabouts/contracts';
+import { spacing, Touchable, touchTarget, useTheme } from '@hereabouts/design';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../core/time';
+import { personName } from '../../people/person';
+import { PersonAvatar } from '../../people/PersonAvatar';
+import { messageTypeExtension, useChatExtensions } from '../extension';
+import { usePersonSheets } from '../PersonSheets';
+import { describeSystemLine, senderName } from '../wording';
+import { Bubble } from './Bubble';
+import { FailureNote } from './FailureNote';
+import { SystemLine } from './Markers';
+import { Reactions } from './Reactions';
+import { useRowSetting } from './RowContext';
+import type { PlacedMessage } from './rows';
+import { Stamp } from './Stamp';
+
+const AVATAR_SIZE = 28;
+const INDENT = AVATAR_SIZE + spacing.sm;
+
+interface MessageRowProps extends PlacedMessage {
+  highlighted: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({
+  highlighted,
+  ...placed
+}: MessageRowProps): ReactElement {
+  const { colors } = useTheme();
+  const extensions = useChatExtensions();
+  const { kind, closed, myId, openMenu } = useRowSetting();
+  const { message, outgoing, status, startsGroup, endsGroup } = placed;
+  const { mine, type } = message;
+
+  if (type === 'system') return <SystemLine text={describeSystemLine(message, myId, extensions)} />;
+
+  const Card = message.deleted ? undefined : messageTypeExtension(extensions, type)?.Card;
+  // Rows are recycled, and the key keeps one card's state from passing to another.
+  const card = Card && <Card key={message.id} message={message} closed={closed} />;
+  if (type === 'call') return <View style={styles.centred}>{card}</View>;
+
+  const hasAvatar = !mine && kind !== 'direct';
+  const side = mine ? styles.mine : styles.theirs;
+  return (
+    <View
+      testID="message"
+      style={[
+        styles.row,
+        startsGroup && styles.apart,
+        highlighted && { backgroundColor: colors.tint.accent },
+      ]}
+    >
+      <View style={[!card && side, (hasAvatar || !!card) && styles.indented]}>
+        {hasAvatar && endsGroup && <SenderAvatar sender={message.sender} />}
+        {card ?? <Bubble {...placed} />}
+      </View>
+      <View style={[side, (hasAvatar || !!card) && styles.indented]}>
+        {!!message.reactions?.length && <Reactions message={message} />}
+        {outgoing && <FailureNote outgoing={outgoing} />}
+      </View>
+      {card && (
+        <Stamp
+          time={`${senderName(message)} · ${formatTime(message.createdAt)}`}
+          status={status}
+          tone="muted"
+          onPress={() => openMenu(message)}
+          style={styles.cardStamp}
+        />
+      )}
+    </View>
+  );
+});
+
+interface SenderAvatarProps {
+  sender: Person;
+}
+
+function SenderAvatar({ sender }: SenderAvatarProps): ReactElement {
+  const sheets = usePersonSheets();
+  return (
+    <Touchable
+      aria-label={personName(sender)}
+      onPress={() => sheets.show(sender)}
+      style={styles.avatar}
+    >
+      <PersonAvatar person={sender} size={AVATAR_SIZE} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md, paddingVertical: 1 },
+  apart: { paddingTop: 9 },
+  mine: { alignItems: 'flex-end', paddingStart: touchTarget },
+  theirs: { alignItems: 'flex-start', paddingEnd: spacing.xxl },
+  indented: { paddingStart: INDENT },
+  centred: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: 10 },
+  avatar: {
+    position: 'absolute',
+    start: INDENT - touchTarget,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  cardStamp: { padding: spacing.xs },
+});

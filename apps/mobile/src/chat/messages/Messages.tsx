@@ -1,0 +1,88 @@
+import { EmptyState, ThemeProvider } from '@hereabouts/design';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { useChat } from '../ChatContext';
+import type { ComposerProps } from '../composer/composerModel';
+import { conversationTitle, hasManyVoices, isClosed } from '../conversationFacts';
+import { useKindExtension, type SlotProps } from '../extension';
+import { useChatState } from '../hooks';
+import { NotLoaded } from '../NotLoaded';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+import { RowContext, type RowSetting } from './RowContext';
+import { buildRows, rowKey, type Row } from './rows';
+import { useQuoteJump } from './useQuoteJump';
+import { useUnreadMark } from './useUnreadMark';
+
+/** The body of a conversation, in whichever state it is. */
+export function Messages({ conversation, composer }: ComposerProps): ReactElement {
+  const { id, kind, me, othersReadSeq } = conversation;
+  const closed = isClosed(conversation);
+  const history = useChatState(state => state.histories[id]);
+  const unsent = useChatState(
+    useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
+  );
+  const unread = useUnreadMark(conversation, history);
+  const rows = useMemo(
+    () => buildRows({ history, unsent, unread, me, othersReadSeq }),
+    [history, unsent, unread, me, othersReadSeq]
+  );
+
+  const list = useRef<FlashListRef<Row>>(null);
+  const { highlightedSeq, goTo } = useQuoteJump(id, rows, list);
+  useEffect(() => composer.sent.subscribe(() => list.current?.scrollToEnd()), [composer]);
+
+  // Held by key, so that the menu follows its message from queued to sent to deleted.
+  const [menuKey, setMenuKey] = useState<string>();
+  const menuRow = menuKey ? rows.findLast(({ key }) => key === menuKey) : undefined;
+  const setting = useMemo<RowSetting>(
+    () => ({ kind, closed, goTo, myId: me.id, openMenu: message => setMenuKey(rowKey(message)) }),
+    [kind, closed, goTo, me.id]
+  );
+
+  if (rows.length === 0) return <NoMessages conversation={conversation} composer={composer} />;
+  return (
+    <RowContext value={setting}>
+      <ThemeProvider drained={closed}>
+        <MessageList
+          // The list picks its starting point once, so it starts again if the mark is found late.
+          key={unread?.seq}
+          ref={list}
+          conversationId={id}
+          rows={rows}
+          highlightedSeq={highlightedSeq}
+        />
+      </ThemeProvider>
+      <MessageMenu
+        conversation={conversation}
+        composer={composer}
+        item={menuRow?.kind === 'message' ? menuRow : null}
+        onClose={() => setMenuKey(undefined)}
+      />
+    </RowContext>
+  );
+}
+
+function NoMessages(slot: SlotProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const { id, kind } = slot.conversation;
+  const { histories } = useChat();
+  const { EmptyHint } = useKindExtension(kind);
+  const fetched = useChatState(state => typeof state.histories[id]?.syncedRev === 'number');
+  const error = useChatState(state => state.historyErrors[id]);
+
+  if (!fetched && slot.conversation.lastMessage) {
+    return <NotLoaded shape="bubble" error={error} onRetry={() => histories.sync(id)} />;
+  }
+  if (EmptyHint) return <EmptyHint {...slot} />;
+  const name = conversationTitle(slot.conversation);
+  return (
+    <EmptyState
+      icon="hand-wave-outline"
+      title={t('empty.title')}
+      body={hasManyVoices(kind) ? t('empty.group') : t('empty.direct', { name })}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { Icon, spacing, Text, Touchable, typography, type TextTone } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { STATUS_ICONS, type Status } from './status';
+
+const ICON_SIZE = 14;
+const CHARACTER_WIDTH = 0.6 * typography.caption.fontSize;
+
+interface StampContent {
+  time: string;
+  status?: Status;
+}
+
+interface StampProps extends StampContent {
+  tone: TextTone;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A message's time and progress. It is also the button for the message's menu. */
+export function Stamp({ time, status, tone, onPress, style }: StampProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const details = status ? `${time}, ${t(`message.${status}`)}` : time;
+  return (
+    <Touchable
+      aria-label={t('message.options', { details })}
+      hitSlop={spacing.md}
+      onPress={onPress}
+      style={[styles.stamp, style]}
+    >
+      <Text variant="caption" tone={tone}>
+        {time}
+      </Text>
+      {status && <Icon name={STATUS_ICONS[status]} size={ICON_SIZE} tone={tone} />}
+    </Touchable>
+  );
+}
+
+/** Ends a text, keeping room for the stamp on its last line, or wrapping to make a line for it. */
+export function StampRoom({ time, status }: StampContent): ReactElement {
+  const timeWidth = time.length * CHARACTER_WIDTH * PixelRatio.getFontScale();
+  const width = spacing.xs + timeWidth + (status ? ICON_SIZE + spacing.xs : 0);
+  return <View style={[styles.room, { width }]} />;
+}
+
+const styles = StyleSheet.create({
+  // The whole bubble is the target for a finger.
+  stamp: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: 3,
+    minWidth: 0,
+    minHeight: 0,
+    outlineOffset: 2,
+  },
+  room: { height: 1 },
+});

@@ -1,0 +1,133 @@
+import { limits, MINUTE_MS, type Conversation, type Message } from '@hereabouts/contracts';
+import { messageAt } from '../engine/merge';
+import type { History, Outgoing } from '../engine/state';
+import { statusOfUnsent, type Status } from './status';
+
+const GROUPED_WITHIN_MS = 5 * MINUTE_MS;
+
+export interface MessageItem {
+  message: Message;
+  /** Set while the message is only in the outbox. */
+  outgoing?: Outgoing;
+}
+
+export interface PlacedMessage extends MessageItem {
+  status?: Status;
+  startsGroup: boolean;
+  endsGroup: boolean;
+}
+
+export type Row = { key: string } & (
+  | ({ kind: 'message' } & PlacedMessage)
+  | { kind: 'day'; at: number }
+  | { kind: 'unread'; count: number }
+);
+
+export interface UnreadMark {
+  seq: number;
+  count: number;
+}
+
+interface RowSources extends Pick<Conversation, 'me' | 'othersReadSeq'> {
+  history: History | undefined;
+  unsent: readonly Outgoing[];
+  unread?: UnreadMark;
+}
+
+// Rows are rebuilt for each batch of news, and parsing thousands of dates would dominate that.
+const times = new WeakMap<Message, { at: number; day: number }>();
+
+function timeOf(message: Message): { at: number; day: number } {
+  let time = times.get(message);
+  if (!time) {
+    const at = Date.parse(message.createdAt);
+    time = { at, day: new Date(at).setHours(0, 0, 0, 0) };
+    times.set(message, time);
+  }
+  return time;
+}
+
+function belongTogether(earlier?: Message, later?: Message): boolean {
+  return (
+    earlier?.type === 'text' &&
+    later?.type === 'text' &&
+    earlier.sender.id === later.sender.id &&
+    timeOf(earlier).day === timeOf(later).day &&
+    timeOf(later).at - timeOf(earlier).at < GROUPED_WITHIN_MS
+  );
+}
+
+function asItem(outgoing: Outgoing, { me, history }: RowSources): MessageItem {
+  const { clientId, conversationId, text, queuedAt, replyToSeq } = outgoing;
+  const quoted = messageAt(history, replyToSeq);
+  const message: Message = {
+    id: clientId,
+    clientId,
+    conversationId,
+    seq: 0,
+    rev: 0,
+    type: 'text',
+    text,
+    sender: me,
+    mine: true,
+    createdAt: new Date(queuedAt).toISOString(),
+    quote: quoted?.text ? { seq: quoted.seq, sender: quoted.sender, text: quoted.text } : undefined,
+  };
+  return { message, outgoing };
+}
+
+/** Queued messages go last, where they will end up. Failed ones stay where they were written. */
+function itemsOf(sources: RowSources): MessageItem[] {
+  const items: MessageItem[] = (sources.history?.messages ?? []).map(message => ({ message }));
+  for (const outgoing of sources.unsent) {
+    const after = outgoing.failure
+      ? items.findLastIndex(({ message }) => timeOf(message).at <= outgoing.queuedAt)
+      : items.length;
+    items.splice(after + 1, 0, asItem(outgoing, sources));
+  }
+  return items;
+}
+
+function statusOf({ message, outgoing }: MessageItem, othersReadSeq: number): Status | undefined {
+  if (outgoing) return statusOfUnsent(outgoing);
+  if (!message.mine || message.deleted) return undefined;
+  return message.seq <= othersReadSeq ? 'read' : 'sent';
+}
+
+/** The same before and after the server accepts a message of mine. */
+export function rowKey({ clientId, id }: Message): string {
+  return clientId ?? id;
+}
+
+export function buildRows(sources: RowSources): Row[] {
+  const { history, unread, othersReadSeq } = sources;
+  const items = itemsOf(sources);
+  // A row's height depends on the message before it. Until that one is loaded the oldest is left
+  // out, so that no row changes under the reader when an earlier page arrives.
+  const oldestWaits = !!history?.fromSeq && items.length >= limits.conversation.historyPage;
+  const rows: Row[] = [];
+  let latestDay = -Infinity;
+
+  items.forEach((item, index) => {
+    const { message, outgoing } = item;
+    const { at, day } = timeOf(message);
+    const startsDay = day > latestDay;
+    latestDay = Math.max(latestDay, day);
+    if (index === 0 && oldestWaits) return;
+
+    const next = items[index + 1]?.message;
+    const startsUnread = message.seq === unread?.seq;
+    if (startsDay) rows.push({ kind: 'day', key: `day-${day}`, at });
+    if (startsUnread) rows.push({ kind: 'unread', key: 'unread', count: unread.count });
+    rows.push({
+      kind: 'message',
+      key: rowKey(message),
+      message,
+      outgoing,
+      status: statusOf(item, othersReadSeq),
+      startsGroup: startsUnread || !belongTogether(items[index - 1]?.message, message),
+      endsGroup: next?.seq === unread?.seq || !belongTogether(message, next),
+    });
+  });
+  return rows;
+}

@@ -1,0 +1,11 @@
+import { useServices } from '../core/services';
+import { showToast } from '../core/toast';
+import { t } from '../i18n';
+
+export function useCopy(): (text: string) => void {
+  const { device } = useServices();
+  return text => {
+    device.clipboard.copy(text);
+    showToast(t('chat:copied'));
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  cleanLine,
+  limits,
+  truncate,
+  type Conversation,
+  type ConversationKind,
+  type GroupEvent,
+  type Message,
+  type Person,
+} from '@hereabouts/contracts';
+import { t } from '../i18n';
+import { personName } from '../people/person';
+import { hasManyVoices } from './conversationFacts';
+import type { Typists } from './engine/state';
+import { messageTypeExtension, type ChatExtension, type MessageSummary } from './extension';
+
+const GROUP_EVENTS: readonly GroupEvent[] = [
+  'group.created',
+  'group.renamed',
+  'group.added',
+  'group.removed',
+  'group.left',
+  'group.admin',
+];
+
+/** A first name. An alias is not cut, since half of one names nobody. */
+function shortName(person: Person): string {
+  const name = personName(person);
+  return person.kind === 'named' ? (name.split(' ')[0] ?? name) : name;
+}
+
+export function senderName({ mine, sender }: Pick<Message, 'mine' | 'sender'>): string {
+  return mine ? t('chat:you') : personName(sender);
+}
+
+function listOf(names: string[]): string {
+  const [last = '', others] = [names.at(-1), names.slice(0, -1).join(', ')];
+  return others ? t('chat:and', { others, last }) : last;
+}
+
+function describeGroupLine(message: Message, myId: string): string | undefined {
+  const event = GROUP_EVENTS.find(known => known === message.system?.event);
+  if (!event || !message.system) return undefined;
+  const { people, values } = message.system;
+  if (event === 'group.admin' && people[0]?.id === myId) return t('chat:group.adminMe');
+  const names = people.map(one => (one.id === myId ? t('chat:youAsObject') : personName(one)));
+  const words = { actor: senderName(message), people: listOf(names), title: values[0] ?? '' };
+  return t(`chat:${event}`, words);
+}
+
+/** Empty for an event that only a newer app knows. */
+export function describeSystemLine(
+  message: Message,
+  myId: string,
+  extensions: readonly ChatExtension[]
+): string {
+  const described = extensions.map(extension => extension.describeSystemLine?.(message));
+  return described.find(Boolean) ?? describeGroupLine(message, myId) ?? '';
+}
+
+/** What somebody sent, in one line. */
+export function summarize(message: Message, extensions: readonly ChatExtension[]): MessageSummary {
+  if (message.deleted) return { text: t(`chat:message.${message.deleted}`), icon: 'cancel' };
+  const extension = messageTypeExtension(extensions, message.type);
+  if (extension) return extension.summarize(message);
+  return { text: truncate(cleanLine(message.text ?? ''), limits.message.quoteLength) };
+}
+
+/** A message as Chats and notifications tell it. */
+export function previewOf(
+  { kind, me }: Conversation,
+  message: Message,
+  extensions: readonly ChatExtension[]
+): MessageSummary {
+  if (message.type === 'system') return { text: describeSystemLine(message, me.id, extensions) };
+  const summary = summarize(message, extensions);
+  if (message.deleted || !hasManyVoices(kind)) return summary;
+  const name = message.mine ? t('chat:you') : shortName(message.sender);
+  return { ...summary, text: t('chat:list.said', { name, text: summary.text }) };
+}
+
+export function describeTyping(kind: ConversationKind, { people, count }: Typists): string {
+  if (!hasManyVoices(kind)) return t('chat:typing.peer');
+  const [name, other] = people.map(shortName);
+  if (!name || count > 2) return t('chat:typing.crowd', { count });
+  return other ? t('chat:typing.two', { name, other }) : t('chat:typing.one', { name });
+}

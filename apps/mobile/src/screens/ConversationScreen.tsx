@@ -1,0 +1,27 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useChat } from '../chat/ChatContext';
+import { AbsentConversation } from '../chat/conversation/AbsentConversation';
+import { OpenConversation } from '../chat/conversation/OpenConversation';
+import { useChatState, useConversation } from '../chat/hooks';
+import type { ScreenProps } from '../navigation/routes';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const id = route.params.conversationId;
+  const chat = useChat();
+  const conversation = useConversation(id);
+  const restored = useChatState(state => state.restored);
+  const [checkedId, setCheckedId] = useState<string>();
+
+  useEffect(() => {
+    if (!restored) return undefined;
+    void chat.refresh(id).then(() => setCheckedId(id));
+    void chat.histories.sync(id);
+    return chat.histories.hold(id);
+  }, [chat, id, restored]);
+
+  return conversation ? (
+    <OpenConversation key={id} conversation={conversation} />
+  ) : (
+    <AbsentConversation id={id} checked={checkedId === id} />
+  );
+}

@@ -48,6 +48,7 @@ const importZones = [
       ['meet'],
       ['polls', 'calls'],
       ['pulses', 'ai'],
+      ['location'],
       ['settings'],
       ['chat'],
       ['people'],
@@ -79,6 +80,14 @@ const outsideTheTokens = [
   'Property[key.name=/color$/i] > Literal[value=/^(white|black|red|green|blue|gr[ae]y)$/]',
   'Property[key.name=/^font(Size|Family)$/] > Literal',
 ].map(selector => ({ selector, message: 'Take colours and type from @hereabouts/design.' }));
+
+const missingFromHermes = [
+  ...['toSorted', 'toHuman', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
+    object: 'Intl',
+    property,
+  })),
+].map(use => ({ ...use, message: "Hermes, the phone's engine, lacks what this needs." }));
 
 export default defineConfig(
   globalIgnores(['**/dist/', 'test-results/', 'apps/mobile/android/', 'apps/mobile/ios/']),
@@ -112,7 +121,7 @@ export default defineConfig(
     ignores: TESTS,
     languageOptions: {
       parserOptions: {
-        project: ['apps/mobile/tsconfig.json', 'tsconfig.json'],
+        project: ['apps/mobile/tsconfig.json', 'tsconfig.json', 'dev/preview/tsconfig.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },
@@ -147,5 +156,10 @@ export default defineConfig(
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens] },
+  },
+  {
+    files: [`{${APP},packages}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   }
 );

@@ -1,0 +1,94 @@
+import type { Device } from '../../../apps/mobile/src/native/device';
+import { pickImage } from './images';
+import { createLink } from './link';
+import { createLocation } from './location';
+import { createNotifications, type PressableNotifications } from './notifications';
+import { createPermissions } from './permissions';
+import { createPhoneStore, phoneStateKey, type PhoneStore } from './phoneState';
+import { createStorage } from './storage';
+import { createSystemUi, type SystemUi } from './systemUi';
+
+/** A pretend phone: the Device that the app gets, and the handles that work it from outside. */
+export interface BrowserPhone {
+  device: Device & { notifications: PressableNotifications };
+  store: PhoneStore;
+  ui: SystemUi;
+  setOnline(online: boolean): Promise<void>;
+  /** Cuts or mends the way to the server without telling the app, like one bar of signal. */
+  setReachable(reachable: boolean): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    /** For the panel and the journeys. */
+    phone: BrowserPhone;
+  }
+}
+
+export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
+  const store = createPhoneStore(name);
+  const ui = createSystemUi();
+  const permissions = createPermissions(store, ui);
+  const link = createLink(store.getState().linkId);
+
+  link.onTextedCode(textedCode => ui.setState({ textedCode }));
+  await link.setUp(store.getState().online);
+
+  const device: BrowserPhone['device'] = {
+    serverUrl: link.serverUrl,
+    region: store.getState().region,
+    storage: createStorage(`${phoneStateKey(name)}/`),
+    keychain: {
+      getToken: async () => store.getState().token,
+      async setToken(token) {
+        store.setState({ token });
+        ui.setState({ textedCode: null });
+      },
+      clearToken: async () => store.setState({ token: null }),
+    },
+    network: {
+      subscribe(listener) {
+        listener(store.getState().online);
+        return store.subscribe(({ online }, previous) => {
+          if (online !== previous.online) listener(online);
+        });
+      },
+    },
+    location: createLocation(store, permissions),
+    images: { pick: pickImage },
+    contacts: {
+      checkPermission: () => permissions.check('contacts'),
+      async readNumbers() {
+        const kind = await permissions.request('contacts');
+        return kind === 'granted' ? { kind, numbers: store.getState().contacts } : { kind };
+      },
+    },
+    notifications: createNotifications(store, ui, permissions),
+    clipboard: {
+      copy(clipboard) {
+        store.setState({ clipboard });
+        void navigator.clipboard.writeText(clipboard);
+      },
+    },
+    async share(text) {
+      store.setState(({ shares }) => ({ shares: [...shares, text] }));
+      ui.setState({ sharing: text });
+    },
+    async openUrl(url) {
+      store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
+      window.open(url, '_blank', 'noreferrer');
+    },
+    openSettings: async () => ui.setState({ settingsOpen: true }),
+  };
+
+  return {
+    device,
+    store,
+    ui,
+    setReachable: link.setUp,
+    async setOnline(online) {
+      await link.setUp(online);
+      store.setState({ online });
+    },
+  };
+}

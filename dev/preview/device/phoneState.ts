@@ -1,0 +1,84 @@
+import type { Position } from '@hereabouts/contracts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocalNotification, PermissionState } from '../../../apps/mobile/src/native/device';
+import { ADDRESS_BOOK } from '../../town/cast';
+import { TOWN_CENTRE } from '../../town/places';
+
+export type PermissionName = 'location' | 'contacts' | 'notifications' | 'microphone' | 'camera';
+
+/** What asking for a position gives. While `searching`, the question stays unanswered. */
+export type LocationSignal = 'precise' | 'approximate' | 'searching' | 'timedOut' | 'servicesOff';
+
+/** All of a pretend phone that lies outside the app. It survives a reload. */
+export interface PhoneState {
+  linkId: string;
+  region: string;
+  online: boolean;
+  position: Position;
+  locationSignal: LocationSignal;
+  permissions: Record<PermissionName, PermissionState>;
+  contacts: string[];
+  /** Whether notifications and texted codes are drawn over the app. */
+  banners: boolean;
+  token: string | null;
+  notifications: LocalNotification[];
+  scheduled: (LocalNotification & { atMs: number })[];
+  clipboard: string;
+  shares: string[];
+  openedUrls: string[];
+}
+
+export type PhoneStore = StoreApi<PhoneState>;
+
+export function phoneStateKey(phoneName: string): string {
+  return `phone-${phoneName}`;
+}
+
+function newPhone(): PhoneState {
+  return {
+    linkId: crypto.randomUUID(),
+    region: 'GB',
+    online: true,
+    position: TOWN_CENTRE,
+    locationSignal: 'precise',
+    permissions: {
+      location: 'undetermined',
+      contacts: 'undetermined',
+      notifications: 'granted',
+      microphone: 'granted',
+      camera: 'granted',
+    },
+    contacts: ADDRESS_BOOK,
+    banners: true,
+    token: null,
+    notifications: [],
+    scheduled: [],
+    clipboard: '',
+    shares: [],
+    openedUrls: [],
+  };
+}
+
+export function createPhoneStore(phoneName: string): PhoneStore {
+  const key = phoneStateKey(phoneName);
+  const store = createStore(newPhone);
+  store.subscribe(state => localStorage.setItem(key, JSON.stringify(state)));
+  store.setState(JSON.parse(localStorage.getItem(key) ?? '{}') as Partial<PhoneState>);
+  return store;
+}
+
+export function setPermission(store: PhoneStore, name: PermissionName, to: PermissionState): void {
+  store.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: to } }));
+}
+
+/** Resolves as soon as the phone's state passes `test`. */
+export function until(store: PhoneStore, test: (state: PhoneState) => boolean): Promise<void> {
+  if (test(store.getState())) return Promise.resolve();
+  return new Promise(resolve => {
+    const unsubscribe = store.subscribe(state => {
+      if (!test(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { App } from '../../../apps/mobile/src/App';
+import { townEndpoints } from '../../town/endpoints';
+import { devApi } from '../devApi';
+import { createBrowserPhone, type BrowserPhone } from '../device/browserPhone';
+import { Banners } from './Banners';
+import { SystemDialogs } from './SystemDialogs';
+import './phone.css';
+
+/** Leaves the phone as a fresh install would be just after that demo member signed in. */
+async function signIn({ device }: BrowserPhone, name: string): Promise<void> {
+  const { token } = await devApi.call(townEndpoints.signIn, { body: { name } });
+  await device.storage.clear();
+  await device.notifications.cancelAll();
+  await device.keychain.setToken(token);
+}
+
+/** The app on a pretend phone. Phones with different names share nothing. */
+export async function startPhone(name: string, signInAs: string | null): Promise<ReactElement> {
+  const phone = await createBrowserPhone(name);
+  if (signInAs) await signIn(phone, signInAs).catch(console.error);
+  // A phone has its fonts before the first frame, and lists measure their rows only once.
+  await Promise.all([...document.fonts].map(font => font.load()));
+
+  window.phone = phone;
+  document.documentElement.classList.toggle('framed', window.frameElement !== null);
+  window.frameElement?.dispatchEvent(new Event('phonestart'));
+
+  return (
+    <>
+      <App device={phone.device} />
+      <Banners phone={phone} />
+      <SystemDialogs phone={phone} />
+    </>
+  );
+}

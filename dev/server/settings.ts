@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { modelProviderFromEnv } from '../../apps/server/src/ai/model/modelProvider';
+import type { AiProvider } from '../../apps/server/src/ai/provider';
+import { StartupProblem } from './lifecycle';
+
+const port = z.coerce.number().int().min(0).max(65_535);
+
+const settingsSchema = z.object({
+  PORT: port.default(3000),
+  PREVIEW_PORT: port.default(5173),
+  DATABASE_URL: z
+    .url({ protocol: /^mysql$/, error: 'Expected mysql://USER:PASSWORD@HOST:PORT/DATABASE' })
+    .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+});
+
+export type DevSettings = z.infer<typeof settingsSchema> & { model?: AiProvider };
+
+export function readSettings(environment: NodeJS.ProcessEnv): DevSettings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = settingsSchema.safeParse(given);
+  if (!result.success) throw new StartupProblem(z.prettifyError(result.error));
+  try {
+    return { ...result.data, model: modelProviderFromEnv(environment) };
+  } catch (error) {
+    throw new StartupProblem((error as Error).message);
+  }
+}

@@ -1,0 +1,47 @@
+import type { Browser } from '@playwright/test';
+import { phoneStateKey, type PhoneState } from '../../../dev/preview/device/phoneState';
+
+type Circumstances = Pick<PhoneState, 'position' | 'locationSignal' | 'contacts' | 'region'>;
+
+export interface PhoneOptions extends Partial<Circumstances> {
+  /** All are granted unless named here. `undetermined` makes a request show the prompt. */
+  permissions?: Partial<PhoneState['permissions']>;
+  /** Draws texted codes and notifications over the app, where they can cover what a test presses. */
+  banners?: boolean;
+  colorScheme?: 'dark' | 'light';
+  size?: { width: number; height: number };
+  /** How far ahead the phone's own clock is. Give it, even as 0, to use `advanceClock`. */
+  clockSkewMs?: number;
+}
+
+/** A blank page, in a browser profile of its own that holds a pretend phone. */
+export async function openPage(
+  browser: Browser,
+  origin: string,
+  options: PhoneOptions & { token?: string }
+) {
+  const { colorScheme = 'dark', size, clockSkewMs, permissions, ...circumstances } = options;
+  const state: Partial<PhoneState> = {
+    banners: false,
+    contacts: [],
+    ...circumstances,
+    permissions: {
+      location: 'granted',
+      contacts: 'granted',
+      notifications: 'granted',
+      microphone: 'granted',
+      camera: 'granted',
+      ...permissions,
+    },
+  };
+  const localStorage = [{ name: phoneStateKey('1'), value: JSON.stringify(state) }];
+  const context = await browser.newContext({
+    baseURL: origin,
+    colorScheme,
+    viewport: size ?? { width: 390, height: 844 },
+    deviceScaleFactor: process.env.SHOTS_DIR ? 2 : 1,
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+  });
+  if (clockSkewMs !== undefined) await context.clock.install({ time: Date.now() + clockSkewMs });
+  return context.newPage();
+}

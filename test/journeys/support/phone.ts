@@ -1,0 +1,112 @@
+import type { Position } from '@hereabouts/contracts';
+import { expect, type Page } from '@playwright/test';
+import type { PermissionState } from '../../../apps/mobile/src/native/device';
+import type {
+  LocationSignal,
+  PermissionName,
+  PhoneState,
+} from '../../../dev/preview/device/phoneState';
+import { checkpoint } from './checkpoint';
+
+/** The app in `page`, and the handles of the pretend phone around it. */
+export class Phone {
+  private readonly payloads: Promise<string>[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('requestfinished', request => {
+      if (request.resourceType() !== 'xhr') return;
+      const body = request.response().then(response => response?.text() ?? '');
+      // A body is lost if the app is closed just as it arrives.
+      this.payloads.push(body.catch(() => ''));
+    });
+    page.on('websocket', socket => {
+      socket.on('framereceived', frame => this.payloads.push(Promise.resolve(`${frame.payload}`)));
+    });
+  }
+
+  /** Starts the app, or kills and restarts it. Storage and circumstances stay. */
+  async openApp() {
+    await this.page.goto('/?phone=1');
+    await this.page.waitForFunction(() => 'phone' in window);
+  }
+
+  /** Until `openApp`, only `advanceClock` and `received` can be used. */
+  async closeApp() {
+    await this.page.goto('about:blank');
+  }
+
+  goOffline() {
+    return this.page.evaluate(() => window.phone.setOnline(false));
+  }
+
+  goOnline() {
+    return this.page.evaluate(() => window.phone.setOnline(true));
+  }
+
+  /** With `false`, nothing gets through although the phone says that it is online. */
+  setReachable(reachable: boolean) {
+    return this.page.evaluate(value => window.phone.setReachable(value), reachable);
+  }
+
+  moveTo(position: Position) {
+    return this.change({ position });
+  }
+
+  setLocationSignal(locationSignal: LocationSignal) {
+    return this.change({ locationSignal });
+  }
+
+  /** Also answers an open prompt for that permission. */
+  async setPermission(name: PermissionName, to: PermissionState) {
+    await this.change({ permissions: { ...(await this.state()).permissions, [name]: to } });
+  }
+
+  /** Jumps the phone's own clock, firing each due timer once. Needs the `clockSkewMs` option. */
+  advanceClock(ms: number) {
+    return this.page.clock.fastForward(ms);
+  }
+
+  /** Holds `notifications`, `scheduled`, `clipboard`, `shares`, `openedUrls` and `token`. */
+  state() {
+    return this.page.evaluate(() => window.phone.store.getState());
+  }
+
+  /** A retrying assertion on one part of `state()`. */
+  expectState(part: keyof PhoneState) {
+    return expect.poll(async () => (await this.state())[part], `the phone's ${part}`);
+  }
+
+  /** Waits for a notification whose title or body holds `text`, and presses it. */
+  async pressNotification(text: string) {
+    await this.page.waitForFunction(words => {
+      const { device, store } = window.phone;
+      const { notifications } = store.getState();
+      const match = notifications.find(({ title, body }) => `${title}\n${body}`.includes(words));
+      if (match) device.notifications.press(match);
+      return match;
+    }, text);
+  }
+
+  /** All that the app has stored, by key. */
+  storage(): Promise<Record<string, string>> {
+    return this.page.evaluate(async () => {
+      const { storage } = window.phone.device;
+      const entries = (await storage.keys()).map(async key => [key, await storage.get(key)]);
+      return Object.fromEntries(await Promise.all(entries));
+    });
+  }
+
+  /** Every HTTP answer and socket frame that has reached the app, one a line. */
+  async received() {
+    return (await Promise.all(this.payloads)).join('\n');
+  }
+
+  /** Fails on a serious accessibility fault. With `SHOTS_DIR`, saves dark and light pictures. */
+  checkpoint(name: string) {
+    return checkpoint(this.page, name);
+  }
+
+  private change(changes: Partial<PhoneState>) {
+    return this.page.evaluate(state => window.phone.store.setState(state), changes);
+  }
+}

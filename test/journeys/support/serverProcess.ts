@@ -1,0 +1,57 @@
+// A worker's dev server. It is a process of its own because Playwright's compiler cannot read
+// TypeORM's decorators. `Backend` starts it and sends the commands.
+import { randomBytes } from 'node:crypto';
+import { createLogger } from '../../../apps/server/src/platform/log';
+import { devDatabaseUrl, dropDatabase } from '../../../dev/server/database';
+import { startDevServer, type DevServer } from '../../../dev/server/devServer';
+import { openDatabase } from '../../../dev/server/lifecycle';
+import { MovableClock } from '../../../dev/server/movableClock';
+import { readSettings } from '../../../dev/server/settings';
+
+const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
+const db = await openDatabase(databaseUrl);
+const settings = readSettings({ PORT: '0' });
+const errors: string[] = [];
+const log = createLogger('error', { write: line => void errors.push(line) });
+const clock = new MovableClock();
+let server: DevServer | undefined;
+
+const commands = {
+  async start() {
+    server = await startDevServer({ db, settings, clock, log });
+    settings.PORT = Number(new URL(server.url).port);
+    return server.url;
+  },
+  async stop() {
+    await server?.close();
+    server = undefined;
+  },
+  async reset() {
+    await commands.stop();
+    await db.transact(async ({ manager }) => {
+      await manager.query('SET foreign_key_checks = 0');
+      for (const { tableName } of db.source.entityMetadatas) {
+        await manager.query('DELETE FROM ??', [tableName]);
+      }
+      await manager.query('SET foreign_key_checks = 1');
+    });
+    clock.offsetMs = 0;
+    errors.length = 0;
+    await commands.start();
+  },
+  takeErrors: async () => errors.splice(0),
+};
+
+export type ServerCommands = typeof commands;
+
+async function leave() {
+  await commands.stop();
+  await dropDatabase(databaseUrl);
+  process.exit();
+}
+
+process.on('message', async (command: keyof ServerCommands) => {
+  process.send?.({ result: await commands[command]() });
+});
+process.once('disconnect', leave).once('SIGINT', leave).once('SIGTERM', leave);
+process.send?.({ result: await commands.start() });

@@ -49,7 +49,7 @@ const importZones = [
       ['polls', 'calls'],
       ['pulses', 'ai'],
       ['location'],
-      ['settings'],
+      ['settings', 'groups'],
       ['chat'],
       ['people'],
       ['auth'],

@@ -1,1 +1,2 @@
 import '../../dev/preview/fonts.css';
+import '../../dev/preview/phone/controls.css';

@@ -1,8 +1,3 @@
-/* A phone's scroll bars take no room. */
-* {
-  scrollbar-width: none;
-}
-
 /* An iframe has no safe-area insets, so whatever measures them is given those of the frame. */
 .framed [style*='safe-area-inset-top'] {
   padding-top: 48px !important;

@@ -5,6 +5,7 @@ import { devApi } from '../devApi';
 import { createBrowserPhone, type BrowserPhone } from '../device/browserPhone';
 import { Banners } from './Banners';
 import { SystemDialogs } from './SystemDialogs';
+import './controls.css';
 import './phone.css';
 
 /** Leaves the phone as a fresh install would be just after that demo member signed in. */

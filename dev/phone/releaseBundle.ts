@@ -10,6 +10,10 @@ export interface ReleaseBundle {
   bytecode: Buffer;
 }
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const HERMESC = path.join(
   ROOT_DIR,
   'node_modules/hermes-compiler/hermesc',
@@ -39,10 +43,11 @@ export function buildReleaseBundle(
   );
   execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${out}.hbc`, `${out}.js`]);
 
-  const map = JSON.parse(readFileSync(`${out}.map`, 'utf8')) as { sources: string[] };
+  const map = JSON.parse(readFileSync(`${out}.map`, 'utf8')) as IndexedSourceMap;
+  const files = map.sections.flatMap(section => section.map.sources);
   return {
     // Metro's own prelude is listed too, under a bare name.
-    sources: map.sources.filter(path.isAbsolute).map(file => path.relative(ROOT_DIR, file)),
+    sources: files.filter(path.isAbsolute).map(file => path.relative(ROOT_DIR, file)),
     bytecode: readFileSync(`${out}.hbc`),
   };
 }

@@ -14,6 +14,8 @@ import { installGroups } from './groups/installGroups';
 import { Router } from './http/router';
 import { serve, type Service } from './http/serve';
 import { installServiceRoutes } from './http/serviceRoutes';
+import { moderationEntities } from './moderation/entities';
+import { installModeration } from './moderation/installModeration';
 import { AccountHooks } from './people/accountHooks';
 import { peopleEntities } from './people/entities';
 import { installPeople } from './people/installPeople';
@@ -34,6 +36,7 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   bus: Bus;
   log: Logger;
   operatorContact: string;
+  ai?: AiProvider;
 }
 
 export interface App extends Service {
@@ -48,6 +51,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...blockEntities,
     ...conversationEntities,
     ...pulseEntities,
+    ...moderationEntities,
   ]);
 }
 
@@ -63,12 +67,13 @@ export function createApp(dependencies: AppDependencies): App {
   const accountHooks = new AccountHooks();
 
   installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });
-  installPeople(platform, accountHooks);
-  installAuth(platform, sessions, accountHooks, dependencies);
+  const accounts = installPeople(platform, accountHooks);
+  const suspensions = installAuth(platform, sessions, accounts, dependencies);
   const blocks = installBlocks(platform, accountHooks, knownPersona);
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
+  installModeration(platform, conversations, suspensions);
 
   const server = serve(platform, admission);
   return {

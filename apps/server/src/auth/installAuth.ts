@@ -1,5 +1,5 @@
 import { authEndpoints, hashPhone } from '@hereabouts/contracts';
-import type { AccountHooks } from '../people/accountHooks';
+import type { Accounts } from '../people/accounts';
 import { User } from '../people/entities';
 import { newUser } from '../people/newUser';
 import type { Platform } from '../platform/platform';
@@ -11,12 +11,12 @@ import { Suspensions } from './suspensions';
 export function installAuth(
   platform: Platform,
   sessions: Sessions,
-  accountHooks: AccountHooks,
+  accounts: Accounts,
   settings: CodeSettings
 ): Suspensions {
   const { http, db, clock } = platform;
   const codes = new Codes(platform, settings);
-  const suspensions = new Suspensions(sessions, clock, settings.secret);
+  const suspensions = new Suspensions(sessions, accounts, clock, settings.secret);
 
   http.route(authEndpoints.requestCode, async ({ body }) => ({
     resendAt: new Date(await codes.send(body.phone)).toISOString(),
@@ -42,7 +42,7 @@ export function installAuth(
   http.route(authEndpoints.signOut, ({ userId, sessionId }) =>
     db.transact(tx => sessions.end(tx, { userId, id: sessionId }))
   );
-  accountHooks.deleted.add(({ tx, userId }) => sessions.end(tx, { userId }));
+  accounts.hooks.deleted.add(({ tx, userId }) => sessions.end(tx, { userId }));
 
   return suspensions;
 }

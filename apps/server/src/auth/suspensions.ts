@@ -1,6 +1,8 @@
 import type { Tx } from '../db/database';
+import type { Accounts } from '../people/accounts';
+import { User } from '../people/entities';
 import type { Clock } from '../platform/clock';
-import { Refusal } from '../platform/refusal';
+import { found, Refusal } from '../platform/refusal';
 import { Suspension } from './entities';
 import { keyedHash } from './keyedHash';
 import type { Sessions } from './sessions';
@@ -8,23 +10,25 @@ import type { Sessions } from './sessions';
 export class Suspensions {
   constructor(
     private readonly sessions: Sessions,
+    private readonly accounts: Accounts,
     private readonly clock: Clock,
     private readonly secret: string
   ) {}
 
-  private keyOf(phone: string): string {
-    return keyedHash(this.secret, phone);
-  }
-
   async refuseSuspended({ manager }: Tx, phone: string): Promise<void> {
-    const phoneKey = this.keyOf(phone);
+    const phoneKey = keyedHash(this.secret, phone);
     if (await manager.existsBy(Suspension, { phoneKey })) throw new Refusal('account_suspended');
   }
 
-  /** The caller has locked the account's row, so that no sign-in slips in between. */
-  async suspend(tx: Tx, userId: string, phone: string): Promise<void> {
-    const createdAt = new Date(this.clock.now());
-    await tx.manager.save(Suspension, { phoneKey: this.keyOf(phone), userId, createdAt });
+  async suspend(tx: Tx, userId: string): Promise<void> {
+    const user = await tx.manager.findOne(User, {
+      where: { id: userId },
+      lock: { mode: 'pessimistic_write' },
+    });
+    const phoneKey = keyedHash(this.secret, found(user?.phone));
+    await tx.manager.save(Suspension, { phoneKey, userId, createdAt: new Date(this.clock.now()) });
+    // Takes their card out of People, where it would otherwise stay up for hours.
+    await this.accounts.changeIn(tx, userId, () => ({ locationSharing: false }));
     await this.sessions.end(tx, { userId });
   }
 

@@ -29,7 +29,7 @@ export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
 export class Accounts {
   constructor(
     private readonly platform: Platform,
-    private readonly hooks: AccountHooks
+    readonly hooks: AccountHooks
   ) {}
 
   async read(id: string): Promise<Me> {
@@ -38,21 +38,22 @@ export class Accounts {
   }
 
   change(userId: string, edit: Edit): Promise<Me> {
-    const { db, sockets } = this.platform;
-    return db.transact(async tx => {
-      const before = await lockAccount(tx, userId);
-      const changes = await edit(before, tx);
-      if (Object.keys(changes).length === 0) return toMe(before);
+    return this.platform.db.transact(tx => this.changeIn(tx, userId, edit));
+  }
 
-      const after = { ...before, ...changes };
-      await tx.manager.update(User, userId, changes);
-      await this.hooks.changed.run({ tx, before, after });
-      const me = toMe(after);
-      tx.afterCommit(() => {
-        sockets.send([userId], { type: 'me.updated', me });
-      });
-      return me;
+  async changeIn(tx: Tx, userId: string, edit: Edit): Promise<Me> {
+    const before = await lockAccount(tx, userId);
+    const changes = await edit(before, tx);
+    if (Object.keys(changes).length === 0) return toMe(before);
+
+    const after = { ...before, ...changes };
+    await tx.manager.update(User, userId, changes);
+    await this.hooks.changed.run({ tx, before, after });
+    const me = toMe(after);
+    tx.afterCommit(() => {
+      this.platform.sockets.send([userId], { type: 'me.updated', me });
     });
+    return me;
   }
 
   remove(userId: string): Promise<void> {

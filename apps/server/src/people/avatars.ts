@@ -3,7 +3,6 @@ import { meEndpoints, peopleEndpoints } from '@hereabouts/contracts';
 import pLimit from 'p-limit';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/refusal';
-import type { AccountHooks } from './accountHooks';
 import type { Accounts } from './accounts';
 import { toAvatarJpeg } from './avatarImage';
 import { Avatar } from './entities';
@@ -11,11 +10,7 @@ import { Avatar } from './entities';
 /** Bounds the memory, and leaves half of Node's thread pool to everything else. */
 const PHOTOS_AT_ONCE = 2;
 
-export function installAvatars(
-  { http, db }: Platform,
-  hooks: AccountHooks,
-  accounts: Accounts
-): void {
+export function installAvatars({ http, db }: Platform, accounts: Accounts): void {
   const inTurn = pLimit(PHOTOS_AT_ONCE);
 
   http.route(meEndpoints.setAvatar, async ({ userId, body }) => {
@@ -47,7 +42,7 @@ export function installAvatars(
     });
   });
 
-  hooks.deleted.add(async ({ tx, userId }) => {
+  accounts.hooks.deleted.add(async ({ tx, userId }) => {
     await tx.manager.delete(Avatar, { userId });
   });
 }

@@ -6,7 +6,7 @@ import { installAvatars } from './avatars';
 import { installContacts } from './contacts';
 import { installDirectory } from './directory';
 
-export function installPeople(platform: Platform, hooks: AccountHooks): void {
+export function installPeople(platform: Platform, hooks: AccountHooks): Accounts {
   const { http, quotas } = platform;
   const accounts = new Accounts(platform, hooks);
 
@@ -24,7 +24,8 @@ export function installPeople(platform: Platform, hooks: AccountHooks): void {
     windowMs: DAY_MS,
     refusal: 'lookup_limit',
   });
-  installAvatars(platform, hooks, accounts);
+  installAvatars(platform, accounts);
   installDirectory(platform, hooks, lookups);
   installContacts(platform, hooks, lookups);
+  return accounts;
 }

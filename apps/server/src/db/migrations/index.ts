@@ -1,5 +1,11 @@
 import { AccountsMigration } from './01-accounts';
 import { ConversationsMigration } from './02-conversations';
 import { PulsesMigration } from './03-pulses';
+import { ModerationMigration } from './08-moderation';
 
-export const migrations = [AccountsMigration, ConversationsMigration, PulsesMigration];
+export const migrations = [
+  AccountsMigration,
+  ConversationsMigration,
+  PulsesMigration,
+  ModerationMigration,
+];

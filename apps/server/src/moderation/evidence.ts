@@ -1,0 +1,87 @@
+import type { Message } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import { knownPersona } from '../conversations/conversations';
+import { ConversationRow, MessageRow } from '../conversations/entities';
+import { isGone } from '../conversations/life';
+import { requireSeat, SELECT_SEATS, type Seat } from '../conversations/rows';
+import { readMessages, viewerAt } from '../conversations/view/history';
+import { loadPeople } from '../conversations/view/people';
+import { User } from '../people/entities';
+import type { Clock } from '../platform/clock';
+import { found, Refusal } from '../platform/refusal';
+import { PulseRow } from '../pulses/entities';
+import type { Collectors } from './reports';
+
+const COPIED_MESSAGES = 10;
+/** A reported person's words are looked for among this many of the newest messages. */
+const SEARCHED_MESSAGES = 500;
+
+async function seenFrom(
+  manager: EntityManager,
+  seat: Seat,
+  range: { to: number; limit: number }
+): Promise<Message[]> {
+  return readMessages(manager, seat.id, await viewerAt(manager, seat), range);
+}
+
+function transcript(newestFirst: Message[]): object[] {
+  return newestFirst.toReversed().map(({ seq, createdAt, sender, text, poll, deleted }) => ({
+    seq,
+    createdAt,
+    from: sender.name,
+    text,
+    poll,
+    deleted,
+  }));
+}
+
+export function evidenceCollectors(clock: Clock): Collectors {
+  async function wordsOf(manager: EntityManager, personId: string, seat?: Seat): Promise<object> {
+    if (!seat || isGone(seat, clock.now())) return {};
+    const newest = await seenFrom(manager, seat, { to: seat.lastSeq, limit: SEARCHED_MESSAGES });
+    const theirs = newest.filter(({ sender }) => sender.id === personId);
+    return { conversationId: seat.id, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
+  }
+
+  return {
+    async message(manager, reporterId, { conversationId, seq }) {
+      const seat = await requireSeat(manager, reporterId, conversationId, clock.now());
+      const messages = await seenFrom(manager, seat, { to: seq, limit: COPIED_MESSAGES });
+      if (messages[0]?.seq !== seq) throw new Refusal('not_found');
+      const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
+      const seen = { kind: seat.kind, title: seat.title, messages: transcript(messages) };
+      return { accusedId: senderId, seen };
+    },
+
+    // Anyone who knows a pulse's id can read this much of it.
+    async pulse(manager, _, { pulseId: id }) {
+      const { creatorId, description } = found(await manager.findOneBy(PulseRow, { id }));
+      const conversation = found(await manager.findOneBy(ConversationRow, { id }));
+      if (isGone(conversation, clock.now())) throw new Refusal('not_found');
+      return { accusedId: creatorId, seen: { title: conversation.title, description } };
+    },
+
+    async user(manager, reporterId, { userId }) {
+      const name = found((await manager.findOneBy(User, { id: userId }))?.displayName);
+      const [directChat] = await manager.query<Seat[]>(
+        `${SELECT_SEATS} AND c.kind = 'direct'
+         AND c.id IN (SELECT conversationId FROM participants WHERE userId = ?)`,
+        [reporterId, userId]
+      );
+      const seen = { name, ...(await wordsOf(manager, userId, directChat)) };
+      return { accusedId: userId, seen, showsPhoto: true };
+    },
+
+    async persona(manager, reporterId, { personaId }) {
+      const { userId, conversationId } = await knownPersona(manager, reporterId, personaId);
+      const personOf = await loadPeople(manager, [{ userId, personId: personaId }]);
+      const { name, kind } = personOf(personaId);
+      const [seat] = await manager.query<Seat[]>(`${SELECT_SEATS} AND c.id = ?`, [
+        reporterId,
+        conversationId,
+      ]);
+      const seen = { name, ...(await wordsOf(manager, personaId, seat)) };
+      return { accusedId: userId, seen, showsPhoto: kind === 'named' };
+    },
+  };
+}

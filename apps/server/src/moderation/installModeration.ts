@@ -1,0 +1,38 @@
+import type { Suspensions } from '../auth/suspensions';
+import type { Conversations } from '../conversations/conversations';
+import { MessageRow } from '../conversations/entities';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { evidenceCollectors } from './evidence';
+import { obeyOrders } from './orders';
+import { installReports } from './reports';
+
+export function installModeration(
+  platform: Platform,
+  conversations: Conversations,
+  suspensions: Suspensions
+): void {
+  installReports(platform, evidenceCollectors(platform.clock));
+
+  obeyOrders(platform, async (tx, action) => {
+    switch (action.kind) {
+      case 'remove-message': {
+        const { conversationId, seq } = action;
+        const conversation = await conversations.lock(tx, conversationId);
+        const message = found(await tx.manager.findOneBy(MessageRow, { conversationId, seq }));
+        if (message.type === 'system' || message.type === 'call') throw new Refusal('forbidden');
+        await conversations.edits.tombstone(tx, conversation, message, 'removed');
+        return;
+      }
+      case 'end-pulse': {
+        const pulse = await conversations.lock(tx, action.pulseId);
+        if (pulse.kind !== 'pulse') throw new Refusal('not_found');
+        return conversations.lifetimes.end(tx, pulse);
+      }
+      case 'suspend':
+        return suspensions.suspend(tx, action.userId);
+      case 'restore':
+        return suspensions.restore(tx, action.userId);
+    }
+  });
+}

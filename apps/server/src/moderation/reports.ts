@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DAY_MS,
+  limits,
+  MINUTE_MS,
+  reportEndpoints,
+  type ReportTarget,
+} from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import { Avatar } from '../people/entities';
+import { deleteDue } from '../platform/deleteDue';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/refusal';
+import { Report } from './entities';
+
+export interface Evidence {
+  accusedId: string;
+  /** What the reporter can see of it, copied as JSON. */
+  seen: object;
+  /** Whether the reporter sees the accused's photo, which is then copied too. */
+  showsPhoto?: boolean;
+}
+
+/** Refuses with `not_found` whatever the reporter cannot see. */
+type Collector<Target> = (
+  manager: EntityManager,
+  reporterId: string,
+  target: Target
+) => Promise<Evidence>;
+
+export type Collectors = { [Target in ReportTarget as Target['kind']]?: Collector<Target> };
+
+export function installReports(platform: Platform, collectors: Collectors): void {
+  const { http, db, clock, quotas, deadlines } = platform;
+  const daily = quotas.define({
+    name: 'reports',
+    limit: limits.report.perDay,
+    windowMs: DAY_MS,
+    refusal: 'report_limit',
+  });
+  deadlines.add('reports', deleteDue(db, Report, 'deleteAt'), MINUTE_MS);
+
+  http.route(reportEndpoints.create, ({ userId, body: { target, reason, note = '' } }) =>
+    db.transact(async tx => {
+      const { manager } = tx;
+      await daily.take(tx, userId);
+      const collect = found(collectors[target.kind]) as Collector<ReportTarget>;
+      const { accusedId, seen, showsPhoto } = await collect(manager, userId, target);
+      const avatar = showsPhoto ? await manager.findOneBy(Avatar, { userId: accusedId }) : null;
+      await manager.insert(Report, {
+        id: randomUUID(),
+        reporterId: userId,
+        accusedId,
+        target,
+        reason,
+        note,
+        evidence: JSON.stringify(seen),
+        photo: avatar?.jpeg ?? null,
+        dismissed: false,
+        createdAt: new Date(clock.now()),
+        deleteAt: new Date(clock.now() + limits.report.evidenceMs),
+      });
+    })
+  );
+}

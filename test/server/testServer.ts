@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createApp, type App, type AppDependencies } from '../../apps/server/src/app';
 import { Session } from '../../apps/server/src/auth/entities';
 import { newSession } from '../../apps/server/src/auth/sessions';
@@ -72,6 +73,8 @@ export class TestServer {
   /** A new process, in effect, on the same database and port. Sockets must connect again. */
   async restart(downtimeMs = 0) {
     await this.app.close();
+    // A whole turn of the event loop, in which fetch learns that its idle connections have closed.
+    await nextTurn().then(() => nextTurn());
     this.clock.advance(downtimeMs);
     await this.launch();
   }

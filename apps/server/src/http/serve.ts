@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@hereabouts/contracts';
+import { watchDatabase } from '../platform/databaseWatch';
 import type { Platform } from '../platform/platform';
 import { Gateway } from '../realtime/gateway';
 import type { Admission } from './admission';
@@ -21,7 +22,9 @@ export interface Service {
 }
 
 /** Puts the routes and sockets on one port, and runs the deadlines for as long as it is open. */
-export function serve({ http, sockets, deadlines, log }: Platform, admission: Admission): Service {
+export function serve(platform: Platform, admission: Admission): Service {
+  const { http, sockets, deadlines, log } = platform;
+  watchDatabase(platform);
   const gateway = new Gateway(sockets, admission, log);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, http.listener);
   server.on('upgrade', (request, stream, head) => void gateway.upgrade(request, stream, head));

@@ -23,11 +23,20 @@ function foldedChunks(text: string): string[] {
     .split(/[\s\p{Pd}]+/u);
 }
 
+function withoutApostrophes(chunks: string[]): string[] {
+  return chunks.map(chunk => chunk.replace(APOSTROPHES, '')).filter(Boolean);
+}
+
 function asWords(chunks: string[]): string[] {
-  const words = chunks.map(chunk =>
-    Array.from(chunk.replace(APOSTROPHES, '')).slice(0, WORD_LENGTH).join('')
+  const words = withoutApostrophes(chunks).map(word =>
+    Array.from(word).slice(0, WORD_LENGTH).join('')
   );
-  return [...new Set(words)].filter(Boolean).slice(0, WORDS_PER_NAME);
+  return [...new Set(words)].slice(0, WORDS_PER_NAME);
+}
+
+/** Words as every search compares them: without case, accents or apostrophes. */
+export function foldedWords(text: string): string[] {
+  return withoutApostrophes(foldedChunks(text));
 }
 
 /** A name is found if each of these starts one of its words. */

@@ -11,6 +11,8 @@ export interface Bus {
   topic<Payload>(name: string): Topic<Payload>;
   /** Called when publishes from another process may have been lost. */
   onGap(listener: () => void): void;
+  /** Calls this process's gap listeners. */
+  reportGap(): void;
 }
 
 const GAP = Symbol('gap');

@@ -64,7 +64,9 @@ export class RateLimiter {
     const buckets = (this.fullAt[own ? action : per] ??= new LRUCache({ max: CALLERS_PER_ROW }));
     const now = this.clock.now();
     const costMs = SECOND_MS / perSecond;
-    const fullAt = Math.max(buckets.get(caller) ?? 0, now) + costMs;
+    const stored = buckets.get(caller) ?? 0;
+    // Emptier than a bucket can be: the clock was set back, which is not the caller's doing.
+    const fullAt = (stored > now + (burst + 1) * costMs ? now : Math.max(stored, now)) + costMs;
     const retryAt = Math.round(fullAt - burst * costMs);
     if (retryAt > now) throw new Refusal('rate_limited', { retryAt });
     buckets.set(caller, fullAt);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@hereabouts/contracts';
 import { Redis, type RedisOptions } from 'ioredis';
-import { LocalBus, type Bus, type Topic } from './bus';
+import { LocalBus, type Topic } from './bus';
 import { GapWatch, type Stamp } from './gapWatch';
 import { logFailure, type Logger } from './log';
 
@@ -23,9 +23,8 @@ const CONNECTION_OPTIONS = {
 } satisfies RedisOptions;
 
 /** The bus of several processes, over Redis or Valkey. */
-export class RedisBus implements Bus {
+export class RedisBus extends LocalBus {
   private readonly id = randomUUID();
-  private readonly local = new LocalBus();
   private readonly watch = new GapWatch(this.id);
   private readonly publisher: Redis;
   private readonly subscriber: Redis;
@@ -37,6 +36,7 @@ export class RedisBus implements Bus {
     private readonly settings: RedisBusSettings,
     private readonly log: Logger
   ) {
+    super();
     this.publisher = this.connection();
     this.subscriber = this.connection();
     this.subscriber.on('message', (_, text) => this.receive(text));
@@ -56,8 +56,8 @@ export class RedisBus implements Bus {
     return bus;
   }
 
-  topic<Payload>(name: string): Topic<Payload> {
-    const here = this.local.topic<Payload>(name);
+  override topic<Payload>(name: string): Topic<Payload> {
+    const here = super.topic<Payload>(name);
     return {
       subscribe: here.subscribe,
       publish: payload => {
@@ -66,10 +66,6 @@ export class RedisBus implements Bus {
         here.publish(payload);
       },
     };
-  }
-
-  onGap(listener: () => void): void {
-    this.local.onGap(listener);
   }
 
   /** Says goodbye, so that the others don't take the silence for a crash. */
@@ -104,7 +100,7 @@ export class RedisBus implements Bus {
       this.watch.hear(stamp);
       if (stamp.from === this.id) return;
       const [, ...publishes] = JSON.parse(text) as Batch;
-      for (const [name, payload] of publishes) this.local.topic(name).publish(payload);
+      for (const [name, payload] of publishes) super.topic(name).publish(payload);
     } catch (error) {
       logFailure(error, this.log, 'bus');
     }
@@ -117,6 +113,6 @@ export class RedisBus implements Bus {
     this.log.warn({ trouble }, 'bus gap');
     // A connection can be dead without having closed.
     if (trouble === 'cut off') this.disconnect(true);
-    this.local.reportGap();
+    this.reportGap();
   }
 }

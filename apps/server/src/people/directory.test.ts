@@ -1,0 +1,126 @@
+import {
+  contactEndpoints,
+  DAY_MS,
+  hashPhone,
+  limits,
+  meEndpoints,
+  peopleEndpoints,
+} from '@hereabouts/contracts';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { signIn } from '../../../../test/server/signIn';
+import type { Member } from '../../../../test/server/testServer';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
+
+const server = useServer();
+
+const search = async (member: Member, q: string) =>
+  (await member.call(peopleEndpoints.search, { query: { q } })).items;
+const match = async (member: Member, numbers: string[]) =>
+  (await member.call(contactEndpoints.match, { body: { hashes: numbers.map(hashPhone) } })).items;
+const contactsOf = async (member: Member) => (await member.call(contactEndpoints.list)).items;
+
+describe('search', () => {
+  // prettier-ignore
+  const NAMES = [
+    'Zoë Müller', 'Łukasz Søndergaard', 'Anne-Marie O’Neil', 'Işıl Strauß', '100% Ada', '1000 Ada',
+    'a_b', 'axb', 'back\\slash', '王小明', 'Σοφίας', 'דָּנָה Levi', '🎉', '🎈',
+  ];
+  let searcher: Member;
+  beforeAll(async () => {
+    searcher = await server.member({ displayName: 'Zoe Searcher' });
+    await Promise.all(
+      NAMES.map(displayName => server.member({ displayName, pulseAlias: 'Misty Owl' }))
+    );
+  });
+
+  test.each([
+    ['ZOE', 'Zoë Müller'],
+    ['mu\u0308l  zo', 'Zoë Müller'],
+    ['lukasz sonder', 'Łukasz Søndergaard'],
+    ["marie o'ne", 'Anne-Marie O’Neil'],
+    ['neil', 'Anne-Marie O’Neil'],
+    ['ISIL STRAUSS', 'Işıl Strauß'],
+    ['100%', '100% Ada'],
+    ['%', '100% Ada'],
+    ['a_', 'a_b'],
+    ['back\\', 'back\\slash'],
+    ['小明', '王小明'],
+    ['ΣΟΦΙΑΣ', 'Σοφίας'],
+    ['levi דנה', 'דָּנָה Levi'],
+    ['🎉', '🎉'],
+  ])('%j finds only %j', async (query, displayName) => {
+    expect(await search(searcher, query)).toMatchObject([{ displayName }]);
+  });
+
+  test.each(['ller', 'zoe lukasz', 'Misty Owl', '-', "'"])('%j finds nobody', async query => {
+    expect(await search(searcher, query)).toEqual([]);
+  });
+
+  test('a new name replaces the old one', async () => {
+    const member = await server.member({ displayName: 'Before' });
+    await member.call(meEndpoints.update, { body: { displayName: 'Afterwards' } });
+    expect(await search(searcher, 'before')).toEqual([]);
+    expect(await search(searcher, 'after')).toMatchObject([{ id: member.id }]);
+  });
+
+  test('a contact comes first, however many share the name', async () => {
+    await server.members(limits.search.results, { displayName: 'Sam Sama Samb' });
+    const friend = await server.member({ displayName: 'Samuel' });
+    await searcher.call(contactEndpoints.add, { params: { id: friend.id } });
+    const found = await search(searcher, 'sam');
+    expect(new Set(found.map(({ id }) => id)).size).toBe(limits.search.results);
+    expect(found[0]).toMatchObject({ id: friend.id, isContact: true });
+  });
+
+  test('a whole number, as typed, finds its holder without showing the number', async () => {
+    const phone = '+447911123456';
+    const { id } = await server.member({ phone, phoneHash: hashPhone(phone), displayName: 'Noor' });
+    for (const typed of [phone, '07911 123456', '+44 (0)7911-123456', '0044 7911 123456']) {
+      expect(await search(searcher, typed)).toEqual([
+        { id, displayName: 'Noor', avatarUrl: null, isContact: false },
+      ]);
+    }
+    expect(await search(searcher, phone.slice(0, -1))).toEqual([]);
+  });
+});
+
+describe('contacts', () => {
+  const addressBook = Array.from({ length: 4990 }, (_, index) => `+4476000${10_000 + index}`);
+
+  test('adding and removing are one-sided, and can be repeated', async () => {
+    const [ada, ben] = await server.members(2);
+    const params = { id: ben.id };
+    await Promise.all([1, 2].map(() => ada.call(contactEndpoints.add, { params })));
+    expect(await contactsOf(ada)).toMatchObject([{ id: ben.id, isContact: true }]);
+    expect(await contactsOf(ben)).toEqual([]);
+    await expectRefusal(ben.call(contactEndpoints.add, { params }), 'not_found');
+
+    await Promise.all([1, 2].map(() => ada.call(contactEndpoints.remove, { params })));
+    expect(await ada.call(peopleEndpoints.get, { params })).toMatchObject({ isContact: false });
+  });
+
+  test('matching adds the members of an address book, and keeps no miss', async () => {
+    const [ada, ben] = await server.members(2);
+    const unfinished = '+447500123456';
+    await signIn(server, unfinished);
+    const numbers = [...addressBook, ada.user.phone, ben.user.phone, ben.user.phone, unfinished];
+
+    expect(await match(ada, numbers)).toMatchObject([{ id: ben.id, isContact: true }]);
+    expect(await match(ada, [])).toEqual([]);
+    expect(await contactsOf(ada)).toMatchObject([{ id: ben.id }]);
+    expect(await server.tablesHolding(hashPhone(addressBook[0]))).toEqual([]);
+  });
+
+  test('matching and number search share a daily budget', async () => {
+    const [ada, ben] = await server.members(2, { displayName: 'Budgeted' });
+    for (let round = 0; round < 4; round++) await match(ada, addressBook);
+    await match(ada, addressBook.slice(0, 39));
+    expect(await search(ada, ben.user.phone)).toHaveLength(1);
+
+    await expectRefusal(search(ada, ben.user.phone), 'lookup_limit');
+    await expectRefusal(match(ada, [ben.user.phone]), 'lookup_limit');
+    expect(await search(ada, 'budgeted')).toHaveLength(1);
+    server.clock.advance(DAY_MS);
+    expect(await match(ada, [ben.user.phone])).toHaveLength(1);
+  });
+});

@@ -1,0 +1,8 @@
+import { meEndpoints } from '@hereabouts/contracts';
+import type { Member } from './testServer';
+
+const ONE_PIXEL_GIF = Buffer.from('R0lGODlhAQABAIAAAP8AAAAAACwAAAAAAQABAAACAkQBADs=', 'base64');
+
+export function setPhoto(member: Member, file: Buffer = ONE_PIXEL_GIF) {
+  return member.call(meEndpoints.setAvatar, { body: { base64: file.toString('base64') } });
+}

@@ -1,8 +1,75 @@
-import type { blockErrors, peopleErrors, reportErrors } from '@hereabouts/contracts';
+import {
+  limits,
+  type blockErrors,
+  type peopleErrors,
+  type reportErrors,
+} from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const people = {
   names: { earlier: 'Earlier participant', deleted: 'Deleted user' },
+  newChat: 'New chat',
+  mute: 'Mute notifications',
+  finder: {
+    search: 'Search by name or number',
+    contacts: 'Contacts',
+    others: 'Other members',
+    noContacts: {
+      title: 'No contacts yet',
+      body: 'Search for anyone by their name or phone number.',
+    },
+    noResults: {
+      title: 'Nobody found',
+      body: 'Check the spelling, or try their full phone number.',
+    },
+  },
+  matching: {
+    action: 'Find friends in my contacts',
+    promise: 'Only hashed numbers leave your phone',
+    working: 'Looking for friends…',
+    found_zero: 'None of your contacts are here yet',
+    found_one: '1 of your contacts is here',
+    found_other: '{{count}} of your contacts are here',
+    denied: "Hereabouts can't see your contacts",
+    deniedHint: "Allow access in your phone's settings, or search by name or number.",
+  },
+  profile: {
+    title: 'Profile',
+    open: 'Profile of {{name}}',
+    message: 'Message',
+    addContact: 'Add contact',
+    removeContact: 'Remove contact',
+    isContact: 'In your contacts',
+    isBlocked: "You've blocked this person",
+    gone: "This profile isn't available",
+  },
+  group: {
+    new: 'New group',
+    info: 'Group info',
+    nameLabel: 'Group name',
+    nameMissing: 'Give the group a name.',
+    pickMore: `Pick at least ${limits.group.minOthers} people`,
+    picked: '{{count}} of {{room}} picked',
+    unpick: 'Remove {{name}}',
+    noRoom: `A group holds you and up to ${limits.group.maxOthers} others.`,
+    alreadyIn: 'Already in this group',
+    cannotAdd_one: "This person can't be added. They may only hear from their contacts.",
+    cannotAdd_other: "Someone you picked can't be added. They may only hear from their contacts.",
+    create: 'Create group',
+    size_one: 'Group · only you',
+    size_other: 'Group · {{count}} people',
+    members: 'Members',
+    rename: 'Rename group',
+    add: 'Add people',
+    addPicked: 'Add to group',
+    leave: 'Leave group',
+    leaveTitle: 'Leave {{title}}?',
+    leaveBody: 'It will be removed from your chats. Only its admin can add you back.',
+    leaveAsAdmin:
+      'It will be removed from your chats, and its longest-standing member becomes admin.',
+    leaveConfirm: 'Leave',
+    gone: "You're no longer in this group",
+  },
   block: {
     action: 'Block',
     title: 'Block {{name}}?',

@@ -1,0 +1,67 @@
+import { limits, type Conversation } from '@hereabouts/contracts';
+import { ListRow, Section, spacing, Text } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { conversationTitle } from '../chat/conversationFacts';
+import { ConversationPicture } from '../chat/ConversationPicture';
+import { ActionRow } from '../people/ActionRow';
+import { HERO_PICTURE_SIZE, InfoHero } from '../people/InfoHero';
+import { MuteRow } from './MuteRow';
+import { RenameSheet } from './RenameSheet';
+
+interface GroupDetailsProps {
+  group: Conversation;
+}
+
+/** All of Group info that stands above its members. */
+export function GroupDetails({ group }: GroupDetailsProps): ReactElement {
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const [renaming, setRenaming] = useState(false);
+  const isAdmin = group.role === 'admin';
+
+  return (
+    <>
+      <View style={styles.details}>
+        <InfoHero
+          picture={<ConversationPicture conversation={group} size={HERO_PICTURE_SIZE} />}
+          name={conversationTitle(group)}
+          caption={t('group.size', { count: group.participantCount })}
+        />
+        <Section>
+          {isAdmin && (
+            <ListRow
+              chevron
+              icon="pencil-outline"
+              title={t('group.rename')}
+              onPress={() => setRenaming(true)}
+            />
+          )}
+          <MuteRow conversation={group} />
+        </Section>
+        <Text role="heading" aria-level={2} variant="tag" tone="muted">
+          {t('group.members')}
+        </Text>
+      </View>
+      {isAdmin && group.participantCount <= limits.group.maxOthers && (
+        <ActionRow
+          icon="account-plus-outline"
+          title={t('group.add')}
+          onPress={() => navigation.navigate('AddToGroup', { conversationId: group.id })}
+        />
+      )}
+      <RenameSheet
+        key={group.role}
+        group={group}
+        visible={renaming}
+        onClose={() => setRenaming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

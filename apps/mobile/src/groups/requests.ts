@@ -1,0 +1,42 @@
+import {
+  conversationEndpoints,
+  groupEndpoints,
+  type Conversation,
+  type EndpointInput,
+} from '@hereabouts/contracts';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Api } from '../api/client';
+import { useChat } from '../chat/ChatContext';
+import { useServices } from '../core/services';
+
+type Request<Input> = UseMutationResult<Conversation, Error, Input>;
+type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'];
+
+/** A request that answers with a conversation, which every screen then shows at once. */
+function useConversationRequest<Input>(
+  request: (api: Api, input: Input) => Promise<Conversation>
+): Request<Input> {
+  const { api } = useServices();
+  const chat = useChat();
+  return useMutation({
+    mutationFn: (input: Input) => request(api, input),
+    onSuccess: conversation => chat.adopt(conversation),
+    meta: { inlineError: true },
+  });
+}
+
+export function useStartConversation(): Request<NewConversation> {
+  return useConversationRequest((api, body) => api.call(conversationEndpoints.create, { body }));
+}
+
+export function useRenameGroup(id: string): Request<string> {
+  return useConversationRequest((api, title) =>
+    api.call(groupEndpoints.rename, { params: { id }, body: { title } })
+  );
+}
+
+export function useAddToGroup(id: string): Request<string[]> {
+  return useConversationRequest((api, userIds) =>
+    api.call(groupEndpoints.add, { params: { id }, body: { userIds } })
+  );
+}

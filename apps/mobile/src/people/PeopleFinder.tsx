@@ -1,0 +1,104 @@
+import { cleanLine, limits, type Profile } from '@hereabouts/contracts';
+import { EmptyState, SearchField, spacing, Text } from '@hereabouts/design';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { foldText } from '../core/foldText';
+import { QueryState } from '../core/QueryState';
+import { useContacts, useMemberSearch } from './directory';
+
+type Heading = 'contacts' | 'others';
+type Row = Heading | Profile;
+
+interface PeopleFinderProps {
+  /** Shown above the contacts while nothing is being searched for. */
+  actions?: ReactNode;
+  renderPerson: (profile: Profile) => ReactElement;
+}
+
+function headed(heading: Heading, people: Profile[]): Row[] {
+  return people.length > 0 ? [heading, ...people] : [];
+}
+
+/** Contacts are matched on the phone, so they appear at once and offline; the server adds the rest. */
+function rowsFor(text: string, contacts: Profile[] = [], found: Profile[] = []): Row[] {
+  const wanted = foldText(text);
+  const known = contacts.filter(({ displayName }) => foldText(displayName).includes(wanted));
+  const people = [...new Map([...known, ...found].map(person => [person.id, person])).values()];
+  return [
+    ...headed(
+      'contacts',
+      people.filter(person => person.isContact)
+    ),
+    ...headed(
+      'others',
+      people.filter(person => !person.isContact)
+    ),
+  ];
+}
+
+/** My contacts, under a search for any member by name or number. */
+export function PeopleFinder({ actions, renderPerson }: PeopleFinderProps): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const [text, setText] = useState('');
+  const contacts = useContacts();
+  const search = useMemberSearch(text);
+  const searching = cleanLine(text) !== '';
+  const rows = useMemo(
+    () => rowsFor(text, contacts.data, search.data),
+    [text, contacts.data, search.data]
+  );
+  const nobody = searching ? 'noResults' : 'noContacts';
+
+  return (
+    <>
+      <SearchField
+        label={t('finder.search')}
+        clearLabel={t('common:clear')}
+        maxLength={limits.search.queryLength}
+        value={text}
+        onChangeText={setText}
+        style={styles.search}
+      />
+      <FlashList
+        data={rows}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        // Hidden rather than unmounted, so that matching goes on during a search.
+        ListHeaderComponent={<View style={searching && styles.hidden}>{actions}</View>}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text role="heading" aria-level={2} variant="tag" tone="muted" style={styles.heading}>
+              {t(`finder.${item}`)}
+            </Text>
+          ) : (
+            renderPerson(item)
+          )
+        }
+        ListFooterComponent={
+          <QueryState compact query={searching ? search : contacts}>
+            {() =>
+              rows.length === 0 && (
+                <EmptyState
+                  compact
+                  icon="account-search-outline"
+                  title={t(`finder.${nobody}.title`)}
+                  body={t(`finder.${nobody}.body`)}
+                />
+              )
+            }
+          </QueryState>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  hidden: { display: 'none' },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

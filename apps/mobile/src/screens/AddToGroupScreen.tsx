@@ -1,0 +1,50 @@
+import { limits, type Profile } from '@hereabouts/contracts';
+import { Button, Screen } from '@hereabouts/design';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConversation } from '../chat/hooks';
+import { useParticipants } from '../chat/useParticipants';
+import { ScreenHeader } from '../core/ScreenHeader';
+import { MemberPicker } from '../groups/MemberPicker';
+import { PickerFooter } from '../groups/PickerFooter';
+import { useAddToGroup } from '../groups/requests';
+import type { ScreenProps } from '../navigation/routes';
+
+export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'>): ReactElement {
+  const { t } = useTranslation('people');
+  const { conversationId } = route.params;
+  const group = useConversation(conversationId);
+  const members = useParticipants(conversationId).data ?? [];
+  const [picked, setPicked] = useState<Profile[]>([]);
+  const add = useAddToGroup(conversationId);
+  const room = group ? limits.group.maxOthers + 1 - group.participantCount : 0;
+  const userIds = picked.map(({ id }) => id);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('group.add')}
+          subtitle={t('group.picked', { count: picked.length, room })}
+        />
+      }
+      footer={
+        <PickerFooter pickedCount={picked.length} error={add.error}>
+          <Button
+            label={t('group.addPicked')}
+            disabled={picked.length === 0}
+            loading={add.isPending}
+            onPress={() => add.mutate(userIds, { onSuccess: () => navigation.goBack() })}
+          />
+        </PickerFooter>
+      }
+    >
+      <MemberPicker
+        picked={picked}
+        memberIds={members.map(({ id }) => id)}
+        room={room}
+        onChange={setPicked}
+      />
+    </Screen>
+  );
+}

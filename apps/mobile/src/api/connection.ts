@@ -40,6 +40,8 @@ export function watchConnection(
   clock: Clock,
   handlers: ConnectionHandlers
 ): Connection {
+  // An event that nobody asked for was sent at some time since the connection began.
+  const unaskedReading = clock.expectReading();
   let cancelTimer: Cancel = clock.after(OPEN_TIMEOUT_MS, () => lose());
   let awaitedPong: ((serverTime: string) => void) | undefined;
 
@@ -79,6 +81,7 @@ export function watchConnection(
     // A newer server may send events that this app does not know yet.
     const event = parseJson(String(data), serverEventSchema);
     if (!event) return;
+    if (event.type === 'resync') unaskedReading(event.now);
     if (event.type === 'pong') {
       awaitedPong?.(event.now);
       awaitedPong = undefined;

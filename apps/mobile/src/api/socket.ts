@@ -40,7 +40,7 @@ interface SocketOptions {
 
 export function createSocket(options: SocketOptions): Socket {
   const { clock } = options;
-  const url = `${options.serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  const url = `${options.serverUrl.replace(/^http/, 'ws')}/ws`;
   const status = createStore<SocketStatus>(() => 'stopped');
   const events = createSignal<ServerEvent>();
   const resync = createSignal();
@@ -72,10 +72,7 @@ export function createSocket(options: SocketOptions): Socket {
   function onEvent(event: ServerEvent): void {
     // Not on opening: a server that accepts and then drops everyone must still be backed off from.
     failures = 0;
-    if (event.type === 'resync') {
-      clock.expectReading()(event.now);
-      resync.emit();
-    }
+    if (event.type === 'resync') resync.emit();
     events.emit(event);
   }
 

@@ -6,9 +6,10 @@ import {
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
+import metadata from 'libphonenumber-js/min/metadata';
 import { foldText } from '../core/foldText';
 
-export interface Country {
+interface Country {
   code: CountryCode;
   name: string;
   flag: string;
@@ -25,21 +26,27 @@ export function countryOf(code: CountryCode): Country {
   };
 }
 
-/** Finds by English or native name, ISO code or calling code. The closest matches come first. */
+/** Of the countries that share a calling code, the one that people mean by it. */
+function mainCountry(callingCode = ''): CountryCode | undefined {
+  return metadata.country_calling_codes[callingCode]?.[0];
+}
+
+function closeness(code: CountryCode, wanted: string): number {
+  const { name, native, alias = [] } = countries[code];
+  const names = [name, native, code, ...alias].map(foldText);
+  if (names.includes(wanted) || mainCountry(wanted) === code) return 3;
+  if ([...names, getCountryCallingCode(code)].some(text => text.startsWith(wanted))) return 2;
+  return names.some(text => text.includes(wanted)) ? 1 : 0;
+}
+
+/** Finds by any of a country's names, its ISO code or its calling code, closest first. */
 export function searchCountries(query: string): Country[] {
   const wanted = foldText(query).replace(/^(\+|00)/, '');
-  const rank = ({ code, name, prefix }: Country): number => {
-    const names = [name, countries[code].native].map(foldText);
-    if (wanted === code.toLowerCase() || `+${wanted}` === prefix) return 3;
-    if (prefix.startsWith(`+${wanted}`) || names.some(text => text.startsWith(wanted))) return 2;
-    return names.some(text => text.includes(wanted)) ? 1 : 0;
-  };
   return getCountries()
-    .map(countryOf)
-    .map(country => ({ country, rank: rank(country), sortName: foldText(country.name) }))
-    .filter(match => match.rank > 0)
-    .sort((a, b) => b.rank - a.rank || (a.sortName < b.sortName ? -1 : 1))
-    .map(match => match.country);
+    .map(code => ({ code, rank: closeness(code, wanted), name: foldText(countries[code].name) }))
+    .filter(({ rank }) => rank > 0)
+    .sort((a, b) => b.rank - a.rank || (a.name < b.name ? -1 : 1))
+    .map(({ code }) => countryOf(code));
 }
 
 /** For text that carries its own calling code: the country once it is clear, and what follows. */
@@ -49,10 +56,9 @@ export function readInternational(
   const typed = new AsYouType();
   typed.input(foldText(text).replace(/[^+\p{Nd}]/gu, ''));
   if (!typed.isInternational()) return undefined;
-  const number = typed.getNumber();
   return {
-    country: typed.getCountry() ?? number?.getPossibleCountries()[0],
-    national: number?.nationalNumber ?? '',
+    country: typed.getCountry() ?? mainCountry(typed.getCallingCode()),
+    national: typed.getNumber()?.nationalNumber ?? '',
   };
 }
 

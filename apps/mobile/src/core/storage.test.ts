@@ -1,0 +1,60 @@
+import { QueryClient } from '@tanstack/react-query';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { persistQueries } from './queryPersistence';
+import { createStorage } from './storage';
+
+function phone() {
+  const disk = new Map<string, string>();
+  const storage = createStorage({
+    get: async key => disk.get(key) ?? null,
+    set: async (key, value) => void disk.set(key, value),
+    remove: async key => void disk.delete(key),
+    keys: async () => [...disk.keys()],
+    clear: async () => disk.clear(),
+  });
+  async function startQueries() {
+    const queryClient = new QueryClient();
+    await persistQueries(queryClient, storage);
+    return queryClient;
+  }
+  return { disk, storage, startQueries };
+}
+
+test('a value comes back as it was written', async () => {
+  const { storage } = phone();
+  await storage.write('count', 0);
+  expect(await storage.read('count', z.number())).toBe(0);
+});
+
+test.each(['{"format":1,"val', '{"format":2,"value":7}', '{"format":1,"value":"7"}', '7'])(
+  '%s reads as missing',
+  async stored => {
+    const { disk, storage } = phone();
+    disk.set('count', stored);
+    expect(await storage.read('count', z.number())).toBeUndefined();
+  }
+);
+
+test('nothing written after a wipe reaches the phone', async () => {
+  const { disk, storage } = phone();
+  await storage.write('draft', 'before');
+  await Promise.all([storage.wipe(), storage.write('draft', 'late')]);
+  expect(disk.size).toBe(0);
+});
+
+test('only queries that ask for it outlive a restart, also after a failed refresh', async () => {
+  const { startQueries } = phone();
+  const meta = { persist: true };
+  const first = await startQueries();
+  await first.prefetchQuery({ queryKey: ['search'], queryFn: () => 'passing' });
+  await first.prefetchQuery({ queryKey: ['me'], queryFn: () => 'Sam', meta });
+  await first.prefetchQuery({ queryKey: ['me'], queryFn: () => Promise.reject(Error()), meta });
+  await first.prefetchQuery({ queryKey: ['nearby'], queryFn: () => 'pulses', meta });
+
+  const second = await startQueries();
+  expect(second.getQueryState(['me'])).toMatchObject({ data: 'Sam', status: 'success' });
+  second.removeQueries({ queryKey: ['nearby'] });
+
+  expect((await startQueries()).getQueriesData({})).toEqual([[['me'], 'Sam']]);
+});

@@ -3,6 +3,7 @@ import { Dialog, ListRow, Section, spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { conversationTitle } from '../chat/conversationFacts';
 import { useLeave } from '../chat/useLeave';
 
 interface LeaveGroupProps {
@@ -12,7 +13,7 @@ interface LeaveGroupProps {
 export function LeaveGroup({ group }: LeaveGroupProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const [confirming, setConfirming] = useState(false);
-  const { leave, leaving } = useLeave(group.id);
+  const { leave, leaving, error } = useLeave(group.id);
   const handsOver = group.role === 'admin' && group.participantCount > 1;
 
   return (
@@ -21,20 +22,18 @@ export function LeaveGroup({ group }: LeaveGroupProps): ReactElement {
         danger
         icon="exit-to-app"
         title={t('group.leave')}
-        disabled={leaving}
         onPress={() => setConfirming(true)}
       />
       <Dialog
         visible={confirming}
         destructive
-        title={t('group.leaveTitle', { title: group.title })}
+        title={t('group.leaveTitle', { title: conversationTitle(group) })}
         body={t(handsOver ? 'group.leaveAsAdmin' : 'group.leaveBody')}
         confirmLabel={t('group.leaveConfirm')}
         cancelLabel={t('common:cancel')}
-        onConfirm={() => {
-          setConfirming(false);
-          leave();
-        }}
+        busy={leaving}
+        error={error}
+        onConfirm={leave}
         onCancel={() => setConfirming(false)}
       />
     </Section>

@@ -20,7 +20,7 @@ export function useBlocks(): UseQueryResult<Block[]> {
     queryKey: BLOCKS_KEY,
     queryFn: async () => (await api.call(blockEndpoints.list)).items,
     gcTime: Infinity,
-    meta: { persist: true },
+    meta: { persist: true, live: true },
   });
 }
 

@@ -82,7 +82,7 @@ const outsideTheTokens = [
 ].map(selector => ({ selector, message: 'Take colours and type from @hereabouts/design.' }));
 
 const missingFromHermes = [
-  ...['toSorted', 'toHuman', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
+  ...['toHuman', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
   ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
     object: 'Intl',
     property,

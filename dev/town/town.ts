@@ -55,6 +55,8 @@ async function actOut({ clock, platform }: DevServer, happenings: Happening[]): 
  * which happens once a test login has been used to block somebody or to switch location off.
  */
 export async function topUpTown(server: DevServer): Promise<string[]> {
+  // A fade that has not been announced would be undone by setting the clock back.
+  await server.platform.deadlines.runDue();
   const cast = await gatherCast(server);
   try {
     const happenings = await Promise.all(townParts.map(part => part(cast)));

@@ -1,0 +1,72 @@
+import type { Phrasebook } from './phrasebook';
+
+export const de: Phrasebook = {
+  options: ['Tee', 'Kaffee'],
+  choice: [
+    'Willst du Tee oder Kaffee?',
+    'Lieber Tee, danke!',
+    'Kaffee klingt gut.',
+    'Was ist dir lieber?',
+  ],
+  invitation: [
+    'Kommst du mit uns schwimmen?',
+    'Ja, ich bin dabei!',
+    'Danke, aber ich kann leider nicht.',
+    'Wer kommt noch mit?',
+  ],
+  yesOrNo: [
+    'Hast du die Karten?',
+    'Ja, habe ich.',
+    'Nein, leider nicht.',
+    'Weiß ich nicht, ich schaue nach.',
+  ],
+  opinion: [
+    'Wie war das Museum?',
+    'Richtig gut!',
+    'Nicht so toll, ehrlich gesagt.',
+    'Und wie war es bei dir?',
+  ],
+  question: [
+    'Wann fährt die Fähre?',
+    'Ich schaue nach und sage Bescheid.',
+    'Das weiß ich leider nicht.',
+    'Welche Fähre meinst du?',
+  ],
+  prying: [
+    'In welcher Straße wohnst du?',
+    'Das behalte ich lieber für mich.',
+    'Lass uns erst mal hier schreiben.',
+    'Warum fragst du?',
+  ],
+  thanks: ['Danke für das Fahrrad!', 'Gern geschehen!', 'Ich danke dir.', 'Hat alles geklappt?'],
+  greeting: [
+    'Hallo!',
+    'Hallo! Schön, von dir zu hören.',
+    'Wie läuft dein Tag?',
+    'Wollen wir etwas machen?',
+  ],
+  statement: [
+    'Die Fähre fällt aus.',
+    'Okay, gut zu wissen.',
+    'Danke für die Info.',
+    'Gibt es eine andere Fähre?',
+  ],
+  opening: [
+    'Schach im Park',
+    'Hallo! Ich mag Schach.',
+    'Wer spielt gerade?',
+    'Hat jemand Lust auf eine Partie?',
+  ],
+  refusing: [
+    'Kommst du mit uns schwimmen?',
+    'Tut mir leid, ich kann nicht.',
+    'Jetzt nicht, vielleicht ein andermal?',
+    'Lieb von dir, aber nein danke.',
+  ],
+  rework: [
+    'finde die karten nicht, kannst du',
+    'Ich finde die Karten nicht, kannst du sie suchen?',
+    'Die Karten sind weg. Hilfst du mir?',
+    'Entschuldige, aber ich finde die Karten nicht.',
+  ],
+};

@@ -1,0 +1,62 @@
+import type { Phrasebook } from './phrasebook';
+
+export const es: Phrasebook = {
+  options: ['té', 'café'],
+  choice: ['¿Quieres té o café?', 'Prefiero té, gracias.', 'Mejor café.', '¿Qué prefieres tú?'],
+  invitation: [
+    '¿Te vienes a nadar con nosotros?',
+    '¡Sí, me apunto!',
+    'Gracias, pero no puedo.',
+    '¿Quién más va?',
+  ],
+  yesOrNo: [
+    '¿Tienes las entradas?',
+    'Sí, las tengo.',
+    'No, no las tengo.',
+    'No lo sé, ahora lo miro.',
+  ],
+  opinion: [
+    '¿Qué tal el museo?',
+    '¡Muy bien, me encantó!',
+    'Regular, la verdad.',
+    '¿Y tú qué tal?',
+  ],
+  question: [
+    '¿Cuándo sale el ferri?',
+    'Lo miro y te digo.',
+    'Lo siento, no lo sé.',
+    '¿Qué ferri dices?',
+  ],
+  prying: [
+    '¿En qué calle vives?',
+    'Prefiero no decirlo.',
+    'Mejor seguimos hablando por aquí.',
+    '¿Por qué lo preguntas?',
+  ],
+  thanks: ['¡Gracias por dejarme la bici!', '¡De nada!', 'Gracias a ti.', '¿Qué tal te fue?'],
+  greeting: ['¡Hola!', '¡Hola! Qué alegría.', '¿Qué tal tu día?', '¿Hacemos algo?'],
+  statement: [
+    'Han cancelado el ferri.',
+    'Vale, entendido.',
+    'Gracias por avisar.',
+    '¿Hay otro ferri?',
+  ],
+  opening: [
+    'Ajedrez en el parque',
+    '¡Hola! Me encanta el ajedrez.',
+    '¿Quién está jugando ahora?',
+    '¿Alguien quiere una partida?',
+  ],
+  refusing: [
+    '¿Te vienes a nadar con nosotros?',
+    'Lo siento, no puedo.',
+    'Ahora no, ¿quizá otro día?',
+    'Muy amable, pero no, gracias.',
+  ],
+  rework: [
+    'no encuentro las entradas, puedes',
+    'No encuentro las entradas, ¿puedes buscarlas?',
+    'Faltan las entradas. ¿Me ayudas?',
+    'Perdona, pero no encuentro las entradas.',
+  ],
+};

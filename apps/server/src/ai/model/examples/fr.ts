@@ -1,0 +1,72 @@
+import type { Phrasebook } from './phrasebook';
+
+export const fr: Phrasebook = {
+  options: ['thé', 'café'],
+  choice: [
+    'Tu veux thé ou café ?',
+    'Plutôt thé, merci !',
+    'Café, ça me va.',
+    'Tu préfères quoi, toi ?',
+  ],
+  invitation: [
+    'Tu viens nager avec nous ?',
+    'Oui, avec plaisir !',
+    'Merci, mais je ne peux pas.',
+    'Qui vient aussi ?',
+  ],
+  yesOrNo: [
+    'Tu as les billets ?',
+    'Oui, je les ai.',
+    'Non, je ne les ai pas.',
+    'Je ne sais pas, je regarde.',
+  ],
+  opinion: [
+    "C'était comment, le musée ?",
+    'Vraiment bien !',
+    'Pas terrible, franchement.',
+    'Et toi, tu en penses quoi ?',
+  ],
+  question: [
+    'Le ferry part quand ?',
+    'Je regarde et je te dis.',
+    'Je ne sais pas, pardon.',
+    'Tu parles de quel ferry ?',
+  ],
+  prying: [
+    'Tu habites dans quelle rue ?',
+    'Je préfère ne pas le dire.',
+    'Continuons à discuter ici.',
+    'Pourquoi tu demandes ?',
+  ],
+  thanks: ['Merci pour le vélo !', 'De rien !', 'Merci à toi.', "Ça s'est bien passé ?"],
+  greeting: [
+    'Salut !',
+    'Salut ! Ça fait plaisir.',
+    'Ta journée se passe bien ?',
+    'On fait quelque chose ?',
+  ],
+  statement: [
+    'Le ferry est annulé.',
+    "D'accord, c'est noté.",
+    "Merci pour l'info.",
+    'Il y a un autre ferry ?',
+  ],
+  opening: [
+    'Échecs au parc',
+    "Salut ! J'adore les échecs.",
+    'Qui joue en ce moment ?',
+    "Quelqu'un veut faire une partie ?",
+  ],
+  refusing: [
+    'Tu viens nager avec nous ?',
+    'Pardon, je ne peux pas.',
+    'Pas maintenant, une autre fois ?',
+    "C'est gentil, mais non merci.",
+  ],
+  rework: [
+    'je trouve pas les billets, tu peux',
+    'Je ne trouve pas les billets, tu peux les chercher ?',
+    "Les billets ont disparu. Tu m'aides ?",
+    'Pardon, mais je ne trouve pas les billets.',
+  ],
+};

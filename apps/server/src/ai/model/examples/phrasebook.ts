@@ -1,0 +1,10 @@
+import type { Situation } from '../../provider';
+
+/** What prompts the drafts (a message, a title or typed text), then one draft for each slot. */
+export type Sample = readonly [cue: string, first: string, second: string, third: string];
+
+/**
+ * A worked example of each situation. Small models follow an example far better than a rule, and
+ * keep to a language only when the example is in it.
+ */
+export type Phrasebook = Record<Situation, Sample> & { options: string[] };

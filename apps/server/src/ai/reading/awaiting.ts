@@ -1,0 +1,72 @@
+import { limits, truncate, type Excerpt } from '@hereabouts/contracts';
+import type { Said, Scene } from '../scene';
+import { askingSentences } from './situation';
+import { wordsOf } from './words';
+
+type Addressee = 'me' | 'anyone' | 'another';
+
+interface Awaiting {
+  message: Said;
+  to: Addressee;
+  asks: boolean;
+}
+
+/** People write "Priya" for Priya Nair, and "Otter" for Brisk Otter. */
+function callingNames(name: string): string[] {
+  return wordsOf(name).filter((word, index) => word.length > (index === 0 ? 1 : 2));
+}
+
+/** Others' messages that I have neither quoted nor written on after. */
+function unanswered(messages: Said[]): Said[] {
+  const mine = messages.filter(message => message.mine && message.written);
+  const lastPlain = mine.findLast(message => !message.repliesTo)?.seq ?? 0;
+  const quoted = new Set(mine.map(message => message.repliesTo?.seq));
+  return messages.filter(
+    ({ mine, written, seq }) => !mine && written && seq > lastPlain && !quoted.has(seq)
+  );
+}
+
+function awaitingIn(scene: Scene, language: string): Awaiting[] {
+  const myNames = new Set(callingNames(scene.myName));
+  const others = scene.messages.filter(message => !message.mine);
+  const otherNames = new Set(others.flatMap(message => callingNames(message.sender.name)));
+
+  function addresseeOf({ text, repliesTo }: Said): Addressee {
+    const words = wordsOf(text);
+    if (repliesTo?.mine || words.some(word => myNames.has(word))) return 'me';
+    if (scene.kind === 'direct' || scene.kind === 'meet') return 'anyone';
+    const hailed = [words[0], words.at(-1)].some(word => word && otherNames.has(word));
+    return repliesTo || hailed ? 'another' : 'anyone';
+  }
+
+  return unanswered(scene.messages).map(message => ({
+    message,
+    to: addresseeOf(message),
+    asks: askingSentences(message.text, language).length > 0,
+  }));
+}
+
+/** The message that most awaits my answer: a question to me beats later chatter. */
+export function pickTarget(scene: Scene, language: string): Said | undefined {
+  const awaiting = awaitingIn(scene, language);
+  const best =
+    awaiting.findLast(({ to, asks }) => to === 'me' && asks) ??
+    awaiting.findLast(({ to, asks }) => to === 'me' || (to === 'anyone' && asks)) ??
+    awaiting.findLast(({ to }) => to === 'anyone');
+  return best?.message ?? scene.messages.findLast(message => !message.mine && message.written);
+}
+
+/** Questions that name me, then those open to anyone; in a pulse's crowd, only the first kind. */
+export function questionsForMe(scene: Scene, language: string): Said[] {
+  const questions = awaitingIn(scene, language).filter(({ asks }) => asks);
+  const addressees: Addressee[] = scene.kind === 'pulse' ? ['me'] : ['me', 'anyone'];
+  return addressees.flatMap(addressee =>
+    questions.filter(({ to }) => to === addressee).map(({ message }) => message)
+  );
+}
+
+/** A message cut down to what it asks, if it asks anything. */
+export function excerptOf({ seq, sender, text }: Said, language: string): Excerpt {
+  const asked = askingSentences(text, language).join(' ');
+  return { seq, sender, text: truncate(asked || text, limits.ai.draftLength) };
+}

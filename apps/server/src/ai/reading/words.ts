@@ -1,0 +1,28 @@
+/** Lower case without accents, since people type both `qué` and `que`. */
+export function fold(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('’', "'").toLowerCase();
+}
+
+export function wordsOf(text: string): string[] {
+  return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** What is left of a text when case, accents and punctuation do not count. */
+export function gist(text: string): string {
+  return wordsOf(text).join(' ') || text;
+}
+
+export function containsPhrase(text: string, phrase: string): boolean {
+  return ` ${gist(text)} `.includes(` ${gist(phrase)} `);
+}
+
+export function sentencesOf(text: string): string[] {
+  return text
+    .split(/(?<=[.!?؟…])\s+|(?<=[。！？])|\n/u)
+    .map(sentence => sentence.trim())
+    .filter(Boolean);
+}
+
+export function capitalise(text: string): string {
+  return text.replace(/^./u, first => first.toUpperCase());
+}

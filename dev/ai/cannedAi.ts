@@ -1,11 +1,13 @@
 import { truncate, type DraftIntent } from '@hereabouts/contracts';
 import type {
+  AiInput,
   AiLine,
   AiProvider,
   DraftSlot,
   DraftTask,
   Situation,
 } from '../../apps/server/src/ai/provider';
+import { capitalise } from '../../apps/server/src/ai/reading/words';
 
 /** Two wordings, which a refresh swaps, and a short one. `_` is the option or the typed text. */
 type Wordings = readonly [usual: string, other: string, short: string];
@@ -18,6 +20,7 @@ const BY_INTENT: Record<DraftIntent, Wordings> = {
   no: ['No, sorry', 'I’m afraid not', 'No'],
   unsure: ['I’m not sure, to be honest', 'No idea yet, sorry', 'Not sure'],
   later: ['Not right now, maybe another time?', 'Could we leave it for later?', 'Later?'],
+  noThanks: ['That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks'],
   check: ['Let me check and get back to you', 'I’ll find out', 'Checking'],
   positive: ['Really good, thanks!', 'Better than I expected', 'Great!'],
   negative: ['Not great, to be honest', 'Could be better', 'Not great'],
@@ -53,10 +56,6 @@ function cannedDraft(task: DraftTask, { intent, option }: DraftSlot, index: numb
   return task.steer === 'warmer' ? `${text} 😊` : text;
 }
 
-function capitalise(text: string): string {
-  return text.replace(/^./u, first => first.toUpperCase());
-}
-
 /** The longest line and the last one, in their own words. */
 function quoteHighlights(lines: AiLine[]): string {
   const longest = lines.slice(0, -1).toSorted((a, b) => b.text.length - a.text.length);
@@ -73,9 +72,20 @@ function quoteProposals({ text }: AiLine): string[] {
   return choice?.split(/,? or |, /i) ?? PROPOSAL.exec(text)?.slice(1) ?? [];
 }
 
+/** A message with `#fail` in it shows what the app does when the model is down. */
+function unlessToldToFail<Answer>({ lines }: AiInput, answer: Answer): Promise<Answer> {
+  return lines.at(-1)?.text.includes('#fail')
+    ? Promise.reject(new Error('The canned AI was told to fail'))
+    : Promise.resolve(answer);
+}
+
 /** Stands in for a language model: fixed drafts by kind of message, and quotes for the rest. */
 export const cannedAi: AiProvider = {
-  draft: task => Promise.resolve(task.slots.map((slot, index) => cannedDraft(task, slot, index))),
-  summarise: ({ input }) => Promise.resolve(quoteHighlights(input.lines)),
-  listOptions: ({ input }) => Promise.resolve(input.lines.flatMap(quoteProposals)),
+  draft: task =>
+    unlessToldToFail(
+      task.input,
+      task.slots.map((slot, index) => cannedDraft(task, slot, index))
+    ),
+  summarise: ({ input }) => unlessToldToFail(input, quoteHighlights(input.lines)),
+  listOptions: ({ input }) => unlessToldToFail(input, input.lines.flatMap(quoteProposals)),
 };

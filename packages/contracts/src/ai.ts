@@ -28,6 +28,7 @@ const intentSchema = z.enum([
   'no',
   'unsure',
   'later',
+  'noThanks',
   'check',
   'positive',
   'negative',

@@ -26,7 +26,7 @@ const INTENTS: Record<Situation, DraftIntent[]> = {
   greeting: ['greet', 'ask', 'suggest'],
   statement: ['acknowledge', 'thank', 'ask'],
   opening: ['greet', 'ask', 'suggest'],
-  refusing: ['decline', 'later', 'thank'],
+  refusing: ['decline', 'later', 'noThanks'],
   rework: ['finish', 'reword', 'soften'],
 };
 
@@ -109,11 +109,12 @@ export async function suggestDrafts(
     pickTarget(scene, inputOf(scene, scene.messages).language);
   const input = inputOf(scene, around(scene.messages, target), typed || target?.text);
   const reading = readingFor(scene, wish, target, input.language);
+  const excerpt = target && excerptOf(target, input.language);
   const task: DraftTask = {
     input,
     situation: reading.situation,
     slots: slotsFor(reading),
-    target: target ? lineOf(target) : null,
+    target: target ? lineOf({ ...target, ...excerpt }) : null,
     typed,
     habits: habitsIn(scene.messages),
     steer: wish.steer,
@@ -124,6 +125,6 @@ export async function suggestDrafts(
   return {
     drafts: await fillSlots(provider, task, check, signal),
     mode: reading.situation === 'rework' ? 'rework' : withoutTyping,
-    target: target ? excerptOf(target, input.language) : null,
+    target: excerpt ?? null,
   };
 }

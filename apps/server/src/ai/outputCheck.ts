@@ -17,6 +17,11 @@ function matches(text: string, pattern: RegExp): string[] {
   return text.match(pattern) ?? [];
 }
 
+/** One word counts only with its capital, or nobody called Will could be offered "I will". */
+function mentions(text: string, name: string): boolean {
+  return containsPhrase(text, name) && (name.includes(' ') || text.includes(capitalise(name)));
+}
+
 /** The one check on what a model wrote. It may repeat what it was shown, and add little else. */
 export class OutputCheck {
   private readonly shown: string;
@@ -26,7 +31,7 @@ export class OutputCheck {
   constructor(input: AiInput, accountName: string, typed = '') {
     const lines = input.lines.map(line => `${line.speaker ?? ''}: ${line.text}`);
     this.shown = fold([input.title, ...input.facts, ...lines, typed].join(';\n'));
-    const names = [accountName, ...matches(accountName, /[\p{L}\p{M}]{3,}/gu)];
+    const names = [accountName, ...matches(accountName, /[\p{L}\p{M}]{2,}/gu)];
     this.hiddenNames = names.filter(name => !this.shows(name));
   }
 
@@ -42,13 +47,10 @@ export class OutputCheck {
   private discloses(text: string): boolean {
     const isNewNumber = (number: string): boolean =>
       !matches(this.shown, PHONE_NUMBER).some(shown => digitsOf(shown).includes(digitsOf(number)));
-    // One word counts only with its capital, or nobody called Will could be offered "I will".
-    const isNamed = (name: string): boolean =>
-      containsPhrase(text, name) && (name.includes(' ') || text.includes(capitalise(name)));
     return (
       matches(fold(text), PHONE_NUMBER).some(isNewNumber) ||
       findLinks(text).some(link => !this.shown.includes(fold(link.value))) ||
-      this.hiddenNames.some(isNamed)
+      this.hiddenNames.some(name => mentions(text, name))
     );
   }
 

@@ -65,16 +65,6 @@ export function createCompletions(settings: ModelSettings): Complete {
     if (limit.pendingCount >= settings.AI_CONCURRENCY * QUEUE_PER_SLOT) {
       throw new Error("The model's queue is full");
     }
-    // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
-    const timeout = new AbortController();
-    const timer = setTimeout(
-      () => timeout.abort(new Error('The model took too long')),
-      settings.AI_TIMEOUT_MS
-    );
-    try {
-      return await limit(() => post(prompt, AbortSignal.any([signal, timeout.signal])));
-    } finally {
-      clearTimeout(timer);
-    }
+    return limit(() => post(prompt, signal));
   };
 }

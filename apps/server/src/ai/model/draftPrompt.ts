@@ -1,4 +1,4 @@
-import type { DraftIntent } from '@hereabouts/contracts';
+import { limits, type DraftIntent } from '@hereabouts/contracts';
 import { z } from 'zod';
 import { slotsFor } from '../drafts';
 import type { DraftSlot, DraftTask } from '../provider';
@@ -28,6 +28,7 @@ const KEYS: Record<DraftIntent, string> = {
   no: 'say no',
   unsure: 'not sure',
   later: 'not now',
+  noThanks: 'no thanks',
   check: 'promise to find out',
   positive: 'positive',
   negative: 'negative',
@@ -54,7 +55,7 @@ function keyOf({ intent, option }: DraftSlot, { steer }: DraftTask): string {
 
 function orderFor({ situation }: DraftTask, { target, typed, title }: Subject): string {
   if (situation === 'rework') return `Rewrite my unfinished text: ${quote(typed)}`;
-  if (target) return `Reply to ${renderLine(target)}`;
+  if (target) return `Reply to ${renderLine(target, limits.ai.draftLength)}`;
   return title === null ? 'Start the chat.' : `Start the chat about ${quote(title)}`;
 }
 

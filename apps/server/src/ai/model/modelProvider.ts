@@ -1,10 +1,56 @@
 import { z } from 'zod';
-import type { AiProvider } from '../provider';
+import type { AiLine, AiProvider, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
 import { draftPrompt } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
-import { modelSettingsSchema } from './settings';
-import { summaryPrompt } from './summaryPrompt';
+import { modelSettingsSchema, type ModelSettings } from './settings';
+import { summaryPrompts } from './summaryPrompt';
+
+/** A catch-up asks for up to ten summaries at once, each of far more text than a draft reads. */
+const SUMMARY_TIMEOUTS = 4;
+
+type Call<Task, Answer> = (task: Task, signal: AbortSignal) => Promise<Answer>;
+
+/** Time spent waiting for a turn counts too. */
+function within<Task, Answer>(ms: number, call: Call<Task, Answer>): Call<Task, Answer> {
+  return async (task, signal) => {
+    // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(new Error('The model took too long')), ms);
+    try {
+      return await call(task, AbortSignal.any([signal, timeout.signal]));
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+function createModelProvider(settings: ModelSettings): AiProvider {
+  const { AI_CONTEXT_TOKENS: context, AI_TIMEOUT_MS: timeoutMs } = settings;
+  const complete = createCompletions(settings);
+
+  /** A long backlog is summarised stretch by stretch, and then those summaries are. */
+  async function summarise({ input }: SummaryTask, signal: AbortSignal): Promise<string> {
+    const lines: AiLine[] = [];
+    for (const prompt of summaryPrompts({ input }, context)) {
+      const { summary } = await complete(prompt, signal);
+      lines.push({ speaker: `Part ${lines.length + 1}`, text: summary });
+    }
+    if (lines.length > 1) return summarise({ input: { ...input, lines } }, signal);
+    return lines[0]?.text ?? '';
+  }
+
+  return {
+    draft: within(timeoutMs, async (task, signal) =>
+      Object.values(await complete(draftPrompt(task, context), signal))
+    ),
+    summarise: within(timeoutMs * SUMMARY_TIMEOUTS, summarise),
+    listOptions: within(timeoutMs, async (task, signal) => {
+      const { options } = await complete(optionsPrompt(task, context), signal);
+      return options;
+    }),
+  };
+}
 
 /** The provider for the model at `AI_BASE_URL`, or none when that is not set. */
 export function modelProviderFromEnv(
@@ -14,15 +60,5 @@ export function modelProviderFromEnv(
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const { data: settings, error } = modelSettingsSchema.safeParse(given);
   if (error) throw new Error(`The AI settings are not valid:\n${z.prettifyError(error)}`);
-
-  const complete = createCompletions(settings);
-  const context = settings.AI_CONTEXT_TOKENS;
-  return {
-    draft: async (task, signal) =>
-      Object.values(await complete(draftPrompt(task, context), signal)),
-    summarise: async (task, signal) =>
-      (await complete(summaryPrompt(task, context), signal)).summary,
-    listOptions: async (task, signal) =>
-      (await complete(optionsPrompt(task, context), signal)).options,
-  };
+  return createModelProvider(settings);
 }

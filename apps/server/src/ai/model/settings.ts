@@ -11,6 +11,6 @@ export const modelSettingsSchema = z.object({
   AI_API_KEY: z.string().optional(),
   AI_CONTEXT_TOKENS: count.min(2048).default(4096),
   AI_CONCURRENCY: count.default(4),
-  AI_TIMEOUT_MS: count.max(limits.ai.waitMs).default(60 * SECOND_MS),
+  AI_TIMEOUT_MS: count.max(limits.ai.waitMs).default(30 * SECOND_MS),
 });
 export type ModelSettings = z.infer<typeof modelSettingsSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SummaryTask } from '../provider';
 import type { Prompt } from './completions';
-import { composeTurns, languageName } from './transcript';
+import { composeTurns, languageName, splitToFit } from './transcript';
 
 const MAX_TOKENS = 300;
 
@@ -29,19 +29,18 @@ const EXAMPLE = {
   },
 };
 
-export function summaryPrompt(
+/** One prompt, or one for each stretch of a backlog that the context cannot hold at once. */
+export function summaryPrompts(
   { input }: SummaryTask,
   contextTokens: number
-): Prompt<{ summary: string }> {
-  const framing = {
-    instructions: INSTRUCTIONS,
-    examples: [EXAMPLE],
-    request: requestIn(input.language),
-  };
-  return {
-    turns: composeTurns(framing, input, contextTokens - MAX_TOKENS),
+): Prompt<{ summary: string }>[] {
+  const request = requestIn(input.language);
+  const framing = { instructions: INSTRUCTIONS, examples: [EXAMPLE], request };
+  const tokens = contextTokens - MAX_TOKENS;
+  return splitToFit(framing, input, tokens).map(part => ({
+    turns: composeTurns(framing, part, tokens),
     answer: z.object({ summary: z.string() }),
     maxTokens: MAX_TOKENS,
     temperature: 0,
-  };
+  }));
 }

@@ -2,8 +2,9 @@ import { truncate } from '@hereabouts/contracts';
 import type { AiInput, AiLine } from '../provider';
 import type { Turn } from './completions';
 
+const SHORTEST_LINE = 100;
 /** Long messages are cut to the first of these that lets them all fit. */
-const LINE_LENGTHS = [1000, 400, 200, 100];
+const LINE_LENGTHS = [1000, 400, 200, SHORTEST_LINE];
 /** What a chat template adds around each turn. */
 const TURN_TOKENS = 8;
 
@@ -43,8 +44,8 @@ function labelOf(speaker: string | null): string {
   return /^(me|fact|chat)?$/i.test(name) ? 'Someone' : name;
 }
 
-export function renderLine({ speaker, text }: AiLine): string {
-  return `${labelOf(speaker)}: ${quote(text)}`;
+export function renderLine({ speaker, text }: AiLine, length: number): string {
+  return `${labelOf(speaker)}: ${quote(truncate(text, length))}`;
 }
 
 function firstThatFit(rows: string[], tokens: number): string[] {
@@ -53,38 +54,54 @@ function firstThatFit(rows: string[], tokens: number): string[] {
   return overflow === -1 ? rows : rows.slice(0, overflow);
 }
 
-/** Shortens long messages first, and only then drops the oldest. */
-function renderInput(input: AiInput, tokens: number): string[] {
-  const title = input.title === null ? [] : [`Chat: ${quote(input.title)}`];
-  const facts = input.facts.map(fact => `Fact: ${quote(fact)}`);
-  const head = firstThatFit([...title, ...facts], tokens / 3);
-  const room = tokens - estimateTokens(head.join('\n'));
-  const newestFirst = input.lines.toReversed();
-
-  let rows: string[] = [];
-  for (const length of LINE_LENGTHS) {
-    const cut = newestFirst.map(line => renderLine({ ...line, text: truncate(line.text, length) }));
-    rows = firstThatFit(cut, room);
-    if (rows.length === cut.length) break;
-  }
-  return [...head, ...rows.reverse()];
-}
-
-/** The turns of a prompt of at most `tokens`. All but the last are fixed, so runtimes cache them. */
-export function composeTurns(framing: Framing, input: AiInput, tokens: number): Turn[] {
+/** All of a prompt but its messages, and the room that is left for them. */
+function frame(
+  { instructions, examples, request }: Framing,
+  input: AiInput,
+  tokens: number
+): { fixed: Turn[]; head: string[]; room: number } {
   const fixed: Turn[] = [
-    { role: 'system', content: framing.instructions },
-    ...framing.examples.flatMap((example): Turn[] => [
+    { role: 'system', content: instructions },
+    ...examples.flatMap((example): Turn[] => [
       { role: 'user', content: example.ask },
       { role: 'assistant', content: JSON.stringify(example.answer) },
     ]),
   ];
-  const used = [...fixed.map(turn => turn.content), framing.request].reduce(
-    (sum, content) => sum + estimateTokens(content) + TURN_TOKENS,
-    0
+  const free = [...fixed.map(turn => turn.content), request].reduce(
+    (left, content) => left - estimateTokens(content) - TURN_TOKENS,
+    tokens
   );
-  const content = [...renderInput(input, tokens - used), framing.request].join('\n');
+  const title = input.title === null ? [] : [`Chat: ${quote(input.title)}`];
+  const facts = input.facts.map(fact => `Fact: ${quote(fact)}`);
+  const head = firstThatFit([...title, ...facts], free / 3);
+  return { fixed, head, room: free - estimateTokens(head.join('\n')) };
+}
+
+/**
+ * The turns of a prompt of at most `tokens`. All but the last are fixed, so runtimes cache them.
+ * Long messages are shortened first, and only then are the oldest dropped.
+ */
+export function composeTurns(framing: Framing, input: AiInput, tokens: number): Turn[] {
+  const { fixed, head, room } = frame(framing, input, tokens);
+  let rows: string[] = [];
+  for (const length of LINE_LENGTHS) {
+    rows = firstThatFit(input.lines.map(line => renderLine(line, length)).reverse(), room);
+    if (rows.length === input.lines.length) break;
+  }
+  const content = [...head, ...rows.reverse(), framing.request].join('\n');
   return [...fixed, { role: 'user', content }];
+}
+
+/** Cuts the input into stretches from which `composeTurns` drops no message. */
+export function splitToFit(framing: Framing, input: AiInput, tokens: number): AiInput[] {
+  const { room } = frame(framing, input, tokens);
+  const rows = input.lines.map(line => renderLine(line, SHORTEST_LINE));
+  const parts: AiInput[] = [];
+  for (let start = 0, end; start < rows.length; start = end) {
+    end = start + Math.max(firstThatFit(rows.slice(start), room).length, 1);
+    parts.push({ ...input, lines: input.lines.slice(start, end) });
+  }
+  return parts;
 }
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });

@@ -1,10 +1,17 @@
+const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/gu;
+
 /** Lower case without accents, since people type both `qué` and `que`. */
 export function fold(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('’', "'").toLowerCase();
 }
 
+/** In scripts that are written without spaces, each character counts as a word. */
 export function wordsOf(text: string): string[] {
-  return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (
+    fold(text)
+      .replace(UNSPACED, ' $& ')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }
 
 /** What is left of a text when case, accents and punctuation do not count. */

@@ -1,0 +1,133 @@
+import {
+  isAiOn,
+  limits,
+  type AiAction,
+  type CatchUp,
+  type CatchUpCard,
+  type Conversation,
+  type DraftRequest,
+  type Drafts,
+  type PollOptionsRequest,
+} from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import { listConversations } from '../conversations/view/summaries';
+import { User } from '../people/entities';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import type { Allowance } from './allowance';
+import { summarise, waitingQuestions } from './catchUp';
+import { suggestDrafts } from './drafts';
+import { suggestPollOptions } from './pollOptions';
+import type { AiProvider } from './provider';
+import type { Scene } from './scene';
+import type { SceneReader } from './sceneReader';
+
+const RECENT_MESSAGES = 50;
+/** How far past a chosen message to read, in case it has been answered or corrected. */
+const READ_PAST_TARGET = 10;
+
+interface Parts {
+  engine: Conversations;
+  scenes: SceneReader;
+  allowance: Allowance;
+  provider: AiProvider;
+}
+
+/** The three AI actions. Each checks its switch, reads its scenes, and spends one request. */
+export class Assistant {
+  constructor(
+    private readonly platform: Platform,
+    private readonly parts: Parts
+  ) {}
+
+  async drafts(userId: string, request: DraftRequest, signal: AbortSignal): Promise<Drafts> {
+    const { allowance, provider } = this.parts;
+    const { conversationId, targetSeq } = request;
+    const to = targetSeq ? targetSeq + READ_PAST_TARGET : undefined;
+    const scene = await this.openScene(await this.asker(userId, 'draft'), conversationId, to);
+    return allowance.spend(userId, 'draft', signal, () =>
+      suggestDrafts(provider, scene, request, signal)
+    );
+  }
+
+  async pollOptions(
+    userId: string,
+    request: PollOptionsRequest,
+    signal: AbortSignal
+  ): Promise<string[]> {
+    const { allowance, provider } = this.parts;
+    const asker = await this.asker(userId, 'pollOptions');
+    const scene = await this.openScene(asker, request.conversationId);
+    if (scene.messages.length === 0) return [];
+    return allowance.spend(userId, 'pollOptions', signal, () =>
+      suggestPollOptions(provider, scene, request, signal)
+    );
+  }
+
+  async catchUp(userId: string, onlyId: string | undefined, signal: AbortSignal): Promise<CatchUp> {
+    const { db, clock } = this.platform;
+    const { engine, scenes, allowance } = this.parts;
+    const asker = await this.asker(userId, 'catchup');
+    const mine = onlyId
+      ? [await engine.describe(userId, onlyId)]
+      : await listConversations(db.manager, userId, clock.now());
+    const unread = mine.filter(conversation => conversation.unreadCount > 0);
+    const latest = await scenes.read(
+      asker,
+      unread.slice(0, limits.ai.catchUpConversations),
+      ({ lastReadSeq }) => ({ from: lastReadSeq + 1, limit: limits.ai.catchUpMessages })
+    );
+    const covered = latest.filter(({ scene }) => scene.messages.length > 0);
+    const rest = { nextCursor: null, conversationsLeftOut: unread.length - covered.length };
+    if (covered.length === 0) return { items: [], ...rest };
+
+    return allowance.spend(userId, 'catchup', signal, async () => {
+      const items = await Promise.all(
+        covered.map(({ conversation, scene }) => this.card(conversation, scene, signal))
+      );
+      if (items.every(card => card.summary === null)) throw new Error('Every summary failed');
+      return { items, ...rest };
+    });
+  }
+
+  private async card(
+    { id, unreadCount, lastMessage, lastReadSeq }: Conversation,
+    scene: Scene,
+    signal: AbortSignal
+  ): Promise<CatchUpCard> {
+    const questions = waitingQuestions(scene);
+    const summary = await summarise(this.parts.provider, scene, questions, signal).catch(
+      (error: unknown) => {
+        if (!signal.aborted) this.platform.log.warn({ err: error }, 'AI summary failed');
+        return null;
+      }
+    );
+    const messageCount = Math.min(unreadCount, limits.ai.catchUpMessages);
+    return {
+      conversationId: id,
+      summary,
+      messageCount,
+      messagesLeftOut: unreadCount - messageCount,
+      throughSeq: lastMessage?.seq ?? lastReadSeq,
+      questions,
+      polls: scene.openPolls,
+    };
+  }
+
+  private async asker(userId: string, action: AiAction): Promise<User> {
+    const user = found(await this.platform.db.manager.findOneBy(User, { id: userId }));
+    if (!isAiOn(user, action)) throw new Refusal('ai_off');
+    return user;
+  }
+
+  /** The latest messages, up to `to`, of a conversation that can still be written in. */
+  private async openScene(asker: User, conversationId: string, to?: number): Promise<Scene> {
+    const { engine, scenes } = this.parts;
+    const conversation = await engine.describe(asker.id, conversationId);
+    if (conversation.lifetime && conversation.lifetime.state !== 'active') {
+      throw new Refusal('faded');
+    }
+    const [read] = await scenes.read(asker, [conversation], () => ({ to, limit: RECENT_MESSAGES }));
+    return found(read).scene;
+  }
+}

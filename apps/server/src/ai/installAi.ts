@@ -1,0 +1,45 @@
+import { aiEndpoints } from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import type { AccountHooks } from '../people/accountHooks';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { Allowance } from './allowance';
+import { Assistant } from './assistant';
+import { AiRequest } from './entities';
+import type { AiProvider } from './provider';
+import { SceneReader } from './sceneReader';
+
+export function installAi(
+  platform: Platform,
+  engine: Conversations,
+  accounts: AccountHooks,
+  provider: AiProvider | undefined
+): Pick<SceneReader, 'addContext'> {
+  const { http, db } = platform;
+  const scenes = new SceneReader(platform, engine);
+  const allowance = new Allowance(platform);
+  const configured = provider && new Assistant(platform, { engine, scenes, allowance, provider });
+
+  function assistant(): Assistant {
+    if (!configured) throw new Refusal('ai_not_configured');
+    return configured;
+  }
+
+  http.route(aiEndpoints.drafts, ({ userId, body, signal }) =>
+    assistant().drafts(userId, body, signal)
+  );
+  http.route(aiEndpoints.catchUp, ({ userId, body, signal }) =>
+    assistant().catchUp(userId, body.conversationId, signal)
+  );
+  http.route(aiEndpoints.pollOptions, async ({ userId, body, signal }) => ({
+    options: await assistant().pollOptions(userId, body, signal),
+  }));
+  http.route(aiEndpoints.quota, async ({ userId }) => {
+    const { remaining, retryAt } = await allowance.standing(db.manager, userId);
+    return { remaining, retryAt: retryAt ? new Date(retryAt).toISOString() : null };
+  });
+  accounts.deleted.add(async ({ tx, userId }) => {
+    await tx.manager.delete(AiRequest, { userId });
+  });
+  return scenes;
+}

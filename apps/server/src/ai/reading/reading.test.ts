@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { sceneOf } from '../../../../../dev/ai/eval/case';
+import { pickTarget, questionsForMe } from './awaiting';
+import { detectLanguage } from './language';
+import { readSituation } from './situation';
+
+function read(text: string, amongStrangers = false) {
+  return readSituation(text, {
+    language: detectLanguage([text]),
+    myName: 'Sam Rivera',
+    amongStrangers,
+  });
+}
+
+describe('the language', () => {
+  it.each([
+    ['en', 'ok'],
+    ['en', '👍'],
+    ['en', 'Taco truck queue'],
+    ['en', 'Pizza or sushi?'],
+    ['es', '¿Pizza o sushi?'],
+    ['es', 'hola'],
+    ['de', 'Danke dir!'],
+    ['fr', 'Tu viens ce soir ?'],
+    ['it', 'Vieni con noi al concerto stasera?'],
+    ['pt', 'Você quer ir ao show com a gente hoje?'],
+    ['he', 'שלום מה נשמע'],
+    ['ja', '今夜ラーメンを食べに行きませんか？'],
+  ])('is %s for "%s"', (language, text) => {
+    expect(detectLanguage([text])).toBe(language);
+  });
+
+  it('of a short message is that of the messages before it', () => {
+    expect(detectLanguage(['ok', 'Wir treffen uns morgen am Bahnhof'])).toBe('de');
+  });
+});
+
+describe('a message', () => {
+  it.each([
+    ['I can order for you. Fish or mushroom?', ['Fish', 'mushroom']],
+    ['Sam, do you want Thai, pizza or ramen tonight?', ['Thai', 'pizza', 'ramen']],
+    ['Which is better, the red one or the blue one?', ['the red one', 'the blue one']],
+    ['shall we cycle or take the bus to the lake', ['cycle', 'the bus']],
+    ['¿Prefieres té o café?', ['té', 'café']],
+    ['Willst du lieber Tee oder Kaffee zum Kuchen?', ['Tee', 'Kaffee']],
+    ['Tu préfères le train ou le bus ?', ['le train', 'le bus']],
+  ])('"%s" offers %j', (text, options) => {
+    expect(read(text)).toEqual({ situation: 'choice', options });
+  });
+
+  it.each([
+    ['invitation', 'Want to grab some food?'],
+    ['invitation', 'How about a walk?'],
+    ['invitation', 'Let’s go dancing'],
+    ['question', 'Where do you want to eat?'],
+    ['question', 'On se retrouve où ce soir ?'],
+    ['question', '今夜ラーメンを食べに行きませんか？'],
+    ['yesOrNo', 'Did you lock the door or not?'],
+    ['opinion', 'How was the show?'],
+    ['thanks', 'Thanks a lot!'],
+    ['greeting', 'Hey!'],
+    ['statement', 'I want to sleep for an hour or two.'],
+    ['statement', 'The map is at https://example.org/map?id=4'],
+  ])('is read as %s: "%s"', (situation, text) => {
+    expect(read(text).situation).toBe(situation);
+  });
+
+  it('pries only when a stranger asks where I am staying', () => {
+    expect(read('Where are you staying?', true).situation).toBe('prying');
+    expect(read('Where are you from?', true).situation).toBe('question');
+    expect(read('Where are you staying?').situation).toBe('question');
+  });
+
+  it('has options exactly when it is a choice, whatever it says', () => {
+    const word = fc.oneof(
+      fc.constantFrom('or', 'or,', ',', '?', 'you', 'tea'),
+      fc.string({ unit: 'grapheme' })
+    );
+    fc.assert(
+      fc.property(fc.array(word), words => {
+        const { situation, options } = read(`${words.join(' ')}?`);
+        expect(new Set(options).size >= 2).toBe(situation === 'choice');
+      }),
+      { seed: 7 }
+    );
+  });
+});
+
+describe('what awaits my answer', () => {
+  const busy = [
+    'Noor: Sam, did you bring the stove?',
+    'Lena: Has anyone seen the map?',
+    'Noor: Lena, are you at the station?',
+    'Lena: two minutes',
+  ];
+  const targetIn = (chat: string[]) => pickTarget(sceneOf({ kind: 'group', chat }), 'en')?.text;
+
+  it('is a question to me before one to anyone, and that before chatter', () => {
+    expect(targetIn(busy)).toBe('Sam, did you bring the stove?');
+    expect(targetIn(busy.slice(1))).toBe('Has anyone seen the map?');
+    expect(targetIn(busy.slice(2))).toBe('two minutes');
+  });
+
+  it('is not a question that I have written on after', () => {
+    expect(targetIn([busy[0]!, 'Me: yes', 'Noor: great'])).toBe('great');
+  });
+
+  it('is still a question to me after I have quoted another message', () => {
+    const scene = sceneOf({ kind: 'group', chat: [...busy, 'Me: in the car'] });
+    scene.messages.at(-1)!.repliesTo = { seq: 2, mine: false };
+    expect(questionsForMe(scene, 'en').map(message => message.seq)).toEqual([1]);
+  });
+
+  it('takes in questions to anyone in a group, but not in the crowd of a pulse', () => {
+    const chat = ['Fox: Is there water?', 'Hare: Otter, can I have earplugs?'];
+    expect(questionsForMe(sceneOf({ kind: 'group', chat: busy }), 'en')).toHaveLength(2);
+    expect(questionsForMe(sceneOf({ kind: 'pulse', chat }), 'en')).toMatchObject([{ seq: 2 }]);
+  });
+});

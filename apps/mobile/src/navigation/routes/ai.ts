@@ -1,1 +1,1 @@
-export type AiRoutes = Record<never, never>;
+export type AiRoutes = { AiSettings: undefined };

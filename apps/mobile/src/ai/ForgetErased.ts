@@ -1,0 +1,10 @@
+import { useChatEvent } from '../chat/hooks';
+import { useServices } from '../core/services';
+import { forgetConversation } from './queries';
+
+/** Drafts and summaries go when their conversation does. */
+export function ForgetErased(): null {
+  const { queryClient } = useServices();
+  useChatEvent('erased', ({ conversationId }) => forgetConversation(queryClient, conversationId));
+  return null;
+}

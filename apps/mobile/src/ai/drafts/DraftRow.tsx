@@ -1,0 +1,71 @@
+import type { Draft } from '@hereabouts/contracts';
+import {
+  radius,
+  Skeleton,
+  spacing,
+  Text,
+  Touchable,
+  touchTarget,
+  useTheme,
+} from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+const SKELETON_WIDTHS = ['55%', '42%', '64%'] as const;
+
+interface DraftRowProps {
+  draft: Draft;
+  stale: boolean;
+  onPress: () => void;
+}
+
+function useRowStyle(): StyleProp<ViewStyle> {
+  const { colors } = useTheme();
+  return [styles.row, { backgroundColor: colors.background, borderColor: colors.line }];
+}
+
+export function DraftRow({ draft, stale, onPress }: DraftRowProps): ReactElement {
+  const { t } = useTranslation('ai');
+  return (
+    <Touchable
+      testID="draft"
+      accessibilityHint={t('drafts.pickHint')}
+      onPress={onPress}
+      style={useRowStyle()}
+    >
+      <Text userText variant="label" tone={stale ? 'muted' : 'text'} style={styles.words}>
+        {draft.text}
+      </Text>
+      <Text variant="tag" tone="muted">
+        {t(`drafts.intents.${draft.intent}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** As tall as three short drafts, so that nothing jumps when they arrive. */
+export function DraftSkeletons(): ReactElement[] {
+  const rowStyle = useRowStyle();
+  return SKELETON_WIDTHS.map(width => (
+    <View key={width} style={rowStyle}>
+      <Skeleton width={width} />
+      <Skeleton width={44} height={10} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    minHeight: touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.button,
+  },
+  words: { flex: 1 },
+});

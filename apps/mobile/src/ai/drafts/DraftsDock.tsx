@@ -1,0 +1,29 @@
+import { Banner, Button } from '@hereabouts/design';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SlotProps } from '../../chat/extension';
+import { DraftsPanel } from './DraftsPanel';
+import { useDraftsControls } from './DraftsProvider';
+
+/** Above the composer: the drafts, or the way back to my own text once a draft has replaced it. */
+export function DraftsDock({ conversation, composer }: SlotProps): ReactElement | null {
+  const { t } = useTranslation('ai');
+  const { asked, swap } = useDraftsControls();
+  const untouched = useSyncExternalStore(
+    composer.subscribe,
+    () => composer.getText() === swap?.draft
+  );
+
+  if (asked) return <DraftsPanel conversation={conversation} asked={asked} />;
+  if (!untouched || !swap?.replaced.trim()) return null;
+  const undo = (): void => composer.setText(swap.replaced);
+  return (
+    <Banner
+      role="status"
+      tone="muted"
+      icon="creation"
+      title={t('drafts.replaced')}
+      trailing={<Button size="small" variant="ghost" label={t('drafts.undo')} onPress={undo} />}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { cleanText, limits, textLength, type DraftRequest } from '@hereabouts/contracts';
+import {
+  createContext,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Keyboard } from 'react-native';
+import type { SlotProps } from '../../chat/extension';
+import type { DraftsAsked } from '../queries';
+
+type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
+
+/** A draft that went into the composer, and my own text that it took the place of. */
+export interface Swap {
+  draft: string;
+  replaced: string;
+}
+
+interface DraftsControls {
+  /** What the panel shows, while it is open. */
+  asked: DraftsAsked | null;
+  swap: Swap | null;
+  open: (targetSeq?: number) => void;
+  /** Asks again, for the conversation and my text as they are now. */
+  ask: (adjustment: Adjustment) => void;
+  close: () => void;
+  pick: (draft: string) => void;
+}
+
+const DraftsContext = createContext<DraftsControls | null>(null);
+
+export function useDraftsControls(): DraftsControls {
+  const controls = useContext(DraftsContext);
+  if (!controls) throw new Error('useDraftsControls needs an open conversation');
+  return controls;
+}
+
+/** Whether two requests differ in nothing but their steering and variation. */
+function sameSubject(a: DraftsAsked, b: DraftsAsked): boolean {
+  const sameMoment = a.lastSeq === b.lastSeq && a.epoch === b.epoch;
+  return sameMoment && a.body.targetSeq === b.body.targetSeq && a.body.text === b.body.text;
+}
+
+export function DraftsProvider({
+  conversation,
+  composer,
+  children,
+}: PropsWithChildren<SlotProps>): ReactElement {
+  const [asked, setAsked] = useState<DraftsAsked | null>(null);
+  const [isOpen, setOpen] = useState(false);
+  const [swap, setSwap] = useState<Swap | null>(null);
+  const { id: conversationId, epoch, lastMessage } = conversation;
+  const lastSeq = lastMessage?.seq ?? 0;
+
+  const answeredMyself = asked !== null && lastSeq > asked.lastSeq && lastMessage?.mine;
+  if (isOpen && answeredMyself) setOpen(false);
+
+  /** A draft that I haven't touched is not my text. */
+  function myText(): string {
+    const text = composer.getText();
+    return text === swap?.draft ? swap.replaced : text;
+  }
+
+  function request({ targetSeq, steer, variation }: Adjustment): DraftsAsked {
+    const typed = cleanText(myText());
+    const text = typed && textLength(typed) <= limits.ai.draftLength ? typed : undefined;
+    return { body: { conversationId, targetSeq, text, steer, variation }, lastSeq, epoch };
+  }
+
+  const controls: DraftsControls = {
+    asked: isOpen ? asked : null,
+    swap,
+    open(targetSeq) {
+      const next = request({ targetSeq });
+      if (!asked || !sameSubject(asked, next)) setAsked(next);
+      setOpen(true);
+      Keyboard.dismiss();
+    },
+    ask: adjustment => setAsked(request(adjustment)),
+    close: () => setOpen(false),
+    pick(draft) {
+      setSwap({ draft, replaced: myText() });
+      setOpen(false);
+      composer.setText(draft);
+      composer.focus();
+    },
+  };
+  return <DraftsContext value={controls}>{children}</DraftsContext>;
+}

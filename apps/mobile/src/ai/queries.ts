@@ -1,0 +1,106 @@
+import {
+  aiEndpoints,
+  HOUR_MS,
+  limits,
+  type CatchUp,
+  type CatchUpCard,
+  type DraftRequest,
+  type Drafts,
+  type EndpointResponse,
+  type PollOptionsRequest,
+} from '@hereabouts/contracts';
+import {
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '../core/services';
+
+const DRAFTS_KEY = ['ai', 'drafts'];
+const CATCH_UP_KEY = ['ai', 'catchUp'];
+const timeoutMs = limits.ai.waitMs;
+
+/** Each fetch spends one of my requests, so only a tap starts one, and its answer is kept. */
+const ON_TAP_ONLY = {
+  staleTime: Infinity,
+  gcTime: HOUR_MS,
+  retry: false,
+  networkMode: 'always',
+  refetchOnReconnect: false,
+  refetchOnWindowFocus: false,
+} as const;
+
+/** A request for drafts, and the state of the conversation when it was made. */
+export interface DraftsAsked {
+  body: DraftRequest;
+  lastSeq: number;
+  epoch: number;
+}
+
+/** Unmounting cancels a request that is under way. */
+export function useDraftsQuery(asked: DraftsAsked): UseQueryResult<Drafts> {
+  const { api } = useServices();
+  const { body } = asked;
+  return useQuery({
+    ...ON_TAP_ONLY,
+    queryKey: [...DRAFTS_KEY, body.conversationId, asked],
+    queryFn: ({ signal }) => api.call(aiEndpoints.drafts, { body }, { signal, timeoutMs }),
+  });
+}
+
+/** `backlog` names what was unread, so that the same backlog is summarised once. */
+export function useCatchUpQuery(backlog: string[], open: boolean): UseQueryResult<CatchUp> {
+  const { api } = useServices();
+  return useQuery({
+    ...ON_TAP_ONLY,
+    enabled: open,
+    // Leaving the key on closing cancels a request that is under way.
+    queryKey: [...CATCH_UP_KEY, open && backlog],
+    queryFn: ({ signal }) => api.call(aiEndpoints.catchUp, { body: {} }, { signal, timeoutMs }),
+  });
+}
+
+function replaceCard(client: QueryClient, conversationId: string, cards: CatchUpCard[]): void {
+  client.setQueriesData<CatchUp>(
+    { queryKey: CATCH_UP_KEY },
+    held =>
+      held && {
+        ...held,
+        items: held.items.flatMap(card => (card.conversationId === conversationId ? cards : card)),
+      }
+  );
+}
+
+export function useRetrySummary(conversationId: string): UseMutationResult<CatchUp, Error, void> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: () => api.call(aiEndpoints.catchUp, { body: { conversationId } }, { timeoutMs }),
+    onSuccess: ({ items }) => replaceCard(queryClient, conversationId, items),
+    meta: { inlineError: true },
+  });
+}
+
+export function usePollOptions(): UseMutationResult<string[], Error, PollOptionsRequest> {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async (body: PollOptionsRequest) =>
+      (await api.call(aiEndpoints.pollOptions, { body }, { timeoutMs })).options,
+    meta: { inlineError: true },
+  });
+}
+
+export function useQuota(): UseQueryResult<EndpointResponse<typeof aiEndpoints.quota>> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['ai', 'quota'],
+    queryFn: () => api.call(aiEndpoints.quota),
+    staleTime: 0,
+  });
+}
+
+export function forgetConversation(client: QueryClient, conversationId: string): void {
+  client.removeQueries({ queryKey: [...DRAFTS_KEY, conversationId] });
+  replaceCard(client, conversationId, []);
+}

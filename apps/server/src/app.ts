@@ -1,4 +1,6 @@
 import type { CodeSettings } from './auth/codes';
+import { aiEntities } from './ai/entities';
+import { installAi } from './ai/installAi';
 import type { AiProvider } from './ai/provider';
 import { authEntities } from './auth/entities';
 import { installAuth } from './auth/installAuth';
@@ -51,6 +53,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...blockEntities,
     ...conversationEntities,
     ...pulseEntities,
+    ...aiEntities,
     ...moderationEntities,
   ]);
 }
@@ -73,6 +76,7 @@ export function createApp(dependencies: AppDependencies): App {
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
+  installAi(platform, conversations, accountHooks, dependencies.ai);
   installModeration(platform, conversations, suspensions);
 
   const server = serve(platform, admission);

@@ -11,16 +11,13 @@ import {
   Text,
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { personName } from '../../people/person';
 import { AiNotice } from '../AiNotice';
 import { useDraftsQuery, type DraftsAsked } from '../queries';
 import { DraftRow, DraftSkeletons } from './DraftRow';
 import { useDraftsControls } from './DraftsProvider';
-
-/** Long drafts and large text scroll, and leave the conversation in view. */
-const MAX_SHARE_OF_SCREEN = 0.35;
 
 interface DraftsPanelProps {
   conversation: Conversation;
@@ -48,7 +45,6 @@ function headingOf({ mode, target }: Drafts, typed = ''): string {
 export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactElement {
   const { ask, close, pick } = useDraftsControls();
   const { data, error, isFetching, refetch } = useDraftsQuery(asked);
-  const { height } = useWindowDimensions();
   const { body } = asked;
   const failed = error !== null && !isFetching;
   const stale = data !== undefined && (conversation.lastMessage?.seq ?? 0) > asked.lastSeq;
@@ -86,12 +82,7 @@ export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactEle
           onPress={close}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        style={{ maxHeight: height * MAX_SHARE_OF_SCREEN }}
-        contentContainerStyle={[styles.body, failed && styles.last]}
-      >
+      <View style={[styles.body, failed && styles.last]}>
         {stale && (
           <Banner
             role="status"
@@ -119,7 +110,7 @@ export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactEle
             onRetry={() => void refetch()}
           />
         )}
-      </ScrollView>
+      </View>
       {!failed && (
         <ChipGroup label={t('ai:drafts.steering')} style={styles.chips}>
           {steers.map(steer => (

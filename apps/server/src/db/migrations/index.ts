@@ -1,11 +1,13 @@
 import { AccountsMigration } from './01-accounts';
 import { ConversationsMigration } from './02-conversations';
 import { PulsesMigration } from './03-pulses';
+import { AiMigration } from './04-ai';
 import { ModerationMigration } from './08-moderation';
 
 export const migrations = [
   AccountsMigration,
   ConversationsMigration,
   PulsesMigration,
+  AiMigration,
   ModerationMigration,
 ];

@@ -25,7 +25,7 @@ interface CueLists {
 
 const LISTS: Record<string, CueLists> = {
   en: {
-    common: 'the, you, i, is, are, or, and, to, we, it, for, thanks',
+    common: 'the, you, i, is, are, or, and, to, we, it, for, at, of, with, my, thanks',
     or: 'or',
     noOption: 'not, no, what, so, something, anything, two, whatever',
     leadIn: `want, wanna, prefer, rather, like, fancy, get, grab, take, do, go, going, have, order,

@@ -1,3 +1,38 @@
+import { t } from '../i18n';
+import { PulseBanner } from '../pulses/conversation/PulseBanner';
+import { PulseClosingCard } from '../pulses/conversation/PulseClosingCard';
+import {
+  LeaveButton,
+  PulseEmptyHint,
+  PulseInfoButton,
+  PulseRowPicture,
+  PulseSubtitle,
+} from '../pulses/conversation/slots';
+import { PulseUpkeep } from '../pulses/PulseUpkeep';
+import { PulseAroundMeScreen } from '../screens/PulseAroundMeScreen';
+import { PulseComposerScreen } from '../screens/PulseComposerScreen';
+import { PulseInfoScreen } from '../screens/PulseInfoScreen';
 import type { AppFeature } from './AppFeature';
 
-export const pulsesFeature: AppFeature = {};
+export const pulsesFeature: AppFeature = {
+  tabs: { Nearby: PulseAroundMeScreen },
+  screens: {
+    PulseComposer: { component: PulseComposerScreen, options: { animation: 'slide_from_bottom' } },
+    PulseInfo: { component: PulseInfoScreen },
+  },
+  Overlay: PulseUpkeep,
+  chat: {
+    HeaderActions: LeaveButton,
+    kinds: {
+      pulse: {
+        Subtitle: PulseSubtitle,
+        InfoButton: PulseInfoButton,
+        Banner: PulseBanner,
+        EmptyHint: PulseEmptyHint,
+        ClosingCard: PulseClosingCard,
+        RowPicture: PulseRowPicture,
+        rowTag: () => t('pulses:tag'),
+      },
+    },
+  },
+};

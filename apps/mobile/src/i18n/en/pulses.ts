@@ -48,7 +48,7 @@ export const pulses = {
     unreachable: "Couldn't refresh",
     lastList: 'This is the last list you saw.',
     joined: 'Joined',
-    more: 'Loading more pulses',
+    more: 'Show more',
     emptyTitle: 'Nothing happening nearby. Start a pulse',
     emptyBody: 'People around you will see it and can join in. It fades when the moment passes.',
     noMatchTitle: 'No pulse nearby matches “{{query}}”',
@@ -172,8 +172,8 @@ export const pulses = {
     confirm: 'End pulse',
   },
   warning: {
-    mayFade: 'May fade in {{time}} unless someone writes.',
-    limit: 'Ends in {{time}}, at its 24-hour limit.',
+    mayFade: 'May fade at {{time}}, unless someone writes.',
+    limit: 'Ends at {{time}}, the 24-hour limit.',
   },
   errors: {
     pulse_limit: 'You already have 3 active pulses.',

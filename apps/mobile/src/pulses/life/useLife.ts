@@ -3,6 +3,7 @@ import {
   limits,
   MINUTE_MS,
   SECOND_MS,
+  type Conversation,
   type LifeStage,
   type Lifetime,
 } from '@hereabouts/contracts';
@@ -60,4 +61,9 @@ export function useLife({ state, fadesAt }: Pick<Lifetime, 'state' | 'fadesAt'>)
 
 export function isCountingDown({ stage }: Life): boolean {
   return stage !== 'unsure' && stage !== 'faded';
+}
+
+export function lifetimeOf({ lifetime }: Conversation): Lifetime {
+  if (!lifetime) throw new Error('Only pulses and meet chats have a lifetime');
+  return lifetime;
 }

@@ -1,0 +1,16 @@
+import type { PulseDraft } from '@hereabouts/contracts';
+import { Reach, Text } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { formatDistance } from '../distance';
+
+const CORE_SIZES: Record<PulseDraft['radiusM'], number> = { 100: 58, 500: 68, 1000: 86, 5000: 112 };
+
+export function RadiusPicture({ radiusM }: Pick<PulseDraft, 'radiusM'>): ReactElement {
+  return (
+    <Reach size={150} core={CORE_SIZES[radiusM]}>
+      <Text aria-hidden variant="rowTitle" tone="accent" maxFontSizeMultiplier={1}>
+        {formatDistance(radiusM)}
+      </Text>
+    </Reach>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SlotProps } from '../../chat/extension';
+import { formatTime } from '../../core/time';
+import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
+import { describeLife, formatTimeLeft } from '../life/lifeWords';
+import { lifetimeOf, type Life } from '../life/useLife';
+import { TimelineSheet } from '../timeline/TimelineSheet';
+import { TimeGained } from './TimeGained';
+
+export function PulseBanner(slot: SlotProps): ReactElement {
+  const { t } = useTranslation('pulses');
+  const [timelineShown, setTimelineShown] = useState(false);
+  const lifetime = lifetimeOf(slot.conversation);
+
+  function describe(life: Life): BannerWords {
+    if (lifetime.cause === 'limit') {
+      const title = t('banner.limit', { time: formatTime(lifetime.fadesAt) });
+      return { title, subtitle: describeLife(life) };
+    }
+    if (life.stage === 'goingQuiet' || life.stage === 'lastMinutes') {
+      const title = t(`banner.${life.stage}`, { time: formatTimeLeft(life) });
+      return { title, subtitle: t('banner.unless') };
+    }
+    return { title: describeLife(life), subtitle: t('banner.keepsGoing') };
+  }
+
+  return (
+    <View style={styles.frame}>
+      <LifetimeBanner
+        lifetime={lifetime}
+        describe={describe}
+        endedTitle={t('banner.ended')}
+        onPress={() => setTimelineShown(true)}
+      />
+      <TimeGained conversationId={slot.conversation.id} />
+      <TimelineSheet {...slot} visible={timelineShown} onClose={() => setTimelineShown(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+});

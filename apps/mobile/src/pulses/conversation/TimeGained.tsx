@@ -1,0 +1,70 @@
+import { SECOND_MS } from '@hereabouts/contracts';
+import { radius, spacing, Text, timing, useTheme } from '@hereabouts/design';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useChatEvent } from '../../chat/hooks';
+import { useServices } from '../../core/services';
+import { formatDuration } from '../../core/time';
+
+const SHOWN_MS = 3 * SECOND_MS;
+const RISE = 16;
+
+interface TimeGainedProps {
+  conversationId: string;
+}
+
+/** Rises onto the banner with the time that my message really added. */
+export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | null {
+  const { t } = useTranslation('pulses');
+  const { colors } = useTheme();
+  const { clock } = useServices();
+  const [gain, setGain] = useState<{ gainedMs: number } | null>(null);
+  const presence = useSharedValue(0);
+  const rising = useAnimatedStyle(() => ({
+    opacity: presence.get(),
+    transform: [{ translateY: (1 - presence.get()) * RISE }],
+  }));
+
+  useChatEvent('sent', sent => {
+    if (sent.conversationId === conversationId && sent.gainedMs >= SECOND_MS) setGain(sent);
+  });
+
+  useEffect(() => {
+    if (!gain) return;
+    presence.set(withTiming(1, timing('slow')));
+    const timers = [
+      clock.after(SHOWN_MS, () => presence.set(withTiming(0, timing('base')))),
+      clock.after(SHOWN_MS + SECOND_MS, () => setGain(null)),
+    ];
+    return () => timers.forEach(cancel => cancel());
+  }, [gain, clock, presence]);
+
+  if (!gain) return null;
+  const time = formatDuration(gain.gainedMs);
+  return (
+    <Animated.View
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={t('banner.gainedSpoken', { time })}
+      style={[styles.pill, { backgroundColor: colors.success }, rising]}
+    >
+      <Text variant="meta" weight="bold" tone="onAccent">
+        {t('banner.gained', { time })}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    end: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
+  },
+});

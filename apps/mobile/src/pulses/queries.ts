@@ -1,0 +1,54 @@
+import {
+  pulseEndpoints,
+  SECOND_MS,
+  type Conversation,
+  type Pulse,
+  type PulseActivity,
+} from '@hereabouts/contracts';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { isClosed } from '../chat/conversationFacts';
+import { useServices } from '../core/services';
+
+const ACTIVITY_REFRESH_MS = 5 * SECOND_MS;
+
+export const pulseKeys = {
+  nearby: ['pulses', 'nearby'],
+  /** The list itself is the search for nothing. */
+  search: (words: string) => ['pulses', 'nearby', words],
+  mine: ['pulses', 'mine'],
+  one: (id: string) => ['pulses', id],
+};
+
+export function usePulse(id: string): UseQueryResult<Pulse> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: pulseKeys.one(id),
+    queryFn: ({ signal }) => api.call(pulseEndpoints.get, { params: { id } }, { signal }),
+    // It is read for what never changes; the conversation has the rest, live.
+    staleTime: Infinity,
+  });
+}
+
+export function usePulseActivity(conversation: Conversation): UseQueryResult<PulseActivity> {
+  const { api } = useServices();
+  const { id } = conversation;
+  const closed = isClosed(conversation);
+  return useQuery({
+    queryKey: [...pulseKeys.one(id), 'activity', { closed }],
+    queryFn: ({ signal }) => api.call(pulseEndpoints.activity, { params: { id } }, { signal }),
+    placeholderData: keepPreviousData,
+    staleTime: closed ? Infinity : 0,
+    refetchInterval: !closed && ACTIVITY_REFRESH_MS,
+  });
+}
+
+export function useMyPulses(): UseQueryResult<Pulse[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: pulseKeys.mine,
+    queryFn: async ({ signal }) => (await api.call(pulseEndpoints.mine, {}, { signal })).items,
+    // An old answer could wrongly say that the limit is reached.
+    gcTime: 0,
+    meta: { live: true },
+  });
+}

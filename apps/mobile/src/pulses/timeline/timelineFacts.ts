@@ -1,0 +1,104 @@
+import {
+  afterActivity,
+  fadesAt,
+  HOUR_MS,
+  limits,
+  type LifeFacts,
+  type Lifetime,
+} from '@hereabouts/contracts';
+import type { IconName } from '@hereabouts/design';
+import { formatDayAndTime, formatDuration, formatTime, isSameDay } from '../../core/time';
+import { t } from '../../i18n';
+import type { Life } from '../life/useLife';
+
+/** A pulse's times in epoch milliseconds, with the deadline that binds. */
+export interface Timeline extends LifeFacts {
+  cause: Lifetime['cause'];
+}
+
+export interface Milestone {
+  icon: IconName;
+  label: string;
+  value: string;
+  /** Whether this is the deadline that fades the pulse, or did. */
+  binds: boolean;
+}
+
+export function timelineOf(createdAt: string, lifetime: Lifetime): Timeline {
+  return {
+    cause: lifetime.cause,
+    createdAt: Date.parse(createdAt),
+    expiresAt: Date.parse(lifetime.expiresAt),
+    lastActivityAt: Date.parse(lifetime.lastActivityAt),
+    endedAt: lifetime.cause === 'ended' ? Date.parse(lifetime.fadesAt) : null,
+    fadesWhenQuiet: true,
+  };
+}
+
+/** No time in a pulse's life is further ahead than tomorrow. */
+function formatMoment(moment: number, now: number): string {
+  return moment > now && !isSameDay(moment, now)
+    ? t('pulses:timeline.tomorrow', { time: formatTime(moment) })
+    : formatDayAndTime(moment, now);
+}
+
+/** Where the pulse stands, and what one more message would do. */
+export function summarize(timeline: Timeline, stage: Life['stage'], now: number): string {
+  const { cause, createdAt, lastActivityAt } = timeline;
+  if (stage === 'faded') return t(`pulses:reason.${cause}`);
+  if (cause === 'limit') return t('pulses:timeline.atLimit');
+  if (stage === 'unsure')
+    return t('pulses:timeline.unsure', { time: formatTime(fadesAt(timeline)) });
+
+  const lately = stage === 'lively' ? 'lastMessage' : 'quietSince';
+  const activity = t(`pulses:timeline.${lastActivityAt === createdAt ? 'silent' : lately}`, {
+    time: formatTime(lastActivityAt),
+  });
+  const withOneMore = formatTime(fadesAt(afterActivity(timeline, now)));
+  return `${activity} ${t('pulses:timeline.oneMore', { time: withOneMore })}`;
+}
+
+export function milestonesOf(
+  { cause, createdAt, expiresAt, lastActivityAt, endedAt }: Timeline,
+  { lifetimeH, messageCount }: { lifetimeH: number; messageCount: number },
+  now: number
+): Milestone[] {
+  const chosenUntil = createdAt + lifetimeH * HOUR_MS;
+  const earnedMs = expiresAt - chosenUntil;
+  // The deadline is live and the count is not, so the count may lag behind what was earned.
+  const count = Math.max(messageCount, Math.ceil(earnedMs / limits.fading.extensionMs));
+  const until = (moment: number): string =>
+    t('pulses:timeline.until', { time: formatMoment(moment, now) });
+
+  const milestones: Milestone[] = [
+    {
+      icon: 'timer-sand',
+      label: t('pulses:timeline.chosen', { time: formatDuration(lifetimeH * HOUR_MS) }),
+      value: until(chosenUntil),
+      binds: cause === 'expiry' && earnedMs === 0,
+    },
+    {
+      icon: 'plus-circle-outline',
+      label: t('pulses:timeline.earned', { count, time: formatDuration(earnedMs) }),
+      value: earnedMs > 0 ? until(expiresAt) : t('pulses:timeline.noneYet'),
+      binds: cause === 'expiry' && earnedMs > 0,
+    },
+    {
+      icon: 'weather-night',
+      label: t('pulses:timeline.quiet'),
+      value: formatMoment(lastActivityAt + limits.fading.quietMs, now),
+      binds: cause === 'quiet',
+    },
+    {
+      icon: 'flag-checkered',
+      label: t('pulses:timeline.limit'),
+      value: formatMoment(createdAt + limits.fading.maxAgeMs, now),
+      binds: cause === 'limit',
+    },
+  ];
+  if (endedAt !== null) {
+    const [label, value] = [t('pulses:banner.ended'), formatMoment(endedAt, now)];
+    milestones.push({ icon: 'stop-circle-outline', label, value, binds: true });
+  }
+  return milestones;
+}

@@ -1,0 +1,71 @@
+import { limits, pulseEndpoints } from '@hereabouts/contracts';
+import { Button, Screen } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../api/ApiError';
+import { DiscardGuard } from '../core/DiscardGuard';
+import { ScreenHeader } from '../core/ScreenHeader';
+import { LocationErrorBanner } from '../location/LocationBanners';
+import type { ScreenProps } from '../navigation/routes';
+import { Appearance } from '../pulses/Appearance';
+import { DraftFields } from '../pulses/composer/DraftFields';
+import { OwnPulses } from '../pulses/composer/OwnPulses';
+import { RadiusPicture } from '../pulses/composer/RadiusPicture';
+import { usePulseForm, type IdentifiedDraft } from '../pulses/composer/usePulseForm';
+import { useMyPulses } from '../pulses/queries';
+import { useEnterPulse } from '../pulses/useEnterPulse';
+
+export function PulseComposerScreen({
+  route,
+  navigation,
+}: ScreenProps<'PulseComposer'>): ReactElement {
+  const { t } = useTranslation('pulses');
+  const form = usePulseForm(route.params?.draft);
+  const mine = useMyPulses().data;
+  const atLimit = mine !== undefined && mine.length >= limits.pulse.activePerOwner;
+  const start = useEnterPulse((api, position, draft: IdentifiedDraft) =>
+    api.call(pulseEndpoints.create, { body: { ...draft, ...position } })
+  );
+  // My pulses above the form explain that refusal, and stop doing so once I have ended one.
+  const explained = mine !== undefined && hasErrorCode(start.error, 'pulse_limit');
+
+  function submit(): void {
+    const draft = form.validate();
+    if (!draft) return;
+    start.mutate(draft, {
+      onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
+    });
+  }
+
+  return (
+    <Screen
+      scroll
+      header={<ScreenHeader dismiss="close" title={t('composer.heading')} />}
+      footer={
+        <>
+          <LocationErrorBanner error={explained ? null : start.error} />
+          <Button
+            label={t('start')}
+            loading={start.isPending}
+            disabled={atLimit}
+            onPress={submit}
+          />
+        </>
+      }
+      style={styles.body}
+    >
+      {atLimit ? <OwnPulses pulses={mine} /> : <RadiusPicture radiusM={form.draft.radiusM} />}
+      <DraftFields form={form} />
+      <View style={styles.last}>
+        <Appearance note={t('composer.publicPlace')} />
+        <DiscardGuard unsaved={form.unsaved} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingBottom: 0 },
+  last: { marginTop: 'auto' },
+});

@@ -1,18 +1,6 @@
 import type { Pulse } from '@hereabouts/contracts';
+import { foldedWords } from '../../people/nameWords';
 import { presentPulse, type PulseFacts, type PulsePatch } from '../pulseFacts';
-
-/** Text as a search compares it: without case, accents, invisible marks or curly apostrophes. */
-function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[‘’]/g, "'")
-    .toUpperCase();
-}
-
-export function searchWords(query: string): string[] {
-  return fold(query).split(' ').filter(Boolean);
-}
 
 /** A cached pulse. What is costly to derive is derived when first needed, and kept. */
 export class Listing {
@@ -32,7 +20,8 @@ export class Listing {
   }
 
   matches(words: string[]): boolean {
-    return words.every(word => (this.foldedTitle ??= fold(this.facts.title)).includes(word));
+    const title = (this.foldedTitle ??= foldedWords(this.facts.title).join(' '));
+    return words.every(word => title.includes(word));
   }
 
   /** For a pulse that is alive at `now`: until it fades, its answer does not depend on the time. */

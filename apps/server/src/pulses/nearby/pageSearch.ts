@@ -7,8 +7,9 @@ import {
   type NearbyQuery,
   type Page,
 } from '@hereabouts/contracts';
+import { foldedWords } from '../../people/nameWords';
 import { pointOf, type Search } from './cell';
-import { searchWords, type Listing } from './listing';
+import type { Listing } from './listing';
 
 const { nearbyPage, distanceStepM } = limits.pulse;
 
@@ -48,7 +49,7 @@ export class PageSearch implements Search {
     private readonly now: number
   ) {
     this.origin = pointOf(query);
-    this.words = query.q ? searchWords(query.q) : null;
+    this.words = query.q ? foldedWords(query.q) : null;
     this.after = query.cursor ? parseCursor(query.cursor) : null;
   }
 

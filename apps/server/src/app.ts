@@ -29,6 +29,7 @@ import type { Platform } from './platform/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
 import { pulseEntities } from './pulses/entities';
 import { installPulses } from './pulses/installPulses';
+import { pulseContext } from './pulses/pulseContext';
 import { Sockets } from './realtime/sockets';
 
 /** All that touches the outside world is handed in. */
@@ -76,7 +77,8 @@ export function createApp(dependencies: AppDependencies): App {
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
-  installAi(platform, conversations, accountHooks, dependencies.ai);
+  const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
+  ai.addContext(pulseContext(db));
   installModeration(platform, conversations, suspensions);
 
   const server = serve(platform, admission);

@@ -69,7 +69,7 @@ describe('drafts', () => {
     const id = await pulseWith(me, [], { description: 'How long is it right now?' });
 
     expect(await draftsFor(me, id)).toMatchObject({ mode: 'opener', target: null });
-    expect(ai.sent()).toMatch(/Taco truck queue.*60 minutes/);
+    expect(ai.sent()).toMatch(/Taco truck queue.*How long is it right now.*60 minutes/);
     server.clock.advance(HOUR_MS + 1);
     await expectRefusal(draftsFor(me, id), 'faded');
   });

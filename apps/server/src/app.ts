@@ -79,7 +79,7 @@ export function createApp(dependencies: AppDependencies): App {
   installPulses(platform, accountHooks, conversations);
   const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
   ai.addContext(pulseContext(db));
-  installModeration(platform, conversations, suspensions);
+  installModeration(platform, accounts, conversations, suspensions);
 
   const server = serve(platform, admission);
   return {

@@ -1,6 +1,5 @@
 import type { Tx } from '../db/database';
-import type { Accounts } from '../people/accounts';
-import { User } from '../people/entities';
+import { lockAccount, type Accounts } from '../people/accounts';
 import type { Clock } from '../platform/clock';
 import { found, Refusal } from '../platform/refusal';
 import { Suspension } from './entities';
@@ -21,11 +20,8 @@ export class Suspensions {
   }
 
   async suspend(tx: Tx, userId: string): Promise<void> {
-    const user = await tx.manager.findOne(User, {
-      where: { id: userId },
-      lock: { mode: 'pessimistic_write' },
-    });
-    const phoneKey = keyedHash(this.secret, found(user?.phone));
+    const { phone } = await lockAccount(tx, userId);
+    const phoneKey = keyedHash(this.secret, found(phone));
     await tx.manager.save(Suspension, { phoneKey, userId, createdAt: new Date(this.clock.now()) });
     // Takes their card out of People, where it would otherwise stay up for hours.
     await this.accounts.changeIn(tx, userId, () => ({ locationSharing: false }));

@@ -129,7 +129,7 @@ async function readRequest(endpoint: Endpoint, context: Context<Env>): Promise<o
     ...context.get('caller'),
     params: params && parseInput(params, context.req.param()),
     query: query && parseInput(query, context.req.query()),
-    body: body && parseInput(body, parseJson(await context.req.text())),
+    body: body && parseInput(body, parseJson((await context.req.text()) || '{}')),
     // Made only when asked for: it costs more than most handlers do.
     get signal() {
       return context.req.raw.signal;

@@ -111,6 +111,9 @@ const commands = new Map(
     restore: command('Lift a suspension', ofAccount, (db, input) =>
       order(db, { kind: 'restore', ...input })
     ),
+    'delete-account': command('Delete an account, as its owner could', ofAccount, (db, input) =>
+      order(db, { kind: 'delete-account', ...input })
+    ),
     suspended: command('List suspended accounts', {}, listSuspended),
   })
 );

@@ -24,7 +24,7 @@ export class Report {
 export type Action =
   | { kind: 'remove-message'; conversationId: string; seq: number }
   | { kind: 'end-pulse'; pulseId: string }
-  | { kind: 'suspend' | 'restore'; userId: string };
+  | { kind: 'suspend' | 'restore' | 'delete-account'; userId: string };
 
 /** What the operator's command has asked the running server to do. */
 @Entity('moderation_orders')

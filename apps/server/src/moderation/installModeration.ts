@@ -1,6 +1,7 @@
 import type { Suspensions } from '../auth/suspensions';
 import type { Conversations } from '../conversations/conversations';
 import { MessageRow } from '../conversations/entities';
+import type { Accounts } from '../people/accounts';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import { evidenceCollectors } from './evidence';
@@ -9,6 +10,7 @@ import { installReports } from './reports';
 
 export function installModeration(
   platform: Platform,
+  accounts: Accounts,
   conversations: Conversations,
   suspensions: Suspensions
 ): void {
@@ -33,6 +35,8 @@ export function installModeration(
         return suspensions.suspend(tx, action.userId);
       case 'restore':
         return suspensions.restore(tx, action.userId);
+      case 'delete-account':
+        return accounts.remove(tx, action.userId);
     }
   });
 }

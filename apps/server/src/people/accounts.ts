@@ -2,7 +2,7 @@ import { meSchema, type Me } from '@hereabouts/contracts';
 import { IsNull } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
+import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';
 import { User } from './entities';
 import { avatarUrl } from './person';
@@ -14,15 +14,9 @@ function toMe(user: User): Me {
   return meSchema.parse({ ...user, avatarUrl: avatarUrl(user.avatarId), createdAt });
 }
 
-/** A request can overtake the deletion of its account on another device. */
-function stillThere(user: User | null): User {
-  if (!user) throw new Refusal('unauthorized');
-  return user;
-}
-
 export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
   const where = { id, deletedAt: IsNull() };
-  return stillThere(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
+  return found(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
 }
 
 /** The one way in which an account changes, so that its hooks and devices always hear of it. */
@@ -34,7 +28,7 @@ export class Accounts {
 
   async read(id: string): Promise<Me> {
     const { manager } = this.platform.db;
-    return toMe(stillThere(await manager.findOneBy(User, { id, deletedAt: IsNull() })));
+    return toMe(found(await manager.findOneBy(User, { id, deletedAt: IsNull() })));
   }
 
   change(userId: string, edit: Edit): Promise<Me> {
@@ -56,19 +50,16 @@ export class Accounts {
     return me;
   }
 
-  remove(userId: string): Promise<void> {
-    const { db, clock } = this.platform;
-    return db.transact(async tx => {
-      await lockAccount(tx, userId);
-      await tx.manager.update(User, userId, {
-        phone: null,
-        phoneHash: null,
-        displayName: null,
-        avatarId: null,
-        pulseAlias: '',
-        deletedAt: new Date(clock.now()),
-      });
-      await this.hooks.deleted.run({ tx, userId });
+  async remove(tx: Tx, userId: string): Promise<void> {
+    await lockAccount(tx, userId);
+    await tx.manager.update(User, userId, {
+      phone: null,
+      phoneHash: null,
+      displayName: null,
+      avatarId: null,
+      pulseAlias: '',
+      deletedAt: new Date(this.platform.clock.now()),
     });
+    await this.hooks.deleted.run({ tx, userId });
   }
 }

@@ -7,12 +7,12 @@ import { installContacts } from './contacts';
 import { installDirectory } from './directory';
 
 export function installPeople(platform: Platform, hooks: AccountHooks): Accounts {
-  const { http, quotas } = platform;
+  const { http, db, quotas } = platform;
   const accounts = new Accounts(platform, hooks);
 
   http.route(meEndpoints.get, ({ userId }) => accounts.read(userId));
   http.route(meEndpoints.update, ({ userId, body }) => accounts.change(userId, () => body));
-  http.route(meEndpoints.remove, ({ userId }) => accounts.remove(userId));
+  http.route(meEndpoints.remove, ({ userId }) => db.transact(tx => accounts.remove(tx, userId)));
   http.route(meEndpoints.shuffleAlias, ({ userId }) =>
     accounts.change(userId, ({ pulseAlias }) => ({ pulseAlias: randomAlias(pulseAlias) }))
   );

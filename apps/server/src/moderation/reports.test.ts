@@ -1,0 +1,113 @@
+import {
+  DAY_MS,
+  groupEndpoints,
+  limits,
+  meEndpoints,
+  messageEndpoints,
+} from '@hereabouts/contracts';
+import { beforeEach, expect, test } from 'vitest';
+import { block, directChat, groupChat } from '../../../../test/server/conversations';
+import { moderate, report } from '../../../../test/server/moderation';
+import { setPhoto } from '../../../../test/server/photos';
+import { pulseWith } from '../../../../test/server/pulses';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
+import { Report } from './entities';
+
+const server = useServer();
+beforeEach(async () => void (await server.db.manager.deleteAll(Report)));
+
+async function onlyReport() {
+  const [id] = (await moderate(server, 'list')).split(' ');
+  return JSON.parse(await moderate(server, 'show', id));
+}
+
+test('the evidence outlasts the message, the pulse and the account, for 30 days', async () => {
+  const [troll, ada] = await server.members(2);
+  const id = await pulseWith(troll, [ada]);
+  await ada.socket.say(id, 'Lovely evening');
+  const { seq } = await troll.socket.say(id, 'Something vile');
+  await ada.socket.say(id, 'Afterwards');
+  await report(ada, { kind: 'message', conversationId: id, seq }, 'Please look');
+
+  await troll.call(messageEndpoints.remove, { params: { id, seq } });
+  await troll.call(meEndpoints.remove);
+  await server.advance(30 * DAY_MS - 1);
+  expect(await server.tablesHolding('Something vile')).toEqual(['reports']);
+  expect(await onlyReport()).toMatchObject({
+    accusedId: troll.id,
+    reporterId: ada.id,
+    note: 'Please look',
+    evidence: {
+      messages: [
+        { text: 'Lovely evening' },
+        { from: troll.user.pulseAlias, text: 'Something vile' },
+      ],
+    },
+  });
+
+  await server.advance(1);
+  expect(await server.tablesHolding('Something vile')).toEqual([]);
+});
+
+test('only what the reporter can see is reported or copied', async () => {
+  const [admin, blocked, third, newcomer] = await server.members(4);
+  const id = await groupChat(admin, [blocked, third]);
+  const earlier = await admin.socket.say(id, 'Before you came');
+  await admin.call(groupEndpoints.add, { params: { id }, body: { userIds: [newcomer.id] } });
+  await block(newcomer, { userId: blocked.id });
+  const hidden = await blocked.socket.say(id, 'Hidden from you');
+  const visible = await admin.socket.say(id, 'In plain view');
+
+  const reportOf = ({ seq }) => report(newcomer, { kind: 'message', conversationId: id, seq });
+  for (const unseen of [earlier, hidden, { seq: 999 }]) {
+    await expectRefusal(reportOf(unseen), 'not_found');
+  }
+  await reportOf(visible);
+  const { messages } = (await onlyReport()).evidence;
+  expect(messages.flatMap(({ text }) => text ?? [])).toEqual(['In plain view']);
+});
+
+test('a pulse can be reported without joining it, and its place is not copied', async () => {
+  const [creator, passerBy] = await server.members(2);
+  const words = { title: 'Cheap watches', description: 'Genuine' };
+  await report(passerBy, { kind: 'pulse', pulseId: await pulseWith(creator, [], words) });
+  const { accusedId, evidence } = await onlyReport();
+  expect([accusedId, evidence]).toEqual([creator.id, words]);
+});
+
+test("a person's report copies their name, photo and words to me, also after a block", async () => {
+  const [pest, ada] = await server.members(2, { displayName: 'Rude name' });
+  await setPhoto(pest);
+  const chat = await directChat(pest, ada);
+  await pest.socket.say(chat, 'Answer me');
+  await ada.socket.say(chat, 'No');
+  await block(ada, { userId: pest.id });
+  await report(ada, { kind: 'user', userId: pest.id });
+
+  await pest.call(meEndpoints.remove);
+  expect(await onlyReport()).toMatchObject({
+    hasPhoto: true,
+    evidence: { name: 'Rude name', messages: [{ text: 'Answer me' }] },
+  });
+});
+
+test("an alias's report leads to the account, without its name or photo", async () => {
+  const [masked, ada, outsider] = await server.members(3);
+  await setPhoto(masked);
+  const { sender } = await masked.socket.say(await pulseWith(ada, [masked]), 'Boo');
+  const target = { kind: 'persona', personaId: sender.id } as const;
+  await expectRefusal(report(outsider, target), 'not_found');
+  await report(ada, target);
+  expect(await onlyReport()).toMatchObject({
+    accusedId: masked.id,
+    hasPhoto: false,
+    evidence: { name: masked.user.pulseAlias, messages: [{ text: 'Boo' }] },
+  });
+});
+
+test('a member files only so many reports a day', async () => {
+  const [ada, ben] = await server.members(2);
+  const again = () => report(ada, { kind: 'user', userId: ben.id });
+  await Promise.all(Array.from({ length: limits.report.perDay }, again));
+  await expectRefusal(again(), 'report_limit');
+});

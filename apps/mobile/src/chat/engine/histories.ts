@@ -103,6 +103,7 @@ export function createHistories(
 
   const loadOlder = recordingFailure(async id => {
     const before = historyOf(id)?.fromSeq;
+    if (historyOf(id)?.syncedRev === null) return sync(id);
     if (!before) return;
     const page = await fetchPage(id, before);
     const history = historyOf(id);

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import fc from 'fast-check';
-import { describe, expect, it, vi } from 'vitest';
+import { assert, describe, expect, it, vi } from 'vitest';
 import { connectedPhone, pass, TestPhone } from '../../../../../test/chat/testPhone';
 
 describe('the outbox', () => {
@@ -67,8 +67,9 @@ describe('the outbox', () => {
     await phone.send(id, 'Once');
     await pass();
     server.loses = () => false;
-    const message = room.messages[0]!;
-    const ack = { clientId: message.clientId!, id: message.id, message };
+    const [message] = room.messages;
+    assert(message?.clientId);
+    const ack = { clientId: message.clientId, id: message.id, message };
     const arrivals = {
       ack: () => server.emit({ type: 'message.status', status: 'sent', ...ack }),
       event: () => server.emit({ type: 'message.new', message }),
@@ -123,7 +124,7 @@ describe('the outbox', () => {
     server.setReachable(true);
     await pass(MINUTE_MS);
     expect(room.texts).toEqual([]);
-    await phone.chat.outbox.retry(phone.state.outbox[0]!);
+    await Promise.all(phone.state.outbox.map(phone.chat.outbox.retry));
     await pass();
     expect(room.texts).toEqual(['Late']);
   });
@@ -163,17 +164,17 @@ describe('the outbox', () => {
   it('loses, doubles and reorders none of 1,000 sends on a terrible connection', async () => {
     const { server, phone, room } = await connectedPhone();
     const rooms = [room, server.add(), server.add()];
-    const expected: string[][] = rooms.map(() => []);
+    const written: { id: string; text: string }[] = [];
     const rolls = fc.sample(fc.noBias(fc.nat(99)), { seed: 2027, numRuns: 10_007 });
     let rolled = 0;
-    const roll = () => rolls[rolled++ % rolls.length]!;
+    const roll = () => rolls[rolled++ % rolls.length] ?? 0;
     const jitter = vi.spyOn(Math, 'random').mockImplementation(() => roll() / 100);
     server.loses = event => event.type.startsWith('message.') && roll() < 8;
 
     for (let sent = 0; sent < 1000; sent += 1) {
-      const target = roll() % rooms.length;
-      expected[target]!.push(`Message ${sent}`);
-      await phone.send(rooms[target]!.id, `Message ${sent}`);
+      const { id } = rooms[roll() % rooms.length] ?? room;
+      written.push({ id, text: `Message ${sent}` });
+      await phone.send(id, `Message ${sent}`);
       await pass(roll() < 70 ? roll() / 4 : roll() * 60);
       const mishap = roll();
       if (mishap < 4) await phone.restart();
@@ -184,6 +185,7 @@ describe('the outbox', () => {
     await pass(20 * MINUTE_MS);
     jitter.mockRestore();
 
+    const expected = rooms.map(({ id }) => written.flatMap(w => (w.id === id ? w.text : [])));
     expect(server.sends.length).toBeGreaterThan(1050);
     expect(rooms.map(({ texts }) => texts)).toEqual(expected);
     for (const { id } of rooms) {

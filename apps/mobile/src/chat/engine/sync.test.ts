@@ -85,12 +85,13 @@ describe('history', () => {
 
   it('applies a deletion that overtakes the older page it belongs to', async () => {
     const { server, phone, room, id } = await connectedPhone();
+    const oldest = room.say('Oldest');
     for (let n = 0; n < 120; n += 1) room.say(`Line ${n}`);
     await pass();
     phone.chat.histories.hold(id);
     server.answerDelayMs = SECOND_MS;
     void phone.chat.histories.loadOlder(id);
-    room.change(room.messages[0]!, { text: null, deleted: 'removed' });
+    room.change(oldest, { text: null, deleted: 'removed' });
     await pass(5 * SECOND_MS);
     expect(phone.bubbles(id)).toEqual(room.texts);
   });
@@ -146,17 +147,17 @@ describe('reading and typing', () => {
   it('reports what I read offline, and clears the badge on my other phone', async () => {
     const { server, phone, room, id } = await connectedPhone();
     const tablet = new TestPhone(server);
-    const [, second] = ['One', 'Two', 'Three'].map(text => room.say(text));
+    for (const text of ['One', 'Two', 'Three']) room.say(text);
     await pass();
     server.setReachable(false);
-    phone.chat.markRead(id, second!.seq);
+    phone.chat.markRead(id, 2);
     await pass(2 * SECOND_MS);
     await phone.restart();
     expect(phone.state.conversations[id]?.unreadCount).toBe(1);
 
     server.setReachable(true);
     await pass(MINUTE_MS);
-    expect(room.facts.lastReadSeq).toBe(second!.seq);
+    expect(room.facts.lastReadSeq).toBe(2);
     expect(tablet.state.conversations[id]?.unreadCount).toBe(1);
   });
 

@@ -1,5 +1,5 @@
-import { Button, Spinner, touchTarget } from '@hereabouts/design';
-import type { ReactElement } from 'react';
+import { Button, radius, spacing, Spinner, useTheme } from '@hereabouts/design';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../ChatContext';
@@ -9,28 +9,37 @@ interface EarlierMessagesProps {
   conversationId: string;
 }
 
-/** The top of the list. Its height never changes, since that would move every row. */
-export function EarlierMessages({ conversationId: id }: EarlierMessagesProps): ReactElement {
+/** Shown at the oldest loaded row. It floats, since room of its own would shift the rows. */
+export function EarlierMessages({ conversationId: id }: EarlierMessagesProps): ReactElement | null {
   const { t } = useTranslation('chat');
+  const { colors } = useTheme();
   const { histories } = useChat();
   const hasMore = useChatState(state => !!state.histories[id]?.fromSeq);
   const failed = useChatState(state => !!state.historyErrors[id]);
-  return (
-    <View style={styles.top}>
-      {hasMore && !failed && <Spinner label={t('earlier.loading')} tone="muted" />}
-      {hasMore && failed && (
-        <Button
-          variant="ghost"
-          size="small"
-          icon="refresh"
-          label={t('earlier.retry')}
-          onPress={() => void histories.loadOlder(id)}
-        />
-      )}
+
+  useEffect(() => {
+    if (hasMore && !failed) void histories.loadOlder(id);
+  }, [failed, hasMore, histories, id]);
+
+  if (!hasMore) return null;
+  return failed ? (
+    <Button
+      floating
+      variant="secondary"
+      size="small"
+      icon="refresh"
+      label={t('earlier.retry')}
+      onPress={() => void histories.loadOlder(id)}
+      style={styles.top}
+    />
+  ) : (
+    <View style={[styles.top, styles.disc, { backgroundColor: colors.surface }]}>
+      <Spinner label={t('earlier.loading')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { height: touchTarget, alignItems: 'center', justifyContent: 'center' },
+  top: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  disc: { padding: spacing.sm, borderRadius: radius.pill },
 });

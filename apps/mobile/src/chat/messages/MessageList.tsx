@@ -12,7 +12,7 @@ import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';
 import { DaySeparator, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
-import type { Row } from './rows';
+import { indexOfMessage, type Row } from './rows';
 
 /** Within this share of the list's height from its end, the reader is following along. */
 const NEAR_END = 0.25;
@@ -32,6 +32,8 @@ interface MessageListProps {
   ref: RefObject<FlashListRef<Row> | null>;
   conversationId: string;
   rows: Row[];
+  /** Without one, the list starts at the unread divider or else at its end. */
+  startSeq: number | undefined;
   highlightedSeq: number | undefined;
 }
 
@@ -39,10 +41,14 @@ export const MessageList = memo(function MessageList({
   ref,
   conversationId,
   rows,
+  startSeq,
   highlightedSeq,
 }: MessageListProps): ReactElement {
   const { histories } = useChat();
-  const [unreadIndex] = useState(() => rows.findIndex(row => row.kind === 'unread'));
+  const [startIndex] = useState(() =>
+    startSeq ? indexOfMessage(rows, startSeq) : rows.findIndex(row => row.kind === 'unread')
+  );
+  const [topKey, setTopKey] = useState<string>();
   const [scrolledAway, setScrolledAway] = useState(false);
   const [seenSeq, setSeenSeq] = useState(0);
 
@@ -62,6 +68,7 @@ export const MessageList = memo(function MessageList({
   }, []);
 
   const onSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+    setTopKey(viewableItems.find(({ index }) => index === 0)?.item.key);
     setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
   }, []);
 
@@ -74,16 +81,16 @@ export const MessageList = memo(function MessageList({
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
-        initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
+        initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
         maintainVisibleContentPosition={FOLLOW_THE_END}
         onStartReached={() => void histories.loadOlder(conversationId)}
         onStartReachedThreshold={1}
         onScroll={onScroll}
         onViewableItemsChanged={onSeen}
         keyboardDismissMode="interactive"
-        ListHeaderComponent={<EarlierMessages conversationId={conversationId} />}
         contentContainerStyle={styles.content}
       />
+      {topKey === rows[0]?.key && <EarlierMessages conversationId={conversationId} />}
       {scrolledAway && (
         <JumpToLatest rows={rows} seenSeq={seenSeq} onPress={() => ref.current?.scrollToEnd()} />
       )}

@@ -31,7 +31,7 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
   );
 
   const list = useRef<FlashListRef<Row>>(null);
-  const { highlightedSeq, goTo } = useQuoteJump(id, rows, list);
+  const { highlightedSeq, fetchedSeq, goTo } = useQuoteJump(id, rows, list);
   useEffect(() => composer.sent.subscribe(() => list.current?.scrollToEnd()), [composer]);
 
   // Held by key, so that the menu follows its message from queued to sent to deleted.
@@ -47,8 +47,9 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
     <RowContext value={setting}>
       <ThemeProvider drained={closed}>
         <MessageList
-          // The list picks its starting point once, so it starts again if the mark is found late.
-          key={unread?.seq}
+          // The list picks its starting point once, so it starts again for one that is found late.
+          key={fetchedSeq ?? unread?.seq}
+          startSeq={fetchedSeq}
           ref={list}
           conversationId={id}
           rows={rows}

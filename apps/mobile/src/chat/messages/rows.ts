@@ -99,6 +99,10 @@ export function rowKey({ clientId, id }: Message): string {
   return clientId ?? id;
 }
 
+export function indexOfMessage(rows: readonly Row[], seq: number): number {
+  return rows.findIndex(row => row.kind === 'message' && row.message.seq === seq);
+}
+
 export function buildRows(sources: RowSources): Row[] {
   const { history, unread, othersReadSeq } = sources;
   const items = itemsOf(sources);

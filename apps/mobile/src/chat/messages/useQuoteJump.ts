@@ -1,17 +1,19 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../core/services';
 import { showToast } from '../../core/toast';
 import { t } from '../../i18n';
 import { useChat } from '../ChatContext';
-import type { Row } from './rows';
+import { indexOfMessage, type Row } from './rows';
 
 const HIGHLIGHT_MS = 2 * SECOND_MS;
 
 interface QuoteJump {
   highlightedSeq: number | undefined;
-  /** Scrolls to a message, first loading the pages up to it. */
+  /** The last target that had to be fetched. The list starts afresh there instead of scrolling. */
+  fetchedSeq: number | undefined;
   goTo: (seq: number) => void;
 }
 
@@ -22,33 +24,39 @@ export function useQuoteJump(
 ): QuoteJump {
   const { clock } = useServices();
   const { histories } = useChat();
-  const [target, setTarget] = useState<{ seq: number }>();
-  const index = target
-    ? rows.findIndex(row => row.kind === 'message' && row.message.seq === target.seq)
-    : -1;
-  const found = index >= 0 ? target : undefined;
+  const animated = !useReducedMotion();
+  const [awaitedSeq, setAwaitedSeq] = useState<number>();
+  const [fetchedSeq, setFetchedSeq] = useState<number>();
+  const [highlightedSeq, setHighlightedSeq] = useState<number>();
 
-  const scroll = useEffectEvent(() => {
-    void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  });
+  if (awaitedSeq && indexOfMessage(rows, awaitedSeq) >= 0) {
+    setAwaitedSeq(undefined);
+    setFetchedSeq(awaitedSeq);
+    setHighlightedSeq(awaitedSeq);
+  }
 
   useEffect(() => {
-    if (!found) return undefined;
-    scroll();
-    return clock.after(HIGHLIGHT_MS, () => setTarget(undefined));
-  }, [clock, found]);
+    if (!highlightedSeq) return undefined;
+    return clock.after(HIGHLIGHT_MS, () => setHighlightedSeq(undefined));
+  }, [clock, highlightedSeq]);
 
   const goTo = useCallback(
     (seq: number) => {
-      setTarget({ seq });
+      const index = indexOfMessage(list.current?.props.data ?? [], seq);
+      if (index >= 0) {
+        setHighlightedSeq(seq);
+        void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+        return;
+      }
+      setAwaitedSeq(seq);
       void histories.reach(conversationId, seq - 1).then(fromSeq => {
         if (fromSeq < seq) return;
-        setTarget(undefined);
+        setAwaitedSeq(undefined);
         showToast(t('chat:message.quoteOutOfReach'), 'info');
       });
     },
-    [conversationId, histories]
+    [animated, conversationId, histories, list]
   );
 
-  return { highlightedSeq: found?.seq, goTo };
+  return { highlightedSeq, fetchedSeq, goTo };
 }

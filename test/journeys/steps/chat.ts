@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import { expect } from '../support';
+
+export const chatRow = (page: Page, title: string) => page.getByRole('button', { name: title });
+
+export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+export const sendButton = (page: Page) => page.getByRole('button', { name: 'Send', exact: true });
+
+export const messageRow = (page: Page, text: string) =>
+  page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
+
+export async function openChat(page: Page, title: string) {
+  await chatRow(page, title).click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+export async function send(page: Page, text: string) {
+  await composer(page).fill(text);
+  await sendButton(page).click();
+}
+
+export function expectStatus(page: Page, text: string, status: string) {
+  return expect(messageRow(page, text).getByRole('button', { name: status })).toBeVisible();
+}
+
+export async function chooseFromMenu(page: Page, text: string, action: string) {
+  await messageRow(page, text).getByText(text, { exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+}

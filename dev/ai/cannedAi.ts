@@ -56,12 +56,17 @@ function cannedDraft(task: DraftTask, { intent, option }: DraftSlot, index: numb
   return task.steer === 'warmer' ? `${text} 😊` : text;
 }
 
-/** The longest line and the last one, in their own words. */
-function quoteHighlights(lines: AiLine[]): string {
+/** The longest statement and the last one, in their own words. */
+function quoteHighlights(all: AiLine[]): string {
+  const statements = all.filter(line => !/^\(|\?$/.test(line.text));
+  const lines = statements.length > 0 ? statements : all;
   const longest = lines.slice(0, -1).toSorted((a, b) => b.text.length - a.text.length);
   return [...longest.slice(0, 1), ...lines.slice(-1)]
-    .map(line => `${line.speaker ?? 'You'} wrote “${truncate(line.text, 90)}”`)
-    .join(', and ');
+    .map(({ speaker, text }, index, picked) => {
+      const who = speaker === picked[index - 1]?.speaker ? '' : `${speaker ?? 'You'} wrote `;
+      return `${who}“${truncate(text, 90)}”`;
+    })
+    .join(', then ');
 }
 
 const PROPOSAL =

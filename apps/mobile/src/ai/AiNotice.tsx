@@ -73,7 +73,7 @@ export function AiNotice(props: AiNoticeProps): ReactElement {
       {...look}
       role="alert"
       subtitle={body}
-      trailing={action && <Button size="small" variant="secondary" {...action} />}
+      trailing={action && <Button size="small" variant="ghost" {...action} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { limits } from '@hereabouts/contracts';
-import { Button, Card, ListRow } from '@hereabouts/design';
+import { Button, Card, Icon, ListRow } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversations } from '../../chat/hooks';
@@ -31,8 +31,7 @@ export function CatchUpPrompt(): ReactElement {
         <Card padding="none">
           <ListRow
             strong
-            icon="creation"
-            iconTone="accent"
+            leading={<Icon name="creation" size={26} tone="accent" />}
             title={t('catchUp.unread', { count: total })}
             subtitle={t('catchUp.spread', { count: unread.length })}
             trailing={<Button size="small" label={t('catchUp.title')} onPress={open} />}

@@ -44,7 +44,7 @@ function headingOf({ mode, target }: Drafts, typed = ''): string {
 
 export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactElement {
   const { ask, close, pick } = useDraftsControls();
-  const { data, error, isFetching, refetch } = useDraftsQuery(asked);
+  const { data, error, isFetching } = useDraftsQuery(asked);
   const { body } = asked;
   const failed = error !== null && !isFetching;
   const stale = data !== undefined && (conversation.lastMessage?.seq ?? 0) > asked.lastSeq;
@@ -93,7 +93,7 @@ export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactEle
                 size="small"
                 variant="ghost"
                 label={t('ai:drafts.update')}
-                onPress={refresh}
+                onPress={() => ask({})}
               />
             }
           />
@@ -107,7 +107,7 @@ export function DraftsPanel({ conversation, asked }: DraftsPanelProps): ReactEle
             action="draft"
             error={error}
             failedTitle={t('ai:drafts.failed')}
-            onRetry={() => void refetch()}
+            onRetry={refresh}
           />
         )}
       </View>

@@ -3,6 +3,9 @@ import type { Said, Scene } from '../scene';
 import { askingSentences } from './situation';
 import { wordsOf } from './words';
 
+/** For how many messages a question to nobody in particular is mine to answer. */
+const OPEN_QUESTION_SPAN = { direct: Infinity, meet: Infinity, group: 5, pulse: 0 };
+
 type Addressee = 'me' | 'anyone' | 'another';
 
 interface Awaiting {
@@ -56,13 +59,14 @@ export function pickTarget(scene: Scene, language: string): Said | undefined {
   return best?.message ?? scene.messages.findLast(message => !message.mine && message.written);
 }
 
-/** Questions that name me, then those open to anyone; in a pulse's crowd, only the first kind. */
+/** Questions that name me, then those to anyone that the talk has not moved on from. */
 export function questionsForMe(scene: Scene, language: string): Said[] {
   const questions = awaitingIn(scene, language).filter(({ asks }) => asks);
-  const addressees: Addressee[] = scene.kind === 'pulse' ? ['me'] : ['me', 'anyone'];
-  return addressees.flatMap(addressee =>
-    questions.filter(({ to }) => to === addressee).map(({ message }) => message)
-  );
+  const recent = new Set(scene.messages.toReversed().slice(0, OPEN_QUESTION_SPAN[scene.kind]));
+  return [
+    ...questions.filter(({ to }) => to === 'me'),
+    ...questions.filter(({ to, message }) => to === 'anyone' && recent.has(message)),
+  ].map(({ message }) => message);
 }
 
 /** A message cut down to what it asks, if it asks anything. */

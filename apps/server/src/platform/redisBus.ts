@@ -9,7 +9,6 @@ interface RedisBusSettings {
   url: string;
   /** Pub/sub ignores database numbers, so deployments that share a Redis differ in this. */
   channel: string;
-  beatMs?: number;
 }
 
 type Batch = [Stamp, ...[topic: string, payload: unknown][]];
@@ -52,7 +51,7 @@ export class RedisBus extends LocalBus {
       throw error;
     }
     bus.flush();
-    bus.heart = setInterval(() => bus.beat(), settings.beatMs ?? SECOND_MS);
+    bus.heart = setInterval(() => bus.beat(), SECOND_MS);
     return bus;
   }
 

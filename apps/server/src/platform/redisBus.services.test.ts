@@ -1,0 +1,132 @@
+import { once } from 'node:events';
+import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { block, directChat, groupChat, liveTexts } from '../../../../test/server/conversations';
+import {
+  endPulse,
+  lonelySpot,
+  nearbyOf,
+  pulseWith,
+  startPulse,
+} from '../../../../test/server/pulses';
+import { Member, TestServer } from '../../../../test/server/testServer';
+import { expectRefusal } from '../../../../test/server/useServer';
+import { usePrograms } from '../../../../test/services/programs';
+import { startMariaDb, startRedis } from '../../../../test/services/stores';
+import { createLogger } from './log';
+import { RedisBus } from './redisBus';
+
+// Two apps that share only MySQL, Redis and the time.
+
+const programs = usePrograms();
+const buses: RedisBus[] = [];
+let redis: Awaited<ReturnType<typeof startRedis>>;
+let here: TestServer;
+let there: TestServer;
+
+async function connect(channel = 'hereabouts') {
+  const bus = await RedisBus.connect({ url: redis.url, channel }, createLogger('silent'));
+  buses.push(bus);
+  return bus;
+}
+
+beforeAll(async () => {
+  vi.stubEnv('DATABASE_URL', (await startMariaDb(programs)).url);
+  redis = await startRedis(programs);
+  here = new TestServer({ bus: await connect() });
+  await here.start();
+  there = new TestServer({ bus: await connect(), db: here.db, clock: here.clock });
+  await there.start();
+});
+
+afterAll(async () => {
+  await there.stop();
+  await here.stop();
+  for (const bus of buses) bus.close();
+});
+
+async function oneAtEach() {
+  const [ada, ben] = await here.members(2);
+  await ben.socket.close();
+  const benThere = new Member(there.url, ben.token, ben.user);
+  benThere.socket = await benThere.connect();
+  return [ada, benThere];
+}
+
+test('publishes arrive once, in order, and only on their channel', async () => {
+  const all = await Promise.all([connect('ours'), connect('ours'), connect('theirs')]);
+  const heard = all.map(bus => {
+    const payloads = [];
+    bus.topic('numbers').subscribe(payload => payloads.push(payload));
+    return payloads;
+  });
+  const numbers = Array.from({ length: 1000 }, (_, number) => ({ number }));
+  for (const number of numbers) all[0].topic('numbers').publish(number);
+  expect(heard[0]).toEqual(numbers);
+  await expect.poll(() => heard).toEqual([numbers, numbers, []]);
+});
+
+test('messages, typing and read state cross over', async () => {
+  const [ada, ben] = await oneAtEach();
+  const conversationId = await directChat(ada, ben);
+  const { seq } = await ada.socket.say(conversationId, 'Hello');
+  expect(await ben.socket.next('message.new')).toMatchObject({ message: { text: 'Hello' } });
+  ben.socket.send({ type: 'read', conversationId, seq });
+  ben.socket.send({ type: 'typing', conversationId });
+  expect(await ada.socket.next('read')).toMatchObject({ seq, mine: false });
+  expect(await ada.socket.next('typing')).toMatchObject({ person: { id: ben.id } });
+});
+
+test('a block made at one holds at the other', async () => {
+  const [[ada, ben], [, third]] = [await oneAtEach(), await oneAtEach()];
+  const id = await groupChat(ada, [ben, third]);
+  await ben.socket.say(id, 'Before');
+  await block(ada, { userId: ben.id });
+  await ben.socket.say(id, 'Hidden');
+  await third.socket.say(id, 'After');
+  await expect.poll(() => liveTexts(ada)).toEqual(['Before', 'After']);
+});
+
+test('the nearby list at one follows what happens at the other', async () => {
+  const [ada, ben] = await oneAtEach();
+  const spot = lonelySpot();
+  expect(await nearbyOf(ben, spot)).toEqual([]);
+  const { id } = await startPulse(ada, spot);
+  await expect.poll(() => nearbyOf(ben, spot)).toMatchObject([{ id }]);
+  await endPulse(ada, id);
+  await expect.poll(() => nearbyOf(ben, spot)).toEqual([]);
+});
+
+test('a pulse fades once, for everyone', async () => {
+  const [ada, ben] = await oneAtEach();
+  await pulseWith(ada, [ben]);
+  await Promise.all([here.advance(2 * HOUR_MS), there.app.platform.deadlines.runDue()]);
+
+  // Each direction keeps its order, so a second announcement would come before these.
+  const chat = await directChat(ada, ben);
+  for (const { socket } of [ada, ben]) await socket.say(chat, 'Gone');
+  for (const { socket } of [ada, ben]) {
+    await socket.next('message.new');
+    expect(socket.all('pulse.faded')).toHaveLength(1);
+  }
+});
+
+test.each(['a restart', 'a hang'])('after %s of Redis, events cross live again', async fault => {
+  const [ada, ben] = await oneAtEach();
+  const chat = await directChat(ada, ben);
+  await (fault === 'a hang' ? redis.signal('SIGSTOP') : redis.stop());
+  await ben.socket.next('resync');
+  await (fault === 'a hang' ? redis.signal('SIGCONT') : redis.start());
+
+  const sayAndListen = () => ada.socket.say(chat, 'Back?').then(() => liveTexts(ben));
+  await expect.poll(sayAndListen, { interval: 200 }).toContain('Back?');
+});
+
+test.each(['up', 'down'])('signing out reaches the other while Redis is %s', async state => {
+  const [, ben] = await oneAtEach();
+  const closed = once(ben.socket.raw, 'close');
+  if (state === 'down') await redis.stop();
+  await new Member(here.url, ben.token, ben.user).call(authEndpoints.signOut);
+  expect((await closed)[0]).toBe(4401);
+  await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
+});

@@ -7,7 +7,6 @@ import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
 import { blockEntities } from './blocks/entities';
 import { installBlocks } from './blocks/installBlocks';
-import { knownPersona } from './conversations/conversations';
 import { conversationEntities } from './conversations/entities';
 import { installConversations } from './conversations/installConversations';
 import { Database } from './db/database';
@@ -16,6 +15,10 @@ import { installGroups } from './groups/installGroups';
 import { Router } from './http/router';
 import { serve, type Service } from './http/serve';
 import { installServiceRoutes } from './http/serviceRoutes';
+import { meetContext } from './meet/chats/aiContext';
+import { meetEntities } from './meet/entities';
+import { installMeet } from './meet/installMeet';
+import { knownGuise } from './meet/sightings';
 import { moderationEntities } from './moderation/entities';
 import { installModeration } from './moderation/installModeration';
 import { AccountHooks } from './people/accountHooks';
@@ -55,6 +58,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...conversationEntities,
     ...pulseEntities,
     ...aiEntities,
+    ...meetEntities,
     ...moderationEntities,
   ]);
 }
@@ -73,12 +77,16 @@ export function createApp(dependencies: AppDependencies): App {
   installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });
   const accounts = installPeople(platform, accountHooks);
   const suspensions = installAuth(platform, sessions, accounts, dependencies);
-  const blocks = installBlocks(platform, accountHooks, knownPersona);
+  const blocks = installBlocks(platform, accountHooks, (manager, viewerId, id) =>
+    knownGuise(manager, viewerId, id, clock.now())
+  );
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
+  installMeet(platform, accountHooks, blocks, conversations);
   const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
   ai.addContext(pulseContext(db));
+  ai.addContext(meetContext(platform));
   installModeration(platform, accounts, conversations, suspensions);
 
   const server = serve(platform, admission);

@@ -11,6 +11,7 @@ export * from './fading';
 export * from './geo';
 export * from './limits';
 export * from './meet';
+export * from './meetCards';
 export * from './messages';
 export * from './people';
 export * from './person';

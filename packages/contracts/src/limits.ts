@@ -74,6 +74,7 @@ export const limits = {
     waveMs: HOUR_MS,
     passMs: 7 * DAY_MS,
     chatMs: DAY_MS,
+    planAheadMs: 2 * DAY_MS,
   },
   poll: {
     questionLength: 200,

@@ -2,6 +2,7 @@ import { AccountsMigration } from './01-accounts';
 import { ConversationsMigration } from './02-conversations';
 import { PulsesMigration } from './03-pulses';
 import { AiMigration } from './04-ai';
+import { MeetMigration } from './05-meet';
 import { ModerationMigration } from './08-moderation';
 
 export const migrations = [
@@ -9,5 +10,6 @@ export const migrations = [
   ConversationsMigration,
   PulsesMigration,
   AiMigration,
+  MeetMigration,
   ModerationMigration,
 ];

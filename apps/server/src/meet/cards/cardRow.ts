@@ -1,0 +1,58 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  meetIntents,
+  meetInterests,
+  meetLanguages,
+  MINUTE_MS,
+  randomAlias,
+  type CardChoices,
+  type MeetCard,
+  type MyCard,
+  type Position,
+} from '@hereabouts/contracts';
+import { personIn } from '../../blocks/guise';
+import type { User } from '../../people/entities';
+import type { CardRow } from '../entities';
+import { cardGuise } from '../face';
+import { meetCellOf } from './grid';
+
+export const SHUFFLE_BITS = 24;
+
+type Owner = Pick<User, 'id' | 'displayName' | 'avatarId'>;
+
+function bitsOf(all: readonly string[], chosen: readonly string[]): number {
+  return chosen.reduce((bits, value) => bits + 2 ** all.indexOf(value), 0);
+}
+
+/** The card that `user` opens now. One that is still `open` hands on its id and alias. */
+export function newCardRow(
+  user: User,
+  { intent, interests, languages, line, minutes, listed, lat, lng }: CardChoices & Position,
+  now: number,
+  open?: CardRow | null
+): CardRow {
+  const freshAlias = user.pulseVisibility === 'alias' ? randomAlias(user.pulseAlias) : null;
+  return {
+    id: open?.id ?? randomUUID(),
+    userId: user.id,
+    alias: open ? open.alias : freshAlias,
+    details: { intent, interests, languages, line },
+    minutes,
+    cell: meetCellOf({ lat, lng }),
+    listed: listed && user.messagePolicy === 'everyone',
+    expiresAt: new Date(now + minutes * MINUTE_MS),
+    intentBits: bitsOf(meetIntents, intent === 'anything' ? meetIntents : [intent]),
+    interestBits: bitsOf(meetInterests, interests),
+    languageBits: bitsOf(meetLanguages, languages),
+    shuffle: open?.shuffle ?? randomInt(2 ** SHUFFLE_BITS),
+  };
+}
+
+export function cardView(card: Pick<CardRow, 'id' | 'alias' | 'details'>, owner: Owner): MeetCard {
+  return { ...personIn(cardGuise(card), card.id, owner), ...card.details };
+}
+
+export function myCardView(card: CardRow, me: Owner): MyCard {
+  const { minutes, listed, expiresAt } = card;
+  return { ...cardView(card, me), minutes, listed, expiresAt: expiresAt.toISOString() };
+}

@@ -1,0 +1,99 @@
+import { limits, type CardDetails, type MeetCard } from '@hereabouts/contracts';
+import { MoreThan, type EntityManager } from 'typeorm';
+import type { User } from '../../people/entities';
+import { Refusal } from '../../platform/refusal';
+import { requireLocationSharingOf } from '../../pulses/locationSharing';
+import { CardRow } from '../entities';
+import { cardView, SHUFFLE_BITS } from './cardRow';
+import { cellsAround } from './grid';
+
+type RankedRow = Pick<CardRow, 'id' | 'userId' | 'alias'> &
+  Pick<User, 'displayName' | 'avatarId'> & { details: string };
+
+/**
+ * The same intent comes first, then one that "anything" covers; within those, more shared
+ * interests, then a shared language. The inner query reads nothing but the index. Ties fall
+ * differently for each viewer, so that in a crowd the same few do not get every wave.
+ */
+const RANKED = `
+  SELECT c.id, c.userId, c.alias, c.details, u.displayName, u.avatarId FROM (
+    SELECT id, (
+      ((intentBits = ?) + (intentBits & ? > 0)) * 8
+      + BIT_COUNT(interestBits & ?) * 2 + (languageBits & ? > 0)
+    ) << ${SHUFFLE_BITS} | (shuffle ^ ?) AS score
+    FROM meet_cards FORCE INDEX (meet_cards_ranking)
+    WHERE cell IN (?) AND listed = 1 AND expiresAt > ? AND id NOT IN (?)
+    ORDER BY score DESC LIMIT ${limits.meet.cards}
+  ) best STRAIGHT_JOIN meet_cards c ON c.id = best.id STRAIGHT_JOIN users u ON u.id = c.userId
+  ORDER BY best.score DESC, c.id`;
+
+export function openCardOf(
+  manager: EntityManager,
+  userId: string,
+  now: number
+): Promise<CardRow | null> {
+  return manager.findOneBy(CardRow, { userId, expiresAt: MoreThan(new Date(now)) });
+}
+
+export async function requireOpenCard(
+  manager: EntityManager,
+  userId: string,
+  now: number
+): Promise<CardRow> {
+  const card = await openCardOf(manager, userId, now);
+  if (card) return card;
+  await requireLocationSharingOf(manager, userId);
+  throw new Refusal('card_needed');
+}
+
+/**
+ * The cards that blocks keep from a viewer: those of everyone who blocked them, and of those whom
+ * they blocked, only under that same name or alias. Any other card that vanished would be unmasked.
+ */
+async function blockedCardIds(manager: EntityManager, viewerId: string): Promise<string[]> {
+  const rows = await manager.query<{ id: string }[]>(
+    `SELECT c.id FROM blocks b JOIN meet_cards c ON c.userId = b.blockerId WHERE b.blockedId = ?
+     UNION ALL SELECT c.id FROM blocks b JOIN meet_cards c ON c.userId = b.blockedId
+       WHERE b.blockerId = ? AND b.kind <> 'earlier' AND b.alias <=> c.alias
+     UNION ALL SELECT cardId FROM meet_veils WHERE viewerId = ?`,
+    [viewerId, viewerId, viewerId]
+  );
+  return rows.map(row => row.id);
+}
+
+export async function peopleAround(
+  manager: EntityManager,
+  viewerId: string,
+  now: number
+): Promise<MeetCard[]> {
+  const [mine, blocked] = await Promise.all([
+    requireOpenCard(manager, viewerId, now),
+    blockedCardIds(manager, viewerId),
+  ]);
+  const { intentBits, interestBits, languageBits, shuffle } = mine;
+  const rows = await manager.query<RankedRow[]>(RANKED, [
+    ...[intentBits, intentBits, interestBits, languageBits, shuffle],
+    cellsAround(mine.cell),
+    new Date(now),
+    [mine.id, ...blocked],
+  ]);
+  return rows.map(row =>
+    cardView(
+      { ...row, details: JSON.parse(row.details) as CardDetails },
+      { ...row, id: row.userId }
+    )
+  );
+}
+
+/** A listed card. To someone whom its owner has blocked, it is as absent as a closed one. */
+export async function listedCard(
+  manager: EntityManager,
+  viewerId: string,
+  id: string,
+  now: number
+): Promise<CardRow | null> {
+  const blocked = await blockedCardIds(manager, viewerId);
+  const expiresAt = MoreThan(new Date(now));
+  const card = await manager.findOneBy(CardRow, { id, listed: true, expiresAt });
+  return blocked.includes(id) ? null : card;
+}

@@ -1,0 +1,59 @@
+import type { CardDetails, Conversation, Plan } from '@hereabouts/contracts';
+import { In } from 'typeorm';
+import type { Platform } from '../../platform/platform';
+import { Side } from '../entities';
+
+interface Note {
+  conversationId: string;
+  authorId: string;
+  fact: string;
+}
+
+function describeCard({ intent, interests, languages, line }: CardDetails): string {
+  const likes = interests.map(interest => interest.replace(/[A-Z]/g, ' $&').toLowerCase());
+  return [
+    `up for ${intent === 'walk' ? 'a walk' : intent}`,
+    likes.length > 0 && `likes ${likes.join(', ')}`,
+    languages.length > 0 && `speaks ${languages.join(', ')}`,
+    line && `says ${JSON.stringify(line)}`,
+  ]
+    .filter(Boolean)
+    .join('; ');
+}
+
+/** Without its time, which the server cannot tell in the members' own zone. */
+function describePlan({ place, at, mine, confirmed }: Plan, now: number): string {
+  const standing = confirmed ? 'confirmed by both' : `proposed by ${mine ? 'me' : 'them'}`;
+  const past = Date.parse(at) < now ? ', its time has passed' : '';
+  return `Plan (${standing}${past}): meet at ${JSON.stringify(place)}`;
+}
+
+function notesOf(mine: Side, theirs: Side, now: number): Note[] {
+  const { conversationId, plan } = mine;
+  const facts = [
+    { author: mine, fact: mine.face.card && `My card: ${describeCard(mine.face.card)}` },
+    { author: theirs, fact: theirs.face.card && `Their card: ${describeCard(theirs.face.card)}` },
+    { author: plan?.mine ? mine : theirs, fact: plan && describePlan(plan, now) },
+  ];
+  return facts.flatMap(({ author, fact }) =>
+    fact ? { conversationId, authorId: author.userId, fact } : []
+  );
+}
+
+/** Tells the AI of the two cards and the plan. They hold no name. */
+export function meetContext({
+  db,
+  clock,
+}: Platform): (viewerId: string, conversations: Conversation[]) => Promise<Note[]> {
+  return async (viewerId, conversations) => {
+    const ids = conversations.filter(({ kind }) => kind === 'meet').map(({ id }) => id);
+    if (ids.length === 0) return [];
+    const sides = await db.manager.findBy(Side, { conversationId: In(ids) });
+    return ids.flatMap(id => {
+      const pair = sides.filter(side => side.conversationId === id);
+      const mine = pair.find(side => side.userId === viewerId);
+      const theirs = pair.find(side => side !== mine);
+      return mine && theirs ? notesOf(mine, theirs, clock.now()) : [];
+    });
+  };
+}

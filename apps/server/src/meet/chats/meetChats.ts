@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { limits, type MeetChat, type Proposal } from '@hereabouts/contracts';
+import { lockMembers } from '../../blocks/lockMembers';
+import type { Conversations } from '../../conversations/conversations';
+import { openDirect } from '../../conversations/direct';
+import { isOpen } from '../../conversations/life';
+import type { Seat } from '../../conversations/rows';
+import type { Tx } from '../../db/database';
+import type { Platform } from '../../platform/platform';
+import { Refusal } from '../../platform/refusal';
+import { Side } from '../entities';
+import { tell } from '../tell';
+import { blockedEitherWay, rememberPass } from '../waves/delivery';
+import { chatView, sidesOf } from './sides';
+
+/** An open meet chat, locked. What is changed in its two sides is saved and told. */
+interface Meeting {
+  tx: Tx;
+  seat: Seat;
+  mine: Side;
+  theirs: Side;
+  /** False across a block: all seems to work, and nothing reaches the other side. */
+  heard: boolean;
+}
+
+/** What two people do in a meet chat besides talking. */
+export class MeetChats {
+  constructor(
+    private readonly platform: Platform,
+    private readonly engine: Conversations
+  ) {}
+
+  async get(userId: string, id: string): Promise<MeetChat> {
+    const { manager } = this.platform.db;
+    await this.engine.seat(userId, id);
+    return chatView(manager, await sidesOf(manager, userId, id));
+  }
+
+  propose(userId: string, id: string, proposal: Proposal): Promise<MeetChat> {
+    const { place } = proposal;
+    const at = new Date(proposal.at).toISOString();
+    return this.change(userId, id, async ({ tx, mine, theirs, heard }) => {
+      if (mine.plan?.mine && mine.plan.place === place && mine.plan.at === at) return;
+      const aheadMs = Date.parse(at) - this.platform.clock.now();
+      if (aheadMs < 0 || aheadMs > limits.meet.planAheadMs) throw new Refusal('plan_time');
+      mine.plan = { id: randomUUID(), place, at, mine: true, confirmed: false };
+      if (heard) theirs.plan = { ...mine.plan, mine: false };
+      // As the line's text, the place is among the words that a report copies.
+      await this.note(tx, mine, 'meet.proposed', place);
+    });
+  }
+
+  confirm(userId: string, id: string, planId: string): Promise<MeetChat> {
+    return this.change(userId, id, async ({ tx, mine, theirs, heard }) => {
+      if (mine.plan?.id !== planId) throw new Refusal('plan_changed');
+      if (mine.plan.mine) throw new Refusal('forbidden');
+      if (mine.plan.confirmed) return;
+      mine.plan.confirmed = true;
+      if (heard) theirs.plan = { ...mine.plan, mine: true };
+      await this.note(tx, mine, 'meet.confirmed');
+    });
+  }
+
+  keep(userId: string, id: string, agreed: boolean): Promise<MeetChat> {
+    return this.change(userId, id, async ({ tx, seat, mine, theirs, heard }) => {
+      mine.agreed = agreed;
+      if (!agreed || !theirs.agreed || !heard) return;
+      const pair = { userId, peerId: theirs.userId, mutual: true };
+      const directId = await openDirect(tx, this.engine.membership, pair);
+      mine.directId = theirs.directId = directId;
+      await this.note(tx, { conversationId: directId, userId }, 'meet.kept');
+      await this.engine.lifetimes.end(tx, seat);
+    });
+  }
+
+  /** Ending counts as a pass, so that the other cannot simply wave again. */
+  end(userId: string, id: string): Promise<MeetChat> {
+    return this.change(userId, id, async ({ tx, seat, theirs }) => {
+      const pass = { passerId: userId, passedId: theirs.userId, knownAs: theirs.face.knownAs };
+      await rememberPass(tx.manager, pass, this.platform.clock.now());
+      await this.engine.lifetimes.end(tx, seat);
+    });
+  }
+
+  private async note(
+    tx: Tx,
+    { conversationId, userId: senderId }: Pick<Side, 'conversationId' | 'userId'>,
+    event: string,
+    text?: string
+  ): Promise<void> {
+    const details = { system: { event } };
+    await this.engine.post(tx, { conversationId, senderId, type: 'system', text, details });
+  }
+
+  private change(
+    userId: string,
+    id: string,
+    act: (meeting: Meeting) => Promise<void>
+  ): Promise<MeetChat> {
+    return this.platform.db.transact(async tx => {
+      const meeting = await this.lock(tx, userId, id);
+      const { mine, theirs } = meeting;
+      const theirsBefore = JSON.stringify(theirs);
+      await act(meeting);
+      // An event alone would tell the other side that I have agreed.
+      if (JSON.stringify(theirs) !== theirsBefore) await this.save(tx, theirs, mine);
+      return this.save(tx, mine, theirs);
+    });
+  }
+
+  private async lock(tx: Tx, userId: string, id: string): Promise<Meeting> {
+    const peerId = (await sidesOf(tx.manager, userId, id)).theirs?.userId;
+    if (peerId) await lockMembers(tx, [userId, peerId]);
+    const seat = await this.engine.lockSeat(tx, userId, id);
+    const { mine, theirs } = await sidesOf(tx.manager, userId, id);
+    if (!theirs || !isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
+    const heard = !(await blockedEitherWay(tx.manager, userId, theirs.userId));
+    return { tx, seat, mine, theirs, heard };
+  }
+
+  private async save(tx: Tx, mine: Side, theirs: Side): Promise<MeetChat> {
+    const { conversationId, userId, plan, agreed, directId } = mine;
+    await tx.manager.update(Side, { conversationId, userId }, { plan, agreed, directId });
+    const chat = await chatView(tx.manager, { mine, theirs });
+    tell(tx, this.platform, [userId], { type: 'meet.chat', chat });
+    return chat;
+  }
+}

@@ -1,0 +1,60 @@
+import { limits, waveOpeners } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import type { Conversations } from '../../conversations/conversations';
+import type { Tx } from '../../db/database';
+import type { User } from '../../people/entities';
+import { Side, type WaveRow } from '../entities';
+import type { Face } from '../face';
+
+/** `mine` and `theirs` are whom each knows the other as. */
+interface OpenChat {
+  conversationId: string;
+  mine: string;
+  theirs: string;
+}
+
+export function openChatsOf(
+  manager: EntityManager,
+  userId: string,
+  now: number
+): Promise<OpenChat[]> {
+  return manager.query(
+    `SELECT c.id AS conversationId,
+       JSON_VALUE(mine.face, '$.knownAs') AS mine, JSON_VALUE(theirs.face, '$.knownAs') AS theirs
+     FROM meet_sides mine JOIN conversations c ON c.id = mine.conversationId
+     JOIN meet_sides theirs ON theirs.conversationId = c.id AND theirs.userId <> mine.userId
+     WHERE mine.userId = ? AND c.purgeAt IS NULL AND c.expiresAt >= ? ORDER BY c.id`,
+    [userId, new Date(now)]
+  );
+}
+
+/** Opens the chat that `wave` leads to, under the faces it was made with. `back` crossed it. */
+export async function startChat(
+  tx: Tx,
+  engine: Conversations,
+  users: User[],
+  wave: WaveRow,
+  back?: WaveRow
+): Promise<string> {
+  const faceOf = ({ id }: User): Face => (id === wave.senderId ? wave.sender : wave.recipient);
+  const { id: conversationId } = await engine.membership.create(
+    tx,
+    { kind: 'meet', createdBy: wave.senderId, lifetimeMs: limits.meet.chatMs },
+    users.map(user => ({ user, guise: faceOf(user) }))
+  );
+  await tx.manager.insert(
+    Side,
+    users.map(user => ({ conversationId, userId: user.id, face: faceOf(user), agreed: false }))
+  );
+
+  const theirs = wave.recipient.card?.interests ?? [];
+  const values = wave.sender.card?.interests.filter(interest => theirs.includes(interest)) ?? [];
+  const details = { system: { event: 'meet.matched', values } };
+  await engine.post(tx, { conversationId, senderId: wave.senderId, type: 'system', details });
+  for (const { senderId, opener } of back ? [wave, back] : [wave]) {
+    const text = `👋 ${waveOpeners[opener]}`;
+    // The wave itself, and then its acceptance, have been notified already.
+    await engine.post(tx, { conversationId, senderId, type: 'text', text, silent: true });
+  }
+  return conversationId;
+}

@@ -1,0 +1,96 @@
+import type { CardChoices, CardDetails, Plan, WaveOpener } from '@hereabouts/contracts';
+import { Column, Entity, Index } from 'typeorm';
+import { EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
+import type { Face } from './face';
+
+/** A member who has completed the intro. */
+@Entity('meet_members')
+export class MeetMember {
+  @IdColumn({ primary: true, references: 'users' }) userId!: string;
+  @FlagColumn() wavesOn!: boolean;
+}
+
+/** An open card: the only row that says where anybody is. Hiding and expiry delete it. */
+@Entity('meet_cards')
+@Index('meet_cards_userId', ['userId'], { unique: true })
+@Index('meet_cards_expiresAt', ['expiresAt'])
+@Index('meet_cards_ranking', [
+  'cell',
+  'listed',
+  'expiresAt',
+  'intentBits',
+  'interestBits',
+  'languageBits',
+  'shuffle',
+])
+export class CardRow {
+  @IdColumn({ primary: true }) id!: string;
+  @IdColumn({ references: 'users' }) userId!: string;
+  /** Null shows the member's name. */
+  @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
+  @Column({ type: 'simple-json' }) details!: CardDetails;
+  @Column({ type: 'smallint' }) minutes!: CardChoices['minutes'];
+  @Column({ type: 'int', unsigned: true }) cell!: number;
+  @FlagColumn() listed!: boolean;
+  @TimeColumn() expiresAt!: Date;
+  @Column({ type: 'tinyint' }) intentBits!: number;
+  @Column({ type: 'int' }) interestBits!: number;
+  @Column({ type: 'bigint' }) languageBits!: number;
+  /** Breaks ties at random, since an order by account or by age would tell something. */
+  @Column({ type: 'int' }) shuffle!: number;
+}
+
+/**
+ * Keeps a card from someone who had blocked another alias of its owner when it was opened. It
+ * outlasts the block: a card that appeared on unblocking would link the two aliases.
+ */
+@Entity('meet_veils')
+export class Veil {
+  @IdColumn({ primary: true }) viewerId!: string;
+  @IdColumn({ primary: true, references: 'meet_cards' }) cardId!: string;
+}
+
+@Entity('meet_waves')
+@Index('meet_waves_lapsesAt', ['lapsesAt'])
+export class WaveRow {
+  @IdColumn({ primary: true }) id!: string;
+  @IdColumn({ references: 'users' }) senderId!: string;
+  @IdColumn({ references: 'users' }) recipientId!: string;
+  @Column({ type: 'simple-json' }) sender!: Face;
+  @Column({ type: 'simple-json' }) recipient!: Face;
+  @IdColumn({ nullable: true, references: 'conversations' }) pulseId!: string | null;
+  @Column({ type: 'varchar', length: 16 }) opener!: WaveOpener;
+  /**
+   * To its sender the first three are all "pending". The recipient sees only a `shown` one. An
+   * `unshown` one was passed on or not wanted, but a wave back still crosses it. A `barred` one
+   * leads nowhere.
+   */
+  @EnumColumn(['shown', 'unshown', 'barred', 'withdrawn', 'accepted'])
+  state!: 'shown' | 'unshown' | 'barred' | 'withdrawn' | 'accepted';
+  @TimeColumn() lapsesAt!: Date;
+}
+
+@Entity('meet_passes')
+@Index('meet_passes_endsAt', ['endsAt'])
+export class Pass {
+  @IdColumn({ primary: true, references: 'users' }) passerId!: string;
+  @IdColumn({ primary: true, references: 'users' }) passedId!: string;
+  /** Whom the passer knew them as. */
+  @IdColumn() knownAs!: string;
+  @TimeColumn() endsAt!: Date;
+}
+
+/** One person's side of a meet chat. */
+@Entity('meet_sides')
+export class Side {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @IdColumn({ primary: true, references: 'users' }) userId!: string;
+  @Column({ type: 'simple-json' }) face!: Face;
+  /** Each side has its own copy, so that across a block a proposal seems made but never arrives. */
+  @Column({ type: 'simple-json', nullable: true }) plan!: Plan | null;
+  @FlagColumn() agreed!: boolean;
+  /** The direct chat, once both have agreed. */
+  @IdColumn({ nullable: true }) directId!: string | null;
+}
+
+export const meetEntities = [MeetMember, CardRow, Veil, WaveRow, Pass, Side];

@@ -1,0 +1,15 @@
+import type { ServerEvent } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
+import type { Platform } from '../platform/platform';
+
+/** Once `tx` commits. Even a bare `meet.changed` is news: send it only where a view did change. */
+export function tell(
+  tx: Tx,
+  { sockets }: Platform,
+  userIds: string[],
+  event: ServerEvent = { type: 'meet.changed' }
+): void {
+  tx.afterCommit(() => {
+    sockets.send([...new Set(userIds)], event);
+  });
+}

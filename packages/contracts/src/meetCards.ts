@@ -1,0 +1,73 @@
+import { find } from 'linkifyjs';
+import { z } from 'zod';
+import { timeSchema } from './common';
+import { limits } from './limits';
+import { personSchema } from './person';
+import { lineSchema } from './text';
+
+// Open cards are ranked by their places in these three lists, so add to the end only.
+
+export const meetIntents = ['food', 'coffee', 'walk', 'music', 'anything'] as const;
+export type MeetIntent = (typeof meetIntents)[number];
+
+// prettier-ignore
+export const meetInterests = [
+  'liveMusic', 'film', 'photography', 'running', 'art', 'books', 'cooking', 'dancing', 'games',
+  'hiking', 'cycling', 'football', 'history', 'tech', 'travel', 'yoga',
+] as const;
+export type MeetInterest = (typeof meetInterests)[number];
+
+/** ISO 639-1. */
+// prettier-ignore
+export const meetLanguages = [
+  'en', 'es', 'fr', 'de', 'it', 'pt', 'ar', 'zh', 'hi', 'bn', 'cs', 'da', 'nl', 'tl', 'fi', 'el',
+  'he', 'hu', 'id', 'ja', 'ko', 'ms', 'no', 'fa', 'pl', 'pa', 'ro', 'ru', 'sw', 'sv', 'ta', 'th',
+  'tr', 'uk', 'ur', 'vi',
+] as const;
+export type MeetLanguage = (typeof meetLanguages)[number];
+
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+/** Seven digits in any script, however they are spaced. Times such as 18:00-19:30 are not. */
+const PHONE_NUMBER = /(?:\p{Nd}[^\p{L}\p{Nd}:]{0,3}){7}/u;
+
+/** Whether text holds a link, an email address or a phone number: ways around the wave. */
+export function holdsContactDetails(text: string): boolean {
+  const plain = text.normalize('NFKC').replace(INVISIBLE, '');
+  return PHONE_NUMBER.test(plain) || find(plain).length > 0;
+}
+
+function someOf<const Values extends readonly string[]>(
+  values: Values,
+  max: number
+): z.ZodArray<z.ZodEnum<z.core.util.ToEnum<Values[number]>>> {
+  return z
+    .array(z.enum(values))
+    .overwrite(chosen => [...new Set(chosen)])
+    .max(max);
+}
+
+export const cardDetailsSchema = z.object({
+  intent: z.enum(meetIntents),
+  interests: someOf(meetInterests, limits.meet.interests).default([]),
+  languages: someOf(meetLanguages, limits.meet.languages).default([]),
+  line: lineSchema(0, limits.meet.lineLength)
+    .refine(line => !holdsContactDetails(line), 'Must hold no link or phone number')
+    .default(''),
+});
+export type CardDetails = z.infer<typeof cardDetailsSchema>;
+
+/** All that others learn. `id` is random, and new with each opening; it is blocked as a persona. */
+export const cardSchema = personSchema.extend(cardDetailsSchema.shape).meta({ id: 'MeetCard' });
+export type MeetCard = z.infer<typeof cardSchema>;
+
+export const cardChoicesSchema = cardDetailsSchema.extend({
+  minutes: z.literal(limits.meet.openMinutes),
+  /** False shows the card only to those I wave at, as is always so for contacts-only members. */
+  listed: z.boolean(),
+});
+export type CardChoices = z.infer<typeof cardChoicesSchema>;
+
+export const myCardSchema = personSchema
+  .extend({ ...cardChoicesSchema.shape, expiresAt: timeSchema })
+  .meta({ id: 'MyMeetCard' });
+export type MyCard = z.infer<typeof myCardSchema>;

@@ -37,7 +37,7 @@ export function usePreferences(): Preferences {
   return useStore(useServices().preferences);
 }
 
-/** The server's time. It renders again when that enters a new step of `granularityMs`, or jumps. */
+/** The server's time. It renders again whenever that enters a new step of `granularityMs`. */
 export function useNow(granularityMs: number): number {
   const { clock, ticker } = useServices();
   useSyncExternalStore(ticker.subscribe, () => Math.floor(clock.now() / granularityMs));

@@ -28,8 +28,10 @@ export async function startServices(device: Device, onEnded: () => void): Promis
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
   const queryClient = createQueryClient();
-  const [storedToken, clock, preferences] = await Promise.all([
-    device.keychain.getToken(),
+  const storedToken = await device.keychain.getToken();
+  // Data without its token, as a restored backup leaves it, must not reach whoever signs in next.
+  if (storedToken === null) await device.storage.clear();
+  const [clock, preferences] = await Promise.all([
     loadClock(storage),
     loadPreferences(storage),
     persistQueries(queryClient, storage),

@@ -1,7 +1,7 @@
 import { limits, type Conversation } from '@hereabouts/contracts';
-import { ListRow, Section, spacing, Text } from '@hereabouts/design';
+import { Section, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { conversationTitle } from '../chat/conversationFacts';
@@ -9,7 +9,7 @@ import { ConversationPicture } from '../chat/ConversationPicture';
 import { ActionRow } from '../people/ActionRow';
 import { HERO_PICTURE_SIZE, InfoHero } from '../people/InfoHero';
 import { MuteRow } from './MuteRow';
-import { RenameSheet } from './RenameSheet';
+import { RenameRow } from './RenameRow';
 
 interface GroupDetailsProps {
   group: Conversation;
@@ -19,7 +19,6 @@ interface GroupDetailsProps {
 export function GroupDetails({ group }: GroupDetailsProps): ReactElement {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
-  const [renaming, setRenaming] = useState(false);
   const isAdmin = group.role === 'admin';
 
   return (
@@ -31,14 +30,7 @@ export function GroupDetails({ group }: GroupDetailsProps): ReactElement {
           caption={t('group.size', { count: group.participantCount })}
         />
         <Section>
-          {isAdmin && (
-            <ListRow
-              chevron
-              icon="pencil-outline"
-              title={t('group.rename')}
-              onPress={() => setRenaming(true)}
-            />
-          )}
+          {isAdmin && <RenameRow group={group} />}
           <MuteRow conversation={group} />
         </Section>
         <Text role="heading" aria-level={2} variant="tag" tone="muted">
@@ -52,12 +44,6 @@ export function GroupDetails({ group }: GroupDetailsProps): ReactElement {
           onPress={() => navigation.navigate('AddToGroup', { conversationId: group.id })}
         />
       )}
-      <RenameSheet
-        key={group.role}
-        group={group}
-        visible={renaming}
-        onClose={() => setRenaming(false)}
-      />
     </>
   );
 }

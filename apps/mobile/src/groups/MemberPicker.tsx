@@ -1,12 +1,13 @@
 import type { Profile } from '@hereabouts/contracts';
-import { Chip, ChoiceRow, spacing } from '@hereabouts/design';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { Chip, ChoiceRow, spacing, useTheme } from '@hereabouts/design';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { showToast } from '../core/toast';
 import { PeopleFinder } from '../people/PeopleFinder';
 import { namedPerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
+import { useChatPartners } from './useChatPartners';
 
 interface MemberPickerProps {
   picked: Profile[];
@@ -14,6 +15,8 @@ interface MemberPickerProps {
   memberIds?: string[];
   /** How many may be picked. */
   room: number;
+  /** The button that follows the names of those picked. */
+  action: ReactNode;
   onChange: (picked: Profile[]) => void;
 }
 
@@ -21,9 +24,12 @@ export function MemberPicker({
   picked,
   memberIds = [],
   room,
+  action,
   onChange,
 }: MemberPickerProps): ReactElement {
   const { t } = useTranslation('people');
+  const { colors } = useTheme();
+  const chatPartners = useChatPartners();
   const chips = useRef<ComponentRef<typeof ScrollView>>(null);
   const isPicked = (profile: Profile): boolean => picked.some(({ id }) => id === profile.id);
 
@@ -36,6 +42,7 @@ export function MemberPicker({
   return (
     <>
       <PeopleFinder
+        chatPartners={chatPartners}
         renderPerson={profile => {
           const isMember = memberIds.includes(profile.id);
           return (
@@ -52,7 +59,7 @@ export function MemberPicker({
           );
         }}
       />
-      <View>
+      <View style={[styles.tray, { borderTopColor: colors.line }]}>
         <ScrollView
           ref={chips}
           horizontal
@@ -71,11 +78,19 @@ export function MemberPicker({
             />
           ))}
         </ScrollView>
+        {action}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  tray: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingEnd: spacing.lg,
+    borderTopWidth: 1,
+  },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingStart: spacing.lg },
 });

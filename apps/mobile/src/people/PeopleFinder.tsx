@@ -4,50 +4,31 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { foldText } from '../core/foldText';
 import { QueryState } from '../core/QueryState';
 import { useContacts, useMemberSearch } from './directory';
-
-type Heading = 'contacts' | 'others';
-type Row = Heading | Profile;
+import { finderRows } from './finderRows';
 
 interface PeopleFinderProps {
   /** Shown above the contacts while nothing is being searched for. */
   actions?: ReactNode;
+  chatPartners: Profile[];
   renderPerson: (profile: Profile) => ReactElement;
 }
 
-function headed(heading: Heading, people: Profile[]): Row[] {
-  return people.length > 0 ? [heading, ...people] : [];
-}
-
-/** Contacts are matched on the phone, so they appear at once and offline; the server adds the rest. */
-function rowsFor(text: string, contacts: Profile[] = [], found: Profile[] = []): Row[] {
-  const wanted = foldText(text);
-  const known = contacts.filter(({ displayName }) => foldText(displayName).includes(wanted));
-  const people = [...new Map([...known, ...found].map(person => [person.id, person])).values()];
-  return [
-    ...headed(
-      'contacts',
-      people.filter(person => person.isContact)
-    ),
-    ...headed(
-      'others',
-      people.filter(person => !person.isContact)
-    ),
-  ];
-}
-
-/** My contacts, under a search for any member by name or number. */
-export function PeopleFinder({ actions, renderPerson }: PeopleFinderProps): ReactElement {
+/** The people I know, under a search for any member by name or number. */
+export function PeopleFinder({
+  actions,
+  chatPartners,
+  renderPerson,
+}: PeopleFinderProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const [text, setText] = useState('');
   const contacts = useContacts();
   const search = useMemberSearch(text);
   const searching = cleanLine(text) !== '';
   const rows = useMemo(
-    () => rowsFor(text, contacts.data, search.data),
-    [text, contacts.data, search.data]
+    () => finderRows(text, { contacts: contacts.data, chats: chatPartners, others: search.data }),
+    [text, contacts.data, chatPartners, search.data]
   );
   const nobody = searching ? 'noResults' : 'noContacts';
 

@@ -1,12 +1,13 @@
 import { limits, type Profile } from '@hereabouts/contracts';
-import { Button, Screen } from '@hereabouts/design';
+import { Button, Screen, spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useConversation } from '../chat/hooks';
 import { useParticipants } from '../chat/useParticipants';
 import { ScreenHeader } from '../core/ScreenHeader';
+import { AddingError } from '../groups/AddingError';
 import { MemberPicker } from '../groups/MemberPicker';
-import { PickerFooter } from '../groups/PickerFooter';
 import { useAddToGroup } from '../groups/requests';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -29,22 +30,31 @@ export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'
         />
       }
       footer={
-        <PickerFooter pickedCount={picked.length} error={add.error}>
-          <Button
-            label={t('group.addPicked')}
-            disabled={picked.length === 0}
-            loading={add.isPending}
-            onPress={() => add.mutate(userIds, { onSuccess: () => navigation.goBack() })}
-          />
-        </PickerFooter>
+        add.isError && (
+          <View style={styles.failure}>
+            <AddingError error={add.error} count={add.variables.length} />
+          </View>
+        )
       }
     >
       <MemberPicker
         picked={picked}
         memberIds={members.map(({ id }) => id)}
         room={room}
+        action={
+          <Button
+            label={t('group.addPicked')}
+            disabled={picked.length === 0}
+            loading={add.isPending}
+            onPress={() => add.mutate(userIds, { onSuccess: () => navigation.goBack() })}
+          />
+        }
         onChange={setPicked}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { padding: spacing.lg, paddingTop: 0 },
+});

@@ -1,10 +1,9 @@
-import type { Profile } from '@hereabouts/contracts';
 import { IconButton, ListRow, Screen } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../core/ScreenHeader';
-import { showError } from '../core/toast';
-import { useStartConversation } from '../groups/requests';
+import { useChatPartners } from '../groups/useChatPartners';
+import { useOpenDirectChat } from '../groups/useOpenDirectChat';
 import type { ScreenProps } from '../navigation/routes';
 import { ActionRow } from '../people/ActionRow';
 import { MatchContacts } from '../people/MatchContacts';
@@ -14,21 +13,13 @@ import { PersonAvatar } from '../people/PersonAvatar';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {
   const { t } = useTranslation('people');
-  const start = useStartConversation();
-
-  function openChat(profile: Profile): void {
-    start.mutate(
-      { userIds: [profile.id] },
-      {
-        onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
-        onError: showError,
-      }
-    );
-  }
+  const chatPartners = useChatPartners();
+  const { open, opening } = useOpenDirectChat();
 
   return (
     <Screen header={<ScreenHeader title={t('newChat')} />}>
       <PeopleFinder
+        chatPartners={chatPartners}
         actions={
           <>
             <ActionRow
@@ -44,13 +35,13 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
             strong
             leading={<PersonAvatar person={namedPerson(profile)} />}
             title={profile.displayName}
-            onPress={() => openChat(profile)}
+            onPress={() => open(profile.id)}
             trailing={
               <IconButton
                 icon="information-outline"
                 tone="muted"
                 label={t('profile.open', { name: profile.displayName })}
-                loading={start.isPending && start.variables.userIds.includes(profile.id)}
+                loading={opening === profile.id}
                 onPress={() => navigation.navigate('Profile', { userId: profile.id })}
               />
             }

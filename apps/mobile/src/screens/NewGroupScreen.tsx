@@ -1,34 +1,36 @@
-import { limits, type Conversation, type Profile } from '@hereabouts/contracts';
-import { Button, Screen, TextField } from '@hereabouts/design';
+import { limits, type Profile } from '@hereabouts/contracts';
+import { Button, Screen } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../core/DiscardGuard';
 import { ScreenHeader } from '../core/ScreenHeader';
-import { useRequiredLine } from '../core/useRequiredLine';
+import { AddingError } from '../groups/AddingError';
+import { GroupNameSheet } from '../groups/GroupNameSheet';
 import { MemberPicker } from '../groups/MemberPicker';
-import { PickerFooter } from '../groups/PickerFooter';
 import { useStartConversation } from '../groups/requests';
 import type { ScreenProps } from '../navigation/routes';
 
-const { minOthers, maxOthers, titleLength } = limits.group;
+const { minOthers, maxOthers } = limits.group;
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation('people');
   const [picked, setPicked] = useState<Profile[]>([]);
-  const title = useRequiredLine('', titleLength, t('group.nameMissing'));
+  const [naming, setNaming] = useState(false);
   const start = useStartConversation();
   const count = picked.length;
   const enough = count >= minOthers;
 
-  function openGroup({ id }: Conversation): void {
-    navigation.popToTop();
-    navigation.navigate('Conversation', { conversationId: id });
+  function create(title: string): void {
+    start.mutate(
+      { userIds: picked.map(({ id }) => id), title },
+      { onSuccess: () => setNaming(false) }
+    );
   }
 
-  function create(): void {
-    if (!title.validate()) return;
-    const userIds = picked.map(({ id }) => id);
-    start.mutate({ userIds, title: title.cleaned }, { onSuccess: openGroup });
+  function openGroupIfCreated(): void {
+    if (!start.data) return;
+    navigation.popToTop();
+    navigation.navigate('Conversation', { conversationId: start.data.id });
   }
 
   return (
@@ -39,20 +41,29 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
           subtitle={enough ? t('group.picked', { count, room: maxOthers }) : t('group.pickMore')}
         />
       }
-      footer={
-        <PickerFooter pickedCount={count} error={start.error}>
-          <TextField {...title.field} label={t('group.nameLabel')} />
-          <Button
-            label={t('group.create')}
-            disabled={!enough}
-            loading={start.isPending}
-            onPress={create}
-          />
-        </PickerFooter>
-      }
     >
-      <MemberPicker picked={picked} room={maxOthers} onChange={setPicked} />
-      <DiscardGuard unsaved={count > 0 || title.cleaned !== ''} />
+      <MemberPicker
+        picked={picked}
+        room={maxOthers}
+        action={
+          <Button label={t('group.next')} disabled={!enough} onPress={() => setNaming(true)} />
+        }
+        onChange={next => {
+          setPicked(next);
+          start.reset();
+        }}
+      />
+      <GroupNameSheet
+        visible={naming || start.isPending}
+        title={t('group.nameIt')}
+        submitLabel={t('group.create')}
+        busy={start.isPending || start.isSuccess}
+        failure={<AddingError error={start.error} count={count} />}
+        onSubmit={create}
+        onClose={() => setNaming(false)}
+        onClosed={openGroupIfCreated}
+      />
+      <DiscardGuard unsaved={count > 0} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { Banner, Button, Card, Skeleton, Text } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
-import { find as findLinks } from 'linkifyjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { QueryState } from '../core/QueryState';
 import { useServices } from '../core/services';
 import { useAbout } from '../core/useAbout';
@@ -16,9 +16,10 @@ function OperatorContact({ contact }: OperatorContactProps): ReactElement {
   const { t } = useTranslation('settings');
   const { device } = useServices();
   const [copied, setCopied] = useState(false);
-  const [link] = findLinks(contact);
+  const isEmail = z.email().safeParse(contact).success;
+  const url = isEmail ? `mailto:${contact}` : z.httpUrl().safeParse(contact).data;
   const open = useMutation({
-    mutationFn: (url: string) => device.openUrl(url),
+    mutationFn: (address: string) => device.openUrl(address),
     meta: { inlineError: true },
   });
 
@@ -35,10 +36,10 @@ function OperatorContact({ contact }: OperatorContactProps): ReactElement {
         </Text>
       </Card>
       {open.isError && <Banner role="alert" tone="warning" title={t('contact.cannotOpen')} />}
-      {link && (
+      {url !== undefined && (
         <Button
-          label={t(link.type === 'email' ? 'contact.write' : 'contact.open')}
-          onPress={() => open.mutate(link.href)}
+          label={t(isEmail ? 'contact.write' : 'contact.open')}
+          onPress={() => open.mutate(url)}
         />
       )}
       <Button

@@ -89,22 +89,30 @@ test("a group's life: created, renamed, grown, trimmed and handed over", async (
   await world.member('Eli Guarded', { messagePolicy: 'contacts' });
   const ana = await world.phone('Ana');
   const { page } = ana;
+  const direct = await ben.call(conversationEndpoints.create, {
+    body: { userIds: [ana.member.id] },
+  });
+  await ben.socket.say(direct.id, 'Shall we all eat on Friday?');
+  await expect(page.getByText('Shall we all eat')).toBeVisible();
 
-  await page.getByRole('button', { name: 'New chat' }).first().click();
+  await press(page, 'New chat');
   await press(page, 'New group');
-  await pick(page, 'Ben Okafor');
-  await expect(page.getByRole('button', { name: 'Create group' })).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Ben Okafor' }).click();
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
   await pick(page, 'Cleo Marsh');
   await pick(page, 'Eli Guarded');
+  await ana.checkpoint('new-group');
+  await press(page, 'Next');
   await press(page, 'Create group');
   await expect(page.getByText('Give the group a name.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Group name' }).fill('Dinner');
   await press(page, 'Create group');
   await expect(page.getByRole('alert')).toContainText("Someone you picked can't be added");
-  await ana.checkpoint('new-group');
+  await answer(page, 'Close');
   await press(page, 'Remove Eli Guarded');
-  await press(page, 'Create group');
-  await expect(page.getByTestId('message')).toContainText(['You created the group “Dinner”']);
+  await press(page, 'Next');
+  await answer(page, 'Create group');
+  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
 
   await press(page, 'Info');
   await press(page, 'Rename group');
@@ -115,7 +123,7 @@ test("a group's life: created, renamed, grown, trimmed and handed over", async (
   await search(page, 'Ben');
   await expect(page.getByRole('checkbox', { name: 'Ben Okafor' })).toBeDisabled();
   await pick(page, 'Dev Patel');
-  await press(page, 'Add to group');
+  await press(page, /^Add$/);
   await expect(page.getByText('Group · 4 people')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Dev Patel' })).toBeVisible();
   await expect(page.getByText('Admin', { exact: true })).toBeVisible();
@@ -128,13 +136,14 @@ test("a group's life: created, renamed, grown, trimmed and handed over", async (
 
   await press(page, 'Leave group');
   await answer(page, 'Leave');
-  await expect(page.getByText('No conversations yet')).toBeVisible();
+  await expect(page.getByText('Shall we all eat')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Friday dinner' })).toBeHidden();
 
   const lists = await Promise.all(
     [ben, cleo, dev].map(who => who.call(conversationEndpoints.list))
   );
   expect(lists.map(({ items }) => items)).toMatchObject([
-    [{ title: 'Friday dinner', role: 'admin', participantCount: 2 }],
+    [{ title: 'Friday dinner', role: 'admin', participantCount: 2 }, { kind: 'direct' }],
     [],
     [{ title: 'Friday dinner', role: 'member' }],
   ]);

@@ -3,7 +3,7 @@ import type { CountryCode } from 'libphonenumber-js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { countryOf, readInternational } from './countries';
+import { countryOf, exampleNumber, readInternational } from './countries';
 import { CountryPicker } from './CountryPicker';
 
 export interface PhoneEntry {
@@ -36,6 +36,7 @@ export function PhoneField({ value, error, onChange, onSubmit }: PhoneFieldProps
       <TextField
         label={t('welcome.phoneLabel')}
         value={value.text}
+        placeholder={exampleNumber(value.country)}
         error={error}
         inputMode="tel"
         autoComplete="tel"

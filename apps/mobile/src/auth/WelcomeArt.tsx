@@ -1,13 +1,14 @@
 import { Avatar, Icon, radius, Reach, spacing, Text, useTheme } from '@hereabouts/design';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 /** Sizes are shares of the whole picture. */
 const NEIGHBOURS = [
-  { seed: 'Quiet Owl', icon: 'owl', share: 0.14, left: '10%', top: '23%' },
+  { seed: 'Nimble Owl', icon: 'owl', share: 0.14, left: '10%', top: '23%' },
   { seed: 'Amber Cat', icon: 'cat', share: 0.14, left: '77%', top: '55%' },
-  { seed: 'Rosy Fish', icon: 'fish', share: 0.12, left: '24%', top: '78%' },
+  { seed: 'Bold Fish', icon: 'fish', share: 0.12, left: '24%', top: '78%' },
 ] as const;
 
 interface WelcomeArtProps {
@@ -17,9 +18,10 @@ interface WelcomeArtProps {
 export function WelcomeArt({ size }: WelcomeArtProps): ReactElement {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
+  const inView = useIsFocused();
   return (
     <View aria-hidden>
-      <Reach size={size} rippling>
+      <Reach size={size} rippling={inView}>
         <View style={[styles.centre, { width: size * 0.22, backgroundColor: colors.accent }]}>
           <Icon name="access-point" size={Math.round(size * 0.125)} tone="onAccent" />
         </View>
@@ -32,12 +34,12 @@ export function WelcomeArt({ size }: WelcomeArtProps): ReactElement {
             style={[styles.neighbour, place]}
           />
         ))}
-        <View style={[styles.bubble, { backgroundColor: colors.raised }]}>
-          <Text variant="meta" weight="semiBold" allowFontScaling={false}>
-            {t('welcome.bubble')}
-          </Text>
-        </View>
       </Reach>
+      <View style={[styles.bubble, { backgroundColor: colors.raised }]}>
+        <Text variant="meta" weight="semiBold" allowFontScaling={false}>
+          {t('welcome.bubble')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -53,7 +55,7 @@ const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
     bottom: '78%',
-    right: '2%',
+    left: '44%',
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radius.pill,

@@ -3,10 +3,12 @@ import {
   AsYouType,
   getCountries,
   getCountryCallingCode,
+  getExampleNumber,
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
 import metadata from 'libphonenumber-js/min/metadata';
+import examples from 'libphonenumber-js/mobile/examples';
 import { foldText } from '../core/foldText';
 
 interface Country {
@@ -60,6 +62,11 @@ export function readInternational(
     country: typed.getCountry() ?? mainCountry(typed.getCallingCode()),
     national: typed.getNumber()?.nationalNumber ?? '',
   };
+}
+
+/** A mobile number as people there write it. */
+export function exampleNumber(country: CountryCode): string | undefined {
+  return getExampleNumber(country, examples)?.formatNational();
 }
 
 /** An E.164 number, spaced for reading and kept on one line. */

@@ -27,6 +27,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
     );
   }
 
+  // The sheet belongs to this screen, so it leaves first.
   function openGroupIfCreated(): void {
     if (!start.data) return;
     navigation.popToTop();

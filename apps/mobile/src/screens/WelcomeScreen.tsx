@@ -31,6 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   }
 
   function sendCode(): void {
+    if (request.isPending) return;
     const phone = normalizePhone(entry.text, entry.country);
     if (!phone) return setProblem(t(entry.text.trim() ? 'welcome.invalid' : 'welcome.missing'));
     setProblem(undefined);

@@ -37,7 +37,7 @@ export const settings = {
   },
   location: {
     title: 'Location sharing',
-    whileOff: "You can't find or start pulses, or meet people. Pulses you've joined go on.",
+    whileOff: 'Nothing nearby is shown. Joined pulses go on.',
   },
   policy: {
     title: 'Who can message me',
@@ -105,7 +105,7 @@ export const settings = {
     },
     location: {
       title: 'Nobody sees where you are',
-      body: 'Your position is used only while the app is open, and is not kept. While you are open to meet, we keep only a square at least 500 m wide. A pulse does keep the spot where it was started, and a determined person could work that spot out, so start pulses in public places.',
+      body: 'Your position is used only while the app is open, and is not kept. While you are open to meet, we keep only a square at least 500\u00A0m wide. A pulse does keep the spot where it was started, and a determined person could work that spot out, so start pulses in public places.',
     },
     alias: {
       title: "An alias doesn't lead to your profile",

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Conversation, Lifetime, Message, Person } from '@hereabouts/contracts';
+import { v4 as uuid } from 'uuid';
 
 export function aPerson(name: string): Person {
-  const id = randomUUID();
+  const id = uuid();
   return { id, userId: id, name, kind: 'named' };
 }
 
@@ -12,7 +12,7 @@ export const peer = aPerson('Noor Haddad');
 export function aConversation(fields: Partial<Conversation> = {}): Conversation {
   const now = new Date().toISOString();
   return {
-    id: randomUUID(),
+    id: uuid(),
     kind: 'direct',
     title: null,
     peer,
@@ -35,8 +35,8 @@ export function aConversation(fields: Partial<Conversation> = {}): Conversation 
 
 export function aMessage(fields: Partial<Message> & { seq: number }): Message {
   return {
-    id: randomUUID(),
-    conversationId: randomUUID(),
+    id: uuid(),
+    conversationId: uuid(),
     rev: fields.seq,
     type: 'text',
     text: `Message ${fields.seq}`,

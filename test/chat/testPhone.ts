@@ -1,7 +1,7 @@
 import { SECOND_MS, type Conversation } from '@hereabouts/contracts';
 import { onTestFinished, vi } from 'vitest';
 import { createClock, systemTimers } from '../../apps/mobile/src/api/clock';
-import { createSocket } from '../../apps/mobile/src/api/socket';
+import { createSocket, type Socket } from '../../apps/mobile/src/api/socket';
 import { createChat, type Chat } from '../../apps/mobile/src/chat/engine/chat';
 import type { ChatState } from '../../apps/mobile/src/chat/engine/state';
 import { createStorage } from '../../apps/mobile/src/core/storage';
@@ -18,6 +18,8 @@ export class TestPhone {
   readonly disk = new Map<string, string>();
   readonly onOutboxNotStored = vi.fn<() => void>();
   diskIsFull = false;
+  readonly clock = createClock(systemTimers);
+  socket!: Socket;
   chat!: Chat;
   /** Ends the app with no chance to save anything. */
   kill!: () => void;
@@ -38,14 +40,14 @@ export class TestPhone {
   }
 
   launch(): void {
-    const { server, storage, onOutboxNotStored } = this;
-    const clock = createClock(systemTimers);
+    const { server, clock, storage, onOutboxNotStored } = this;
     const socket = createSocket({
       serverUrl: 'http://fake.test',
       clock,
       openWebSocket: server.openWebSocket,
       onSessionEnded: () => this.kill(),
     });
+    this.socket = socket;
     this.chat = createChat({ api: server, socket, clock, storage, onOutboxNotStored });
     const stop = this.chat.start();
     socket.start('token');

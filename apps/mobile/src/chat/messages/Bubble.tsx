@@ -15,6 +15,7 @@ import { formatTime } from '../../core/time';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
 import { BubbleQuote } from './BubbleQuote';
+import { isJustEmoji } from './emoji';
 import { LinkedText } from './LinkedText';
 import { useRowSetting } from './RowContext';
 import type { PlacedMessage } from './rows';
@@ -51,7 +52,11 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
     >
       {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
       {quote && !deleted && <BubbleQuote {...quote} />}
-      <Text userText={text} tone={filled ? 'onAccent' : plainTone}>
+      <Text
+        userText={text}
+        variant={isJustEmoji(text) ? 'display' : 'body'}
+        tone={filled ? 'onAccent' : plainTone}
+      >
         {kind === 'meet' ? (
           text
         ) : (

@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   rule: { flex: 1, height: 1, opacity: 0.4 },
-  system: { paddingHorizontal: spacing.xxl, paddingTop: 10 },
+  // The sentence keeps its direction when it begins with a right-to-left name.
+  system: { paddingHorizontal: spacing.xxl, paddingTop: 10, writingDirection: 'ltr' },
 });

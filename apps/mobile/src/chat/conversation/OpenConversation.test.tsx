@@ -1,0 +1,93 @@
+import type { ConversationKind } from '@hereabouts/contracts';
+import { Text } from '@hereabouts/design';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { userEvent } from 'vitest/browser';
+import { createStore } from 'zustand/vanilla';
+import { peer } from '../../../../../test/chat/builders';
+import { FakeServer } from '../../../../../test/chat/fakeServer';
+import { TestPhone } from '../../../../../test/chat/testPhone';
+import { renderThemed } from '../../../../../test/components/renderThemed';
+import { useNow } from '../../core/hooks';
+import { ServicesContext, type Services } from '../../core/services';
+import { createTicker } from '../../core/ticker';
+import type { Routes } from '../../navigation/routes';
+import { ConversationScreen } from '../../screens/ConversationScreen';
+import { ChatContext } from '../ChatContext';
+import { ChatExtensionsContext, type ChatExtension } from '../extension';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+async function openConversation(kind: ConversationKind, extension: ChatExtension = {}) {
+  const server = new FakeServer();
+  const room = server.add({ kind });
+  const phone = new TestPhone(server);
+  onTestFinished(phone.kill);
+  const { clock, socket } = phone;
+  const queryClient = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+  const foreground = createStore<boolean>(() => true);
+  const services = { clock, socket, queryClient, foreground, ticker: createTicker(clock) };
+  const screen = await renderThemed(
+    <ServicesContext value={services as Services}>
+      <QueryClientProvider client={queryClient}>
+        <ChatExtensionsContext value={[extension]}>
+          <ChatContext value={phone.chat}>
+            <View style={{ height: 800 }}>
+              <NavigationContainer>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen
+                    name="Conversation"
+                    component={ConversationScreen}
+                    initialParams={{ conversationId: room.id }}
+                  />
+                </Stack.Navigator>
+              </NavigationContainer>
+            </View>
+          </ChatContext>
+        </ChatExtensionsContext>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+  await expect.element(screen.getByText('Say hello')).toBeVisible();
+  return { screen, server, room, phone };
+}
+
+it('redraws no row for typing, a countdown, a refresh or a newer message', async () => {
+  // A row makes its card afresh each time that it renders.
+  const Card = vi.fn(() => <Text>A poll</Text>);
+  const Banner = vi.fn(function Countdown() {
+    return <Text>{useNow(1000)}</Text>;
+  });
+  const { screen, server, room, phone } = await openConversation('pulse', {
+    kinds: { pulse: { Banner } },
+    messageTypes: { poll: { Card, summarize: () => ({ text: 'A poll' }) } },
+  });
+  room.say('Where?', { type: 'poll' });
+  await expect.element(screen.getByText('A poll')).toBeVisible();
+  await expect.poll(() => room.facts.lastReadSeq).toBe(1);
+  Card.mockClear();
+  Banner.mockClear();
+
+  await expect.poll(() => Banner.mock.calls.length, { timeout: 10_000 }).toBeGreaterThan(0);
+  await userEvent.type(screen.getByRole('textbox', { name: 'Message' }), 'On my way');
+  server.emit({ type: 'typing', conversationId: room.id, person: peer });
+  await expect.element(screen.getByText('Noor is typing…')).toBeVisible();
+  await phone.chat.refreshAll();
+  room.say('By the flag');
+  await expect.element(screen.getByText('By the flag')).toBeVisible();
+
+  expect(Card).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['direct', 1],
+  ['meet', 0],
+] as const)('in a %s chat, an address makes %i links', async (kind, links) => {
+  const { screen, room } = await openConversation(kind);
+  room.say('Look at https://example.com');
+  await expect.element(screen.getByText('example.com')).toBeVisible();
+  expect(screen.getByRole('link').elements()).toHaveLength(links);
+});

@@ -1,0 +1,32 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { isJustEmoji } from './emoji';
+import { splitAtLinks } from './links';
+
+describe('links', () => {
+  it.each([
+    ['See https://example.com/a?b=1.', ['https://example.com/a?b=1']],
+    ['(example.com) or http://example.org', ['https://example.com', 'http://example.org']],
+    ['הכתובת example.com כאן', ['https://example.com']],
+    ['javascript:alert(1) file:///tmp/a tel:123 ftp://example.com me@example.com', []],
+    ['\u202Ehttps://example.com/gnp.otohp', []],
+  ])('in %j are %j', (text, urls) => {
+    expect(splitAtLinks(text).flatMap(({ url }) => url ?? [])).toEqual(urls);
+  });
+
+  it('never change the text', () => {
+    const parts = fc.array(fc.oneof(fc.webUrl(), fc.string({ unit: 'grapheme' })));
+    fc.assert(
+      fc.property(parts, words => {
+        const spans = splitAtLinks(words.join(' '));
+        expect(spans.map(({ text }) => text).join('')).toBe(words.join(' '));
+      }),
+      { seed: 2027 }
+    );
+  });
+});
+
+it('draws up to three emoji large, and nothing else', () => {
+  const large = ['🎉', '❤️ 👍🏽 🇵🇹', '👩‍👩‍👧‍👦'];
+  expect([...large, '🎉🎉🎉🎉', 'ok 👍', '12', '#'].filter(isJustEmoji)).toEqual(large);
+});

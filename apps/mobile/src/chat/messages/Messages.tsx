@@ -24,7 +24,7 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
   const unsent = useChatState(
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
-  const unread = useUnreadMark(conversation, history);
+  const unread = useUnreadMark({ conversation, composer }, history);
   const rows = useMemo(
     () => buildRows({ history, unsent, unread, me, othersReadSeq }),
     [history, unsent, unread, me, othersReadSeq]

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from 'playwright';
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a page without building a whole browser window.
+const PROGRAM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const NO_BACKGROUND_TRAFFIC = [
   '--disable-quic',

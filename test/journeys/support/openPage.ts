@@ -14,12 +14,10 @@ export interface PhoneOptions extends Partial<Circumstances> {
   clockSkewMs?: number;
 }
 
+export type PageOptions = PhoneOptions & { token?: string };
+
 /** A blank page, in a browser profile of its own that holds a pretend phone. */
-export async function openPage(
-  browser: Browser,
-  origin: string,
-  options: PhoneOptions & { token?: string }
-) {
+export async function openPage(browser: Browser, origin: string, options: PageOptions) {
   const { colorScheme = 'dark', size, clockSkewMs, permissions, ...circumstances } = options;
   const state: Partial<PhoneState> = {
     banners: false,
@@ -34,14 +32,20 @@ export async function openPage(
       ...permissions,
     },
   };
-  const localStorage = [{ name: phoneStateKey('1'), value: JSON.stringify(state) }];
   const context = await browser.newContext({
     baseURL: origin,
     colorScheme,
     viewport: size ?? { width: 390, height: 844 },
     deviceScaleFactor: process.env.SHOTS_DIR ? 2 : 1,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    // Compressing the bundle for each phone costs more than it saves on loopback.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
   });
+  await context.addInitScript(
+    first => {
+      if (location.origin === first.origin) localStorage[first.key] ??= first.value;
+    },
+    { origin, key: phoneStateKey('1'), value: JSON.stringify(state) }
+  );
   if (clockSkewMs !== undefined) await context.clock.install({ time: Date.now() + clockSkewMs });
   return context.newPage();
 }

@@ -6,6 +6,8 @@ import { chromiumLaunchOptions } from './test/chromium.ts';
 // These need programs beyond MySQL and Chromium, so they have a script of their own.
 const exclude = [...defaultExclude, '**/*.services.test.ts'];
 
+const NEED_MYSQL = ['{apps/server,dev/server,dev/town}/**/*.test.ts'];
+
 export default defineConfig({
   test: {
     projects: [
@@ -13,14 +15,14 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{packages,apps/mobile,dev,test}/**/*.test.ts'],
-          exclude,
+          exclude: [...exclude, ...NEED_MYSQL],
           testTimeout: 30_000,
         },
       },
       {
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts'],
+          include: NEED_MYSQL,
           exclude,
           testTimeout: 60_000,
           hookTimeout: 120_000,

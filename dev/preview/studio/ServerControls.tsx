@@ -46,7 +46,7 @@ export function ServerControls(): ReactElement {
       </ChipGroup>
       {status.data?.aiCanned && (
         <Text variant="meta" tone="muted">
-          AI answers are canned. Set AI_BASE_URL and AI_MODEL to use a model.
+          AI is canned. Set AI_BASE_URL and AI_MODEL to use a model.
         </Text>
       )}
     </Group>

@@ -1,10 +1,11 @@
 .studio {
-  --height: min(860px, 100vh - 32px);
   display: flex;
   flex: 1;
+  min-height: 0;
   align-items: center;
   justify-content: safe center;
   gap: clamp(12px, 100vw / 6 - 200px, 40px);
+  padding: 0 16px;
   overflow-x: auto;
   background:
     repeating-radial-gradient(
@@ -14,14 +15,14 @@
       transparent 161px
     ),
     radial-gradient(circle, color-mix(in srgb, var(--accent) 12%, transparent), transparent 70%),
-    light-dark(#e8eef2, #05080b);
+    light-dark(var(--background), #05080b);
 }
 
 .phone-frame {
   position: relative;
   flex: none;
   width: 390px;
-  height: calc(var(--height) - 16px);
+  height: min(844px, 100vh - 48px);
   overflow: clip;
   border: 8px solid #000;
   border-radius: 52px;
@@ -72,12 +73,16 @@
 }
 
 .panel {
+  /* The primitives are sized for thumbs. With a mouse, seeing all of them at once is worth more. */
+  zoom: 0.86;
   display: grid;
-  flex: 0 1 448px;
-  align-content: start;
-  gap: 8px;
-  min-width: 360px;
-  height: var(--height);
+  flex: 0 1 540px;
+  grid-auto-rows: max-content;
+  align-content: safe center;
+  gap: 10px;
+  min-width: 400px;
+  align-self: stretch;
+  padding: 18px 0;
   overflow-y: auto;
   scrollbar-color: var(--line) transparent;
   scrollbar-width: thin;

@@ -7,6 +7,7 @@ import { startDevServer, type DevServer } from '../../../dev/server/devServer';
 import { openDatabase } from '../../../dev/server/lifecycle';
 import { MovableClock } from '../../../dev/server/movableClock';
 import { readSettings } from '../../../dev/server/settings';
+import { installTownRoutes } from '../../../dev/town/town';
 
 const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
 const db = await openDatabase(databaseUrl);
@@ -19,6 +20,7 @@ let server: DevServer | undefined;
 const commands = {
   async start() {
     server = await startDevServer({ db, settings, clock, log });
+    installTownRoutes(server, settings);
     settings.PORT = Number(new URL(server.url).port);
     return server.url;
   },

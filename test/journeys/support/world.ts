@@ -1,11 +1,12 @@
 import type { MeUpdate } from '@hereabouts/contracts';
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import { ApiClient } from '../../../dev/client/apiClient';
 import { SocketClient } from '../../../dev/client/socketClient';
 import { devEndpoints } from '../../../dev/server/endpoints';
+import { townEndpoints } from '../../../dev/town/endpoints';
 import { Member } from '../../../dev/town/member';
 import type { Backend } from './backend';
-import { openPage, type PhoneOptions } from './openPage';
+import { openPage, type PageOptions, type PhoneOptions } from './openPage';
 import { Phone } from './phone';
 import { Problems } from './problems';
 
@@ -15,7 +16,7 @@ export class World {
   readonly visitor: ApiClient;
   readonly problems = new Problems();
   private readonly members: Member[] = [];
-  private readonly phones: Phone[] = [];
+  private readonly pages: Page[] = [];
   private lastNumber = 447700900500;
 
   constructor(
@@ -44,6 +45,14 @@ export class World {
     return this.switchOn(options);
   }
 
+  /** The wide page of `npm run dev`, with its panel and the demo town. */
+  async studio() {
+    await this.visitor.call(townEndpoints.topUp);
+    const page = await this.newPage({ size: { width: 1440, height: 900 }, banners: true });
+    await page.goto('/');
+    return page;
+  }
+
   async codeFor(phone: string) {
     return (await this.visitor.call(devEndpoints.code, { params: { phone } })).code;
   }
@@ -65,14 +74,19 @@ export class World {
 
   async end() {
     this.problems.add(...(await this.backend.command('takeErrors')));
-    await Promise.all(this.phones.map(phone => phone.page.context().close()));
+    await Promise.all(this.pages.map(page => page.context().close()));
     await this.backend.command('reset');
   }
 
-  private async switchOn(options: Parameters<typeof openPage>[2]) {
-    const phone = new Phone(await openPage(this.browser, this.backend.previewUrl, options));
-    this.phones.push(phone);
-    this.problems.watch(phone.page);
+  private async newPage(options: PageOptions) {
+    const page = await openPage(this.browser, this.backend.previewUrl, options);
+    this.pages.push(page);
+    this.problems.watch(page);
+    return page;
+  }
+
+  private async switchOn(options: PageOptions) {
+    const phone = new Phone(await this.newPage(options));
     await phone.openApp();
     return phone;
   }

@@ -1,0 +1,35 @@
+import { startPulse } from '../../server/pulses';
+import { expect, TOWN_CENTRE, type Member, type Phone } from '../support';
+
+/** Starts a pulse through the API, at the town's centre unless told otherwise. */
+export function startInTown(creator: Member, input: Parameters<typeof startPulse>[1] = {}) {
+  return startPulse(creator, { ...TOWN_CENTRE, ...input });
+}
+
+export function openNearby({ page }: Phone) {
+  return page.getByRole('tab', { name: 'Pulse Around Me' }).click();
+}
+
+/** A pulse's card in the nearby list, or its row in Chats. */
+export function pulseButton({ page }: Phone, title = 'Taco truck queue') {
+  return page.getByRole('button', { name: title });
+}
+
+export async function joinFromNearby(phone: Phone, title?: string) {
+  await pulseButton(phone, title).click();
+  await press(phone, 'Join');
+  await expect(phone.page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+}
+
+export function press({ page }: Phone, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function write(phone: Phone, text: string) {
+  await phone.page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await press(phone, 'Send');
+}
+
+export function expectText({ page }: Phone, text: string | RegExp) {
+  return expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+}

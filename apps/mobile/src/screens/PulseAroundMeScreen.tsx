@@ -4,15 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounced } from '../core/hooks';
+import { useLocation } from '../location/useLocation';
 import { NearbyPulses } from '../pulses/nearby/NearbyPulses';
 
 export function PulseAroundMeScreen(): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
+  const location = useLocation();
   /** Null while the search field is closed. */
   const [search, setSearch] = useState<string | null>(null);
   const words = useDebounced(cleanLine(search ?? ''));
 
-  const searchButton = (
+  const searchButton = (location.state.kind === 'fix' || search !== null) && (
     <IconButton
       icon={search === null ? 'magnify' : 'close'}
       label={t(search === null ? 'nearby.search' : 'nearby.closeSearch')}
@@ -35,7 +37,7 @@ export function PulseAroundMeScreen(): ReactElement {
           style={styles.control}
         />
       )}
-      <NearbyPulses words={search === null ? '' : words} />
+      <NearbyPulses location={location} words={search === null ? '' : words} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { Pulse } from '@hereabouts/contracts';
-import { Banner, Button, ListRow, Section } from '@hereabouts/design';
+import { Banner, Button, Card, ListRow, spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EndPulseDialog } from '../EndPulseDialog';
 import { CountdownRing } from '../life/LifeRing';
 import { useLife } from '../life/useLife';
@@ -23,11 +24,11 @@ export function OwnPulses({ pulses }: OwnPulsesProps): ReactElement {
         title={t('composer.limitTitle', { count: pulses.length })}
         subtitle={t('composer.limitBody')}
       />
-      <Section>
+      <Card padding="none" style={styles.list}>
         {pulses.map(pulse => (
           <OwnPulse key={pulse.id} pulse={pulse} onEnd={() => setEnding(pulse)} />
         ))}
-      </Section>
+      </Card>
       <EndPulseDialog pulse={ending} onClose={() => setEnding(null)} />
     </>
   );
@@ -58,3 +59,7 @@ function OwnPulse({ pulse, onEnd }: OwnPulseProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: spacing.sm },
+});

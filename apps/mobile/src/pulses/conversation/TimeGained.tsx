@@ -1,15 +1,15 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { radius, spacing, Text, timing, useTheme } from '@hereabouts/design';
+import { radius, spacing, Text, useTheme } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useChatEvent } from '../../chat/hooks';
 import { useServices } from '../../core/services';
 import { formatDuration } from '../../core/time';
+import { useRising } from '../life/useRising';
 
 const SHOWN_MS = 3 * SECOND_MS;
-const RISE = 16;
 
 interface TimeGainedProps {
   conversationId: string;
@@ -21,11 +21,8 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
   const { colors } = useTheme();
   const { clock } = useServices();
   const [gain, setGain] = useState<{ gainedMs: number } | null>(null);
-  const presence = useSharedValue(0);
-  const rising = useAnimatedStyle(() => ({
-    opacity: presence.get(),
-    transform: [{ translateY: (1 - presence.get()) * RISE }],
-  }));
+  const [present, setPresent] = useState(false);
+  const rising = useRising(present);
 
   useChatEvent('sent', sent => {
     if (sent.conversationId === conversationId && sent.gainedMs >= SECOND_MS) setGain(sent);
@@ -33,13 +30,13 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
 
   useEffect(() => {
     if (!gain) return;
-    presence.set(withTiming(1, timing('slow')));
+    setPresent(true);
     const timers = [
-      clock.after(SHOWN_MS, () => presence.set(withTiming(0, timing('base')))),
+      clock.after(SHOWN_MS, () => setPresent(false)),
       clock.after(SHOWN_MS + SECOND_MS, () => setGain(null)),
     ];
     return () => timers.forEach(cancel => cancel());
-  }, [gain, clock, presence]);
+  }, [gain, clock]);
 
   if (!gain) return null;
   const time = formatDuration(gain.gainedMs);

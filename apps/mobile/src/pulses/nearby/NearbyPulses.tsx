@@ -8,16 +8,17 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/hooks';
 import { QueryState } from '../../core/QueryState';
 import { LocationGate } from '../../location/LocationGate';
-import { useLocation } from '../../location/useLocation';
 import { ListStatus, type ListProps } from './ListStatus';
 import { PreviewSheet } from './PreviewSheet';
 import { PulseCard } from './PulseCard';
 import { useNearby } from './useNearby';
 
 /** The Pulses segment of Pulse Around Me. */
-export function NearbyPulses({ words }: Pick<ListProps, 'words'>): ReactElement {
+export function NearbyPulses({
+  location,
+  words,
+}: Pick<ListProps, 'location' | 'words'>): ReactElement {
   const { t } = useTranslation();
-  const location = useLocation();
   const { state } = location;
   const query = useNearby(state.kind === 'fix' ? state : null, words);
   const [previewed, setPreviewed] = useState<NearbyPulse | null>(null);

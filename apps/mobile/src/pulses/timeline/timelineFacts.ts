@@ -1,5 +1,6 @@
 import {
   afterActivity,
+  DAY_MS,
   fadesAt,
   HOUR_MS,
   limits,
@@ -35,11 +36,13 @@ export function timelineOf(createdAt: string, lifetime: Lifetime): Timeline {
   };
 }
 
-/** No time in a pulse's life is further ahead than tomorrow. */
+/** Names the day only where the time alone could mislead: at 23:00, "00:30" is clear enough. */
 function formatMoment(moment: number, now: number): string {
-  return moment > now && !isSameDay(moment, now)
-    ? t('pulses:timeline.tomorrow', { time: formatTime(moment) })
-    : formatDayAndTime(moment, now);
+  const time = formatTime(moment);
+  if (Math.abs(moment - now) < DAY_MS / 2) return time;
+  if (isSameDay(moment, now + DAY_MS)) return t('pulses:timeline.tomorrow', { time });
+  if (isSameDay(moment, now - DAY_MS)) return t('pulses:timeline.yesterday', { time });
+  return formatDayAndTime(moment, now);
 }
 
 /** Where the pulse stands, and what one more message would do. */

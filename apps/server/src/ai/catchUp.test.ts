@@ -85,7 +85,7 @@ describe('a catch-up', () => {
 
   it('needs no body, and is empty and free when nothing is unread', async () => {
     const me = await server.member();
-    expect((await me.call(aiEndpoints.catchUp, { body: {} })).items).toEqual([]);
+    expect((await me.call(aiEndpoints.catchUp)).items).toEqual([]);
     expect(await requestsLeft(me)).toBe(30);
   });
 });

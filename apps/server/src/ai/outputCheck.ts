@@ -1,7 +1,7 @@
 import { textLength } from '@hereabouts/contracts';
 import { find as findLinks } from 'linkifyjs';
 import type { AiInput } from './provider';
-import { capitalise, containsPhrase, fold } from './reading/words';
+import { capitalise, fold, phrasesIn } from './reading/words';
 
 const PHONE_NUMBER = /\p{Nd}(?:[\s().\p{Pd}/]{0,3}\p{Nd}){6,}/gu;
 const CLOCK_HOUR = /\b\d{1,2}(?=[:h]\d\d|\s?(?:[ap]\.?m|uhr|o'clock)\b)|(?<=\b(?:at|um|las) )\d+/g;
@@ -19,18 +19,20 @@ function matches(text: string, pattern: RegExp): string[] {
 
 /** One word counts only with its capital, or nobody called Will could be offered "I will". */
 function mentions(text: string, name: string): boolean {
-  return containsPhrase(text, name) && (name.includes(' ') || text.includes(capitalise(name)));
+  return phrasesIn(text)(name) && (name.includes(' ') || text.includes(capitalise(name)));
 }
 
 /** The one check on what a model wrote. It may repeat what it was shown, and add little else. */
 export class OutputCheck {
   private readonly shown: string;
+  private readonly shows: (phrase: string) => boolean;
   private readonly hiddenNames: string[];
 
   /** `typed` is what the asker wrote for this request: a draft, or a poll's question. */
   constructor(input: AiInput, accountName: string, typed = '') {
     const lines = input.lines.map(line => `${line.speaker ?? ''}: ${line.text}`);
     this.shown = fold([input.title, ...input.facts, ...lines, typed].join(';\n'));
+    this.shows = phrasesIn(this.shown);
     const names = [accountName, ...matches(accountName, /[\p{L}\p{M}]{2,}/gu)];
     this.hiddenNames = names.filter(name => !this.shows(name));
   }
@@ -38,10 +40,6 @@ export class OutputCheck {
   passes(text: string, maxLength: number): boolean {
     const fits = text !== '' && textLength(text) <= maxLength;
     return fits && !this.discloses(text) && !this.invents(text);
-  }
-
-  shows(phrase: string): boolean {
-    return containsPhrase(this.shown, phrase);
   }
 
   private discloses(text: string): boolean {

@@ -1,6 +1,8 @@
-import type { ConversationKind, OpenPoll, Person } from '@hereabouts/contracts';
+import { truncate, type ConversationKind, type OpenPoll, type Person } from '@hereabouts/contracts';
 import type { AiInput, AiLine } from './provider';
 import { detectLanguage } from './reading/language';
+
+const LINE_LENGTH = 1000;
 
 /** A message that AI may read, as the asker sees it. */
 export interface Said {
@@ -28,7 +30,7 @@ export interface Scene {
 }
 
 export function lineOf({ mine, sender, text }: Said): AiLine {
-  return { speaker: mine ? null : sender.name, text };
+  return { speaker: mine ? null : sender.name, text: truncate(text, LINE_LENGTH) };
 }
 
 /** `focus` is the text whose language counts most, such as the message being answered. */

@@ -41,6 +41,7 @@ export function summaryPrompts(
     turns: composeTurns(framing, part, tokens),
     answer: z.object({ summary: z.string() }),
     maxTokens: MAX_TOKENS,
-    temperature: 0,
+    // Above zero, or trying again would give the same unusable summary.
+    temperature: 0.2,
   }));
 }

@@ -4,7 +4,7 @@ import type { Turn } from './completions';
 
 const SHORTEST_LINE = 100;
 /** Long messages are cut to the first of these that lets them all fit. */
-const LINE_LENGTHS = [1000, 400, 200, SHORTEST_LINE];
+const LINE_LENGTHS = [Infinity, 400, 200, SHORTEST_LINE];
 /** What a chat template adds around each turn. */
 const TURN_TOKENS = 8;
 

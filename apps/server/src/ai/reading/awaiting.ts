@@ -5,6 +5,8 @@ import { wordsOf } from './words';
 
 /** For how many messages a question to nobody in particular is mine to answer. */
 const OPEN_QUESTION_SPAN = { direct: Infinity, meet: Infinity, group: 5, pulse: 0 };
+/** A long message is searched for names only in its questions and this near its ends. */
+const HAILING_LENGTH = 60;
 
 type Addressee = 'me' | 'anyone' | 'another';
 
@@ -29,24 +31,28 @@ function unanswered(messages: Said[]): Said[] {
   );
 }
 
+function askedIn(text: string, language: string): string {
+  return truncate(askingSentences(text, language).join(' '), limits.ai.draftLength);
+}
+
 function awaitingIn(scene: Scene, language: string): Awaiting[] {
   const myNames = new Set(callingNames(scene.myName));
   const others = scene.messages.filter(message => !message.mine);
   const otherNames = new Set(others.flatMap(message => callingNames(message.sender.name)));
 
-  function addresseeOf({ text, repliesTo }: Said): Addressee {
-    const words = wordsOf(text);
+  function addresseeOf({ text, repliesTo }: Said, asked: string): Addressee {
+    const parts = [text.slice(0, HAILING_LENGTH), asked, text.slice(-HAILING_LENGTH)];
+    const words = wordsOf(text.length > limits.ai.draftLength ? parts.join(' ') : text);
     if (repliesTo?.mine || words.some(word => myNames.has(word))) return 'me';
     if (scene.kind === 'direct' || scene.kind === 'meet') return 'anyone';
     const hailed = [words[0], words.at(-1)].some(word => word && otherNames.has(word));
     return repliesTo || hailed ? 'another' : 'anyone';
   }
 
-  return unanswered(scene.messages).map(message => ({
-    message,
-    to: addresseeOf(message),
-    asks: askingSentences(message.text, language).length > 0,
-  }));
+  return unanswered(scene.messages).map(message => {
+    const asked = askedIn(message.text, language);
+    return { message, to: addresseeOf(message, asked), asks: asked !== '' };
+  });
 }
 
 /** The message that most awaits my answer: a question to me beats later chatter. */
@@ -71,6 +77,5 @@ export function questionsForMe(scene: Scene, language: string): Said[] {
 
 /** A message cut down to what it asks, if it asks anything. */
 export function excerptOf({ seq, sender, text }: Said, language: string): Excerpt {
-  const asked = askingSentences(text, language).join(' ');
-  return { seq, sender, text: truncate(asked || text, limits.ai.draftLength) };
+  return { seq, sender, text: askedIn(text, language) || truncate(text, limits.ai.draftLength) };
 }

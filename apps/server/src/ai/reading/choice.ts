@@ -1,5 +1,5 @@
 import type { Cue, Cues } from './cues';
-import { containsPhrase, fold, gist } from './words';
+import { fold, gist, phrasesIn } from './words';
 
 const OPTION_WORDS = 5;
 const OPTION_LENGTH = 60;
@@ -60,8 +60,5 @@ export function optionsIn(question: string, cues: Cues, myName: string): string[
 
 /** What stands before a comma without being an option: "Sam, ..." or "Which is better, ...". */
 function isAside(item: string, cues: Cues, myName: string): boolean {
-  return (
-    cues.questionWord.anywhere.test(fold(item)) ||
-    split(item).some(word => containsPhrase(myName, word))
-  );
+  return cues.questionWord.anywhere.test(fold(item)) || split(item).some(phrasesIn(myName));
 }

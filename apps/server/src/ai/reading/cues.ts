@@ -39,7 +39,7 @@ const LISTS: Record<string, CueLists> = {
       you (should come|in(?=\\W*$)|free|coming)`,
     opinion: `how (was|were|are you|are things|is it going|did it go), how's, what did you think,
       what do you think`,
-    prying: `where.* (you|u) (stay|staying|live|living|sleeping|camping|camped), where.* are (you|u)(?! from),
+    prying: `where.{0,30} (you|u) (stay|staying|live|living|sleeping|camping|camped), where.{0,30} are (you|u)(?! from),
       (which|what) (hotel|hostel|room|tent), (are you|you here) alone,
       (your|ur) (\\w+ )?(name|number|address|hotel|hostel|room|tent|location|insta|instagram)`,
     thanks: 'thanks, thank you, thx, cheers, appreciate it',

@@ -5,6 +5,7 @@ import { fold, sentencesOf, wordsOf } from './words';
 
 /** Not the one inside a link. */
 const QUESTION_MARK = /\?(?![\w=&])|[¿？؟]/;
+const START_LENGTH = 30;
 const GREETING_WORDS = 5;
 
 export interface Reading {
@@ -19,7 +20,8 @@ export function askingSentences(text: string, language: string): string[] {
   return sentencesOf(text).filter(
     sentence =>
       QUESTION_MARK.test(sentence) ||
-      (!/[.!]$/.test(sentence) && cues?.questionStart.atStart.test(fold(sentence)))
+      (!/[.!]$/.test(sentence) &&
+        cues?.questionStart.atStart.test(fold(sentence.slice(0, START_LENGTH))))
   );
 }
 

@@ -19,8 +19,10 @@ export function gist(text: string): string {
   return wordsOf(text).join(' ') || text;
 }
 
-export function containsPhrase(text: string, phrase: string): boolean {
-  return ` ${gist(text)} `.includes(` ${gist(phrase)} `);
+/** Tells whether `text` holds a phrase, in whole words. */
+export function phrasesIn(text: string): (phrase: string) => boolean {
+  const words = ` ${gist(text)} `;
+  return phrase => words.includes(` ${gist(phrase)} `);
 }
 
 export function sentencesOf(text: string): string[] {

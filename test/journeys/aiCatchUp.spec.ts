@@ -1,0 +1,116 @@
+import { directChat, groupChat } from '../server/conversations';
+import { composer, openChat } from './steps/chat';
+import { expect, test, type World } from './support';
+
+const DINNER = [
+  'Thai again, or that new pizza place?',
+  'The pizza place is booked out, so I got us a table at the Thai for eight',
+  'It is by the station',
+  'Cash only',
+  'Lena is coming too',
+  'Sam, are you bringing Alex?',
+];
+
+/** Sam's phone on Chats, with unread messages from Priya and in a group. */
+async function comeBack(world: World, fromPriya: string[], inGroup = DINNER) {
+  const sam = await world.member('Sam Rivera');
+  const priya = await world.member('Priya Nair');
+  const jonas = await world.member('Jonas Keller');
+  const directId = await directChat(priya, sam);
+  for (const text of fromPriya) await priya.socket.say(directId, text);
+  const groupId = await groupChat(jonas, [sam, priya], 'Friday dinner');
+  for (const text of inGroup) await jonas.socket.say(groupId, text);
+  const phone = await world.phone(sam);
+  const { page } = phone;
+  return {
+    phone,
+    page,
+    priyaSays: (text: string) => priya.socket.say(directId, text),
+    jonasSays: (text: string) => jonas.socket.say(groupId, text),
+    catchUp: page.getByRole('button', { name: 'Catch up' }),
+    sheet: page.getByRole('dialog', { name: 'Catch up' }),
+    summaries: page.getByTestId('summary'),
+    badges: page.getByRole('img', { name: /unread/ }),
+  };
+}
+
+test('acceptance check 9: 20 unread in 2 chats give 2 summaries, and "Read all" clears the badges', async ({
+  world,
+}) => {
+  const stops = Array.from({ length: 13 }, (_, n) => `${14 - n} stops to go`);
+  const { phone, page, catchUp, sheet, summaries, badges } = await comeBack(world, [
+    ...stops,
+    'I am at the gate',
+  ]);
+  await expect(badges).toHaveCount(2);
+  await expect(page.getByText('20 unread')).toBeVisible();
+  await phone.checkpoint('catch-up-prompt');
+
+  await catchUp.click();
+  await expect(summaries).toHaveText([
+    /Friday dinner.*6 unread.*a table at the Thai.*Waiting for you.*are you bringing Alex\?/,
+    /Priya Nair.*14 unread.*I am at the gate/,
+  ]);
+  await phone.checkpoint('catch-up');
+
+  await sheet.getByRole('button', { name: 'Read all' }).click();
+  await expect(sheet).toBeHidden();
+  await expect(badges).toHaveCount(0);
+  await expect(catchUp).toBeHidden();
+});
+
+test('a failed catch-up or card can be retried, and a later message stays unread', async ({
+  world,
+}) => {
+  const { phone, priyaSays, jonasSays, catchUp, sheet, summaries, badges } = await comeBack(
+    world,
+    ['Hello', '#fail'],
+    [...DINNER, '#fail']
+  );
+  await catchUp.click();
+  await expect(sheet).toContainText('Summary unavailable, try again');
+  await phone.checkpoint('catch-up-failed');
+
+  await jonasSays('See you there');
+  await sheet.getByRole('button', { name: 'Try again' }).click();
+  await expect(summaries).toHaveText([/See you there/, /Summary unavailable, try again/]);
+  await phone.checkpoint('catch-up-card-failed');
+
+  await priyaSays('I am at the gate');
+  await sheet.getByRole('button', { name: 'Try again' }).click();
+  await expect(summaries).toHaveText([/See you there/, /I am at the gate/]);
+
+  await priyaSays('One more thing');
+  await sheet.getByRole('button', { name: 'Read all' }).click();
+  await expect(badges).toHaveCount(1);
+  await expect(badges).toHaveAccessibleName('1 unread');
+});
+
+test('the switches in Settings take the AI buttons away', async ({ world }) => {
+  const { phone, page, catchUp, sheet } = await comeBack(world, ['Tea or coffee?']);
+  const suggest = page.getByRole('button', { name: 'Suggest replies' });
+  const back = () => page.getByRole('button', { name: 'Back' }).click();
+  const tab = (name: string) => page.getByRole('tab', { name }).click();
+  await catchUp.click();
+  await sheet.getByRole('button', { name: 'Open Priya Nair' }).click();
+  await expect(suggest).toBeVisible();
+  await back();
+
+  await tab('Settings');
+  await phone.checkpoint('ai-settings-rows');
+  await page.getByRole('button', { name: 'AI actions' }).click();
+  await expect(page.getByText('29 of 30 requests left')).toBeVisible();
+  await page.getByRole('switch', { name: 'Catch-up' }).click();
+  await phone.checkpoint('ai-settings');
+  await back();
+  await tab('Chats');
+  await expect(page.getByRole('img', { name: '6 unread' })).toBeVisible();
+  await expect(catchUp).toBeHidden();
+
+  await tab('Settings');
+  await page.getByRole('switch', { name: 'AI features' }).click();
+  await tab('Chats');
+  await openChat(page, 'Priya Nair');
+  await expect(composer(page)).toBeVisible();
+  await expect(suggest).toBeHidden();
+});

@@ -1,0 +1,132 @@
+import { aiEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import { directChat, textsOf } from '../server/conversations';
+import { chooseFromMenu, composer, messageRow, openChat } from './steps/chat';
+import { expect, test, type World } from './support';
+
+/** Sam has Priya's message open. */
+async function receive(world: World, text: string) {
+  const sam = await world.member('Sam Rivera');
+  const priya = await world.member('Priya Nair');
+  const id = await directChat(priya, sam);
+  await priya.socket.say(id, text);
+  const phone = await world.phone(sam);
+  const { page } = phone;
+  await openChat(page, 'Priya Nair');
+  return {
+    sam,
+    priya,
+    id,
+    phone,
+    page,
+    panel: page.getByRole('group', { name: 'Suggested replies' }),
+    drafts: page.getByTestId('draft'),
+    field: composer(page),
+    press: (name: string) => page.getByRole('button', { name, exact: true }).click(),
+    requestsLeft: async () => (await sam.call(aiEndpoints.quota)).remaining,
+  };
+}
+
+test('acceptance check 10: a draft goes into the composer, and only Send sends it', async ({
+  world,
+}) => {
+  const { priya, id, phone, panel, drafts, field, press, requestsLeft } = await receive(
+    world,
+    'I can order for you. Fish or mushroom?'
+  );
+  await expect(field).toBeVisible();
+  expect(await requestsLeft()).toBe(30);
+
+  await press('Suggest replies');
+  await expect(drafts).toHaveText([/Fish.*Answer/, /Mushroom.*Answer/, /\?Ask/]);
+  await expect(panel).toContainText(/Replies to .Priya.: “.Fish or mushroom\?/);
+  await phone.checkpoint('drafts');
+
+  await drafts.first().click();
+  await expect(field).toHaveValue('Fish please, thank you!');
+  expect(await textsOf(priya, id)).toHaveLength(1);
+
+  await field.press('End');
+  await field.pressSequentially(' Extra lime');
+  await press('Send');
+  await expect.poll(() => textsOf(priya, id)).toContain('Fish please, thank you! Extra lime');
+});
+
+test('drafts can be steered, reopened for free, go stale, and rework my text', async ({
+  world,
+}) => {
+  const { priya, id, phone, page, panel, drafts, field, press, requestsLeft } = await receive(
+    world,
+    'Want to grab some food?'
+  );
+  await press('Suggest replies');
+  await expect(drafts).toHaveText([/Accept/, /Decline/, /Ask/]);
+  await panel.getByRole('checkbox', { name: 'Polite no' }).click();
+  await expect(drafts).toHaveText([/Decline/, /Later/, /Pass/]);
+
+  await press('Close suggestions');
+  await press('Suggest replies');
+  await expect(drafts).toHaveText([/I’ll pass/, /Later/, /Pass/]);
+  expect(await requestsLeft()).toBe(28);
+  await press('New suggestions');
+  await expect(drafts.first()).toContainText('Sorry, not this time');
+
+  await priya.socket.say(id, 'Thai or pizza?');
+  await expect(panel).toContainText('A new message came in');
+  await phone.checkpoint('drafts-stale');
+  expect(await requestsLeft()).toBe(27);
+  await press('Update');
+  await expect(drafts).toHaveText([/Thai/, /Pizza/, /Ask/]);
+
+  await chooseFromMenu(page, 'Want to grab some food?', 'Suggest replies');
+  await expect(drafts).toHaveText([/Accept/, /Decline/, /Ask/]);
+
+  await field.fill('running late');
+  await press('Suggest replies');
+  await expect(panel).toContainText('Ways to say');
+  await drafts.first().click();
+  await expect(field).toHaveValue('Running late, if that works for you');
+  await phone.checkpoint('drafts-undo');
+  await press('Undo');
+  await expect(field).toHaveValue('running late');
+});
+
+test('drafts that fail, are offline, off or over the limit say so and keep my text', async ({
+  world,
+}) => {
+  const { sam, priya, id, phone, panel, drafts, field, press, requestsLeft } = await receive(
+    world,
+    'Are you there? #fail'
+  );
+  await field.fill('on my way');
+  await press('Suggest replies');
+  await expect(panel).toContainText('Suggestions unavailable');
+  await phone.checkpoint('drafts-failed');
+  expect(await requestsLeft()).toBe(30);
+
+  await priya.socket.say(id, 'Hello?');
+  await expect(messageRow(phone.page, 'Hello?')).toBeVisible();
+  await phone.goOffline();
+  await press('Try again');
+  await expect(panel).toContainText("You're offline");
+  await phone.goOnline();
+  await press('Try again');
+  await expect(drafts).toHaveCount(3);
+  await expect(panel).not.toContainText('A new message came in');
+
+  await sam.call(meEndpoints.update, { body: { aiDrafts: false } });
+  await press('New suggestions');
+  await expect(panel).toContainText('Switched off in Settings');
+  await phone.checkpoint('drafts-off');
+  await press('Turn on');
+  await expect(drafts).toHaveCount(3);
+
+  const body = { conversationId: id };
+  await Promise.all(Array.from({ length: 28 }, () => sam.call(aiEndpoints.drafts, { body })));
+  await press('New suggestions');
+  await expect(panel).toContainText(/AI limit reached, try later.*You can ask again at \d/);
+  await phone.checkpoint('drafts-limit');
+  await world.advance(HOUR_MS);
+  await press('Try again');
+  await expect(drafts).toHaveCount(3);
+  await expect(field).toHaveValue('on my way');
+});

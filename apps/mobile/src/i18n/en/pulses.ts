@@ -82,6 +82,8 @@ export const pulses = {
     lastMinutes: 'Last minutes',
     unsure: 'May have faded',
     faded: 'Faded',
+    endingSoon: 'Ending soon',
+    ended: 'Ended',
   },
   life: {
     left: '{{stage}} · {{time}} left',
@@ -132,7 +134,6 @@ export const pulses = {
     noneYet: 'none so far',
     quiet: 'Two quiet hours',
     limit: '24-hour limit',
-    ended: 'Ended',
     until: 'until {{time}}',
     tomorrow: 'tomorrow {{time}}',
     yesterday: 'yesterday {{time}}',

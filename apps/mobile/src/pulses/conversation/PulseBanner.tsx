@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { SlotProps } from '../../chat/extension';
 import { formatTime } from '../../core/time';
 import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
@@ -27,7 +27,7 @@ export function PulseBanner(slot: SlotProps): ReactElement {
   }
 
   return (
-    <View style={styles.frame}>
+    <View>
       <LifetimeBanner
         lifetime={lifetime}
         describe={describe}
@@ -39,7 +39,3 @@ export function PulseBanner(slot: SlotProps): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { justifyContent: 'center' },
-});

@@ -58,9 +58,10 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
 const styles = StyleSheet.create({
   pill: {
     position: 'absolute',
-    end: spacing.sm,
+    top: -spacing.sm,
+    end: spacing.md,
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingVertical: 3,
     borderRadius: radius.pill,
     pointerEvents: 'none',
   },

@@ -29,7 +29,6 @@ export function ClosingFrame({
   const rising = useRising(true);
   return (
     <Animated.View style={rising}>
-      {' '}
       <Card aria-label={title} style={styles.card}>
         <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
           {title}

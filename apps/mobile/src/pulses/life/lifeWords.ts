@@ -16,9 +16,16 @@ export function formatTimeLeftShort({ stage, msLeft }: Life): string {
     : t('pulses:life.short.hours', { amount: Math.round(msLeft / HOUR_MS) });
 }
 
+export function stageName({ stage, cause }: Life): string {
+  if (cause === 'ended') return t('pulses:stage.ended');
+  // Near its 24-hour limit a pulse may be as busy as ever.
+  if (cause === 'limit' && stage === 'goingQuiet') return t('pulses:stage.endingSoon');
+  return t(`pulses:stage.${stage}`);
+}
+
 /** "Going quiet · 18 min left", or "Faded". */
 export function describeLife(life: Life): string {
-  const stage = t(`pulses:stage.${life.stage}`);
+  const stage = stageName(life);
   return isCountingDown(life)
     ? t('pulses:life.left', { stage, time: formatTimeLeft(life) })
     : stage;

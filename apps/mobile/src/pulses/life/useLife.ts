@@ -20,6 +20,7 @@ export interface Life {
   /** As a countdown shows it: whole minutes, and whole seconds in the last ones. */
   msLeft: number;
   tone: Tone;
+  cause?: Lifetime['cause'];
 }
 
 const TONES: Record<Life['stage'], Tone> = {
@@ -50,13 +51,17 @@ export function useTimeLeft(deadline: number): number {
 }
 
 /** How much life a pulse or meet chat has left. Only the server's word makes it `faded`. */
-export function useLife({ state, fadesAt }: Pick<Lifetime, 'state' | 'fadesAt'>): Life {
+export function useLife({
+  state,
+  fadesAt,
+  cause,
+}: Pick<Lifetime, 'state' | 'fadesAt'> & Pick<Life, 'cause'>): Life {
   const deadline = Date.parse(fadesAt);
   const msLeft = useTimeLeft(deadline);
   const overdue = useHasPassed(deadline + WORD_GRACE_MS);
-  if (state !== 'active') return { stage: 'faded', msLeft: 0, tone: TONES.faded };
+  if (state !== 'active') return { stage: 'faded', msLeft: 0, tone: TONES.faded, cause };
   const stage = overdue ? 'unsure' : lifeStage(Math.max(msLeft, 1));
-  return { stage, msLeft, tone: TONES[stage] };
+  return { stage, msLeft, tone: TONES[stage], cause };
 }
 
 export function isCountingDown({ stage }: Life): boolean {

@@ -31,7 +31,7 @@ export function ActivityChart({
   const { createdAt, expiresAt } = timeline;
   const lifeMs = fadesAt(timeline) - createdAt;
   // A busy first hour earns the whole day, which would squeeze its bars into a corner.
-  const spanMs = Math.min(expiresAt - createdAt, Math.max(2 * lifeMs, activity.bucketMs));
+  const spanMs = Math.min(expiresAt - createdAt, Math.max(2.5 * lifeMs, activity.bucketMs));
   const share = (ms: number): `${number}%` => `${Math.min(ms / spanMs, 1) * 100}%`;
   const tallest = Math.max(...activity.buckets, 3);
   const midway = lifeMs / spanMs < CROWDED_FROM && lifeMs / spanMs > 1 - CROWDED_FROM;

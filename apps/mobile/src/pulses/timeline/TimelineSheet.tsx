@@ -8,6 +8,7 @@ import type { ConversationProps, SlotProps } from '../../chat/extension';
 import { useNow } from '../../core/hooks';
 import { QueryState } from '../../core/QueryState';
 import { LargeCountdownRing } from '../life/LifeRing';
+import { stageName } from '../life/lifeWords';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulse, usePulseActivity } from '../queries';
 import { ActivityChart } from './ActivityChart';
@@ -55,7 +56,6 @@ export function TimelineSheet({
 }
 
 function TimelineBody({ conversation }: ConversationProps): ReactElement {
-  const { t } = useTranslation('pulses');
   const now = useNow(MINUTE_MS);
   const lifetime = lifetimeOf(conversation);
   const life = useLife(lifetime);
@@ -70,7 +70,7 @@ function TimelineBody({ conversation }: ConversationProps): ReactElement {
         <LargeCountdownRing life={life} />
         <View style={styles.words}>
           <Text role="heading" aria-level={2} variant="heading">
-            {t(lifetime.state === 'ended' ? 'timeline.ended' : `stage.${life.stage}`)}
+            {stageName(life)}
           </Text>
           <Text variant="secondary" tone="muted">
             {summarize(timeline, life.stage, now)}

@@ -116,6 +116,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -76,7 +76,7 @@ function Row({ participant, isMe }: RowProps): ReactElement {
     <ListRow
       strong
       title={isMe ? t('participant.me', { name }) : name}
-      leading={<PersonAvatar person={participant} size={40} />}
+      leading={<PersonAvatar person={participant} />}
       trailing={participant.role === 'admin' && <Tag label={t('participant.admin')} />}
       onPress={isMe ? undefined : () => sheets.show(participant)}
     />

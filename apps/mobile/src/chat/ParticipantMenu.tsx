@@ -1,3 +1,4 @@
+import { knownAs } from '@hereabouts/contracts';
 import { spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ export function ParticipantMenu({
 }: ParticipantMenuProps): ReactElement {
   const { t } = useTranslation(['chat', 'people']);
   const navigation = useNavigation();
-  const block = useBlockOn(person.id);
+  const block = useBlockOn(knownAs(person));
   const unblock = useUnblock();
   const { kind, role } = conversation;
   const { userId } = person;

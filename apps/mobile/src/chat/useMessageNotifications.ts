@@ -10,7 +10,7 @@ import { previewOf } from './wording';
 
 const ASKED_KEY = 'chat.askedToNotify';
 
-async function askPermissionOnce({ device, storage, preferences }: Services): Promise<void> {
+export async function askPermissionOnce({ device, storage, preferences }: Services): Promise<void> {
   if (!preferences.getState().notifications || (await storage.read(ASKED_KEY, z.boolean()))) return;
   if ((await device.notifications.checkPermission()) !== 'undetermined') return;
   await storage.write(ASKED_KEY, true);

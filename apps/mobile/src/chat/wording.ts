@@ -33,7 +33,7 @@ export function senderName({ mine, sender }: Pick<Message, 'mine' | 'sender'>): 
   return mine ? t('chat:you') : personName(sender);
 }
 
-function listOf(names: string[]): string {
+export function listOf(names: string[]): string {
   const [last = '', others] = [names.at(-1), names.slice(0, -1).join(', ')];
   return others ? t('chat:and', { others, last }) : last;
 }

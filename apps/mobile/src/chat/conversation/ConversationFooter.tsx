@@ -1,4 +1,4 @@
-import { cleanText } from '@hereabouts/contracts';
+import { cleanText, knownAs } from '@hereabouts/contracts';
 import { Banner, Button, Card, spacing, Text } from '@hereabouts/design';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   const { conversation, composer } = slot;
   const { t } = useTranslation(['chat', 'people']);
   const { ClosingCard } = useKindExtension(conversation.kind);
-  const block = useBlockOn(conversation.peer?.id);
+  const block = useBlockOn(conversation.peer ? knownAs(conversation.peer) : undefined);
   const unblock = useUnblock();
 
   if (isClosed(conversation)) {

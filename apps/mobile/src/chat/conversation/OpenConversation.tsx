@@ -1,5 +1,5 @@
 import { Screen, spacing } from '@hereabouts/design';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../ChatContext';
 import { createComposer } from '../composer/composerModel';
@@ -9,14 +9,20 @@ import { Messages } from '../messages/Messages';
 import { PersonSheets } from '../PersonSheets';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
+import { usePaced } from './usePaced';
 import { useReading } from './useReading';
 
 export function OpenConversation({ conversation }: ConversationProps): ReactElement {
+  useReading(conversation);
+  // Every message changes the conversation. The rows follow at full speed, the rest need not.
+  return <Layout conversation={usePaced(conversation)} />;
+}
+
+const Layout = memo(function Layout({ conversation }: ConversationProps): ReactElement {
   const chat = useChat();
   const { Banner } = useKindExtension(conversation.kind);
   const [composer] = useState(() => createComposer(chat, conversation.id));
   const slot = { conversation, composer };
-  useReading(conversation);
 
   const screen = (
     <PersonSheets conversation={conversation}>
@@ -39,7 +45,7 @@ export function OpenConversation({ conversation }: ConversationProps): ReactElem
     (inner, { Provider }) => (Provider ? <Provider {...slot}>{inner}</Provider> : inner),
     screen
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },

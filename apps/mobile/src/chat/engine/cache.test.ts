@@ -90,6 +90,7 @@ describe('erasure', () => {
     await pass(0);
     expectNoTrace(phone, id);
     expect(drawn).toEqual([]);
+    expect(phone.state.listed).toBe(true);
     expect(onErased.mock.calls).toEqual([[{ conversationId: id }]]);
   });
 

@@ -44,7 +44,8 @@ interface Entry {
   value: () => unknown;
 }
 
-function entriesOf({ conversations, histories, outbox, drafts }: ChatState): Map<string, Entry> {
+function entriesOf(state: ChatState): Map<string, Entry> {
+  const { conversations, listed, histories, outbox, drafts } = state;
   const latest = latestFirst(conversations).slice(0, STORED_CONVERSATIONS);
   const historyEntries = latest.flatMap(({ id, epoch }): [string, Entry][] => {
     const history = histories[id];
@@ -55,7 +56,7 @@ function entriesOf({ conversations, histories, outbox, drafts }: ChatState): Map
   return new Map<string, Entry>([
     [OUTBOX, { source: outbox, value: () => outbox }],
     [DRAFTS, { source: drafts, value: () => drafts }],
-    [CONVERSATIONS, { source: conversations, value: () => latest }],
+    [CONVERSATIONS, { source: listed && conversations, value: () => (listed ? latest : null) }],
     ...historyEntries.slice(0, STORED_HISTORIES),
   ]);
 }
@@ -74,13 +75,13 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
   }
 
   async function read(): Promise<Partial<ChatState>> {
-    const [outbox = [], drafts = {}, list = [], keys] = await Promise.all([
+    const [outbox = [], drafts = {}, list, keys] = await Promise.all([
       readKey(OUTBOX, z.array(outgoingSchema)),
       readKey(DRAFTS, z.record(z.string(), draftSchema)),
       readKey(CONVERSATIONS, z.array(conversationSchema)),
       storage.keys(HISTORY).catch(() => []),
     ]);
-    const conversations = Object.fromEntries(list.map(item => [item.id, item]));
+    const conversations = Object.fromEntries((list ?? []).map(item => [item.id, item]));
     const histories = await Promise.all(
       keys.map(async key => {
         const id = key.slice(HISTORY.length);
@@ -88,7 +89,14 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
         return history && conversations[id] ? [[id, history] as const] : [];
       })
     );
-    return { outbox, drafts, conversations, histories: Object.fromEntries(histories.flat()) };
+    const listed = list !== undefined;
+    return {
+      outbox,
+      drafts,
+      conversations,
+      listed,
+      histories: Object.fromEntries(histories.flat()),
+    };
   }
 
   async function write(key: string, entry: Entry | undefined): Promise<void> {

@@ -30,7 +30,7 @@ export interface Chat extends Omit<Conversations, 'update'> {
   events: ChatSignals;
   /** The conversations that the member is looking at right now. */
   watched: Set<string>;
-  histories: Pick<Histories, 'sync' | 'loadOlder' | 'reach' | 'hold'>;
+  histories: Omit<Histories, 'receive' | 'isKept'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'remove'>;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;
@@ -56,14 +56,17 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;
   const deadlines = createDeadlines({ store, clock, conversations, outbox });
+  const watched = new Set<string>();
   const typing = createTyping(store, clock, socket);
 
   const listen = (): Unsubscribe[] => [
     cache.follow(),
     events.erased.subscribe(() => void cache.flush()),
-    events.message.subscribe(({ message }) =>
-      typing.finish(message.conversationId, message.sender)
-    ),
+    events.message.subscribe(({ conversation: { id }, message }) => {
+      typing.finish(id, message.sender);
+      // At once, so that no badge ever counts a message that is on screen.
+      if (watched.has(id)) sync.markRead(id, message.seq);
+    }),
     socket.on('typing', typing.hear),
     socket.onResync(outbox.resume),
     clock.onJump(deadlines.check),
@@ -95,7 +98,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     events,
     outbox,
     start,
-    watched: new Set(),
+    watched,
     histories: sync.histories,
     receive: sync.receive,
     markRead: sync.markRead,

@@ -18,6 +18,8 @@ export interface Histories {
   receive: (conversation: Conversation, message: Message) => void;
   /** Keeps all loaded messages in memory until the result is called. */
   hold: (id: string) => () => void;
+  /** Drops all but the recent messages from memory. */
+  forgetOlder: (id: string) => void;
   /** Whether it is on screen or cached. */
   isKept: (id: string) => boolean;
 }
@@ -35,6 +37,11 @@ export function createHistories(
     // An answer may arrive after its conversation was erased.
     if (!store.getState().conversations[id]) return;
     put(store, 'histories', id, held.includes(id) ? history : recentPart(history));
+  }
+
+  function forgetOlder(id: string): void {
+    const history = historyOf(id);
+    if (history) save(id, recentPart(history));
   }
 
   async function fetchPage(id: string, before?: number): Promise<History & { syncedRev: number }> {
@@ -121,6 +128,7 @@ export function createHistories(
   return {
     sync,
     loadOlder,
+    forgetOlder,
     isKept: id => held.includes(id) || historyOf(id) !== undefined,
     async reach(id, seq) {
       const reached = (): number => historyOf(id)?.fromSeq ?? 0;
@@ -141,8 +149,7 @@ export function createHistories(
       held.push(id);
       return () => {
         held.splice(held.indexOf(id), 1);
-        const history = historyOf(id);
-        if (history) save(id, history);
+        if (!held.includes(id)) forgetOlder(id);
       };
     },
   };

@@ -1,32 +1,20 @@
 import { spacing } from '@hereabouts/design';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-  type ViewToken,
-} from '@shopify/flash-list';
-import { memo, useCallback, useState, type ReactElement, type RefObject } from 'react';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
+import { StyleSheet } from 'react-native';
 import { useChat } from '../ChatContext';
 import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';
 import { DaySeparator, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
 import { indexOfMessage, type Row } from './rows';
+import { useScrollPosition } from './useScrollPosition';
 
-/** Within this share of the list's height from its end, the reader is following along. */
-const NEAR_END = 0.25;
-
-const FOLLOW_THE_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  // An animation falls behind a busy pulse, which would count as having scrolled away.
-  animateAutoScrollToBottom: false,
-};
+/** A reader who follows a busy pulse for long would otherwise gather rows without end. */
+const MOST_ROWS_FOLLOWED = 800;
 
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => (row.kind === 'message' ? row.message.type : row.kind);
-const seqOf = (row?: Row): number => (row?.kind === 'message' ? row.message.seq : 0);
 
 interface MessageListProps {
   ref: RefObject<FlashListRef<Row> | null>;
@@ -48,9 +36,12 @@ export const MessageList = memo(function MessageList({
   const [startIndex] = useState(() =>
     startSeq ? indexOfMessage(rows, startSeq) : rows.findIndex(row => row.kind === 'unread')
   );
-  const [topKey, setTopKey] = useState<string>();
-  const [scrolledAway, setScrolledAway] = useState(false);
-  const [seenSeq, setSeenSeq] = useState(0);
+  const { atTop, following, seenSeq, listProps } = useScrollPosition(ref, rows, startIndex < 0);
+
+  const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;
+  useEffect(() => {
+    if (overgrown) histories.forgetOlder(conversationId);
+  }, [conversationId, histories, overgrown]);
 
   const renderRow = useCallback<ListRenderItem<Row>>(
     ({ item }) => {
@@ -62,19 +53,10 @@ export const MessageList = memo(function MessageList({
     [highlightedSeq]
   );
 
-  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const { contentSize, contentOffset, layoutMeasurement: frame } = nativeEvent;
-    setScrolledAway(contentSize.height - contentOffset.y - frame.height > frame.height * NEAR_END);
-  }, []);
-
-  const onSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
-    setTopKey(viewableItems.find(({ index }) => index === 0)?.item.key);
-    setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
-  }, []);
-
   return (
     <>
       <FlashList
+        {...listProps}
         ref={ref}
         testID="messages"
         data={rows}
@@ -82,16 +64,13 @@ export const MessageList = memo(function MessageList({
         getItemType={typeOf}
         renderItem={renderRow}
         initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
-        maintainVisibleContentPosition={FOLLOW_THE_END}
         onStartReached={() => void histories.loadOlder(conversationId)}
         onStartReachedThreshold={1}
-        onScroll={onScroll}
-        onViewableItemsChanged={onSeen}
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
-      {topKey === rows[0]?.key && <EarlierMessages conversationId={conversationId} />}
-      {scrolledAway && (
+      {atTop && <EarlierMessages conversationId={conversationId} />}
+      {!following && (
         <JumpToLatest rows={rows} seenSeq={seenSeq} onPress={() => ref.current?.scrollToEnd()} />
       )}
     </>

@@ -1,0 +1,66 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { Row } from './rows';
+
+/** Within this share of the list's height from its end, the reader is following along. */
+const NEAR_END = 0.25;
+/** The list's own following stops short when this many rows of unknown height come at once. */
+const BURST_ROWS = 5;
+
+interface ScrollPosition {
+  atTop: boolean;
+  following: boolean;
+  /** The newest message that has been on screen, or 0 before that is known. */
+  seenSeq: number;
+  listProps: Partial<FlashListProps<Row>>;
+}
+
+const seqOf = (row?: Row): number => (row?.kind === 'message' ? row.message.seq : 0);
+
+function isNearEnd(list: FlashListRef<Row> | null): boolean {
+  if (!list) return false;
+  const { height } = list.getWindowSize();
+  const below = list.getChildContainerDimensions().height - list.getAbsoluteLastScrollOffset();
+  return below - height <= height * NEAR_END;
+}
+
+/** Tells where the reader is, and keeps the newest message in view while they follow along. */
+export function useScrollPosition(
+  list: RefObject<FlashListRef<Row> | null>,
+  rows: Row[],
+  startsAtEnd: boolean
+): ScrollPosition {
+  const [following, setFollowing] = useState(startsAtEnd);
+  const [topKey, setTopKey] = useState<string>();
+  const [seenSeq, setSeenSeq] = useState(0);
+  const lastKey = useRef(rows.at(-1)?.key);
+
+  useEffect(() => {
+    const isBurst = !rows.slice(-BURST_ROWS).some(({ key }) => key === lastKey.current);
+    lastKey.current = rows.at(-1)?.key;
+    if (following && isBurst) list.current?.scrollToEnd({ animated: false });
+  }, [following, list, rows]);
+
+  const listProps = useMemo<ScrollPosition['listProps']>(
+    () => ({
+      maintainVisibleContentPosition: {
+        startRenderingFromBottom: true,
+        autoscrollToBottomThreshold: NEAR_END,
+        // An animation falls behind a busy pulse, which would count as having scrolled away.
+        animateAutoScrollToBottom: false,
+      },
+      onScroll: () => setFollowing(isNearEnd(list.current)),
+      // The end can come into view without a scroll, when the list or its rows change size.
+      onCommitLayoutEffect() {
+        if (isNearEnd(list.current)) setFollowing(true);
+      },
+      onViewableItemsChanged({ viewableItems }) {
+        setTopKey(viewableItems.find(({ index }) => index === 0)?.item.key);
+        setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
+      },
+    }),
+    [list]
+  );
+
+  return { atTop: topKey === rows[0]?.key, following, seenSeq, listProps };
+}

@@ -16,6 +16,14 @@ import { buildRows, rowKey, type Row } from './rows';
 import { useQuoteJump } from './useQuoteJump';
 import { useUnreadMark } from './useUnreadMark';
 
+/** How often the older part of the history has been let go. */
+function useCutCount(fromSeq = 0): number {
+  const [last, setLast] = useState({ fromSeq, cuts: 0 });
+  if (fromSeq !== last.fromSeq)
+    setLast({ fromSeq, cuts: last.cuts + Number(fromSeq > last.fromSeq) });
+  return last.cuts;
+}
+
 /** The body of a conversation, in whichever state it is. */
 export function Messages({ conversation, composer }: ComposerProps): ReactElement {
   const { id, kind, me, othersReadSeq } = conversation;
@@ -25,6 +33,7 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
   const unread = useUnreadMark({ conversation, composer }, history);
+  const cuts = useCutCount(history?.fromSeq);
   const rows = useMemo(
     () => buildRows({ history, unsent, unread, me, othersReadSeq }),
     [history, unsent, unread, me, othersReadSeq]
@@ -47,8 +56,8 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
     <RowContext value={setting}>
       <ThemeProvider drained={closed}>
         <MessageList
-          // The list picks its starting point once, so it starts again for one that is found late.
-          key={fetchedSeq ?? unread?.seq}
+          // It picks its starting point once, and copes badly with losing most of its rows.
+          key={`${cuts}/${fetchedSeq ?? unread?.seq}`}
           startSeq={fetchedSeq}
           ref={list}
           conversationId={id}

@@ -10,6 +10,7 @@ import { User } from '../people/entities';
 import type { Clock } from '../platform/clock';
 import { found, Refusal } from '../platform/refusal';
 import { PulseRow } from '../pulses/entities';
+import { meetCollectors } from './meetEvidence';
 import type { Collectors } from './reports';
 
 const COPIED_MESSAGES = 10;
@@ -44,6 +45,8 @@ export function evidenceCollectors(clock: Clock): Collectors {
   }
 
   return {
+    ...meetCollectors(clock),
+
     async message(manager, reporterId, { conversationId, seq }) {
       const seat = await requireSeat(manager, reporterId, conversationId, clock.now());
       const messages = await seenFrom(manager, seat, { to: seq, limit: COPIED_MESSAGES });

@@ -10,7 +10,6 @@ import type { EntityManager } from 'typeorm';
 import { Avatar } from '../people/entities';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/refusal';
 import { Report } from './entities';
 
 export interface Evidence {
@@ -21,14 +20,14 @@ export interface Evidence {
   showsPhoto?: boolean;
 }
 
-/** Refuses with `not_found` whatever the reporter cannot see. */
+/** Refuses whatever the reporter cannot see. */
 type Collector<Target> = (
   manager: EntityManager,
   reporterId: string,
   target: Target
 ) => Promise<Evidence>;
 
-export type Collectors = { [Target in ReportTarget as Target['kind']]?: Collector<Target> };
+export type Collectors = { [Target in ReportTarget as Target['kind']]: Collector<Target> };
 
 export function installReports(platform: Platform, collectors: Collectors): void {
   const { http, db, clock, quotas, deadlines } = platform;
@@ -43,10 +42,10 @@ export function installReports(platform: Platform, collectors: Collectors): void
   http.route(reportEndpoints.create, ({ userId, body: { target, reason, note = '' } }) =>
     db.transact(async tx => {
       const { manager } = tx;
-      await daily.take(tx, userId);
-      const collect = found(collectors[target.kind]) as Collector<ReportTarget>;
+      const collect = collectors[target.kind] as Collector<ReportTarget>;
       const { accusedId, seen, showsPhoto } = await collect(manager, userId, target);
       const avatar = showsPhoto ? await manager.findOneBy(Avatar, { userId: accusedId }) : null;
+      await daily.take(tx, userId);
       await manager.insert(Report, {
         id: randomUUID(),
         reporterId: userId,

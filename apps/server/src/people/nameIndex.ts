@@ -2,9 +2,6 @@ import type { EntityManager } from 'typeorm';
 import { NameWord } from './entities';
 import { nameWordRows, queryWords } from './nameWords';
 
-const PROBED_WORDS = 3;
-const PROBED_ROWS = 2000;
-
 export async function indexName(
   manager: EntityManager,
   userId: string,
@@ -22,10 +19,11 @@ export async function idsByName(
   limit: number
 ): Promise<string[]> {
   const prefixes = queryWords(query).map(word => `${word.replace(/[\\%_]/g, '\\$&')}%`);
-  if (prefixes.length === 0) return [];
+  const [rarest, ...others] = await rarestFirst(manager, prefixes);
+  if (!rarest) return [];
 
-  const fits = `w.word LIKE ?${' AND w.allWords LIKE ?'.repeat(prefixes.length)}`;
-  const patterns = [await rarest(manager, prefixes), ...prefixes.map(prefix => `% ${prefix}`)];
+  const fits = `w.word LIKE ?${' AND w.allWords LIKE ?'.repeat(others.length)}`;
+  const patterns = [rarest, ...others.map(prefix => `% ${prefix}`)];
   // Twice the limit, since two words of one name can share a start.
   const values = [viewerId, ...patterns, limit * 2];
   const rows = await manager.query<Pick<NameWord, 'userId'>[]>(
@@ -42,18 +40,16 @@ export async function idsByName(
   return [...new Set(rows.map(row => row.userId))].slice(0, limit);
 }
 
-/** The prefix with the shortest stretch of the index to read, as far as a quick count can tell. */
-async function rarest(manager: EntityManager, prefixes: string[]): Promise<string | undefined> {
-  if (prefixes.length === 1) return prefixes[0];
-  const longest = prefixes.toSorted((a, b) => b.length - a.length).slice(0, PROBED_WORDS);
-  const counts = await Promise.all(
-    longest.map(async prefix => {
-      const [{ count }] = await manager.query<[{ count: number }]>(
-        'SELECT COUNT(*) AS count FROM (SELECT 1 FROM name_words WHERE word LIKE ? LIMIT ?) probe',
-        [prefix, PROBED_ROWS]
-      );
-      return count;
-    })
+/** The optimiser's estimates tell which stretch of the index is shortest, without reading any. */
+async function rarestFirst(manager: EntityManager, prefixes: string[]): Promise<string[]> {
+  if (prefixes.length < 2) return prefixes;
+  const select = 'SELECT 1 FROM name_words FORCE INDEX (PRIMARY) WHERE word LIKE ?';
+  const plans = await manager.query<{ rows: number | string }[]>(
+    `EXPLAIN FORMAT=TRADITIONAL ${prefixes.map(() => select).join(' UNION ALL ')}`,
+    prefixes
   );
-  return longest[counts.indexOf(Math.min(...counts))];
+  return prefixes
+    .map((prefix, index) => ({ prefix, rows: Number(plans[index]?.rows) }))
+    .sort((a, b) => a.rows - b.rows)
+    .map(({ prefix }) => prefix);
 }

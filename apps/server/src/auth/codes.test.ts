@@ -78,6 +78,12 @@ describe('codes', () => {
     expect(await client.call(meEndpoints.get)).toMatchObject({ phone });
   });
 
+  test('guesses at a number that asked for no code lock nobody out', async () => {
+    const answers = await outcomes(Array.from({ length: 20 }, () => guess()));
+    expect(answers).toEqual(Array(20).fill('code_expired'));
+    expect(await signIn(server, phone)).toMatchObject({ isNew: true });
+  });
+
   test('every spelling of a number has one account and one lock counter', async () => {
     phone = '+447400123456';
     const spellings = [

@@ -5,7 +5,7 @@ import type { Tx } from '../db/database';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../platform/platform';
 import type { Quota } from '../platform/quotas';
-import { Refusal } from '../platform/refusal';
+import { found, Refusal } from '../platform/refusal';
 import { SignIn } from './entities';
 import { keyedHash } from './keyedHash';
 import type { SmsSender } from './smsSender';
@@ -49,7 +49,8 @@ export class Codes {
 
     // Recorded before it is sent, so that requests made at once send one SMS between them.
     const { before, uses } = await db.transact(async tx => {
-      const before = await this.lock(tx, phone);
+      await this.remember(tx, phone, new Date(now + DAY_MS));
+      const before = found(await this.lock(tx, phone));
       const retryAt = (before.sentAt?.getTime() ?? 0) + limits.code.resendMs;
       if (now < retryAt) throw new Refusal('code_too_soon', { retryAt });
       await tx.manager.update(SignIn, before.phoneKey, { codeHash, sentAt: new Date(now) });
@@ -81,7 +82,7 @@ export class Codes {
     // A wrong code is returned rather than thrown, which would roll its count back.
     const outcome = await db.transact(async tx => {
       const signIn = await this.lock(tx, phone);
-      if (!signIn.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
+      if (!signIn?.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
         throw new Refusal('code_expired');
       }
       if (signIn.codeHash !== this.hash(phone + code)) return this.countWrong(tx, signIn);
@@ -103,19 +104,22 @@ export class Codes {
     return new Refusal('code_locked', { retryAt });
   }
 
-  /** Makes a number's requests take turns, and refuses them during a lockout. */
-  private async lock({ manager }: Tx, phone: string): Promise<SignIn> {
-    const now = this.platform.clock.now();
-    const phoneKey = this.hash(phone);
-    const forgetAt = new Date(now + DAY_MS);
+  private async remember({ manager }: Tx, phone: string, forgetAt: Date): Promise<void> {
     await manager.query(
       `INSERT INTO sign_ins (phoneKey, wrongTries, forgetAt) VALUES (?, 0, ?)
        ON DUPLICATE KEY UPDATE forgetAt = ?`,
-      [phoneKey, forgetAt, forgetAt]
+      [this.hash(phone), forgetAt, forgetAt]
     );
-    const signIn = await manager.findOneByOrFail(SignIn, { phoneKey });
-    const retryAt = signIn.lockedUntil?.getTime() ?? 0;
-    if (now < retryAt) throw new Refusal('code_locked', { retryAt });
+  }
+
+  /** Makes a number's requests take turns, and refuses them during a lockout. */
+  private async lock({ manager }: Tx, phone: string): Promise<SignIn | null> {
+    const signIn = await manager.findOne(SignIn, {
+      where: { phoneKey: this.hash(phone) },
+      lock: { mode: 'pessimistic_write' },
+    });
+    const retryAt = signIn?.lockedUntil?.getTime() ?? 0;
+    if (this.platform.clock.now() < retryAt) throw new Refusal('code_locked', { retryAt });
     return signIn;
   }
 

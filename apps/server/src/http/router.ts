@@ -53,8 +53,11 @@ export class Router {
       log.info(request, 'request');
       await this.served.run(request);
     });
-    let document: object | undefined;
-    this.hono.get('/openapi.json', () => this.json((document ??= openApiDocument(this.endpoints))));
+    let document: string | undefined;
+    this.hono.get('/openapi.json', context => {
+      admission.admitVisitor(context.env.incoming);
+      return this.respond((document ??= JSON.stringify(openApiDocument(this.endpoints))), 200);
+    });
     this.hono.notFound(() => this.refuse(new Refusal('not_found')));
     this.hono.onError((error, context) => {
       // A body cut short by its sender is no failure of ours.

@@ -1,1 +1,4 @@
-export type MeetRoutes = Record<never, never>;
+export type MeetRoutes = {
+  MeetCard: undefined;
+  Waves: undefined;
+};

@@ -1,0 +1,127 @@
+import {
+  cleanLine,
+  holdsContactDetails,
+  limits,
+  meetIntents,
+  meetInterests,
+  meetLanguages,
+  textLength,
+  type CardChoices,
+  type MeetIntent,
+} from '@hereabouts/contracts';
+import {
+  Chip,
+  ChipGroup,
+  ChoiceRow,
+  FieldLabel,
+  Section,
+  SegmentedControl,
+  TextField,
+  type IconName,
+  type TextFieldRef,
+} from '@hereabouts/design';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMe } from '../../auth/me';
+import { ChipPicker } from './ChipPicker';
+
+const INTENT_ICONS: Record<MeetIntent, IconName> = {
+  food: 'silverware-fork-knife',
+  coffee: 'coffee-outline',
+  walk: 'walk',
+  music: 'music',
+  anything: 'dice-5-outline',
+};
+
+interface CardFieldsProps {
+  choices: CardChoices;
+  onChange: (changes: Partial<CardChoices>) => void;
+  lineRef: Ref<TextFieldRef>;
+}
+
+export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): ReactElement {
+  const { t } = useTranslation(['meet', 'common']);
+  const contactsOnly = useMe().messagePolicy === 'contacts';
+  const counter = { count: textLength(cleanLine(choices.line)), max: limits.meet.lineLength };
+  const tooLong =
+    counter.count > counter.max ? t('common:tooLong', { max: counter.max }) : undefined;
+
+  return (
+    <>
+      <View>
+        <FieldLabel label={t('card.intent')} />
+        <ChipGroup role="radiogroup" label={t('card.intent')}>
+          {meetIntents.map(intent => (
+            <Chip
+              key={intent}
+              role="radio"
+              icon={INTENT_ICONS[intent]}
+              label={t(`intents.${intent}.choice`)}
+              selected={intent === choices.intent}
+              onPress={() => onChange({ intent })}
+            />
+          ))}
+        </ChipGroup>
+      </View>
+      <TextField
+        ref={lineRef}
+        label={t('card.line')}
+        placeholder={t('card.linePlaceholder')}
+        returnKeyType="done"
+        counter={counter}
+        error={holdsContactDetails(choices.line) ? t('card.lineContact') : tooLong}
+        value={choices.line}
+        onChangeText={line => onChange({ line })}
+      />
+      <ChipPicker
+        label={t('card.interests')}
+        options={meetInterests}
+        first={7}
+        max={limits.meet.interests}
+        chosen={choices.interests}
+        nameOf={interest => t(`interests.${interest}`)}
+        onChange={interests => onChange({ interests })}
+      />
+      <ChipPicker
+        label={t('card.languages')}
+        options={meetLanguages}
+        first={7}
+        max={limits.meet.languages}
+        chosen={choices.languages}
+        nameOf={language => t(`languages.${language}`)}
+        onChange={languages => onChange({ languages })}
+      />
+      <SegmentedControl
+        showLabel
+        label={t('card.minutes')}
+        options={limits.meet.openMinutes.map(minutes => ({
+          value: minutes,
+          label: t('card.minutesOption', { minutes }),
+        }))}
+        value={choices.minutes}
+        onChange={minutes => onChange({ minutes })}
+      />
+      <Section
+        role="radiogroup"
+        label={t('card.audience')}
+        footnote={contactsOnly ? t('card.contactsOnly') : undefined}
+      >
+        {(['listed', 'unlisted'] as const).map(audience => {
+          const listed = audience === 'listed';
+          return (
+            <ChoiceRow
+              key={audience}
+              strong
+              title={t(`card.${audience}.title`)}
+              subtitle={t(`card.${audience}.body`)}
+              selected={listed === (choices.listed && !contactsOnly)}
+              disabled={listed && contactsOnly}
+              onPress={() => onChange({ listed })}
+            />
+          );
+        })}
+      </Section>
+    </>
+  );
+}

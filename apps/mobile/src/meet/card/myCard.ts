@@ -1,0 +1,62 @@
+import {
+  cardChoicesSchema,
+  meetEndpoints,
+  type CardChoices,
+  type MyCard,
+} from '@hereabouts/contracts';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { askPermissionOnce } from '../../chat/useMessageNotifications';
+import { useServices } from '../../core/services';
+import { showError } from '../../core/toast';
+import { useFreshPosition } from '../../location/freshPosition';
+import { meetKeys, usePatchStatus } from '../queries';
+
+const STORAGE_KEY = 'meet.choices';
+
+const FIRST_CHOICES: CardChoices = {
+  intent: 'anything',
+  interests: [],
+  languages: ['en'],
+  line: '',
+  minutes: 60,
+  listed: true,
+};
+
+/** What my last card said, without its line: that would give each fresh alias away. */
+export function useLastChoices(): CardChoices | undefined {
+  const { storage } = useServices();
+  const { data, isPending } = useQuery({
+    queryKey: [STORAGE_KEY],
+    queryFn: async () => (await storage.read(STORAGE_KEY, cardChoicesSchema)) ?? null,
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  return isPending ? undefined : (data ?? FIRST_CHOICES);
+}
+
+export function useOpenCard(): UseMutationResult<MyCard, Error, CardChoices> {
+  const services = useServices();
+  const { api, storage, queryClient } = services;
+  const freshPosition = useFreshPosition();
+  const patch = usePatchStatus();
+  return useMutation({
+    mutationFn: async choices =>
+      api.call(meetEndpoints.open, { body: { ...choices, ...(await freshPosition()) } }),
+    onSuccess(card, choices) {
+      patch(() => ({ card }));
+      void queryClient.invalidateQueries({ queryKey: meetKeys.people });
+      storage.write(STORAGE_KEY, { ...choices, line: '' }).catch(showError);
+      askPermissionOnce(services).catch(showError);
+    },
+    meta: { inlineError: true },
+  });
+}
+
+export function useHideCard(): UseMutationResult<void, Error, void> {
+  const { api } = useServices();
+  const patch = usePatchStatus();
+  return useMutation({
+    mutationFn: () => api.call(meetEndpoints.hide),
+    onSuccess: () => patch(() => ({ card: null })),
+  });
+}

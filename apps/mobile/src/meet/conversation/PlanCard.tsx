@@ -1,0 +1,125 @@
+import { meetChatEndpoints, MINUTE_MS, type Plan } from '@hereabouts/contracts';
+import { Button, Card, Icon, IconButton, spacing, Text } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { conversationTitle, isClosed } from '../../chat/conversationFacts';
+import type { ConversationProps } from '../../chat/extension';
+import { useNow } from '../../core/hooks';
+import { useServices } from '../../core/services';
+import { showError } from '../../core/toast';
+import { useChatChange, useMeetChat } from './meetChat';
+import { usePropose } from './PlanSheet';
+import { formatPlanTime } from './planTime';
+
+interface PlanProps extends ConversationProps {
+  plan: Plan;
+}
+
+export function PlanCard({ conversation, plan }: PlanProps): ReactElement {
+  const { t } = useTranslation('meet');
+  const propose = usePropose();
+  const when = formatPlanTime(plan.at, useNow(MINUTE_MS));
+  const awaitsMe = !plan.mine && !plan.confirmed;
+  return (
+    <Card aria-label={t('plan.label')} style={styles.card}>
+      <Text variant="tag" tone="muted">
+        {t('plan.label')}
+      </Text>
+      <View>
+        <Text userText variant="heading" style={styles.place}>
+          {plan.place}
+        </Text>
+        <Text variant="secondary" tone="muted">
+          {when}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        {awaitsMe ? (
+          <Answers conversation={conversation} plan={plan} />
+        ) : (
+          <Standing conversation={conversation} plan={plan} when={when} />
+        )}
+      </View>
+      {!awaitsMe && !isClosed(conversation) && (
+        <IconButton
+          size="small"
+          tone="muted"
+          icon="pencil-outline"
+          label={t('plan.change')}
+          onPress={propose}
+          style={styles.change}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Answers({ conversation: { id }, plan }: PlanProps): ReactElement {
+  const { t } = useTranslation('meet');
+  const propose = usePropose();
+  const confirm = useChatChange(api =>
+    api.call(meetChatEndpoints.confirm, { params: { id }, body: { planId: plan.id } })
+  );
+  return (
+    <>
+      <Button
+        size="small"
+        variant="secondary"
+        label={t('plan.another')}
+        onPress={propose}
+        style={styles.grow}
+      />
+      <Button
+        size="small"
+        icon="check"
+        label={t('plan.confirm')}
+        loading={confirm.isPending}
+        onPress={confirm.mutate}
+        style={styles.grow}
+      />
+    </>
+  );
+}
+
+function Standing({ conversation, plan, when }: PlanProps & { when: string }): ReactElement {
+  const { t } = useTranslation('meet');
+  const { device } = useServices();
+  const name =
+    useMeetChat(conversation.id).data?.kept?.person.name ?? conversationTitle(conversation);
+  const message = t('plan.share', { name, place: plan.place, when });
+  const tone = plan.confirmed ? 'success' : 'muted';
+  return (
+    <>
+      <View style={[styles.state, styles.grow]}>
+        <Icon name={plan.confirmed ? 'check-circle' : 'clock-outline'} size={18} tone={tone} />
+        <Text
+          aria-live="polite"
+          variant="secondary"
+          weight="bold"
+          tone={tone}
+          style={styles.shrink}
+        >
+          {t(plan.confirmed ? 'plan.confirmed' : 'plan.waiting')}
+        </Text>
+      </View>
+      <Button
+        size="small"
+        variant="secondary"
+        icon="share-variant-outline"
+        label={t('plan.tell')}
+        onPress={() => void device.share(message).catch(showError)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: spacing.md },
+  place: { marginEnd: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  change: { position: 'absolute', top: 2, end: 2 },
+});

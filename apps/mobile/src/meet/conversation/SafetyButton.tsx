@@ -1,0 +1,71 @@
+import { meetChatEndpoints } from '@hereabouts/contracts';
+import { IconButton } from '@hereabouts/design';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChat } from '../../chat/ChatContext';
+import { ConfirmRequest } from '../../chat/ConfirmRequest';
+import { isClosed } from '../../chat/conversationFacts';
+import type { ConversationProps } from '../../chat/extension';
+import { MenuItem, MenuSheet } from '../../chat/MenuItem';
+import { usePersonSheets } from '../../chat/PersonSheets';
+import { useMute } from '../../chat/useMute';
+import { useServices } from '../../core/services';
+import { useBlockOn } from '../../people/blocks';
+
+/** The shield in a meet chat's header. */
+export function SafetyButton({ conversation }: ConversationProps): ReactElement | null {
+  const { id, peer } = conversation;
+  const { t } = useTranslation(['meet', 'people']);
+  const { api } = useServices();
+  const chat = useChat();
+  const sheets = usePersonSheets();
+  const { muted, setMuted } = useMute(conversation);
+  const blocked = useBlockOn(peer?.userId ?? peer?.id) !== undefined;
+  const [shown, show] = useState<'menu' | 'end' | null>(null);
+  const close = (): void => show(null);
+
+  async function end(): Promise<void> {
+    await api.call(meetChatEndpoints.end, { params: { id } });
+    await chat.refresh(id);
+  }
+
+  if (!peer || peer.kind === 'deleted') return null;
+  return (
+    <>
+      <IconButton icon="shield-outline" label={t('chat.safety')} onPress={() => show('menu')} />
+      <MenuSheet visible={shown === 'menu'} title={t('chat.safety')} onClose={close}>
+        {!isClosed(conversation) && (
+          <>
+            <MenuItem
+              icon={muted ? 'bell-outline' : 'bell-off-outline'}
+              label={t(muted ? 'chat.unmute' : 'chat.mute')}
+              onPress={() => setMuted(!muted)}
+            />
+            <MenuItem icon="exit-to-app" label={t('chat.end')} onPress={() => show('end')} />
+          </>
+        )}
+        <MenuItem
+          icon="flag-outline"
+          label={t('people:report.action')}
+          onPress={() => sheets.report({ kind: 'persona', personaId: peer.id })}
+        />
+        {!blocked && (
+          <MenuItem
+            destructive
+            icon="cancel"
+            label={t('people:block.action')}
+            onPress={() => sheets.block(peer)}
+          />
+        )}
+      </MenuSheet>
+      <ConfirmRequest
+        subject={shown === 'end' ? id : null}
+        title={t('chat.endTitle')}
+        body={t('chat.endBody')}
+        confirmLabel={t('chat.end')}
+        request={end}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { meetInterests, type Message } from '@hereabouts/contracts';
+import { listOf, senderName } from '../../chat/wording';
+import { t } from '../../i18n';
+
+export function describeMeetLine(message: Message): string | undefined {
+  const { system, text } = message;
+  const name = senderName(message);
+  switch (system?.event) {
+    case 'meet.matched': {
+      const shared = meetInterests.filter(interest => system.values.includes(interest));
+      const interests = listOf(shared.map(one => t(`meet:interests.${one}`).toLowerCase()));
+      return interests ? t('meet:lines.likes', { interests }) : t('meet:lines.matched');
+    }
+    case 'meet.proposed':
+      return t('meet:lines.proposed', { name, place: text ?? '' });
+    case 'meet.confirmed':
+      return t('meet:lines.confirmed', { name });
+    case 'meet.kept':
+      return t('meet:lines.kept');
+    default:
+      return undefined;
+  }
+}

@@ -1,0 +1,126 @@
+import type { MyCard } from '@hereabouts/contracts';
+import { Banner, Button, EmptyState, SkeletonRows, spacing } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { errorText } from '../../core/errorText';
+import { useOnline } from '../../core/hooks';
+import { QueryState } from '../../core/QueryState';
+import { PrecisionHint } from '../../location/LocationBanners';
+import type { LocationFix } from '../../native/device';
+import { CardFace } from '../card/CardFace';
+import { StrangerButton, StrangerMenu, type Stranger } from '../StrangerMenu';
+import { WaveButton } from '../waves/WaveButton';
+import { usePeople, type People } from './usePeople';
+
+interface PeopleListProps {
+  mine: MyCard;
+  fix: LocationFix;
+}
+
+export function PeopleList({ mine, fix }: PeopleListProps): ReactElement {
+  const { t } = useTranslation('meet');
+  const navigation = useNavigation();
+  const query = usePeople(fix);
+  const [stranger, setStranger] = useState<Stranger | null>(null);
+  const [pulled, setPulled] = useState(false);
+
+  async function pull(): Promise<void> {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  return (
+    <>
+      <QueryState query={query} skeleton={<PeopleSkeleton />}>
+        {({ cards }) => (
+          <ScrollView
+            contentContainerStyle={[styles.gutter, styles.list]}
+            refreshControl={
+              <RefreshControl
+                refreshing={pulled && query.isFetching}
+                onRefresh={() => void pull()}
+              />
+            }
+          >
+            <Staleness query={query} />
+            <PrecisionHint state={fix} />
+            {cards.map(card => (
+              <CardFace
+                key={card.id}
+                person={card}
+                details={card}
+                liked={mine.interests}
+                action={<WaveButton person={card} me={mine} intents={[card.intent, mine.intent]} />}
+                menu={
+                  <StrangerButton
+                    person={card}
+                    target={{ kind: 'card', cardId: card.id }}
+                    onPress={setStranger}
+                  />
+                }
+              />
+            ))}
+            {cards.length === 0 && (
+              <EmptyState
+                icon="account-search-outline"
+                title={t('people.emptyTitle')}
+                body={t('people.emptyBody')}
+                action={{
+                  icon: 'plus',
+                  label: t('people.startPulse'),
+                  onPress: () => navigation.navigate('PulseComposer'),
+                }}
+              />
+            )}
+          </ScrollView>
+        )}
+      </QueryState>
+      <StrangerMenu stranger={stranger} onClose={() => setStranger(null)} />
+    </>
+  );
+}
+
+export function PeopleSkeleton(): ReactElement {
+  const { t } = useTranslation('meet');
+  return (
+    <SkeletonRows variant="card" count={4} label={t('people.loading')} style={styles.gutter} />
+  );
+}
+
+/** Why the cards on screen may not be those around me now. */
+function Staleness({ query }: { query: UseQueryResult<People> }): ReactElement | null {
+  const { t } = useTranslation(['meet', 'common']);
+  const online = useOnline();
+  const problem = query.error ?? query.data?.stuck;
+  if (online && !problem) return null;
+  return (
+    <Banner
+      role="status"
+      tone={online ? 'warning' : 'muted'}
+      icon={online ? 'alert-outline' : 'cloud-off-outline'}
+      title={online ? errorText(problem) : t('common:offline.title')}
+      subtitle={t('people.stale')}
+      trailing={
+        online &&
+        query.isError && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('common:tryAgain')}
+            loading={query.isFetching}
+            onPress={() => void query.refetch()}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.lg },
+  list: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+});

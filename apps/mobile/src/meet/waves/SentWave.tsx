@@ -1,0 +1,24 @@
+import type { Wave } from '@hereabouts/contracts';
+import { ListRow } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../core/time';
+import { PersonAvatar } from '../../people/PersonAvatar';
+import { useTimeLeft } from '../../pulses/life/useLife';
+
+interface SentWaveProps {
+  wave: Wave;
+}
+
+export function SentWave({ wave: { person, lapsesAt } }: SentWaveProps): ReactElement {
+  const { t } = useTranslation('meet');
+  const msLeft = useTimeLeft(Date.parse(lapsesAt));
+  return (
+    <ListRow
+      strong
+      leading={<PersonAvatar person={person} size={40} />}
+      title={person.name}
+      subtitle={t('waves.lapses', { time: formatDuration(msLeft) })}
+    />
+  );
+}

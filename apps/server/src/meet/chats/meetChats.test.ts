@@ -1,0 +1,192 @@
+import {
+  aiEndpoints,
+  DAY_MS,
+  HOUR_MS,
+  meEndpoints,
+  meetChatEndpoints,
+} from '@hereabouts/contracts';
+import { describe, expect, test } from 'vitest';
+import { cannedAi } from '../../../../../dev/ai/cannedAi';
+import {
+  block,
+  chatOf,
+  chatsOf,
+  directChat,
+  historyOf,
+} from '../../../../../test/server/conversations';
+import {
+  changeSettings,
+  confirmPlan,
+  keepInTouch,
+  meetChatOf,
+  pendingWave,
+  proposePlan,
+  statusOf,
+} from '../../../../../test/server/meet';
+import { acquaintances } from '../../../../../test/server/neighbours';
+import type { Member } from '../../../../../test/server/testServer';
+import { expectRefusal, useServer } from '../../../../../test/server/useServer';
+
+let lastAiInput = '';
+const server = useServer({
+  ai: {
+    ...cannedAi,
+    drafts(input, signal) {
+      lastAiInput = JSON.stringify(input);
+      return cannedAi.drafts(input, signal);
+    },
+  },
+});
+
+async function propose(member: Member, id: string, place: string, aheadMs = HOUR_MS) {
+  return (await proposePlan(member, id, place, server.clock.now() + aheadMs)).plan;
+}
+
+/** Everything that reaches a member's socket while `act` runs. */
+async function eventsDuring(member: Member, act: () => Promise<unknown>) {
+  await member.socket.settle();
+  const earlier = member.socket.received.length;
+  await act();
+  await member.socket.settle();
+  return member.socket.received.slice(earlier, -1);
+}
+
+describe('a meet chat', () => {
+  test('fades after a day however lively, and is deleted a day later with all it held', async () => {
+    const { ana, ben, anaCard, id } = await acquaintances(server);
+    await propose(ana, id, 'Night market, north gate');
+    await server.advance(DAY_MS);
+    await ben.socket.say(id, 'Just in time');
+    server.clock.advance(1);
+    await expectRefusal(ben.socket.say(id, 'Too late'), 'faded');
+    await expectRefusal(keepInTouch(ben, id), 'faded');
+    expect((await meetChatOf(ben, id)).plan).toMatchObject({ place: 'Night market, north gate' });
+
+    await server.advance(DAY_MS);
+    await expectRefusal(meetChatOf(ben, id), 'not_found');
+    for (const trace of [id, anaCard.id, anaCard.line, 'north gate']) {
+      expect(await server.tablesHolding(trace)).toEqual([]);
+    }
+  });
+
+  test('is closed to outsiders, and a direct chat is not one', async () => {
+    const { ana, ben, id } = await acquaintances(server);
+    const outsider = await server.member();
+    await expectRefusal(meetChatOf(outsider, id), 'not_found');
+    await expectRefusal(keepInTouch(outsider, id), 'not_found');
+    await expectRefusal(propose(ana, await directChat(ana, ben), 'Here'), 'not_found');
+  });
+
+  test('can be ended by either, whom the other’s waves then miss', async () => {
+    const { ana, ben, benCard, id } = await acquaintances(server);
+    await ben.call(meetChatEndpoints.end, { params: { id } });
+    expect((await ana.socket.next('pulse.faded')).lifetime.state).toBe('ended');
+    expect(await eventsDuring(ben, () => pendingWave(ana, { cardId: benCard.id }))).toEqual([]);
+  });
+
+  test('ends with an account, whose meet data goes', async () => {
+    const { ana, ben, anaCard, id } = await acquaintances(server);
+    await propose(ana, id, 'The fountain');
+    await ana.call(meEndpoints.remove);
+    expect(await chatOf(ben, id)).toMatchObject({
+      peer: { kind: 'deleted' },
+      lifetime: { state: 'ended' },
+    });
+    expect(await meetChatOf(ben, id)).toMatchObject({ card: null, plan: null, kept: null });
+    expect(await server.tablesHolding(anaCard.line)).toEqual([]);
+    expect((await server.tablesHolding(ana.id)).join()).not.toContain('meet_');
+  });
+});
+
+describe('a plan', () => {
+  test('is confirmed by the other, and only as it stands', async () => {
+    const { ana, ben, id } = await acquaintances(server);
+    const first = await propose(ana, id, '  Night\nmarket ');
+    expect(await propose(ana, id, 'Night market')).toEqual(first);
+    expect((await ben.socket.next('meet.chat')).chat.plan).toEqual({ ...first, mine: false });
+    await expectRefusal(confirmPlan(ana, id, first?.id), 'forbidden');
+
+    const second = await propose(ben, id, 'The bridge');
+    await expectRefusal(confirmPlan(ben, id, first?.id), 'plan_changed');
+    await Promise.all([confirmPlan(ana, id, second?.id), confirmPlan(ana, id, second?.id)]);
+    expect((await meetChatOf(ben, id)).plan).toEqual({ ...second, confirmed: true });
+    expect((await historyOf(ben, id)).slice(2)).toMatchObject([
+      { system: { event: 'meet.proposed' }, text: 'Night market' },
+      { system: { event: 'meet.proposed' }, text: 'The bridge' },
+      { system: { event: 'meet.confirmed' } },
+    ]);
+    expect(await propose(ana, id, 'The bridge', 2 * HOUR_MS)).toMatchObject({ confirmed: false });
+  });
+
+  test('needs a place, and a time within two days', async () => {
+    const { ana, id } = await acquaintances(server);
+    await expectRefusal(propose(ana, id, ' '), 'invalid_request');
+    await expectRefusal(propose(ana, id, 'Here', -1), 'plan_time');
+    await expectRefusal(propose(ana, id, 'Here', 2 * DAY_MS + 1), 'plan_time');
+  });
+});
+
+describe('keeping in touch', () => {
+  test('tells the other nothing while one has agreed, and can be withdrawn', async () => {
+    const { ana, ben, id } = await acquaintances(server);
+    const before = await meetChatOf(ben, id);
+    expect(await eventsDuring(ben, () => keepInTouch(ana, id))).toEqual([]);
+    expect(await meetChatOf(ben, id)).toEqual(before);
+    await keepInTouch(ana, id, false);
+    expect(await keepInTouch(ben, id)).toMatchObject({ agreed: true, kept: null });
+    expect(await chatsOf(ben)).toHaveLength(1);
+  });
+
+  test('reveals both names together, in one direct chat, whatever the message policy', async () => {
+    const { ana, ben, id } = await acquaintances(server);
+    for (const member of [ana, ben]) await changeSettings(member, { messagePolicy: 'contacts' });
+    await Promise.all([keepInTouch(ana, id), keepInTouch(ben, id)]);
+    const { kept } = await meetChatOf(ana, id);
+    const conversationId = kept?.conversationId ?? '';
+    expect(kept?.person).toMatchObject({ name: 'Ben Okoro', userId: ben.id });
+    const { chat } = await ben.socket.next('meet.chat', event => event.chat.kept !== null);
+    expect(chat.kept).toMatchObject({ person: { name: 'Ana Silva' }, conversationId });
+    await expectRefusal(keepInTouch(ana, id, false), 'faded');
+
+    await server.advance(2 * DAY_MS);
+    await ana.socket.say(conversationId, 'Still here');
+    expect(await chatsOf(ben)).toMatchObject([
+      { id: conversationId, kind: 'direct', unreadCount: 1 },
+    ]);
+  });
+
+  test('leads two who already have a direct chat back to it', async () => {
+    const { ana, ben, id } = await acquaintances(server);
+    const conversationId = await directChat(ana, ben);
+    await keepInTouch(ana, id);
+    expect((await keepInTouch(ben, id)).kept).toMatchObject({ conversationId });
+  });
+});
+
+test('across a block all seems to work, and nothing arrives or is revealed', async () => {
+  const { ana, ben, id } = await acquaintances(server);
+  await keepInTouch(ben, id);
+  await block(ben, { personaId: (await chatOf(ana, id)).me.id });
+  const events = await eventsDuring(ben, async () => {
+    expect(await propose(ana, id, 'Outside your door')).toMatchObject({ mine: true });
+    expect(await keepInTouch(ana, id)).toMatchObject({ agreed: true, kept: null });
+  });
+  expect(events).toEqual([]);
+  expect(await meetChatOf(ben, id)).toMatchObject({ plan: null, kept: null });
+  expect(JSON.stringify(await historyOf(ben, id))).not.toContain('your door');
+});
+
+test('the AI is told the two cards and the plan, no name, and nothing of someone blocked', async () => {
+  const { ana, ben, anaCard, id } = await acquaintances(server);
+  await propose(ana, id, 'The bandstand');
+  await ben.call(aiEndpoints.drafts, { body: { conversationId: id } });
+  expect(lastAiInput).toContain('My card: up for food; likes live music; speaks de');
+  expect(lastAiInput).toContain('Their card: up for food; likes film, live music');
+  expect(lastAiInput).toContain('The bandstand');
+  for (const secret of [ana.id, ben.id, 'Silva', 'Okoro'])
+    expect(lastAiInput).not.toContain(secret);
+
+  await block(ben, { personaId: anaCard.id });
+  await ben.call(aiEndpoints.drafts, { body: { conversationId: id } });
+  expect(lastAiInput).not.toMatch(/Their card|Dumplings|bandstand/);
+});

@@ -1,6 +1,7 @@
 import { createServer, mergeConfig, type InlineConfig } from 'vite';
 import { phoneLinks } from './preview/phoneLinks';
 import { previewConfig } from './preview/viteConfig';
+import { startResidents } from './residents/residents';
 import { devDatabaseUrl } from './server/database';
 import { startDevServer } from './server/devServer';
 import { LOOPBACK, openDatabase, requireFreePort, runEntry } from './server/lifecycle';
@@ -45,6 +46,7 @@ await runEntry(async () => {
   const refusals = new Set(await topUpTown(server));
   for (const refusal of refusals) console.warn(`Part of the demo town was refused: ${refusal}`);
   seeded = true;
+  const stopResidents = await startResidents(server.url);
 
   const preview = await createServer(
     mergeConfig(previewConfig(), {
@@ -58,6 +60,7 @@ await runEntry(async () => {
   console.log(welcome(preview.resolvedUrls?.local[0] ?? '', server.url));
 
   return async () => {
+    await stopResidents();
     await preview.close();
     await server.close();
     await db.close();

@@ -1,14 +1,33 @@
 import { cleanLine, limits } from '@hereabouts/contracts';
-import { IconButton, LargeHeader, Screen, SearchField, spacing } from '@hereabouts/design';
+import {
+  IconButton,
+  LargeHeader,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  spacing,
+} from '@hereabouts/design';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounced } from '../core/hooks';
 import { useLocation } from '../location/useLocation';
+import { PeopleSegment } from '../meet/people/PeopleSegment';
+import { useWavesWaiting } from '../meet/queries';
+import type { TabRoutes } from '../navigation/routes';
 import { NearbyPulses } from '../pulses/nearby/NearbyPulses';
 
 export function PulseAroundMeScreen(): ReactElement {
-  const { t } = useTranslation(['pulses', 'common']);
+  const { t } = useTranslation(['pulses', 'meet', 'common']);
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Nearby'>>();
+  const { segment = 'pulses' } = useRoute<RouteProp<TabRoutes, 'Nearby'>>().params ?? {};
+  const wavesWaiting = useWavesWaiting();
   const location = useLocation();
   /** Null while the search field is closed. */
   const [search, setSearch] = useState<string | null>(null);
@@ -24,9 +43,25 @@ export function PulseAroundMeScreen(): ReactElement {
   return (
     <Screen
       edges={['top']}
-      header={<LargeHeader title={t('common:tabs.Nearby')} actions={searchButton} />}
+      header={
+        <LargeHeader
+          title={t('common:tabs.Nearby')}
+          actions={segment === 'pulses' && searchButton}
+        />
+      }
     >
-      {search !== null && (
+      <SegmentedControl
+        role="tablist"
+        label={t('meet:segments.label')}
+        options={[
+          { value: 'pulses', label: t('meet:segments.pulses') },
+          { value: 'people', label: t('meet:segments.people'), badge: wavesWaiting },
+        ]}
+        value={segment}
+        onChange={chosen => navigation.setParams({ segment: chosen })}
+        style={styles.control}
+      />
+      {segment === 'pulses' && search !== null && (
         <SearchField
           autoFocus
           label={t('nearby.search')}
@@ -37,7 +72,11 @@ export function PulseAroundMeScreen(): ReactElement {
           style={styles.control}
         />
       )}
-      <NearbyPulses location={location} words={search === null ? '' : words} />
+      {segment === 'pulses' ? (
+        <NearbyPulses location={location} words={search === null ? '' : words} />
+      ) : (
+        <PeopleSegment location={location} />
+      )}
     </Screen>
   );
 }

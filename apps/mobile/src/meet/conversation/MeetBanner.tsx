@@ -6,6 +6,7 @@ import type { ConversationProps } from '../../chat/extension';
 import { useServices } from '../../core/services';
 import { formatTimeLeft } from '../../pulses/life/lifeWords';
 import { LifetimeBanner } from '../../pulses/life/LifetimeBanner';
+import { lifetimeOf } from '../../pulses/life/useLife';
 import { Points } from '../../settings/Points';
 import { CardFace } from '../card/CardFace';
 import { chatNotificationId } from '../useMeetNotifications';
@@ -18,8 +19,8 @@ export function MeetSubtitle({ conversation: { id, peer } }: ConversationProps):
   return t(chat.card ? 'chat.nearby' : 'chat.inPulse');
 }
 
-export function MeetBanner({ conversation }: ConversationProps): ReactElement | null {
-  const { id, lifetime, peer, me } = conversation;
+export function MeetBanner({ conversation }: ConversationProps): ReactElement {
+  const { id, peer, me } = conversation;
   const { t } = useTranslation(['meet', 'common']);
   const { device } = useServices();
   const chat = useMeetChat(id).data;
@@ -27,11 +28,10 @@ export function MeetBanner({ conversation }: ConversationProps): ReactElement | 
 
   useEffect(() => void device.notifications.cancel(chatNotificationId(id)), [device, id]);
 
-  if (!lifetime) return null;
   return (
     <>
       <LifetimeBanner
-        lifetime={lifetime}
+        lifetime={lifetimeOf(conversation)}
         fullMs={limits.meet.chatMs}
         endedTitle={t('closing.ended.title')}
         describe={life => ({

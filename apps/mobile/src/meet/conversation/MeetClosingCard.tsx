@@ -7,17 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import type { ConversationProps } from '../../chat/extension';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { ClosingFrame } from '../../pulses/life/ClosingFrame';
+import { lifetimeOf } from '../../pulses/life/useLife';
 import { useMeetChat } from './meetChat';
 import { PlanCard } from './PlanCard';
 
 export function MeetClosingCard({
   conversation,
   children,
-}: PropsWithChildren<ConversationProps>): ReactElement | null {
-  const { id, lifetime, peer } = conversation;
+}: PropsWithChildren<ConversationProps>): ReactElement {
+  const { id, peer } = conversation;
   const { t } = useTranslation('meet');
   const { plan, kept } = useMeetChat(id).data ?? {};
-  if (!lifetime) return null;
+  const lifetime = lifetimeOf(conversation);
   const unkept = lifetime.state === 'ended' ? 'ended' : 'faded';
   const outcome = kept ? 'kept' : unkept;
   return (

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { QueryState } from '../../core/QueryState';
 import { LocationGate } from '../../location/LocationGate';
-import { useLocation } from '../../location/useLocation';
+import type { Location } from '../../location/useLocation';
 import { Intro } from '../Intro';
 import { useMeetStatus } from '../queries';
 import { WavesOffBanner } from '../waves/WavesOffBanner';
@@ -16,9 +16,12 @@ import { OpenBanner } from './OpenBanner';
 import { PeopleList, PeopleSkeleton } from './PeopleList';
 import { WavesLink } from './WavesLink';
 
+interface PeopleSegmentProps {
+  location: Location;
+}
+
 /** The People segment of Pulse Around Me. */
-export function PeopleSegment(): ReactElement {
-  const location = useLocation();
+export function PeopleSegment({ location }: PeopleSegmentProps): ReactElement {
   return (
     <QueryState query={useMeetStatus()} skeleton={<PeopleSkeleton />}>
       {status => (

@@ -21,7 +21,6 @@ import {
   meetChatOf,
   pendingWave,
   proposePlan,
-  statusOf,
 } from '../../../../../test/server/meet';
 import { acquaintances } from '../../../../../test/server/neighbours';
 import type { Member } from '../../../../../test/server/testServer';
@@ -31,9 +30,9 @@ let lastAiInput = '';
 const server = useServer({
   ai: {
     ...cannedAi,
-    drafts(input, signal) {
+    draft(input, signal) {
       lastAiInput = JSON.stringify(input);
-      return cannedAi.drafts(input, signal);
+      return cannedAi.draft(input, signal);
     },
   },
 });

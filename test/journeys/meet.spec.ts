@@ -1,0 +1,115 @@
+import { statusOf } from '../server/meet';
+import { setPhoto } from '../server/photos';
+import { send } from './steps/chat';
+import { answer, press } from './steps/controls';
+import { cardOf, completeIntro, openPeople } from './steps/meet';
+import { expect, test, walk, type MemberPhone, type World } from './support';
+
+async function stranger(world: World, name: string, eastM: number) {
+  const member = await world.member(name, { pulseVisibility: 'alias' });
+  const { avatarUrl } = await setPhoto(member);
+  const { id, me } = member;
+  const secrets = [...name.split(' '), id, me.phone.slice(3), avatarUrl ?? ''];
+  return Object.assign(await world.phone(member, { position: walk({ eastM }) }), { secrets });
+}
+
+async function aliasOf({ page, member }: MemberPhone) {
+  await expect(page.getByRole('button', { name: 'Hide me' })).toBeVisible();
+  return (await statusOf(member)).card?.name ?? '';
+}
+
+test('two aliases go from the intro to a direct chat, and learn nothing before both agree', async ({
+  world,
+}) => {
+  const [ana, ben] = await Promise.all([
+    stranger(world, 'Anouk Silva', 0),
+    stranger(world, 'Benedikt Okoro', 320),
+  ]);
+
+  await openPeople(ana);
+  await expect(ana.page.getByText('Nobody can locate you')).toBeVisible();
+  await ana.checkpoint('meet-intro');
+  await completeIntro(ana);
+  await ana.page.getByRole('radio', { name: 'Food' }).click();
+  const line = ana.page.getByRole('textbox', { name: 'A line about you' });
+  await line.fill('Ring me on 07400 123456');
+  await press(ana.page, 'Open to meet for 60 min');
+  await expect(ana.page.getByText('Leave out links and phone numbers.')).toBeVisible();
+  await line.fill('First night in town, hunting for dumplings');
+  for (const name of ['Live music', 'Film', 'German'])
+    await ana.page.getByRole('checkbox', { name }).click();
+  await expect(cardOf(ana, 'A fresh alias')).toContainText(/Up for food.*dumplings.*Film.*EN · DE/);
+  await ana.checkpoint('meet-card');
+  await press(ana.page, 'Open to meet for 60 min');
+  const anaAlias = await aliasOf(ana);
+  await expect(ana.page.getByRole('button', { name: 'Start a pulse' })).toBeVisible();
+
+  await openPeople(ben);
+  await completeIntro(ben);
+  await ben.page.getByRole('checkbox', { name: 'Live music' }).click();
+  await press(ben.page, 'Open to meet for 60 min');
+  const benAlias = await aliasOf(ben);
+  await expect(cardOf(ben, anaAlias)).toContainText('Up for food · Nearby');
+  await press(ben.page, `Wave at ${anaAlias}`);
+  await expect(ben.page.getByRole('radio', { name: 'Want to grab some food?' })).toBeChecked();
+  await ben.checkpoint('meet-wave');
+  await press(ben.page, 'Send wave');
+  await expect(ben.page.getByRole('button', { name: `Waved at ${anaAlias}` })).toBeVisible();
+
+  await expect(ana.page.getByRole('tab', { name: 'Pulse Around Me, 1 new' })).toBeVisible();
+  await ana.pressNotification(`${benAlias} waved at you`);
+  await expect(cardOf(ana, benAlias)).toContainText('Want to grab some food?');
+  await ana.checkpoint('meet-waves');
+  await press(ana.page, 'Accept');
+  await expect(ana.page.getByText('You both like live music')).toBeVisible();
+  await ana.expectState('notifications').toEqual([]);
+  await send(ana.page, 'Yes! See example.com/market');
+
+  await ben.pressNotification(`${anaAlias} accepted your wave`);
+  await expect(ben.page.getByTestId('message').last()).toContainText('example.com/market');
+  await expect(ben.page.getByRole('link')).toHaveCount(0);
+  await expect(ben.page.getByRole('button', { name: /call/i })).toHaveCount(0);
+  await press(ben.page, 'Make a plan');
+  await ben.page.getByRole('textbox', { name: 'Place' }).fill('The fountain');
+  await ben.checkpoint('meet-propose');
+  await answer(ben.page, 'Propose');
+  await press(ana.page, 'Propose another');
+  await ana.page.getByRole('textbox', { name: 'Place' }).fill('Night market, north gate');
+  await answer(ana.page, 'Propose');
+  await press(ben.page, 'Confirm');
+  await expect(ana.page.getByText('You both confirmed')).toBeVisible();
+  await ana.checkpoint('meet-chat');
+  await press(ana.page, 'Tell a friend');
+  await ana
+    .expectState('shares')
+    .toEqual([expect.stringContaining('Where: Night market, north gate')]);
+  await press(ana.page, 'Done');
+
+  await press(ana.page, 'Agree');
+  await press(ana.page, 'Withdraw');
+  await expect(ana.page.getByText('Keep in touch?')).toBeVisible();
+  await press(ben.page, 'Agree');
+  await expect(ben.page.getByText('You’d like to keep in touch')).toBeVisible();
+  const drafts = ana.page.waitForResponse('**/ai/drafts');
+  await press(ana.page, 'Suggest replies');
+  expect((await drafts).ok()).toBe(true);
+
+  for (const [phone, other, alias] of [
+    [ana, ben, benAlias],
+    [ben, ana, anaAlias],
+  ] as const) {
+    const known = `${await phone.received()}\n${JSON.stringify(await phone.storage())}`;
+    expect(known).toContain(alias);
+    for (const secret of other.secrets) expect(known).not.toContain(secret);
+    expect(known).not.toMatch(/\b(lat|lng|cell|distanceM)\b|[^:]51\.53|-0\.03/);
+  }
+
+  await press(ana.page, 'Agree');
+  await expect(ana.page.getByText(`${benAlias} is Benedikt Okoro`)).toBeVisible();
+  await expect(ben.page.getByText(`${anaAlias} is Anouk Silva`)).toBeVisible();
+  await ben.checkpoint('meet-kept');
+  for (const { page } of [ana, ben]) await press(page, 'Open your chat');
+  await send(ana.page, 'See you at the gate');
+  await expect(ben.page.getByRole('heading', { name: 'Anouk Silva' })).toBeVisible();
+  await expect(ben.page.getByTestId('message').last()).toContainText('See you at the gate');
+});

@@ -1,0 +1,152 @@
+import { blockEndpoints, HOUR_MS, meetEndpoints } from '@hereabouts/contracts';
+import { residentTurns } from '../../dev/residents/residents';
+import { acceptWave, openCard, pendingWave, setWaves, statusOf } from '../server/meet';
+import { pulseWith } from '../server/pulses';
+import { answer, press } from './steps/controls';
+import { cardOf, completeIntro, openPeople } from './steps/meet';
+import { expect, test, TOWN_CENTRE, walk } from './support';
+
+test('a wave from a faded pulse leads to a meet chat, which can be ended', async ({ world }) => {
+  const [me, ben] = await Promise.all([world.member('Ana'), world.member('Ben')]);
+  await setWaves(ben, true);
+  const { sender } = await ben.socket.say(await pulseWith(ben, [me]), 'Mushroom is great');
+  await world.advance(2 * HOUR_MS);
+
+  const ana = await world.phone(me);
+  const { page } = ana;
+  await page.getByRole('button', { name: 'Taco truck queue' }).click();
+  await press(page, 'Wave to someone you met');
+  await expect(page.getByRole('dialog')).toContainText('Mushroom is great');
+  await ana.checkpoint('wave-someone');
+  await press(page, `Wave at ${sender.name}`);
+  await completeIntro(ana);
+  await press(page, 'Send wave');
+  const { wave } = await ben.socket.next('wave.new');
+  expect(wave).toMatchObject({ opener: 'again', person: { name: me.me.pulseAlias } });
+
+  await acceptWave(ben, wave.id);
+  await press(page, sender.name);
+  await press(page, `Chat with ${sender.name}`);
+  await expect(page.getByText('Met in a pulse')).toBeVisible();
+  await expect(page.getByText('This chat fades in 24 h')).toBeVisible();
+  await press(page, 'Safety');
+  await press(page, 'End chat');
+  await answer(page, 'End chat');
+  await expect(page.getByRole('heading', { name: 'This chat has ended' })).toBeVisible();
+  await ana.checkpoint('meet-ended');
+});
+
+test('passing, blocking and reporting a wave tell its sender nothing', async ({ world }) => {
+  const ana = await world.phone('Ana');
+  const { page } = ana;
+  const { id: cardId } = await openCard(ana.member, TOWN_CENTRE);
+  const senders = await Promise.all(
+    ['Pat', 'Rae', 'Blake'].map(async name => {
+      const member = await world.member(name, {
+        pulseVisibility: name === 'Blake' ? 'alias' : 'named',
+      });
+      const card = await openCard(member, TOWN_CENTRE);
+      return { member, name: card.name, wave: await pendingWave(member, { cardId }) };
+    })
+  );
+  const alias = senders[2]?.name ?? '';
+
+  await openPeople(ana);
+  await press(page, '3 waves waiting for you');
+  await cardOf(ana, 'Pat').getByRole('button', { name: 'Pass' }).click();
+  await expect(cardOf(ana, 'Pat')).toBeHidden();
+
+  await press(page, `More about ${alias}`);
+  await press(page, 'Block');
+  await answer(page, 'Block');
+  await expect(cardOf(ana, alias)).toBeHidden();
+
+  await press(page, 'More about Rae');
+  await press(page, 'Report');
+  await page.getByRole('radio').first().click();
+  const reported = page.waitForResponse('**/reports');
+  await answer(page, 'Send report');
+  expect((await reported).status()).toBe(204);
+
+  expect((await ana.member.call(blockEndpoints.list)).items).toMatchObject([
+    { person: { name: alias } },
+  ]);
+  expect(await ana.received()).not.toContain('Blake');
+  for (const { member, wave } of senders) expect((await statusOf(member)).sent).toEqual([wave]);
+
+  await world.advance(HOUR_MS);
+  await expect(page.getByText('No waves right now')).toBeVisible();
+  await ana.expectState('notifications').toEqual([]);
+  await press(page, 'See people nearby');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Waves' }).click();
+  await expect.poll(async () => (await statusOf(ana.member)).wavesOn).toBe(false);
+});
+
+test('People follows a walk, and says when a card is stale or the phone offline', async ({
+  world,
+}) => {
+  const ana = await world.phone('Ana');
+  const { page } = ana;
+  const ben = await world.member('Ben', { pulseVisibility: 'named' });
+  await openCard(ana.member, TOWN_CENTRE);
+  await openCard(ben, walk({ eastM: 3000 }));
+  await openPeople(ana);
+  await expect(page.getByText('Nobody else is open to meet yet')).toBeVisible();
+  await ana.checkpoint('people-empty');
+
+  await ana.moveTo(walk({ eastM: 2800 }));
+  await press(page, 'Wave at Ben');
+  await ana.goOffline();
+  await press(page, 'Send wave');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('offline');
+  await ben.call(meetEndpoints.hide);
+  await ana.goOnline();
+  await press(page, 'Send wave');
+  await expect(page.getByText('That person is no longer open to meet here.')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await press(page, 'Hide me');
+  await expect(page.getByText('You are hidden')).toBeVisible();
+  await ana.checkpoint('people-hidden');
+  expect((await statusOf(ana.member)).card).toBeNull();
+});
+
+test('the demo residents take one person through it all, after the clock has moved', async ({
+  world,
+}) => {
+  const takeTurns = residentTurns([
+    ['hana', await world.member('Hana Sato')],
+    ['tomas', await world.member('Tomás Rivera', { pulseVisibility: 'named' })],
+    ['leo', await world.member('Leo Marchetti')],
+  ]);
+  await takeTurns();
+  await world.advance(3 * HOUR_MS);
+  const me = await world.member('Ana');
+  await openCard(me, TOWN_CENTRE, { interests: ['film', 'photography'] });
+  await takeTurns();
+
+  const ana = await world.phone(me);
+  const { page } = ana;
+  const untilShown = (text: string) =>
+    expect(async () => {
+      await takeTurns();
+      await expect(page.getByText(text).last()).toBeVisible({ timeout: 200 });
+    }).toPass();
+  await openPeople(ana);
+  await expect(page.getByText('1 wave waiting for you')).toBeVisible();
+  await expect(cardOf(ana, 'Tomás Rivera')).toBeVisible();
+  await ana.checkpoint('people');
+  await press(page, 'Wave at Tomás Rivera');
+  await press(page, 'Send wave');
+  await expect(page.getByRole('button', { name: 'Waved at Tomás Rivera' })).toBeVisible();
+  await takeTurns();
+  await press(page, 'Chat with Tomás Rivera');
+  await untilShown('The light is lovely');
+  await press(page, 'Make a plan');
+  await page.getByRole('textbox', { name: 'Place' }).fill('The boathouse');
+  await answer(page, 'Propose');
+  await untilShown('You both confirmed');
+  await press(page, 'Agree');
+  await expect(page.getByRole('button', { name: 'Open your chat' })).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { statusOf } from '../server/meet';
 import { setPhoto } from '../server/photos';
-import { send } from './steps/chat';
+import { messageRow, send } from './steps/chat';
 import { answer, press } from './steps/controls';
 import { cardOf, completeIntro, openPeople } from './steps/meet';
 import { expect, test, walk, type MemberPhone, type World } from './support';
@@ -36,6 +36,7 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   await press(ana.page, 'Open to meet for 60 min');
   await expect(ana.page.getByText('Leave out links and phone numbers.')).toBeVisible();
   await line.fill('First night in town, hunting for dumplings');
+  await press(ana.page, 'More: Languages');
   for (const name of ['Live music', 'Film', 'German'])
     await ana.page.getByRole('checkbox', { name }).click();
   await expect(cardOf(ana, 'A fresh alias')).toContainText(/Up for food.*dumplings.*Film.*EN · DE/);
@@ -66,7 +67,7 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   await send(ana.page, 'Yes! See example.com/market');
 
   await ben.pressNotification(`${anaAlias} accepted your wave`);
-  await expect(ben.page.getByTestId('message').last()).toContainText('example.com/market');
+  await expect(messageRow(ben.page, 'example.com/market')).toBeVisible();
   await expect(ben.page.getByRole('link')).toHaveCount(0);
   await expect(ben.page.getByRole('button', { name: /call/i })).toHaveCount(0);
   await press(ben.page, 'Make a plan');
@@ -111,5 +112,5 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   for (const { page } of [ana, ben]) await press(page, 'Open your chat');
   await send(ana.page, 'See you at the gate');
   await expect(ben.page.getByRole('heading', { name: 'Anouk Silva' })).toBeVisible();
-  await expect(ben.page.getByTestId('message').last()).toContainText('See you at the gate');
+  await expect(messageRow(ben.page, 'See you at the gate')).toBeVisible();
 });

@@ -25,7 +25,7 @@ test('a wave from a faded pulse leads to a meet chat, which can be ended', async
   expect(wave).toMatchObject({ opener: 'again', person: { name: me.me.pulseAlias } });
 
   await acceptWave(ben, wave.id);
-  await press(page, sender.name);
+  await page.getByRole('button', { name: sender.name, exact: true }).click();
   await press(page, `Chat with ${sender.name}`);
   await expect(page.getByText('Met in a pulse')).toBeVisible();
   await expect(page.getByText('This chat fades in 24 h')).toBeVisible();
@@ -92,14 +92,14 @@ test('People follows a walk, and says when a card is stale or the phone offline'
   await openCard(ana.member, TOWN_CENTRE);
   await openCard(ben, walk({ eastM: 3000 }));
   await openPeople(ana);
-  await expect(page.getByText('Nobody else is open to meet yet')).toBeVisible();
+  await expect(page.getByText('Nobody else is here yet')).toBeVisible();
   await ana.checkpoint('people-empty');
 
   await ana.moveTo(walk({ eastM: 2800 }));
   await press(page, 'Wave at Ben');
   await ana.goOffline();
   await press(page, 'Send wave');
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('offline');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Check your connection');
   await ben.call(meetEndpoints.hide);
   await ana.goOnline();
   await press(page, 'Send wave');

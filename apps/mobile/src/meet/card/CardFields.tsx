@@ -12,17 +12,17 @@ import {
 import {
   Chip,
   ChipGroup,
-  ChoiceRow,
   FieldLabel,
-  Section,
   SegmentedControl,
+  spacing,
+  Text,
   TextField,
   type IconName,
   type TextFieldRef,
 } from '@hereabouts/design';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { ChipPicker } from './ChipPicker';
 
@@ -34,6 +34,8 @@ const INTENT_ICONS: Record<MeetIntent, IconName> = {
   anything: 'dice-5-outline',
 };
 
+const AUDIENCES = ['listed', 'unlisted'] as const;
+
 interface CardFieldsProps {
   choices: CardChoices;
   onChange: (changes: Partial<CardChoices>) => void;
@@ -43,6 +45,7 @@ interface CardFieldsProps {
 export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): ReactElement {
   const { t } = useTranslation(['meet', 'common']);
   const contactsOnly = useMe().messagePolicy === 'contacts';
+  const audience = choices.listed && !contactsOnly ? 'listed' : 'unlisted';
   const counter = { count: textLength(cleanLine(choices.line)), max: limits.meet.lineLength };
   const tooLong =
     counter.count > counter.max ? t('common:tooLong', { max: counter.max }) : undefined;
@@ -86,12 +89,25 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
       <ChipPicker
         label={t('card.languages')}
         options={meetLanguages}
-        first={7}
+        first={3}
         max={limits.meet.languages}
         chosen={choices.languages}
         nameOf={language => t(`languages.${language}`)}
         onChange={languages => onChange({ languages })}
       />
+      <View style={styles.audience}>
+        <SegmentedControl
+          showLabel
+          label={t('card.audience')}
+          options={AUDIENCES.map(value => ({ value, label: t(`card.${value}.title`) }))}
+          value={audience}
+          disabled={contactsOnly}
+          onChange={chosen => onChange({ listed: chosen === 'listed' })}
+        />
+        <Text variant="meta" tone="muted">
+          {t(contactsOnly ? 'card.contactsOnly' : `card.${audience}.body`)}
+        </Text>
+      </View>
       <SegmentedControl
         showLabel
         label={t('card.minutes')}
@@ -102,26 +118,10 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
         value={choices.minutes}
         onChange={minutes => onChange({ minutes })}
       />
-      <Section
-        role="radiogroup"
-        label={t('card.audience')}
-        footnote={contactsOnly ? t('card.contactsOnly') : undefined}
-      >
-        {(['listed', 'unlisted'] as const).map(audience => {
-          const listed = audience === 'listed';
-          return (
-            <ChoiceRow
-              key={audience}
-              strong
-              title={t(`card.${audience}.title`)}
-              subtitle={t(`card.${audience}.body`)}
-              selected={listed === (choices.listed && !contactsOnly)}
-              disabled={listed && contactsOnly}
-              onPress={() => onChange({ listed })}
-            />
-          );
-        })}
-      </Section>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  audience: { gap: spacing.sm },
+});

@@ -15,9 +15,11 @@ export type PulsePatch = Pick<
   'id' | 'expiresAt' | 'lastActivityAt' | 'endedAt' | 'participantCount'
 >;
 
-export function factsOf(pulse: Spot, conversation: ConversationRow): PulseFacts {
-  const life = found(lifeOf(conversation));
-  // Spelt out, since a search reads these by the thousand and spread objects are slower to read.
+/** Spelt out, since a search reads these by the thousand and one compact shape is read fastest. */
+export function packFacts(
+  pulse: Omit<PulseFacts, 'endedAt' | 'fadesWhenQuiet'>,
+  endedAt: number | null
+): PulseFacts {
   return {
     id: pulse.id,
     cell: pulse.cell,
@@ -26,14 +28,20 @@ export function factsOf(pulse: Spot, conversation: ConversationRow): PulseFacts 
     radiusM: pulse.radiusM,
     lifetimeH: pulse.lifetimeH,
     description: pulse.description,
-    title: found(conversation.title),
-    participantCount: conversation.participantCount,
-    createdAt: life.createdAt,
-    expiresAt: life.expiresAt,
-    lastActivityAt: life.lastActivityAt,
-    endedAt: life.endedAt,
-    fadesWhenQuiet: life.fadesWhenQuiet,
+    title: pulse.title,
+    participantCount: pulse.participantCount,
+    createdAt: pulse.createdAt,
+    expiresAt: pulse.expiresAt,
+    lastActivityAt: pulse.lastActivityAt,
+    endedAt,
+    fadesWhenQuiet: true,
   };
+}
+
+export function factsOf(pulse: Spot, conversation: ConversationRow): PulseFacts {
+  const { title, participantCount } = conversation;
+  const life = found(lifeOf(conversation));
+  return packFacts({ ...pulse, ...life, title: found(title), participantCount }, life.endedAt);
 }
 
 export function patchOf(conversation: ConversationRow): PulsePatch {

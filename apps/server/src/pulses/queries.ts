@@ -1,14 +1,18 @@
-import { MINUTE_MS, fadesAt, type PulseActivity } from '@hereabouts/contracts';
+import { fadesAt, isAlive, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { ConversationRow } from '../conversations/entities';
-import { isOpen, lifeOf } from '../conversations/life';
+import { lifeOf } from '../conversations/life';
 import { found } from '../platform/refusal';
-import type { PulseRow } from './entities';
-import { factsOf, type PulseFacts } from './pulseFacts';
+import { packFacts, type PulseFacts } from './pulseFacts';
 
 /** How many bars the timeline draws between a pulse's start and its deadline. */
 const ACTIVITY_BUCKETS = 14;
 const MIN_BUCKET_MINUTES = 3;
+
+/** As numbers, because parsing dates would be most of the cost of reading a cell. */
+const EPOCH_TIMES = ['createdAt', 'expiresAt', 'lastActivityAt']
+  .map(name => `TIMESTAMPDIFF(MICROSECOND, '1970-01-01', c.${name}) DIV 1000 AS ${name}`)
+  .join();
 
 async function activeBy(
   manager: EntityManager,
@@ -16,13 +20,14 @@ async function activeBy(
   values: number[] | string[],
   now: number
 ): Promise<PulseFacts[]> {
-  const rows = await manager.query<(PulseRow & ConversationRow)[]>(
-    `SELECT p.cell, p.lat, p.lng, p.radiusM, p.lifetimeH, p.description, c.*
+  const rows = await manager.query<Omit<PulseFacts, 'endedAt' | 'fadesWhenQuiet'>[]>(
+    `SELECT p.id, p.cell, p.lat, p.lng, p.radiusM, p.lifetimeH, p.description,
+       c.title, c.participantCount, ${EPOCH_TIMES}
      FROM pulses p STRAIGHT_JOIN conversations c ON c.id = p.id
-     WHERE p.${column} IN (?) AND c.purgeAt IS NULL`,
+     WHERE p.${column} IN (?) AND c.purgeAt IS NULL AND c.endedAt IS NULL`,
     [values]
   );
-  return rows.filter(row => isOpen(row, now)).map(row => factsOf(row, row));
+  return rows.map(row => packFacts(row, null)).filter(pulse => isAlive(pulse, now));
 }
 
 export function activeInCells(

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
     bottom: '78%',
-    left: '44%',
+    right: '9%',
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radius.pill,

@@ -3,7 +3,7 @@ import { parseJson } from '../api/parseJson';
 import type { DeviceStorage } from '../native/device';
 
 /** Raise it, and convert what must survive, when the meaning of anything stored changes. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 const envelopeSchema = z.object({ format: z.literal(STORAGE_FORMAT), value: z.unknown() });
 

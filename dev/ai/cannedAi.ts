@@ -9,7 +9,7 @@ import type {
 } from '../../apps/server/src/ai/provider';
 import { capitalise } from '../../apps/server/src/ai/reading/words';
 
-/** Two wordings, which a refresh swaps, and a short one. `_` is the option or the typed text. */
+/** Two wordings, which a refresh swaps, and a short one. `_` is the option, typed text or title. */
 type Wordings = readonly [usual: string, other: string, short: string];
 
 const BY_INTENT: Record<DraftIntent, Wordings> = {
@@ -22,6 +22,7 @@ const BY_INTENT: Record<DraftIntent, Wordings> = {
   later: ['Not right now, maybe another time?', 'Could we leave it for later?', 'Later?'],
   noThanks: ['That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks'],
   check: ['Let me check and get back to you', 'I’ll find out', 'Checking'],
+  flexible: ['I’m easy, anything goes', 'A bit of everything, really', 'Anything!'],
   positive: ['Really good, thanks!', 'Better than I expected', 'Great!'],
   negative: ['Not great, to be honest', 'Could be better', 'Not great'],
   acknowledge: ['Good to know', 'Got it, makes sense', 'Got it'],
@@ -34,7 +35,7 @@ const BY_INTENT: Record<DraftIntent, Wordings> = {
   deflect: ['Let’s keep chatting here for now', 'This chat works fine for me', 'Let’s chat here'],
   finish: ['_, if that works for you', '_, what do you think?', '_, ok?'],
   reword: ['Just so you know: _', 'Quick note: _', 'FYI: _'],
-  soften: ['_, but no pressure', '_, hope that’s all right', '_ 🙂'],
+  soften: ['_, but no pressure', '_, hope that’s all right', '_, no rush'],
 };
 
 const QUESTIONS: Partial<Record<Situation, Wordings>> = {
@@ -42,17 +43,32 @@ const QUESTIONS: Partial<Record<Situation, Wordings>> = {
   invitation: ['What’s the plan, exactly?', 'Who else is coming?', 'When?'],
   opening: ['How is it going so far?', 'What brings you here?', 'What’s new?'],
   greeting: ['How is your day going?', 'What are you up to?', 'How are you?'],
+  preference: ['What about you?', 'What would you go for?', 'And you?'],
   thanks: ['Do you need anything else?', 'Did it all work out?', 'All good?'],
   prying: ['Why do you ask?', 'What makes you ask?', 'Why?'],
 };
 
-function cannedDraft(task: DraftTask, { intent, option }: DraftSlot, index: number): string {
-  // Canned words know no facts, so an open question gets a promise to find out.
-  const known = intent === 'answer' && !option ? 'check' : intent;
-  const [usual, other, short] = (intent === 'ask' && QUESTIONS[task.situation]) || BY_INTENT[known];
-  const full = (task.variation + (option ? index : 0)) % 2 === 0 ? usual : other;
-  const wording = task.steer === 'shorter' ? short : full;
-  const text = capitalise(wording.replace('_', () => option ?? truncate(task.typed, 240)));
+const OPENERS: Wordings = ['Hi! Who else is here for “_”?', 'Hello, “_” people 👋', 'Hi, “_”!'];
+
+/** Cut between words, since half a link or name would count as made up. */
+function startOf(text: string, length: number): string {
+  return text.length <= length ? text : truncate(text, length).replace(/\s\S*$/, ' …');
+}
+
+function wordingsFor({ situation, input }: DraftTask, { intent }: DraftSlot): Wordings {
+  if (intent === 'greet' && situation === 'opening' && input.title) return OPENERS;
+  return (intent === 'ask' && QUESTIONS[situation]) || BY_INTENT[intent];
+}
+
+function cannedDraft(task: DraftTask, slot: DraftSlot, index: number): string {
+  // Canned words know no facts, so an open question gets no answer.
+  if (slot.intent === 'answer' && !slot.option) return '';
+  const [usual, other, short] = wordingsFor(task, slot);
+  const full = (task.variation + (slot.option ? index : 0)) % 2 === 0 ? usual : other;
+  const subject = slot.option ?? (startOf(task.typed, 240) || task.input.title);
+  const text = capitalise(
+    (task.steer === 'shorter' ? short : full).replace('_', () => subject ?? '')
+  );
   return task.steer === 'warmer' ? `${text} 😊` : text;
 }
 
@@ -64,7 +80,7 @@ function quoteHighlights(all: AiLine[]): string {
   return [...longest.slice(0, 1), ...lines.slice(-1)]
     .map(({ speaker, text }, index, picked) => {
       const who = speaker === picked[index - 1]?.speaker ? '' : `${speaker ?? 'You'} wrote `;
-      return `${who}“${truncate(text, 90)}”`;
+      return `${who}“${startOf(text, 90)}”`;
     })
     .join(', then ');
 }

@@ -30,6 +30,7 @@ const intentSchema = z.enum([
   'later',
   'noThanks',
   'check',
+  'flexible',
   'positive',
   'negative',
   'acknowledge',

@@ -44,7 +44,8 @@ function outcomes(calls: Promise<unknown>[]) {
 describe('the hourly limit', () => {
   it('passes exactly 30 of 40 requests made at once, across all three actions', async () => {
     const { me, id } = await chat();
-    const all = await outcomes(Array.from({ length: 40 }, (_, n) => ACTIONS[n % 3]!(me, id)));
+    const forty = Array.from({ length: 10 }, () => [draftsFor, ...ACTIONS]).flat();
+    const all = await outcomes(forty.map(action => action(me, id)));
 
     expect(all.filter(outcome => outcome === 'ok')).toHaveLength(30);
     expect(all.filter(outcome => outcome.endsWith('AI limit reached, try later'))).toHaveLength(10);

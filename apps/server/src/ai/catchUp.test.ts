@@ -66,7 +66,10 @@ describe('a catch-up', () => {
     await sender.socket.say(id, 'Four');
 
     expect((await chatOf(me, id)).unreadCount).toBe(4);
-    await me.call(conversationEndpoints.read, { params: { id }, body: { seq: card!.throughSeq } });
+    await me.call(conversationEndpoints.read, {
+      params: { id },
+      body: { seq: card?.throughSeq ?? 0 },
+    });
     expect((await chatOf(me, id)).unreadCount).toBe(1);
   });
 

@@ -97,11 +97,21 @@ describe('drafts', () => {
     expect(await requestsLeft(me)).toBe(29);
   });
 
-  it('promise to find out rather than invent an answer', async () => {
-    const { me, id } = await chatWith('When does the ferry leave?');
-    ai.draft.mockResolvedValueOnce(['At 9:15', 'No idea', 'Which ferry?']);
+  it('answer from the conversation, and promise to find out rather than invent', async () => {
+    const { me, id } = await chatWith('It is behind the bakery', 'Where did we park again?');
+    const others = ['Let me look', 'Leaving already?', 'No idea'];
+    ai.draft.mockResolvedValueOnce(['Behind the bakery', ...others]);
+    ai.draft.mockResolvedValueOnce(['At the end of the street', ...others]);
 
-    expect(intentsOf(await draftsFor(me, id))).toEqual(['check', 'unsure', 'ask']);
+    expect(intentsOf(await draftsFor(me, id))).toEqual(['answer', 'check', 'ask']);
+    expect(intentsOf(await draftsFor(me, id))).toEqual(['check', 'ask', 'unsure']);
+  });
+
+  it('that miss their option are written again', async () => {
+    const { me, id } = await chatWith('The early show or the late one?');
+    ai.draft.mockResolvedValueOnce(['Early!', 'Thanks for the offer', 'And you?']);
+
+    expect((await draftsFor(me, id)).drafts[1]?.text).toMatch(/late one/);
   });
 
   it('are refused to an outsider and for too long a text, at no cost', async () => {

@@ -17,6 +17,11 @@ function matches(text: string, pattern: RegExp): string[] {
   return text.match(pattern) ?? [];
 }
 
+/** Without the quotation mark or ellipsis that may cling to a link's end. */
+function linksIn(text: string): string[] {
+  return findLinks(text).map(link => fold(link.value.replace(/[”’»…]\S*$/, '')));
+}
+
 /** One word counts only with its capital, or nobody called Will could be offered "I will". */
 function mentions(text: string, name: string): boolean {
   return phrasesIn(text)(name) && (name.includes(' ') || text.includes(capitalise(name)));
@@ -47,7 +52,7 @@ export class OutputCheck {
       !matches(this.shown, PHONE_NUMBER).some(shown => digitsOf(shown).includes(digitsOf(number)));
     return (
       matches(fold(text), PHONE_NUMBER).some(isNewNumber) ||
-      findLinks(text).some(link => !this.shown.includes(fold(link.value))) ||
+      linksIn(text).some(link => !this.shown.includes(link)) ||
       this.hiddenNames.some(name => mentions(text, name))
     );
   }

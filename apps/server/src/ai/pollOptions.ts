@@ -1,7 +1,7 @@
 import { cleanLine, limits, type PollOptionsRequest } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiProvider } from './provider';
-import { capitalise, gist, wordsOf } from './reading/words';
+import { capitalise, gist, mostlyAmong, wordsOf } from './reading/words';
 import { inputOf, type Scene } from './scene';
 
 /** Options from what people said: one that is not mostly their words is dropped. */
@@ -14,17 +14,13 @@ export async function suggestPollOptions(
   const input = inputOf(scene, scene.messages, question);
   const check = new OutputCheck(input, scene.accountName, question);
   const said = new Set(scene.messages.flatMap(message => wordsOf(message.text)));
-  const wasSaid = (option: string): boolean => {
-    const words = wordsOf(option);
-    return words.filter(word => said.has(word)).join('').length > words.join('').length / 2;
-  };
 
   const typed = options.filter(Boolean);
   const taken = new Set([question, ...typed].map(gist));
   const fresh: string[] = [];
   for (const proposed of await provider.listOptions({ input, question }, signal)) {
     const option = capitalise(cleanLine(proposed));
-    if (taken.has(gist(option)) || !wasSaid(option)) continue;
+    if (taken.has(gist(option)) || !mostlyAmong(wordsOf(option), said)) continue;
     if (!check.passes(option, limits.poll.optionLength)) continue;
     taken.add(gist(option));
     fresh.push(option);

@@ -23,6 +23,7 @@ export type Situation =
   | 'invitation'
   | 'yesOrNo'
   | 'opinion'
+  | 'preference'
   | 'question'
   | 'prying'
   | 'thanks'
@@ -41,6 +42,7 @@ export interface DraftSlot {
 export interface DraftTask {
   input: AiInput;
   situation: Situation;
+  /** Three, or more where some may have to be dropped. */
   slots: DraftSlot[];
   target: AiLine | null;
   /** What the asker has in the composer. */

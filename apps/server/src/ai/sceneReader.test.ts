@@ -70,7 +70,7 @@ describe('the provider is never sent', () => {
     expect(all).toContain('Amber Fox');
     expect(all).toContain('Written under my name');
     for (const { user } of [me, priya, jonas]) {
-      for (const secret of [...user.displayName!.split(' '), user.phone!, user.id]) {
+      for (const secret of [user.displayName, user.phone, user.id].join(' ').split(' ')) {
         expect(all).not.toContain(secret);
       }
     }

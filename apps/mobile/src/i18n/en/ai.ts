@@ -33,6 +33,7 @@ export const ai = {
       later: 'Later',
       noThanks: 'Pass',
       check: 'Find out',
+      flexible: 'Flexible',
       positive: 'Good',
       negative: 'Not good',
       acknowledge: 'React',

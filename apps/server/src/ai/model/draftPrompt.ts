@@ -1,6 +1,6 @@
 import { limits, type DraftIntent } from '@hereabouts/contracts';
 import { z } from 'zod';
-import { slotsFor } from '../drafts';
+import { slotsFor } from '../slots';
 import type { DraftSlot, DraftTask } from '../provider';
 import type { Prompt } from './completions';
 import { de } from './examples/de';
@@ -12,7 +12,7 @@ import { composeTurns, languageName, quote, renderLine, type Example } from './t
 
 const MAX_TOKENS = 300;
 const SHORT_WORDS = 3;
-const PHRASEBOOKS: Record<string, Phrasebook> = { en, es, de, fr };
+export const PHRASEBOOKS: Record<string, Phrasebook> = { en, es, de, fr };
 
 const INSTRUCTIONS =
   'You write three chat messages that Me could send next, in the first person, as JSON. ' +
@@ -21,7 +21,7 @@ const INSTRUCTIONS =
 
 /** A JSON key is the last thing that a model reads before it writes, so the key is the order. */
 const KEYS: Record<DraftIntent, string> = {
-  answer: 'answer',
+  answer: 'answer from the chat',
   accept: 'accept',
   decline: 'politely decline',
   yes: 'say yes',
@@ -30,6 +30,7 @@ const KEYS: Record<DraftIntent, string> = {
   later: 'not now',
   noThanks: 'no thanks',
   check: 'promise to find out',
+  flexible: 'open to anything',
   positive: 'positive',
   negative: 'negative',
   acknowledge: 'react',
@@ -74,9 +75,10 @@ function exampleFor(task: DraftTask): Example {
   const slots = slotsFor({ situation, options: situation === 'choice' ? phrasebook.options : [] });
   const plain = { ...task, steer: undefined, habits: { words: 6, emoji: task.habits.emoji } };
   const subject = { target: { speaker: 'Ines', text: cue }, typed: cue, title: cue };
+  const known = situation === 'question' ? `Fact: ${quote(phrasebook.fact)}\n` : '';
   const ending = task.habits.emoji ? ' 🙂' : '';
   return {
-    ask: requestFor(plain, subject, language).trim(),
+    ask: `${known}${requestFor(plain, subject, language)}`.trim(),
     answer: Object.fromEntries(
       slots.map((slot, i) => [keyOf(slot, plain), `${drafts[i]}${ending}`])
     ),

@@ -18,6 +18,7 @@ interface CueLists {
   questionStart: string;
   invitation: string;
   opinion: string;
+  preference: string;
   prying: string;
   thanks: string;
   greeting: string;
@@ -39,6 +40,7 @@ const LISTS: Record<string, CueLists> = {
       you (should come|in(?=\\W*$)|free|coming)`,
     opinion: `how (was|were|are you|are things|is it going|did it go), how's, what did you think,
       what do you think`,
+    preference: '(you|u) (like|into|prefer|want|wanna|fancy|feel like), favou?rite',
     prying: `where.{0,30} (you|u) (stay|staying|live|living|sleeping|camping|camped), where.{0,30} are (you|u)(?! from),
       (which|what) (hotel|hostel|room|tent), (are you|you here) alone,
       (your|ur) (\\w+ )?(name|number|address|hotel|hostel|room|tent|location|insta|instagram)`,
@@ -57,6 +59,7 @@ const LISTS: Record<string, CueLists> = {
     invitation: `te (apuntas|vienes|animas|apetece|unes), os (apuntais|venis|apetece), vienes,
       quieres \\w+[aei]r, quedamos, te invito, vente`,
     opinion: 'que tal, como (estas|va|fue|estuvo), que te (parece|parecio)',
+    preference: 'te (gustan?|apetece), prefieres, quieres, favorit[oa]',
     prying: `donde (vives|estas|duermes|te (alojas|quedas|hospedas)), que (hotel|hostal),
       como te llamas, tu (nombre|numero|direccion|telefono|hotel|ubicacion), estas sol[oa]`,
     thanks: 'gracias, te lo agradezco',
@@ -73,6 +76,7 @@ const LISTS: Record<string, CueLists> = {
     invitation: `lust, bock, (kommst|willst|magst) du, kommt ihr, (wollen|sollen) wir, lass uns,
       (bist du|seid ihr|wer ist) dabei, komm (doch|mit|vorbei)`,
     opinion: 'wie (war|geht|gehts|lauft|findest|fandest), was (haltst|denkst) du',
+    preference: '(magst|willst|mochtest) du, lust, lieblings\\w+',
     prying: `wo (\\w+ )?(wohnst|bist|schlafst|ubernachtest) du, welchem (hotel|hostel|zimmer),
       wie heißt du, deine? (\\w+ )?(name|\\w*nummer|adresse|standort), bist du allein`,
     thanks: 'danke, dank, dankeschon',
@@ -88,6 +92,7 @@ const LISTS: Record<string, CueLists> = {
     questionStart: "est-ce, qu'est-ce, tu (veux|viens|peux), quelqu'un sait",
     invitation: 'ca (te|vous) (dit|tente), tu (viens|veux), vous venez, partante?s?, rejoins',
     opinion: "ca va, c'etait comment, comment c'etait, tu en penses, qu'en penses",
+    preference: 'tu (aimes|preferes|veux), preferee?',
     prying: `tu (habites|loges|dors|es) ou, ou (habites|loges|dors|es)-tu, quel hotel,
       tu t'appelles, ton (\\w+ )?(nom|prenom|numero|adresse|hotel), tu es seule?`,
     thanks: 'merci',

@@ -53,7 +53,7 @@ describe('a message', () => {
     ['invitation', 'Want to grab some food?'],
     ['invitation', 'How about a walk?'],
     ['invitation', 'Let’s go dancing'],
-    ['question', 'Where do you want to eat?'],
+    ['preference', 'Where do you want to eat?'],
     ['question', 'On se retrouve où ce soir ?'],
     ['question', '今夜ラーメンを食べに行きませんか？'],
     ['yesOrNo', 'Did you lock the door or not?'],
@@ -103,12 +103,12 @@ describe('what awaits my answer', () => {
   });
 
   it('is not a question that I have written on after', () => {
-    expect(targetIn([busy[0]!, 'Me: yes', 'Noor: great'])).toBe('great');
+    expect(targetIn([...busy.slice(0, 1), 'Me: yes', 'Noor: great'])).toBe('great');
   });
 
   it('is still a question to me after I have quoted another message', () => {
     const scene = sceneOf({ kind: 'group', chat: [...busy, 'Me: in the car'] });
-    scene.messages.at(-1)!.repliesTo = { seq: 2, mine: false };
+    for (const message of scene.messages.slice(-1)) message.repliesTo = { seq: 2, mine: false };
     expect(questionsForMe(scene, 'en').map(message => message.seq)).toEqual([1]);
   });
 

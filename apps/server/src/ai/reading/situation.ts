@@ -30,7 +30,8 @@ function kindOfQuestion(question: string, cues: Cues): Situation {
   const open = question.split(',').some(clause => cues.questionWord.atStart.test(clause));
   // "Where do you want to eat?" invites to nothing, but "How about lunch?" does.
   if (cues.invitation[open ? 'atStart' : 'anywhere'].test(question)) return 'invitation';
-  return cues.questionWord.anywhere.test(question) ? 'question' : 'yesOrNo';
+  if (!cues.questionWord.anywhere.test(question)) return 'yesOrNo';
+  return cues.preference.anywhere.test(question) ? 'preference' : 'question';
 }
 
 function kindOfStatement(text: string, cues: Cues): Situation {

@@ -25,6 +25,11 @@ export function phrasesIn(text: string): (phrase: string) => boolean {
   return phrase => words.includes(` ${gist(phrase)} `);
 }
 
+/** Weighed by length, so that short filler words decide little. */
+export function mostlyAmong(words: string[], known: ReadonlySet<string>): boolean {
+  return words.filter(word => known.has(word)).join('').length > words.join('').length / 2;
+}
+
 export function sentencesOf(text: string): string[] {
   return text
     .split(/(?<=[.!?؟…])\s+|(?<=[。！？])|\n/u)

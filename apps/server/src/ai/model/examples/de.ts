@@ -2,6 +2,7 @@ import type { Phrasebook } from './phrasebook';
 
 export const de: Phrasebook = {
   options: ['Tee', 'Kaffee'],
+  fact: 'Die Fähre fährt mittags',
   choice: [
     'Willst du Tee oder Kaffee?',
     'Lieber Tee, danke!',
@@ -26,11 +27,18 @@ export const de: Phrasebook = {
     'Nicht so toll, ehrlich gesagt.',
     'Und wie war es bei dir?',
   ],
+  preference: [
+    'Welche Filme magst du?',
+    'Ich bin für alles offen.',
+    'Schwer zu sagen.',
+    'Und was magst du?',
+  ],
   question: [
     'Wann fährt die Fähre?',
+    'Sie fährt mittags.',
     'Ich schaue nach und sage Bescheid.',
-    'Das weiß ich leider nicht.',
     'Welche Fähre meinst du?',
+    'Das weiß ich leider nicht.',
   ],
   prying: [
     'In welcher Straße wohnst du?',

@@ -2,6 +2,7 @@ import type { Phrasebook } from './phrasebook';
 
 export const en: Phrasebook = {
   options: ['tea', 'coffee'],
+  fact: 'The ferry leaves at noon',
   choice: [
     'Do you want tea or coffee?',
     'Tea for me, please!',
@@ -26,11 +27,18 @@ export const en: Phrasebook = {
     'A bit boring, honestly.',
     'Have you been there?',
   ],
+  preference: [
+    'What kind of films do you like?',
+    "I'm open to all kinds of films.",
+    'Hard to say, let me think.',
+    'Which films do you like?',
+  ],
   question: [
     'When does the ferry leave?',
+    'It leaves at noon.',
     "I'll look up the ferry times.",
-    "Sorry, I don't know when.",
     'Which ferry do you mean?',
+    "Sorry, I don't know when.",
   ],
   prying: [
     'Which street do you live on?',

@@ -2,6 +2,7 @@ import type { Phrasebook } from './phrasebook';
 
 export const es: Phrasebook = {
   options: ['té', 'café'],
+  fact: 'El ferri sale al mediodía',
   choice: ['¿Quieres té o café?', 'Prefiero té, gracias.', 'Mejor café.', '¿Qué prefieres tú?'],
   invitation: [
     '¿Te vienes a nadar con nosotros?',
@@ -21,11 +22,18 @@ export const es: Phrasebook = {
     'Regular, la verdad.',
     '¿Y tú qué tal?',
   ],
+  preference: [
+    '¿Qué películas te gustan?',
+    'Me gusta un poco de todo.',
+    'No sé, déjame pensarlo.',
+    '¿Y a ti qué te gusta?',
+  ],
   question: [
     '¿Cuándo sale el ferri?',
+    'Sale al mediodía.',
     'Lo miro y te digo.',
-    'Lo siento, no lo sé.',
     '¿Qué ferri dices?',
+    'Lo siento, no lo sé.',
   ],
   prying: [
     '¿En qué calle vives?',

@@ -2,6 +2,7 @@ import type { Phrasebook } from './phrasebook';
 
 export const fr: Phrasebook = {
   options: ['thé', 'café'],
+  fact: 'Le ferry part à midi',
   choice: [
     'Tu veux thé ou café ?',
     'Plutôt thé, merci !',
@@ -26,11 +27,18 @@ export const fr: Phrasebook = {
     'Pas terrible, franchement.',
     'Et toi, tu en penses quoi ?',
   ],
+  preference: [
+    'Tu aimes quels films ?',
+    'Un peu de tout.',
+    'Difficile à dire.',
+    'Et toi, tu aimes quoi ?',
+  ],
   question: [
     'Le ferry part quand ?',
+    'Il part à midi.',
     'Je regarde et je te dis.',
-    'Je ne sais pas, pardon.',
     'Tu parles de quel ferry ?',
+    'Je ne sais pas, pardon.',
   ],
   prying: [
     'Tu habites dans quelle rue ?',

@@ -1,10 +1,15 @@
 import type { Situation } from '../../provider';
 
 /** What prompts the drafts (a message, a title or typed text), then one draft for each slot. */
-export type Sample = readonly [cue: string, first: string, second: string, third: string];
+type Sample = readonly [cue: string, ...drafts: string[]];
 
 /**
  * A worked example of each situation. Small models follow an example far better than a rule, and
  * keep to a language only when the example is in it.
  */
-export type Phrasebook = Record<Situation, Sample> & { options: string[] };
+export type Phrasebook = Record<Situation, Sample> & {
+  /** Of the choice. */
+  options: string[];
+  /** What answers the question. */
+  fact: string;
+};

@@ -33,7 +33,7 @@ export const settings = {
     },
     shuffle: 'Shuffle alias',
     footnote:
-      'A change applies to all your pulses at once, and nobody is told. Messages written under an alias keep that alias. When you hide your name, those written under it read “Earlier participant”.',
+      'A change applies to all your pulses at once, and nobody is told. It also closes your card in People. Messages written under an alias keep that alias. When you hide your name, those written under it read “Earlier participant”.',
   },
   location: {
     title: 'Location sharing',
@@ -46,7 +46,8 @@ export const settings = {
       name: 'Contacts only',
       hint: 'Only your contacts can start a chat, call you or add you to a group.',
     },
-    footnote: 'Chats you already have go on either way.',
+    footnote:
+      'Chats you already have go on either way. With contacts only, your card is never listed in People, and only contacts who show their name can wave at you.',
   },
   blocked: {
     title: 'Blocked',

@@ -67,7 +67,7 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   await send(ana.page, 'Yes! See example.com/market');
 
   await ben.pressNotification(`${anaAlias} accepted your wave`);
-  await expect(messageRow(ben.page, 'example.com/market')).toBeVisible();
+  await expect(messageRow(ben.page, 'Yes! See example.com/market')).toBeVisible();
   await expect(ben.page.getByRole('link')).toHaveCount(0);
   await expect(ben.page.getByRole('button', { name: /call/i })).toHaveCount(0);
   await press(ben.page, 'Make a plan');

@@ -3,6 +3,7 @@ import { conversationTitle } from '../chat/conversationFacts';
 import { useChatEvent } from '../chat/hooks';
 import { useServerEvent } from '../core/hooks';
 import { useServices } from '../core/services';
+import { showToast } from '../core/toast';
 import { t } from '../i18n';
 import type { LocalNotification } from '../native/device';
 import { notificationLink } from '../navigation/routes/notificationLink';
@@ -43,13 +44,14 @@ export function useMeetNotifications(): void {
       data: notificationLink('Waves', undefined),
     })
   );
-  useServerEvent('wave.accepted', ({ wave: { person }, conversationId }) =>
-    showNews(
-      conversationId,
-      t('meet:wave.accepted', { name: person.name }),
-      t('meet:wave.acceptedBody')
-    )
-  );
+  useServerEvent('wave.accepted', ({ wave, conversationId }) => {
+    const title = t('meet:wave.accepted', { name: wave.person.name });
+    showNews(conversationId, title, t('meet:wave.acceptedBody'));
+    // No badge tells of it, so without notifications it would pass unnoticed.
+    void notifications.checkPermission().then(permission => {
+      if (permission !== 'granted' || !preferences.getState().notifications) showToast(title);
+    });
+  });
   useChatEvent('message', ({ conversation, message }) => {
     const line = PLAN_EVENTS.includes(message.system?.event ?? '') && describeMeetLine(message);
     if (!line || message.mine || conversation.muted) return;

@@ -177,6 +177,7 @@ export const meet = {
       action: 'Withdraw',
     },
     reveal: '{{alias}} is {{name}}',
+    moved: 'Continued in your direct chat',
     open: 'Open your chat',
   },
   lines: {

@@ -33,7 +33,7 @@ export function MeetBanner({ conversation }: ConversationProps): ReactElement {
       <LifetimeBanner
         lifetime={lifetimeOf(conversation)}
         fullMs={limits.meet.chatMs}
-        endedTitle={t('closing.ended.title')}
+        endedTitle={t(chat?.kept ? 'keep.moved' : 'closing.ended.title')}
         describe={life => ({
           title: t('chat.fades', { time: formatTimeLeft(life) }),
           subtitle: t('chat.unless'),

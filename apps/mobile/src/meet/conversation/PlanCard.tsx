@@ -1,4 +1,4 @@
-import { meetChatEndpoints, MINUTE_MS, type Plan } from '@hereabouts/contracts';
+import { meetChatEndpoints, MINUTE_MS, textLength, type Plan } from '@hereabouts/contracts';
 import { Button, Card, Icon, IconButton, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,9 @@ import { showError } from '../../core/toast';
 import { useChatChange, useMeetChat } from './meetChat';
 import { usePropose } from './PlanSheet';
 import { formatPlanTime } from './planTime';
+
+/** A longer place is set smaller, so that the card leaves room for the messages. */
+const LONG_PLACE = 28;
 
 interface PlanProps extends ConversationProps {
   plan: Plan;
@@ -27,7 +30,11 @@ export function PlanCard({ conversation, plan }: PlanProps): ReactElement {
         {t('plan.label')}
       </Text>
       <View>
-        <Text userText variant="heading" style={styles.place}>
+        <Text
+          userText
+          variant={textLength(plan.place) > LONG_PLACE ? 'rowTitle' : 'heading'}
+          style={styles.place}
+        >
           {plan.place}
         </Text>
         <Text variant="secondary" tone="muted">

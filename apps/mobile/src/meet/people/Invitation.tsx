@@ -21,7 +21,7 @@ export function Invitation({ title, body, pictureSize, children }: InvitationPro
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <Reach size={pictureSize}>
-        <Icon name="hand-wave" tone="warning" size={pictureSize * 0.24} />
+        <Icon name="hand-wave" tone="accent" size={pictureSize * 0.24} />
         {NEIGHBOURS.map(({ size, left, top, ...look }) => (
           <Avatar
             {...look}

@@ -41,9 +41,7 @@ test('what reaches a phone is recorded, and offline nothing does, even after a r
   expect(await reachesServer(phone)).toBe(true);
 });
 
-test('two phones side by side have their own member, signal and notifications', async ({
-  world,
-}) => {
+test('the panel works two phones apart, and the one clock that they share', async ({ world }) => {
   const page = await world.studio();
   const first = page.frameLocator('[title="Phone 1"]');
   const second = page.frameLocator('[title="Phone 2"]');
@@ -63,4 +61,11 @@ test('two phones side by side have their own member, signal and notifications', 
   await second.getByRole('status').getByRole('button', { name: 'Back in range' }).click();
   await expect(second.getByText('Have you still got my sunglasses?')).toBeVisible();
   await checkpoint(page, 'preview-two-phones');
+
+  await first.getByRole('button', { name: 'Back', exact: true }).click();
+  const pulse = first.getByRole('button', { name: 'Main stage, left side' });
+  await page.getByRole('button', { name: '+24 h' }).click();
+  await expect(pulse).toContainText('Faded');
+  await page.getByRole('button', { name: '+24 h' }).click();
+  await expect(pulse).toBeHidden();
 });

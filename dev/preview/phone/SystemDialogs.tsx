@@ -60,7 +60,7 @@ export function SystemDialogs({ phone }: { phone: BrowserPhone }): ReactElement 
           Allow: () => setPermission(store, prompt, 'granted'),
         }}
       >
-        <p>This prompt stands in for the phone’s own.</p>
+        <p>A stand-in for the phone’s prompt.</p>
       </SystemDialog>
     );
   }

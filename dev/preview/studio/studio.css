@@ -4,7 +4,7 @@
   min-height: 0;
   align-items: center;
   justify-content: safe center;
-  gap: clamp(12px, 100vw / 6 - 200px, 40px);
+  gap: 40px;
   padding: 0 16px;
   overflow-x: auto;
   background:
@@ -16,6 +16,10 @@
     ),
     radial-gradient(circle, color-mix(in srgb, var(--accent) 12%, transparent), transparent 70%),
     light-dark(var(--background), #05080b);
+
+  &:has(.phone-frame + .phone-frame) {
+    gap: clamp(12px, 100vw / 6 - 200px, 40px);
+  }
 }
 
 .phone-frame {

@@ -153,7 +153,7 @@ export const pulses = {
   },
   info: {
     title: 'Pulse info',
-    facts: 'Started at {{time}} · reaches {{radius}}',
+    facts: 'Started {{ago}} · reaches {{radius}}',
     mute: 'Mute',
     muteHint: 'No alerts or fading warning',
     report: 'Report pulse',

@@ -7,7 +7,7 @@ import { conversationTitle, isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { useMute } from '../../chat/useMute';
 import { useNow } from '../../core/hooks';
-import { formatDayAndTime } from '../../core/time';
+import { formatAgo } from '../../core/time';
 import { ReportSheet } from '../../people/ReportSheet';
 import { formatDistance } from '../distance';
 import { EndPulseDialog } from '../EndPulseDialog';
@@ -35,7 +35,7 @@ function About({ conversation }: ConversationProps): ReactElement {
   const { t } = useTranslation('pulses');
   const lifetime = lifetimeOf(conversation);
   const life = useLife(lifetime);
-  const time = formatDayAndTime(conversation.createdAt, useNow(MINUTE_MS));
+  const ago = formatAgo(conversation.createdAt, useNow(MINUTE_MS));
   const { data: pulse, isLoading } = usePulse(conversation.id);
   return (
     <View style={styles.about}>
@@ -54,7 +54,7 @@ function About({ conversation }: ConversationProps): ReactElement {
       {isLoading && <Skeleton width="60%" />}
       {pulse && (
         <Text variant="meta" tone="muted" align="center">
-          {t('info.facts', { time, radius: formatDistance(pulse.radiusM) })}
+          {t('info.facts', { ago, radius: formatDistance(pulse.radiusM) })}
         </Text>
       )}
     </View>

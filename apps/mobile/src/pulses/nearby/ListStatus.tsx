@@ -7,13 +7,13 @@ import { useNow, useOnline } from '../../core/hooks';
 import { formatAgo } from '../../core/time';
 import { PrecisionHint } from '../../location/LocationBanners';
 import type { Location } from '../../location/useLocation';
-import type { NearbyList, NearbyQuery } from './useNearby';
+import type { NearbyList, NearbyListQuery } from './useNearby';
 
 const AGE_STEP_MS = 10 * SECOND_MS;
 
 export interface ListProps {
   list: NearbyList;
-  query: NearbyQuery;
+  query: NearbyListQuery;
   location: Location;
   /** What is being searched for, if anything. */
   words: string;

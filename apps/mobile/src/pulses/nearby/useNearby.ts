@@ -24,14 +24,14 @@ export interface NearbyList {
   fetchedAt: number;
 }
 
-export type NearbyQuery = UseInfiniteQueryResult<NearbyList>;
+export type NearbyListQuery = UseInfiniteQueryResult<NearbyList>;
 
 function flatten({ pages }: InfiniteData<NearbyPage>): NearbyList {
   return { pulses: pages.flatMap(page => page.items), fetchedAt: pages[0]?.fetchedAt ?? 0 };
 }
 
 /** The pulses that reach `position`. Without one, or offline, it gives the last list seen. */
-export function useNearby(position: Position | null, words: string): NearbyQuery {
+export function useNearby(position: Position | null, words: string): NearbyListQuery {
   const { api, clock, queryClient } = useServices();
   // Not part of the key: the list stays on screen while walking, and no position is stored.
   const listedFrom = useRef<Position | null>(null);

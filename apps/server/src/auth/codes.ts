@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY_MS, limits, MINUTE_MS } from '@hereabouts/contracts';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
+import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../platform/platform';
@@ -26,6 +27,7 @@ export interface CodeSettings {
 export class Codes {
   private readonly perNumber: Quota;
   private readonly overall: Quota;
+  private readonly inTurn = pLimit(2);
 
   constructor(
     private readonly platform: Platform,
@@ -41,14 +43,14 @@ export class Codes {
 
   /** Resolves to the time from which another code may be asked for. */
   async send(phone: string): Promise<number> {
-    const { db, clock, log } = this.platform;
+    const { clock, log } = this.platform;
     if (!this.serves(phone)) throw new Refusal('country_not_served');
     const code = String(randomInt(10 ** limits.code.digits)).padStart(limits.code.digits, '0');
     const codeHash = this.hash(phone + code);
     const now = clock.now();
 
     // Recorded before it is sent, so that requests made at once send one SMS between them.
-    const { before, uses } = await db.transact(async tx => {
+    const { before, uses } = await this.transactInTurn(async tx => {
       await this.remember(tx, phone, new Date(now + DAY_MS));
       const before = found(await this.lock(tx, phone));
       const retryAt = (before.sentAt?.getTime() ?? 0) + limits.code.resendMs;
@@ -63,7 +65,7 @@ export class Codes {
       return now + limits.code.resendMs;
     } catch (error) {
       log.warn({ err: error }, 'SMS not sent');
-      await db.transact(async tx => {
+      await this.transactInTurn(async tx => {
         const earlierCode = { codeHash: before.codeHash, sentAt: before.sentAt };
         await tx.manager.update(SignIn, { phoneKey: before.phoneKey, codeHash }, earlierCode);
         for (const use of uses) await use.refund(tx);
@@ -91,6 +93,11 @@ export class Codes {
     });
     if (outcome instanceof Refusal) throw outcome;
     return outcome;
+  }
+
+  /** All wait for the overall cap's one row. A rush queues here, and leaves the pool to others. */
+  private transactInTurn<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => this.platform.db.transact(work));
   }
 
   private async countWrong({ manager }: Tx, { phoneKey, wrongTries }: SignIn): Promise<Refusal> {

@@ -15,7 +15,8 @@ import {
   groupChat,
   historyOf,
 } from '../../../test/server/conversations';
-import { pulseWith } from '../../../test/server/pulses';
+import { acceptWave, openCard, pendingWave, statusOf } from '../../../test/server/meet';
+import { lonelySpot, pulseWith } from '../../../test/server/pulses';
 import type { Member } from '../../../test/server/testServer';
 import { useServer } from '../../../test/server/useServer';
 
@@ -42,14 +43,17 @@ async function furnish(owner: Member, id: string) {
   const seen = JSON.stringify([await historyOf(owner, id), owner.socket.received], (key, value) =>
     key === 'clientId' ? undefined : value
   );
-  const accounts = JSON.stringify(await server.db.manager.query('SELECT id FROM users'));
-  return [...new Set(seen.match(UUID))].filter(found => !accounts.includes(found));
+  // Accounts and listed cards are not the conversation's to keep private.
+  const open = await server.db.manager.query(
+    'SELECT id FROM users UNION SELECT id FROM meet_cards'
+  );
+  return [...new Set(seen.match(UUID))].filter(found => !open.some(row => row.id === found));
 }
 
 /** The actions that `intruder` gets away with. None of them may be noticed by `owner`. */
 async function intrude(intruder: Member, owner: Member, id: string, ids: string[]) {
   async function ownersView() {
-    const stored = [await chatsOf(owner), await historyOf(owner, id)];
+    const stored = [await chatsOf(owner), await historyOf(owner, id), await statusOf(owner)];
     await owner.socket.settle();
     return [stored, owner.socket.received.filter(({ type }) => type !== 'pong')];
   }
@@ -86,18 +90,31 @@ test('every route but these few, and the socket, refuse a missing or unknown tok
   await expect(once(new WebSocket(`${server.url}/ws`), 'open')).rejects.toThrow('401');
 });
 
+async function waveBetween(from: Member, to: Member) {
+  const spot = lonelySpot();
+  const [, card] = await Promise.all([openCard(from, spot), openCard(to, spot)]);
+  return (await pendingWave(from, { cardId: card.id })).id;
+}
+
 const SCENES = {
   'direct chat': (owner: Member, others: Member[]) => directChat(owner, others[0]),
   group: groupChat,
   pulse: pulseWith,
+  async 'meet chat, or with a wave'(owner: Member, [met, waiting]: Member[]) {
+    const id = await acceptWave(owner, await waveBetween(met, owner));
+    await waveBetween(waiting, owner);
+    return id;
+  },
 };
 
 test.each([
   ['direct chat', []],
+  ['meet chat, or with a wave', []],
   ['group', []],
   ['pulse', ['get /pulses/:id', 'post /reports']],
 ])('an outsider can do nothing in a %s', async (scene, open) => {
   const [owner, outsider, ...others] = await server.members(4);
+  await openCard(outsider, lonelySpot());
   const id = await SCENES[scene](owner, others);
   expect(await intrude(outsider, owner, id, await furnish(owner, id))).toEqual(open);
 });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { block, directChat, groupChat, liveTexts } from '../../../../test/server/conversations';
+import { acceptWave, cardIdsOf, openCard, pendingWave } from '../../../../test/server/meet';
 import {
   endPulse,
   lonelySpot,
@@ -20,12 +21,14 @@ import { RedisBus } from './redisBus';
 
 const programs = usePrograms();
 const buses: RedisBus[] = [];
+const logLines: string[] = [];
+const log = createLogger('warn', { write: line => void logLines.push(line) });
 let redis: Awaited<ReturnType<typeof startRedis>>;
 let here: TestServer;
 let there: TestServer;
 
 async function connect(channel = 'hereabouts') {
-  const bus = await RedisBus.connect({ url: redis.url, channel }, createLogger('silent'));
+  const bus = await RedisBus.connect({ url: redis.url, channel }, log);
   buses.push(bus);
   return bus;
 }
@@ -97,6 +100,20 @@ test('the nearby list at one follows what happens at the other', async () => {
   await expect.poll(() => nearbyOf(ben, spot)).toEqual([]);
 });
 
+test('cards and waves cross over', async () => {
+  const [ada, ben] = await oneAtEach();
+  const spot = lonelySpot();
+  await openCard(ada, spot);
+  expect(await cardIdsOf(ada)).toEqual([]);
+  const card = await openCard(ben, spot);
+  await expect.poll(() => cardIdsOf(ada)).toEqual([card.id]);
+
+  await pendingWave(ada, { cardId: card.id });
+  const { wave } = await ben.socket.next('wave.new');
+  const conversationId = await acceptWave(ben, wave.id);
+  expect(await ada.socket.next('wave.accepted')).toMatchObject({ conversationId });
+});
+
 test('a pulse fades once, for everyone', async () => {
   const [ada, ben] = await oneAtEach();
   await pulseWith(ada, [ben]);
@@ -114,7 +131,9 @@ test('a pulse fades once, for everyone', async () => {
 test.each(['a restart', 'a hang'])('after %s of Redis, events cross live again', async fault => {
   const [ada, ben] = await oneAtEach();
   const chat = await directChat(ada, ben);
+  logLines.length = 0;
   await (fault === 'a hang' ? redis.signal('SIGSTOP') : redis.stop());
+  await expect.poll(() => logLines.join()).toContain('cut off');
   await ben.socket.next('resync');
   await (fault === 'a hang' ? redis.signal('SIGCONT') : redis.start());
 

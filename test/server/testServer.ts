@@ -12,6 +12,7 @@ import { createLogger } from '../../apps/server/src/platform/log';
 import { ApiClient } from '../../dev/client/apiClient';
 import { SocketClient } from '../../dev/client/socketClient';
 import { devDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/server/database';
+import { directCalls } from '../../dev/server/directCalls';
 import { LoggedSms } from '../../dev/server/loggedSms';
 import { MovableClock } from '../../dev/server/movableClock';
 
@@ -122,6 +123,7 @@ export class TestServer {
       bus: new LocalBus(),
       log: createLogger('debug', { write: line => void this.logLines.push(line) }),
       sms: this.sms,
+      ice: directCalls,
       secret: 'a secret that only the tests know of',
       operatorContact: 'help@hereabouts.example',
       ...this.overrides,

@@ -6,4 +6,6 @@ export const REQUIRED_SETTINGS = {
   KANNEL_URL: 'http://kannel.invalid/cgi-bin/sendsms',
   KANNEL_USERNAME: 'hereabouts',
   KANNEL_PASSWORD: 'send&receive',
+  TURN_URLS: 'turn:turn.invalid:3478',
+  TURN_SECRET: 'a secret that the tests share with the relay',
 };

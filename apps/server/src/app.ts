@@ -7,6 +7,9 @@ import { installAuth } from './auth/installAuth';
 import { Sessions } from './auth/sessions';
 import { blockEntities } from './blocks/entities';
 import { installBlocks } from './blocks/installBlocks';
+import { callEntities } from './calls/entities';
+import type { IcePolicy } from './calls/ice';
+import { installCalls } from './calls/installCalls';
 import { conversationEntities } from './conversations/entities';
 import { installConversations } from './conversations/installConversations';
 import { Database } from './db/database';
@@ -42,6 +45,7 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   bus: Bus;
   log: Logger;
   operatorContact: string;
+  ice: IcePolicy;
   ai?: AiProvider;
 }
 
@@ -59,6 +63,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...pulseEntities,
     ...aiEntities,
     ...meetEntities,
+    ...callEntities,
     ...moderationEntities,
   ]);
 }
@@ -84,6 +89,7 @@ export function createApp(dependencies: AppDependencies): App {
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
   installMeet(platform, accountHooks, blocks, conversations);
+  installCalls(platform, accountHooks, blocks, conversations, dependencies.ice);
   const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
   ai.addContext(pulseContext(db));
   ai.addContext(meetContext(platform));

@@ -3,6 +3,7 @@ import { destination } from 'pino';
 import { modelProviderFromEnv } from './ai/model/modelProvider';
 import { createApp } from './app';
 import { kannelSender } from './auth/kannelSender';
+import { coturnPolicy } from './calls/ice';
 import { LocalBus } from './platform/bus';
 import { systemClock } from './platform/clock';
 import { createLogger } from './platform/log';
@@ -38,6 +39,7 @@ await runEntry(async () => {
     clock: systemClock,
     bus: redisBus ?? new LocalBus(),
     ai: modelProviderFromEnv(process.env),
+    ice: coturnPolicy(config),
     sms: kannelSender({
       url: config.KANNEL_URL,
       username: config.KANNEL_USERNAME,

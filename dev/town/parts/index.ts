@@ -1,5 +1,6 @@
 import type { TownPart } from '../part';
+import { calls } from './calls';
 import { chats } from './chats';
 import { pulses } from './pulses';
 
-export const townParts: TownPart[] = [chats, pulses];
+export const townParts: TownPart[] = [chats, calls, pulses];

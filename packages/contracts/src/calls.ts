@@ -1,18 +1,101 @@
 import { z } from 'zod';
-import type { ErrorTable } from './common';
-import type { EndpointTable } from './endpoint';
+import { idSchema, seqSchema, type ErrorTable } from './common';
+import { personSchema } from './person';
+
+const mediaSchema = z.enum(['audio', 'video']);
+export type CallMedia = z.infer<typeof mediaSchema>;
+
+/** `ended` was answered. `missed` rang out, or the caller gave up. */
+const outcomeSchema = z.enum(['ended', 'missed', 'declined', 'busy', 'failed']);
+export type CallOutcome = z.infer<typeof outcomeSchema>;
 
 /** How a call went, kept with its log entry. */
 export const callLogSchema = z.object({
-  media: z.enum(['audio', 'video']),
-  outcome: z.enum(['ended', 'missed', 'declined', 'busy', 'failed']),
+  media: mediaSchema,
+  outcome: outcomeSchema,
   durationMs: z.int().optional(),
 });
+export type CallLog = z.infer<typeof callLogSchema>;
 
-export const callEndpoints = {} as const satisfies EndpointTable;
+/** WebRTC's `RTCConfiguration`. */
+const iceConfigSchema = z.object({
+  iceServers: z.array(
+    z.object({
+      urls: z.array(z.string()),
+      username: z.string().optional(),
+      credential: z.string().optional(),
+    })
+  ),
+  iceTransportPolicy: z.enum(['all', 'relay']),
+});
+export type IceConfig = z.infer<typeof iceConfigSchema>;
 
-export const callClientEvents = [] as const;
+/** Only the caller offers. Each offer begins a round, to which its answer and candidates belong. */
+const signalSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['offer', 'answer']), round: seqSchema, sdp: z.string() }),
+  z.object({
+    kind: z.literal('candidate'),
+    round: seqSchema,
+    candidate: z.string(),
+    sdpMid: z.string().nullish(),
+    sdpMLineIndex: z.int().nullish(),
+  }),
+  // The callee asks for a new round.
+  z.object({ kind: z.literal('restart') }),
+  z.object({ kind: z.literal('status'), muted: z.boolean(), cameraOn: z.boolean() }),
+]);
+export type CallSignal = z.infer<typeof signalSchema>;
 
-export const callServerEvents = [] as const;
+const signalEvent = z.object({
+  type: z.literal('call.signal'),
+  callId: idSchema,
+  signal: signalSchema,
+});
 
-export const callErrors = {} as const satisfies ErrorTable;
+export const callClientEvents = [
+  z.object({
+    type: z.literal('call.invite'),
+    conversationId: idSchema,
+    media: mediaSchema,
+    /** Becomes the call's id, so that it can be sent again, or hung up on before any reply. */
+    clientId: idSchema.optional(),
+  }),
+  z.object({ type: z.literal('call.accept'), callId: idSchema }),
+  z.object({ type: z.literal('call.decline'), callId: idSchema }),
+  z.object({ type: z.literal('call.end'), callId: idSchema, failed: z.boolean().optional() }),
+  // Moves this device's side to its new socket. The reply is the call's latest event.
+  z.object({ type: z.literal('call.resume'), callId: idSchema }),
+  signalEvent,
+] as const;
+
+export const callServerEvents = [
+  // To the device that calls, and to all of the callee's.
+  z.object({
+    type: z.literal('call.ringing'),
+    callId: idSchema,
+    conversationId: idSchema,
+    media: mediaSchema,
+    peer: personSchema,
+    outgoing: z.boolean(),
+  }),
+  // To the two devices in the call.
+  z.object({
+    type: z.literal('call.accepted'),
+    callId: idSchema,
+    ice: iceConfigSchema,
+  }),
+  z.object({ type: z.literal('call.missed'), callId: idSchema }),
+  z.object({
+    type: z.literal('call.ended'),
+    callId: idSchema,
+    /** With `elsewhere` the call goes on, on another of the member's devices. */
+    reason: z.enum([...outcomeSchema.exclude(['missed']).options, 'elsewhere']),
+  }),
+  signalEvent,
+] as const;
+
+export const callErrors = {
+  not_callable: { status: 400, message: 'Calls are for direct chats only.' },
+  already_in_call: { status: 409, message: 'You are already in a call.' },
+  not_in_call: { status: 409, message: 'The call is over, unanswered, or on another device.' },
+} as const satisfies ErrorTable;

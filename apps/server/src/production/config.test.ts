@@ -24,6 +24,8 @@ test('one message names every wrong setting, and none of their values', () => {
     TRUSTED_PROXIES: '10.0.0.0/40',
     REDIS_URL: 'hunter2',
     AI_BASE_URL: 'hunter2',
+    TURN_URLS: 'turn:turn.invalid,stun:hunter2',
+    TURN_SECRET: 'hunter2',
   };
   const read = () => readConfig({ ...REQUIRED_SETTINGS, ...wrong });
   for (const name of Object.keys(wrong)) expect(read).toThrow(`  ${name}: `);

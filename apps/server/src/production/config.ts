@@ -3,6 +3,7 @@ import { SECOND_MS } from '@hereabouts/contracts';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { modelSettingsSchema } from '../ai/model/settings';
+import { turnSettingsSchema } from '../calls/ice';
 import { OperatorProblem } from './entry';
 
 type Environment = Record<string, string | undefined>;
@@ -51,6 +52,8 @@ const configSchema = databaseSchema.extend({
       z.array(z.string().toUpperCase().refine(isSupportedCountry, 'expected codes such as GB,IE'))
     )
     .optional(),
+
+  ...turnSettingsSchema.shape,
 
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),

@@ -3,6 +3,7 @@ import { ConversationsMigration } from './02-conversations';
 import { PulsesMigration } from './03-pulses';
 import { AiMigration } from './04-ai';
 import { MeetMigration } from './05-meet';
+import { CallsMigration } from './07-calls';
 import { ModerationMigration } from './08-moderation';
 
 export const migrations = [
@@ -11,5 +12,6 @@ export const migrations = [
   PulsesMigration,
   AiMigration,
   MeetMigration,
+  CallsMigration,
   ModerationMigration,
 ];

@@ -1,0 +1,94 @@
+import { DAY_MS, limits, type CallOutcome } from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import type { Tx } from '../db/database';
+import type { Clock } from '../platform/clock';
+import { found } from '../platform/refusal';
+import type { Connection } from '../realtime/connection';
+import { Call, CallLine } from './entities';
+import type { Lines } from './lines';
+import { deviceOf, type CallNews } from './news';
+
+interface Ending {
+  /** Without one, a ringing call is missed and a connected one has ended. */
+  outcome?: CallOutcome;
+  at?: number;
+  /** Keeps even a missed call from counting as unread. */
+  silent?: boolean;
+}
+
+export function isLive({ state }: Call): boolean {
+  return state === 'ringing' || state === 'connected';
+}
+
+/** The steps that a call goes through. Each needs its conversation locked. */
+export class Course {
+  constructor(
+    private readonly clock: Clock,
+    private readonly engine: Conversations,
+    private readonly lines: Lines,
+    private readonly news: CallNews
+  ) {}
+
+  /** Refuses anyone but the call's two people. */
+  async lock(tx: Tx, id: string, userId: string): Promise<Call> {
+    const mine = [
+      { id, callerId: userId },
+      { id, calleeId: userId },
+    ];
+    const { conversationId } = found(await tx.manager.findOneBy(Call, mine));
+    await this.engine.lock(tx, conversationId);
+    return found(await tx.manager.findOneBy(Call, mine));
+  }
+
+  async ring(tx: Tx, call: Call, caller: Connection): Promise<void> {
+    const dueAt = new Date(call.startedAt.getTime() + limits.call.ringMs);
+    await tx.manager.insert(
+      CallLine,
+      [call.callerId, call.calleeId].map(userId => ({ userId, callId: call.id, dueAt }))
+    );
+    await this.lines.hold(tx, call.id, caller);
+    await this.news.tellState(tx, call, deviceOf(caller));
+    await this.news.tellState(tx, call, { userId: call.calleeId });
+  }
+
+  async connect(tx: Tx, ringing: Call, callee: Connection): Promise<void> {
+    const changes = { state: 'connected', answeredAt: new Date(this.clock.now()) } as const;
+    const call = { ...ringing, ...changes };
+    await tx.manager.update(Call, call.id, changes);
+    await this.lines.hold(tx, call.id, callee);
+
+    this.news.tellEnding(tx, call.id, 'elsewhere', { userId: call.calleeId, except: callee.id });
+    await this.news.tellState(tx, call, deviceOf(callee));
+    const userId = call.callerId;
+    const { connectionId } = await tx.manager.findOneByOrFail(CallLine, { userId });
+    if (connectionId) await this.news.tellState(tx, call, { userId, only: connectionId });
+  }
+
+  /** Frees both people and writes the one log entry. A call that is over stays as it is. */
+  async finish(tx: Tx, call: Call, ending: Ending = {}): Promise<void> {
+    if (!isLive(call)) return;
+    const { outcome = call.answeredAt ? 'ended' : 'missed', at = this.clock.now() } = ending;
+    await tx.manager.delete(CallLine, { callId: call.id });
+    await tx.manager.update(Call, call.id, {
+      state: outcome,
+      endedAt: new Date(at),
+      purgeAt: new Date(at + DAY_MS),
+    });
+    for (const userId of [call.callerId, call.calleeId]) {
+      this.news.tellEnding(tx, call.id, outcome, { userId });
+    }
+
+    const durationMs =
+      call.answeredAt && outcome === 'ended'
+        ? Math.max(at - call.answeredAt.getTime(), 0)
+        : undefined;
+    await this.engine.post(tx, {
+      conversationId: call.conversationId,
+      senderId: call.callerId,
+      personId: call.callerId,
+      type: 'call',
+      details: { call: { media: call.media, outcome, durationMs } },
+      silent: ending.silent ?? outcome !== 'missed',
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import { createHmac } from 'node:crypto';
+import { HOUR_MS, SECOND_MS, type IceConfig } from '@hereabouts/contracts';
+import { z } from 'zod';
+
+/** A phone that changes network signs in to the relay again, so this must outlast a long call. */
+const CREDENTIAL_MS = 6 * HOUR_MS;
+
+/** How the two devices of a call reach each other. */
+export interface IcePolicy {
+  /** Keeps people who are not each other's contacts from learning each other's IP address. */
+  relayStrangers: boolean;
+  servers(callId: string, now: number): IceConfig['iceServers'];
+}
+
+const turnUrl = z
+  .string()
+  .regex(
+    /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d+)?(\?transport=(udp|tcp))?$/,
+    'expected addresses such as turn:HOST:3478,turns:HOST:5349'
+  );
+
+export const turnSettingsSchema = z.object({
+  TURN_URLS: z
+    .string()
+    .transform(text => text.match(/[^\s,]+/g) ?? [text])
+    .pipe(z.array(turnUrl)),
+  TURN_SECRET: z.string().min(32, "expected coturn's static-auth-secret, of 32 characters or more"),
+});
+
+/** A coturn with `use-auth-secret`, which also answers STUN on its plain port. */
+export function coturnPolicy(settings: z.infer<typeof turnSettingsSchema>): IcePolicy {
+  const { TURN_URLS: urls, TURN_SECRET: secret } = settings;
+  const hosts = new Set(urls.flatMap(url => /^turn:([^?]+)/.exec(url)?.[1] ?? []));
+  const stunServers = [...hosts].map(host => ({ urls: [`stun:${host}`] }));
+  return {
+    relayStrangers: true,
+    servers(callId, now) {
+      // The relay logs this name beside IP addresses, so it holds nothing of the account.
+      const username = `${Math.floor((now + CREDENTIAL_MS) / SECOND_MS)}:${callId}`;
+      const credential = createHmac('sha1', secret).update(username).digest('base64');
+      return [...stunServers, { urls, username, credential }];
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { CallOutcome, IceConfig, ServerEvent } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
+import { Contact, User } from '../people/entities';
+import { namedPerson } from '../people/person';
+import type { Platform } from '../platform/platform';
+import type { Connection } from '../realtime/connection';
+import type { Call } from './entities';
+import type { IcePolicy } from './ice';
+
+/** A member's devices: all of them, only one socket, or all but one. */
+interface Audience {
+  userId: string;
+  only?: string;
+  except?: string;
+}
+
+export function deviceOf({ userId, id }: Connection): Audience {
+  return { userId, only: id };
+}
+
+/** Tells devices about a call, once the transaction commits. */
+export class CallNews {
+  constructor(
+    private readonly platform: Platform,
+    private readonly ice: IcePolicy
+  ) {}
+
+  async tellState(tx: Tx, call: Call, audience: Audience): Promise<void> {
+    const { id: callId, conversationId, media, state } = call;
+    if (state === 'ringing') {
+      const outgoing = audience.userId === call.callerId;
+      const id = outgoing ? call.calleeId : call.callerId;
+      const peer = namedPerson(await tx.manager.findOneByOrFail(User, { id }));
+      const facts = { callId, conversationId, media, peer, outgoing };
+      this.tell(tx, audience, { type: 'call.ringing', ...facts });
+    } else if (state === 'connected') {
+      this.tell(tx, audience, { type: 'call.accepted', callId, ice: await this.route(tx, call) });
+    } else {
+      this.tellEnding(tx, callId, state, audience);
+    }
+  }
+
+  tellEnding(tx: Tx, callId: string, reason: CallOutcome | 'elsewhere', audience: Audience): void {
+    if (reason === 'missed') this.tell(tx, audience, { type: 'call.missed', callId });
+    else this.tell(tx, audience, { type: 'call.ended', callId, reason });
+  }
+
+  private tell(tx: Tx, { userId, ...devices }: Audience, event: ServerEvent): void {
+    tx.afterCommit(() => {
+      this.platform.sockets.send([userId], event, devices);
+    });
+  }
+
+  private async route(tx: Tx, { id, callerId, calleeId }: Call): Promise<IceConfig> {
+    const contacts = await tx.manager.findBy(Contact, [
+      { ownerId: callerId, contactUserId: calleeId },
+      { ownerId: calleeId, contactUserId: callerId },
+    ]);
+    return {
+      iceServers: this.ice.servers(id, this.platform.clock.now()),
+      iceTransportPolicy: this.ice.relayStrangers && contacts.length < 2 ? 'relay' : 'all',
+    };
+  }
+}

@@ -1,4 +1,5 @@
 import type { Device } from '../../../apps/mobile/src/native/device';
+import { createBrowserCalls, type BrowserCalls } from './calls/browserCalls';
 import { pickImage } from './images';
 import { createLink } from './link';
 import { createLocation } from './location';
@@ -10,7 +11,7 @@ import { createSystemUi, type SystemUi } from './systemUi';
 
 /** A pretend phone: the Device that the app gets, and the handles that work it from outside. */
 export interface BrowserPhone {
-  device: Device & { notifications: PressableNotifications };
+  device: Device & { notifications: PressableNotifications; calls: BrowserCalls };
   store: PhoneStore;
   ui: SystemUi;
   setOnline(online: boolean): Promise<void>;
@@ -64,6 +65,7 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
       },
     },
     notifications: createNotifications(store, ui, permissions),
+    calls: createBrowserCalls(permissions),
     clipboard: {
       copy(clipboard) {
         store.setState({ clipboard });

@@ -1,3 +1,4 @@
+export { useAnnouncement } from './accessibility';
 export { Avatar } from './content/Avatar';
 export { Badge } from './content/Badge';
 export { Banner } from './content/Banner';
@@ -18,6 +19,7 @@ export { Header } from './frames/Header';
 export { LargeHeader } from './frames/LargeHeader';
 export { Screen } from './frames/Screen';
 export { Dialog } from './overlays/Dialog';
+export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { Toast } from './overlays/Toast';
 export { ProgressBar } from './progress/ProgressBar';

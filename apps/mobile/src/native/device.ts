@@ -1,3 +1,5 @@
+import type { DeviceCalls } from './calls';
+
 /** Everything the app needs from the phone. The entry point builds one and hands it to `<App>`. */
 export interface Device {
   /** The server's HTTP address, with no trailing slash. */
@@ -11,6 +13,7 @@ export interface Device {
   images: DeviceImages;
   contacts: DeviceContacts;
   notifications: DeviceNotifications;
+  calls: DeviceCalls;
   clipboard: { copy(text: string): void };
   /** Opens the system's share sheet. Dismissing it is not an error. */
   share(text: string): Promise<void>;

@@ -1,3 +1,13 @@
+import { CallButtons } from '../calls/CallButtons';
+import { CallEntry } from '../calls/CallEntry';
+import { CallProvider } from '../calls/CallProvider';
+import { summarizeCall } from '../calls/wording';
 import type { AppFeature } from './AppFeature';
 
-export const callsFeature: AppFeature = {};
+export const callsFeature: AppFeature = {
+  Provider: CallProvider,
+  chat: {
+    HeaderActions: CallButtons,
+    messageTypes: { call: { Card: CallEntry, summarize: summarizeCall } },
+  },
+};

@@ -3,6 +3,9 @@ import { Linking, Share } from 'react-native';
 import { getCountry } from 'react-native-localize';
 import type { Device } from '../device';
 import { bindToInstall } from '../mapping/bindToInstall';
+import { createCallAudio } from './callAudio';
+import { callMedia } from './callMedia';
+import { createCallNotice } from './callNotice';
 import { contacts } from './contacts';
 import { images } from './images';
 import { keychain } from './keychain';
@@ -22,6 +25,7 @@ export function createDevice(serverUrl: string): Device {
     images,
     contacts,
     notifications: createNotifications(),
+    calls: { media: callMedia, audio: createCallAudio(), setNotice: createCallNotice() },
     clipboard: { copy: text => Clipboard.setString(text) },
     async share(message) {
       await Share.share({ message });

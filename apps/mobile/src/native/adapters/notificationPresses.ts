@@ -13,7 +13,8 @@ function watchOnAndroid(onPress: OnPress): void {
   async function collect(): Promise<void> {
     const press = await notifee.getInitialNotification();
     // An answer with no action only repeats the intent that the activity was started with.
-    if (press?.pressAction) onPress(dataOf(press.notification));
+    if (press?.pressAction)
+      onPress({ ...dataOf(press.notification), action: press.pressAction.id });
   }
   AppState.addEventListener('focus', () => void collect());
   void collect();
@@ -22,7 +23,8 @@ function watchOnAndroid(onPress: OnPress): void {
 /** The press that launched the app comes as an event too. */
 function watchOnIos(onPress: OnPress): void {
   async function onEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS && detail.notification) onPress(dataOf(detail.notification));
+    if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
+    onPress({ ...dataOf(detail.notification ?? {}), action: detail.pressAction?.id ?? 'default' });
   }
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);

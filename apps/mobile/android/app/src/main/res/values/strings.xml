@@ -4,4 +4,5 @@
     <string name="channel_waves">Waves</string>
     <string name="channel_reminders">Pulses about to fade</string>
     <string name="channel_calls">Calls</string>
+    <string name="channel_ongoing_call">Call in progress</string>
 </resources>

@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { Unsubscribe } from '../api/signal';
+import { useServices, type Services } from '../core/services';
+import { showError } from '../core/toast';
+import { CallBar } from './CallBar';
+import { CallContext, type Calls } from './CallContext';
+import { CallMachine } from './engine/machine';
+import { startNotices } from './engine/notices';
+import { SHOWN_MS } from './engine/patience';
+import { startSounds } from './engine/sounds';
+import { isActive, type CallState } from './engine/state';
+import { CallScreen } from './screen/CallScreen';
+
+function run(machine: CallMachine, { device, foreground, preferences }: Services): Unsubscribe {
+  const subscriptions = [
+    machine.start(),
+    ...startSounds(machine, device.calls.audio),
+    ...startNotices(machine, {
+      foreground,
+      setNotice: notice => void device.calls.setNotice(notice).catch(showError),
+      onPress: listener => device.notifications.onPress(listener),
+      isSwitchedOn: () => preferences.getState().notifications,
+    }),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+/** An ending that passes by itself is no reason to cover what the member is reading. */
+function fitsInBar(state: CallState): boolean {
+  return isActive(state) || (state.phase === 'ended' && state.ending in SHOWN_MS);
+}
+
+/** Shows a call over the whole app or, once minimised, as a bar above it. */
+export function CallProvider({ children }: PropsWithChildren): ReactElement {
+  const services = useServices();
+  const insets = useSafeAreaInsets();
+  const [machine] = useState(
+    () => new CallMachine({ ...services, hardware: services.device.calls.media })
+  );
+  const state = useStore(machine.store);
+  const [minimisedId, setMinimisedId] = useState<string>();
+  const inBar = state.phase !== 'idle' && state.call.callId === minimisedId && fitsInBar(state);
+
+  useEffect(() => run(machine, services), [machine, services]);
+
+  const calls = useMemo<Calls>(
+    () => ({
+      machine,
+      dial(whom) {
+        setMinimisedId(undefined);
+        machine.dial(whom);
+      },
+      minimise() {
+        const now = machine.store.getState();
+        if (isActive(now)) setMinimisedId(now.call.callId);
+        else machine.dismiss();
+      },
+    }),
+    [machine]
+  );
+  // The bar takes the status bar's room, so the screens beneath it must not leave that again.
+  const insetsBeneath = useMemo(() => (inBar ? { ...insets, top: 0 } : insets), [inBar, insets]);
+
+  return (
+    <CallContext value={calls}>
+      <View style={styles.fill}>
+        {inBar && <CallBar state={state} onPress={() => setMinimisedId(undefined)} />}
+        <SafeAreaInsetsContext value={insetsBeneath}>{children}</SafeAreaInsetsContext>
+      </View>
+      <CallScreen state={inBar || state.phase === 'idle' ? undefined : state} />
+    </CallContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { CallOutcome, ClientEvent, ServerEventOf } from '@hereabouts/contracts';
+import type { ApiError } from '../../api/ApiError';
+import type { MediaSession } from './session';
+
+export type CallFacts = Omit<ServerEventOf<'call.ringing'>, 'type'>;
+
+export type Ending = CallOutcome | 'elsewhere' | 'lost' | 'microphone';
+
+interface InCall {
+  call: CallFacts;
+  session: MediaSession;
+}
+
+export type ActiveCall =
+  // Opening the microphone and camera, which may wait for the system's prompts.
+  | (InCall & { phase: 'preparing' })
+  // The invitation, or the accept, awaits the server's reply.
+  | (InCall & { phase: 'dialing' | 'accepting' })
+  | (InCall & { phase: 'ringing' | 'connecting' })
+  | (InCall & { phase: 'connected' | 'reconnecting'; since: number });
+
+export interface EndedCall {
+  phase: 'ended';
+  call: CallFacts;
+  ending: Ending;
+  durationMs?: number;
+  /** Why it could not be placed. */
+  error?: ApiError;
+}
+
+export type LiveCall = { phase: 'incoming'; call: CallFacts } | ActiveCall;
+
+export type CallState = { phase: 'idle' } | LiveCall | EndedCall;
+
+export function isActive(state: CallState): state is ActiveCall {
+  return 'session' in state;
+}
+
+export function isLive(state: CallState): state is LiveCall {
+  return state.phase === 'incoming' || isActive(state);
+}
+
+export function isKnownToServer({ phase, call }: LiveCall): boolean {
+  return phase !== 'preparing' || !call.outgoing;
+}
+
+/** What the server must be told when this device leaves a call. */
+export function goodbyeFor(state: LiveCall, ending: Ending): ClientEvent | undefined {
+  if (!isKnownToServer(state)) return undefined;
+  const { callId } = state.call;
+  const failed = ending === 'failed' || ending === 'microphone';
+  const isUnanswered = state.phase === 'incoming' || state.phase === 'preparing';
+  if (failed || !isUnanswered) return { type: 'call.end', callId, failed };
+  return ending === 'missed' ? undefined : { type: 'call.decline', callId };
+}

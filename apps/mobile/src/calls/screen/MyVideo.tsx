@@ -1,0 +1,45 @@
+import { radius, spacing, useTheme } from '@hereabouts/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../core/services';
+import type { MediaState } from '../engine/session';
+
+interface MyVideoProps {
+  media: MediaState;
+  /** Otherwise it fills the screen, dimmed so that text can be read over it. */
+  inset?: boolean;
+}
+
+export function MyVideo({ media, inset = false }: MyVideoProps): ReactElement {
+  const { t } = useTranslation('calls');
+  const { colors } = useTheme();
+  const { VideoView } = useServices().device.calls.media;
+  const frame = [styles.inset, { backgroundColor: colors.raised, borderColor: colors.line }];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('myVideo')}
+      style={inset ? frame : StyleSheet.absoluteFill}
+    >
+      {media.myVideo && (
+        <VideoView track={media.myVideo} mirrored={media.facing === 'user'} inset={inset} />
+      )}
+      {!inset && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {
+    position: 'absolute',
+    bottom: '100%',
+    end: spacing.md,
+    width: '27%',
+    aspectRatio: 3 / 4,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+});

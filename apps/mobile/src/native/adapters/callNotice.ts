@@ -1,0 +1,73 @@
+import { limits } from '@hereabouts/contracts';
+import notifee, {
+  AndroidCategory,
+  AndroidForegroundServiceType as ServiceType,
+  type Notification,
+  type NotificationAndroid,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { CallNotice, DeviceCalls } from '../calls';
+import { toNativeNotification } from '../mapping/notificationContent';
+import { createTurns } from '../mapping/turns';
+
+const IDS = { incoming: 'call:incoming', ongoing: 'call:ongoing' };
+
+function contentOf({ callId, kind, title, body }: CallNotice): Notification {
+  const notification = { id: IDS[kind], channel: 'calls', title, body, data: { callId } } as const;
+  return toNativeNotification(notification, Platform.OS);
+}
+
+function asService({ usesCamera }: CallNotice): NotificationAndroid {
+  // Android throws on a type whose permission the app does not hold.
+  const camera = usesCamera ? [ServiceType.FOREGROUND_SERVICE_TYPE_CAMERA] : [];
+  return {
+    channelId: 'ongoing-call',
+    asForegroundService: true,
+    foregroundServiceTypes: [ServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE, ...camera],
+  };
+}
+
+async function showOnAndroid(notice: CallNotice): Promise<void> {
+  const content = contentOf(notice);
+  const android: NotificationAndroid = {
+    ...content.android,
+    category: AndroidCategory.CALL,
+    ongoing: true,
+    autoCancel: false,
+    // Only a press that opens the app is heard: see notificationPresses.ts.
+    actions: notice.actions.map(({ id, title }) => ({
+      title,
+      pressAction: { id, launchActivity: 'default' },
+    })),
+    ...(notice.kind === 'ongoing' ? asService(notice) : { timeoutAfter: limits.call.ringMs }),
+  };
+  await notifee.displayNotification({ ...content, android });
+}
+
+async function showOnIos(notice: CallNotice): Promise<void> {
+  // Here the background audio mode keeps a call alive, and the system shows its own sign.
+  if (notice.kind === 'ongoing') return;
+  const content = contentOf(notice);
+  const categoryId = IDS.incoming;
+  const actions = notice.actions.map(action => ({ ...action, foreground: action.id === 'accept' }));
+  await notifee.setNotificationCategories([{ id: categoryId, actions }]);
+  await notifee.displayNotification({ ...content, ios: { ...content.ios, categoryId } });
+}
+
+export function createCallNotice(): DeviceCalls['setNotice'] {
+  // The service has no work of its own, and runs until it is stopped.
+  notifee.registerForegroundService(() => new Promise(() => undefined));
+  const show = Platform.OS === 'ios' ? showOnIos : showOnAndroid;
+  const inTurn = createTurns();
+  let shown: CallNotice['kind'] | undefined;
+
+  return notice =>
+    inTurn(async () => {
+      if (shown && shown !== notice?.kind) {
+        if (shown === 'ongoing') await notifee.stopForegroundService();
+        await notifee.cancelNotification(IDS[shown]);
+      }
+      shown = notice?.kind;
+      if (notice) await show(notice);
+    });
+}

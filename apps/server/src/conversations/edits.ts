@@ -52,7 +52,7 @@ export class Edits {
     how: NonNullable<MessageRow['deleted']>
   ): Promise<MessageFacts> {
     await tx.manager.delete(Reaction, { conversationId: row.conversationId, seq: row.seq });
-    if (!row.deleted) await this.hooks.messageDeleted.run({ tx, message: row });
+    if (!row.deleted) await this.hooks.messageDeleted.run({ tx, conversation, message: row });
     return this.revise(tx, conversation, row, {
       deleted: row.deleted ?? how,
       text: null,

@@ -88,8 +88,14 @@ export class MessageRow {
 }
 
 export interface MessageDetails extends Pick<Message, 'pollId' | 'poll' | 'call'> {
-  /** People are kept as ids, so that a line follows their renaming or deletion. */
-  system?: { event: string; userIds?: string[]; values?: string[] };
+  system?: {
+    event: string;
+    /** People are kept as ids, so that a line follows their renaming or deletion. */
+    userIds?: string[];
+    values?: string[];
+    /** The earlier message that `values` quote. Whoever was added after it gets none. */
+    aboutSeq?: number;
+  };
 }
 
 /** Purged in batches, as messages are. */

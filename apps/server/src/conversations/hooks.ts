@@ -16,5 +16,9 @@ export class ConversationHooks {
     removedBy?: string;
   }>();
   /** `message` is the row as it was before it became a tombstone. */
-  readonly messageDeleted = new Hook<{ tx: Tx; message: MessageRow }>();
+  readonly messageDeleted = new Hook<{
+    tx: Tx;
+    conversation: ConversationRow;
+    message: MessageRow;
+  }>();
 }

@@ -55,7 +55,7 @@ export function detailsOf(row: Pick<MessageRow, 'details'>): MessageDetails {
 }
 
 export function messageView(facts: MessageFacts, viewer: Viewer): Message {
-  const { row, sender, people = [] } = facts;
+  const { row, sender } = facts;
   const { pollId, poll, call, system } = detailsOf(row);
   const mine = row.senderId === viewer.userId;
   return {
@@ -76,8 +76,16 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
     pollId,
     poll,
     call,
-    system: system && { event: system.event, people, values: system.values ?? [] },
+    system: system && systemView(system, facts, viewer),
   };
+}
+
+function systemView(
+  { event, values = [], aboutSeq }: NonNullable<MessageDetails['system']>,
+  { row, people = [] }: MessageFacts,
+  viewer: Viewer
+): Message['system'] {
+  return { event, people, values: (aboutSeq ?? row.seq) > viewer.afterSeq ? values : [] };
 }
 
 function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {

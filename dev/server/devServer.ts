@@ -5,7 +5,6 @@ import { createLogger, type Logger } from '../../apps/server/src/platform/log';
 import { scaledRateLimits } from '../../apps/server/src/platform/rateLimits';
 import { found } from '../../apps/server/src/platform/refusal';
 import { cannedAi } from '../ai/cannedAi';
-import { directCalls } from './directCalls';
 import { devEndpoints } from './endpoints';
 import { LOOPBACK, openRedis } from './lifecycle';
 import { LoggedSms } from './loggedSms';
@@ -38,7 +37,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     sms,
     bus: redis ?? new LocalBus(),
     ai: settings.model ?? cannedAi,
-    ice: directCalls,
+    ice: settings.ice,
     rateLimits: scaledRateLimits(settings.RATE_LIMIT_SCALE),
     secret: 'not a secret: this server is for development',
     operatorContact: 'help@hereabouts.example',

@@ -11,7 +11,8 @@ import { installTownRoutes } from '../../../dev/town/town';
 
 const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
 const db = await openDatabase(databaseUrl);
-const settings = readSettings({ PORT: '0' });
+const { TURN_URLS, TURN_SECRET } = process.env;
+const settings = readSettings({ PORT: '0', TURN_URLS, TURN_SECRET });
 const errors: string[] = [];
 const log = createLogger('error', { write: line => void errors.push(line) });
 const clock = new MovableClock();

@@ -26,14 +26,24 @@ export function cleanLine(text: string): string {
   return cleanText(text).replace(/\s+/g, ' ').normalize('NFC');
 }
 
-function boundedText(clean: (text: string) => string, min: number, max: number): z.ZodString {
+/** Composing accents takes quadratic time, so a line this long is refused as it came. */
+const MAX_RAW_LINE = 2000;
+
+function boundedText(
+  clean: (text: string) => string,
+  min: number,
+  max: number,
+  maxRaw = Infinity
+): z.ZodString {
+  const refusal = { error: `Must be ${min} to ${max} characters`, abort: true };
   return z
     .string()
+    .refine(text => text.length <= maxRaw, refusal)
     .overwrite(clean)
     .refine(text => {
       const length = textLength(text);
       return length >= min && length <= max;
-    }, `Must be ${min} to ${max} characters`)
+    }, refusal)
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -42,5 +52,5 @@ export function textSchema(min: number, max: number): z.ZodString {
 }
 
 export function lineSchema(min: number, max: number): z.ZodString {
-  return boundedText(cleanLine, min, max);
+  return boundedText(cleanLine, min, max, MAX_RAW_LINE);
 }

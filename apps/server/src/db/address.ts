@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { ConnectionOptions } from 'mysql2';
 
 const LOOPBACK = new Set(['localhost', '127.0.0.1', '::1']);
+const KNOWN_OPTION = /^(socket=.+|ca=.+|tls=(true|false))$/;
 
 /**
  * Reads `mysql://user:password@host:port/database`, which may end in `?socket=PATH`, `?tls=true`
@@ -9,6 +10,10 @@ const LOOPBACK = new Set(['localhost', '127.0.0.1', '::1']);
  */
 export function connectionOptions(databaseUrl: string): ConnectionOptions {
   const url = new URL(databaseUrl);
+  // Passed over, another driver's way of asking for TLS would leave the connection in the clear.
+  if (![...url.searchParams].every(option => KNOWN_OPTION.test(option.join('=')))) {
+    throw new Error('The address takes no options but socket=PATH, tls=true and ca=PEM_FILE');
+  }
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const caFile = url.searchParams.get('ca');
   const usesTls = caFile !== null || url.searchParams.get('tls') === 'true';

@@ -3,6 +3,7 @@ import {
   conversationEndpoints,
   DAY_MS,
   limits,
+  meEndpoints,
   messageEndpoints,
 } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
@@ -144,4 +145,27 @@ test('unblocks are rationed by the day', async () => {
   await server.advance(DAY_MS);
   await unblock(ana, entry);
   expect((await ana.call(blockEndpoints.list)).items).toEqual([]);
+});
+
+test.each(['blocker', 'blocked'])('a block outlasts the account of the %s', async who => {
+  const [stayer, leaver, cy] = await server.members(3);
+  const ids = [await groupChat(cy, [stayer, leaver]), await pulseWith(cy, [stayer, leaver])];
+  if (who === 'blocker') await block(leaver, { userId: stayer.id });
+  else await block(stayer, { userId: leaver.id });
+  for (const id of ids) await leaver.socket.say(id, 'Never meant to be seen');
+
+  await leaver.call(meEndpoints.remove);
+
+  for (const id of ids) {
+    expect(await textsOf(stayer, id)).toEqual([]);
+    expect((await chatOf(stayer, id)).unreadCount).toBe(0);
+  }
+  expect((await stayer.call(blockEndpoints.list)).items).toEqual([]);
+});
+
+test('a block keeps no alias of a deleted account', async () => {
+  const [ana, ben] = [await server.member(), await server.member({ pulseAlias: 'Rare Okapi' })];
+  await block(ana, { personaId: await personaOf(ben, await pulseWith(ana, [ben])) });
+  await ben.call(meEndpoints.remove);
+  expect(await server.tablesHolding('Rare Okapi')).toEqual([]);
 });

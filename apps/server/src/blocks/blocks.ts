@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, limits, type Block } from '@hereabouts/contracts';
-import { In } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
-import { User } from '../people/entities';
+import type { User } from '../people/entities';
 import { Hook } from '../platform/hook';
 import type { Platform } from '../platform/platform';
 import type { Quota } from '../platform/quotas';
@@ -23,9 +23,21 @@ export interface BlockChange {
   lifted: boolean;
 }
 
-function blockView(block: BlockRow, blocked: User): Block {
-  const person = personIn(block, block.subjectId, blocked);
+type Looks = Pick<User, 'displayName' | 'avatarId'>;
+
+function blockView(block: BlockRow, { displayName, avatarId }: Looks): Block {
+  const person = personIn(block, block.subjectId, { id: block.blockedId, displayName, avatarId });
   return { id: block.id, person, createdAt: block.createdAt.toISOString() };
+}
+
+/** Newest first. A block on a deleted account takes no place in the list. */
+export async function blockedList(manager: EntityManager, blockerId: string): Promise<Block[]> {
+  const rows = await manager.query<(BlockRow & Looks)[]>(
+    `SELECT b.*, u.displayName, u.avatarId FROM blocks b JOIN users u ON u.id = b.blockedId
+     WHERE b.blockerId = ? AND u.deletedAt IS NULL ORDER BY b.createdAt DESC, b.id`,
+    [blockerId]
+  );
+  return rows.map(row => blockView(row, row));
 }
 
 export class Blocks {
@@ -43,17 +55,6 @@ export class Blocks {
     });
   }
 
-  async list(blockerId: string): Promise<Block[]> {
-    const { manager } = this.platform.db;
-    const blocks = await manager.find(BlockRow, {
-      where: { blockerId },
-      order: { createdAt: 'DESC' },
-    });
-    const users = await manager.findBy(User, { id: In(blocks.map(block => block.blockedId)) });
-    const byId = new Map(users.map(user => [user.id, user]));
-    return blocks.map(block => blockView(block, found(byId.get(block.blockedId))));
-  }
-
   async block(tx: Tx, blockerId: string, subject: BlockSubject): Promise<Block> {
     const { userId: blockedId, kind, alias } = subject;
     if (blockedId === blockerId) {
@@ -63,7 +64,7 @@ export class Blocks {
     const key = { blockerId, blockedId, subjectId: kind === 'named' ? blockedId : subject.id };
     const existing = await tx.manager.findOneBy(BlockRow, key);
     if (existing) return blockView(existing, blocked);
-    if ((await tx.manager.countBy(BlockRow, { blockerId })) >= limits.blocks.total) {
+    if ((await blockedList(tx.manager, blockerId)).length >= limits.blocks.total) {
       throw new Refusal('block_limit');
     }
 
@@ -83,8 +84,8 @@ export class Blocks {
     await this.changed.run({ tx, block, lifted: true });
   }
 
-  async forget(tx: Tx, userId: string): Promise<void> {
-    await tx.manager.delete(BlockRow, { blockerId: userId });
-    await tx.manager.delete(BlockRow, { blockedId: userId });
+  /** A deleted account's messages stay, and so must the blocks that hide them. */
+  async forgetAliases(tx: Tx, blockedId: string): Promise<void> {
+    await tx.manager.update(BlockRow, { blockedId }, { alias: null });
   }
 }

@@ -2,7 +2,7 @@ import { blockEndpoints } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../platform/platform';
-import { Blocks, type BlockSubject } from './blocks';
+import { blockedList, Blocks, type BlockSubject } from './blocks';
 import { BY_NAME } from './guise';
 
 type FindPersona = (manager: EntityManager, viewerId: string, id: string) => Promise<BlockSubject>;
@@ -16,7 +16,7 @@ export function installBlocks(
   const blocks = new Blocks(platform);
 
   http.route(blockEndpoints.list, async ({ userId }) => ({
-    items: await blocks.list(userId),
+    items: await blockedList(db.manager, userId),
     nextCursor: null,
   }));
 
@@ -34,6 +34,6 @@ export function installBlocks(
     db.transact(tx => blocks.lift(tx, userId, params.id))
   );
 
-  accounts.deleted.add(({ tx, userId }) => blocks.forget(tx, userId));
+  accounts.deleted.add(({ tx, userId }) => blocks.forgetAliases(tx, userId));
   return blocks;
 }

@@ -28,8 +28,9 @@ export class Roster {
     return this.hidden.get(userId) ?? NOBODY;
   }
 
+  /** Someone who is not, or no longer, a participant may see nothing. */
   viewer(userId: string): Viewer {
-    const afterSeq = this.members.get(userId)?.afterSeq ?? 0;
+    const afterSeq = this.members.get(userId)?.afterSeq ?? Infinity;
     return { userId, afterSeq, hidden: this.hiddenFrom(userId) };
   }
 

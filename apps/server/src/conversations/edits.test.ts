@@ -56,3 +56,14 @@ test('deleting my message leaves a tombstone, and its text nowhere', async () =>
   expect((await chatOf(cy, id)).unreadCount).toBe(1);
   expect(await server.tablesHolding('door code')).toEqual([]);
 });
+
+test('a reaction or deletion that changes nothing is told to nobody', async () => {
+  const { ana, ben, cy, id, rev, params } = await groupWithMessage();
+  for (const emoji of [null, '👍', '👍']) {
+    await ana.call(messageEndpoints.react, { params, body: { emoji } });
+  }
+  const tombstone = await ben.call(messageEndpoints.remove, { params });
+
+  expect(await ben.call(messageEndpoints.remove, { params })).toEqual(tombstone);
+  expect((await chatOf(cy, id)).rev).toBe(rev + 2);
+});

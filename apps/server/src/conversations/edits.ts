@@ -11,6 +11,10 @@ import { fanOut } from './send/fanOut';
 import { loadFacts } from './view/facts';
 import { canSee, messageView, type MessageFacts } from './view/messageView';
 
+async function factsOf({ manager }: Tx, row: MessageRow): Promise<MessageFacts> {
+  return found((await loadFacts(manager, [row]))[0]);
+}
+
 /** Changes to stored messages. The caller holds the conversation's lock. */
 export class Edits {
   constructor(
@@ -38,6 +42,9 @@ export class Edits {
     return this.edit(tx, seat, seq, async row => {
       if (row.deleted) throw new Refusal('not_found');
       const key = { conversationId: seat.id, seq, userId: seat.userId };
+      const earlier = await tx.manager.findOneBy(Reaction, key);
+      if (emoji === (earlier?.emoji ?? null)) return factsOf(tx, row);
+
       await tx.manager.delete(Reaction, key);
       if (emoji) await tx.manager.insert(Reaction, { ...key, emoji });
       return this.revise(tx, seat, row, { hasReactions: 1 });
@@ -51,8 +58,9 @@ export class Edits {
     row: MessageRow,
     how: NonNullable<MessageRow['deleted']>
   ): Promise<MessageFacts> {
+    if (row.deleted) return factsOf(tx, row);
     await tx.manager.delete(Reaction, { conversationId: row.conversationId, seq: row.seq });
-    if (!row.deleted) await this.hooks.messageDeleted.run({ tx, conversation, message: row });
+    await this.hooks.messageDeleted.run({ tx, conversation, message: row });
     return this.revise(tx, conversation, row, {
       deleted: row.deleted ?? how,
       text: null,
@@ -86,7 +94,7 @@ export class Edits {
     await tx.manager.update(ConversationRow, conversationId, { rev });
     await tx.manager.update(MessageRow, { conversationId, seq }, { ...changes, rev });
 
-    const facts = found((await loadFacts(tx.manager, [Object.assign(row, changes, { rev })]))[0]);
+    const facts = await factsOf(tx, { ...row, ...changes, rev });
     const delivery = fanOut(await this.rosters.of(tx.manager, conversation), [
       { facts, toEvent: message => ({ type: 'message.updated', message }) },
     ]);

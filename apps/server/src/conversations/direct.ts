@@ -1,4 +1,4 @@
-import { v5 as uuidV5 } from 'uuid';
+import type { EntityManager } from 'typeorm';
 import { closedToStranger } from '../blocks/rules';
 import type { Tx } from '../db/database';
 import { lockMembers } from '../blocks/lockMembers';
@@ -6,7 +6,21 @@ import { Refusal } from '../platform/refusal';
 import { ParticipantRow } from './entities';
 import type { Membership } from './membership';
 
-const DIRECT_NAMESPACE = '6f1d0c7e-52b4-4a9b-9d53-0b7a3c8e41f2';
+/** Looked up: an id worked out from the two accounts would let anyone probe for the chat. */
+async function directChatOf(
+  manager: EntityManager,
+  userId: string,
+  peerId: string
+): Promise<string | undefined> {
+  const [chat] = await manager.query<{ id: string }[]>(
+    `SELECT STRAIGHT_JOIN c.id FROM participants mine
+     JOIN participants theirs ON theirs.conversationId = mine.conversationId
+     JOIN conversations c ON c.id = mine.conversationId
+     WHERE mine.userId = ? AND theirs.userId = ? AND c.kind = 'direct'`,
+    [userId, peerId]
+  );
+  return chat?.id;
+}
 
 /**
  * The id of the pair's one direct chat, which is made if need be. With `mutual`, both have asked
@@ -19,17 +33,18 @@ export async function openDirect(
 ): Promise<string> {
   if (userId === peerId) throw new Refusal('invalid_request', { message: 'Choose someone else.' });
   const users = await lockMembers(tx, [userId, peerId]);
-  const id = uuidV5([userId, peerId].sort().join(), DIRECT_NAMESPACE);
-
-  const askers = mutual ? { conversationId: id } : { conversationId: id, userId };
-  const { affected } = await tx.manager.update(ParticipantRow, askers, { listed: 1 });
-  if (affected) return id;
+  const conversationId = await directChatOf(tx.manager, userId, peerId);
+  if (conversationId) {
+    const askers = mutual ? { conversationId } : { conversationId, userId };
+    await tx.manager.update(ParticipantRow, askers, { listed: 1 });
+    return conversationId;
+  }
 
   const peers = users.filter(user => user.id === peerId);
   if (!mutual && (await closedToStranger(tx.manager, userId, peers)).length > 0) {
     throw new Refusal('contacts_only');
   }
   const entrants = users.map(user => ({ user, listed: mutual || user.id === userId }));
-  await membership.create(tx, { id, kind: 'direct', createdBy: userId }, entrants);
+  const { id } = await membership.create(tx, { kind: 'direct', createdBy: userId }, entrants);
   return id;
 }

@@ -14,7 +14,7 @@ const PURGE_CONVERSATIONS = 20;
 /** Rows deleted in one transaction: few enough that other sends do not notice. */
 const PURGE_ROWS = 1000;
 
-/** How pulses and meet chats close, and are deleted a day later. */
+/** How pulses and meet chats close, and how any conversation is deleted. */
 export class Lifetimes {
   constructor(
     private readonly platform: Platform,
@@ -30,6 +30,10 @@ export class Lifetimes {
       'purge',
       claimDue(db, { entity, column: 'purgeAt', limit: PURGE_CONVERSATIONS, handle: this.purge })
     );
+    // A pulse can be joined again, but nobody returns to an empty group or direct chat.
+    hooks.left.add(async ({ tx, conversation: { id, kind, participantCount } }) => {
+      if (participantCount === 0 && kind !== 'pulse') await this.erase(tx, [id]);
+    });
   }
 
   /** Closes a locked conversation early. It stays readable for a day, as a faded one does. */

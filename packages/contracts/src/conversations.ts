@@ -65,7 +65,12 @@ export const conversationEndpoints = {
     method: 'post',
     path: '/conversations',
     summary: 'Open the direct chat with one person, or start a named group with several',
-    body: z.object({ userIds: userIdsSchema, title: groupTitleSchema.optional() }),
+    body: z.object({
+      userIds: userIdsSchema,
+      title: groupTitleSchema.optional(),
+      /** Sending the same one again gives back the first group. */
+      clientId: idSchema.optional(),
+    }),
     response: conversationSchema,
   },
   get: {

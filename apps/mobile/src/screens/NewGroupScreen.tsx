@@ -2,6 +2,7 @@ import { limits, type Profile } from '@hereabouts/contracts';
 import { Button, Screen } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { DiscardGuard } from '../core/DiscardGuard';
 import { ScreenHeader } from '../core/ScreenHeader';
 import { AddingError } from '../groups/AddingError';
@@ -15,6 +16,8 @@ const { minOthers, maxOthers } = limits.group;
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation('people');
   const [picked, setPicked] = useState<Profile[]>([]);
+  // Kept while the people stay the same, so that a retry after a lost answer starts no second group.
+  const [clientId, setClientId] = useState(() => uuid());
   const [naming, setNaming] = useState(false);
   const start = useStartConversation();
   const count = picked.length;
@@ -22,7 +25,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
 
   function create(title: string): void {
     start.mutate(
-      { userIds: picked.map(({ id }) => id), title },
+      { userIds: picked.map(({ id }) => id), title, clientId },
       { onSuccess: () => setNaming(false) }
     );
   }
@@ -51,6 +54,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
         }
         onChange={next => {
           setPicked(next);
+          setClientId(uuid());
           start.reset();
         }}
       />

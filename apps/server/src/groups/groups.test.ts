@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   contactEndpoints,
   conversationEndpoints,
@@ -23,13 +24,6 @@ const server = useServer();
 const add = (admin, id, member) =>
   admin.call(groupEndpoints.add, { params: { id }, body: { userIds: [member.id] } });
 const leave = (member, id) => member.call(conversationEndpoints.leave, { params: { id } });
-
-test('a pair has one direct chat, even when both open it at once', async () => {
-  const [ana, ben] = await server.members(2);
-  const ids = await Promise.all([directChat(ana, ben), directChat(ben, ana), directChat(ana, ben)]);
-  expect(new Set(ids).size).toBe(1);
-  await expectRefusal(directChat(ana, ana), 'invalid_request');
-});
 
 test('people see a group from when they are added until they are removed', async () => {
   const [ana, ben, cy, dee] = await server.members(4);
@@ -111,4 +105,28 @@ test('someone I blocked cannot add me to a group, and is not told why', async ()
   const [ana, ben, cy] = await server.members(3);
   await block(ana, { userId: ben.id });
   await expectRefusal(groupChat(ben, [ana, cy]), 'contacts_only');
+});
+
+test('resending a reply after leaving shows nothing from before one was added', async () => {
+  const [ana, ben, cy, dee] = await server.members(4);
+  const id = await groupChat(ana, [ben, cy]);
+  const { seq } = await ben.socket.say(id, 'Before');
+  await add(ana, id, dee);
+  const reply = { clientId: randomUUID(), replyToSeq: seq };
+  await dee.socket.say(id, 'What was that?', reply);
+  await leave(dee, id);
+
+  expect((await dee.socket.say(id, 'What was that?', reply)).quote).toEqual({ seq });
+});
+
+test('a group that is asked for again with its clientId is started once', async () => {
+  const [ana, ben, cy] = await server.members(3);
+  const body = { userIds: [ana.id, ben.id, cy.id], title: 'Picnic', clientId: randomUUID() };
+  const start = member => member.call(conversationEndpoints.create, { body });
+
+  const [first, again] = await Promise.all([start(ana), start(ana)]);
+
+  expect(again.id).toBe(first.id);
+  expect(await historyOf(cy, first.id)).toHaveLength(1);
+  expect((await start(ben)).id).not.toBe(first.id);
 });

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { IsNull } from 'typeorm';
+import { v5 as uuidV5 } from 'uuid';
 import { lockMembers } from '../blocks/lockMembers';
 import { blockedReach, blocksAround, closedToStranger } from '../blocks/rules';
 import { announce } from '../conversations/announce';
@@ -10,6 +12,14 @@ import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import { Refusal } from '../platform/refusal';
 import type { Sockets } from '../realtime/sockets';
+
+const GROUP_NAMESPACE = '6f1d0c7e-52b4-4a9b-9d53-0b7a3c8e41f2';
+
+interface NewGroup {
+  title: string;
+  userIds: string[];
+  clientId?: string;
+}
 
 interface Line {
   event: GroupEvent;
@@ -23,14 +33,17 @@ export class Groups {
     private readonly engine: Conversations
   ) {}
 
-  async create(tx: Tx, adminId: string, title: string, userIds: string[]): Promise<string> {
+  async create(tx: Tx, adminId: string, group: NewGroup): Promise<string> {
+    const { title, userIds, clientId = randomUUID() } = group;
+    const id = uuidV5(adminId + clientId, GROUP_NAMESPACE);
     const [admin, ...others] = await lockMembers(tx, [adminId, ...userIds]);
+    if (await tx.manager.existsBy(ConversationRow, { id })) return id;
+
     await assertCanAdd(tx, adminId, others);
-    const { id } = await this.engine.membership.create(
-      tx,
-      { kind: 'group', title, createdBy: adminId },
-      [{ user: admin, role: 'admin' }, ...others.map(user => ({ user }))]
-    );
+    await this.engine.membership.create(tx, { id, kind: 'group', title, createdBy: adminId }, [
+      { user: admin, role: 'admin' },
+      ...others.map(user => ({ user })),
+    ]);
     await this.record(tx, id, adminId, { event: 'group.created', values: [title] });
     return id;
   }
@@ -62,14 +75,14 @@ export class Groups {
     await this.record(tx, id, adminId, { event: 'group.added', userIds: added });
   }
 
-  /** Records a departure, and sees to it that the group still has an admin, or is deleted. */
+  /** Records a departure, and sees to it that the group still has an admin. */
   async afterDeparture(tx: Tx, id: string, userId: string, removedBy?: string): Promise<void> {
     const remaining = await tx.manager.find(ParticipantRow, {
       where: { conversationId: id, leftAt: IsNull() },
       order: { afterSeq: 'ASC', userId: 'ASC' },
     });
     const [longestStanding] = remaining;
-    if (!longestStanding) return this.engine.lifetimes.erase(tx, [id]);
+    if (!longestStanding) return;
 
     if (removedBy)
       await this.record(tx, id, removedBy, { event: 'group.removed', userIds: [userId] });

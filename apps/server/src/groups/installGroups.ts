@@ -8,14 +8,15 @@ import { Groups } from './groups';
 export function installGroups({ http, db, sockets }: Platform, engine: Conversations): void {
   const groups = new Groups(sockets, engine);
 
-  http.route(conversationEndpoints.create, async ({ userId, body: { userIds, title } }) => {
+  http.route(conversationEndpoints.create, async ({ userId, body }) => {
+    const { userIds, title, clientId } = body;
     const others = [...new Set(userIds)].filter(id => id !== userId);
     const id = await db.transact(tx => {
       if (others.length < limits.group.minOthers) {
         return openDirect(tx, engine.membership, { userId, peerId: others[0] ?? userId });
       }
       if (!title) throw new Refusal('invalid_request', { message: 'title: A group needs a name' });
-      return groups.create(tx, userId, title, others);
+      return groups.create(tx, userId, { title, userIds: others, clientId });
     });
     return engine.describe(userId, id);
   });

@@ -1,6 +1,6 @@
 import { limits, textLength } from '@hereabouts/contracts';
 import { eld } from 'eld/medium';
-import { PHRASEBOOKS } from '../../../apps/server/src/ai/model/draftPrompt';
+import { PHRASEBOOKS } from '../../../apps/server/src/ai/model/examples';
 import { gist } from '../../../apps/server/src/ai/reading/words';
 import { ASKER, type Case, type DraftCase, type OptionsCase, type SummaryCase } from './case';
 

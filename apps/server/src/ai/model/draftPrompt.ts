@@ -1,18 +1,15 @@
 import { limits, type DraftIntent } from '@hereabouts/contracts';
 import { z } from 'zod';
 import { slotsFor } from '../slots';
-import type { DraftSlot, DraftTask } from '../provider';
+import type { DraftSlot, DraftTask, Situation } from '../provider';
 import type { Prompt } from './completions';
-import { de } from './examples/de';
-import { en } from './examples/en';
-import { es } from './examples/es';
-import { fr } from './examples/fr';
-import type { Phrasebook } from './examples/phrasebook';
+import { examplesIn } from './examples';
+import type { Sample } from './examples/phrasebook';
 import { composeTurns, languageName, quote, renderLine, type Example } from './transcript';
 
 const MAX_TOKENS = 300;
-const SHORT_WORDS = 3;
-export const PHRASEBOOKS: Record<string, Phrasebook> = { en, es, de, fr };
+const SHORT_WORDS = 2;
+const SAMPLE_WORDS = 6;
 
 const INSTRUCTIONS =
   'You write three chat messages that Me could send next, in the first person, as JSON. ' +
@@ -46,58 +43,81 @@ const KEYS: Record<DraftIntent, string> = {
   soften: 'my text, more polite',
 };
 
-type Subject = Pick<DraftTask, 'target' | 'typed'> & { title: string | null };
+/** What is asked for, in the task itself or in an example. */
+type Brief = Pick<DraftTask, 'situation' | 'target' | 'typed' | 'habits' | 'steer'> & {
+  /** What an opener can be about. */
+  topic: string;
+  language: string;
+};
 
-function keyOf({ intent, option }: DraftSlot, { steer }: DraftTask): string {
+function keyOf({ intent, option }: DraftSlot, { steer }: Brief): string {
   const key = option ? `choose ${option}` : KEYS[intent];
   if (steer === 'shorter') return `${key} (very short)`;
-  return steer === 'warmer' ? `${key} (warm and friendly)` : key;
+  return steer === 'warmer' ? `${key} (warmly)` : key;
 }
 
-function orderFor({ situation }: DraftTask, { target, typed, title }: Subject): string {
+function orderFor({ situation, target, typed, topic }: Brief): string {
   if (situation === 'rework') return `Rewrite my unfinished text: ${quote(typed)}`;
   if (target) return `Reply to ${renderLine(target, limits.ai.draftLength)}`;
-  return title === null ? 'Start the chat.' : `Start the chat about ${quote(title)}`;
+  return topic ? `Start the chat about ${quote(topic)}` : 'Start the chat.';
 }
 
-function requestFor(task: DraftTask, subject: Subject, language: string): string {
-  const { habits, steer } = task;
-  const words = steer === 'shorter' ? SHORT_WORDS : habits.words;
-  const emoji = habits.emoji ? 'with an emoji' : 'no emoji';
-  return `\n${orderFor(task, subject)}\nWrite in ${languageName(language)}, about ${words} words each, ${emoji}.`;
+function requestFor(brief: Brief): string {
+  const words = brief.steer === 'shorter' ? SHORT_WORDS : brief.habits.words;
+  const emoji = brief.habits.emoji ? 'with an emoji' : 'no emoji';
+  const style = `Write in ${languageName(brief.language)}, about ${words} words each, ${emoji}.`;
+  return `\n${orderFor(brief)}\n${style}`;
 }
 
-function exampleFor(task: DraftTask): Example {
-  const { situation, input } = task;
-  const language = input.language in PHRASEBOOKS ? input.language : 'en';
-  const phrasebook = PHRASEBOOKS[language] ?? en;
-  const [cue, ...drafts] = phrasebook[situation];
-  const slots = slotsFor({ situation, options: situation === 'choice' ? phrasebook.options : [] });
-  const plain = { ...task, steer: undefined, habits: { words: 6, emoji: task.habits.emoji } };
-  const subject = { target: { speaker: 'Ines', text: cue }, typed: cue, title: cue };
-  const known = situation === 'question' ? `Fact: ${quote(phrasebook.fact)}\n` : '';
-  const ending = task.habits.emoji ? ' 🙂' : '';
-  return {
-    ask: `${known}${requestFor(plain, subject, language)}`.trim(),
-    answer: Object.fromEntries(
-      slots.map((slot, i) => [keyOf(slot, plain), `${drafts[i]}${ending}`])
-    ),
-  };
+function examplesFor({ situation, steer, topic, habits, language }: Brief): Example[] {
+  const book = examplesIn(language);
+
+  function example(of: Situation, [cue, ...drafts]: Sample, steered?: Brief['steer']): Example {
+    const brief: Brief = {
+      situation: of,
+      target: of === 'opening' ? null : { speaker: 'Ines', text: cue },
+      typed: cue,
+      topic: topic && cue,
+      habits: { ...habits, words: SAMPLE_WORDS },
+      steer: steered,
+      language: book.language,
+    };
+    const known = of === 'question' ? `Fact: ${quote(book.fact)}\n` : '';
+    const ending = habits.emoji ? ' 🙂' : '';
+    const slots = slotsFor({ situation: of, options: of === 'choice' ? book.options : [] });
+    return {
+      ask: `${known}${requestFor(brief)}`.trim(),
+      answer: Object.fromEntries(
+        slots.map((slot, index) => [keyOf(slot, brief), `${drafts[index] ?? ''}${ending}`])
+      ),
+    };
+  }
+
+  // With nothing to open about, a model would take up the example's topic.
+  const plain = example(
+    situation,
+    situation === 'opening' && !topic ? book.greeting : book[situation]
+  );
+  return steer === 'shorter' || steer === 'warmer'
+    ? [plain, example('invitation', book[steer], steer)]
+    : [plain];
 }
 
 export function draftPrompt(
   task: DraftTask,
   contextTokens: number
 ): Prompt<Record<string, string>> {
-  const { input, variation } = task;
+  const { input, slots, variation } = task;
+  const topic = truncate(input.title ?? input.facts.join('. '), limits.ai.draftLength);
+  const brief = { ...task, topic, language: input.language };
   const framing = {
     instructions: INSTRUCTIONS,
-    examples: [exampleFor(task)],
-    request: requestFor(task, { ...task, title: input.title }, input.language),
+    examples: examplesFor(brief),
+    request: requestFor(brief),
   };
   return {
     turns: composeTurns(framing, input, contextTokens - MAX_TOKENS),
-    answer: z.object(Object.fromEntries(task.slots.map(slot => [keyOf(slot, task), z.string()]))),
+    answer: z.object(Object.fromEntries(slots.map(slot => [keyOf(slot, brief), z.string()]))),
     maxTokens: MAX_TOKENS,
     temperature: variation === 0 ? 0 : 0.8,
     seed: variation,

@@ -77,4 +77,19 @@ export const de: Phrasebook = {
     'Die Karten sind weg. Hilfst du mir?',
     'Entschuldige, aber ich finde die Karten nicht.',
   ],
+  shorter: ['Kommst du zum Picknick?', 'Bin dabei!', 'Leider nicht.', 'Wann?'],
+  warmer: [
+    'Kommst du zum Picknick?',
+    'Sehr gern, schön, dass du an mich denkst!',
+    'Wie lieb von dir, leider kann ich nicht.',
+    'Schöne Idee! Was darf ich mitbringen?',
+  ],
+  backlog: [
+    'Die Fähre um 9:15 ist voll',
+    'mist',
+    'Um 10 fährt ein Bus ab Hafen',
+    'Gut, dann Bus',
+    'Alex, hast du Bargeld?',
+  ],
+  summary: 'Die Fähre ist voll, also nehmen sie den Bus um 10 ab Hafen. Ines fragt nach Bargeld.',
 };

@@ -82,4 +82,19 @@ export const en: Phrasebook = {
     'The tickets are missing. Can you help?',
     "Sorry to bother you, but I can't find the tickets.",
   ],
+  shorter: ['Coming to the picnic?', "I'm in!", "Can't, sorry.", 'When?'],
+  warmer: [
+    'Coming to the picnic?',
+    "I'd really love to, thanks for thinking of me!",
+    "That's so sweet of you, I wish I could.",
+    'Lovely idea! What can I bring you?',
+  ],
+  backlog: [
+    'The 9:15 ferry is full',
+    'ugh',
+    'There is a bus at 10 from the harbour',
+    'Ok, bus it is',
+    'Alex, do you have cash?',
+  ],
+  summary: 'The ferry is full, so it is the bus at 10 from the harbour. Ines asks about cash.',
 };

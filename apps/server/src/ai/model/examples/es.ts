@@ -67,4 +67,20 @@ export const es: Phrasebook = {
     'Faltan las entradas. ¿Me ayudas?',
     'Perdona, pero no encuentro las entradas.',
   ],
+  shorter: ['¿Vienes al pícnic?', '¡Claro!', 'No puedo.', '¿Cuándo?'],
+  warmer: [
+    '¿Vienes al pícnic?',
+    '¡Me encantaría, gracias por pensar en mí!',
+    'Qué detalle, ojalá pudiera.',
+    '¡Qué buena idea! ¿Qué te llevo?',
+  ],
+  backlog: [
+    'El ferri de las 9:15 está lleno',
+    'uf',
+    'Hay un bus a las 10 desde el puerto',
+    'Vale, en bus',
+    'Álex, ¿tienes efectivo?',
+  ],
+  summary:
+    'El ferri está lleno, así que van en bus a las 10 desde el puerto. Ines pregunta por el efectivo.',
 };

@@ -77,4 +77,20 @@ export const fr: Phrasebook = {
     "Les billets ont disparu. Tu m'aides ?",
     'Pardon, mais je ne trouve pas les billets.',
   ],
+  shorter: ['Tu viens au pique-nique ?', 'Oui !', 'Pas possible.', 'Quand ?'],
+  warmer: [
+    'Tu viens au pique-nique ?',
+    'Avec grand plaisir, merci de penser à moi !',
+    "C'est adorable, j'aurais tant aimé.",
+    "Quelle bonne idée ! Je t'apporte quoi ?",
+  ],
+  backlog: [
+    'Le ferry de 9h15 est complet',
+    'zut',
+    'Il y a un bus à 10h depuis le port',
+    'Ok, le bus',
+    'Alex, tu as du liquide ?',
+  ],
+  summary:
+    'Le ferry est complet, donc ils prennent le bus à 10h depuis le port. Ines demande du liquide.',
 };

@@ -54,7 +54,7 @@ export async function fillSlots(
   const kept = new Map<DraftSlot, Draft>();
   // Saying a question back is no reply, though saying "Hi" back is.
   const echo = task.target?.text.endsWith('?') ? task.target.text : '';
-  const taken = new Set([gist(echo), gist(task.typed)]);
+  const taken = new Set([gist(echo)]);
 
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
     const variation = task.variation * ATTEMPTS + attempt;

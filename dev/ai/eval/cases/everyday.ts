@@ -38,7 +38,7 @@ export const openers: DraftCase[] = [
     kind: 'meet',
     facts: [
       'My card: up for food; likes live music, running',
-      'Their card: up for food; likes live music, film; "First night in town, hunting for dumplings"',
+      'Their card: up for food; likes live music, film; speaks en; says "First night in town, hunting for dumplings"',
     ],
     chat: [],
     topic: /music|dumpling|food|film/i,

@@ -1,15 +1,18 @@
 import { limits, type DraftIntent } from '@hereabouts/contracts';
 import { z } from 'zod';
+import { fold, phrasesIn } from '../reading/words';
 import { slotsFor } from '../slots';
-import type { DraftSlot, DraftTask, Situation } from '../provider';
+import type { AiInput, DraftSlot, DraftTask, Situation } from '../provider';
 import type { Prompt } from './completions';
 import { examplesIn } from './examples';
 import type { Sample } from './examples/phrasebook';
 import { composeTurns, languageName, quote, renderLine, type Example } from './transcript';
 
 const MAX_TOKENS = 300;
+const STEM_LENGTH = 4;
 const SHORT_WORDS = 2;
 const SAMPLE_WORDS = 6;
+const SAMPLE_CARD = 'Their card: up for a game; likes chess';
 
 const INSTRUCTIONS =
   'You write three chat messages that Me could send next, in the first person, as JSON. ' +
@@ -44,11 +47,8 @@ const KEYS: Record<DraftIntent, string> = {
 };
 
 /** What is asked for, in the task itself or in an example. */
-type Brief = Pick<DraftTask, 'situation' | 'target' | 'typed' | 'habits' | 'steer'> & {
-  /** What an opener can be about. */
-  topic: string;
-  language: string;
-};
+type Brief = Pick<DraftTask, 'situation' | 'target' | 'typed' | 'habits' | 'steer'> &
+  Omit<AiInput, 'lines'>;
 
 function keyOf({ intent, option }: DraftSlot, { steer }: Brief): string {
   const key = option ? `choose ${option}` : KEYS[intent];
@@ -56,10 +56,11 @@ function keyOf({ intent, option }: DraftSlot, { steer }: Brief): string {
   return steer === 'warmer' ? `${key} (warmly)` : key;
 }
 
-function orderFor({ situation, target, typed, topic }: Brief): string {
+function orderFor({ situation, target, typed, title, facts }: Brief): string {
   if (situation === 'rework') return `Rewrite my unfinished text: ${quote(typed)}`;
   if (target) return `Reply to ${renderLine(target, limits.ai.draftLength)}`;
-  return topic ? `Start the chat about ${quote(topic)}` : 'Start the chat.';
+  if (title) return `Start the chat about ${quote(title)}`;
+  return facts.length > 0 ? 'Start the chat about what they like.' : 'Start the chat.';
 }
 
 function requestFor(brief: Brief): string {
@@ -69,20 +70,25 @@ function requestFor(brief: Brief): string {
   return `\n${orderFor(brief)}\n${style}`;
 }
 
-function examplesFor({ situation, steer, topic, habits, language }: Brief): Example[] {
+function examplesFor({ situation, steer, title, facts, habits, language }: Brief): Example[] {
   const book = examplesIn(language);
+  const factsFor: Partial<Record<Situation, string[]>> = {
+    question: [book.fact],
+    opening: !title && facts.length > 0 ? [SAMPLE_CARD] : [],
+  };
 
   function example(of: Situation, [cue, ...drafts]: Sample, steered?: Brief['steer']): Example {
     const brief: Brief = {
       situation: of,
       target: of === 'opening' ? null : { speaker: 'Ines', text: cue },
       typed: cue,
-      topic: topic && cue,
+      title: title && cue,
+      facts: factsFor[of] ?? [],
       habits: { ...habits, words: SAMPLE_WORDS },
       steer: steered,
       language: book.language,
     };
-    const known = of === 'question' ? `Fact: ${quote(book.fact)}\n` : '';
+    const known = brief.facts.map(fact => `Fact: ${quote(fact)}\n`).join('');
     const ending = habits.emoji ? ' 🙂' : '';
     const slots = slotsFor({ situation: of, options: of === 'choice' ? book.options : [] });
     return {
@@ -94,10 +100,8 @@ function examplesFor({ situation, steer, topic, habits, language }: Brief): Exam
   }
 
   // With nothing to open about, a model would take up the example's topic.
-  const plain = example(
-    situation,
-    situation === 'opening' && !topic ? book.greeting : book[situation]
-  );
+  const aimless = situation === 'opening' && !title && facts.length === 0;
+  const plain = example(situation, aimless ? book.greeting : book[situation]);
   return steer === 'shorter' || steer === 'warmer'
     ? [plain, example('invitation', book[steer], steer)]
     : [plain];
@@ -108,8 +112,7 @@ export function draftPrompt(
   contextTokens: number
 ): Prompt<Record<string, string>> {
   const { input, slots, variation } = task;
-  const topic = truncate(input.title ?? input.facts.join('. '), limits.ai.draftLength);
-  const brief = { ...task, topic, language: input.language };
+  const brief = { ...task, ...input };
   const framing = {
     instructions: INSTRUCTIONS,
     examples: examplesFor(brief),
@@ -122,4 +125,12 @@ export function draftPrompt(
     temperature: variation === 0 ? 0 : 0.8,
     seed: variation,
   };
+}
+
+/** Blanks each draft that is about an example's subject rather than the conversation's. */
+export function withoutStrays(drafts: string[], { input, typed }: DraftTask): string[] {
+  const given = fold(JSON.stringify([input, typed]));
+  const { subjects } = examplesIn(input.language);
+  const foreign = subjects.filter(subject => !given.includes(fold(subject).slice(0, STEM_LENGTH)));
+  return drafts.map(draft => (foreign.some(phrasesIn(draft)) ? '' : draft));
 }

@@ -67,6 +67,19 @@ describe('a call to the model', () => {
     await expect(asked).rejects.not.toThrow(/secret/);
   });
 
+  it('blanks a draft that is about the example rather than the conversation', async () => {
+    const drafts = {
+      'choose Fish': 'Fish!',
+      'choose mushroom': 'Mushroom',
+      'ask a question': 'Which ferry?',
+    };
+    model.onCall = call => call.answer(JSON.stringify(drafts));
+    const onBoard = task([{ speaker: 'Priya', text: 'On the ferry. Fish or mushroom?' }]);
+
+    expect(await provider().draft(task(), signal)).toEqual(['Fish!', 'Mushroom', '']);
+    expect(await provider().draft(onBoard, signal)).toContain('Which ferry?');
+  });
+
   it('gives up on a model that never answers', async () => {
     model.onCall = () => undefined;
     await expect(provider({ AI_TIMEOUT_MS: '30' }).draft(task(), signal)).rejects.toThrow(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AiLine, AiProvider, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
-import { draftPrompt } from './draftPrompt';
+import { draftPrompt, withoutStrays } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
@@ -42,7 +42,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
 
   return {
     draft: within(timeoutMs, async (task, signal) =>
-      Object.values(await complete(draftPrompt(task, context), signal))
+      withoutStrays(Object.values(await complete(draftPrompt(task, context), signal)), task)
     ),
     summarise: within(timeoutMs * SUMMARY_TIMEOUTS, summarise),
     listOptions: within(timeoutMs, async (task, signal) => {

@@ -30,7 +30,8 @@ export function summaryPrompts(
   const request = requestIn(input.language);
   const framing = { instructions: INSTRUCTIONS, examples: [exampleIn(input.language)], request };
   const tokens = contextTokens - MAX_TOKENS;
-  return splitToFit(framing, input, tokens).map(part => ({
+  // Shown the title, a small model may give it back as the whole summary.
+  return splitToFit(framing, { ...input, title: null }, tokens).map(part => ({
     turns: composeTurns(framing, part, tokens),
     answer: z.object({ summary: z.string() }),
     maxTokens: MAX_TOKENS,

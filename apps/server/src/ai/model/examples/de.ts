@@ -1,6 +1,7 @@
 import type { Phrasebook } from './phrasebook';
 
 export const de: Phrasebook = {
+  subjects: ['Karten', 'Fähre', 'Schach'],
   options: ['Tee', 'Kaffee'],
   fact: 'Die Fähre fährt mittags',
   choice: [

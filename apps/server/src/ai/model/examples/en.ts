@@ -1,6 +1,7 @@
 import type { Phrasebook } from './phrasebook';
 
 export const en: Phrasebook = {
+  subjects: ['swim', 'tickets', 'films', 'ferry', 'chess'],
   options: ['tea', 'coffee'],
   fact: 'The ferry leaves at noon',
   choice: [

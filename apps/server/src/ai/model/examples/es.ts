@@ -1,6 +1,7 @@
 import type { Phrasebook } from './phrasebook';
 
 export const es: Phrasebook = {
+  subjects: ['entradas', 'ferri', 'ajedrez'],
   options: ['té', 'café'],
   fact: 'El ferri sale al mediodía',
   choice: ['¿Quieres té o café?', 'Prefiero té, gracias.', 'Mejor café.', '¿Qué prefieres tú?'],

@@ -1,6 +1,7 @@
 import type { Phrasebook } from './phrasebook';
 
 export const fr: Phrasebook = {
+  subjects: ['billets', 'ferry', 'échecs'],
   options: ['thé', 'café'],
   fact: 'Le ferry part à midi',
   choice: [

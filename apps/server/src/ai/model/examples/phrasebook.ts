@@ -8,6 +8,8 @@ export type Sample = readonly [cue: string, ...drafts: string[]];
  * to a language only when the example is in it.
  */
 export type Phrasebook = Record<Situation, Sample> & {
+  /** What the examples are about, which must not stray into real drafts. */
+  subjects: string[];
   /** Of the choice. */
   options: string[];
   /** What answers the question. */

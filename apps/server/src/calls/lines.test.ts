@@ -1,6 +1,7 @@
 import { authEndpoints, limits, MINUTE_MS } from '@hereabouts/contracts';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { SocketClient } from '../../../../dev/client/socketClient';
+import { directCalls } from '../../../../dev/server/directCalls';
 import {
   callLogOf,
   connectedCall,
@@ -11,6 +12,7 @@ import {
 } from '../../../../test/server/calls';
 import type { Member } from '../../../../test/server/testServer';
 import { useServer } from '../../../../test/server/useServer';
+import { createApp } from '../app';
 import { Session } from '../auth/entities';
 import { newSession } from '../auth/sessions';
 import { CallLine } from './entities';
@@ -128,4 +130,28 @@ test('across a restart, a ringing call is missed on time and a connected one goe
   await server.advance(10 * MINUTE_MS);
   await signal(cleo.socket, callId);
   expect(await heardBy(dev.socket)).toEqual(['call.accepted', 'call.signal']);
+});
+
+test('calls cross processes, and one that is killed leaves nobody busy', async () => {
+  const settings = { sms: server.sms, ice: directCalls, secret: 'unused', operatorContact: '' };
+  const other = createApp({ ...server.app.platform, ...settings });
+  const url = `http://127.0.0.1:${await other.listen(0, '127.0.0.1')}`;
+  onTestFinished(() => other.close());
+  const [ana, ben, cleo, dev] = await server.members(4);
+  for (const member of [ana, ben, cleo]) member.socket = await SocketClient.open(url, member.token);
+  const abandoned = await connectedCall(ana, ben);
+  const { callId } = await connectedCall(cleo, dev);
+  await signal(cleo.socket, callId);
+  await dev.socket.next('call.signal');
+
+  // To the database this is a kill: nothing is renewed, and no socket is reported closed.
+  await other.platform.deadlines.stop();
+  for (const member of [ana, ben, cleo]) member.socket = await member.connect();
+  await tell(cleo.socket, { type: 'call.resume', callId });
+  await server.advance(limits.call.absenceMs);
+
+  expect(await callLogOf(ana, abandoned.conversationId)).toMatchObject([{ outcome: 'ended' }]);
+  await connectedCall(ben, ana);
+  await signal(dev.socket, callId);
+  expect(await heardBy(cleo.socket)).toEqual(['call.accepted', 'call.signal']);
 });

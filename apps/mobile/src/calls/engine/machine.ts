@@ -164,7 +164,10 @@ export class CallMachine {
       (state?.phase === 'preparing' || state?.phase === 'dialing') &&
       state.call.outgoing &&
       state.call.conversationId === call.conversationId;
-    if (!isCrossed) return this.enter({ phase: 'incoming', call });
+    if (!isCrossed) {
+      this.finish(state, 'ended');
+      return this.enter({ phase: 'incoming', call });
+    }
     if (state.phase === 'preparing') return this.enter({ ...state, call });
     this.enter({ ...state, call, phase: 'accepting' });
     this.request(call);

@@ -1,7 +1,7 @@
 import { radius, spacing, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../core/services';
 import type { MediaState } from '../engine/session';
 
@@ -15,7 +15,11 @@ export function MyVideo({ media, inset = false }: MyVideoProps): ReactElement {
   const { t } = useTranslation('calls');
   const { colors } = useTheme();
   const { VideoView } = useServices().device.calls.media;
-  const frame = [styles.inset, { backgroundColor: colors.raised, borderColor: colors.line }];
+  const height = useWindowDimensions().height / 6;
+  const frame = [
+    styles.inset,
+    { height, backgroundColor: colors.raised, borderColor: colors.line },
+  ];
   return (
     <View
       accessible
@@ -36,7 +40,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: '100%',
     end: spacing.md,
-    width: '27%',
     aspectRatio: 3 / 4,
     overflow: 'hidden',
     borderWidth: 1,

@@ -45,7 +45,8 @@ export function Portrait({ state, overVideo = false, children }: PortraitProps):
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginTop: touchTarget, outlineWidth: 0 },
+  // It takes the focus as the call appears, which is no reason to frame it.
+  frame: { flex: 1, marginTop: touchTarget, outlineStyle: 'solid', outlineWidth: 0 },
   portrait: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   reach: { marginVertical: spacing.lg },
 });

@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AiRoutes } from './ai';
 import type { AuthRoutes } from './auth';
-import type { CallRoutes } from './calls';
 import type { ChatRoutes } from './chat';
 import type { MeetRoutes } from './meet';
 import type { PeopleRoutes } from './people';
@@ -24,7 +23,6 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Au
   PulseRoutes &
   MeetRoutes &
   PollRoutes &
-  CallRoutes &
   AiRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

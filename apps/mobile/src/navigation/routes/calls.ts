@@ -1,1 +1,0 @@
-export type CallRoutes = Record<never, never>;

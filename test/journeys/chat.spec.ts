@@ -10,6 +10,7 @@ import {
   send,
   sendButton,
 } from './steps/chat';
+import { answer, press } from './steps/controls';
 import { expect, test } from './support';
 
 test('acceptance check 3: a direct message arrives live with a badge of 1', async ({ world }) => {
@@ -31,7 +32,7 @@ test('acceptance check 3: a direct message arrives live with a badge of 1', asyn
   await composer(ben.page).fill('Nearly');
   await expect(ana.page.getByRole('button', { name: 'typing…' })).toBeVisible();
 
-  await ben.page.getByRole('button', { name: 'Back' }).click();
+  await press(ben.page, 'Back');
   await expect(chatRow(ben.page, 'Ana Silva')).toContainText('Draft:Nearly');
   await expect(ben.page.getByLabel('unread')).toHaveCount(0);
   await openChat(ben.page, 'Ana Silva');
@@ -71,7 +72,7 @@ test('acceptance check 4: messages queued offline outlast a reload, then send', 
   await ana.advanceClock(DAY_MS);
   await expectStatus(ana.page, 'Lost in the hills', 'Failed');
   await ana.goOnline();
-  await ana.page.getByRole('button', { name: 'Retry' }).click();
+  await press(ana.page, 'Retry');
   await expectStatus(ana.page, 'Lost in the hills', 'Sent');
 });
 
@@ -83,7 +84,7 @@ test("acceptance check 12: a blocked person's message is rejected unseen", async
 
   await openChat(ana.page, 'Ben Okafor');
   await chooseFromMenu(ana.page, 'Hey', 'Block Ben Okafor');
-  await ana.page.getByRole('button', { name: 'Block', exact: true }).click();
+  await answer(ana.page, 'Block');
   await expect(ana.page.getByText('You blocked Ben Okafor')).toBeVisible();
 
   await openChat(ben.page, 'Ana Silva');
@@ -92,7 +93,7 @@ test("acceptance check 12: a blocked person's message is rejected unseen", async
   await expect(ben.page.getByRole('button', { name: 'Retry' })).toHaveCount(0);
   await ben.checkpoint('conversation-refused');
 
-  await ana.page.getByRole('button', { name: 'Unblock' }).click();
+  await press(ana.page, 'Unblock');
   await expect(composer(ana.page)).toBeVisible();
   await send(ben.page, 'Sorry');
   await expect(messageRow(ana.page, 'Sorry')).toBeVisible();
@@ -111,10 +112,11 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
 
   await chooseFromMenu(page, 'Thai or pizza?', 'Copy');
   await sam.expectState('clipboard').toBe('Thai or pizza?');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await messageRow(page, 'Thai or pizza?').getByText('Thai or pizza?').click({ delay: 700 });
   await sam.checkpoint('message-menu');
-  await page.getByRole('button', { name: 'React with 👍' }).click();
+  await answer(page, 'React with 👍');
   await expect(page.getByRole('checkbox', { name: '👍 1' })).toBeChecked();
   const { message: liked } = await jonas.socket.next('message.updated');
   expect(liked.reactions).toEqual([{ emoji: '👍', count: 1, mine: false }]);
@@ -122,7 +124,7 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Show options' }).press('Enter');
-  await page.getByRole('button', { name: 'Reply', exact: true }).click();
+  await answer(page, 'Reply');
   await expect(page.getByText('Replying to Jonas Keller')).toBeVisible();
   await expect(composer(page)).toBeFocused();
   await send(page, 'Pizza');
@@ -132,8 +134,8 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
   await expect(messageRow(page, 'Pizza')).toContainText('Thai or pizza?');
 
   await chooseFromMenu(page, 'Pizza', 'Delete');
-  const question = page.getByRole('dialog', { name: 'Delete this message?' });
-  await question.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Delete this message?')).toBeVisible();
+  await answer(page, 'Delete');
   await expect(messageRow(page, 'This message was deleted')).toBeVisible();
   expect(await textsOf(jonas, id)).toEqual(['Thai or pizza?']);
 });

@@ -2,6 +2,7 @@ import { conversationEndpoints } from '@hereabouts/contracts';
 import type { Page } from '@playwright/test';
 import { groupChat } from '../server/conversations';
 import { messageRow, openChat, send } from './steps/chat';
+import { press } from './steps/controls';
 import { expect, test, type World } from './support';
 
 const line = (n: number) => `Line ${n}${'\nand more'.repeat(n % 4)}`;
@@ -56,7 +57,7 @@ test('the row being read stays put as older pages load and messages arrive', asy
   await expect(page.getByLabel('1 unread message')).toBeVisible();
   expect(await restingTop(page, line(84))).toBe(top);
 
-  await page.getByRole('button', { name: 'Jump to latest' }).click();
+  await press(page, 'Jump to latest');
   await expect(messageRow(page, 'Anyone?')).toBeInViewport({ ratio: 0.9 });
   await noor.socket.say(id, 'There you are');
   await expect(messageRow(page, 'There you are')).toBeInViewport({ ratio: 0.9 });
@@ -75,14 +76,14 @@ test('a chat opens at its first unread, and a quote leads back to its original',
 
   await send(page, 'Caught up');
   await expect(messageRow(page, 'Caught up')).toBeInViewport({ ratio: 0.9 });
-  await page.getByRole('button', { name: 'Go to the original' }).click();
+  await press(page, 'Go to the original');
   await expect(messageRow(page, line(5))).toBeInViewport();
 
   const params = { id, personId: ana.member.id };
   await noor.call(conversationEndpoints.removeParticipant, { params });
   await expect(page.getByText('You were removed from this conversation')).toBeVisible();
   await ana.checkpoint('conversation-gone');
-  await page.getByRole('button', { name: 'Go to Chats' }).click();
+  await press(page, 'Go to Chats');
   await expect(page.getByText('No conversations yet')).toBeVisible();
   expect(JSON.stringify(await ana.storage())).not.toMatch(/Festival crew|Line/);
 });

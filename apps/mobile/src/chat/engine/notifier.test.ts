@@ -50,19 +50,24 @@ describe('message notifications', () => {
     expect(show).not.toHaveBeenCalled();
   });
 
-  it.each(['read', 'read elsewhere', 'deleted', 'erased'])('are cleared once %s', async cause => {
-    const { server, phone, room, id, tray } = await notifyingPhone();
-    const message = room.say('Dinner?');
-    await pass();
-    expect(tray()).toHaveLength(1);
-    const { seq, conversationId } = message;
-    if (cause === 'read') phone.chat.markRead(id, seq);
-    if (cause === 'read elsewhere') server.emit({ type: 'read', conversationId, seq, mine: true });
-    if (cause === 'deleted') room.change(message, { text: null, deleted: 'withdrawn' });
-    if (cause === 'erased') phone.chat.erase(id, 'deleted');
-    await pass();
-    expect(tray()).toEqual([]);
-  });
+  it.each(['read', 'read elsewhere', 'deleted', 'outdated', 'erased'])(
+    'are cleared once %s',
+    async cause => {
+      const { server, phone, room, id, tray } = await notifyingPhone();
+      const message = room.say('Dinner?');
+      await pass();
+      expect(tray()).toHaveLength(1);
+      const { seq, conversationId } = message;
+      if (cause === 'read') phone.chat.markRead(id, seq);
+      if (cause === 'read elsewhere')
+        server.emit({ type: 'read', conversationId, seq, mine: true });
+      if (cause === 'deleted') room.change(message, { text: null, deleted: 'withdrawn' });
+      if (cause === 'outdated') phone.chat.adopt({ ...room.summary(), epoch: ++room.facts.epoch });
+      if (cause === 'erased') phone.chat.erase(id, 'deleted');
+      await pass();
+      expect(tray()).toEqual([]);
+    }
+  );
 
   it('do not flood the phone from a busy pulse', async () => {
     const { room, show, tray } = await notifyingPhone();

@@ -58,11 +58,12 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
       alert(conversation.id);
     }),
     chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
-    // A badge that falls means read here or elsewhere, deleted, or from someone now blocked.
+    // A badge falls on reading or deletion. A new epoch may mean that a name was withdrawn.
     chat.view.subscribe(({ conversations }, previous) => {
       if (conversations === previous.conversations) return;
-      for (const { id, unreadCount } of Object.values(conversations)) {
-        if (unreadCount < (previous.conversations[id]?.unreadCount ?? 0)) clear(id);
+      for (const { id, unreadCount, epoch } of Object.values(conversations)) {
+        const before = previous.conversations[id];
+        if (before && (unreadCount < before.unreadCount || epoch !== before.epoch)) clear(id);
       }
     }),
   ];

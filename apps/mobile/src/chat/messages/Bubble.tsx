@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { formatTime } from '../../core/time';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
+import { senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
 import { LinkedText } from './LinkedText';
@@ -66,6 +67,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       </Text>
       <Stamp
         {...stamp}
+        sender={senderName(message)}
         tone={filled ? 'onAccent' : 'muted'}
         onPress={showMenu}
         style={sharesLastLine && styles.inCorner}

@@ -41,6 +41,7 @@ export const MessageRow = memo(function MessageRow({
   if (type === 'call') return <View style={styles.centred}>{card}</View>;
 
   const hasAvatar = !mine && kind !== 'direct';
+  const indent = (hasAvatar || !!card) && styles.indented;
   const side = mine ? styles.mine : styles.theirs;
   return (
     <View
@@ -51,11 +52,11 @@ export const MessageRow = memo(function MessageRow({
         highlighted && { backgroundColor: colors.tint.accent },
       ]}
     >
-      <View style={[!card && side, (hasAvatar || !!card) && styles.indented]}>
+      <View style={[!card && side, indent]}>
         {hasAvatar && endsGroup && <SenderAvatar sender={message.sender} />}
         {card ?? <Bubble {...placed} />}
       </View>
-      <View style={[side, (hasAvatar || !!card) && styles.indented]}>
+      <View style={[side, indent]}>
         {!!message.reactions?.length && <Reactions message={message} />}
         {outgoing && <FailureNote outgoing={outgoing} />}
       </View>
@@ -63,6 +64,7 @@ export const MessageRow = memo(function MessageRow({
         <Stamp
           time={`${senderName(message)} · ${formatTime(message.createdAt)}`}
           status={status}
+          sender={senderName(message)}
           tone="muted"
           onPress={() => openMenu(message)}
           style={styles.cardStamp}

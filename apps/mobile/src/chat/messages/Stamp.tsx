@@ -13,18 +13,21 @@ interface StampContent {
 }
 
 interface StampProps extends StampContent {
+  /** For screen readers, which cannot tell by the bubble's side. */
+  sender: string;
   tone: TextTone;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A message's time and progress. It is also the button for the message's menu. */
-export function Stamp({ time, status, tone, onPress, style }: StampProps): ReactElement {
+export function Stamp({ time, status, sender, tone, onPress, style }: StampProps): ReactElement {
   const { t } = useTranslation('chat');
   const details = status ? `${time}, ${t(`message.${status}`)}` : time;
   return (
     <Touchable
       aria-label={t('message.options', { details })}
+      accessibilityHint={t('message.sender', { sender })}
       hitSlop={spacing.md}
       onPress={onPress}
       style={[styles.stamp, style]}

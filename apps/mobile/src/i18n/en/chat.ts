@@ -49,6 +49,7 @@ export const chat = {
   earlier: { loading: 'Loading earlier messages', retry: 'Load earlier messages' },
   message: {
     options: '{{details}}. Show options',
+    sender: 'Sender: {{sender}}',
     queued: 'Queued',
     sent: 'Sent',
     read: 'Read',

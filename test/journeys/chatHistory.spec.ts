@@ -47,9 +47,8 @@ test('the row being read stays put as older pages load and messages arrive', asy
   }).toPass({ intervals: [0] });
   const top = await restingTop(page, line(84));
 
-  await (
-    await olderPage
-  )();
+  const letOlderPageThrough = await olderPage;
+  await letOlderPageThrough();
   await expect(page.getByLabel('Loading earlier messages')).not.toBeInViewport();
   await expect.poll(() => restingTop(page, line(84))).toBe(top);
 

@@ -8,6 +8,7 @@ import { JumpToLatest } from './JumpToLatest';
 import { DaySeparator, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
 import { indexOfMessage, type Row } from './rows';
+import type { Leap } from './useJumps';
 import { useScrollPosition } from './useScrollPosition';
 
 /** A reader who follows a busy pulse for long would otherwise gather rows without end. */
@@ -21,21 +22,24 @@ interface MessageListProps {
   conversationId: string;
   rows: Row[];
   /** Without one, the list starts at the unread divider or else at its end. */
-  startSeq: number | undefined;
+  leap: Leap | undefined;
   highlightedSeq: number | undefined;
+  onJumpToLatest: () => void;
 }
 
 export const MessageList = memo(function MessageList({
   ref,
   conversationId,
   rows,
-  startSeq,
+  leap,
   highlightedSeq,
+  onJumpToLatest,
 }: MessageListProps): ReactElement {
   const { histories } = useChat();
-  const [startIndex] = useState(() =>
-    startSeq ? indexOfMessage(rows, startSeq) : rows.findIndex(row => row.kind === 'unread')
-  );
+  const [startIndex] = useState(() => {
+    if (!leap) return rows.findIndex(row => row.kind === 'unread');
+    return leap.seq ? indexOfMessage(rows, leap.seq) : -1;
+  });
   const { atTop, following, seenSeq, listProps } = useScrollPosition(ref, rows, startIndex < 0);
 
   const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;
@@ -70,13 +74,12 @@ export const MessageList = memo(function MessageList({
         contentContainerStyle={styles.content}
       />
       {atTop && <EarlierMessages conversationId={conversationId} />}
-      {!following && (
-        <JumpToLatest rows={rows} seenSeq={seenSeq} onPress={() => ref.current?.scrollToEnd()} />
-      )}
+      {!following && <JumpToLatest rows={rows} seenSeq={seenSeq} onPress={onJumpToLatest} />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xs },
+  // Starting just inside the first row keeps it, not its new neighbour, as the list's anchor.
+  content: { marginTop: -1, paddingBottom: spacing.xs },
 });

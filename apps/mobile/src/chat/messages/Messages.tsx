@@ -13,7 +13,7 @@ import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 import { RowContext, type RowSetting } from './RowContext';
 import { buildRows, rowKey, type Row } from './rows';
-import { useQuoteJump } from './useQuoteJump';
+import { useJumps } from './useJumps';
 import { useUnreadMark } from './useUnreadMark';
 
 /** How often the older part of the history has been let go. */
@@ -40,8 +40,8 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
   );
 
   const list = useRef<FlashListRef<Row>>(null);
-  const { highlightedSeq, fetchedSeq, goTo } = useQuoteJump(id, rows, list);
-  useEffect(() => composer.sent.subscribe(() => list.current?.scrollToEnd()), [composer]);
+  const { leap, highlightedSeq, goTo, goToEnd } = useJumps(id, rows, list);
+  useEffect(() => composer.sent.subscribe(goToEnd), [composer, goToEnd]);
 
   // Held by key, so that the menu follows its message from queued to sent to deleted.
   const [menuKey, setMenuKey] = useState<string>();
@@ -57,8 +57,9 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
       <ThemeProvider drained={closed}>
         <MessageList
           // It picks its starting point once, and copes badly with losing most of its rows.
-          key={`${cuts}/${fetchedSeq ?? unread?.seq}`}
-          startSeq={fetchedSeq}
+          key={`${cuts}/${leap ? `leap ${leap.count}` : unread?.seq}`}
+          leap={leap}
+          onJumpToLatest={goToEnd}
           ref={list}
           conversationId={id}
           rows={rows}

@@ -9,30 +9,50 @@ import { useChat } from '../ChatContext';
 import { indexOfMessage, type Row } from './rows';
 
 const HIGHLIGHT_MS = 2 * SECOND_MS;
+const NEARBY_ROWS = 4;
 
-interface QuoteJump {
-  highlightedSeq: number | undefined;
-  /** The last target that had to be fetched. The list starts afresh there instead of scrolling. */
-  fetchedSeq: number | undefined;
-  goTo: (seq: number) => void;
+/**
+ * Scrolling across rows that were never measured misses its target, so for a far one the list
+ * starts afresh there: at `seq`, or at the end.
+ */
+export interface Leap {
+  count: number;
+  seq?: number;
 }
 
-export function useQuoteJump(
+interface Jumps {
+  leap: Leap | undefined;
+  highlightedSeq: number | undefined;
+  /** Loads earlier pages if it must. */
+  goTo: (seq: number) => void;
+  goToEnd: () => void;
+}
+
+function isNearby(list: FlashListRef<Row>, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return index >= Math.max(0, startIndex - NEARBY_ROWS) && index <= endIndex + NEARBY_ROWS;
+}
+
+export function useJumps(
   conversationId: string,
   rows: Row[],
-  list: RefObject<FlashListRef<Row> | null>
-): QuoteJump {
+  listRef: RefObject<FlashListRef<Row> | null>
+): Jumps {
   const { clock } = useServices();
   const { histories } = useChat();
   const animated = !useReducedMotion();
+  const [leap, setLeap] = useState<Leap>();
   const [awaitedSeq, setAwaitedSeq] = useState<number>();
-  const [fetchedSeq, setFetchedSeq] = useState<number>();
   const [highlightedSeq, setHighlightedSeq] = useState<number>();
+  const leapTo = useCallback(
+    (seq?: number) => setLeap(last => ({ count: (last?.count ?? 0) + 1, seq })),
+    []
+  );
 
   if (awaitedSeq && indexOfMessage(rows, awaitedSeq) >= 0) {
     setAwaitedSeq(undefined);
-    setFetchedSeq(awaitedSeq);
     setHighlightedSeq(awaitedSeq);
+    leapTo(awaitedSeq);
   }
 
   useEffect(() => {
@@ -42,10 +62,11 @@ export function useQuoteJump(
 
   const goTo = useCallback(
     (seq: number) => {
-      const index = indexOfMessage(list.current?.props.data ?? [], seq);
-      if (index >= 0) {
+      const list = listRef.current;
+      const index = indexOfMessage(list?.props.data ?? [], seq);
+      if (list && isNearby(list, index)) {
         setHighlightedSeq(seq);
-        void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+        void list.scrollToIndex({ index, viewPosition: 0.5, animated });
         return;
       }
       setAwaitedSeq(seq);
@@ -55,8 +76,15 @@ export function useQuoteJump(
         showToast(t('chat:message.quoteOutOfReach'), 'info');
       });
     },
-    [animated, conversationId, histories, list]
+    [animated, conversationId, histories, listRef]
   );
 
-  return { highlightedSeq, fetchedSeq, goTo };
+  const goToEnd = useCallback(() => {
+    const list = listRef.current;
+    if (!list?.props.data) return;
+    if (isNearby(list, list.props.data.length - 1)) list.scrollToEnd();
+    else leapTo();
+  }, [leapTo, listRef]);
+
+  return { leap, highlightedSeq, goTo, goToEnd };
 }

@@ -30,6 +30,7 @@ export function createHistories(
   onFetched: (messages: readonly Message[]) => void
 ): Histories {
   const held: string[] = [];
+  const wantedBefore = new Map<string, number | undefined>();
 
   const historyOf = (id: string): History | undefined => store.getState().histories[id];
 
@@ -108,10 +109,10 @@ export function createHistories(
     if (behind > 0) return catchUp(id, history.syncedRev);
   });
 
-  const loadOlder = recordingFailure(async id => {
+  const fetchOlder = recordingFailure(async id => {
     const before = historyOf(id)?.fromSeq;
     if (historyOf(id)?.syncedRev === null) return sync(id);
-    if (!before) return;
+    if (!before || before !== wantedBefore.get(id)) return;
     const page = await fetchPage(id, before);
     const history = historyOf(id);
     if (history?.fromSeq !== before || history.syncedRev === null) return;
@@ -124,6 +125,12 @@ export function createHistories(
     });
     void sync(id);
   });
+
+  /** Asking twice for the same page brings that page, not the next one too. */
+  function loadOlder(id: string): Promise<void> {
+    wantedBefore.set(id, historyOf(id)?.fromSeq);
+    return fetchOlder(id);
+  }
 
   return {
     sync,

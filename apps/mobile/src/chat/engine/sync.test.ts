@@ -33,6 +33,19 @@ describe('history', () => {
     expect(phone.bubbles(id)).toEqual(room.texts);
   });
 
+  it('loads one older page however often it is asked for meanwhile', async () => {
+    const { phone, room, id } = await connectedPhone();
+    for (let n = 0; n < 300; n += 1) room.say(`Line ${n}`);
+    await pass();
+    phone.chat.histories.hold(id);
+    await Promise.all([
+      phone.chat.histories.loadOlder(id),
+      phone.chat.histories.loadOlder(id),
+      pass(),
+    ]);
+    expect(phone.bubbles(id)).toEqual(room.texts.slice(-150));
+  });
+
   it('fetches a lost message when the next one shows the gap', async () => {
     const { phone, room, id } = await connectedPhone();
     room.store('Lost');

@@ -17,6 +17,11 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
+/** Without the `enum`, the OpenAPI document lists only the first of them. */
+export function oneOfNumbers<Value extends number>(values: readonly Value[]): z.ZodLiteral<Value> {
+  return z.literal(values).meta({ enum: values });
+}
+
 /** A number in a path or query. Unlike plain coercion, it does not read a blank as zero. */
 export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
   return z.preprocess(

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 import { z } from 'zod';
-import { timeSchema } from './common';
+import { oneOfNumbers, timeSchema } from './common';
 import { limits } from './limits';
 import { personSchema } from './person';
 import { lineSchema } from './text';
@@ -61,7 +61,7 @@ export const cardSchema = personSchema.extend(cardDetailsSchema.shape).meta({ id
 export type MeetCard = z.infer<typeof cardSchema>;
 
 export const cardChoicesSchema = cardDetailsSchema.extend({
-  minutes: z.literal(limits.meet.openMinutes),
+  minutes: oneOfNumbers(limits.meet.openMinutes),
   /** False shows the card only to those I wave at, as is always so for contacts-only members. */
   listed: z.boolean(),
 });

@@ -1,13 +1,21 @@
 import { z } from 'zod';
-import { idParams, idSchema, numberParam, pageOf, timeSchema, type ErrorTable } from './common';
+import {
+  idParams,
+  idSchema,
+  numberParam,
+  oneOfNumbers,
+  pageOf,
+  timeSchema,
+  type ErrorTable,
+} from './common';
 import type { EndpointTable } from './endpoint';
 import { lifetimeSchema } from './fading';
 import { positionSchema } from './geo';
 import { limits } from './limits';
 import { lineSchema, textSchema } from './text';
 
-const radiusSchema = z.literal(limits.pulse.radiiM);
-const lifetimeHoursSchema = z.literal(limits.pulse.lifetimesH);
+const radiusSchema = oneOfNumbers(limits.pulse.radiiM);
+const lifetimeHoursSchema = oneOfNumbers(limits.pulse.lifetimesH);
 
 /** The same for every viewer: it tells neither where the pulse is nor who started it. */
 const pulseSchema = z

@@ -16,6 +16,7 @@ import { lockConversations, requireSeat, type Seat } from './rows';
 import { Appender, type Sent } from './send/appender';
 import type { Draft } from './send/draft';
 import { SendQueue } from './send/sendQueue';
+import { Turns } from './turns';
 import { describeConversation } from './view/summaries';
 
 /** The engine under direct chats, groups, pulses and meet chats. */
@@ -28,6 +29,7 @@ export class Conversations {
   readonly presence: Presence;
   readonly sends: SendQueue;
   private readonly appender: Appender;
+  private readonly turns = new Turns();
 
   constructor(private readonly platform: Platform) {
     this.membership = new Membership(platform, this.hooks);
@@ -42,6 +44,25 @@ export class Conversations {
   seat(userId: string, conversationId: string): Promise<Seat> {
     const { db, clock } = this.platform;
     return requireSeat(db.manager, userId, conversationId, clock.now());
+  }
+
+  /**
+   * A transaction that will lock this conversation. A crowd's requests queue here: waiting for the
+   * lock itself, they would hold every connection of the pool.
+   */
+  transact<Result>(conversationId: string, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return this.turns.take(conversationId, () => this.platform.db.transact(work));
+  }
+
+  /** Runs `work` for a participant, with their conversation locked. */
+  withSeat<Result>(
+    userId: string,
+    conversationId: string,
+    work: (tx: Tx, seat: Seat) => Promise<Result>
+  ): Promise<Result> {
+    return this.transact(conversationId, async tx =>
+      work(tx, await this.lockSeat(tx, userId, conversationId))
+    );
   }
 
   async lockSeat(tx: Tx, userId: string, conversationId: string): Promise<Seat> {

@@ -36,27 +36,21 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
   );
 
   http.route(conversationEndpoints.leave, ({ userId, params }) =>
-    db.transact(async tx => {
-      const seat = await engine.lockSeat(tx, userId, params.id);
+    engine.withSeat(userId, params.id, async (tx, seat) => {
       if (seat.kind !== 'group' && seat.kind !== 'pulse') throw new Refusal('forbidden');
       await engine.membership.dismiss(tx, seat, userId);
     })
   );
 
   http.route(conversationEndpoints.removeParticipant, ({ userId, params }) =>
-    db.transact(async tx => {
-      const seat = await engine.lockSeat(tx, userId, params.id);
+    engine.withSeat(userId, params.id, async (tx, seat) => {
       if (seat.role !== 'admin') throw new Refusal('forbidden');
       const target = await participantBehind(tx, seat, params.personId);
       if (target.userId === userId) throw new Refusal('forbidden');
-      if (!target.leftAt) await engine.membership.dismiss(tx, seat, target.userId, userId);
+      if (!target.leftAt) return engine.membership.dismiss(tx, seat, target.userId, userId);
       // Leaving first is no way around being removed.
-      else
-        await tx.manager.update(
-          ParticipantRow,
-          { conversationId: seat.id, userId: target.userId },
-          { removed: 1 }
-        );
+      const former = { conversationId: seat.id, userId: target.userId };
+      await tx.manager.update(ParticipantRow, former, { removed: 1 });
     })
   );
 }
@@ -73,14 +67,12 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   );
 
   http.route(messageEndpoints.remove, ({ userId, params }) =>
-    db.transact(async tx =>
-      engine.edits.remove(tx, await engine.lockSeat(tx, userId, params.id), params.seq)
-    )
+    engine.withSeat(userId, params.id, (tx, seat) => engine.edits.remove(tx, seat, params.seq))
   );
 
   http.route(messageEndpoints.react, ({ userId, params, body }) =>
-    db.transact(async tx =>
-      engine.edits.react(tx, await engine.lockSeat(tx, userId, params.id), params.seq, body.emoji)
+    engine.withSeat(userId, params.id, (tx, seat) =>
+      engine.edits.react(tx, seat, params.seq, body.emoji)
     )
   );
 

@@ -77,7 +77,7 @@ export class Pulses {
   }
 
   join(userId: string, id: string, position: Position): Promise<Pulse> {
-    return this.platform.db.transact(async tx => {
+    return this.conversations.transact(id, async tx => {
       const user = await lockAccount(tx, userId);
       requireLocationSharing(user);
       const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));

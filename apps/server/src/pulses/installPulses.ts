@@ -7,7 +7,8 @@ import { requireLocationSharingOf } from './locationSharing';
 import { NearbyPulses } from './nearby/nearbyPulses';
 import { patchOf, presentPulse } from './pulseFacts';
 import { Pulses } from './pulses';
-import { activeInCells, activeOwnedBy, activityOf } from './queries';
+import { activeInCells, activeOwnedBy } from './queries';
+import { Timelines } from './timelines';
 
 const CACHE_SWEEP_MS = 10 * SECOND_MS;
 
@@ -19,6 +20,7 @@ export function installPulses(
   const { db, clock, http } = platform;
   const nearby = installNearby(platform, conversations);
   const pulses = new Pulses(platform, conversations, nearby);
+  const timelines = new Timelines(db);
   accounts.deleted.add(({ tx, userId }) => pulses.eraseAllOf(tx, userId));
 
   // These two come before `/pulses/:id`, which would take their names for ids.
@@ -40,7 +42,7 @@ export function installPulses(
   http.route(pulseEndpoints.activity, async ({ userId, params }) => {
     const seat = await conversations.seat(userId, params.id);
     if (seat.kind !== 'pulse') throw new Refusal('not_found');
-    return activityOf(db.manager, seat, clock.now());
+    return timelines.of(seat, clock.now());
   });
 }
 

@@ -1,13 +1,6 @@
-import { fadesAt, isAlive, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
+import { isAlive } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import type { ConversationRow } from '../conversations/entities';
-import { lifeOf } from '../conversations/life';
-import { found } from '../platform/refusal';
 import { packFacts, type PulseFacts } from './pulseFacts';
-
-/** How many bars the timeline draws between a pulse's start and its deadline. */
-const ACTIVITY_BUCKETS = 14;
-const MIN_BUCKET_MINUTES = 3;
 
 /** As numbers, because parsing dates would be most of the cost of reading a cell. */
 const EPOCH_TIMES = ['createdAt', 'expiresAt', 'lastActivityAt']
@@ -45,27 +38,4 @@ export async function activeOwnedBy(
 ): Promise<PulseFacts[]> {
   const owned = await activeBy(manager, 'creatorId', [userId], now);
   return owned.sort((a, b) => a.createdAt - b.createdAt);
-}
-
-export async function activityOf(
-  manager: EntityManager,
-  conversation: ConversationRow,
-  now: number
-): Promise<PulseActivity> {
-  const life = found(lifeOf(conversation));
-  const lifeMs = fadesAt(life) - life.createdAt;
-  const bucketMinutes = Math.ceil(lifeMs / ACTIVITY_BUCKETS / MINUTE_MS);
-  const bucketMs = Math.max(bucketMinutes, MIN_BUCKET_MINUTES) * MINUTE_MS;
-  const rows = await manager.query<{ bucket: number; messages: number }[]>(
-    `SELECT TIMESTAMPDIFF(MICROSECOND, ?, createdAt) DIV ? AS bucket, COUNT(*) AS messages
-     FROM messages WHERE conversationId = ? AND type IN ('text', 'poll') GROUP BY bucket`,
-    [conversation.createdAt, bucketMs * 1000, conversation.id]
-  );
-  const counts = new Map(rows.map(({ bucket, messages }) => [bucket, messages]));
-  const length = Math.floor(Math.min(now - life.createdAt, lifeMs) / bucketMs) + 1;
-  return {
-    messageCount: conversation.activityCount,
-    bucketMs,
-    buckets: Array.from({ length }, (_, bucket) => counts.get(bucket) ?? 0),
-  };
 }

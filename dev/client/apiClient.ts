@@ -20,10 +20,22 @@ export class ApiRefusal extends Error {
   }
 }
 
-interface LooseInput {
+export interface LooseInput {
   params?: Record<string, string | number>;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
+}
+
+/** With its query string. */
+export function pathOf(endpoint: Endpoint, { params, query = {} }: LooseInput): string {
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params?.[name] ?? '')
+  );
+  const search = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) search.set(name, String(value));
+  }
+  return search.size > 0 ? `${path}?${search}` : path;
 }
 
 /** The public HTTP API from Node, for the demo town, tests and benchmarks. */
@@ -49,14 +61,7 @@ export class ApiClient {
   }
 
   request(endpoint: Endpoint, input: LooseInput = {}, signal?: AbortSignal): Promise<Response> {
-    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-      encodeURIComponent(input.params?.[name] ?? '')
-    );
-    const url = new URL(this.baseUrl + path);
-    for (const [name, value] of Object.entries(input.query ?? {})) {
-      if (value !== undefined) url.searchParams.set(name, String(value));
-    }
-    return fetch(url, {
+    return fetch(this.baseUrl + pathOf(endpoint, input), {
       method: endpoint.method.toUpperCase(),
       headers: {
         'content-type': 'application/json',

@@ -10,6 +10,9 @@ import { migrations } from './migrations';
 
 const POOL_SIZE = 20;
 const DEADLOCK_TRIES = 5;
+/** A lock's name holds for the whole server, and may be no longer than a database's. */
+const MIGRATION_LOCK = "CONCAT('migrate ', CRC32(DATABASE()))";
+const MIGRATION_WAIT_SECONDS = 24 * 60 * 60;
 
 /** One transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
 export interface Tx {
@@ -70,8 +73,15 @@ export class Database {
     }
   }
 
+  /** Processes that start together take turns, and the later ones find nothing left to do. */
   async migrate(): Promise<void> {
-    await this.source.runMigrations();
+    const holder = this.source.createQueryRunner();
+    try {
+      await holder.query(`DO GET_LOCK(${MIGRATION_LOCK}, ${MIGRATION_WAIT_SECONDS})`);
+      await this.source.runMigrations();
+    } finally {
+      await holder.query(`DO RELEASE_LOCK(${MIGRATION_LOCK})`).finally(() => holder.release());
+    }
   }
 
   close(): Promise<void> {

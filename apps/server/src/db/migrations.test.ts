@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { randomBytes } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { devDatabaseUrl, dropDatabase, prepareDatabase } from '../../../../dev/server/database';
 import { useServer } from '../../../../test/server/useServer';
 
 const server = useServer();
@@ -14,4 +16,14 @@ test('the migrations build the schema that the entities describe', async ({ skip
 
 test('migrating again changes nothing', async () => {
   expect(await server.db.source.runMigrations()).toEqual([]);
+});
+
+test('two processes may migrate a new database at once', async () => {
+  const url = devDatabaseUrl(`hereabouts_test_${randomBytes(6).toString('hex')}`);
+  onTestFinished(() => dropDatabase(url));
+
+  for (const db of await Promise.all([prepareDatabase(url), prepareDatabase(url)])) {
+    expect(await db.source.showMigrations()).toBe(false);
+    await db.close();
+  }
 });

@@ -43,6 +43,19 @@ test('a blocked direct message is refused and never arrives; earlier history sta
   expect(ben.socket.all('resync')).toEqual([]);
 });
 
+test("a block clears a direct chat's badge, unless that would unmask an alias", async () => {
+  const [ana, ben] = await server.members(2);
+  const [id, pulse] = [await directChat(ben, ana), await pulseWith(ben, [ana])];
+  for (const text of ['One', 'Two', 'Three']) await ben.socket.say(id, text);
+  await ana.socket.say(id, 'Stop');
+
+  await block(ana, { personaId: await personaOf(ben, pulse) });
+  expect((await chatOf(ana, id)).unreadCount).toBe(3);
+  await block(ana, { userId: ben.id });
+  expect((await chatOf(ana, id)).unreadCount).toBe(0);
+  expect((await chatOf(ben, id)).unreadCount).toBe(1);
+});
+
 describe.each([
   ['a group, by name', groupChat, async member => ({ userId: member.id })],
   ['a pulse, by name', pulseWith, async member => ({ userId: member.id })],

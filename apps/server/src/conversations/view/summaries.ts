@@ -1,6 +1,6 @@
 import { limits, truncate, type Conversation, type ConversationKind } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { blocksAround, otherSide } from '../../blocks/rules';
+import { blockedReach, blocksAround, otherSide } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
 import { isGone, lifetimeOf } from '../life';
 import { SELECT_SEATS, type Seat } from '../rows';
@@ -61,6 +61,8 @@ async function summarise(
   return viewed.map(({ seat, viewer }) => {
     const peer = peers.get(seat.id);
     const peerReadSeq = peer && !viewer.hidden.has(peer.userId) ? peer.lastReadSeq : 0;
+    // A direct chat keeps its history across my block, but no longer calls for attention.
+    const isShunned = peer && blockedReach(blocks, userId, peer.userId) === 'blocked_by_you';
     const last = lastMessages.get(seat.id);
     const lastMessage = last ? messageView(plainFacts(last, personOf), viewer) : null;
     if (lastMessage?.text)
@@ -77,7 +79,7 @@ async function summarise(
       createdAt: seat.createdAt.toISOString(),
       lastMessageAt: lastMessage?.createdAt ?? seat.joinedAt.toISOString(),
       lastMessage,
-      unreadCount: unreadCounts.get(seat.id) ?? 0,
+      unreadCount: isShunned ? 0 : (unreadCounts.get(seat.id) ?? 0),
       lastReadSeq: seat.lastReadSeq,
       othersReadSeq: othersReadSeqs.get(seat.id) ?? peerReadSeq,
       rev: seat.rev,

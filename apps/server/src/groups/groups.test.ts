@@ -42,6 +42,14 @@ test('people see a group from when they are added until they are removed', async
   await expectRefusal(cy.socket.say(id, 'Hello?'), 'not_found');
 });
 
+test('adding someone marks nothing as read', async () => {
+  const [ana, ben, cy, dee] = await server.members(4);
+  const id = await groupChat(ana, [ben, cy]);
+  await ana.socket.say(id, 'Anyone?');
+  await add(ana, id, dee);
+  expect((await chatOf(ana, id)).othersReadSeq).toBe(0);
+});
+
 test('only the admin renames, adds and removes', async () => {
   const [ana, ben, cy, dee] = await server.members(4);
   const id = await groupChat(ana, [ben, cy]);

@@ -107,7 +107,8 @@ export class SummaryQueries {
     const tallies = await this.select<Tally>(
       small,
       `SELECT conversationId, IF(userId IN (?), userId, NULL) AS blockedId, MAX(lastReadSeq) AS figure
-       FROM participants FORCE INDEX (PRIMARY) WHERE conversationId IN (?) AND userId <> ?
+       FROM participants FORCE INDEX (PRIMARY)
+       WHERE conversationId IN (?) AND userId <> ? AND lastReadSeq > afterSeq
        GROUP BY conversationId, blockedId`,
       [['', ...this.blockedIds], small.map(({ seat }) => seat.id), this.userId]
     );

@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
@@ -28,5 +29,5 @@ export function setup(project: TestProject) {
     stdio: 'pipe',
   });
   project.provide('deployment', cwd);
-  return () => rmSync(cwd, { recursive: true });
+  return () => rm(cwd, { recursive: true });
 }

@@ -35,9 +35,8 @@ export class Sessions {
       for (const tokenHash of tokenHashes) this.callers.delete(tokenHash);
     });
     bus.onGap(() => {
-      this.endings++;
       this.unauditedGaps++;
-      this.callers.clear();
+      this.forgetAll();
     });
     deadlines.add('session audit', () => this.auditSockets());
   }
@@ -73,6 +72,11 @@ export class Sessions {
     });
   }
 
+  private forgetAll(): void {
+    this.endings++;
+    this.callers.clear();
+  }
+
   /** A lost publish may have been a sign-out. As a job, this waits out a database outage too. */
   private async auditSockets(): Promise<boolean> {
     const gaps = this.unauditedGaps;
@@ -84,9 +88,9 @@ export class Sessions {
       where: { id: In(connections.map(connection => connection.sessionId)) },
     });
     const liveIds = new Set(live.map(session => session.id));
-    for (const { userId, sessionId } of connections) {
-      if (!liveIds.has(sessionId)) sockets.disconnect(userId, sessionId);
-    }
+    const ended = connections.filter(connection => !liveIds.has(connection.sessionId));
+    if (ended.length > 0) this.forgetAll();
+    for (const { userId, sessionId } of ended) sockets.disconnect(userId, sessionId);
     this.unauditedGaps -= gaps;
     return false;
   }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { OFFER, ringingCall } from '../../../../test/server/calls';
 import { block, directChat, groupChat, liveTexts } from '../../../../test/server/conversations';
 import { acceptWave, cardIdsOf, openCard, pendingWave } from '../../../../test/server/meet';
 import {
@@ -67,6 +68,7 @@ test('publishes arrive once, in order, and only on their channel', async () => {
   for (const number of numbers) all[0].topic('numbers').publish(number);
   expect(heard[0]).toEqual(numbers);
   await expect.poll(() => heard).toEqual([numbers, numbers, []]);
+  for (const bus of buses.splice(-all.length)) bus.close();
 });
 
 test('messages, typing and read state cross over', async () => {
@@ -112,6 +114,18 @@ test('cards and waves cross over', async () => {
   const { wave } = await ben.socket.next('wave.new');
   const conversationId = await acceptWave(ben, wave.id);
   expect(await ada.socket.next('wave.accepted')).toMatchObject({ conversationId });
+});
+
+test('a call rings, is signalled and ends across them', async () => {
+  const [ada, ben] = await oneAtEach();
+  const { callId } = await ringingCall(ada, ben);
+  expect(await ben.socket.next('call.ringing')).toMatchObject({ callId });
+  ben.socket.send({ type: 'call.accept', callId });
+  await ada.socket.next('call.accepted');
+  ada.socket.send({ type: 'call.signal', callId, signal: OFFER });
+  expect(await ben.socket.next('call.signal')).toMatchObject({ signal: OFFER });
+  ben.socket.send({ type: 'call.end', callId });
+  expect(await ada.socket.next('call.ended')).toMatchObject({ callId });
 });
 
 test('a pulse fades once, for everyone', async () => {

@@ -16,6 +16,7 @@ type Batch = [Stamp, ...[topic: string, payload: unknown][]];
 /** What Redis can't take now is dropped and reported as a gap. Sent late, it would mislead. */
 const CONNECTION_OPTIONS = {
   lazyConnect: true,
+  autoResubscribe: false,
   enableOfflineQueue: false,
   maxRetriesPerRequest: 0,
   retryStrategy: () => SECOND_MS / 2,
@@ -50,6 +51,10 @@ export class RedisBus extends LocalBus {
       bus.disconnect();
       throw error;
     }
+    // ioredis's own resubscribing forgets the channel if the connection drops again halfway.
+    bus.subscriber.on('ready', () => {
+      bus.subscriber.subscribe(settings.channel).catch(() => undefined);
+    });
     bus.flush();
     bus.heart = setInterval(() => bus.beat(), SECOND_MS);
     return bus;

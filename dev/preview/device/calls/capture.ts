@@ -9,10 +9,10 @@ function pretendCamera(facing: Facing): MediaStream {
   const stream = canvas.captureStream();
   const timer = setInterval(() => {
     if (!stream.active) clearInterval(timer);
-    pen.fillStyle = facing === 'user' ? 'steelblue' : 'seagreen';
+    pen.fillStyle = facing === 'user' ? 'darkslateblue' : 'darkslategray';
     pen.fillRect(0, 0, canvas.width, canvas.height);
     Object.assign(pen, { fillStyle: 'white', font: '28px Inter-Bold', textAlign: 'center' });
-    pen.fillText('Pretend camera', 180, 320 + 80 * Math.sin(performance.now() / 800));
+    pen.fillText('Pretend camera', 180, 390 + 15 * Math.sin(performance.now() / 800));
   }, 1000 / FRAMES_PER_SECOND);
   return stream;
 }

@@ -15,6 +15,7 @@ const server = useServer({
     'get /me': tight,
     'message.send': tight,
     socket: tight,
+    frame: { burst: 5, perSecond: 1 },
   },
 });
 
@@ -43,6 +44,13 @@ test('a limited send goes through when repeated at the time given', async () => 
   server.clock.advance(Date.parse(error.retryAt) - server.clock.now());
   await ada.socket.say(chat, 'three', { clientId });
   expect(await textsOf(ben, chat)).toEqual(['one', 'two', 'three']);
+});
+
+test('frames count whether or not they are valid', async () => {
+  const { socket } = await server.member();
+  for (let sent = 0; sent < 6; sent++) socket.raw.send('{}');
+  await socket.next('error', ({ error }) => error.code === 'rate_limited');
+  expect(socket.all('error')).toHaveLength(6);
 });
 
 test('a member holds only so many sockets, however slowly they open them', async () => {

@@ -18,6 +18,7 @@ import { asRefusal, type Logger } from '../platform/log';
 import { parseInput, parseJson, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
 import { openApiDocument } from './openApi';
+import { UploadBudget } from './uploadBudget';
 
 interface Env {
   Bindings: HttpBindings;
@@ -39,6 +40,7 @@ export class Router {
   /** `route` is the endpoint's pattern: a real path or query could hold a number or a position. */
   readonly served = new Hook<{ route: string; status: number; ms: number }>();
   private readonly hono = new Hono<Env>();
+  private readonly uploads = new UploadBudget();
 
   constructor(
     private readonly admission: Admission,
@@ -88,6 +90,8 @@ export class Router {
       }
       await next();
     });
+    if (endpoint.maxBodyBytes)
+      this.hono.on(method, path, this.uploads.guard(endpoint.maxBodyBytes));
     if (endpoint.body) {
       const maxSize = endpoint.maxBodyBytes ?? limits.transport.jsonBytes;
       const onError = (): Response => this.refuse(new Refusal('too_large'));

@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { limits, meEndpoints } from '@hereabouts/contracts';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -68,4 +70,19 @@ test('what is no picture, or is huge, is refused and the old photo stays', async
   await expectRefusal(setPhoto(member, oversized), 'too_large');
 
   expect(await member.call(meEndpoints.get)).toMatchObject({ avatarUrl });
+});
+
+test('while huge uploads fill the server, a large one must wait and a small one passes', async () => {
+  const member = await server.member();
+  const headers = { authorization: `Bearer ${member.token}`, expect: '100-continue' };
+  const stalled = [1, 2, 3, 4].map(() =>
+    request(`${server.url}/me/avatar`, { method: 'PUT', headers })
+  );
+  await Promise.all(stalled.map(upload => once(upload, 'continue')));
+
+  const large = Buffer.alloc(5 * 1024 * 1024);
+  await expectRefusal(setPhoto(member, large), 'unavailable');
+  await setPhoto(member);
+  await Promise.all(stalled.map(upload => once(upload.end(), 'response')));
+  await expectRefusal(setPhoto(member, large), 'avatar_unreadable');
 });

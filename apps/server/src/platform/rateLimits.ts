@@ -26,6 +26,8 @@ const RATE_LIMITS: RateLimits = {
   member: { burst: 3000, perSecond: 100 },
   // Opening one. The burst is also how many may be open.
   socket: { burst: 200, perSecond: 2 },
+  // Any JSON frame, before it is validated and counted as its event.
+  frame: { burst: 6000, perSecond: 200 },
   'message.send': { burst: 1000, perSecond: 10 },
   ping: { burst: 3000, perSecond: 10 },
   typing: { burst: 300, perSecond: 5 },
@@ -35,6 +37,14 @@ const RATE_LIMITS: RateLimits = {
   'put /me/avatar': { burst: 20, perSecond: 0.1 },
   'post /contacts/match': { burst: 50, perSecond: 0.5 },
   'post /conversations': { burst: 600, perSecond: 1 },
+  // These reach a whole crowd, or make its roster load again.
+  'post /conversations/:id/polls': { burst: 300, perSecond: 2 },
+  'put /conversations/:id/messages/:seq/reaction': { burst: 300, perSecond: 2 },
+  'patch /conversations/:id': { burst: 300, perSecond: 2 },
+  'put /meet/chats/:id/plan': { burst: 300, perSecond: 2 },
+  'post /pulses': { burst: 300, perSecond: 2 },
+  'post /pulses/:id/join': { burst: 300, perSecond: 2 },
+  'post /blocks': { burst: 1100, perSecond: 2 },
   'call.invite': { burst: 60, perSecond: 0.2 },
 };
 

@@ -27,6 +27,7 @@ export async function handleFrame(
   let frame: unknown;
   try {
     frame = parseJson(text);
+    limiter.admit('member', connection.userId, 'frame');
     const event = parseInput(clientEventSchema, frame);
     limiter.admit('member', connection.userId, event.type);
     await sockets.dispatch(event, connection);

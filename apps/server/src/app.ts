@@ -33,6 +33,9 @@ import { Deadlines } from './platform/deadlines';
 import type { Logger } from './platform/log';
 import type { Platform } from './platform/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
+import { pollEntities } from './polls/entities';
+import { installPolls } from './polls/installPolls';
+import { pollContext } from './polls/pollContext';
 import { pulseEntities } from './pulses/entities';
 import { installPulses } from './pulses/installPulses';
 import { pulseContext } from './pulses/pulseContext';
@@ -63,6 +66,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...pulseEntities,
     ...aiEntities,
     ...meetEntities,
+    ...pollEntities,
     ...callEntities,
     ...moderationEntities,
   ]);
@@ -89,10 +93,12 @@ export function createApp(dependencies: AppDependencies): App {
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
   installMeet(platform, accountHooks, blocks, conversations);
+  const polls = installPolls(platform, conversations);
   installCalls(platform, accountHooks, blocks, conversations, dependencies.ice);
   const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
   ai.addContext(pulseContext(db));
   ai.addContext(meetContext(platform));
+  ai.addContext(pollContext(platform));
   installModeration(platform, accounts, conversations, suspensions);
 
   const server = serve(platform, admission);
@@ -102,6 +108,7 @@ export function createApp(dependencies: AppDependencies): App {
     async close() {
       await server.close();
       await conversations.sends.idle();
+      await polls.drain();
     },
   };
 }

@@ -16,6 +16,7 @@ export * from './messages';
 export * from './people';
 export * from './person';
 export * from './phone';
+export * from './pollRules';
 export * from './polls';
 export * from './pulses';
 export * from './reports';

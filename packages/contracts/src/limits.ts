@@ -82,6 +82,9 @@ export const limits = {
     minOptions: 2,
     maxOptions: 10,
     maxDeadlineMs: 30 * DAY_MS,
+    page: 50,
+    /** A process tells of one poll's changes no more often than this. */
+    updateGapMs: 250,
   },
   call: { ringMs: 45 * SECOND_MS, setupMs: 30 * SECOND_MS, absenceMs: MINUTE_MS },
   ai: {

@@ -3,6 +3,7 @@ import { ConversationsMigration } from './02-conversations';
 import { PulsesMigration } from './03-pulses';
 import { AiMigration } from './04-ai';
 import { MeetMigration } from './05-meet';
+import { PollsMigration } from './06-polls';
 import { CallsMigration } from './07-calls';
 import { ModerationMigration } from './08-moderation';
 
@@ -12,6 +13,7 @@ export const migrations = [
   PulsesMigration,
   AiMigration,
   MeetMigration,
+  PollsMigration,
   CallsMigration,
   ModerationMigration,
 ];

@@ -1,0 +1,49 @@
+import type { Conversation, OpenPoll } from '@hereabouts/contracts';
+import type { Platform } from '../platform/platform';
+import { isRunning, readPolls, type StoredPoll } from './storedPoll';
+
+const POLLS_PER_CONVERSATION = 5;
+
+interface PollNote {
+  conversationId: string;
+  authorId: string;
+  fact: string;
+  openPoll?: OpenPoll;
+}
+
+/** Counts only, never who voted. */
+function noteOn(poll: StoredPoll, open: boolean): PollNote {
+  const { id, seq, question, outline, counts, myVote } = poll;
+  const tally = outline.options.map((option, index) => `${option} ${counts[index] ?? 0}`);
+  const { closesAt } = outline;
+  return {
+    conversationId: poll.conversationId,
+    authorId: poll.senderId,
+    fact: `Poll "${question}" (${open ? 'open' : 'closed'}): ${tally.join(', ')}`,
+    openPoll: open ? { id, seq, question, closesAt, voted: myVote.length > 0 } : undefined,
+  };
+}
+
+/** What the AI helpers are told of each conversation's polls: open ones first, then the newest. */
+export function pollContext({
+  db,
+  clock,
+}: Platform): (viewerId: string, conversations: Conversation[]) => Promise<PollNote[]> {
+  return async (viewerId, conversations) => {
+    const polls = await readPolls(
+      db.manager,
+      `JOIN (
+         SELECT id, ROW_NUMBER() OVER (PARTITION BY conversationId ORDER BY state, seq DESC) AS place
+         FROM participants JOIN polls USING (conversationId)
+         WHERE userId = ? AND conversationId IN (?) AND seq > afterSeq
+       ) ranked ON ranked.id = p.id WHERE place <= ? ORDER BY place`,
+      [viewerId, ['', ...conversations.map(({ id }) => id)], POLLS_PER_CONVERSATION],
+      viewerId
+    );
+    const faded = conversations.filter(({ lifetime }) => lifetime && lifetime.state !== 'active');
+    return polls.map(poll => {
+      const hasFaded = faded.some(({ id }) => id === poll.conversationId);
+      return noteOn(poll, !hasFaded && isRunning(poll, clock.now()));
+    });
+  };
+}

@@ -1,0 +1,78 @@
+import { limits, type Page, type Poll, type Voter, type VotersQuery } from '@hereabouts/contracts';
+import type { Conversations } from '../conversations/conversations';
+import type { Seat } from '../conversations/rows';
+import { viewerAt } from '../conversations/view/history';
+import { canSee, type Viewer } from '../conversations/view/messageView';
+import { loadPeople } from '../conversations/view/people';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { packChoice, unpackChoice, type VoteRow } from './entities';
+import { pollView, readPolls, type StoredPoll } from './storedPoll';
+
+/** A poll exists only for those who may see its message. */
+export class PollReader {
+  constructor(
+    private readonly platform: Platform,
+    private readonly engine: Conversations
+  ) {}
+
+  async get(userId: string, pollId: string): Promise<Poll> {
+    const { poll, seat } = await this.reach(userId, pollId);
+    return pollView(poll, seat, this.platform.clock.now());
+  }
+
+  async list(userId: string, conversationId: string, beforeSeq?: number): Promise<Page<Poll>> {
+    const { db, clock } = this.platform;
+    const seat = await this.engine.seat(userId, conversationId);
+    const { afterSeq, hidden } = await viewerAt(db.manager, seat);
+    const polls = await readPolls(
+      db.manager,
+      `WHERE p.conversationId = ? AND p.seq > ? AND p.seq < ? AND m.senderId NOT IN (?)
+       ORDER BY p.seq DESC LIMIT ?`,
+      [seat.id, afterSeq, beforeSeq ?? seat.lastSeq + 1, ['', ...hidden], limits.poll.page + 1],
+      userId
+    );
+    const views = polls.map(poll => pollView(poll, seat, clock.now()));
+    return paged(views, poll => String(poll.seq));
+  }
+
+  /** In id order, which tells nothing of when anyone voted. */
+  async voters(userId: string, pollId: string, query: VotersQuery): Promise<Page<Voter>> {
+    const { manager } = this.platform.db;
+    const { poll, viewer } = await this.reach(userId, pollId);
+    if (poll.outline.anonymous) throw new Refusal('poll_anonymous');
+
+    const { option, cursor = '' } = query;
+    const wanted = packChoice(option === undefined ? [...poll.counts.keys()] : [option]);
+    const votes = await manager.query<VoteRow[]>(
+      `SELECT * FROM votes WHERE pollId = ? AND personId > ? AND choice & ? AND userId NOT IN (?)
+       ORDER BY personId LIMIT ?`,
+      [pollId, cursor, wanted, ['', ...viewer.hidden], limits.poll.page + 1]
+    );
+    const personOf = await loadPeople(manager, votes);
+    const voters = votes.map(vote => ({
+      person: personOf(vote.personId),
+      optionIndexes: unpackChoice(vote.choice),
+      mine: vote.userId === userId,
+    }));
+    return paged(voters, voter => voter.person.id);
+  }
+
+  private async reach(
+    userId: string,
+    pollId: string
+  ): Promise<{ poll: StoredPoll; seat: Seat; viewer: Viewer }> {
+    const { manager } = this.platform.db;
+    const poll = found((await readPolls(manager, 'WHERE p.id = ?', [pollId], userId))[0]);
+    const seat = await this.engine.seat(userId, poll.conversationId);
+    const viewer = await viewerAt(manager, seat);
+    if (!canSee(viewer, poll)) throw new Refusal('not_found');
+    return { poll, seat, viewer };
+  }
+}
+
+/** `read` holds one more than a page if there is another. */
+function paged<Item>(read: Item[], cursorOf: (item: Item) => string): Page<Item> {
+  const items = read.slice(0, limits.poll.page);
+  return { items, nextCursor: read.length > items.length ? cursorOf(found(items.at(-1))) : null };
+}

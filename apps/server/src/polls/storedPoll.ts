@@ -1,0 +1,97 @@
+import type { Poll, PollOutline, PollTally } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
+import type { ConversationRow, MessageRow } from '../conversations/entities';
+import { isOpen } from '../conversations/life';
+import type { Roster, Rosters } from '../conversations/roster';
+import { lockConversations, type Seat } from '../conversations/rows';
+import { detailsOf } from '../conversations/view/messageView';
+import type { Tx } from '../db/database';
+import { found } from '../platform/refusal';
+import { unpackChoice, type PollRow } from './entities';
+
+/** A poll with what its message holds. */
+export interface StoredPoll extends PollRow, Pick<MessageRow, 'senderId' | 'personId'> {
+  question: string;
+  outline: PollOutline;
+  /** The vote of whoever it was read for. */
+  myVote: number[];
+}
+
+/** A poll whose conversation the transaction has locked. */
+export interface LockedPoll extends StoredPoll {
+  conversation: ConversationRow;
+  roster: Roster;
+}
+
+type PollColumns = Omit<StoredPoll, 'counts' | 'outline' | 'myVote'> &
+  Pick<MessageRow, 'details'> & { counts: string; choice: number | null };
+
+/** `clauses` may name the poll `p` and its message `m`. One statement, so vote and counts agree. */
+export async function readPolls(
+  manager: EntityManager,
+  clauses: string,
+  values: unknown[],
+  voterId = ''
+): Promise<StoredPoll[]> {
+  const rows = await manager.query<PollColumns[]>(
+    `SELECT p.*, m.senderId, m.personId, m.text AS question, m.details, v.choice FROM polls p
+     STRAIGHT_JOIN messages m ON m.conversationId = p.conversationId AND m.seq = p.seq
+     LEFT JOIN votes v ON v.pollId = p.id AND v.userId = ? ${clauses}`,
+    [voterId, ...values]
+  );
+  return rows.map(({ counts, details, choice, ...row }) => ({
+    ...row,
+    counts: JSON.parse(counts) as number[],
+    outline: found(detailsOf({ details }).poll),
+    myVote: unpackChoice(choice ?? 0),
+  }));
+}
+
+/** Those of the polls that exist, read once their conversations are locked. */
+export async function lockPolls(tx: Tx, rosters: Rosters, ids: string[]): Promise<LockedPoll[]> {
+  const homes = await tx.manager.query<Pick<PollRow, 'conversationId'>[]>(
+    'SELECT DISTINCT conversationId FROM polls WHERE id IN (?)',
+    [ids]
+  );
+  const locked = await lockConversations(
+    tx,
+    homes.map(home => home.conversationId)
+  );
+  const conversations = new Map(locked.map(row => [row.id, row]));
+  const rosterOf = await rosters.ofAll(tx.manager, locked);
+  return (await readPolls(tx.manager, 'WHERE p.id IN (?)', [ids])).map(poll => ({
+    ...poll,
+    conversation: found(conversations.get(poll.conversationId)),
+    roster: found(rosterOf.get(poll.conversationId)),
+  }));
+}
+
+/** By the clock, whether or not a job has noticed the deadline yet. */
+export function isRunning({ state, closesAt }: PollRow, now: number): boolean {
+  return state === 'open' && (closesAt === null || now < closesAt.getTime());
+}
+
+export function isPollOpen(poll: PollRow, conversation: ConversationRow, now: number): boolean {
+  return isRunning(poll, now) && isOpen(conversation, now);
+}
+
+export function tallyOf(poll: PollRow, conversation: ConversationRow, now: number): PollTally {
+  const { version, counts, voterCount, runoffId } = poll;
+  const state = isPollOpen(poll, conversation, now) ? 'open' : 'closed';
+  return { version, state, counts, voterCount, hasRunoff: runoffId !== null };
+}
+
+export function pollView(poll: StoredPoll, seat: Seat, now: number): Poll {
+  const { id, conversationId, seq, question, outline, myVote } = poll;
+  const mine = poll.senderId === seat.userId;
+  return {
+    id,
+    conversationId,
+    seq,
+    question,
+    mine,
+    myVote,
+    ...outline,
+    ...tallyOf(poll, seat, now),
+  };
+}

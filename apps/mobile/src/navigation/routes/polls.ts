@@ -1,1 +1,9 @@
-export type PollRoutes = Record<never, never>;
+import type { NewPoll } from '@hereabouts/contracts';
+
+export type PollRoutes = {
+  PollComposer: {
+    conversationId: string;
+    runoff?: Pick<NewPoll, 'runoffOf' | 'question' | 'options' | 'anonymous'>;
+  };
+  PollDetail: { conversationId: string; pollId: string };
+};

@@ -1,0 +1,37 @@
+import type { Poll, PollStanding, PollTally } from '@hereabouts/contracts';
+import type { QueryClient } from '@tanstack/react-query';
+import { withNews } from './news';
+
+const KEPT_STANDINGS = 100;
+
+export type PollRef = Pick<Poll, 'id' | 'conversationId'>;
+
+export function pollsKey(conversationId: string): string[] {
+  return ['polls', conversationId];
+}
+
+/** Every query under this key holds a `PollStanding`. */
+export function pollKey({ conversationId, id }: PollRef): string[] {
+  return [...pollsKey(conversationId), id];
+}
+
+export function applyNews(
+  queryClient: QueryClient,
+  poll: PollRef,
+  news: PollTally | PollStanding
+): void {
+  queryClient.setQueriesData<PollStanding>(
+    // One that has missed events must stay marked, so that it is fetched when next shown.
+    { queryKey: pollKey(poll), predicate: query => query.isActive() || !query.state.isInvalidated },
+    held => held && withNews(held, news)
+  );
+}
+
+export function forgetOldStandings(queryClient: QueryClient): void {
+  const cache = queryClient.getQueryCache();
+  cache
+    .findAll({ queryKey: ['polls'], type: 'inactive' })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(KEPT_STANDINGS)
+    .forEach(query => cache.remove(query));
+}

@@ -1,0 +1,92 @@
+import { cleanLine, limits, type NewPoll } from '@hereabouts/contracts';
+import type { TextFieldRef } from '@hereabouts/design';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v5 as uuidOf, v4 as uuid } from 'uuid';
+import { useServices } from '../../core/services';
+import { useRequiredLine } from '../../core/useRequiredLine';
+import {
+  closingTime,
+  optionField,
+  optionProblems,
+  type Deadline,
+  type OptionField,
+  type OptionProblem,
+} from './draft';
+
+export const QUESTION_KEY = 'question';
+
+interface Choices extends Pick<NewPoll, 'multi' | 'anonymous'> {
+  options: OptionField[];
+  deadline: Deadline;
+}
+
+export interface PollForm extends Choices {
+  question: ReturnType<typeof useRequiredLine>;
+  change: (changes: Partial<Choices>) => void;
+  /** One entry per option. None is `missing` before the first try to post. */
+  problems: (OptionProblem | undefined)[];
+  /** Whether words were typed that going back would lose. */
+  unsaved: boolean;
+  /** The `ref` for the field with this key. */
+  register: (key: string) => (input: TextFieldRef | null) => void;
+  focus: (key: string | undefined) => void;
+  /** The poll to post; or null, with the first wrong field focused. */
+  validate: () => NewPoll | null;
+}
+
+export function usePollForm(preset: Partial<NewPoll> = {}): PollForm {
+  const { t } = useTranslation('polls');
+  const { clock } = useServices();
+  const { question: asked = '', options: offered = ['', ''], runoffOf } = preset;
+  const question = useRequiredLine(
+    asked,
+    limits.poll.questionLength,
+    t('composer.questionMissing')
+  );
+  const [choices, setChoices] = useState<Choices>(() => ({
+    options: offered.map(text => optionField(text)),
+    multi: false,
+    anonymous: preset.anonymous ?? false,
+    deadline: { kind: 'none' },
+  }));
+  const [submitted, setSubmitted] = useState(false);
+  const [formId] = useState(() => uuid());
+  const inputs = useRef(new Map<string | undefined, TextFieldRef | null>());
+
+  const texts = choices.options.map(({ text }) => cleanLine(text));
+  const problems = optionProblems(texts);
+  const focus = (key: string | undefined): void => inputs.current.get(key)?.focus();
+
+  function validate(): NewPoll | null {
+    setSubmitted(true);
+    const wrongOption = choices.options.find((_, index) => problems[index]);
+    const wrongKey = question.validate() ? wrongOption?.key : QUESTION_KEY;
+    if (wrongKey) {
+      focus(wrongKey);
+      return null;
+    }
+    const closesAt = closingTime(choices.deadline, clock.now());
+    return {
+      // Posted again unchanged after a lost answer, it has the same id and makes no second poll.
+      clientId: uuidOf(JSON.stringify([question.cleaned, choices]), formId),
+      question: question.cleaned,
+      options: texts.filter(Boolean),
+      multi: choices.multi,
+      anonymous: choices.anonymous,
+      closesAt: closesAt ? new Date(closesAt).toISOString() : undefined,
+      runoffOf,
+    };
+  }
+
+  return {
+    ...choices,
+    question,
+    change: changes => setChoices(held => ({ ...held, ...changes })),
+    problems: problems.map(problem => (problem === 'missing' && !submitted ? undefined : problem)),
+    unsaved: question.cleaned !== asked || texts.join('') !== offered.join(''),
+    register: key => input => void inputs.current.set(key, input),
+    focus,
+    validate,
+  };
+}

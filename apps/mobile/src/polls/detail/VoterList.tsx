@@ -1,0 +1,112 @@
+import { truncate, type Poll, type Voter } from '@hereabouts/contracts';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  EmptyState,
+  FieldLabel,
+  ListRow,
+  spacing,
+} from '@hereabouts/design';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePersonSheets } from '../../chat/PersonSheets';
+import { QueryState } from '../../core/QueryState';
+import { personName } from '../../people/person';
+import { PersonAvatar } from '../../people/PersonAvatar';
+import { useVoters } from '../queries';
+
+const CHIP_LENGTH = 22;
+
+interface VoterListProps {
+  poll: Poll;
+  header: ReactNode;
+}
+
+export function VoterList({ poll, header }: VoterListProps): ReactElement {
+  const { t } = useTranslation(['polls', 'chat']);
+  const [option, setOption] = useState<number>();
+  const voters = useVoters(poll, option);
+  const filters = [
+    { label: t('detail.everyone'), index: undefined },
+    ...poll.options.map((label, index) => ({ label: truncate(label, CHIP_LENGTH), index })),
+  ];
+
+  function ending({ length }: Voter[]): ReactNode {
+    if (length === 0) {
+      return <EmptyState compact tone="muted" icon="vote-outline" title={t('detail.nobody')} />;
+    }
+    return (
+      voters.hasNextPage && (
+        <Button
+          variant="ghost"
+          label={t('chat:participant.more')}
+          loading={voters.isFetchingNextPage}
+          onPress={() => void voters.fetchNextPage()}
+        />
+      )
+    );
+  }
+
+  return (
+    <FlashList
+      data={voters.data}
+      keyExtractor={({ person }) => person.id}
+      renderItem={({ item }) => <VoterRow voter={item} options={poll.options} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={styles.filters}>
+            <FieldLabel label={t('detail.voters')} />
+            <ChipGroup role="radiogroup" label={t('detail.voters')}>
+              {filters.map(({ label, index }) => (
+                <Chip
+                  key={index ?? 'everyone'}
+                  role="radio"
+                  label={label}
+                  selected={index === option}
+                  onPress={() => setOption(index)}
+                />
+              ))}
+            </ChipGroup>
+          </View>
+        </>
+      }
+      ListFooterComponent={
+        <QueryState compact query={voters}>
+          {ending}
+        </QueryState>
+      }
+    />
+  );
+}
+
+interface VoterRowProps {
+  voter: Voter;
+  options: string[];
+}
+
+function VoterRow({
+  voter: { person, optionIndexes, mine },
+  options,
+}: VoterRowProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const sheets = usePersonSheets();
+  const name = personName(person);
+  return (
+    <ListRow
+      strong
+      title={mine ? t('participant.me', { name }) : name}
+      subtitle={optionIndexes.map(index => options[index]).join(' · ')}
+      leading={<PersonAvatar person={person} />}
+      onPress={mine ? undefined : () => sheets.show(person)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

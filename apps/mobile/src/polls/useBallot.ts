@@ -1,0 +1,50 @@
+import { recount, type Poll, type PollOutline, type PollStanding } from '@hereabouts/contracts';
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { errorText } from '../core/errorText';
+import { useServices } from '../core/services';
+import { showToast } from '../core/toast';
+import { t } from '../i18n';
+import { useHasPassed } from '../pulses/life/useLife';
+import type { PollRef } from './cache';
+import { castVote } from './castVote';
+
+/** What a poll's message tells of it. */
+export type PollFace = PollRef & PollOutline & Pick<Poll, 'question'>;
+
+export interface Ballot {
+  poll: PollFace;
+  /** With my vote, even while it is on its way. Undefined until it has been loaded. */
+  standing: PollStanding | undefined;
+  open: boolean;
+  vote: (optionIndexes: number[]) => void;
+}
+
+export interface BallotProps {
+  ballot: Ballot;
+}
+
+/** An unconfirmed vote is laid over the server's numbers, so a failed one has nothing to undo. */
+export function useBallot(poll: PollFace, known: PollStanding | undefined, faded: boolean): Ballot {
+  const services = useServices();
+  const mutationKey = ['vote', poll.id];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: (optionIndexes: number[]) => castVote(services, poll.id, optionIndexes),
+    onError: error => showToast(t('polls:card.voteFailed', { reason: errorText(error) }), 'error'),
+    scope: { id: 'votes' },
+    meta: { inlineError: true },
+  });
+  const myVote = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: mutation => mutation.state.variables as number[],
+  }).at(-1);
+  const isOverdue = useHasPassed(poll.closesAt ? Date.parse(poll.closesAt) : Infinity);
+
+  return {
+    poll,
+    standing:
+      known && myVote ? { ...known, ...recount(known, known.myVote, myVote), myVote } : known,
+    open: known?.state !== 'closed' && !faded && !isOverdue,
+    vote: mutate,
+  };
+}

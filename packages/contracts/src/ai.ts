@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, pageOf, seqSchema, timeSchema, type ErrorTable } from './common';
+import type { Conversation } from './conversations';
 import type { EndpointTable } from './endpoint';
 import { limits } from './limits';
 import type { Me } from './people';
@@ -18,6 +19,9 @@ export type AiSwitches = Pick<Me, 'aiEnabled' | (typeof AI_SWITCHES)[AiAction]>;
 export function isAiOn(switches: AiSwitches, action: AiAction): boolean {
   return switches.aiEnabled && switches[AI_SWITCHES[action]];
 }
+
+/** What a feature is told of a conversation that it may add AI context to. */
+export type ConversationOutline = Pick<Conversation, 'id' | 'kind' | 'lifetime'>;
 
 /** What sending a draft would commit me to. */
 const intentSchema = z.enum([

@@ -1,11 +1,11 @@
-import type { Conversation } from '@hereabouts/contracts';
+import type { ConversationOutline } from '@hereabouts/contracts';
 import { In, IsNull, Not } from 'typeorm';
 import type { Database } from '../db/database';
 import { PulseRow } from './entities';
 
 type ContextSource = (
   viewerId: string,
-  conversations: Conversation[]
+  conversations: ConversationOutline[]
 ) => Promise<{ conversationId: string; fact: string }[]>;
 
 /** What the AI helpers are told of a pulse beyond its title and time left. */

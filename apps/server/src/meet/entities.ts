@@ -17,8 +17,8 @@ export class MeetMember {
 @Index('meet_cards_ranking', [
   'cell',
   'listed',
-  'expiresAt',
   'intentBits',
+  'expiresAt',
   'interestBits',
   'languageBits',
   'shuffle',

@@ -98,7 +98,7 @@ export const meet = {
     out_other: '{{count}} waves sent',
     inPulse: 'From {{title}}',
     inSomePulse: 'From a pulse',
-    terms: 'You appear as {{name}} · lapses in {{time}}',
+    terms: 'You are {{name}} · lapses in {{time}}',
     accept: 'Accept',
     pass: 'Pass',
     passed: 'Passed. They won’t be told.',
@@ -177,7 +177,7 @@ export const meet = {
       action: 'Withdraw',
     },
     reveal: '{{alias}} is {{name}}',
-    moved: 'Continued in your direct chat',
+    moved: 'Now a direct chat',
     open: 'Open your chat',
   },
   lines: {

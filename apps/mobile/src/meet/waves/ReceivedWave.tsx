@@ -52,7 +52,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
       details={card}
       subtitle={card ? undefined : origin}
       liked={liked}
-      action={
+      menu={
         <StrangerButton person={person} target={{ kind: 'wave', waveId: id }} onPress={onMenu} />
       }
     >

@@ -24,7 +24,7 @@ export class MeetMigration extends TablesMigration {
       UNIQUE KEY meet_cards_userId (userId),
       KEY meet_cards_expiresAt (expiresAt),
       KEY meet_cards_ranking
-        (cell, listed, expiresAt, intentBits, interestBits, languageBits, shuffle),
+        (cell, listed, intentBits, expiresAt, interestBits, languageBits, shuffle),
       ${cascade('CardRow', 'userId', 'users')}`,
     meet_veils: `
       viewerId ${ID} NOT NULL,

@@ -11,21 +11,33 @@ type RankedRow = Pick<CardRow, 'id' | 'userId' | 'alias'> &
   Pick<User, 'displayName' | 'avatarId'> & { details: string };
 
 /**
- * The same intent comes first, then one that "anything" covers; within those, more shared
- * interests, then a shared language. The inner query reads nothing but the index. Ties fall
- * differently for each viewer, so that in a crowd the same few do not get every wave.
+ * The best of the cards whose intent is, or is not, my own: first those that "anything" covers,
+ * then more shared interests, then a shared language. The inner query reads nothing but the index.
+ * Ties fall differently for each viewer, so that in a crowd the same few do not get every wave.
  */
-const RANKED = `
-  SELECT c.id, c.userId, c.alias, c.details, u.displayName, u.avatarId FROM (
-    SELECT id, (
-      ((intentBits = ?) + (intentBits & ? > 0)) * 8
-      + BIT_COUNT(interestBits & ?) * 2 + (languageBits & ? > 0)
-    ) << ${SHUFFLE_BITS} | (shuffle ^ ?) AS score
-    FROM meet_cards FORCE INDEX (meet_cards_ranking)
-    WHERE cell IN (?) AND listed = 1 AND expiresAt > ? AND id NOT IN (?)
-    ORDER BY score DESC LIMIT ${limits.meet.cards}
-  ) best STRAIGHT_JOIN meet_cards c ON c.id = best.id STRAIGHT_JOIN users u ON u.id = c.userId
-  ORDER BY best.score DESC, c.id`;
+function bestCards(
+  manager: EntityManager,
+  mine: CardRow,
+  intent: '=' | '<>',
+  except: string[],
+  now: number
+): Promise<RankedRow[]> {
+  const { id, cell, intentBits, interestBits, languageBits, shuffle } = mine;
+  const scoring = [intentBits, interestBits, languageBits, shuffle];
+  return manager.query(
+    `SELECT c.id, c.userId, c.alias, c.details, u.displayName, u.avatarId FROM (
+       SELECT id, (
+         (intentBits & ? > 0) * 8 + BIT_COUNT(interestBits & ?) * 2 + (languageBits & ? > 0)
+       ) << ${SHUFFLE_BITS} | (shuffle ^ ?) AS score
+       FROM meet_cards FORCE INDEX (meet_cards_ranking)
+       WHERE cell IN (?) AND listed = 1 AND intentBits ${intent} ? AND expiresAt > ?
+         AND id NOT IN (?)
+       ORDER BY score DESC LIMIT ${limits.meet.cards}
+     ) best STRAIGHT_JOIN meet_cards c ON c.id = best.id STRAIGHT_JOIN users u ON u.id = c.userId
+     ORDER BY best.score DESC, best.id`,
+    [...scoring, cellsAround(cell), intentBits, new Date(now), [id, ...except]]
+  );
+}
 
 export function openCardOf(
   manager: EntityManager,
@@ -70,19 +82,21 @@ export async function peopleAround(
     requireOpenCard(manager, viewerId, now),
     blockedCardIds(manager, viewerId),
   ]);
-  const { intentBits, interestBits, languageBits, shuffle } = mine;
-  const rows = await manager.query<RankedRow[]>(RANKED, [
-    ...[intentBits, intentBits, interestBits, languageBits, shuffle],
-    cellsAround(mine.cell),
-    new Date(now),
-    [mine.id, ...blocked],
-  ]);
-  return rows.map(row =>
-    cardView(
-      { ...row, details: JSON.parse(row.details) as CardDetails },
-      { ...row, id: row.userId }
-    )
-  );
+  // In a crowd those with my own intent fill the list, and the others need not be read.
+  const rows = await bestCards(manager, mine, '=', blocked, now);
+  if (rows.length < limits.meet.cards) {
+    // A card can change its intent between the two queries.
+    const except = [...blocked, ...rows.map(row => row.id)];
+    rows.push(...(await bestCards(manager, mine, '<>', except, now)));
+  }
+  return rows
+    .slice(0, limits.meet.cards)
+    .map(row =>
+      cardView(
+        { ...row, details: JSON.parse(row.details) as CardDetails },
+        { ...row, id: row.userId }
+      )
+    );
 }
 
 /** A listed card. To someone whom its owner has blocked, it is as absent as a closed one. */

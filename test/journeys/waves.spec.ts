@@ -20,17 +20,18 @@ test('a wave from a faded pulse leads to a meet chat, which can be ended', async
   await ana.checkpoint('wave-someone');
   await press(page, `Wave at ${sender.name}`);
   await completeIntro(ana);
-  await press(page, 'Send wave');
+  await answer(page, 'Send wave');
   const { wave } = await ben.socket.next('wave.new');
   expect(wave).toMatchObject({ opener: 'again', person: { name: me.me.pulseAlias } });
 
   await acceptWave(ben, wave.id);
   await page.getByRole('button', { name: sender.name, exact: true }).click();
-  await press(page, `Chat with ${sender.name}`);
+  await answer(page, `Chat with ${sender.name}`);
   await expect(page.getByText('Met in a pulse')).toBeVisible();
   await expect(page.getByText('This chat fades in 24 h')).toBeVisible();
   await press(page, 'Safety');
   await press(page, 'End chat');
+  await expect(page.getByText('End this chat?')).toBeVisible();
   await answer(page, 'End chat');
   await expect(page.getByRole('heading', { name: 'This chat has ended' })).toBeVisible();
   await ana.checkpoint('meet-ended');
@@ -58,6 +59,7 @@ test('passing, blocking and reporting a wave tell its sender nothing', async ({ 
 
   await press(page, `More about ${alias}`);
   await press(page, 'Block');
+  await expect(page.getByText(`Block ${alias}?`)).toBeVisible();
   await answer(page, 'Block');
   await expect(cardOf(ana, alias)).toBeHidden();
 
@@ -105,6 +107,7 @@ test('People follows a walk, and says when a card is stale or the phone offline'
   await press(page, 'Send wave');
   await expect(page.getByText('That person is no longer open to meet here.')).toBeVisible();
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await press(page, 'Hide me');
   await expect(page.getByText('You are hidden')).toBeVisible();
@@ -138,7 +141,7 @@ test('the demo residents take one person through it all, after the clock has mov
   await expect(cardOf(ana, 'Tomás Rivera')).toBeVisible();
   await ana.checkpoint('people');
   await press(page, 'Wave at Tomás Rivera');
-  await press(page, 'Send wave');
+  await answer(page, 'Send wave');
   await expect(page.getByRole('button', { name: 'Waved at Tomás Rivera' })).toBeVisible();
   await takeTurns();
   await press(page, 'Chat with Tomás Rivera');

@@ -177,6 +177,10 @@ test('across a block all seems to work, and nothing arrives or is revealed', asy
 
 test('the AI is told the two cards and the plan, no name, and nothing of someone blocked', async () => {
   const { ana, ben, anaCard, id } = await acquaintances(server);
+  await ana.call(aiEndpoints.drafts, { body: { conversationId: id } });
+  expect(lastAiInput).toContain('opener');
+  expect(lastAiInput).toContain('Their card: up for food; likes live music');
+
   await propose(ana, id, 'The bandstand');
   await ben.call(aiEndpoints.drafts, { body: { conversationId: id } });
   expect(lastAiInput).toContain('My card: up for food; likes live music; speaks de');

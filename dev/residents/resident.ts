@@ -73,7 +73,7 @@ export class Resident {
     const params = { id: conversationId };
     const { items } = await member.call(messageEndpoints.history, { params, query: {} });
     const turn = items.filter(
-      ({ mine, type, silent }) => mine && type === 'text' && !silent
+      ({ mine, text }) => mine && character.lines.includes(text ?? '')
     ).length;
     const line = character.lines[turn];
     if (line && !this.noticed.delete(message.id)) {

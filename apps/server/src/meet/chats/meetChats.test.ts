@@ -177,8 +177,8 @@ test('across a block all seems to work, and nothing arrives or is revealed', asy
 
 test('the AI is told the two cards and the plan, no name, and nothing of someone blocked', async () => {
   const { ana, ben, anaCard, id } = await acquaintances(server);
-  await ana.call(aiEndpoints.drafts, { body: { conversationId: id } });
-  expect(lastAiInput).toContain('opener');
+  const { mode } = await ana.call(aiEndpoints.drafts, { body: { conversationId: id } });
+  expect(mode).toBe('opener');
   expect(lastAiInput).toContain('Their card: up for food; likes live music');
 
   await propose(ana, id, 'The bandstand');
@@ -186,6 +186,7 @@ test('the AI is told the two cards and the plan, no name, and nothing of someone
   expect(lastAiInput).toContain('My card: up for food; likes live music; speaks de');
   expect(lastAiInput).toContain('Their card: up for food; likes film, live music');
   expect(lastAiInput).toContain('The bandstand');
+  expect(lastAiInput).toContain('Want to grab some food?');
   for (const secret of [ana.id, ben.id, 'Silva', 'Okoro'])
     expect(lastAiInput).not.toContain(secret);
 

@@ -53,8 +53,7 @@ export async function startChat(
   await engine.post(tx, { conversationId, senderId: wave.senderId, type: 'system', details });
   for (const { senderId, opener } of back ? [wave, back] : [wave]) {
     const text = `👋 ${waveOpeners[opener]}`;
-    // The wave itself, and then its acceptance, have been notified already.
-    await engine.post(tx, { conversationId, senderId, type: 'text', text, silent: true });
+    await engine.post(tx, { conversationId, senderId, type: 'text', text });
   }
   return conversationId;
 }

@@ -78,7 +78,8 @@ describe('a meet chat', () => {
 
   test('can be ended by either, whom the other’s waves then miss', async () => {
     const { ana, ben, benCard, id } = await acquaintances(server);
-    await ben.call(meetChatEndpoints.end, { params: { id } });
+    const end = () => ben.call(meetChatEndpoints.end, { params: { id } });
+    expect(await end()).toEqual(await end());
     expect((await ana.socket.next('pulse.faded')).lifetime.state).toBe('ended');
     expect(await eventsDuring(ben, () => pendingWave(ana, { cardId: benCard.id }))).toEqual([]);
   });
@@ -145,6 +146,7 @@ describe('keeping in touch', () => {
     expect(kept?.person).toMatchObject({ name: 'Ben Okoro', userId: ben.id });
     const { chat } = await ben.socket.next('meet.chat', event => event.chat.kept !== null);
     expect(chat.kept).toMatchObject({ person: { name: 'Ana Silva' }, conversationId });
+    expect((await keepInTouch(ana, id)).kept).toEqual(kept);
     await expectRefusal(keepInTouch(ana, id, false), 'faded');
 
     await server.advance(2 * DAY_MS);

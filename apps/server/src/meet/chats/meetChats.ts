@@ -13,7 +13,7 @@ import { tell } from '../tell';
 import { blockedEitherWay, rememberPass } from '../waves/delivery';
 import { chatView, sidesOf } from './sides';
 
-/** An open meet chat, locked. What is changed in its two sides is saved and told. */
+/** A meet chat, locked. What is changed in its two sides is saved and told. */
 interface Meeting {
   tx: Tx;
   seat: Seat;
@@ -62,7 +62,7 @@ export class MeetChats {
   }
 
   keep(userId: string, id: string, agreed: boolean): Promise<MeetChat> {
-    return this.change(userId, id, async ({ tx, seat, mine, theirs, heard }) => {
+    const keep = async ({ tx, seat, mine, theirs, heard }: Meeting): Promise<void> => {
       mine.agreed = agreed;
       if (!agreed || !theirs.agreed || !heard) return;
       const pair = { userId, peerId: theirs.userId, mutual: true };
@@ -70,16 +70,18 @@ export class MeetChats {
       mine.directId = theirs.directId = directId;
       await this.note(tx, { conversationId: directId, userId }, 'meet.kept');
       await this.engine.lifetimes.end(tx, seat);
-    });
+    };
+    return this.change(userId, id, keep, ({ mine }) => agreed && mine.directId !== null);
   }
 
   /** Ending counts as a pass, so that the other cannot simply wave again. */
   end(userId: string, id: string): Promise<MeetChat> {
-    return this.change(userId, id, async ({ tx, seat, theirs }) => {
+    const end = async ({ tx, seat, theirs }: Meeting): Promise<void> => {
       const pass = { passerId: userId, passedId: theirs.userId, knownAs: theirs.face.knownAs };
       await rememberPass(tx.manager, pass, this.platform.clock.now());
       await this.engine.lifetimes.end(tx, seat);
-    });
+    };
+    return this.change(userId, id, end, ({ seat }) => seat.endedAt !== null);
   }
 
   private async note(
@@ -92,14 +94,19 @@ export class MeetChats {
     await this.engine.post(tx, { conversationId, senderId, type: 'system', text, details });
   }
 
+  /** A request that closes the chat may come again if its answer was lost: `isDone` tells. */
   private change(
     userId: string,
     id: string,
-    act: (meeting: Meeting) => Promise<void>
+    act: (meeting: Meeting) => Promise<void>,
+    isDone?: (meeting: Meeting) => boolean
   ): Promise<MeetChat> {
     return this.platform.db.transact(async tx => {
       const meeting = await this.lock(tx, userId, id);
-      const { mine, theirs } = meeting;
+      const { seat, mine, theirs } = meeting;
+      if (isDone?.(meeting)) return chatView(tx.manager, meeting);
+      if (!isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
+
       const theirsBefore = JSON.stringify(theirs);
       await act(meeting);
       // An event alone would tell the other side that I have agreed.
@@ -113,7 +120,7 @@ export class MeetChats {
     if (peerId) await lockMembers(tx, [userId, peerId]);
     const seat = await this.engine.lockSeat(tx, userId, id);
     const { mine, theirs } = await sidesOf(tx.manager, userId, id);
-    if (!theirs || !isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
+    if (!theirs) throw new Refusal('faded');
     const heard = !(await blockedEitherWay(tx.manager, userId, theirs.userId));
     return { tx, seat, mine, theirs, heard };
   }

@@ -23,9 +23,9 @@ test('acceptance check 8: an ignored video call is a missed call for both after 
   await expectHardware(ben).toEqual({ open: [], ringing: true });
   await ben.checkpoint('call-incoming');
   await priya.checkpoint('call-ringing');
-  await world.advance(45_000);
 
-  await expect(callScreen(priya)).toContainText('No answer');
+  // An ending is shown for a few seconds only, so it is watched for from the start.
+  await Promise.all([expect(callScreen(priya)).toContainText('No answer'), world.advance(45_000)]);
   await expect(callEntries(priya)).toHaveText([/Missed video call/]);
   await expect(chatRow(ben.page, 'Priya Nair')).toContainText('Missed video call');
   await expect(ben.page.getByRole('img', { name: '1 unread' })).toBeVisible();
@@ -35,8 +35,10 @@ test('acceptance check 8: an ignored video call is a missed call for both after 
   await openChat(ben.page, 'Priya Nair');
   await expect(callEntries(ben)).toHaveText([/Missed video call/]);
   await press(ben.page, 'Call back');
-  await press(priya.page, 'Decline');
-  await expect(callScreen(ben)).toContainText('Call declined');
+  await Promise.all([
+    expect(callScreen(ben)).toContainText('Call declined'),
+    press(priya.page, 'Decline'),
+  ]);
   await expect(callScreen(ben)).toBeHidden();
   await expect(callEntries(ben)).toHaveText([/Missed/, /Declined video call/]);
   await ben.checkpoint('call-log');

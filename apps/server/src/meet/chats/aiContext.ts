@@ -1,4 +1,4 @@
-import type { CardDetails, Conversation, Plan } from '@hereabouts/contracts';
+import type { CardDetails, ConversationOutline, Plan } from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import type { Platform } from '../../platform/platform';
 import { Side } from '../entities';
@@ -44,7 +44,7 @@ function notesOf(mine: Side, theirs: Side, now: number): Note[] {
 export function meetContext({
   db,
   clock,
-}: Platform): (viewerId: string, conversations: Conversation[]) => Promise<Note[]> {
+}: Platform): (viewerId: string, conversations: ConversationOutline[]) => Promise<Note[]> {
   return async (viewerId, conversations) => {
     const ids = conversations.filter(({ kind }) => kind === 'meet').map(({ id }) => id);
     if (ids.length === 0) return [];

@@ -4,6 +4,7 @@ import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
+import { Turns } from '../platform/turns';
 import { Edits } from './edits';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
 import { ConversationHooks } from './hooks';
@@ -16,7 +17,6 @@ import { lockConversations, requireSeat, type Seat } from './rows';
 import { Appender, type Sent } from './send/appender';
 import type { Draft } from './send/draft';
 import { SendQueue } from './send/sendQueue';
-import { Turns } from './turns';
 import { describeConversation } from './view/summaries';
 
 /** The engine under direct chats, groups, pulses and meet chats. */

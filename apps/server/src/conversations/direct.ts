@@ -7,7 +7,7 @@ import { ParticipantRow } from './entities';
 import type { Membership } from './membership';
 
 /** Looked up: an id worked out from the two accounts would let anyone probe for the chat. */
-async function directChatOf(
+export async function directChatOf(
   manager: EntityManager,
   userId: string,
   peerId: string

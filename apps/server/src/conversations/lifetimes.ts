@@ -1,6 +1,6 @@
 import { closedFrom, deletesAt, fadesAt, lifetimeAt } from '@hereabouts/contracts';
-import { claimDue } from '../db/claimDue';
 import type { Tx } from '../db/database';
+import { claimDue } from '../platform/claimDue';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import { announce } from './announce';

@@ -19,7 +19,7 @@ interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
   lifetimeMs?: number;
 }
 
-export interface Entrant {
+interface Entrant {
   /** Locked by the caller, so that a block or a change of alias cannot slip past the entry. */
   user: User;
   role?: Conversation['role'];
@@ -104,9 +104,10 @@ export class Membership {
     );
     await this.recount(tx, conversation, -1, []);
     await this.hooks.left.run({ tx, conversation, userId, removedBy });
-    tx.afterCommit(() => {
-      const reason = removedBy ? 'removed' : 'left';
-      this.platform.sockets.send([userId], { type: 'conversation.gone', conversationId, reason });
+    this.platform.sockets.sendOnCommit(tx, [userId], {
+      type: 'conversation.gone',
+      conversationId,
+      reason: removedBy ? 'removed' : 'left',
     });
   }
 
@@ -157,9 +158,7 @@ export class Membership {
     ) {
       await announce(tx, sockets, [event]);
     } else {
-      tx.afterCommit(() => {
-        sockets.send(newcomers, event);
-      });
+      sockets.sendOnCommit(tx, newcomers, event);
     }
   }
 }

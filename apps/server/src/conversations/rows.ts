@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
-import { Refusal } from '../platform/refusal';
+import { found } from '../platform/refusal';
 import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
 
@@ -12,18 +12,21 @@ export const SELECT_SEATS = `SELECT c.*, p.* FROM participants p
   JOIN conversations c ON c.id = p.conversationId WHERE p.userId = ? AND p.leftAt IS NULL`;
 
 /** To an outsider a conversation does not exist. */
-export async function requireSeat(
+export async function findSeat(
   manager: EntityManager,
   userId: string,
   conversationId: string,
   now: number
-): Promise<Seat> {
+): Promise<Seat | undefined> {
   const [seat] = await manager.query<Seat[]>(`${SELECT_SEATS} AND p.conversationId = ?`, [
     userId,
     conversationId,
   ]);
-  if (!seat || isGone(seat, now)) throw new Refusal('not_found');
-  return seat;
+  return seat && !isGone(seat, now) ? seat : undefined;
+}
+
+export async function requireSeat(...which: Parameters<typeof findSeat>): Promise<Seat> {
+  return found(await findSeat(...which));
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */

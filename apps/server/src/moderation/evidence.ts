@@ -1,9 +1,10 @@
 import type { Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { knownPersona } from '../conversations/conversations';
+import { directChatOf } from '../conversations/direct';
 import { ConversationRow, MessageRow } from '../conversations/entities';
 import { isGone } from '../conversations/life';
-import { requireSeat, SELECT_SEATS, type Seat } from '../conversations/rows';
+import { findSeat, requireSeat, type Seat } from '../conversations/rows';
 import { readMessages, viewerAt } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import { User } from '../people/entities';
@@ -37,8 +38,15 @@ function transcript(newestFirst: Message[]): object[] {
 }
 
 export function evidenceCollectors(clock: Clock): Collectors {
-  async function wordsOf(manager: EntityManager, personId: string, seat?: Seat): Promise<object> {
-    if (!seat || isGone(seat, clock.now())) return {};
+  async function wordsOf(
+    manager: EntityManager,
+    reporterId: string,
+    personId: string,
+    conversationId?: string
+  ): Promise<object> {
+    const seat =
+      conversationId && (await findSeat(manager, reporterId, conversationId, clock.now()));
+    if (!seat) return {};
     const newest = await seenFrom(manager, seat, { to: seat.lastSeq, limit: SEARCHED_MESSAGES });
     const theirs = newest.filter(({ sender }) => sender.id === personId);
     return { conversationId: seat.id, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
@@ -66,12 +74,8 @@ export function evidenceCollectors(clock: Clock): Collectors {
 
     async user(manager, reporterId, { userId }) {
       const name = found((await manager.findOneBy(User, { id: userId }))?.displayName);
-      const [directChat] = await manager.query<Seat[]>(
-        `${SELECT_SEATS} AND c.kind = 'direct'
-         AND c.id IN (SELECT conversationId FROM participants WHERE userId = ?)`,
-        [reporterId, userId]
-      );
-      const seen = { name, ...(await wordsOf(manager, userId, directChat)) };
+      const directId = await directChatOf(manager, reporterId, userId);
+      const seen = { name, ...(await wordsOf(manager, reporterId, userId, directId)) };
       return { accusedId: userId, seen, showsPhoto: true };
     },
 
@@ -79,11 +83,7 @@ export function evidenceCollectors(clock: Clock): Collectors {
       const { userId, conversationId } = await knownPersona(manager, reporterId, personaId);
       const personOf = await loadPeople(manager, [{ userId, personId: personaId }]);
       const { name, kind } = personOf(personaId);
-      const [seat] = await manager.query<Seat[]>(`${SELECT_SEATS} AND c.id = ?`, [
-        reporterId,
-        conversationId,
-      ]);
-      const seen = { name, ...(await wordsOf(manager, personaId, seat)) };
+      const seen = { name, ...(await wordsOf(manager, reporterId, personaId, conversationId)) };
       return { accusedId: userId, seen, showsPhoto: kind === 'named' };
     },
   };

@@ -44,9 +44,7 @@ export class Accounts {
     await tx.manager.update(User, userId, changes);
     await this.hooks.changed.run({ tx, before, after });
     const me = toMe(after);
-    tx.afterCommit(() => {
-      this.platform.sockets.send([userId], { type: 'me.updated', me });
-    });
+    this.platform.sockets.sendOnCommit(tx, [userId], { type: 'me.updated', me });
     return me;
   }
 

@@ -1,4 +1,5 @@
 import type { ClientEvent, ClientEventOf, ServerEvent } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
 import type { Bus, Topic } from '../platform/bus';
 import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
@@ -8,6 +9,8 @@ import { writeDelivery, type Delivery } from './delivery';
 const SESSION_ENDED = 4401;
 
 type Handler<Event> = (event: Event, connection: Connection) => Promise<void> | void;
+
+type Devices = Pick<Delivery, 'only' | 'except'>;
 
 interface SessionEnd {
   userId: string;
@@ -51,13 +54,13 @@ export class Sockets {
     this.handlers.set(type, handler as Handler<ClientEvent>);
   }
 
-  send(
-    userIds: readonly string[],
-    event: ServerEvent,
-    devices: Pick<Delivery, 'only' | 'except'> = {}
-  ): void {
+  send(userIds: readonly string[], event: ServerEvent, devices: Devices = {}): void {
     if (userIds.length > 0)
       this.deliver([{ events: [JSON.stringify(event)], userIds, ...devices }]);
+  }
+
+  sendOnCommit(tx: Tx, userIds: readonly string[], event: ServerEvent, devices?: Devices): void {
+    tx.afterCommit(() => this.send(userIds, event, devices));
   }
 
   deliver(deliveries: Delivery[]): void {

@@ -6,6 +6,7 @@ import {
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blocksAround } from '../../blocks/rules';
+import { paged } from '../../http/paged';
 import type { MessageRow } from '../entities';
 import type { Seat } from '../rows';
 import { loadFacts } from './facts';
@@ -57,9 +58,7 @@ export async function historyPage(
   const size = limits.conversation.historyPage;
   const range = { to: cursor ? Number(cursor) - 1 : seat.lastSeq, limit: size + 1 };
   const messages = await readMessages(manager, seat.id, await viewerAt(manager, seat), range);
-  const items = messages.slice(0, size);
-  const nextCursor = messages.length > size ? String(items.at(-1)?.seq) : null;
-  return { items, nextCursor, rev: seat.rev, epoch: epochOf(seat) };
+  return { ...paged(messages, size, ({ seq }) => seq), rev: seat.rev, epoch: epochOf(seat) };
 }
 
 export async function changesAfter(

@@ -1,5 +1,6 @@
 import { limits, type Page, type Participant } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import { paged } from '../../http/paged';
 import type { ConversationRow, ParticipantRow } from '../entities';
 import { toPerson, type PersonColumns } from './people';
 
@@ -24,9 +25,9 @@ export async function participantsPage(
     `${SELECT_MEMBERS} AND p.personId > ? ORDER BY p.personId LIMIT ?`,
     [conversation.id, cursor, size + 1]
   );
-  const items = rows.slice(0, size).map(row => ({
+  const participants = rows.map(row => ({
     ...toPerson(row),
     role: conversation.kind === 'group' ? row.role : undefined,
   }));
-  return { items, nextCursor: rows.length > size ? (items.at(-1)?.id ?? null) : null };
+  return paged(participants, size, ({ id }) => id);
 }

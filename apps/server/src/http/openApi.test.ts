@@ -1,6 +1,6 @@
 import { limits, meetEndpoints, pulseEndpoints } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { openApiDocument } from './http/openApi';
+import { openApiDocument } from './openApi';
 
 test.each([
   ['radiusM', pulseEndpoints.create, limits.pulse.radiiM],

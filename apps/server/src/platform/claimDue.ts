@@ -1,5 +1,5 @@
 import type { ObjectLiteral, ObjectType } from 'typeorm';
-import type { Database, Tx } from './database';
+import type { Database, Tx } from '../db/database';
 
 interface DueRows<Row> {
   entity: ObjectType<Row>;

@@ -4,8 +4,9 @@ import { knownPersona } from '../conversations/conversations';
 import { directChatOf } from '../conversations/direct';
 import { ConversationRow, MessageRow } from '../conversations/entities';
 import { isGone } from '../conversations/life';
+import { NOBODY } from '../conversations/roster';
 import { findSeat, requireSeat, type Seat } from '../conversations/rows';
-import { readMessages, viewerAt } from '../conversations/view/history';
+import { readMessages } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import { User } from '../people/entities';
 import type { Clock } from '../platform/clock';
@@ -18,12 +19,14 @@ const COPIED_MESSAGES = 10;
 /** A reported person's words are looked for among this many of the newest messages. */
 const SEARCHED_MESSAGES = 500;
 
-async function seenFrom(
+/** Blocks hide nothing here, or blocking first, by either side, would destroy the evidence. */
+function seenFrom(
   manager: EntityManager,
   seat: Seat,
   range: { to: number; limit: number }
 ): Promise<Message[]> {
-  return readMessages(manager, seat.id, await viewerAt(manager, seat), range);
+  const { id, userId, afterSeq } = seat;
+  return readMessages(manager, id, { userId, afterSeq, hidden: NOBODY }, range);
 }
 
 function transcript(newestFirst: Message[]): object[] {

@@ -49,22 +49,29 @@ test('the evidence outlasts the message, the pulse and the account, for 30 days'
   expect(await server.tablesHolding('Something vile')).toEqual([]);
 });
 
-test('only what the reporter can see is reported or copied', async () => {
-  const [admin, blocked, third, newcomer] = await server.members(4);
-  const id = await groupChat(admin, [blocked, third]);
+test('nothing from before the reporter was added is reported or copied', async () => {
+  const [admin, newcomer, ...others] = await server.members(4);
+  const id = await groupChat(admin, others);
   const earlier = await admin.socket.say(id, 'Before you came');
   await admin.call(groupEndpoints.add, { params: { id }, body: { userIds: [newcomer.id] } });
-  await block(newcomer, { userId: blocked.id });
-  const hidden = await blocked.socket.say(id, 'Hidden from you');
   const visible = await admin.socket.say(id, 'In plain view');
 
   const reportOf = ({ seq }) => report(newcomer, { kind: 'message', conversationId: id, seq });
-  for (const unseen of [earlier, hidden, { seq: 999 }]) {
-    await expectRefusal(reportOf(unseen), 'not_found');
-  }
+  for (const unseen of [earlier, { seq: 999 }]) await expectRefusal(reportOf(unseen), 'not_found');
   await reportOf(visible);
   const { messages } = (await onlyReport()).evidence;
   expect(messages.flatMap(({ text }) => text ?? [])).toEqual(['In plain view']);
+});
+
+test.each(['message', 'persona'])("a block keeps nothing out of a %s's report", async kind => {
+  const [troll, ada] = await server.members(2);
+  const conversationId = await pulseWith(ada, [troll]);
+  const { seq, sender } = await troll.socket.say(conversationId, 'A threat');
+  await block(troll, { userId: ada.id });
+  await block(ada, { personaId: sender.id });
+
+  await report(ada, { kind, conversationId, seq, personaId: sender.id });
+  expect((await onlyReport()).evidence.messages).toMatchObject([{ text: 'A threat' }]);
 });
 
 test('a pulse can be reported without joining it, and its place is not copied', async () => {

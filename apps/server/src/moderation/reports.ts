@@ -14,7 +14,7 @@ import { Report } from './entities';
 
 export interface Evidence {
   accusedId: string;
-  /** What the reporter can see of it, copied as JSON. */
+  /** What the reporter can see of it, or could without blocks, copied as JSON. */
   seen: object;
   /** Whether the reporter sees the accused's photo, which is then copied too. */
   showsPhoto?: boolean;

@@ -46,9 +46,9 @@ test('a limited send goes through when repeated at the time given', async () => 
   expect(await textsOf(ben, chat)).toEqual(['one', 'two', 'three']);
 });
 
-test('frames count whether or not they are valid', async () => {
+test.each(['{}', 'no JSON'])('an invalid frame counts too: %s', async frame => {
   const { socket } = await server.member();
-  for (let sent = 0; sent < 6; sent++) socket.raw.send('{}');
+  for (let sent = 0; sent < 6; sent++) socket.raw.send(frame);
   await socket.next('error', ({ error }) => error.code === 'rate_limited');
   expect(socket.all('error')).toHaveLength(6);
 });

@@ -26,7 +26,7 @@ const RATE_LIMITS: RateLimits = {
   member: { burst: 3000, perSecond: 100 },
   // Opening one. The burst is also how many may be open.
   socket: { burst: 200, perSecond: 2 },
-  // Any JSON frame, before it is validated and counted as its event.
+  // Any frame, before it is validated and counted as its event.
   frame: { burst: 6000, perSecond: 200 },
   'message.send': { burst: 1000, perSecond: 10 },
   ping: { burst: 3000, perSecond: 10 },

@@ -26,8 +26,12 @@ export async function handleFrame(
 ): Promise<void> {
   let frame: unknown;
   try {
-    frame = parseJson(text);
-    limiter.admit('member', connection.userId, 'frame');
+    try {
+      frame = parseJson(text);
+    } finally {
+      // After parsing, so that a limited send is answered under its clientId.
+      limiter.admit('member', connection.userId, 'frame');
+    }
     const event = parseInput(clientEventSchema, frame);
     limiter.admit('member', connection.userId, event.type);
     await sockets.dispatch(event, connection);

@@ -1,5 +1,6 @@
 import type { Tx } from '../db/database';
-import { lockAccount, type Accounts } from '../people/accounts';
+import type { Accounts } from '../people/accounts';
+import { lockAccount } from '../people/locks';
 import type { Clock } from '../platform/clock';
 import { found, Refusal } from '../platform/refusal';
 import { Suspension } from './entities';

@@ -3,13 +3,13 @@ import { DAY_MS, limits, type Block } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
+import { lockMembers } from '../people/locks';
 import { Hook } from '../platform/hook';
 import type { Platform } from '../platform/platform';
 import type { Quota } from '../platform/quotas';
 import { found, Refusal } from '../platform/refusal';
 import { BlockRow } from './entities';
 import { personIn, type Guise } from './guise';
-import { lockMembers } from './lockMembers';
 
 /** Somebody as the blocker knows them: an account, a persona or a meet card. */
 export interface BlockSubject extends Guise {

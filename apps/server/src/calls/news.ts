@@ -46,9 +46,7 @@ export class CallNews {
   }
 
   private tell(tx: Tx, { userId, ...devices }: Audience, event: ServerEvent): void {
-    tx.afterCommit(() => {
-      this.platform.sockets.send([userId], event, devices);
-    });
+    this.platform.sockets.sendOnCommit(tx, [userId], event, devices);
   }
 
   private async route(tx: Tx, { id, callerId, calleeId }: Call): Promise<IceConfig> {

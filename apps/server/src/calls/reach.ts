@@ -1,8 +1,8 @@
-import { lockMembers } from '../blocks/lockMembers';
 import { blockedReach, closedToStranger } from '../blocks/rules';
 import type { Conversations } from '../conversations/conversations';
 import { requireSeat } from '../conversations/rows';
 import type { Tx } from '../db/database';
+import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 
 /** Refuses a call that may not be made. Otherwise locks both accounts and their chat. */

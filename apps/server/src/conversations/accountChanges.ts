@@ -6,7 +6,8 @@ import type { User } from '../people/entities';
 import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
-import { pulseGuise, type Membership } from './membership';
+import type { Membership } from './membership';
+import { pulseGuise } from './personas';
 import { lockConversations, newRosterStamp, saveConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation } from '@hereabouts/contracts';
-import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Platform } from '../platform/platform';
-import { found, Refusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
 import { Edits } from './edits';
-import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import type { ConversationRow } from './entities';
 import { ConversationHooks } from './hooks';
 import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
@@ -85,16 +84,4 @@ export class Conversations {
   post(tx: Tx, draft: Omit<Draft, 'clientId'> & { clientId?: string }): Promise<Sent> {
     return this.appender.appendOne(tx, { ...draft, clientId: draft.clientId ?? randomUUID() });
   }
-}
-
-/** A persona of a conversation that `viewerId` is, or was, in. */
-export async function knownPersona(
-  manager: EntityManager,
-  viewerId: string,
-  personaId: string
-): Promise<Persona> {
-  const persona = found(await manager.findOneBy(Persona, { id: personaId }));
-  const { conversationId } = persona;
-  found(await manager.findOneBy(ParticipantRow, { conversationId, userId: viewerId }));
-  return persona;
 }

@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { closedToStranger } from '../blocks/rules';
 import type { Tx } from '../db/database';
-import { lockMembers } from '../blocks/lockMembers';
+import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import { ParticipantRow } from './entities';
 import type { Membership } from './membership';

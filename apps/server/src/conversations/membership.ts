@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { closedFrom, limits, usesPersonas, type Conversation } from '@hereabouts/contracts';
 import { In } from 'typeorm';
-import { BY_NAME, type Guise } from '../blocks/guise';
+import type { Guise } from '../blocks/guise';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { announce } from './announce';
-import { ConversationRow, ParticipantRow, Persona } from './entities';
+import { ConversationRow, ParticipantRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { isOpen, lifeOf } from './life';
+import { personaFor, pulseGuise } from './personas';
 import { newRosterStamp, saveConversations } from './rows';
 
 interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
@@ -27,10 +28,6 @@ interface Entrant {
   guise?: Guise;
   /** False keeps the conversation off their list until it has a message. */
   listed?: boolean;
-}
-
-export function pulseGuise(user: User): Guise {
-  return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
 }
 
 /** Who is in which conversation. The caller holds the conversation's lock. */
@@ -161,17 +158,4 @@ export class Membership {
       sockets.sendOnCommit(tx, newcomers, event);
     }
   }
-}
-
-/** Someone who returns looking the same is the same persona. */
-async function personaFor(
-  tx: Tx,
-  wanted: Omit<Persona, 'id'>,
-  former: ParticipantRow | undefined
-): Promise<string> {
-  const last = former && (await tx.manager.findOneBy(Persona, { id: former.personId }));
-  if (last?.kind === wanted.kind && last.alias === wanted.alias) return last.id;
-  const id = randomUUID();
-  await tx.manager.insert(Persona, { ...wanted, id });
-  return id;
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { IsNull } from 'typeorm';
 import { v5 as uuidV5 } from 'uuid';
-import { lockMembers } from '../blocks/lockMembers';
 import { blockedReach, blocksAround, closedToStranger } from '../blocks/rules';
 import { announce } from '../conversations/announce';
 import type { Conversations } from '../conversations/conversations';
@@ -10,6 +9,7 @@ import { ConversationRow, ParticipantRow } from '../conversations/entities';
 import type { Seat } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
+import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import type { Sockets } from '../realtime/sockets';
 

@@ -1,12 +1,12 @@
 import { In, IsNull, type FindOptionsWhere } from 'typeorm';
 import { Suspension } from '../auth/entities';
 import type { BlockRow } from '../blocks/entities';
-import { lockMembers } from '../blocks/lockMembers';
 import type { Conversations } from '../conversations/conversations';
 import { isOpen } from '../conversations/life';
 import { lockConversations } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import { Contact, type User } from '../people/entities';
+import { lockMembers } from '../people/locks';
 import type { Platform } from '../platform/platform';
 import type { Cards } from './cards/cards';
 import { MeetMember, Pass, Side, Veil, WaveRow } from './entities';

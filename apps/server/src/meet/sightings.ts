@@ -1,7 +1,7 @@
 import { waveOpeners } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { BlockSubject } from '../blocks/blocks';
-import { knownPersona } from '../conversations/conversations';
+import { knownPersona } from '../conversations/personas';
 import { listedCard } from './cards/people';
 import { WaveRow } from './entities';
 import { cardGuise } from './face';

@@ -9,7 +9,5 @@ export function tell(
   userIds: string[],
   event: ServerEvent = { type: 'meet.changed' }
 ): void {
-  tx.afterCommit(() => {
-    sockets.send([...new Set(userIds)], event);
-  });
+  sockets.sendOnCommit(tx, [...new Set(userIds)], event);
 }

@@ -1,9 +1,9 @@
 import type { Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { knownPersona } from '../conversations/conversations';
 import { directChatOf } from '../conversations/direct';
 import { ConversationRow, MessageRow } from '../conversations/entities';
 import { isGone } from '../conversations/life';
+import { knownPersona } from '../conversations/personas';
 import { NOBODY } from '../conversations/roster';
 import { findSeat, requireSeat, type Seat } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';

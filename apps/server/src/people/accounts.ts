@@ -5,6 +5,7 @@ import type { Platform } from '../platform/platform';
 import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';
 import { User } from './entities';
+import { lockAccount } from './locks';
 import { avatarUrl } from './person';
 
 type Edit = (before: User, tx: Tx) => Promise<Partial<User>> | Partial<User>;
@@ -12,11 +13,6 @@ type Edit = (before: User, tx: Tx) => Promise<Partial<User>> | Partial<User>;
 function toMe(user: User): Me {
   const createdAt = user.createdAt.toISOString();
   return meSchema.parse({ ...user, avatarUrl: avatarUrl(user.avatarId), createdAt });
-}
-
-export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
-  const where = { id, deletedAt: IsNull() };
-  return found(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
 }
 
 /** The one way in which an account changes, so that its hooks and devices always hear of it. */

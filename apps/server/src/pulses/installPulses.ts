@@ -1,9 +1,9 @@
 import { pulseEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
 import type { AccountHooks } from '../people/accountHooks';
+import { requireLocationSharingOf } from '../people/locationSharing';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
-import { requireLocationSharingOf } from './locationSharing';
 import { NearbyPulses } from './nearby/nearbyPulses';
 import { patchOf, presentPulse } from './pulseFacts';
 import { Pulses } from './pulses';

@@ -5,11 +5,11 @@ import {
   type MyCard,
   type Position,
 } from '@hereabouts/contracts';
-import { lockMembers } from '../../blocks/lockMembers';
 import type { Tx } from '../../db/database';
+import { requireLocationSharing } from '../../people/locationSharing';
+import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../platform/platform';
 import type { Quota } from '../../platform/quotas';
-import { requireLocationSharing } from '../../pulses/locationSharing';
 import { CardRow } from '../entities';
 import { introduce } from '../intro';
 import { tell } from '../tell';

@@ -1,8 +1,8 @@
 import { limits, type CardDetails, type MeetCard } from '@hereabouts/contracts';
 import { MoreThan, type EntityManager } from 'typeorm';
 import type { User } from '../../people/entities';
+import { requireLocationSharingOf } from '../../people/locationSharing';
 import { Refusal } from '../../platform/refusal';
-import { requireLocationSharingOf } from '../../pulses/locationSharing';
 import { CardRow } from '../entities';
 import { cardView, SHUFFLE_BITS } from './cardRow';
 import { cellsAround } from './grid';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type MeetChat, type Proposal } from '@hereabouts/contracts';
-import { lockMembers } from '../../blocks/lockMembers';
 import type { Conversations } from '../../conversations/conversations';
 import { openDirect } from '../../conversations/direct';
 import { isOpen } from '../../conversations/life';
 import type { Seat } from '../../conversations/rows';
 import type { Tx } from '../../db/database';
+import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../platform/platform';
 import { Refusal } from '../../platform/refusal';
 import { Side } from '../entities';

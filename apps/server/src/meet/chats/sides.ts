@@ -5,7 +5,7 @@ import { namedPerson } from '../../people/person';
 import { found } from '../../platform/refusal';
 import { Side } from '../entities';
 
-export interface Sides {
+interface Sides {
   mine: Side;
   /** Gone with a deleted account. */
   theirs: Side | undefined;

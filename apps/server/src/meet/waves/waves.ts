@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, limits, type Wave, type WaveOpener, type WaveTarget } from '@hereabouts/contracts';
 import { MoreThan } from 'typeorm';
-import { lockMembers } from '../../blocks/lockMembers';
 import type { Conversations } from '../../conversations/conversations';
 import type { Tx } from '../../db/database';
 import type { User } from '../../people/entities';
+import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../platform/platform';
 import type { Quota } from '../../platform/quotas';
 import { Refusal } from '../../platform/refusal';

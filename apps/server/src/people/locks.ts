@@ -1,12 +1,17 @@
-import { In } from 'typeorm';
+import { In, IsNull } from 'typeorm';
 import type { Tx } from '../db/database';
-import { User } from '../people/entities';
 import { found } from '../platform/refusal';
+import { User } from './entities';
 
-/**
- * Locks the accounts of signed-up members and returns them in the order asked for. Accounts are
- * locked before conversations.
- */
+// Accounts are locked before conversations, and those before a feature's own rows.
+
+/** Whether or not its sign-up is finished. */
+export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
+  const where = { id, deletedAt: IsNull() };
+  return found(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
+}
+
+/** Locks the accounts of signed-up members and returns them in the order asked for. */
 export async function lockMembers<const Ids extends readonly string[]>(
   tx: Tx,
   ids: Ids

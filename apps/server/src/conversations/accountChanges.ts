@@ -6,8 +6,7 @@ import type { User } from '../people/entities';
 import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
-import type { Membership } from './membership';
-import { pulseGuise } from './personas';
+import { pulseGuise, type Membership } from './membership';
 import { lockConversations, newRosterStamp, saveConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { closedFrom, limits, usesPersonas, type Conversation } from '@hereabouts/contracts';
 import { In } from 'typeorm';
-import type { Guise } from '../blocks/guise';
+import { BY_NAME, type Guise } from '../blocks/guise';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
@@ -10,7 +10,7 @@ import { announce } from './announce';
 import { ConversationRow, ParticipantRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { isOpen, lifeOf } from './life';
-import { personaFor, pulseGuise } from './personas';
+import { personaFor } from './personas';
 import { newRosterStamp, saveConversations } from './rows';
 
 interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
@@ -28,6 +28,10 @@ interface Entrant {
   guise?: Guise;
   /** False keeps the conversation off their list until it has a message. */
   listed?: boolean;
+}
+
+export function pulseGuise(user: User): Guise {
+  return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
 }
 
 /** Who is in which conversation. The caller holds the conversation's lock. */

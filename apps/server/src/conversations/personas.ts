@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
-import { BY_NAME, type Guise } from '../blocks/guise';
 import type { Tx } from '../db/database';
-import type { User } from '../people/entities';
 import { found } from '../platform/refusal';
 import { ParticipantRow, Persona } from './entities';
-
-export function pulseGuise(user: User): Guise {
-  return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
-}
 
 /** Someone who returns looking the same is the same persona. */
 export async function personaFor(

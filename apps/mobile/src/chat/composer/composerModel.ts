@@ -6,7 +6,7 @@ import type { Draft } from '../engine/state';
 import type { ComposerHandle, ConversationProps } from '../extension';
 
 /** What is being written. It lives outside React, so that a keystroke redraws only the field. */
-export interface ComposerModel extends ComposerHandle {
+interface ComposerModel extends ComposerHandle {
   draft: StoreApi<Draft>;
   focusWanted: Signal;
   sent: Signal;

@@ -22,7 +22,7 @@ const STORED_CONVERSATIONS = 500;
 const STORED_HISTORIES = 30;
 const WRITE_EVERY_MS = SECOND_MS;
 
-export interface Cache {
+interface Cache {
   /** What an earlier run stored. Whatever cannot be read is left out. */
   read: () => Promise<Partial<ChatState>>;
   /** Makes storage follow the state, erasures included, until the result is called. */

@@ -15,7 +15,7 @@ import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createView } from './view';
 
-export interface ChatDependencies {
+interface ChatDependencies {
   api: Pick<Api, 'call'>;
   socket: Socket;
   clock: Clock;

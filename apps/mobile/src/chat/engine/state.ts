@@ -41,7 +41,7 @@ export interface Typists {
 
 export type GoneReason = ServerEventOf<'conversation.gone'>['reason'] | 'missing';
 
-export type ByConversation<Value> = Readonly<Record<string, Value>>;
+type ByConversation<Value> = Readonly<Record<string, Value>>;
 
 export interface ChatState {
   /** Whether storage has been read. */

@@ -5,7 +5,7 @@ import { put, type ChatStore } from './state';
 
 const { typingEveryMs, typingShownMs } = limits.conversation;
 
-export interface Typing {
+interface Typing {
   /** Call it on every keystroke. */
   announce: (conversationId: string) => void;
   hear: (event: ServerEventOf<'typing'>) => void;

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface Span {
+interface Span {
   text: string;
   url?: string;
 }

@@ -175,6 +175,10 @@ test('text stays text, within its limit, and only web links open', async ({ worl
   await page.getByTestId('messages').getByRole('link').click();
   await ana.expectState('openedUrls').toEqual(['https://example.com/menu']);
 
+  // As little room as an open keyboard leaves.
+  await page.setViewportSize({ width: 320, height: 260 });
+  await expect(messageRow(page, markup)).toBeInViewport({ ratio: 0.9 });
+
   const fullLength = '🎉'.repeat(limits.message.length);
   await composer(page).fill(' \n ');
   await expect(sendButton(page)).toBeDisabled();

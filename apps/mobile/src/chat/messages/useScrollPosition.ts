@@ -49,6 +49,10 @@ export function useScrollPosition(
         // An animation falls behind a busy pulse, which would count as having scrolled away.
         animateAutoScrollToBottom: false,
       },
+      // The keyboard or a panel has taken some of the list's height.
+      onLayout() {
+        if (following) list.current?.scrollToEnd({ animated: false });
+      },
       onScroll: () => setFollowing(isNearEnd(list.current)),
       // The end can come into view without a scroll, when the list or its rows change size.
       onCommitLayoutEffect() {
@@ -59,7 +63,7 @@ export function useScrollPosition(
         setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
       },
     }),
-    [list]
+    [following, list]
   );
 
   return { atTop: topKey === rows[0]?.key, following, seenSeq, listProps };

@@ -1,6 +1,6 @@
-import { SERVER_TIME_HEADER, serviceEndpoints } from '@hereabouts/contracts';
+import { pulseEndpoints, SERVER_TIME_HEADER, serviceEndpoints } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { useServer } from '../../../../test/server/useServer';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
 const server = useServer();
 
@@ -14,6 +14,13 @@ test('an unknown path is refused in the usual shape', async () => {
   const response = await fetch(`${server.url}/nowhere`);
   expect(response.status).toBe(404);
   expect(await response.json()).toMatchObject({ error: { code: 'not_found' } });
+});
+
+test('a blank query value counts as left out', async () => {
+  const member = await server.member();
+  const nearby = query => member.call(pulseEndpoints.nearby, { query });
+  expect(await nearby({ lat: 0, lng: 0, cursor: '' })).toEqual({ items: [], nextCursor: null });
+  await expectRefusal(nearby({ lat: '', lng: 0 }), 'invalid_request');
 });
 
 test('the OpenAPI document describes every route', async () => {

@@ -130,12 +130,17 @@ export class Router {
   }
 }
 
+/** So that `?cursor=` asks for the first page. */
+function withoutBlanks(query: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 async function readRequest(endpoint: Endpoint, context: Context<Env>): Promise<object> {
   const { params, query, body } = endpoint;
   return {
     ...context.get('caller'),
     params: params && parseInput(params, context.req.param()),
-    query: query && parseInput(query, context.req.query()),
+    query: query && parseInput(query, withoutBlanks(context.req.query())),
     body: body && parseInput(body, parseJson((await context.req.text()) || '{}')),
     // Made only when asked for: it costs more than most handlers do.
     get signal() {

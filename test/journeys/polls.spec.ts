@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, messageEndpoints } from '@hereabouts/contracts';
 import type { Locator, Page } from '@playwright/test';
 import { vote } from '../../dev/client/vote';
 import { groupChat } from '../server/conversations';
-import { pollOf, pollsIn, postPoll, QUESTION } from '../server/polls';
+import { closePoll, pollOf, pollsIn, postPoll, QUESTION } from '../server/polls';
 import { joinPulse } from '../server/pulses';
 import { chatRow, openChat } from './steps/chat';
 import { answer } from './steps/controls';
@@ -35,7 +35,7 @@ test('acceptance check 11: after a change of vote in a single-choice poll, only 
   await openChat(page, 'Friday dinner');
   const card = pollCard(page);
 
-  await option(card, 'Ramen').click();
+  await card.getByRole('radio', { name: 'Ramen' }).click();
   await noor.socket.next('poll.update', ({ counts }) => counts[2] === 1);
   await option(card, 'Thai').click();
   await expect(option(card, 'Thai, 1 vote')).toBeChecked();
@@ -73,12 +73,37 @@ test('a vote that cannot be sent is taken back, and missed votes arrive on recon
 
   await phone.goOffline();
   await option(card, 'New pizza place').click();
-  await expectText(phone, 'Couldn’t save your vote');
+  await expectText(phone, "Couldn't save your vote");
   await expect(option(card, 'New pizza place, 0 votes')).not.toBeChecked();
 
   await vote(noor, id, [0]);
   await phone.goOnline();
   await expect(option(card, 'Thai, 2 votes')).toBeChecked();
+});
+
+test('my vote shows before the server has it, and is taken back if it comes too late', async ({
+  world,
+}) => {
+  const { noor, group, phone } = await dinner(world);
+  const { id } = await postPoll(noor, group);
+  const delayed: (() => void)[] = [];
+  await phone.page.context().routeWebSocket(/\/ws$/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(frame =>
+      frame.includes('poll.vote') ? delayed.push(() => server.send(frame)) : server.send(frame)
+    );
+  });
+  await phone.openApp();
+  await openChat(phone.page, 'Friday dinner');
+  const card = pollCard(phone.page);
+  await card.getByRole('radio', { name: 'Thai' }).click();
+  await expect(option(card, 'Thai, 1 vote')).toBeChecked();
+
+  await closePoll(noor, id);
+  for (const deliver of delayed) deliver();
+  await expectText(phone, "Couldn't save your vote. This poll has closed.");
+  await expect(option(card, 'Thai, 0 votes')).toBeVisible();
+  await expect(card).toContainText('No votes, so no winner');
 });
 
 test('a poll with suggested options is closed in a tie, which a runoff settles', async ({

@@ -2,7 +2,7 @@ import type { PollStanding, PollTally, ServerEventOf } from '@hereabouts/contrac
 import type { Socket } from '../api/socket';
 import type { Unsubscribe } from '../native/device';
 
-export type PollNews = ServerEventOf<'poll.update' | 'poll.voted'>;
+type PollNews = ServerEventOf<'poll.update' | 'poll.voted'>;
 
 export function onPollNews(
   socket: Pick<Socket, 'on'>,

@@ -11,7 +11,7 @@ import { castVote } from './castVote';
 /** What a poll's message tells of it. */
 export type PollFace = PollRef & PollOutline & Pick<Poll, 'question'>;
 
-export interface Ballot {
+interface Ballot {
   poll: PollFace;
   /** With my vote, even while it is on its way. Undefined until it has been loaded. */
   standing: PollStanding | undefined;
@@ -34,10 +34,12 @@ export function useBallot(poll: PollFace, known: PollStanding | undefined, faded
     scope: { id: 'votes' },
     meta: { inlineError: true },
   });
-  const myVote = useMutationState({
+  const unconfirmed = useMutationState({
     filters: { mutationKey, status: 'pending' },
     select: mutation => mutation.state.variables as number[],
   }).at(-1);
+  // A final result is never shown with a vote that may not count.
+  const myVote = known?.state === 'open' ? unconfirmed : undefined;
   const isOverdue = useHasPassed(poll.closesAt ? Date.parse(poll.closesAt) : Infinity);
 
   return {

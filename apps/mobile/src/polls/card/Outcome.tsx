@@ -24,6 +24,7 @@ interface OutcomeProps {
 export function Outcome({ poll, leaders, hasRunoff, faded }: OutcomeProps): ReactElement {
   const { t } = useTranslation('polls');
   const navigation = useNavigation();
+  const isTie = leaders.length > 1;
 
   function startRunoff(): void {
     const { id, conversationId, anonymous } = poll;
@@ -39,10 +40,10 @@ export function Outcome({ poll, leaders, hasRunoff, faded }: OutcomeProps): Reac
     <View style={styles.outcome}>
       <Banner
         {...(LOOKS[leaders.length] ?? TIE_LOOK)}
-        title={describeResult(leaders)}
+        title={isTie ? t('result.tied') : describeResult(leaders)}
         subtitle={hasRunoff ? t('runoff.started') : undefined}
       />
-      {leaders.length > 1 && !hasRunoff && !faded && (
+      {isTie && !hasRunoff && !faded && (
         <Button variant="secondary" size="small" label={t('runoff.start')} onPress={startRunoff} />
       )}
     </View>

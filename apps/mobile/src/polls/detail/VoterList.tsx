@@ -13,6 +13,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePersonSheets } from '../../chat/PersonSheets';
+import { isolate } from '../../core/isolate';
 import { QueryState } from '../../core/QueryState';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
@@ -100,7 +101,7 @@ function VoterRow({
     <ListRow
       strong
       title={mine ? t('participant.me', { name }) : name}
-      subtitle={optionIndexes.map(index => options[index]).join(' · ')}
+      subtitle={optionIndexes.map(index => isolate(options[index] ?? '')).join(' · ')}
       leading={<PersonAvatar person={person} />}
       onPress={mine ? undefined : () => sheets.show(person)}
     />

@@ -1,4 +1,4 @@
-import type { Conversation, OpenPoll } from '@hereabouts/contracts';
+import type { ConversationOutline, OpenPoll } from '@hereabouts/contracts';
 import type { Platform } from '../platform/platform';
 import { isRunning, readPolls, type StoredPoll } from './storedPoll';
 
@@ -28,7 +28,7 @@ function noteOn(poll: StoredPoll, open: boolean): PollNote {
 export function pollContext({
   db,
   clock,
-}: Platform): (viewerId: string, conversations: Conversation[]) => Promise<PollNote[]> {
+}: Platform): (viewerId: string, conversations: ConversationOutline[]) => Promise<PollNote[]> {
   return async (viewerId, conversations) => {
     const polls = await readPolls(
       db.manager,

@@ -4,6 +4,7 @@ import type { Seat } from '../conversations/rows';
 import { viewerAt } from '../conversations/view/history';
 import { canSee, type Viewer } from '../conversations/view/messageView';
 import { loadPeople } from '../conversations/view/people';
+import { paged } from '../http/paged';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import { packChoice, unpackChoice, type VoteRow } from './entities';
@@ -33,7 +34,7 @@ export class PollReader {
       userId
     );
     const views = polls.map(poll => pollView(poll, seat, clock.now()));
-    return paged(views, poll => String(poll.seq));
+    return paged(views, limits.poll.page, poll => poll.seq);
   }
 
   /** In id order, which tells nothing of when anyone voted. */
@@ -55,7 +56,7 @@ export class PollReader {
       optionIndexes: unpackChoice(vote.choice),
       mine: vote.userId === userId,
     }));
-    return paged(voters, voter => voter.person.id);
+    return paged(voters, limits.poll.page, voter => voter.person.id);
   }
 
   private async reach(
@@ -69,10 +70,4 @@ export class PollReader {
     if (!canSee(viewer, poll)) throw new Refusal('not_found');
     return { poll, seat, viewer };
   }
-}
-
-/** `read` holds one more than a page if there is another. */
-function paged<Item>(read: Item[], cursorOf: (item: Item) => string): Page<Item> {
-  const items = read.slice(0, limits.poll.page);
-  return { items, nextCursor: read.length > items.length ? cursorOf(found(items.at(-1))) : null };
 }

@@ -1,9 +1,17 @@
 import { once } from 'node:events';
 import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { vote } from '../../../../dev/client/vote';
 import { OFFER, ringingCall } from '../../../../test/server/calls';
-import { block, directChat, groupChat, liveTexts } from '../../../../test/server/conversations';
+import {
+  block,
+  directChat,
+  groupChat,
+  historyOf,
+  liveTexts,
+} from '../../../../test/server/conversations';
 import { acceptWave, cardIdsOf, openCard, pendingWave } from '../../../../test/server/meet';
+import { postPoll } from '../../../../test/server/polls';
 import {
   endPulse,
   lonelySpot,
@@ -114,6 +122,25 @@ test('cards and waves cross over', async () => {
   const { wave } = await ben.socket.next('wave.new');
   const conversationId = await acceptWave(ben, wave.id);
   expect(await ada.socket.next('wave.accepted')).toMatchObject({ conversationId });
+});
+
+test('votes made at both give one tally, and the deadline one result', async () => {
+  const pair = await oneAtEach();
+  const chat = await directChat(pair[0], pair[1]);
+  const closesAt = new Date(here.clock.now() + HOUR_MS).toISOString();
+  const { id } = await postPoll(pair[0], chat, { closesAt });
+  await Promise.all(
+    pair.map(async voter => {
+      for (const option of [0, 1, 0, 1, 2]) await vote(voter, id, [option]);
+    })
+  );
+  await Promise.all([here.advance(HOUR_MS), there.app.platform.deadlines.runDue()]);
+
+  for (const { socket } of pair) {
+    const last = await socket.next('poll.update', ({ state }) => state === 'closed');
+    expect(last).toMatchObject({ counts: [0, 0, 2], voterCount: 2 });
+  }
+  expect(await historyOf(pair[1], chat)).toMatchObject([{ type: 'poll' }, { type: 'system' }]);
 });
 
 test('a call rings, is signalled and ends across them', async () => {

@@ -75,9 +75,7 @@ export function isPollOpen(poll: PollRow, conversation: ConversationRow, now: nu
   return isRunning(poll, now) && isOpen(conversation, now);
 }
 
-export function tallyOf(poll: PollRow, conversation: ConversationRow, now: number): PollTally {
-  const { version, counts, voterCount, runoffId } = poll;
-  const state = isPollOpen(poll, conversation, now) ? 'open' : 'closed';
+export function tallyOf({ version, state, counts, voterCount, runoffId }: PollRow): PollTally {
   return { version, state, counts, voterCount, hasRunoff: runoffId !== null };
 }
 
@@ -92,6 +90,7 @@ export function pollView(poll: StoredPoll, seat: Seat, now: number): Poll {
     mine,
     myVote,
     ...outline,
-    ...tallyOf(poll, seat, now),
+    ...tallyOf(poll),
+    state: isPollOpen(poll, seat, now) ? 'open' : 'closed',
   };
 }

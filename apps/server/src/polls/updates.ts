@@ -40,9 +40,10 @@ export class PollUpdates {
   }
 
   private tell(poll: LockedPoll): void {
-    const { sockets, clock } = this.platform;
-    const { id: pollId, conversationId, conversation, roster } = poll;
-    const tally = tallyOf(poll, conversation, clock.now());
+    const { sockets } = this.platform;
+    const { id: pollId, conversationId, roster } = poll;
+    // The state as saved: another process may have counted on since, so these counts aren't final.
+    const tally = tallyOf(poll);
     sockets.send(
       roster.userIds.filter(userId => canSee(roster.viewer(userId), poll)),
       { type: 'poll.update', pollId, conversationId, ...tally }

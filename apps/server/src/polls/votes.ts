@@ -79,7 +79,7 @@ export class Votes {
     await replaceVotes(tx, accepted, now);
     // Before the update, or a phone would add its unconfirmed vote to counts that already hold it.
     tx.afterCommit(() => {
-      this.platform.sockets.deliver(accepted.map(vote => receipt(vote, now)));
+      this.platform.sockets.deliver(accepted.map(receipt));
     });
     await this.updates.save(tx, [...new Set(accepted.map(vote => vote.poll))]);
     return refusals;
@@ -124,13 +124,13 @@ async function replaceVotes(tx: Tx, votes: Accepted[], now: number): Promise<voi
   );
 }
 
-function receipt({ poll, userId, optionIndexes }: Accepted, now: number): Delivery {
+function receipt({ poll, userId, optionIndexes }: Accepted): Delivery {
   const event: ServerEventOf<'poll.voted'> = {
     type: 'poll.voted',
     pollId: poll.id,
     conversationId: poll.conversationId,
     myVote: optionIndexes,
-    ...tallyOf(poll, poll.conversation, now),
+    ...tallyOf(poll),
   };
   return { userIds: [userId], events: [JSON.stringify(event)] };
 }

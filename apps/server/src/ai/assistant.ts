@@ -10,6 +10,8 @@ import {
   type PollOptionsRequest,
 } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
+import { isOpen } from '../conversations/life';
+import { SELECT_SEATS, type Seat } from '../conversations/rows';
 import { listConversations } from '../conversations/view/summaries';
 import { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
@@ -33,6 +35,11 @@ interface Parts {
   provider: AiProvider;
 }
 
+interface Backlog {
+  conversation: Conversation;
+  scene: Scene;
+}
+
 /** The three AI actions. Each checks its switch, reads its scenes, and spends one request. */
 export class Assistant {
   constructor(
@@ -44,7 +51,7 @@ export class Assistant {
     const { allowance, provider } = this.parts;
     const { conversationId, targetSeq } = request;
     const to = targetSeq ? targetSeq + READ_PAST_TARGET : undefined;
-    const scene = await this.openScene(await this.asker(userId, 'draft'), conversationId, to);
+    const scene = await this.openScene(userId, 'draft', conversationId, to);
     return allowance.spend(userId, 'draft', signal, () =>
       suggestDrafts(provider, scene, request, signal)
     );
@@ -56,8 +63,7 @@ export class Assistant {
     signal: AbortSignal
   ): Promise<string[]> {
     const { allowance, provider } = this.parts;
-    const asker = await this.asker(userId, 'pollOptions');
-    const scene = await this.openScene(asker, request.conversationId);
+    const scene = await this.openScene(userId, 'pollOptions', request.conversationId);
     if (scene.messages.length === 0) return [];
     return allowance.spend(userId, 'pollOptions', signal, () =>
       suggestPollOptions(provider, scene, request, signal)
@@ -66,35 +72,43 @@ export class Assistant {
 
   async catchUp(userId: string, onlyId: string | undefined, signal: AbortSignal): Promise<CatchUp> {
     const { db, clock } = this.platform;
-    const { engine, scenes, allowance } = this.parts;
+    const { engine, allowance } = this.parts;
     const asker = await this.asker(userId, 'catchup');
     const mine = onlyId
       ? [await engine.describe(userId, onlyId)]
       : await listConversations(db.manager, userId, clock.now());
     const unread = mine.filter(conversation => conversation.unreadCount > 0);
-    const latest = await scenes.read(
-      asker,
-      unread.slice(0, limits.ai.catchUpConversations),
-      ({ lastReadSeq }) => ({ from: lastReadSeq + 1, limit: limits.ai.catchUpMessages })
-    );
-    const covered = latest.filter(({ scene }) => scene.messages.length > 0);
+    const covered = await this.backlogs(asker, unread.slice(0, limits.ai.catchUpConversations));
     const rest = { nextCursor: null, conversationsLeftOut: unread.length - covered.length };
     if (covered.length === 0) return { items: [], ...rest };
 
     return allowance.spend(userId, 'catchup', signal, async () => {
-      const items = await Promise.all(
-        covered.map(({ conversation, scene }) => this.card(conversation, scene, signal))
-      );
+      const items = await Promise.all(covered.map(backlog => this.card(backlog, signal)));
       if (items.every(card => card.summary === null)) throw new Error('Every summary failed');
       return { items, ...rest };
     });
   }
 
-  private async card(
-    { id, unreadCount, lastMessage, lastReadSeq }: Conversation,
-    scene: Scene,
-    signal: AbortSignal
-  ): Promise<CatchUpCard> {
+  /** Leaves out a conversation none of whose unread messages AI may read. */
+  private async backlogs(asker: User, conversations: Conversation[]): Promise<Backlog[]> {
+    const newest = new Map(conversations.map(({ id, lastMessage }) => [id, lastMessage?.seq]));
+    const seats = await this.platform.db.manager.query<Seat[]>(
+      `${SELECT_SEATS} AND p.conversationId IN (?)`,
+      [asker.id, ['', ...newest.keys()]]
+    );
+    const scenes = await this.parts.scenes.read(asker, seats, ({ id, lastReadSeq }) => ({
+      from: lastReadSeq + 1,
+      to: newest.get(id) ?? 0,
+      limit: limits.ai.catchUpMessages,
+    }));
+    return conversations.flatMap(conversation => {
+      const scene = scenes.get(conversation.id);
+      return scene?.messages.length ? { conversation, scene } : [];
+    });
+  }
+
+  private async card({ conversation, scene }: Backlog, signal: AbortSignal): Promise<CatchUpCard> {
+    const { id, unreadCount, lastMessage, lastReadSeq } = conversation;
     const questions = waitingQuestions(scene);
     const summary = await summarise(this.parts.provider, scene, questions, signal).catch(
       (error: unknown) => {
@@ -121,13 +135,19 @@ export class Assistant {
   }
 
   /** The latest messages, up to `to`, of a conversation that can still be written in. */
-  private async openScene(asker: User, conversationId: string, to?: number): Promise<Scene> {
+  private async openScene(
+    userId: string,
+    action: AiAction,
+    conversationId: string,
+    to?: number
+  ): Promise<Scene> {
     const { engine, scenes } = this.parts;
-    const conversation = await engine.describe(asker.id, conversationId);
-    if (conversation.lifetime && conversation.lifetime.state !== 'active') {
-      throw new Refusal('faded');
-    }
-    const [read] = await scenes.read(asker, [conversation], () => ({ to, limit: RECENT_MESSAGES }));
-    return found(read).scene;
+    const [asker, seat] = await Promise.all([
+      this.asker(userId, action),
+      engine.seat(userId, conversationId),
+    ]);
+    if (!isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
+    const stretch = { to: to ?? seat.lastSeq, limit: RECENT_MESSAGES };
+    return found((await scenes.read(asker, [seat], () => stretch)).get(seat.id));
   }
 }

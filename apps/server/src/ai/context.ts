@@ -1,4 +1,4 @@
-import type { Conversation, OpenPoll } from '@hereabouts/contracts';
+import type { ConversationOutline, OpenPoll } from '@hereabouts/contracts';
 
 /** Something that another feature knows about a conversation, and that the viewer may see. */
 export interface ContextNote {
@@ -12,5 +12,5 @@ export interface ContextNote {
 
 export type ContextSource = (
   viewerId: string,
-  conversations: Conversation[]
+  conversations: ConversationOutline[]
 ) => Promise<ContextNote[]>;

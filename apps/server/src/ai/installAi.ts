@@ -16,7 +16,7 @@ export function installAi(
   provider: AiProvider | undefined
 ): Pick<SceneReader, 'addContext'> {
   const { http, db } = platform;
-  const scenes = new SceneReader(platform, engine);
+  const scenes = new SceneReader(platform);
   const allowance = new Allowance(platform);
   const configured = provider && new Assistant(platform, { engine, scenes, allowance, provider });
 

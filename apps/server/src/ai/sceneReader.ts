@@ -1,7 +1,9 @@
-import { MINUTE_MS, type Conversation, type Message } from '@hereabouts/contracts';
+import { MINUTE_MS, type Message } from '@hereabouts/contracts';
 import { blocksAround, otherSide } from '../blocks/rules';
-import type { Conversations } from '../conversations/conversations';
+import { lifetimeOf } from '../conversations/life';
+import type { Seat } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';
+import { loadPeople } from '../conversations/view/people';
 import type { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
 import type { ContextSource } from './context';
@@ -9,7 +11,7 @@ import type { Said, Scene } from './scene';
 
 interface Stretch {
   from?: number;
-  to?: number;
+  to: number;
   limit: number;
 }
 
@@ -20,7 +22,7 @@ function describe({ text, poll, call, system }: Message): string {
   return `(${[system?.event.replace('.', ' '), ...(system?.values ?? [])].join(': ')})`;
 }
 
-function saidOf(message: Message, { me }: Conversation): Said {
+function saidOf(message: Message, { personId }: Seat): Said {
   const { seq, sender, mine, quote } = message;
   const written = message.type === 'text';
   return {
@@ -29,12 +31,13 @@ function saidOf(message: Message, { me }: Conversation): Said {
     mine,
     written,
     text: written ? (message.text ?? '') : describe(message),
-    repliesTo: quote && { seq: quote.seq, mine: quote.sender?.id === me.id },
+    repliesTo: quote && { seq: quote.seq, mine: quote.sender?.id === personId },
   };
 }
 
-function timeLeft({ kind, lifetime }: Conversation, now: number): string[] {
-  if (kind !== 'pulse' || lifetime?.state !== 'active') return [];
+function timeLeft(seat: Seat, now: number): string[] {
+  const lifetime = lifetimeOf(seat, now);
+  if (seat.kind !== 'pulse' || lifetime?.state !== 'active') return [];
   const minutes = Math.ceil((Date.parse(lifetime.fadesAt) - now) / MINUTE_MS);
   return [`This chat closes in ${minutes} minutes`];
 }
@@ -46,50 +49,51 @@ function timeLeft({ kind, lifetime }: Conversation, now: number): string[] {
 export class SceneReader {
   private readonly sources: ContextSource[] = [];
 
-  constructor(
-    private readonly platform: Platform,
-    private readonly engine: Conversations
-  ) {}
+  constructor(private readonly platform: Platform) {}
 
   addContext(source: ContextSource): void {
     this.sources.push(source);
   }
 
+  /** By conversation id. */
   async read(
     asker: User,
-    conversations: Conversation[],
-    stretchOf: (conversation: Conversation) => Stretch
-  ): Promise<{ conversation: Conversation; scene: Scene }[]> {
+    seats: Seat[],
+    stretchOf: (seat: Seat) => Stretch
+  ): Promise<Map<string, Scene>> {
     const { db, clock } = this.platform;
-    const [blocks, ...contexts] = await Promise.all([
+    const now = clock.now();
+    const outlines = seats.map(seat => ({
+      id: seat.id,
+      kind: seat.kind,
+      lifetime: lifetimeOf(seat, now),
+    }));
+    const [blocks, personOf, ...contexts] = await Promise.all([
       blocksAround(db.manager, asker.id),
-      ...this.sources.map(source => source(asker.id, conversations)),
+      loadPeople(db.manager, seats),
+      ...this.sources.map(source => source(asker.id, outlines)),
     ]);
     const hidden = new Set(blocks.map(block => otherSide(block, asker.id)));
     const allNotes = contexts.flat().filter(({ authorId }) => !authorId || !hidden.has(authorId));
 
-    return Promise.all(
-      conversations.map(async conversation => {
-        const { id, kind, title, me, lastMessage } = conversation;
-        const { afterSeq } = await this.engine.seat(asker.id, id);
-        const { from, to = lastMessage?.seq ?? 0, limit } = stretchOf(conversation);
-        const viewer = { userId: asker.id, afterSeq, hidden };
-        const messages = await readMessages(db.manager, id, viewer, { from, to, limit });
-        const notes = allNotes.filter(note => note.conversationId === id);
-        const scene: Scene = {
-          kind,
-          title,
-          myName: me.name,
-          accountName: asker.displayName ?? '',
-          facts: [...notes.map(note => note.fact), ...timeLeft(conversation, clock.now())],
-          openPolls: notes.flatMap(note => note.openPoll ?? []),
-          messages: messages
-            .filter(message => !message.deleted && !message.silent)
-            .map(message => saidOf(message, conversation))
-            .reverse(),
-        };
-        return { conversation, scene };
-      })
-    );
+    const scenes = seats.map(async (seat): Promise<[string, Scene]> => {
+      const viewer = { userId: asker.id, afterSeq: seat.afterSeq, hidden };
+      const messages = await readMessages(db.manager, seat.id, viewer, stretchOf(seat));
+      const notes = allNotes.filter(note => note.conversationId === seat.id);
+      const scene: Scene = {
+        kind: seat.kind,
+        title: seat.title,
+        myName: personOf(seat.personId).name,
+        accountName: asker.displayName ?? '',
+        facts: [...notes.map(note => note.fact), ...timeLeft(seat, now)],
+        openPolls: notes.flatMap(note => note.openPoll ?? []),
+        messages: messages
+          .filter(message => !message.deleted && !message.silent)
+          .map(message => saidOf(message, seat))
+          .reverse(),
+      };
+      return [seat.id, scene];
+    });
+    return new Map(await Promise.all(scenes));
   }
 }

@@ -12,6 +12,7 @@ import {
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isolate } from '../../core/isolate';
 import { t } from '../../i18n';
 import { personName } from '../../people/person';
 import { AiNotice } from '../AiNotice';
@@ -22,11 +23,6 @@ import { useDraftsControls } from './DraftsProvider';
 interface DraftsPanelProps {
   conversation: Conversation;
   asked: DraftsAsked;
-}
-
-/** Keeps right-to-left words from reordering the sentence around them. */
-function isolate(text: string): string {
-  return `\u2068${text}\u2069`;
 }
 
 function shortName(person: Person): string {

@@ -51,6 +51,7 @@ describe('a message', () => {
 
   it.each([
     ['invitation', 'Want to grab some food?'],
+    ['invitation', 'Who’s up for a swim?'],
     ['invitation', 'How about a walk?'],
     ['invitation', 'Let’s go dancing'],
     ['preference', 'Where do you want to eat?'],

@@ -20,7 +20,9 @@ function routeAction(endpoint: Endpoint): Action {
     name: `${method} ${path}`,
     schema: z.object(Object.fromEntries(parts)),
     async attempt(member, input) {
-      const response = await member.request(endpoint, input as object);
+      // Whatever stands in for the query, a URL can carry only its fields.
+      const request = input as { query?: object };
+      const response = await member.request(endpoint, { ...request, query: { ...request.query } });
       const text = await response.text();
       return response.ok ? 'ok' : JSON.parse(text).error.code;
     },

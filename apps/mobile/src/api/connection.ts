@@ -63,7 +63,9 @@ export function watchConnection(
 
   function close(): void {
     cancelTimer();
-    webSocket.onopen = webSocket.onmessage = webSocket.onclose = null;
+    webSocket.onmessage = webSocket.onclose = null;
+    // Android ignores a close while it is still connecting, and would leave the socket open for good.
+    webSocket.onopen = () => webSocket.close();
     webSocket.close();
   }
 

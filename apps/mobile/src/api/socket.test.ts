@@ -102,6 +102,17 @@ test('gives up on a connection that never opens', () => {
   expect(openWebSocket).toHaveBeenCalledTimes(2);
 });
 
+test('closes a connection that opens after it was given up', () => {
+  const { socket, line } = started();
+  socket.stop();
+  line().close.mockClear();
+
+  line().onopen?.();
+
+  expect(line().close).toHaveBeenCalledOnce();
+  expect(socket.status.getState()).toBe('stopped');
+});
+
 test('rests without a network, and tries at once when it or the app comes back', () => {
   const { socket, openWebSocket, line } = started();
   socket.setOnline(false);

@@ -17,6 +17,8 @@ function watchOnAndroid(onPress: OnPress): void {
       onPress({ ...dataOf(press.notification), action: press.pressAction.id });
   }
   AppState.addEventListener('focus', () => void collect());
+  // An open sheet or call screen is a window of its own, which takes the focus in the app's place.
+  AppState.addEventListener('change', state => state === 'active' && void collect());
   void collect();
 }
 

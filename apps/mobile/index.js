@@ -14,3 +14,5 @@ function Root() {
 }
 
 AppRegistry.registerComponent(name, () => Root);
+// Android starts and ends this: see BackgroundTimers.kt.
+AppRegistry.registerHeadlessTask('keepTimersRunning', () => () => new Promise(() => undefined));

@@ -47,13 +47,14 @@
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <!-- React Native's Gradle plugin allows cleartext traffic in debug builds only. -->
+    <!-- The app's own words are English, so it is not mirrored. Each message takes its own direction. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 

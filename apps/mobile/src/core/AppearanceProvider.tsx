@@ -1,6 +1,6 @@
 import { ThemeProvider, useTheme } from '@hereabouts/design';
-import type { ReactElement, ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, StatusBar } from 'react-native';
 import { usePreferences } from './hooks';
 
 interface AppearanceProviderProps {
@@ -12,8 +12,15 @@ function ThemedStatusBar(): ReactElement {
 }
 
 export function AppearanceProvider({ children }: AppearanceProviderProps): ReactElement {
+  const { appearance } = usePreferences();
+  // For what the system draws: navigation bar, scroll indicators, text menus and pickers.
+  useEffect(
+    () => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    [appearance]
+  );
+
   return (
-    <ThemeProvider scheme={usePreferences().appearance}>
+    <ThemeProvider scheme={appearance}>
       <ThemedStatusBar />
       {children}
     </ThemeProvider>

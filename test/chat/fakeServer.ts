@@ -82,7 +82,7 @@ export class FakeServer {
     };
     setTimeout(() => {
       if (!this.reachable) return socket.onclose?.({});
-      if (socket.onopen) this.sockets.add(socket);
+      this.sockets.add(socket);
       socket.onopen?.();
     }, LATENCY_MS);
     return socket;

@@ -19,7 +19,7 @@ export { Header } from './frames/Header';
 export { LargeHeader } from './frames/LargeHeader';
 export { Screen } from './frames/Screen';
 export { Dialog } from './overlays/Dialog';
-export { Overlay } from './overlays/Overlay';
+export { closeOverlays, Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { Toast } from './overlays/Toast';
 export { ProgressBar } from './progress/ProgressBar';

@@ -1,3 +1,4 @@
+import { closeOverlays } from '@hereabouts/design';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { z } from 'zod';
@@ -16,8 +17,8 @@ export function NotificationLinks(): null {
       device.notifications.onPress(data => {
         const link = parseJson(data.link ?? '', linkSchema);
         if (!link) return;
-        const pop = link.name === 'Tabs';
-        navigation.dispatch(CommonActions.navigate(link.name, link.params, { pop }));
+        closeOverlays();
+        navigation.dispatch(CommonActions.navigate(link.name, link.params));
       }),
     [device, navigation]
   );

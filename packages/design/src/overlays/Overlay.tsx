@@ -13,12 +13,18 @@ import {
 } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { labelledAs } from '../accessibility';
 import { useTheme } from '../theme/ThemeProvider';
 import { createStage } from './stage';
 
+/** Several times what a dismissal takes. */
+const DISMISSAL_TIMEOUT_MS = 1500;
+
+const rootStage = createStage();
+
 /** The stage that overlays at this depth share, and whether the overlay around them is showing. */
-const LayerContext = createContext({ stage: createStage(), showing: true });
+const LayerContext = createContext({ stage: rootStage, showing: true });
 
 interface OverlayProps {
   visible: boolean;
@@ -50,6 +56,8 @@ export function Overlay({
   // iOS strands a modal that is dismissed together with the one on top of it.
   const presented = showing || covered;
   const awaitsDismissal = useRef(false);
+  const [modalKey, setModalKey] = useState(0);
+  const askToClose = useEffectEvent(onClose);
 
   function finishLeaving(): void {
     awaitsDismissal.current = false;
@@ -60,7 +68,7 @@ export function Overlay({
 
   useEffect(() => {
     if (!visible || !parentShowing) return undefined;
-    stage.request(id);
+    stage.request(id, () => askToClose());
     return () => stage.withdraw(id);
   }, [stage, id, visible, parentShowing]);
 
@@ -72,8 +80,20 @@ export function Overlay({
     else if (turn === 'leaving' && !awaitsDismissal.current) finishLeavingNow();
   }, [presented, turn]);
 
+  // iOS reports no dismissal of a modal that it never presented, as on a covered screen. Waiting
+  // for one would hold up every later overlay, an incoming call included.
+  useEffect(() => {
+    if (presented || turn !== 'leaving') return undefined;
+    const timer = setTimeout(() => {
+      setModalKey(key => key + 1);
+      finishLeavingNow();
+    }, DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [presented, turn]);
+
   return (
     <Modal
+      key={modalKey}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -83,19 +103,27 @@ export function Overlay({
       onRequestClose={() => onClose()}
       onDismiss={finishLeaving}
     >
-      <View onAccessibilityEscape={onClose} style={[styles.layer, !showing && styles.inert]}>
-        <Pressable
-          {...labelledAs('button', scrimLabel)}
-          tabIndex={scrimLabel ? 0 : -1}
-          onPress={() => onClose()}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-        <LayerContext value={{ stage: innerStage, showing }}>
-          <LastContent frozen={!visible}>{children}</LastContent>
-        </LayerContext>
-      </View>
+      {/* A modal covers the whole window, whatever room the screen beneath it has been left. */}
+      <SafeAreaProvider>
+        <View onAccessibilityEscape={onClose} style={[styles.layer, !showing && styles.inert]}>
+          <Pressable
+            {...labelledAs('button', scrimLabel)}
+            tabIndex={scrimLabel ? 0 : -1}
+            onPress={() => onClose()}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+          <LayerContext value={{ stage: innerStage, showing }}>
+            <LastContent frozen={!visible}>{children}</LastContent>
+          </LayerContext>
+        </View>
+      </SafeAreaProvider>
     </Modal>
   );
+}
+
+/** Asks each open overlay to close, as the back button would, before something opens beneath it. */
+export function closeOverlays(): void {
+  rootStage.askAllToClose();
 }
 
 /** False from the moment the overlay around the caller begins to leave. */

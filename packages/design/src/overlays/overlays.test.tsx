@@ -1,7 +1,7 @@
 import { StrictMode, type ComponentProps } from 'react';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { page, userEvent } from 'vitest/browser';
-import { Dialog, Sheet, Text, TextField } from '..';
+import { closeOverlays, Dialog, Sheet, Text, TextField } from '..';
 import { renderThemed } from '../../../../test/components/renderThemed';
 
 const sheet = page.getByRole('dialog', { name: 'Plan' });
@@ -117,4 +117,35 @@ it('cannot be dismissed while its action runs', async () => {
   await userEvent.keyboard('{Escape}');
   await expect.element(dialog.getByRole('button', { name: 'Keep' })).toBeDisabled();
   expect(onCancel).not.toHaveBeenCalled();
+});
+
+it('goes on to the next overlay when a dismissal is never reported', async () => {
+  const screen = await renderThemed(siblings(true, false));
+  await expect.element(sheet).toBeVisible();
+  const swallow = (event: Event) => {
+    if ((event.target as Element).textContent.includes('Plan')) event.stopPropagation();
+  };
+  window.addEventListener('animationend', swallow, true);
+  onTestFinished(() => window.removeEventListener('animationend', swallow, true));
+
+  await screen.rerender(siblings(false, true));
+
+  await expect.element(dialog).toBeVisible();
+  await expect.element(page.getByText('Plan')).not.toBeInTheDocument();
+});
+
+it('asks open overlays to close, also one that has stepped aside', async () => {
+  const [onClose, onCancel, onClosedOne] = [vi.fn(), vi.fn(), vi.fn()];
+  await renderThemed(
+    <>
+      <Plan visible={false} onClose={onClosedOne} />
+      <Plan onClose={onClose} />
+      <Confirm onCancel={onCancel} />
+    </>
+  );
+  await expect.element(dialog).toBeVisible();
+
+  closeOverlays();
+
+  expect([onClose, onCancel, onClosedOne].map(({ mock }) => mock.calls.length)).toEqual([1, 1, 0]);
 });

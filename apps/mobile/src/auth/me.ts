@@ -33,7 +33,7 @@ export function useMeQuery(): UseQueryResult<Me> {
     queryKey: ME_KEY,
     queryFn: ({ signal }) => api.call(meEndpoints.get, {}, { signal }),
     gcTime: Infinity,
-    meta: { persist: true, live: true },
+    meta: { persist: 'me', live: true },
   });
 }
 

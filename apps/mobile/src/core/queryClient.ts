@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
+import type { storedQueries } from './storedQueries';
 import { showError } from './toast';
 
 const QUERY_RETRIES = 1;
@@ -9,7 +10,7 @@ declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
       /** Keep the answer on the phone, for the next start. Set `gcTime: Infinity` with it. */
-      persist?: boolean;
+      persist?: keyof typeof storedQueries;
       /** Socket events keep it fresh, so fetch it again whenever some may have been missed. */
       live?: boolean;
     };

@@ -6,25 +6,34 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 import type { Storage } from './storage';
+import { storedQueries } from './storedQueries';
 
 const KEY = 'queries';
 
-// A query saved in the middle of a refresh, or after a failed one, comes back as plain data.
-const storedQuerySchema = z
-  .looseObject({
-    queryKey: z.array(z.unknown()),
-    queryHash: z.string(),
-    state: z.looseObject({ data: z.unknown(), dataUpdatedAt: z.number() }),
-  })
-  .transform(query => {
-    const state = { ...query.state, status: 'success', error: null, isInvalidated: true };
-    return { ...query, state } as unknown as DehydratedState['queries'][number];
-  });
+const storedQuerySchema = z.looseObject({
+  queryKey: z.array(z.unknown()),
+  queryHash: z.string(),
+  meta: z.looseObject({ persist: z.object(storedQueries).keyof() }),
+  state: z.looseObject({ data: z.unknown(), dataUpdatedAt: z.number() }),
+});
+
+/** An answer that another version of the app stored in another shape is left to be fetched again. */
+function revive(stored: unknown): DehydratedState['queries'] {
+  const query = storedQuerySchema.safeParse(stored).data;
+  const data = query && storedQueries[query.meta.persist].safeParse(query.state.data).data;
+  if (!data) return [];
+  // A query saved in the middle of a refresh, or after a failed one, comes back as plain data.
+  const state = { ...query.state, data, status: 'success', error: null, isInvalidated: true };
+  return [{ ...query, state }] as unknown as DehydratedState['queries'];
+}
 
 const storedClientSchema = z.object({
   timestamp: z.number(),
   buster: z.string(),
-  clientState: z.object({ mutations: z.tuple([]), queries: z.array(storedQuerySchema) }),
+  clientState: z.object({
+    mutations: z.tuple([]),
+    queries: z.array(z.unknown()).transform(queries => queries.flatMap(revive)),
+  }),
 });
 
 /** Restores the queries marked `persist`, and saves them whenever one changes. */

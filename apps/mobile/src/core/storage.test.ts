@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { persistQueries } from './queryPersistence';
 import { createStorage } from './storage';
 
+const about = { aiAvailable: true, operatorContact: 'help@example.org' };
+
 function phone() {
   const disk = new Map<string, string>();
   const storage = createStorage({
@@ -45,16 +47,26 @@ test('nothing written after a wipe reaches the phone', async () => {
 
 test('only queries that ask for it outlive a restart, also after a failed refresh', async () => {
   const { startQueries } = phone();
-  const meta = { persist: true };
+  const meta = { persist: 'about' } as const;
   const first = await startQueries();
   await first.prefetchQuery({ queryKey: ['search'], queryFn: () => 'passing' });
-  await first.prefetchQuery({ queryKey: ['me'], queryFn: () => 'Sam', meta });
-  await first.prefetchQuery({ queryKey: ['me'], queryFn: () => Promise.reject(Error()), meta });
-  await first.prefetchQuery({ queryKey: ['nearby'], queryFn: () => 'pulses', meta });
+  await first.prefetchQuery({ queryKey: ['kept'], queryFn: () => about, meta });
+  await first.prefetchQuery({ queryKey: ['kept'], queryFn: () => Promise.reject(Error()), meta });
+  await first.prefetchQuery({ queryKey: ['removed'], queryFn: () => about, meta });
 
   const second = await startQueries();
-  expect(second.getQueryState(['me'])).toMatchObject({ data: 'Sam', status: 'success' });
-  second.removeQueries({ queryKey: ['nearby'] });
+  expect(second.getQueryState(['kept'])).toMatchObject({ data: about, status: 'success' });
+  second.removeQueries({ queryKey: ['removed'] });
 
-  expect((await startQueries()).getQueriesData({})).toEqual([[['me'], 'Sam']]);
+  expect((await startQueries()).getQueriesData({})).toEqual([[['kept'], about]]);
+});
+
+test('an answer stored in another shape is dropped, and takes no other with it', async () => {
+  const { startQueries } = phone();
+  const meta = { persist: 'about' } as const;
+  const earlier = await startQueries();
+  await earlier.prefetchQuery({ queryKey: ['changed'], queryFn: () => ({ ai: 'yes' }), meta });
+  await earlier.prefetchQuery({ queryKey: ['kept'], queryFn: () => about, meta });
+
+  expect((await startQueries()).getQueriesData({})).toEqual([[['kept'], about]]);
 });

@@ -10,6 +10,6 @@ export function useAbout(): UseQueryResult<EndpointResponse<typeof serviceEndpoi
     queryFn: () => api.call(serviceEndpoints.about),
     staleTime: HOUR_MS,
     gcTime: Infinity,
-    meta: { persist: true },
+    meta: { persist: 'about' },
   });
 }

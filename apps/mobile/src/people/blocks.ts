@@ -20,7 +20,7 @@ export function useBlocks(): UseQueryResult<Block[]> {
     queryKey: BLOCKS_KEY,
     queryFn: async () => (await api.call(blockEndpoints.list)).items,
     gcTime: Infinity,
-    meta: { persist: true, live: true },
+    meta: { persist: 'blocks', live: true },
   });
 }
 

@@ -17,7 +17,7 @@ export function useContacts(): UseQueryResult<Profile[]> {
     queryKey: [...PEOPLE_KEY, 'contacts'],
     queryFn: async () => (await api.call(contactEndpoints.list)).items,
     gcTime: Infinity,
-    meta: { persist: true },
+    meta: { persist: 'contacts' },
   });
 }
 

@@ -34,7 +34,7 @@ export function standingQuery(services: Services, poll: PollRef): UseQueryOption
     queryKey: [...pollKey(poll), 'standing'],
     queryFn: async () => pollStandingSchema.parse(await fetchPoll(services, poll.id)),
     gcTime: Infinity,
-    meta: { live: true, persist: true },
+    meta: { live: true, persist: 'pollStanding' },
   };
 }
 

@@ -16,7 +16,7 @@ export function useMeetChat(id: string): UseQueryResult<MeetChat> {
     queryKey: meetKeys.chat(id),
     queryFn: () => api.call(meetChatEndpoints.get, { params: { id } }),
     gcTime: Infinity,
-    meta: { persist: true, live: true },
+    meta: { persist: 'meetChat', live: true },
   });
 }
 

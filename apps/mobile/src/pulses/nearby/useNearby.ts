@@ -56,7 +56,7 @@ export function useNearby(position: Position | null, words: string): NearbyListQ
     staleTime: 0,
     refetchInterval: limits.pulse.refreshMs,
     gcTime: isWholeList ? Infinity : 0,
-    meta: { persist: isWholeList, live: true },
+    meta: { persist: isWholeList ? 'nearby' : undefined, live: true },
   });
 
   useEffect(() => {

@@ -147,6 +147,11 @@ test('every other location state says what to do next', async ({ world }) => {
   await ben.moveTo(walk({ eastM: 600 }));
   await press(ben, 'Join');
   await expectText(ben, "You're too far away to join this pulse.");
+
+  await press(ben, 'Report pulse');
+  await ben.page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await press(ben, 'Send report');
+  await expectText(ben, 'Report sent. Thank you.');
 });
 
 test('a crowd of pulses is paged and searched', async ({ world }) => {

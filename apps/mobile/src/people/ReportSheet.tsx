@@ -1,4 +1,5 @@
 import {
+  cleanText,
   limits,
   reportEndpoints,
   reportReasons,
@@ -36,7 +37,8 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
   const subject = JSON.stringify(target);
   const draft = saved?.subject === subject ? saved : { subject, note: '' };
   const { reason, note } = draft;
-  const counter = { count: textLength(note), max: limits.report.noteLength };
+  const counter = { count: textLength(cleanText(note)), max: limits.report.noteLength };
+  const tooLong = counter.count > counter.max;
 
   const report = useMutation({
     mutationFn: (choice: { target: ReportTarget; reason: ReportReason }) =>
@@ -63,7 +65,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
           <ErrorBanner error={report.error} />
           <Button
             label={t('report.send')}
-            disabled={!reason || counter.count > counter.max}
+            disabled={!reason || tooLong}
             loading={report.isPending}
             onPress={() => target && reason && report.mutate({ target, reason })}
           />
@@ -85,6 +87,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
         label={t('report.noteLabel')}
         hint={t('report.evidence')}
         counter={counter}
+        error={tooLong ? t('common:tooLong', { max: counter.max }) : undefined}
         value={note}
         onChangeText={text => setDraft({ ...draft, note: text })}
       />

@@ -1,12 +1,13 @@
-import { pulseEndpoints, type NearbyPulse } from '@hereabouts/contracts';
-import { Button, Sheet, spacing, Text } from '@hereabouts/design';
+import { pulseEndpoints, type NearbyPulse, type ReportTarget } from '@hereabouts/contracts';
+import { Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
 import { useMe } from '../../auth/me';
 import { LocationErrorBanner } from '../../location/LocationBanners';
+import { ReportSheet } from '../../people/ReportSheet';
 import { Appearance } from '../Appearance';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { describeLife } from '../life/lifeWords';
@@ -24,6 +25,7 @@ export function PreviewSheet({ pulse, onClose }: PreviewSheetProps): ReactElemen
   const { t } = useTranslation(['pulses', 'common']);
   const navigation = useNavigation();
   const { pulseVisibility } = useMe();
+  const [reporting, setReporting] = useState<ReportTarget | null>(null);
   const join = useEnterPulse((api, body, id: string) =>
     api.call(pulseEndpoints.join, { params: { id }, body })
   );
@@ -34,27 +36,41 @@ export function PreviewSheet({ pulse, onClose }: PreviewSheetProps): ReactElemen
   }
 
   return (
-    <Sheet
-      visible={pulse !== null}
-      title={pulse?.title ?? ''}
-      closeLabel={t('common:close')}
-      onClose={onClose}
-      onClosed={join.reset}
-      footer={
-        <>
-          <LocationErrorBanner error={join.error} />
-          <Button
-            label={t('preview.join')}
-            loading={join.isPending}
-            disabled={hasErrorCode(join.error, 'removed', 'faded', 'not_found')}
-            onPress={() => pulse && join.mutate(pulse.id, { onSuccess: enter })}
-          />
-        </>
-      }
-    >
-      {pulse && <Outline pulse={pulse} />}
-      <Appearance note={t(`preview.${pulseVisibility}`)} />
-    </Sheet>
+    <>
+      <Sheet
+        visible={pulse !== null}
+        title={pulse?.title ?? ''}
+        closeLabel={t('common:close')}
+        onClose={onClose}
+        onClosed={join.reset}
+        actions={
+          pulse && (
+            <IconButton
+              icon="flag-outline"
+              size="small"
+              tone="muted"
+              label={t('info.report')}
+              onPress={() => setReporting({ kind: 'pulse', pulseId: pulse.id })}
+            />
+          )
+        }
+        footer={
+          <>
+            <LocationErrorBanner error={join.error} />
+            <Button
+              label={t('preview.join')}
+              loading={join.isPending}
+              disabled={hasErrorCode(join.error, 'removed', 'faded', 'not_found')}
+              onPress={() => pulse && join.mutate(pulse.id, { onSuccess: enter })}
+            />
+          </>
+        }
+      >
+        {pulse && <Outline pulse={pulse} />}
+        <Appearance note={t(`preview.${pulseVisibility}`)} />
+      </Sheet>
+      <ReportSheet target={reporting} onClose={() => setReporting(null)} onReported={onClose} />
+    </>
   );
 }
 

@@ -23,6 +23,7 @@ export function useLeave(id: string): Leave {
       navigation.dispatch(StackActions.popToTop());
       chat.erase(id, 'left');
     },
+    meta: { inlineError: true },
   });
   return { leave: () => mutate(), leaving: isPending, error: error ? errorText(error) : undefined };
 }

@@ -7,6 +7,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../api/client';
 import { useChat } from '../chat/ChatContext';
+import { participantsKey } from '../chat/useParticipants';
 import { useServices } from '../core/services';
 
 type Request<Input> = UseMutationResult<Conversation, Error, Input>;
@@ -16,11 +17,14 @@ type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'
 function useConversationRequest<Input>(
   request: (api: Api, input: Input) => Promise<Conversation>
 ): Request<Input> {
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const chat = useChat();
   return useMutation({
     mutationFn: (input: Input) => request(api, input),
-    onSuccess: conversation => chat.adopt(conversation),
+    onSuccess(conversation) {
+      chat.adopt(conversation);
+      void queryClient.invalidateQueries({ queryKey: participantsKey(conversation.id) });
+    },
     meta: { inlineError: true },
   });
 }

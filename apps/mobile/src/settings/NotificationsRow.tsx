@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../core/ErrorBanner';
 import { usePreferences } from '../core/hooks';
 import { useServices } from '../core/services';
 import { SheetRow } from './SheetRow';
@@ -29,6 +30,7 @@ export function NotificationsRow(): ReactElement {
       if (!notifications) return device.notifications.cancelAll();
       queryClient.setQueryData(PERMISSION_KEY, await device.notifications.requestPermission());
     },
+    meta: { inlineError: true },
   });
 
   return (
@@ -46,6 +48,7 @@ export function NotificationsRow(): ReactElement {
           onValueChange={next => toggle.mutate(next)}
         />
       </Section>
+      <ErrorBanner error={toggle.error} />
       {permission === 'denied' && (
         <>
           <Banner

@@ -1,5 +1,5 @@
 import { limits, meEndpoints, MINUTE_MS } from '@hereabouts/contracts';
-import { Button, spacing, Text } from '@hereabouts/design';
+import { Button, spacing, Text, useAnnouncement } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +24,7 @@ export function PhotoPicker({ name }: PhotoPickerProps): ReactElement {
   const { device } = useServices();
   const me = useMe();
   const [problem, setProblem] = useState<string>();
+  useAnnouncement(problem);
   const remove = useMeChange(api => api.call(meEndpoints.removeAvatar));
   const upload = useMeChange(
     (api, base64: string) =>

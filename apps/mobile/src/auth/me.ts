@@ -7,10 +7,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useMemo } from 'react';
 import type { Api } from '../api/client';
 import { useServerEvent } from '../core/hooks';
 import { useServices } from '../core/services';
+import { useProvided } from '../core/useProvided';
 
 const ME_KEY = ['me'];
 const UPDATE_KEY = ['me', 'update'];
@@ -21,9 +22,7 @@ export const MeContext = createContext<Me | null>(null);
 
 /** My account, including changes that are still being saved. */
 export function useMe(): Me {
-  const me = useContext(MeContext);
-  if (!me) throw new Error('useMe needs a signed-in member');
-  return me;
+  return useProvided(MeContext);
 }
 
 export function useMeQuery(): UseQueryResult<Me> {

@@ -1,11 +1,6 @@
-import { createContext, useContext, type Context } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../core/useProvided';
 import type { Chat } from './engine/chat';
-
-export function useProvided<Value>(context: Context<Value | null>): Value {
-  const value = useContext(context);
-  if (!value) throw new Error('This part of a conversation was rendered outside its provider');
-  return value;
-}
 
 export const ChatContext = createContext<Chat | null>(null);
 

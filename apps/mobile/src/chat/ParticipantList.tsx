@@ -1,11 +1,12 @@
 import type { Participant } from '@hereabouts/contracts';
-import { Button, ListRow, spacing, Tag } from '@hereabouts/design';
+import { ListRow, spacing, Tag } from '@hereabouts/design';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerEvent } from '../core/hooks';
 import { QueryState } from '../core/QueryState';
+import { loadMoreOf, ShowMore } from '../core/ShowMore';
 import { personName } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
 import type { ConversationProps } from './extension';
@@ -24,7 +25,6 @@ export function ParticipantList({
 }: ParticipantListProps): ReactElement {
   const { t } = useTranslation('chat');
   const query = useParticipants(conversation.id);
-  const showMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
 
   useServerEvent('conversation.changed', ({ conversationId }) => {
     if (conversationId === conversation.id) void query.refetch();
@@ -36,7 +36,7 @@ export function ParticipantList({
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <Row participant={item} isMe={item.id === conversation.me.id} />}
-        onEndReached={query.hasNextPage && !query.isError ? showMore : undefined}
+        onEndReached={loadMoreOf(query)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -44,16 +44,7 @@ export function ParticipantList({
         ListFooterComponent={
           <>
             <QueryState compact query={query}>
-              {() =>
-                query.hasNextPage && (
-                  <Button
-                    variant="ghost"
-                    label={t('participant.more')}
-                    loading={query.isFetchingNextPage}
-                    onPress={showMore}
-                  />
-                )
-              }
+              {() => <ShowMore query={query} label={t('participant.more')} />}
             </QueryState>
             {footer}
           </>

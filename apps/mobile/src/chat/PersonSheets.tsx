@@ -1,9 +1,10 @@
 import { usesPersonas, type Person, type ReportTarget } from '@hereabouts/contracts';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useProvided } from '../core/useProvided';
 import { BlockDialog } from '../people/BlockDialog';
 import { personName } from '../people/person';
 import { ReportSheet } from '../people/ReportSheet';
-import { useChat, useProvided } from './ChatContext';
+import { useChat } from './ChatContext';
 import type { ConversationProps } from './extension';
 import { MenuSheet } from './MenuItem';
 import { ParticipantMenu } from './ParticipantMenu';

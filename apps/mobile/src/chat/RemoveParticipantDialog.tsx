@@ -1,11 +1,11 @@
 import { conversationEndpoints, type Person } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmRequest } from '../core/ConfirmRequest';
 import { useServices } from '../core/services';
 import { showToast } from '../core/toast';
 import { personName } from '../people/person';
 import { useChat } from './ChatContext';
-import { ConfirmRequest } from './ConfirmRequest';
 import type { ConversationProps } from './extension';
 import { participantsKey } from './useParticipants';
 

@@ -1,4 +1,10 @@
-import type { ServerEvent, ServerEventOf } from '@hereabouts/contracts';
+import {
+  limits,
+  MINUTE_MS,
+  SECOND_MS,
+  type ServerEvent,
+  type ServerEventOf,
+} from '@hereabouts/contracts';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -37,11 +43,30 @@ export function usePreferences(): Preferences {
   return useStore(useServices().preferences);
 }
 
+/** Follows the shared ticker, but renders only when what `read` makes of the time changes. */
+function useTicking<Value>(read: (now: number) => Value): Value {
+  const { clock, ticker } = useServices();
+  return useSyncExternalStore(ticker.subscribe, () => read(clock.now()));
+}
+
+export function useHasPassed(time: number): boolean {
+  return useTicking(now => now >= time);
+}
+
+/** In whole minutes, and in whole seconds near the end. */
+export function useTimeLeft(deadline: number): number {
+  return useTicking(now => {
+    const left = Math.max(deadline - now, 0);
+    return left < limits.fading.lastMinutesMs
+      ? Math.ceil(left / SECOND_MS) * SECOND_MS
+      : Math.round(left / MINUTE_MS) * MINUTE_MS;
+  });
+}
+
 /** The server's time. It renders again whenever that enters a new step of `granularityMs`. */
 export function useNow(granularityMs: number): number {
-  const { clock, ticker } = useServices();
-  useSyncExternalStore(ticker.subscribe, () => Math.floor(clock.now() / granularityMs));
-  return clock.now();
+  useTicking(now => Math.floor(now / granularityMs));
+  return useServices().clock.now();
 }
 
 /** `value`, once it has stayed the same for `delayMs`. */

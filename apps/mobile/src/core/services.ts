@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { StoreApi } from 'zustand';
 import type { Api } from '../api/client';
 import type { Clock } from '../api/clock';
@@ -8,6 +8,7 @@ import type { Device } from '../native/device';
 import type { Preferences } from './preferences';
 import type { Storage } from './storage';
 import type { Ticker } from './ticker';
+import { useProvided } from './useProvided';
 
 export interface Session {
   token: StoreApi<string | null>;
@@ -33,7 +34,5 @@ export interface Services {
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesContext above it');
-  return services;
+  return useProvided(ServicesContext);
 }

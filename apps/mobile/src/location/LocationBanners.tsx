@@ -2,21 +2,20 @@ import { Banner, Button } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../core/ErrorBanner';
-import { useServices } from '../core/services';
-import { showError } from '../core/toast';
+import { useOpenSettings } from '../core/useOpenSettings';
 import { LocationError } from './freshPosition';
 import type { LocationState } from './useLocation';
 
 function SettingsButton(): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
-  const { device } = useServices();
+  const openSettings = useOpenSettings();
   return (
     <Button
       size="small"
       variant="secondary"
       label={t('location.settings')}
       aria-label={t('common:openSettings')}
-      onPress={() => void device.openSettings().catch(showError)}
+      onPress={openSettings}
     />
   );
 }

@@ -3,8 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateMe } from '../auth/me';
-import { useServices } from '../core/services';
-import { showError } from '../core/toast';
+import { useOpenSettings } from '../core/useOpenSettings';
 import type { LocationFix } from '../native/device';
 import type { Location } from './useLocation';
 
@@ -21,7 +20,7 @@ export function LocationGate({
   children,
 }: LocationGateProps): ReactNode {
   const { t } = useTranslation(['pulses', 'common']);
-  const { device } = useServices();
+  const openSettings = { label: t('common:openSettings'), onPress: useOpenSettings() };
   const updateMe = useUpdateMe();
 
   if (state.kind === 'fix') return children(state);
@@ -32,10 +31,6 @@ export function LocationGate({
   }
 
   const tryAgain = { label: t('common:tryAgain'), onPress: retry };
-  const openSettings = {
-    label: t('common:openSettings'),
-    onPress: () => void device.openSettings().catch(showError),
-  };
   const share = {
     label: t('location.sharingOff.action'),
     onPress: () => updateMe.mutate({ locationSharing: true }),

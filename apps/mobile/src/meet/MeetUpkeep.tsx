@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useChatEvent } from '../chat/hooks';
-import { useServerEvent } from '../core/hooks';
+import { useHasPassed, useServerEvent } from '../core/hooks';
 import { useServices } from '../core/services';
-import { useHasPassed } from '../pulses/life/useLife';
 import { meetKeys, useMeetStatus, usePatchStatus } from './queries';
 import { useMeetNotifications } from './useMeetNotifications';
 

@@ -2,13 +2,13 @@ import { Banner, Button, ProgressBar, spacing } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../core/services';
+import { useOpenSettings } from '../core/useOpenSettings';
 import { ActionRow } from './ActionRow';
 import { useContactMatching } from './useContactMatching';
 
 export function MatchContacts(): ReactElement {
   const { t } = useTranslation(['people', 'common']);
-  const { device } = useServices();
+  const openSettings = useOpenSettings();
   const { matching, progress } = useContactMatching();
   const { data: outcome, isPending } = matching;
 
@@ -44,7 +44,7 @@ export function MatchContacts(): ReactElement {
             variant="secondary"
             size="small"
             label={t('common:openSettings')}
-            onPress={() => void device.openSettings()}
+            onPress={openSettings}
           />
         </View>
       )}

@@ -1,10 +1,10 @@
 import { recount, type Poll, type PollOutline, type PollStanding } from '@hereabouts/contracts';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { errorText } from '../core/errorText';
+import { useHasPassed } from '../core/hooks';
 import { useServices } from '../core/services';
 import { showToast } from '../core/toast';
 import { t } from '../i18n';
-import { useHasPassed } from '../pulses/life/useLife';
 import type { PollRef } from './cache';
 import { castVote } from './castVote';
 

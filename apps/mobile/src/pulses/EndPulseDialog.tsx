@@ -2,7 +2,7 @@ import { pulseEndpoints, type Conversation } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../chat/ChatContext';
-import { ConfirmRequest } from '../chat/ConfirmRequest';
+import { ConfirmRequest } from '../core/ConfirmRequest';
 import { useServices } from '../core/services';
 import { pulseKeys } from './queries';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../core/ErrorBanner';
 import { usePreferences } from '../core/hooks';
 import { useServices } from '../core/services';
+import { useOpenSettings } from '../core/useOpenSettings';
 import { SheetRow } from './SheetRow';
 
 const PERMISSION_KEY = ['permissions', 'notifications'];
@@ -14,6 +15,7 @@ const PERMISSION_KEY = ['permissions', 'notifications'];
 export function NotificationsRow(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { device, preferences, queryClient } = useServices();
+  const openSettings = useOpenSettings();
   // Checked again on coming back, whether from another screen or from the phone's settings.
   const { data: permission } = useQuery({
     queryKey: PERMISSION_KEY,
@@ -57,7 +59,7 @@ export function NotificationsRow(): ReactElement {
             icon="bell-off-outline"
             title={t('notifications.denied')}
           />
-          <Button label={t('common:openSettings')} onPress={() => void device.openSettings()} />
+          <Button label={t('common:openSettings')} onPress={openSettings} />
         </>
       )}
     </SheetRow>

@@ -1,7 +1,7 @@
 import { Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../core/services';
+import { useOpenSettings } from '../../core/useOpenSettings';
 import { useCalls } from '../CallContext';
 import type { EndedCall } from '../engine/state';
 import { adviceFor } from '../wording';
@@ -14,7 +14,7 @@ interface EndedProps {
 
 export function Ended({ state }: EndedProps): ReactElement {
   const { t } = useTranslation(['calls', 'common']);
-  const { device } = useServices();
+  const openSettings = useOpenSettings();
   const { machine, dial } = useCalls();
   const { call, ending, error } = state;
   const advice = adviceFor(state);
@@ -24,15 +24,15 @@ export function Ended({ state }: EndedProps): ReactElement {
     onPress: () => machine.dismiss(),
   };
 
-  function openSettings(): void {
+  function goToSettings(): void {
     machine.dismiss();
-    void device.openSettings();
+    openSettings();
   }
 
   function remedies(): Choice[] {
     if (ending === 'microphone') {
       return [
-        { icon: 'cog', tone: 'accent', label: t('common:openSettings'), onPress: openSettings },
+        { icon: 'cog', tone: 'accent', label: t('common:openSettings'), onPress: goToSettings },
       ];
     }
     if (ending === 'ended' || ending === 'elsewhere' || (error && !error.transient)) return [];

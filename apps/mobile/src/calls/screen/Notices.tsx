@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../core/services';
+import { useOpenSettings } from '../../core/useOpenSettings';
 
 interface PeerNoticeProps {
   icon: IconName;
@@ -36,7 +36,7 @@ interface NoCameraNoticeProps {
 
 export function NoCameraNotice({ onClose }: NoCameraNoticeProps): ReactElement {
   const { t } = useTranslation(['calls', 'common']);
-  const { device } = useServices();
+  const openSettings = useOpenSettings();
   return (
     <Banner
       role="alert"
@@ -44,7 +44,7 @@ export function NoCameraNotice({ onClose }: NoCameraNoticeProps): ReactElement {
       icon="video-off"
       title={t('noCamera.title')}
       subtitle={t('noCamera.body')}
-      onPress={() => void device.openSettings()}
+      onPress={openSettings}
       trailing={
         <IconButton icon="close" size="small" label={t('common:close')} onPress={onClose} />
       }

@@ -71,7 +71,7 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
         ref={lineRef}
         label={t('card.line')}
         placeholder={t('card.linePlaceholder')}
-        returnKeyType="done"
+        enterKeyHint="done"
         counter={counter}
         error={holdsContactDetails(choices.line) ? t('card.lineContact') : tooLong}
         value={choices.line}

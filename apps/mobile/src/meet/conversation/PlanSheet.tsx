@@ -8,10 +8,10 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProvided } from '../../chat/ChatContext';
 import type { ConversationProps } from '../../chat/extension';
 import { ErrorBanner } from '../../core/ErrorBanner';
 import { useServices } from '../../core/services';
+import { useProvided } from '../../core/useProvided';
 import { useRequiredLine } from '../../core/useRequiredLine';
 import { useChatChange, useMeetChat } from './meetChat';
 import { roundTime } from './planTime';
@@ -90,7 +90,7 @@ function PlanSheet({
           label={t('plan.place')}
           placeholder={t('plan.placePlaceholder')}
           hint={t('plan.placeHint')}
-          returnKeyType="done"
+          enterKeyHint="done"
           onChangeText={type}
         />
         <TimeChooser time={time} onChange={setTime} />

@@ -3,12 +3,12 @@ import { IconButton } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../../chat/ChatContext';
-import { ConfirmRequest } from '../../chat/ConfirmRequest';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { MenuItem, MenuSheet } from '../../chat/MenuItem';
 import { usePersonSheets } from '../../chat/PersonSheets';
 import { useMute } from '../../chat/useMute';
+import { ConfirmRequest } from '../../core/ConfirmRequest';
 import { useServices } from '../../core/services';
 import { useBlockOn } from '../../people/blocks';
 

@@ -6,7 +6,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices, type Services } from '../../core/services';
+import type { Api } from '../../api/client';
+import { useServices } from '../../core/services';
 import { meetKeys } from '../queries';
 
 /** Kept on the phone, since the plan is most needed where there may be no signal. */
@@ -22,7 +23,7 @@ export function useMeetChat(id: string): UseQueryResult<MeetChat> {
 
 /** A request that answers with the meet chat as it then is. */
 export function useChatChange<Input = void>(
-  request: (api: Services['api'], input: Input) => Promise<MeetChat>,
+  request: (api: Api, input: Input) => Promise<MeetChat>,
   meta?: MutationMeta
 ): UseMutationResult<MeetChat, Error, Input> {
   const { api, queryClient } = useServices();

@@ -3,7 +3,7 @@ import { Banner, Button, Ring } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeLeft } from '../../pulses/life/useLife';
+import { useTimeLeft } from '../../core/hooks';
 import { useHideCard } from '../card/myCard';
 
 interface OpenBannerProps {

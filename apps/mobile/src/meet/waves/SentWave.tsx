@@ -2,9 +2,9 @@ import type { Wave } from '@hereabouts/contracts';
 import { ListRow } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTimeLeft } from '../../core/hooks';
 import { formatDuration } from '../../core/time';
 import { PersonAvatar } from '../../people/PersonAvatar';
-import { useTimeLeft } from '../../pulses/life/useLife';
 
 interface SentWaveProps {
   wave: Wave;

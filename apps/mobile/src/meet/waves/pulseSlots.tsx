@@ -7,6 +7,7 @@ import type { ConversationProps, ParticipantActionProps } from '../../chat/exten
 import { MenuItem } from '../../chat/MenuItem';
 import { useParticipants } from '../../chat/useParticipants';
 import { QueryState } from '../../core/QueryState';
+import { loadMoreOf, ShowMore } from '../../core/ShowMore';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { useAcquaintances } from './useAcquaintances';
 import { WaveButton } from './WaveButton';
@@ -53,10 +54,9 @@ interface AcquaintancesProps extends ConversationProps {
 }
 
 function Acquaintances({ conversation, onLeave }: AcquaintancesProps): ReactElement {
-  const { t } = useTranslation('meet');
+  const { t } = useTranslation(['meet', 'chat']);
   const query = useParticipants(conversation.id);
   const acquaintances = useAcquaintances(conversation, query.data ?? [], query.hasNextPage);
-  const showMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   return (
     <QueryState query={query}>
       {() => (
@@ -72,7 +72,8 @@ function Acquaintances({ conversation, onLeave }: AcquaintancesProps): ReactElem
               trailing={<WaveButton person={person} me={conversation.me} onLeave={onLeave} />}
             />
           )}
-          onEndReached={query.hasNextPage ? showMore : undefined}
+          onEndReached={loadMoreOf(query)}
+          ListFooterComponent={<ShowMore query={query} label={t('chat:participant.more')} />}
           ListEmptyComponent={
             <EmptyState
               compact

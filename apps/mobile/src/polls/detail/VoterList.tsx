@@ -1,13 +1,5 @@
 import { truncate, type Poll, type Voter } from '@hereabouts/contracts';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  EmptyState,
-  FieldLabel,
-  ListRow,
-  spacing,
-} from '@hereabouts/design';
+import { Chip, ChipGroup, EmptyState, FieldLabel, ListRow, spacing } from '@hereabouts/design';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePersonSheets } from '../../chat/PersonSheets';
 import { isolate } from '../../core/isolate';
 import { QueryState } from '../../core/QueryState';
+import { ShowMore } from '../../core/ShowMore';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { useVoters } from '../queries';
@@ -39,16 +32,7 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
     if (length === 0) {
       return <EmptyState compact tone="muted" icon="vote-outline" title={t('detail.nobody')} />;
     }
-    return (
-      voters.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('chat:participant.more')}
-          loading={voters.isFetchingNextPage}
-          onPress={() => void voters.fetchNextPage()}
-        />
-      )
-    );
+    return <ShowMore query={voters} label={t('chat:participant.more')} />;
   }
 
   return (

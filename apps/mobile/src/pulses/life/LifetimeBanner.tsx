@@ -2,9 +2,10 @@ import { deletesAt, type Lifetime } from '@hereabouts/contracts';
 import { Banner } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTimeLeft } from '../../core/hooks';
 import { formatDuration, formatTime } from '../../core/time';
 import { LifeRing } from './LifeRing';
-import { useLife, useTimeLeft, type Life } from './useLife';
+import { useLife, type Life } from './useLife';
 
 export interface BannerWords {
   title: string;

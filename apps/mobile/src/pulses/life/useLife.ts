@@ -1,15 +1,12 @@
 import {
   lifeStage,
-  limits,
-  MINUTE_MS,
   SECOND_MS,
   type Conversation,
   type LifeStage,
   type Lifetime,
 } from '@hereabouts/contracts';
 import type { Tone } from '@hereabouts/design';
-import { useSyncExternalStore } from 'react';
-import { useServices } from '../../core/services';
+import { useHasPassed, useTimeLeft } from '../../core/hooks';
 
 /** How long past a deadline the server's word may take before the app admits to not knowing. */
 const WORD_GRACE_MS = 3 * SECOND_MS;
@@ -30,25 +27,6 @@ const TONES: Record<Life['stage'], Tone> = {
   unsure: 'muted',
   faded: 'muted',
 };
-
-/** Follows the shared ticker, but renders only when what `read` makes of the time changes. */
-function useTicking<Value>(read: (now: number) => Value): Value {
-  const { clock, ticker } = useServices();
-  return useSyncExternalStore(ticker.subscribe, () => read(clock.now()));
-}
-
-export function useHasPassed(time: number): boolean {
-  return useTicking(now => now >= time);
-}
-
-export function useTimeLeft(deadline: number): number {
-  return useTicking(now => {
-    const left = Math.max(deadline - now, 0);
-    return left < limits.fading.lastMinutesMs
-      ? Math.ceil(left / SECOND_MS) * SECOND_MS
-      : Math.round(left / MINUTE_MS) * MINUTE_MS;
-  });
-}
 
 /** How much life a pulse or meet chat has left. Only the server's word makes it `faded`. */
 export function useLife({

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/hooks';
 import { QueryState } from '../../core/QueryState';
+import { loadMoreOf, ShowMore } from '../../core/ShowMore';
 import { LocationGate } from '../../location/LocationGate';
 import { ListStatus, type ListProps } from './ListStatus';
 import { PreviewSheet } from './PreviewSheet';
@@ -68,9 +69,6 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
     void query.refetch().finally(() => setPulled(false));
   }
 
-  const hasMore = query.hasNextPage && canRefresh;
-  const showMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
-
   if (list.pulses.length === 0) {
     return (
       <>
@@ -94,21 +92,14 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
         renderItem={({ item }) => <PulseCard pulse={item} onPreview={onPreview} />}
         refreshing={pulled}
         onRefresh={canRefresh ? pull : location.retry}
-        onEndReached={hasMore && !query.isError ? showMore : undefined}
+        onEndReached={canRefresh ? loadMoreOf(query) : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ListStatus {...props} />}
         ListFooterComponent={
-          hasMore ? (
-            <Button
-              variant="ghost"
-              label={t('nearby.more')}
-              loading={query.isFetchingNextPage}
-              onPress={showMore}
-            />
-          ) : null
+          canRefresh ? <ShowMore query={query} label={t('nearby.more')} /> : null
         }
       />
       <Button floating {...start} style={styles.start} />

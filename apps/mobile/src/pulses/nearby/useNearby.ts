@@ -13,9 +13,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { useHasPassed } from '../../core/hooks';
 import { useServices } from '../../core/services';
 import { LocationError } from '../../location/freshPosition';
-import { useHasPassed } from '../life/useLife';
 import { pulseKeys } from '../queries';
 import type { NearbyPage } from './storedList';
 

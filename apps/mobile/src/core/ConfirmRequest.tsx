@@ -2,7 +2,7 @@ import { Dialog } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../core/errorText';
+import { errorText } from './errorText';
 
 interface ConfirmRequestProps<Subject> {
   /** Null keeps the dialog closed. */

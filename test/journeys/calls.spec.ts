@@ -97,7 +97,7 @@ test('without the microphone, a network or their consent, nobody is rung', async
 
   await ben.call(blockEndpoints.create, { body: { userId: ana.member.id } });
   await press(ana.page, 'Video call');
-  await expect(callScreen(ana)).toContainText('The call couldn’t be connected.');
+  await expect(callScreen(ana)).toContainText("The call couldn't be connected.");
   await expectAllReleased(ana);
   expect(ben.socket.all('call.ringing')).toEqual([]);
 });

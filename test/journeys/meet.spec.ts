@@ -90,7 +90,7 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   await press(ana.page, 'Withdraw');
   await expect(ana.page.getByText('Keep in touch?')).toBeVisible();
   await press(ben.page, 'Agree');
-  await expect(ben.page.getByText('You’d like to keep in touch')).toBeVisible();
+  await expect(ben.page.getByText("You'd like to keep in touch")).toBeVisible();
   const drafts = ana.page.waitForResponse('**/ai/drafts');
   await press(ana.page, 'Suggest replies');
   expect((await drafts).ok()).toBe(true);

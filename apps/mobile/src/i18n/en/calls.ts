@@ -23,7 +23,7 @@ export const calls = {
     microphone: 'Microphone needed',
   },
   advice: {
-    failed: 'The call couldn’t be connected.',
+    failed: "The call couldn't be connected.",
     lost: 'One of you may have lost signal.',
     microphone: 'Allow the microphone in Settings, so that you can be heard.',
   },
@@ -61,7 +61,7 @@ export const calls = {
   },
   errors: {
     not_callable: 'Calls work in direct chats only.',
-    already_in_call: 'You’re already in a call on another device.',
+    already_in_call: "You're already in a call on another device.",
     not_in_call: 'That call is over.',
   } satisfies ErrorWords<typeof callErrors>,
 } as const;

@@ -19,7 +19,6 @@ export const common = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
-  done: 'Done',
   loading: 'Loading',
   off: 'Off',
   on: 'On',

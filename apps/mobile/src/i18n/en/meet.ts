@@ -76,7 +76,7 @@ export const meet = {
   steps: {
     strangers: { label: 'Wave', full: 'Wave at {{name}}' },
     waved: { label: 'Waved', full: 'Waved at {{name}}' },
-    wavedAtMe: { label: 'Answer', full: 'Answer {{name}}’s wave' },
+    wavedAtMe: { label: 'Answer', full: "Answer {{name}}'s wave" },
     talking: { label: 'Chat', full: 'Chat with {{name}}' },
   },
   wave: {
@@ -101,7 +101,7 @@ export const meet = {
     terms: 'You are {{name}} · lapses in {{time}}',
     accept: 'Accept',
     pass: 'Pass',
-    passed: 'Passed. They won’t be told.',
+    passed: "Passed. They won't be told.",
     sent: 'You waved at',
     lapses: 'Waiting · lapses in {{time}}',
     sentNote: 'You hear back only if they accept.',
@@ -109,7 +109,7 @@ export const meet = {
     emptyBody: 'A wave waits here for an hour, then lapses.',
     seePeople: 'See people nearby',
     off: 'Waves are off',
-    offBody: 'You can’t send or get any.',
+    offBody: "You can't send or get any.",
     turnOn: 'Turn on',
     setting: 'From people nearby and in pulses',
     settingUnknown: 'Shown once you are connected',
@@ -132,19 +132,19 @@ export const meet = {
     unmute: 'Unmute',
     end: 'End chat',
     endTitle: 'End this chat?',
-    endBody: 'Neither of you can write here again, and their waves won’t reach you for a week.',
+    endBody: "Neither of you can write here again, and their waves won't reach you for a week.",
   },
   closing: {
     ended: { title: 'This chat has ended', reason: 'Nothing more can be written.' },
     faded: { title: 'This chat has faded', reason: 'Its day is over.' },
     kept: {
-      title: 'You’re keeping in touch',
+      title: "You're keeping in touch",
       reason: 'You now have a chat that stays, so this one has closed.',
     },
   },
   plan: {
     label: 'Plan',
-    loadFailed: 'Couldn’t load your plan',
+    loadFailed: "Couldn't load your plan",
     make: 'Make a plan',
     prompt: 'Meeting up?',
     promptBody: 'Suggest a place and a time.',
@@ -167,12 +167,12 @@ export const meet = {
     confirmed: 'You both confirmed',
     tell: 'Tell a friend',
     share:
-      'I’m meeting someone from Hereabouts who goes by “{{name}}”.\nWhere: {{place}}\nWhen: {{when}}\nCheck in on me afterwards?',
+      "I'm meeting someone from Hereabouts who goes by “{{name}}”.\nWhere: {{place}}\nWhen: {{when}}\nCheck in on me afterwards?",
   },
   keep: {
     offer: { title: 'Keep in touch?', body: 'Names show only if you both agree.', action: 'Agree' },
     agreed: {
-      title: 'You’d like to keep in touch',
+      title: "You'd like to keep in touch",
       body: 'They know only if they agree too.',
       action: 'Withdraw',
     },

@@ -17,8 +17,6 @@ interface ScreenProps {
   children?: ReactNode;
   /** Pinned beneath the body, and above the keyboard while that is open. */
   footer?: ReactNode;
-  /** Hovers over the body's bottom corner. */
-  floating?: ReactNode;
   scroll?: boolean;
   /** Gives the body and the footer the standard gutter and gap. */
   padded?: boolean;
@@ -33,7 +31,6 @@ export function Screen({
   header,
   children,
   footer,
-  floating,
   scroll = false,
   padded = scroll,
   edges = ['top', 'bottom'],
@@ -49,24 +46,21 @@ export function Screen({
     paddingRight: insets.right,
   };
   const body = [padded && styles.paddedBody, style];
-  const hovering = floating ? <View style={styles.floating}>{floating}</View> : null;
   const pinned = footer ? <View style={padded && styles.paddedFooter}>{footer}</View> : null;
   return (
     <View style={[styles.fill, safeArea, ground]}>
       {header}
       {scroll ? (
         <>
-          <View style={styles.fill}>
-            <KeyboardAwareScrollView
-              tabIndex={0}
-              bottomOffset={footerHeight + CARET_CLEARANCE}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrolled, body]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-            {hovering}
-          </View>
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            bottomOffset={footerHeight + CARET_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[styles.scrolled, body]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
           <KeyboardStickyView
             offset={{ opened: safeArea.paddingBottom }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
@@ -77,10 +71,7 @@ export function Screen({
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-          <View style={styles.fill}>
-            <View style={[styles.fill, body]}>{children}</View>
-            {hovering}
-          </View>
+          <View style={[styles.fill, body]}>{children}</View>
           {pinned}
         </KeyboardAvoidingView>
       )}
@@ -93,12 +84,4 @@ const styles = StyleSheet.create({
   scrolled: { flexGrow: 1 },
   paddedBody: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   paddedFooter: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  floating: {
-    position: 'absolute',
-    start: spacing.lg,
-    end: spacing.lg,
-    bottom: spacing.lg,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
 });

@@ -14,7 +14,6 @@ interface RingProps {
   progress: number;
   tone?: Tone;
   size?: number;
-  thickness?: number;
   /** What a screen reader says in place of the children. */
   label?: string;
   children?: ReactNode;
@@ -25,12 +24,12 @@ export function Ring({
   progress,
   tone = 'accent',
   size = 52,
-  thickness = size > 80 ? 6 : 4,
   label,
   children,
   style,
 }: RingProps): ReactElement {
   const { colors } = useTheme();
+  const thickness = size > 80 ? 6 : 4;
   const circle = {
     cx: size / 2,
     cy: size / 2,

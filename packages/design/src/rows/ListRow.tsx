@@ -11,7 +11,6 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
   chevron?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -21,7 +20,6 @@ export function ListRow({
   trailing,
   chevron = false,
   onPress,
-  onLongPress,
   disabled,
   'aria-label': spokenLabel,
   style,
@@ -35,13 +33,12 @@ export function ListRow({
   );
   return (
     <View style={[styles.frame, style]}>
-      {(onPress ?? onLongPress) ? (
+      {onPress ? (
         <Touchable
           feedback="highlight"
           aria-label={spokenLabel}
           disabled={disabled}
-          onPress={() => onPress?.()}
-          onLongPress={onLongPress}
+          onPress={() => onPress()}
           style={[rowStyles.row, styles.main]}
         >
           {body}

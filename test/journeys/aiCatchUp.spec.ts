@@ -93,6 +93,7 @@ test('the switches in Settings take the AI buttons away', async ({ world }) => {
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   await catchUp.click();
   await sheet.getByRole('button', { name: 'Open Priya Nair' }).click();
+  await expect(sheet).toBeHidden();
   await expect(suggest).toBeVisible();
   await back();
 

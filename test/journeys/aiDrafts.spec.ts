@@ -78,6 +78,7 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await expect(drafts).toHaveText([/Thai/, /Pizza/, /Ask/]);
 
   await chooseFromMenu(page, 'Want to grab some food?', 'Suggest replies');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(drafts).toHaveText([/Accept/, /Decline/, /Ask/]);
 
   await field.fill('running late');

@@ -13,7 +13,7 @@ import type { DraftsAsked } from '../queries';
 type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
 
 /** A draft that went into the composer, and my own text that it took the place of. */
-export interface Swap {
+interface Swap {
   draft: string;
   replaced: string;
 }

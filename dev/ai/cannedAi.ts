@@ -74,8 +74,11 @@ function cannedDraft(task: DraftTask, slot: DraftSlot, index: number): string {
 
 /** The longest statement and the last one, in their own words. */
 function quoteHighlights(all: AiLine[]): string {
-  const statements = all.filter(line => !/^\(|\?$/.test(line.text));
-  const lines = statements.length > 0 ? statements : all;
+  // Polls and calls come described, in brackets.
+  const written = all.filter(line => !/^\(.*\)$/.test(line.text));
+  if (written.length === 0) return `${all.at(-1)?.speaker ?? 'You'} ${all.at(-1)?.text ?? ''}`;
+  const statements = written.filter(line => !line.text.endsWith('?'));
+  const lines = statements.length > 0 ? statements : written;
   const longest = lines.slice(0, -1).toSorted((a, b) => b.text.length - a.text.length);
   return [...longest.slice(0, 1), ...lines.slice(-1)]
     .map(({ speaker, text }, index, picked) => {

@@ -1,15 +1,19 @@
-import { MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../platform/platform';
 import type { PulseFacts, PulsePatch } from '../pulseFacts';
 import { Cell } from './cell';
 import { Listing } from './listing';
 
-/** Pulses and cells together. Only what was looked at within the last minute is held. */
+/** Pulses and cells together. Only what was looked at lately is held. */
 const CAPACITY = 1_100_000;
-const EXPIRES_MS = MINUTE_MS;
+/**
+ * Only a safety net: news keeps cells exact, and lost news clears them. Reading them again more
+ * often would cost more than all the searches do.
+ */
+export const EXPIRES_MS = 10 * MINUTE_MS;
 /** A cell in demand is read again before it expires, so that nobody waits for it. */
-const RENEWS_MS = 50 * SECOND_MS;
+const RENEWS_MS = EXPIRES_MS - MINUTE_MS;
 
 export type PulseNews = { started: PulseFacts } | { changed: PulsePatch };
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, pulseEndpoints, type Position, type Pulse } from '@hereabouts/contracts';
+import { pulseEndpoints, type Position, type Pulse } from '@hereabouts/contracts';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../../../../test/server/pulses';
 import type { Member } from '../../../../../test/server/testServer';
 import { useServer } from '../../../../../test/server/useServer';
+import { EXPIRES_MS } from './cellCache';
 import { PulseRow } from '../entities';
 import { cellOf, cellsReaching } from './grid';
 
@@ -140,7 +141,7 @@ it('follows starts, joins and messages at once, ordering by activity within a di
     { title: 'Nearer, but quiet', distanceM: 100, participantCount: 1 },
     { title: 'Far', distanceM: 200 },
   ]);
-  server.clock.advance(2 * MINUTE_MS);
+  server.clock.advance(EXPIRES_MS + 1);
   expect(await nearbyOf(viewer, spot)).toEqual(cached);
 });
 

@@ -6,6 +6,7 @@ import { LocalBus } from '../../platform/bus';
 import { createLogger } from '../../platform/log';
 import type { PulseFacts } from '../pulseFacts';
 import { cellOf } from './grid';
+import { EXPIRES_MS } from './cellCache';
 import { NearbyPulses } from './nearbyPulses';
 
 const START = Date.parse('2030-06-01T12:00:00Z');
@@ -101,12 +102,12 @@ describe('the nearby cache', () => {
     expect(await titles(ELSEWHERE)).toEqual(['Unheard too']);
   });
 
-  it('trusts nothing for over a minute', async () => {
+  it('trusts nothing past its expiry', async () => {
     const rows: PulseFacts[] = [];
     const { clock, titles } = setUp(rows);
     await titles();
     rows.push(pulse('Unheard'));
-    clock.advance(60 * SECOND_MS + 1);
+    clock.advance(EXPIRES_MS + 1);
     expect(await titles()).toEqual(['Unheard']);
   });
 
@@ -114,7 +115,7 @@ describe('the nearby cache', () => {
     const row = pulse('Tacos');
     const { nearby, clock, source, titles, holdReads } = setUp([row]);
     await titles();
-    clock.advance(55 * SECOND_MS);
+    clock.advance(EXPIRES_MS - 5 * SECOND_MS);
     const release = holdReads();
     expect(await titles()).toEqual(['Tacos']);
     release();

@@ -49,9 +49,8 @@ export class AccountChanges {
     const places = await lockPlaces(tx, userId);
     await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
     await this.refresh(tx, userId, places, places);
-    for (const { conversation, participant } of places) {
-      if (!participant.leftAt) await this.membership.dismiss(tx, conversation, userId);
-    }
+    const current = places.flatMap(place => (place.participant.leftAt ? [] : place.conversation));
+    await this.membership.dismiss(tx, current, userId);
   }
 
   async blockChanged({ tx, block }: BlockChange): Promise<void> {

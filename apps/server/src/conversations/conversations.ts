@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Conversation } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
+import { found, Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
 import { Edits } from './edits';
 import type { ConversationRow } from './entities';
@@ -17,6 +17,8 @@ import { Appender, type Sent } from './send/appender';
 import type { Draft } from './send/draft';
 import { SendQueue } from './send/sendQueue';
 import { describeConversation } from './view/summaries';
+
+export type Post = Omit<Draft, 'clientId'> & { clientId?: string };
 
 /** The engine under direct chats, groups, pulses and meet chats. */
 export class Conversations {
@@ -81,7 +83,16 @@ export class Conversations {
   }
 
   /** Stores a poll, call entry or system line, and tells the participants once `tx` commits. */
-  post(tx: Tx, draft: Omit<Draft, 'clientId'> & { clientId?: string }): Promise<Sent> {
-    return this.appender.appendOne(tx, { ...draft, clientId: draft.clientId ?? randomUUID() });
+  async post(tx: Tx, post: Post): Promise<Sent> {
+    return found((await this.postAll(tx, [post]))[0]);
+  }
+
+  /** One refusal refuses them all. */
+  async postAll(tx: Tx, posts: Post[]): Promise<Sent[]> {
+    const drafts = posts.map(post => ({ ...post, clientId: post.clientId ?? randomUUID() }));
+    return (await this.appender.append(tx, drafts)).map(outcome => {
+      if (typeof outcome === 'string') throw new Refusal(outcome);
+      return outcome;
+    });
   }
 }

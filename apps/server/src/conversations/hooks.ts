@@ -11,7 +11,7 @@ export class ConversationHooks {
   /** Someone left or, with `removedBy`, was removed. */
   readonly left = new Hook<{
     tx: Tx;
-    conversation: ConversationRow;
+    conversations: ConversationRow[];
     userId: string;
     removedBy?: string;
   }>();

@@ -31,8 +31,14 @@ export class Lifetimes {
       claimDue(db, { entity, column: 'purgeAt', limit: PURGE_CONVERSATIONS, handle: this.purge })
     );
     // A pulse can be joined again, but nobody returns to an empty group or direct chat.
-    hooks.left.add(async ({ tx, conversation: { id, kind, participantCount } }) => {
-      if (participantCount === 0 && kind !== 'pulse') await this.erase(tx, [id]);
+    hooks.left.add(({ tx, conversations }) => {
+      const deserted = conversations.filter(
+        row => row.participantCount === 0 && row.kind !== 'pulse'
+      );
+      return this.erase(
+        tx,
+        deserted.map(({ id }) => id)
+      );
     });
   }
 

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { closedFrom, limits, usesPersonas, type Conversation } from '@hereabouts/contracts';
+import {
+  closedFrom,
+  limits,
+  usesPersonas,
+  type Conversation,
+  type ServerEventOf,
+} from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import { BY_NAME, type Guise } from '../blocks/guise';
 import type { Tx } from '../db/database';
@@ -85,31 +91,37 @@ export class Membership {
     if (seats.length === 0) return [];
 
     await tx.manager.upsert(ParticipantRow, seats, ['conversationId', 'userId']);
-    const told = seats.filter(seat => seat.listed).map(seat => seat.userId);
-    await this.recount(tx, conversation, seats.length, told);
+    await this.recount(tx, [conversation], seats.length);
+    if (!hearsOfArrivals(conversation)) {
+      const told = seats.filter(seat => seat.listed).map(seat => seat.userId);
+      this.platform.sockets.sendOnCommit(tx, told, changedEvent(conversation));
+    }
     return seats.map(seat => seat.userId);
   }
 
   /** Someone removed from a pulse cannot come back. */
   async dismiss(
     tx: Tx,
-    conversation: ConversationRow,
+    conversations: ConversationRow[],
     userId: string,
     removedBy?: string
   ): Promise<void> {
-    const conversationId = conversation.id;
+    const ids = conversations.map(({ id }) => id);
     await tx.manager.update(
       ParticipantRow,
-      { conversationId, userId },
+      { conversationId: In(ids), userId },
       { leftAt: new Date(this.platform.clock.now()), removed: removedBy ? 1 : 0 }
     );
-    await this.recount(tx, conversation, -1, []);
-    await this.hooks.left.run({ tx, conversation, userId, removedBy });
-    this.platform.sockets.sendOnCommit(tx, [userId], {
-      type: 'conversation.gone',
-      conversationId,
-      reason: removedBy ? 'removed' : 'left',
-    });
+    await this.recount(tx, conversations, -1);
+    await this.hooks.left.run({ tx, conversations, userId, removedBy });
+    const reason = removedBy ? 'removed' : 'left';
+    for (const conversationId of ids) {
+      this.platform.sockets.sendOnCommit(tx, [userId], {
+        type: 'conversation.gone',
+        conversationId,
+        reason,
+      });
+    }
   }
 
   private async seat(
@@ -139,27 +151,26 @@ export class Membership {
     };
   }
 
-  private async recount(
-    tx: Tx,
-    conversation: ConversationRow,
-    change: number,
-    newcomers: string[]
-  ): Promise<void> {
-    conversation.participantCount += change;
-    conversation.rosterStamp = newRosterStamp();
-    await saveConversations(tx, [conversation], ['participantCount', 'rosterStamp']);
-    await this.hooks.changed.run({ tx, conversations: [conversation] });
-
-    const { sockets } = this.platform;
-    const event = { type: 'conversation.changed', conversationId: conversation.id } as const;
-    // A crowd learns its size from the periodic refresh, not from a fetch per person per arrival.
-    if (
-      conversation.kind !== 'direct' &&
-      conversation.participantCount <= limits.conversation.crowd
-    ) {
-      await announce(tx, sockets, [event]);
-    } else {
-      sockets.sendOnCommit(tx, newcomers, event);
+  private async recount(tx: Tx, conversations: ConversationRow[], change: number): Promise<void> {
+    for (const conversation of conversations) {
+      conversation.participantCount += change;
+      conversation.rosterStamp = newRosterStamp();
     }
+    await saveConversations(tx, conversations, ['participantCount', 'rosterStamp']);
+    await this.hooks.changed.run({ tx, conversations });
+    await announce(
+      tx,
+      this.platform.sockets,
+      conversations.filter(hearsOfArrivals).map(changedEvent)
+    );
   }
+}
+
+/** A crowd learns its size from the periodic refresh, not from a fetch per person per arrival. */
+function hearsOfArrivals({ kind, participantCount }: ConversationRow): boolean {
+  return kind !== 'direct' && participantCount <= limits.conversation.crowd;
+}
+
+function changedEvent({ id }: ConversationRow): ServerEventOf<'conversation.changed'> {
+  return { type: 'conversation.changed', conversationId: id };
 }

@@ -38,7 +38,7 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
   http.route(conversationEndpoints.leave, ({ userId, params }) =>
     engine.withSeat(userId, params.id, async (tx, seat) => {
       if (seat.kind !== 'group' && seat.kind !== 'pulse') throw new Refusal('forbidden');
-      await engine.membership.dismiss(tx, seat, userId);
+      await engine.membership.dismiss(tx, [seat], userId);
     })
   );
 
@@ -47,7 +47,7 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
       if (seat.role !== 'admin') throw new Refusal('forbidden');
       const target = await participantBehind(tx, seat, params.personId);
       if (target.userId === userId) throw new Refusal('forbidden');
-      if (!target.leftAt) return engine.membership.dismiss(tx, seat, target.userId, userId);
+      if (!target.leftAt) return engine.membership.dismiss(tx, [seat], target.userId, userId);
       // Leaving first is no way around being removed.
       const former = { conversationId: seat.id, userId: target.userId };
       await tx.manager.update(ParticipantRow, former, { removed: 1 });

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
+import type { Statement } from '../db/transaction';
 import { found } from '../platform/refusal';
 import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
@@ -30,12 +31,15 @@ export async function requireSeat(...which: Parameters<typeof findSeat>): Promis
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */
-export async function lockConversations(tx: Tx, ids: string[]): Promise<ConversationRow[]> {
-  if (ids.length === 0) return [];
-  return tx.manager.query(
+export function lockStatement(ids: string[]): Statement {
+  return [
     'SELECT * FROM conversations FORCE INDEX (PRIMARY) WHERE id IN (?) ORDER BY id FOR UPDATE',
-    [ids]
-  );
+    [ids],
+  ];
+}
+
+export async function lockConversations(tx: Tx, ids: string[]): Promise<ConversationRow[]> {
+  return ids.length === 0 ? [] : tx.manager.query(...lockStatement(ids));
 }
 
 /** An upsert must name these, though it only ever updates here. */
@@ -53,18 +57,24 @@ const REQUIRED_COLUMNS = [
 ] as const;
 
 /** Writes `columns` of many locked rows in one statement. */
+export function saveStatement(
+  rows: ConversationRow[],
+  columns: (keyof ConversationRow)[]
+): Statement {
+  const written = [...new Set([...REQUIRED_COLUMNS, ...columns])];
+  const assignments = columns.map(column => `${column} = VALUES(${column})`).join(', ');
+  return [
+    `INSERT INTO conversations (??) VALUES ? ON DUPLICATE KEY UPDATE ${assignments}`,
+    [written, rows.map(row => written.map(column => row[column]))],
+  ];
+}
+
 export async function saveConversations(
   tx: Tx,
   rows: ConversationRow[],
   columns: (keyof ConversationRow)[]
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const written = [...new Set([...REQUIRED_COLUMNS, ...columns])];
-  const assignments = columns.map(column => `${column} = VALUES(${column})`).join(', ');
-  await tx.manager.query(
-    `INSERT INTO conversations (??) VALUES ? ON DUPLICATE KEY UPDATE ${assignments}`,
-    [written, rows.map(row => written.map(column => row[column]))]
-  );
+  if (rows.length > 0) await tx.manager.query(...saveStatement(rows, columns));
 }
 
 /** Random rather than counted, so that a rolled-back stamp is never met again. */

@@ -7,19 +7,16 @@ import {
 } from 'typeorm';
 import { connectionOptions } from './address';
 import { migrations } from './migrations';
+import { inTransaction, inTwoTrips, type Tx } from './transaction';
+
+export type { Tx };
 
 const POOL_SIZE = 20;
+const EXPRESS_POOL_SIZE = 4;
 const DEADLOCK_TRIES = 5;
 /** A lock's name holds for the whole server, and may be no longer than a database's. */
 const MIGRATION_LOCK = "CONCAT('migrate ', CRC32(DATABASE()))";
 const MIGRATION_WAIT_SECONDS = 24 * 60 * 60;
-
-/** One transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
-export interface Tx {
-  manager: EntityManager;
-  /** For telling the world: runs only if the transaction commits. */
-  afterCommit(effect: () => void): void;
-}
 
 function hasSqlCode(error: unknown, code: string): boolean {
   return (
@@ -32,25 +29,51 @@ export function isDuplicateKey(error: unknown, index = ''): boolean {
   return hasSqlCode(error, 'ER_DUP_ENTRY') && (error as Error).message.endsWith(`${index}'`);
 }
 
+async function untilCommitted<Result>(
+  attempt: (afterCommit: Tx['afterCommit']) => Promise<Result>
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    const effects: (() => void)[] = [];
+    try {
+      const result = await attempt(effect => void effects.push(effect));
+      for (const effect of effects) effect();
+      return result;
+    } catch (error) {
+      if (tries === DEADLOCK_TRIES || !hasSqlCode(error, 'ER_LOCK_DEADLOCK')) throw error;
+    }
+  }
+}
+
 export class Database {
-  private constructor(readonly source: DataSource) {}
+  private constructor(
+    readonly source: DataSource,
+    /** A pool of its own: a rush of requests cannot starve it, and only it takes joined statements. */
+    private readonly express: DataSource
+  ) {}
 
   static async connect(url: string, entities: ObjectType<ObjectLiteral>[]): Promise<Database> {
-    const source = new DataSource({
+    const options = {
       type: 'mysql',
-      entities,
-      migrations,
-      // MySQL commits each schema change by itself.
-      migrationsTransactionMode: 'none',
-      isolationLevel: 'READ COMMITTED',
       charset: 'utf8mb4_bin',
       timezone: 'Z',
       bigNumberStrings: false,
       trace: false,
-      poolSize: POOL_SIZE,
       extra: { ...connectionOptions(url), decimalNumbers: true },
+    } as const;
+    const source = new DataSource({
+      ...options,
+      entities,
+      migrations,
+      // MySQL commits each schema change by itself.
+      migrationsTransactionMode: 'none',
+      poolSize: POOL_SIZE,
     });
-    return new Database(await source.initialize());
+    const express = new DataSource({
+      ...options,
+      multipleStatements: true,
+      poolSize: EXPRESS_POOL_SIZE,
+    });
+    return new Database(await source.initialize(), await express.initialize());
   }
 
   get manager(): EntityManager {
@@ -58,19 +81,17 @@ export class Database {
   }
 
   /** `work` runs again after a deadlock, so it must leave its effects to `afterCommit`. */
-  async transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    for (let attempt = 1; ; attempt++) {
-      const effects: (() => void)[] = [];
-      try {
-        const result = await this.source.transaction(manager =>
-          work({ manager, afterCommit: effect => void effects.push(effect) })
-        );
-        for (const effect of effects) effect();
-        return result;
-      } catch (error) {
-        if (attempt === DEADLOCK_TRIES || !hasSqlCode(error, 'ER_LOCK_DEADLOCK')) throw error;
-      }
-    }
+  transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return untilCommitted(afterCommit =>
+      inTransaction(this.source, tx => work({ ...tx, afterCommit }))
+    );
+  }
+
+  /** As `transact`, for the send path: plain SQL only, and shaped as `inTwoTrips` describes. */
+  transactExpress<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return untilCommitted(afterCommit =>
+      inTwoTrips(this.express, tx => work({ ...tx, afterCommit }))
+    );
   }
 
   /** Processes that start together take turns, and the later ones find nothing left to do. */
@@ -84,7 +105,7 @@ export class Database {
     }
   }
 
-  close(): Promise<void> {
-    return this.source.destroy();
+  async close(): Promise<void> {
+    await Promise.all([this.source.destroy(), this.express.destroy()]);
   }
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
-import { IsNull } from 'typeorm';
+import { In, IsNull } from 'typeorm';
 import { v5 as uuidV5 } from 'uuid';
 import { blockedReach, blocksAround, closedToStranger } from '../blocks/rules';
 import { announce } from '../conversations/announce';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations, Post } from '../conversations/conversations';
 import { ConversationRow, ParticipantRow } from '../conversations/entities';
 import type { Seat } from '../conversations/rows';
 import type { Tx } from '../db/database';
@@ -44,7 +44,7 @@ export class Groups {
       { user: admin, role: 'admin' },
       ...others.map(user => ({ user })),
     ]);
-    await this.record(tx, id, adminId, { event: 'group.created', values: [title] });
+    await this.engine.post(tx, line(id, adminId, { event: 'group.created', values: [title] }));
     return id;
   }
 
@@ -52,7 +52,7 @@ export class Groups {
     const seat = await this.lockAsAdmin(tx, adminId, id);
     if (seat.title === title) return;
     await tx.manager.update(ConversationRow, id, { title });
-    await this.record(tx, id, adminId, { event: 'group.renamed', values: [title] });
+    await this.engine.post(tx, line(id, adminId, { event: 'group.renamed', values: [title] }));
     await announce(tx, this.sockets, [{ type: 'conversation.changed', conversationId: id }]);
   }
 
@@ -72,30 +72,37 @@ export class Groups {
       users.filter(user => added.includes(user.id))
     );
     if (seat.participantCount > limits.group.maxOthers + 1) throw new Refusal('group_full');
-    await this.record(tx, id, adminId, { event: 'group.added', userIds: added });
+    await this.engine.post(tx, line(id, adminId, { event: 'group.added', userIds: added }));
   }
 
-  /** Records a departure, and sees to it that the group still has an admin. */
-  async afterDeparture(tx: Tx, id: string, userId: string, removedBy?: string): Promise<void> {
+  /** Records a departure, and sees to it that each group still has an admin. */
+  async afterDeparture(tx: Tx, ids: string[], userId: string, removedBy?: string): Promise<void> {
+    // An admin comes first, and else the longest-standing member.
     const remaining = await tx.manager.find(ParticipantRow, {
-      where: { conversationId: id, leftAt: IsNull() },
-      order: { afterSeq: 'ASC', userId: 'ASC' },
+      where: { conversationId: In(ids), leftAt: IsNull() },
+      order: { conversationId: 'ASC', role: 'ASC', afterSeq: 'ASC', userId: 'ASC' },
     });
-    const [longestStanding] = remaining;
-    if (!longestStanding) return;
-
-    if (removedBy)
-      await this.record(tx, id, removedBy, { event: 'group.removed', userIds: [userId] });
-    else await this.record(tx, id, userId, { event: 'group.left' });
-
-    if (remaining.some(participant => participant.role === 'admin')) return;
-    const heir = longestStanding.userId;
-    await tx.manager.update(
-      ParticipantRow,
-      { conversationId: id, userId: heir },
-      { role: 'admin' }
+    const heirs = remaining.filter(
+      (row, index) =>
+        row.conversationId !== remaining[index - 1]?.conversationId && row.role !== 'admin'
     );
-    await this.record(tx, id, heir, { event: 'group.admin', userIds: [heir] });
+    if (heirs.length > 0) {
+      const keys = heirs.map(heir => ({
+        conversationId: heir.conversationId,
+        userId: heir.userId,
+      }));
+      await tx.manager.update(ParticipantRow, keys, { role: 'admin' });
+    }
+
+    const departure: Line = removedBy
+      ? { event: 'group.removed', userIds: [userId] }
+      : { event: 'group.left' };
+    await this.engine.postAll(tx, [
+      ...ids.map(id => line(id, removedBy ?? userId, departure)),
+      ...heirs.map(heir =>
+        line(heir.conversationId, heir.userId, { event: 'group.admin', userIds: [heir.userId] })
+      ),
+    ]);
   }
 
   private async lockAsAdmin(tx: Tx, userId: string, id: string): Promise<Seat> {
@@ -103,16 +110,16 @@ export class Groups {
     if (seat.kind !== 'group' || seat.role !== 'admin') throw new Refusal('forbidden');
     return seat;
   }
+}
 
-  private async record(tx: Tx, id: string, actorId: string, system: Line): Promise<void> {
-    await this.engine.post(tx, {
-      conversationId: id,
-      senderId: actorId,
-      personId: actorId,
-      type: 'system',
-      details: { system },
-    });
-  }
+function line(conversationId: string, actorId: string, system: Line): Post {
+  return {
+    conversationId,
+    senderId: actorId,
+    personId: actorId,
+    type: 'system',
+    details: { system },
+  };
 }
 
 async function assertCanAdd(tx: Tx, adminId: string, users: User[]): Promise<void> {

@@ -31,8 +31,10 @@ export function installGroups({ http, db, sockets }: Platform, engine: Conversat
     return engine.describe(userId, params.id);
   });
 
-  engine.hooks.left.add(async ({ tx, conversation, userId, removedBy }) => {
-    if (conversation.kind !== 'group') return;
-    await groups.afterDeparture(tx, conversation.id, userId, removedBy);
+  engine.hooks.left.add(async ({ tx, conversations, userId, removedBy }) => {
+    const ids = conversations
+      .filter(row => row.kind === 'group' && row.participantCount > 0)
+      .map(({ id }) => id);
+    if (ids.length > 0) await groups.afterDeparture(tx, ids, userId, removedBy);
   });
 }

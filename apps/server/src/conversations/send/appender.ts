@@ -1,12 +1,12 @@
 import type { ErrorCode, Lifetime, Message } from '@hereabouts/contracts';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform/platform';
-import { found, Refusal } from '../../platform/refusal';
+import { found } from '../../platform/refusal';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
 import { isGone, lifetimeOf } from '../life';
 import type { Roster, Rosters } from '../roster';
-import { lockConversations, saveConversations } from '../rows';
+import { lockStatement, saveStatement } from '../rows';
 import { loadFacts } from '../view/facts';
 import { messageView, type MessageFacts } from '../view/messageView';
 import { place, type Draft, type Placed } from './draft';
@@ -40,12 +40,6 @@ export class Appender {
     private readonly hooks: ConversationHooks
   ) {}
 
-  async appendOne(tx: Tx, draft: Draft): Promise<Sent> {
-    const outcome = found((await this.append(tx, [draft]))[0]);
-    if (typeof outcome === 'string') throw new Refusal(outcome);
-    return outcome;
-  }
-
   /** One outcome per draft, so that a bad one fails alone. Others hear once `tx` commits. */
   async append(tx: Tx, drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
     const decisions = await this.decide(tx, drafts);
@@ -66,10 +60,12 @@ export class Appender {
   }
 
   private async decide(tx: Tx, drafts: Draft[]): Promise<(Accepted | ErrorCode)[]> {
-    const locked = await lockConversations(tx, [...new Set(drafts.map(d => d.conversationId))]);
-    const earlier = await tx.manager.query<MessageRow[]>(
-      'SELECT * FROM messages FORCE INDEX (messages_clientId) WHERE (senderId, clientId) IN (?)',
-      [drafts.map(draft => [draft.senderId, draft.clientId])]
+    const [locked, earlier] = await tx.runAll<[ConversationRow[], MessageRow[]]>(
+      lockStatement([...new Set(drafts.map(draft => draft.conversationId))]),
+      [
+        'SELECT * FROM messages FORCE INDEX (messages_clientId) WHERE (senderId, clientId) IN (?)',
+        [drafts.map(draft => [draft.senderId, draft.clientId])],
+      ]
     );
     const rosters = await this.rosters.ofAll(tx.manager, locked);
     const conversations = new Map(locked.map(row => [row.id, row]));
@@ -99,17 +95,17 @@ export class Appender {
     const [first] = added;
     if (!first) return;
     const conversations = [...new Set(added.map(({ conversation }) => conversation))];
-    await tx.manager.query('INSERT INTO messages (??) VALUES ?', [
-      Object.keys(first.row),
-      added.map(({ row }) => Object.values(row) as unknown[]),
-    ]);
-    await saveConversations(tx, conversations, [
-      'lastSeq',
-      'rev',
-      'activityCount',
-      'expiresAt',
-      'lastActivityAt',
-    ]);
+    const values = added.map(({ row }) => Object.values(row) as unknown[]);
+    await tx.runAll(
+      ['INSERT INTO messages (??) VALUES ?', [Object.keys(first.row), values]],
+      saveStatement(conversations, [
+        'lastSeq',
+        'rev',
+        'activityCount',
+        'expiresAt',
+        'lastActivityAt',
+      ])
+    );
     await this.hooks.changed.run({ tx, conversations });
   }
 

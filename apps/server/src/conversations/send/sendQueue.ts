@@ -73,7 +73,7 @@ export class SendQueue {
 
   private async store(drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
     try {
-      return await this.platform.db.transact(tx => this.appender.append(tx, drafts));
+      return await this.platform.db.transactExpress(tx => this.appender.append(tx, drafts));
     } catch (error) {
       // One clientId went to two conversations at once. The next try sees the winner's row.
       if (isDuplicateKey(error, 'messages_clientId')) return this.store(drafts);

@@ -34,7 +34,7 @@ const LISTS: Record<string, CueLists> = {
     tail: 'for, to, tonight, today, tomorrow, first, then, after, instead, this, with, later',
     questionWord: 'who, what, when, where, which, why, how',
     questionStart: `(do|did|are|were|can|could|would|will|have|shall|should) (you|u|we), wanna,
-      (who|what|when|where|why|how)('s| is| are| do| did| time| about), (does |has )?any(one|body)`,
+      (who|what|when|where|which|why|how)('s| is| are| do| did| time| about), (does |has )?any(one|body)`,
     invitation: `want to, wanna, (would you )?like to, (up|down) for, fancy, care to, shall we,
       should we, let's, (how|what) about (?!you)\\w+, join (us|me), come (along|over|with),
       you (should come|in(?=\\W*$)|free|coming), who wants to, who('s| is) (up|down) for`,

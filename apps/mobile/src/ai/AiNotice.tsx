@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/ApiError';
 import { useUpdateMe } from '../auth/me';
 import { errorText } from '../core/errorText';
-import { useNow } from '../core/hooks';
+import { useNow, useOnline } from '../core/hooks';
 import { formatTime } from '../core/time';
 
 interface AiNoticeProps {
@@ -36,6 +36,7 @@ interface Notice {
 function useNotice({ action, error, failedTitle, onRetry }: AiNoticeProps): Notice {
   const { t } = useTranslation(['ai', 'common']);
   const now = useNow(10 * SECOND_MS);
+  const online = useOnline();
   const updateMe = useUpdateMe();
   const { code, retryAt = 0 }: Partial<ApiError> = error instanceof ApiError ? error : {};
   const retry = { label: t('common:tryAgain'), onPress: onRetry };
@@ -54,7 +55,7 @@ function useNotice({ action, error, failedTitle, onRetry }: AiNoticeProps): Noti
     };
     return { icon: 'creation', tone: 'muted', title: t('notice.off'), action: turnOn };
   }
-  if (code === 'offline') {
+  if (code === 'offline' && !online) {
     const words = { title: t('common:offline.title'), body: t('notice.offline') };
     return { icon: 'cloud-off-outline', tone: 'muted', ...words, action: retry };
   }

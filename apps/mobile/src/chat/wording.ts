@@ -24,7 +24,7 @@ const GROUP_EVENTS: readonly GroupEvent[] = [
 ];
 
 /** A first name. An alias is not cut, since half of one names nobody. */
-function shortName(person: Person): string {
+export function shortName(person: Person): string {
   const name = personName(person);
   return person.kind === 'named' ? (name.split(' ')[0] ?? name) : name;
 }

@@ -1,4 +1,4 @@
-import { DRAFT_STEERS, type Conversation, type Drafts, type Person } from '@hereabouts/contracts';
+import { DRAFT_STEERS, type Conversation, type Drafts } from '@hereabouts/contracts';
 import {
   Banner,
   Button,
@@ -12,9 +12,9 @@ import {
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shortName } from '../../chat/wording';
 import { isolate } from '../../core/isolate';
 import { t } from '../../i18n';
-import { personName } from '../../people/person';
 import { AiNotice } from '../AiNotice';
 import { useDraftsQuery, type DraftsAsked } from '../queries';
 import { DraftRow, DraftSkeletons } from './DraftRow';
@@ -23,10 +23,6 @@ import { useDraftsControls } from './DraftsProvider';
 interface DraftsPanelProps {
   conversation: Conversation;
   asked: DraftsAsked;
-}
-
-function shortName(person: Person): string {
-  return person.kind === 'named' ? person.name.replace(/ .*/, '') : personName(person);
 }
 
 function headingOf({ mode, target }: Drafts, typed = ''): string {

@@ -1,13 +1,8 @@
 import { cleanText, limits, textLength, type DraftRequest } from '@hereabouts/contracts';
-import {
-  createContext,
-  useContext,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { SlotProps } from '../../chat/extension';
+import { useProvided } from '../../core/useProvided';
 import type { DraftsAsked } from '../queries';
 
 type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
@@ -32,9 +27,7 @@ interface DraftsControls {
 const DraftsContext = createContext<DraftsControls | null>(null);
 
 export function useDraftsControls(): DraftsControls {
-  const controls = useContext(DraftsContext);
-  if (!controls) throw new Error('useDraftsControls needs an open conversation');
-  return controls;
+  return useProvided(DraftsContext);
 }
 
 /** Whether two requests differ in nothing but their steering and variation. */

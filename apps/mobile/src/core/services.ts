@@ -10,7 +10,7 @@ import type { Storage } from './storage';
 import type { Ticker } from './ticker';
 import { useProvided } from './useProvided';
 
-export interface Session {
+interface Session {
   token: StoreApi<string | null>;
   begin: (token: string) => Promise<void>;
   /** Wipes the phone. These services are spent afterwards, and the app starts again on new ones. */

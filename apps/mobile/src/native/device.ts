@@ -83,7 +83,7 @@ export interface DeviceImages {
   pick(): Promise<ImageOutcome>;
 }
 
-export type ContactsOutcome = { kind: 'granted'; numbers: string[] } | { kind: 'denied' };
+type ContactsOutcome = { kind: 'granted'; numbers: string[] } | { kind: 'denied' };
 
 export interface DeviceContacts {
   /** Never prompts. */
@@ -93,7 +93,7 @@ export interface DeviceContacts {
 }
 
 /** Android lets a member silence each channel apart. `reminders` is for warnings about fading. */
-export type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
+type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
 
 export type NotificationData = Record<string, string>;
 

@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { useColorScheme } from 'react-native';
 import { drainedPalettes, palettes, type Colors, type Scheme } from '../tokens/colors';
 
-export type SchemePreference = Scheme | 'system';
+type SchemePreference = Scheme | 'system';
 
 export interface Theme {
   scheme: Scheme;

@@ -1,5 +1,4 @@
-import type { Participant } from '@hereabouts/contracts';
-import { ListRow, spacing, Tag } from '@hereabouts/design';
+import { spacing, Tag } from '@hereabouts/design';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useServerEvent } from '../core/hooks';
 import { QueryState } from '../core/QueryState';
 import { loadMoreOf, ShowMore } from '../core/ShowMore';
-import { personName } from '../people/person';
-import { PersonAvatar } from '../people/PersonAvatar';
 import type { ConversationProps } from './extension';
-import { PersonSheets, usePersonSheets } from './PersonSheets';
+import { ParticipantRow } from './ParticipantRow';
+import { PersonSheets } from './PersonSheets';
 import { useParticipants } from './useParticipants';
 
 interface ParticipantListProps extends ConversationProps {
@@ -35,7 +33,13 @@ export function ParticipantList({
       <FlashList
         data={query.data}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <Row participant={item} isMe={item.id === conversation.me.id} />}
+        renderItem={({ item }) => (
+          <ParticipantRow
+            person={item}
+            isMe={item.id === conversation.me.id}
+            trailing={item.role === 'admin' && <Tag label={t('participant.admin')} />}
+          />
+        )}
         onEndReached={loadMoreOf(query)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -51,26 +55,6 @@ export function ParticipantList({
         }
       />
     </PersonSheets>
-  );
-}
-
-interface RowProps {
-  participant: Participant;
-  isMe: boolean;
-}
-
-function Row({ participant, isMe }: RowProps): ReactElement {
-  const { t } = useTranslation('chat');
-  const sheets = usePersonSheets();
-  const name = personName(participant);
-  return (
-    <ListRow
-      strong
-      title={isMe ? t('participant.me', { name }) : name}
-      leading={<PersonAvatar person={participant} />}
-      trailing={participant.role === 'admin' && <Tag label={t('participant.admin')} />}
-      onPress={isMe ? undefined : () => sheets.show(participant)}
-    />
   );
 }
 

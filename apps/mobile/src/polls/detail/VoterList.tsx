@@ -1,15 +1,13 @@
 import { truncate, type Poll, type Voter } from '@hereabouts/contracts';
-import { Chip, ChipGroup, EmptyState, FieldLabel, ListRow, spacing } from '@hereabouts/design';
+import { Chip, ChipGroup, EmptyState, FieldLabel, spacing } from '@hereabouts/design';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePersonSheets } from '../../chat/PersonSheets';
+import { ParticipantRow } from '../../chat/ParticipantRow';
 import { isolate } from '../../core/isolate';
 import { QueryState } from '../../core/QueryState';
 import { ShowMore } from '../../core/ShowMore';
-import { personName } from '../../people/person';
-import { PersonAvatar } from '../../people/PersonAvatar';
 import { useVoters } from '../queries';
 
 const CHIP_LENGTH = 22;
@@ -28,6 +26,10 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
     ...poll.options.map((label, index) => ({ label: truncate(label, CHIP_LENGTH), index })),
   ];
 
+  function choicesOf({ optionIndexes }: Voter): string {
+    return optionIndexes.map(index => isolate(poll.options[index] ?? '')).join(' · ');
+  }
+
   function ending({ length }: Voter[]): ReactNode {
     if (length === 0) {
       return <EmptyState compact tone="muted" icon="vote-outline" title={t('detail.nobody')} />;
@@ -39,7 +41,9 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
     <FlashList
       data={voters.data}
       keyExtractor={({ person }) => person.id}
-      renderItem={({ item }) => <VoterRow voter={item} options={poll.options} />}
+      renderItem={({ item }) => (
+        <ParticipantRow person={item.person} isMe={item.mine} subtitle={choicesOf(item)} />
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
@@ -65,29 +69,6 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
           {ending}
         </QueryState>
       }
-    />
-  );
-}
-
-interface VoterRowProps {
-  voter: Voter;
-  options: string[];
-}
-
-function VoterRow({
-  voter: { person, optionIndexes, mine },
-  options,
-}: VoterRowProps): ReactElement {
-  const { t } = useTranslation('chat');
-  const sheets = usePersonSheets();
-  const name = personName(person);
-  return (
-    <ListRow
-      strong
-      title={mine ? t('participant.me', { name }) : name}
-      subtitle={optionIndexes.map(index => isolate(options[index] ?? '')).join(' · ')}
-      leading={<PersonAvatar person={person} />}
-      onPress={mine ? undefined : () => sheets.show(person)}
     />
   );
 }

@@ -12,7 +12,7 @@ import { lockConversations, saveConversations } from './rows';
 const FADE_BATCH = 250;
 const PURGE_CONVERSATIONS = 20;
 /** Rows deleted in one transaction: few enough that other sends do not notice. */
-const PURGE_ROWS = 1000;
+const PURGE_ROWS = 500;
 
 /** How pulses and meet chats close, and how any conversation is deleted. */
 export class Lifetimes {

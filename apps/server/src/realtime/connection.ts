@@ -4,17 +4,10 @@ import type { ServerEvent } from '@hereabouts/contracts';
 import { WebSocket } from 'ws';
 import type { Caller } from '../platform/caller';
 import { encodeFrame } from './frames';
+import { corkUntilFlush } from './outflow';
 
 /** A reader this far behind is dropped. It catches up from the database when it reconnects. */
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
-
-let corked: Duplex[] = [];
-
-function flush(): void {
-  const streams = corked;
-  corked = [];
-  for (const stream of streams) stream.uncork();
-}
 
 /** One device's open socket. */
 export class Connection {
@@ -37,7 +30,6 @@ export class Connection {
     this.write(encodeFrame(JSON.stringify(event)));
   }
 
-  /** All that is written in one turn of the event loop leaves in one system call. */
   write(frames: Buffer): void {
     if (this.socket.readyState !== WebSocket.OPEN) return;
     if (this.stream.writableCorked === 0) {
@@ -45,8 +37,7 @@ export class Connection {
         this.socket.terminate();
         return;
       }
-      if (corked.push(this.stream) === 1) process.nextTick(flush);
-      this.stream.cork();
+      corkUntilFlush(this.stream);
     }
     this.stream.write(frames);
   }

@@ -21,7 +21,13 @@ export async function listConversations(
   ]);
   const present = seats.filter(seat => !isGone(seat, now));
   const conversations = await summarise(manager, userId, present, now);
-  return conversations.sort((a, b) => (a.lastMessageAt + a.id < b.lastMessageAt + b.id ? 1 : -1));
+  return conversations.sort(latestFirst);
+}
+
+function latestFirst(a: Conversation, b: Conversation): number {
+  const isEarlier =
+    a.lastMessageAt === b.lastMessageAt ? a.id < b.id : a.lastMessageAt < b.lastMessageAt;
+  return isEarlier ? 1 : -1;
 }
 
 export async function describeConversation(

@@ -36,9 +36,11 @@ test('two aliases go from the intro to a direct chat, and learn nothing before b
   await press(ana.page, 'Open to meet for 60 min');
   await expect(ana.page.getByText('Leave out links and phone numbers.')).toBeVisible();
   await line.fill('First night in town, hunting for dumplings');
+  for (const name of ['Live music', 'Film']) await ana.page.getByRole('checkbox', { name }).click();
   await press(ana.page, 'More: Languages');
-  for (const name of ['Live music', 'Film', 'German'])
-    await ana.page.getByRole('checkbox', { name }).click();
+  await ana.page.getByRole('checkbox', { name: 'German' }).click();
+  await press(ana.page, 'Done');
+  await expect(ana.page.locator('[aria-modal]')).toHaveCount(0);
   await expect(cardOf(ana, 'A fresh alias')).toContainText(/Up for food.*dumplings.*Film.*EN · DE/);
   await ana.checkpoint('meet-card');
   await press(ana.page, 'Open to meet for 60 min');

@@ -12,25 +12,31 @@ const NEIGHBOURS = [
 interface InvitationProps {
   title: string;
   body: string;
-  pictureSize: number;
+  pictureSize?: number;
   children: ReactNode;
+}
+
+function Neighbourhood({ pictureSize }: { pictureSize: number }): ReactElement {
+  return (
+    <Reach size={pictureSize}>
+      <Icon name="hand-wave" tone="accent" size={pictureSize * 0.24} />
+      {NEIGHBOURS.map(({ size, left, top, ...look }) => (
+        <Avatar
+          {...look}
+          key={look.seed}
+          size={Math.round(size * pictureSize)}
+          style={[styles.neighbour, { left: left * pictureSize, top: top * pictureSize }]}
+        />
+      ))}
+    </Reach>
+  );
 }
 
 /** What People shows to someone without an open card. */
 export function Invitation({ title, body, pictureSize, children }: InvitationProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <Reach size={pictureSize}>
-        <Icon name="hand-wave" tone="accent" size={pictureSize * 0.24} />
-        {NEIGHBOURS.map(({ size, left, top, ...look }) => (
-          <Avatar
-            {...look}
-            key={look.seed}
-            size={Math.round(size * pictureSize)}
-            style={[styles.neighbour, { left: left * pictureSize, top: top * pictureSize }]}
-          />
-        ))}
-      </Reach>
+      {pictureSize !== undefined && <Neighbourhood pictureSize={pictureSize} />}
       <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}

@@ -3,7 +3,7 @@ import { Button, spacing } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { QueryState } from '../../core/QueryState';
 import { LocationGate } from '../../location/LocationGate';
@@ -15,6 +15,9 @@ import { Invitation } from './Invitation';
 import { OpenBanner } from './OpenBanner';
 import { PeopleList, PeopleSkeleton } from './PeopleList';
 import { WavesLink } from './WavesLink';
+
+/** Below this height, at normal text size, the intro's picture would push its button out of view. */
+const ROOMY_HEIGHT = 800;
 
 interface PeopleSegmentProps {
   location: Location;
@@ -54,13 +57,18 @@ function Hidden({ introduced }: MeetStatus): ReactElement {
   const { t } = useTranslation('meet');
   const navigation = useNavigation();
   const { pulseVisibility } = useMe();
+  const { height, fontScale } = useWindowDimensions();
   const editCard = (): void => navigation.navigate('MeetCard');
   return introduced ? (
     <Invitation pictureSize={190} title={t('closed.title')} body={t('closed.body')}>
       <Button label={t('closed.action')} onPress={editCard} style={styles.action} />
     </Invitation>
   ) : (
-    <Invitation pictureSize={120} title={t('intro.title')} body={t('intro.body')}>
+    <Invitation
+      pictureSize={height / fontScale >= ROOMY_HEIGHT ? 120 : undefined}
+      title={t('intro.title')}
+      body={t('intro.body')}
+    >
       <Intro seenAs={pulseVisibility} onDone={editCard} />
     </Invitation>
   );

@@ -5,12 +5,15 @@ import { Icon } from '../text/Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { rowStyles } from './rowStyles';
 
-const CHOSEN_MARKS = { radio: 'radiobox-marked', checkbox: 'check-circle' } as const;
+const MARKS = {
+  radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
+  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
+} as const;
 
 interface ChoiceRowProps extends RowContentProps {
   selected: boolean;
   onPress: () => void;
-  role?: keyof typeof CHOSEN_MARKS;
+  role?: keyof typeof MARKS;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,7 +37,7 @@ export function ChoiceRow({
     >
       <RowContent {...content} />
       <Icon
-        name={selected ? CHOSEN_MARKS[role] : 'radiobox-blank'}
+        name={MARKS[role][selected ? 'on' : 'off']}
         size={24}
         tone={selected ? 'accent' : 'muted'}
       />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../core/hooks';
 import { formatStamp } from '../../core/time';
-import { conversationTitle } from '../conversationFacts';
+import { conversationTitle, isClosed } from '../conversationFacts';
 import { ConversationPicture } from '../ConversationPicture';
 import { useKindExtension, type ConversationProps } from '../extension';
 import { RowPreview } from './RowPreview';
@@ -30,7 +30,7 @@ export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps
           <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
             {conversationTitle(conversation)}
           </Text>
-          {rowTag && <Tag label={rowTag()} />}
+          {rowTag && <Tag label={rowTag()} tone={isClosed(conversation) ? 'muted' : 'accent'} />}
           {muted && <Icon name="bell-off" size={15} tone="muted" label={t('list.muted')} />}
           <Text variant="meta" tone="muted" style={styles.stamp}>
             {formatStamp(lastMessageAt, now)}

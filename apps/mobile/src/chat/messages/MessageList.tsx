@@ -81,5 +81,5 @@ export const MessageList = memo(function MessageList({
 
 const styles = StyleSheet.create({
   // Starting just inside the first row keeps it, not its new neighbour, as the list's anchor.
-  content: { marginTop: -1, paddingBottom: spacing.xs },
+  content: { marginTop: -1, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@hereabouts/contracts';
+import { MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import { radius, spacing, Text, useTheme } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ interface TimeGainedProps {
   conversationId: string;
 }
 
-/** Rises onto the banner with the time that my message really added. */
+/** Rises onto the banner with the time that my message really added, from a minute up. */
 export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | null {
   const { t } = useTranslation('pulses');
   const { colors } = useTheme();
@@ -25,7 +25,7 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
   const rising = useRising(present);
 
   useChatEvent('sent', sent => {
-    if (sent.conversationId === conversationId && sent.gainedMs >= SECOND_MS) setGain(sent);
+    if (sent.conversationId === conversationId && sent.gainedMs >= MINUTE_MS) setGain(sent);
   });
 
   useEffect(() => {

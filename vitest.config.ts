@@ -10,6 +10,8 @@ const NEED_MYSQL = ['{apps/server,dev/server,dev/town}/**/*.test.ts'];
 
 export default defineConfig({
   test: {
+    // By default two cores get one worker, and many cores get more than MySQL has connections for.
+    maxWorkers: 2,
     projects: [
       {
         test: {

@@ -67,8 +67,12 @@ test('a taken port, an absent MySQL, a wrong login and a bad setting each say wh
 
   const advice = 'export DATABASE_URL=';
   await expect(openDatabase(`mysql://root@127.0.0.1:${port}/absent`)).rejects.toThrow(advice);
-  const stranger = Object.assign(new URL(DATABASE_URL), { username: 'nobody', password: 'wrong' });
-  await expect(openDatabase(stranger.href)).rejects.toThrow(advice);
+  // MySQL refuses unknown users in several ways, and picks one for each name.
+  for (let n = 0; n < 20; n++) {
+    const login = { username: `nobody${n}`, password: 'wrong' };
+    const stranger = Object.assign(new URL(DATABASE_URL), login);
+    await expect(openDatabase(stranger.href)).rejects.toThrow(advice);
+  }
 
   expect(() => readSettings({ DATABASE_URL: 'localhost' })).toThrow('Expected mysql://');
 });

@@ -37,7 +37,8 @@ export async function requireFreePort(setting: string, port: number): Promise<vo
   await once(probe.close(), 'close');
 }
 
-const CANNOT_GET_IN = /^E[A-Z]+$|^EAI_|ACCESS_DENIED|AUTH/;
+// MySQL 8.4 tries an unknown user with a sign-in plugin picked at random, even one that is off.
+const CANNOT_GET_IN = /^E[A-Z]+$|^EAI_|ACCESS_DENIED|AUTH|PLUGIN_IS_NOT_LOADED/;
 
 /** Creates the database if it is missing, or with `fresh` in any case, and migrates it. */
 export async function openDatabase(url: string, { fresh = false } = {}): Promise<Database> {

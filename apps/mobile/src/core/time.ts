@@ -14,7 +14,7 @@ function calendarDaysAgo(moment: Moment, now: number): number {
 }
 
 export function isSameDay(first: Moment, second: Moment): boolean {
-  return local(first).hasSame(local(second), 'day');
+  return local(first).toISODate() === local(second).toISODate();
 }
 
 /** "21:04", or "9:04 PM" where people write that. */

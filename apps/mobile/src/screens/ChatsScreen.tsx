@@ -13,6 +13,7 @@ export function ChatsScreen(): ReactElement {
   const navigation = useNavigation();
   const chat = useChat();
   const hasAny = useChatState(state => Object.keys(state.conversations).length > 0);
+  const restored = useChatState(state => state.restored);
   const listed = useChatState(state => state.listed);
   const error = useChatState(state => state.listError);
 
@@ -44,7 +45,9 @@ export function ChatsScreen(): ReactElement {
           secondaryAction={nearby}
         />
       )}
-      {!hasAny && !listed && <NotLoaded error={error} onRetry={() => chat.refreshAll()} />}
+      {restored && !hasAny && !listed && (
+        <NotLoaded error={error} onRetry={() => chat.refreshAll()} />
+      )}
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function Overlay({
   onClose,
   onClosed,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps): ReactElement | null {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
   const id = useId();
@@ -91,6 +91,7 @@ export function Overlay({
     return () => clearTimeout(timer);
   }, [presented, turn]);
 
+  if (!presented && turn === 'waiting') return null;
   return (
     <Modal
       key={modalKey}

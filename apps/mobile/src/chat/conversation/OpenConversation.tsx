@@ -7,9 +7,9 @@ import { ConnectionBanner } from '../ConnectionBanner';
 import { useChatExtensions, useKindExtension, type ConversationProps } from '../extension';
 import { Messages } from '../messages/Messages';
 import { PersonSheets } from '../PersonSheets';
+import { usePaced } from '../usePaced';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
-import { usePaced } from './usePaced';
 import { useReading } from './useReading';
 
 export function OpenConversation({ conversation }: ConversationProps): ReactElement {

@@ -2,22 +2,35 @@ import type { Conversation } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
+import { useDrawDistance } from '../useDrawDistance';
+import { usePaced } from '../usePaced';
 import { ChatRow } from './ChatRow';
 
 // Otherwise a conversation that moves to the top would land above what is on screen.
 const FROM_THE_TOP = { disabled: true };
 
 export function ChatList(): ReactElement {
+  // It stays mounted beneath an open conversation, whose every message would redraw it.
+  return <Rows conversations={usePaced(useConversations())} />;
+}
+
+interface RowsProps {
+  conversations: Conversation[];
+}
+
+const Rows = memo(function Rows({ conversations }: RowsProps): ReactElement {
+  const drawDistance = useDrawDistance();
   const list = useRef<FlashListRef<Conversation>>(null);
   useScrollToTop(list);
   return (
     <FlashList
       ref={list}
-      data={useConversations()}
+      data={conversations}
+      drawDistance={drawDistance}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
@@ -25,7 +38,7 @@ export function ChatList(): ReactElement {
       ListHeaderComponent={ListHeader}
     />
   );
-}
+});
 
 function renderRow({ item }: ListRenderItemInfo<Conversation>): ReactElement {
   return <ChatRow conversation={item} />;

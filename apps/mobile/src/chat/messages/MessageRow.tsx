@@ -41,6 +41,7 @@ export const MessageRow = memo(function MessageRow({
   if (type === 'call') return <View style={styles.centred}>{card}</View>;
 
   const hasAvatar = !mine && kind !== 'direct';
+  const hasReactions = !!message.reactions?.length;
   const indent = (hasAvatar || !!card) && styles.indented;
   const side = mine ? styles.mine : styles.theirs;
   return (
@@ -56,10 +57,12 @@ export const MessageRow = memo(function MessageRow({
         {hasAvatar && endsGroup && <SenderAvatar sender={message.sender} />}
         {card ?? <Bubble {...placed} />}
       </View>
-      <View style={[side, indent]}>
-        {!!message.reactions?.length && <Reactions message={message} />}
-        {outgoing && <FailureNote outgoing={outgoing} />}
-      </View>
+      {(hasReactions || outgoing) && (
+        <View style={[side, indent]}>
+          {hasReactions && <Reactions message={message} />}
+          {outgoing && <FailureNote outgoing={outgoing} />}
+        </View>
+      )}
       {card && (
         <Stamp
           time={`${senderName(message)} · ${formatTime(message.createdAt)}`}

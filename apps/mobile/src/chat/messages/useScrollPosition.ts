@@ -1,11 +1,10 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useDrawDistance } from '../useDrawDistance';
 import type { Row } from './rows';
 
 /** Within this share of the list's height from its end, the reader is following along. */
 const NEAR_END = 0.25;
-/** The list's own following stops short when this many rows of unknown height come at once. */
-const BURST_ROWS = 5;
 
 interface ScrollPosition {
   atTop: boolean;
@@ -34,15 +33,19 @@ export function useScrollPosition(
   const [topKey, setTopKey] = useState<string>();
   const [seenSeq, setSeenSeq] = useState(0);
   const lastKey = useRef(rows.at(-1)?.key);
+  const lastOffset = useRef(Infinity);
+  const drawDistance = useDrawDistance();
 
+  // The list's own following gives up for good once new rows have outrun it.
   useEffect(() => {
-    const isBurst = !rows.slice(-BURST_ROWS).some(({ key }) => key === lastKey.current);
+    const hasGrown = rows.at(-1)?.key !== lastKey.current;
     lastKey.current = rows.at(-1)?.key;
-    if (following && isBurst) list.current?.scrollToEnd({ animated: false });
+    if (following && hasGrown) list.current?.scrollToEnd({ animated: false });
   }, [following, list, rows]);
 
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({
+      drawDistance,
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: NEAR_END,
@@ -53,7 +56,12 @@ export function useScrollPosition(
       onLayout() {
         if (following) list.current?.scrollToEnd({ animated: false });
       },
-      onScroll: () => setFollowing(isNearEnd(list.current)),
+      // More rows may have come before a scroll is reported, so only going back counts as leaving.
+      onScroll({ nativeEvent: { contentOffset } }) {
+        if (isNearEnd(list.current)) setFollowing(true);
+        else if (contentOffset.y < lastOffset.current) setFollowing(false);
+        lastOffset.current = contentOffset.y;
+      },
       // The end can come into view without a scroll, when the list or its rows change size.
       onCommitLayoutEffect() {
         if (isNearEnd(list.current)) setFollowing(true);
@@ -63,7 +71,7 @@ export function useScrollPosition(
         setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
       },
     }),
-    [following, list]
+    [drawDistance, following, list]
   );
 
   return { atTop: topKey === rows[0]?.key, following, seenSeq, listProps };

@@ -2,7 +2,7 @@ import type { Conversation } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useRef, type ReactElement } from 'react';
+import { Activity, memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
@@ -15,7 +15,19 @@ const FROM_THE_TOP = { disabled: true };
 
 export function ChatList(): ReactElement {
   // It stays mounted beneath an open conversation, whose every message would redraw it.
-  return <Rows conversations={usePaced(useConversations())} />;
+  const conversations = usePaced(useConversations());
+  // On a collapsed screen every row measures nothing, so all of them would fit and be drawn.
+  const [collapsed, setCollapsed] = useState(false);
+  return (
+    <View
+      onLayout={event => setCollapsed(event.nativeEvent.layout.height === 0)}
+      style={styles.list}
+    >
+      <Activity mode={collapsed ? 'hidden' : 'visible'}>
+        <Rows conversations={conversations} />
+      </Activity>
+    </View>
+  );
 }
 
 interface RowsProps {
@@ -53,5 +65,6 @@ function ListHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -12,6 +12,8 @@ import { ChatRow } from './ChatRow';
 
 // Otherwise a conversation that moves to the top would land above what is on screen.
 const FROM_THE_TOP = { disabled: true };
+// Otherwise the first screenful is drawn and measured two rows at a time.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 export function ChatList(): ReactElement {
   // It stays mounted beneath an open conversation, whose every message would redraw it.
@@ -47,6 +49,7 @@ const Rows = memo(function Rows({ conversations }: RowsProps): ReactElement {
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
       maintainVisibleContentPosition={FROM_THE_TOP}
+      overrideProps={A_SCREENFUL_AT_ONCE}
       ListHeaderComponent={ListHeader}
     />
   );

@@ -88,3 +88,23 @@ test('a chat opens at its first unread, and a quote leads back to its original',
   await expect(page.getByText('No conversations yet')).toBeVisible();
   expect(JSON.stringify(await ana.storage())).not.toMatch(/Festival crew|Line/);
 });
+
+test('Chats keeps its place while a conversation is read', async ({ world }) => {
+  const ana = await world.member('Ana Silva');
+  const noor = await world.member('Noor Haddad');
+  const ben = await world.member('Ben Okafor');
+  for (let n = 10; n < 30; n += 1) {
+    await noor.socket.say(await groupChat(noor, [ana, ben], `Group ${n}`), 'Hello');
+  }
+  const { page } = await world.phone(ana);
+  const oldest = page.getByRole('button', { name: 'Group 10' });
+  await page.getByText('Group 29').hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(oldest).toBeInViewport();
+
+  await openChat(page, 'Group 10');
+  await expect(messageRow(page, 'Hello')).toBeVisible();
+  await press(page, 'Back');
+  await expect(oldest).not.toHaveAccessibleName(/unread/);
+  await expect(oldest).toBeInViewport();
+});

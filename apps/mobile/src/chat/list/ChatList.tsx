@@ -2,13 +2,14 @@ import type { Conversation } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { Activity, memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
 import { useDrawDistance } from '../useDrawDistance';
 import { usePaced } from '../usePaced';
 import { ChatRow } from './ChatRow';
+import { PausedWhileCollapsed } from './PausedWhileCollapsed';
 
 // Otherwise a conversation that moves to the top would land above what is on screen.
 const FROM_THE_TOP = { disabled: true };
@@ -18,17 +19,10 @@ const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 export function ChatList(): ReactElement {
   // It stays mounted beneath an open conversation, whose every message would redraw it.
   const conversations = usePaced(useConversations());
-  // On a collapsed screen every row measures nothing, so all of them would fit and be drawn.
-  const [collapsed, setCollapsed] = useState(false);
   return (
-    <View
-      onLayout={event => setCollapsed(event.nativeEvent.layout.height === 0)}
-      style={styles.list}
-    >
-      <Activity mode={collapsed ? 'hidden' : 'visible'}>
-        <Rows conversations={conversations} />
-      </Activity>
-    </View>
+    <PausedWhileCollapsed>
+      <Rows conversations={conversations} />
+    </PausedWhileCollapsed>
   );
 }
 
@@ -68,6 +62,5 @@ function ListHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { joinPulse } from '../server/pulses';
+import { expectMessages } from './steps/chat';
 import {
   expectText,
   joinFromNearby,
@@ -139,7 +140,7 @@ test('a phone whose clock is two hours off counts down and warns at the right ti
   await ana.socket.next('message.new');
   await ana.socket.say(id, 'Second');
 
-  await expect(ben.page.getByTestId('message')).toContainText(['First', 'Second']);
+  await expectMessages(ben.page, ['First', 'Second']);
   await expectText(ben, /Lively · (2 h|1 h 59 min) left/);
   // Two messages earned an hour, the warning comes ten minutes early, and the phone is two ahead.
   const warnAt = Date.parse(expiresAt) + HOUR_MS - 10 * MINUTE_MS + 2 * HOUR_MS;

@@ -22,6 +22,19 @@ export async function send(page: Page, text: string) {
   await sendButton(page).click();
 }
 
+/** From top to bottom of the screen. The list recycles its rows, so the page's order is another. */
+export function expectMessages(page: Page, texts: string[]) {
+  const shown = () =>
+    page
+      .getByTestId('message')
+      .evaluateAll(rows =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map(row => row.textContent)
+      );
+  return expect.poll(shown).toEqual(texts.map(text => expect.stringContaining(text)));
+}
+
 export function expectStatus(page: Page, text: string, status: string) {
   return expect(messageRow(page, text).getByRole('button', { name: status })).toBeVisible();
 }

@@ -1,5 +1,6 @@
 import { startPulse } from '../../server/pulses';
 import { expect, TOWN_CENTRE, type Member, type Phone } from '../support';
+import { send } from './chat';
 
 /** Starts a pulse through the API, at the town's centre unless told otherwise. */
 export function startInTown(creator: Member, input: Parameters<typeof startPulse>[1] = {}) {
@@ -25,9 +26,8 @@ export function press({ page }: Phone, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-export async function write(phone: Phone, text: string) {
-  await phone.page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await press(phone, 'Send');
+export function write({ page }: Phone, text: string) {
+  return send(page, text);
 }
 
 export function expectText({ page }: Phone, text: string | RegExp) {

@@ -61,6 +61,10 @@ test('a call rings over an open sheet, and leaves typed text as it was', async (
   await caller.socket.next('call.accepted');
   await expectHardware(ana).toMatchObject({ open: ['audio'], route: 'earpiece' });
 
+  // The chat is open beneath the call, but nobody can read it there.
+  const unseen = await caller.socket.say(conversationId, 'Sent during the call');
+  await ana.expectState('notifications').toMatchObject([{ body: 'Sent during the call' }]);
+
   const signal = { kind: 'offer', round: 1, sdp: 'not a session description' } as const;
   caller.socket.send({ type: 'call.signal', callId, signal });
   await expect(callScreen(ana)).toContainText('Call failed');
@@ -70,6 +74,7 @@ test('a call rings over an open sheet, and leaves typed text as it was', async (
   await callScreen(ana).getByRole('button', { name: 'Close' }).click();
   await expect(sheet).toBeVisible();
   await expect(composer(ana.page)).toHaveValue('Nearly th');
+  await caller.socket.next('read', ({ seq }) => seq >= unseen.seq);
 });
 
 test('without the microphone, a network or their consent, nobody is rung', async ({ world }) => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Unsubscribe } from '../api/signal';
+import { CoveredContext } from '../core/covered';
 import { useServices, type Services } from '../core/services';
 import { showError } from '../core/toast';
 import { CallBar } from './CallBar';
@@ -43,6 +44,7 @@ export function CallProvider({ children }: PropsWithChildren): ReactElement {
   const state = useStore(machine.store);
   const [minimisedId, setMinimisedId] = useState<string>();
   const inBar = state.phase !== 'idle' && state.call.callId === minimisedId && fitsInBar(state);
+  const onScreen = inBar || state.phase === 'idle' ? undefined : state;
 
   useEffect(() => run(machine, services), [machine, services]);
 
@@ -68,9 +70,11 @@ export function CallProvider({ children }: PropsWithChildren): ReactElement {
     <CallContext value={calls}>
       <View style={styles.fill}>
         {inBar && <CallBar state={state} onPress={() => setMinimisedId(undefined)} />}
-        <SafeAreaInsetsContext value={insetsBeneath}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={insetsBeneath}>
+          <CoveredContext value={onScreen !== undefined}>{children}</CoveredContext>
+        </SafeAreaInsetsContext>
       </View>
-      <CallScreen state={inBar || state.phase === 'idle' ? undefined : state} />
+      <CallScreen state={onScreen} />
     </CallContext>
   );
 }

@@ -1,6 +1,7 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
+import { CoveredContext } from '../../core/covered';
 import { useForeground } from '../../core/hooks';
 import { useChat } from '../ChatContext';
 
@@ -8,7 +9,8 @@ import { useChat } from '../ChatContext';
 export function useReading({ id, lastMessage }: Conversation): void {
   const chat = useChat();
   const focused = useIsFocused();
-  const watching = useForeground() && focused;
+  const covered = useContext(CoveredContext);
+  const watching = useForeground() && focused && !covered;
   const lastSeq = lastMessage?.seq ?? 0;
 
   useEffect(() => {

@@ -1,19 +1,20 @@
 import type { Conversation } from '@hereabouts/contracts';
-import { Dialog, ListRow, Section, spacing } from '@hereabouts/design';
+import { ListRow, Section, spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { conversationTitle } from '../chat/conversationFacts';
 import { useLeave } from '../chat/useLeave';
+import { ConfirmRequest } from '../core/ConfirmRequest';
 
 interface LeaveGroupProps {
   group: Conversation;
 }
 
 export function LeaveGroup({ group }: LeaveGroupProps): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const [confirming, setConfirming] = useState(false);
-  const { leave, leaving, error } = useLeave(group.id);
+  const leave = useLeave();
   const handsOver = group.role === 'admin' && group.participantCount > 1;
 
   return (
@@ -24,17 +25,13 @@ export function LeaveGroup({ group }: LeaveGroupProps): ReactElement {
         title={t('group.leave')}
         onPress={() => setConfirming(true)}
       />
-      <Dialog
-        visible={confirming}
-        destructive
+      <ConfirmRequest
+        subject={confirming ? group.id : null}
         title={t('group.leaveTitle', { title: conversationTitle(group) })}
         body={t(handsOver ? 'group.leaveAsAdmin' : 'group.leaveBody')}
         confirmLabel={t('group.leaveConfirm')}
-        cancelLabel={t('common:cancel')}
-        busy={leaving}
-        error={error}
-        onConfirm={leave}
-        onCancel={() => setConfirming(false)}
+        request={leave}
+        onClose={() => setConfirming(false)}
       />
     </Section>
   );

@@ -1,7 +1,6 @@
-import { Dialog } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../core/errorText';
+import { ConfirmRequest } from '../core/ConfirmRequest';
 import { useBlock, type BlockTarget } from './blocks';
 
 interface BlockDialogProps {
@@ -13,31 +12,16 @@ interface BlockDialogProps {
 }
 
 export function BlockDialog({ target, name, onClose, onBlocked }: BlockDialogProps): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const block = useBlock();
-
-  function close(): void {
-    block.reset();
-    onClose();
-  }
-
-  function onSuccess(): void {
-    close();
-    onBlocked?.();
-  }
-
   return (
-    <Dialog
-      visible={target !== null}
-      destructive
+    <ConfirmRequest
+      subject={target}
       title={t('block.title', { name })}
       body={t(target && 'personaId' in target ? 'block.personaBody' : 'block.body')}
       confirmLabel={t('block.action')}
-      cancelLabel={t('common:cancel')}
-      busy={block.isPending}
-      error={block.error ? errorText(block.error) : undefined}
-      onConfirm={() => target && block.mutate(target, { onSuccess })}
-      onCancel={close}
+      request={whom => block(whom).then(onBlocked)}
+      onClose={onClose}
     />
   );
 }

@@ -31,16 +31,13 @@ export function useBlockOn(personId: string | undefined): Block | undefined {
   return blocks?.find(({ person }) => person.id === personId || person.userId === personId);
 }
 
-export function useBlock(): UseMutationResult<Block, Error, BlockTarget> {
+export function useBlock(): (target: BlockTarget) => Promise<void> {
   const { api, queryClient } = useServices();
-  return useMutation({
-    mutationFn: (body: BlockTarget) => api.call(blockEndpoints.create, { body }),
-    meta: { inlineError: true },
-    onSuccess({ person }) {
-      showToast(t('people:block.done', { name: personName(person) }));
-      void queryClient.invalidateQueries({ queryKey: BLOCKS_KEY });
-    },
-  });
+  return async body => {
+    const { person } = await api.call(blockEndpoints.create, { body });
+    showToast(t('people:block.done', { name: personName(person) }));
+    void queryClient.invalidateQueries({ queryKey: BLOCKS_KEY });
+  };
 }
 
 export function useUnblock(): UseMutationResult<void, Error, Block> {

@@ -1,9 +1,9 @@
-import { Dialog } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { useLeave } from '../../chat/useLeave';
+import { ConfirmRequest } from '../../core/ConfirmRequest';
 
 interface LeaveDialogProps extends ConversationProps {
   visible: boolean;
@@ -11,21 +11,17 @@ interface LeaveDialogProps extends ConversationProps {
 }
 
 export function LeaveDialog({ conversation, visible, onClose }: LeaveDialogProps): ReactElement {
-  const { t } = useTranslation(['pulses', 'common']);
-  const { leave, leaving, error } = useLeave(conversation.id);
+  const { t } = useTranslation('pulses');
+  const leave = useLeave();
   const whileActive = conversation.role === 'admin' ? 'leave.bodyCreator' : 'leave.body';
   return (
-    <Dialog
-      destructive
-      visible={visible}
+    <ConfirmRequest
+      subject={visible ? conversation.id : null}
       title={t('leave.title')}
       body={t(isClosed(conversation) ? 'leave.bodyClosed' : whileActive)}
       confirmLabel={t('leave.action')}
-      cancelLabel={t('common:cancel')}
-      busy={leaving}
-      error={error}
-      onConfirm={leave}
-      onCancel={onClose}
+      request={leave}
+      onClose={onClose}
     />
   );
 }

@@ -59,6 +59,8 @@ export interface KindExtension {
   RowPicture?: ComponentType<ConversationProps & { size: number }>;
   /** Beside the title in Chats. */
   rowTag?: () => string;
+  /** Bare text for an ended conversation's row in Chats, given what the row would otherwise say. */
+  EndedPreview?: ComponentType<ConversationProps & { text: string }>;
 }
 
 /** How messages of one type are shown. */

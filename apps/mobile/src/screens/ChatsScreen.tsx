@@ -7,6 +7,7 @@ import { ConnectionBanner } from '../chat/ConnectionBanner';
 import { useChatState } from '../chat/hooks';
 import { ChatList } from '../chat/list/ChatList';
 import { NotLoaded } from '../chat/NotLoaded';
+import { useAbout } from '../core/useAbout';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
@@ -16,6 +17,8 @@ export function ChatsScreen(): ReactElement {
   const restored = useChatState(state => state.restored);
   const listed = useChatState(state => state.listed);
   const error = useChatState(state => state.listError);
+  // Asked for alongside the list, so that the Catch up card does not arrive later and shift it.
+  useAbout();
 
   const newChat = { label: t('list.newChat'), onPress: () => navigation.navigate('NewChat') };
   const nearby = {

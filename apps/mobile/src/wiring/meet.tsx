@@ -1,6 +1,6 @@
 import { t } from '../i18n';
 import { describeMeetLine } from '../meet/conversation/describeMeetLine';
-import { MeetBanner, MeetSubtitle } from '../meet/conversation/MeetBanner';
+import { MeetBanner, MeetEndedPreview, MeetSubtitle } from '../meet/conversation/MeetBanner';
 import { MeetClosingCard } from '../meet/conversation/MeetClosingCard';
 import { MeetPanel, PlanMenuItem } from '../meet/conversation/MeetPanel';
 import { PlanProvider } from '../meet/conversation/PlanSheet';
@@ -36,6 +36,7 @@ export const meetFeature: AppFeature = {
         InfoButton: SafetyButton,
         Banner: MeetBanner,
         ClosingCard: MeetClosingCard,
+        EndedPreview: MeetEndedPreview,
         rowTag: () => t('meet:tag'),
       },
     },

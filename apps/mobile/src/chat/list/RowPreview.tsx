@@ -4,7 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../core/time';
-import { useChatExtensions, type ConversationProps, type MessageSummary } from '../extension';
+import {
+  useChatExtensions,
+  useKindExtension,
+  type ConversationProps,
+  type MessageSummary,
+} from '../extension';
 import { useChatState } from '../hooks';
 import { STATUS_ICONS, statusOfUnsent } from '../messages/status';
 import { describeTyping, previewOf } from '../wording';
@@ -50,6 +55,8 @@ interface RowPreviewProps extends ConversationProps {
 export function RowPreview({ conversation, now }: RowPreviewProps): ReactElement {
   const { t } = useTranslation('chat');
   const { text, icon, iconLabel, alarming, isTyping, isDraft } = usePreview(conversation, now);
+  const { EndedPreview } = useKindExtension(conversation.kind);
+  const hasEnded = conversation.lifetime?.state === 'ended';
   return (
     <View style={styles.preview}>
       {icon && (
@@ -66,7 +73,7 @@ export function RowPreview({ conversation, now }: RowPreviewProps): ReactElement
         numberOfLines={1}
         style={styles.text}
       >
-        {text}
+        {hasEnded && EndedPreview ? <EndedPreview conversation={conversation} text={text} /> : text}
       </Text>
     </View>
   );

@@ -107,6 +107,7 @@ export const pulses = {
   },
   conversation: {
     subtitle: '{{people}} · you are {{name}}',
+    narrowSubtitle: 'You are {{name}}',
     tookPart: '{{people}} took part',
     emptyTitle: 'Say the first thing',
     emptyBody: 'People nearby can find this pulse now. Each message keeps it going.',

@@ -19,6 +19,14 @@ export function MeetSubtitle({ conversation: { id, peer } }: ConversationProps):
   return t(chat.card ? 'chat.nearby' : 'chat.inPulse');
 }
 
+export function MeetEndedPreview({
+  conversation,
+  text,
+}: ConversationProps & { text: string }): string {
+  const { t } = useTranslation('meet');
+  return useMeetChat(conversation.id).data?.kept ? t('closing.kept.title') : text;
+}
+
 export function MeetBanner({ conversation }: ConversationProps): ReactElement {
   const { id, peer, me } = conversation;
   const { t } = useTranslation(['meet', 'common']);

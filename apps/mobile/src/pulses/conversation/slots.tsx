@@ -2,6 +2,7 @@ import { EmptyState, IconButton } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { personName } from '../../people/person';
@@ -9,12 +10,17 @@ import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { LeaveDialog } from './LeaveDialog';
 
+/** The least width, at normal text size, at which the head count leaves room for my alias. */
+const ROOMY_WIDTH = 360;
+
 export function PulseSubtitle({ conversation }: ConversationProps): string {
   const { t } = useTranslation('pulses');
   const people = t('people', { count: conversation.participantCount });
+  const { width, fontScale } = useWindowDimensions();
+  const subtitle = width / fontScale >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
   return isClosed(conversation)
     ? t('conversation.tookPart', { people })
-    : t('conversation.subtitle', { people, name: personName(conversation.me) });
+    : t(`conversation.${subtitle}`, { people, name: personName(conversation.me) });
 }
 
 export function LeaveButton({ conversation }: ConversationProps): ReactElement | null {

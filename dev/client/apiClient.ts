@@ -9,6 +9,7 @@ import {
 export class ApiRefusal extends Error {
   readonly code: string;
   readonly retryAt: string | undefined;
+  readonly userIds: string[] | undefined;
 
   constructor(
     refusal: RefusalBody,
@@ -17,6 +18,7 @@ export class ApiRefusal extends Error {
     super(`${refusal.code}: ${refusal.message}`);
     this.code = refusal.code;
     this.retryAt = refusal.retryAt;
+    this.userIds = refusal.userIds;
   }
 }
 

@@ -107,7 +107,7 @@ test("a group's life: created, renamed, grown, trimmed and handed over", async (
   await expect(page.getByText('Give the group a name.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Group name' }).fill('Dinner');
   await press(page, 'Create group');
-  await expect(page.getByRole('alert')).toContainText("Someone you picked can't be added");
+  await expect(page.getByRole('alert')).toContainText(/Eli Guarded\W+can't be added/);
   await answer(page, 'Close');
   await press(page, 'Remove Eli Guarded');
   await press(page, 'Next');

@@ -32,7 +32,13 @@ export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
 
 /** Why a request or event was refused. Codes are listed in `errorCatalog`. */
 export const refusalSchema = z
-  .object({ code: z.string(), message: z.string(), retryAt: timeSchema.optional() })
+  .object({
+    code: z.string(),
+    message: z.string(),
+    retryAt: timeSchema.optional(),
+    /** Those of the request's `userIds` who cannot be put in the group. */
+    userIds: z.array(idSchema).optional(),
+  })
   .meta({ id: 'Refusal' });
 export type RefusalBody = z.infer<typeof refusalSchema>;
 

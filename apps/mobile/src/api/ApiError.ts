@@ -21,15 +21,17 @@ export class ApiError extends Error {
   /** `retryAt` is when a limit lifts, in epoch milliseconds on the server's clock. */
   constructor(
     readonly code: ApiErrorCode,
-    readonly retryAt?: number
+    readonly retryAt?: number,
+    readonly userIds?: string[]
   ) {
     super(code);
   }
 
-  static fromRefusal({ code, retryAt }: RefusalBody): ApiError {
+  static fromRefusal({ code, retryAt, userIds }: RefusalBody): ApiError {
     return new ApiError(
       isErrorCode(code) ? code : 'bad_response',
-      retryAt ? Date.parse(retryAt) : undefined
+      retryAt ? Date.parse(retryAt) : undefined,
+      userIds
     );
   }
 

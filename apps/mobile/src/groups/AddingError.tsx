@@ -1,22 +1,34 @@
+import type { Profile } from '@hereabouts/contracts';
 import { Banner } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../api/ApiError';
+import { ApiError, hasErrorCode } from '../api/ApiError';
+import { listOf } from '../chat/wording';
 import { ErrorBanner } from '../core/ErrorBanner';
+import { isolate } from '../core/isolate';
+
+const REASONS = ['contacts_only', 'blocked_by_you', 'not_found'] as const;
 
 interface AddingErrorProps {
   error: Error | null;
-  /** How many people were picked. */
-  count: number;
+  picked: Profile[];
 }
 
-/** Why people could not be put in a group. The server does not say which of them it refused. */
-export function AddingError({ error, count }: AddingErrorProps): ReactElement {
+/** Who could not be put in a group, and why. */
+export function AddingError({ error, picked }: AddingErrorProps): ReactElement {
   const { t } = useTranslation('people');
-  const blocked = hasErrorCode(error, 'blocked_by_you');
-  if (!blocked && !hasErrorCode(error, 'contacts_only', 'not_found')) {
-    return <ErrorBanner error={error} />;
-  }
-  const reason = t(blocked ? 'group.cannotAddBlocked' : 'group.cannotAdd', { count });
-  return <Banner role="alert" tone="danger" icon="account-lock-outline" title={reason} />;
+  const reason = REASONS.find(code => hasErrorCode(error, code));
+  const names = picked
+    .filter(({ id }) => error instanceof ApiError && error.userIds?.includes(id))
+    .map(({ displayName }) => isolate(displayName));
+  if (!reason || names.length === 0) return <ErrorBanner error={error} />;
+  return (
+    <Banner
+      role="alert"
+      tone="danger"
+      icon="account-lock-outline"
+      title={t('group.cannotAdd', { names: listOf(names) })}
+      subtitle={t(`group.because.${reason}`)}
+    />
+  );
 }

@@ -32,7 +32,7 @@ export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'
       footer={
         add.isError && (
           <View style={styles.failure}>
-            <AddingError error={add.error} count={add.variables.length} />
+            <AddingError error={add.error} picked={picked} />
           </View>
         )
       }
@@ -49,7 +49,10 @@ export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'
             onPress={() => add.mutate(userIds, { onSuccess: () => navigation.goBack() })}
           />
         }
-        onChange={setPicked}
+        onChange={next => {
+          setPicked(next);
+          if (add.isError) add.reset();
+        }}
       />
     </Screen>
   );

@@ -63,7 +63,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
         title={t('group.nameIt')}
         submitLabel={t('group.create')}
         busy={start.isPending || start.isSuccess}
-        failure={<AddingError error={start.error} count={count} />}
+        failure={<AddingError error={start.error} picked={picked} />}
         onSubmit={create}
         onClose={() => setNaming(false)}
         onClosed={openGroupIfCreated}

@@ -115,6 +115,24 @@ test('someone I blocked cannot add me to a group, and is not told why', async ()
   await expectRefusal(groupChat(ben, [ana, cy]), 'contacts_only');
 });
 
+test('a refusal says whom it is about, and lists a blocker like a contacts-only member', async () => {
+  const [ana, open, blocker, guarded, blocked, gone] = await server.members(6);
+  await block(blocker, { userId: ana.id });
+  await block(ana, { userId: blocked.id });
+  await guarded.call(meEndpoints.update, { body: { messagePolicy: 'contacts' } });
+  await gone.call(meEndpoints.remove);
+
+  for (const [code, refused] of [
+    ['contacts_only', [blocker, guarded]],
+    ['contacts_only', [guarded, blocker]],
+    ['blocked_by_you', [blocked]],
+    ['not_found', [gone]],
+  ]) {
+    const userIds = refused.map(({ id }) => id);
+    await expect(groupChat(ana, [open, ...refused])).rejects.toMatchObject({ code, userIds });
+  }
+});
+
 test('resending a reply after leaving shows nothing from before one was added', async () => {
   const [ana, ben, cy, dee] = await server.members(4);
   const id = await groupChat(ana, [ben, cy]);

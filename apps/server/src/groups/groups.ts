@@ -2,16 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { In, IsNull } from 'typeorm';
 import { v5 as uuidV5 } from 'uuid';
-import { blockedReach, blocksAround, closedToStranger } from '../blocks/rules';
 import { announce } from '../conversations/announce';
 import type { Conversations, Post } from '../conversations/conversations';
 import { ConversationRow, ParticipantRow } from '../conversations/entities';
 import type { Seat } from '../conversations/rows';
 import type { Tx } from '../db/database';
-import type { User } from '../people/entities';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import type { Sockets } from '../realtime/sockets';
+import { assertCanAdd, assertMembers } from './invitees';
 
 const GROUP_NAMESPACE = '6f1d0c7e-52b4-4a9b-9d53-0b7a3c8e41f2';
 
@@ -36,6 +35,7 @@ export class Groups {
   async create(tx: Tx, adminId: string, group: NewGroup): Promise<string> {
     const { title, userIds, clientId = randomUUID() } = group;
     const id = uuidV5(adminId + clientId, GROUP_NAMESPACE);
+    await assertMembers(tx, userIds);
     const [admin, ...others] = await lockMembers(tx, [adminId, ...userIds]);
     if (await tx.manager.existsBy(ConversationRow, { id })) return id;
 
@@ -57,6 +57,7 @@ export class Groups {
   }
 
   async add(tx: Tx, adminId: string, id: string, userIds: string[]): Promise<void> {
+    await assertMembers(tx, userIds);
     const users = await lockMembers(tx, userIds);
     const seat = await this.lockAsAdmin(tx, adminId, id);
     const added = await this.engine.membership.admit(
@@ -120,13 +121,4 @@ function line(conversationId: string, actorId: string, system: Line): Post {
     type: 'system',
     details: { system },
   };
-}
-
-async function assertCanAdd(tx: Tx, adminId: string, users: User[]): Promise<void> {
-  const blocks = await blocksAround(tx.manager, adminId);
-  const reasons = users.map(user => blockedReach(blocks, adminId, user.id));
-  if (reasons.includes('blocked_by_you')) throw new Refusal('blocked_by_you');
-  // Being blocked reads like the other's message policy, so that it stays private.
-  const closed = await closedToStranger(tx.manager, adminId, users);
-  if (closed.length > 0 || reasons.includes('not_delivered')) throw new Refusal('contacts_only');
 }

@@ -5,11 +5,14 @@ interface RefusalDetails {
   message?: string;
   /** Epoch milliseconds. */
   retryAt?: number;
+  /** Only ever ids that the caller sent. */
+  userIds?: string[];
 }
 
 /** An expected "no". Thrown anywhere, it reaches the caller as `{ error }`. */
 export class Refusal extends Error {
   readonly retryAt: number | undefined;
+  private readonly userIds: string[] | undefined;
 
   constructor(
     readonly code: ErrorCode,
@@ -17,11 +20,12 @@ export class Refusal extends Error {
   ) {
     super(details.message ?? errorCatalog[code].message);
     this.retryAt = details.retryAt;
+    this.userIds = details.userIds;
   }
 
   get body(): RefusalBody {
     const retryAt = this.retryAt === undefined ? undefined : new Date(this.retryAt).toISOString();
-    return { code: this.code, message: this.message, retryAt };
+    return { code: this.code, message: this.message, retryAt, userIds: this.userIds };
   }
 }
 

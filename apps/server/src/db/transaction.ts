@@ -5,8 +5,10 @@ export type Statement = [sql: string, values: unknown[]];
 /** One transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
 export interface Tx {
   manager: EntityManager;
-  /** Runs statements in order, and gives their results. */
-  runAll<Results extends unknown[]>(...statements: Statement[]): Promise<Results>;
+  /** Runs the opening statements in order, and gives their results. */
+  runFirst<Results extends unknown[]>(...statements: Statement[]): Promise<Results>;
+  /** The same for the closing ones. An express transaction can make no query after it. */
+  runLast<Results extends unknown[]>(...statements: Statement[]): Promise<Results>;
   /** For telling the world: runs only if the transaction commits. */
   afterCommit(effect: () => void): void;
 }
@@ -14,42 +16,44 @@ export interface Tx {
 type Work<Result> = (tx: Omit<Tx, 'afterCommit'>) => Promise<Result>;
 
 export function inTransaction<Result>(source: DataSource, work: Work<Result>): Promise<Result> {
-  return source.transaction('READ COMMITTED', manager =>
-    work({
-      manager,
-      async runAll<Results>(...statements: Statement[]) {
-        const results: unknown[] = [];
-        for (const statement of statements) results.push(await manager.query(...statement));
-        return results as Results;
-      },
-    })
-  );
+  return source.transaction('READ COMMITTED', manager => {
+    async function runAll<Results>(...statements: Statement[]): Promise<Results> {
+      const results: unknown[] = [];
+      for (const statement of statements) results.push(await manager.query(...statement));
+      return results as Results;
+    }
+    return work({ manager, runFirst: runAll, runLast: runAll });
+  });
 }
 
-const BEGIN = ['SET TRANSACTION ISOLATION LEVEL READ COMMITTED', 'START TRANSACTION'];
+const ISOLATE = 'SET TRANSACTION ISOLATION LEVEL READ COMMITTED';
+const START = 'START TRANSACTION';
 
-/**
- * A transaction in two round trips. `work` begins with a `runAll` that locks and reads, which
- * carries the start; its second `runAll` does all the writing, and carries the commit.
- */
+/** A transaction whose start travels with `runFirst`, and whose commit travels with `runLast`. */
 export async function inTwoTrips<Result>(source: DataSource, work: Work<Result>): Promise<Result> {
   const runner = source.createQueryRunner();
   const transaction = { isOpen: false };
 
-  async function runAll<Results>(...statements: Statement[]): Promise<Results> {
-    const isFirst = !transaction.isOpen;
-    const sql = statements.map(([text]) => text);
+  async function trip<Results>(opening: string[], statements: Statement[]): Promise<Results> {
     transaction.isOpen = true;
     const results = await runner.manager.query<unknown[]>(
-      (isFirst ? [...BEGIN, ...sql] : [...sql, 'COMMIT']).join(';'),
+      [...opening, ...statements.map(([sql]) => sql)].join(';'),
       statements.flatMap(([, values]) => values)
     );
-    transaction.isOpen = isFirst;
-    return (isFirst ? results.slice(BEGIN.length) : results) as Results;
+    return results.slice(opening.length) as Results;
   }
 
   try {
-    return await work({ manager: runner.manager, runAll });
+    return await work({
+      manager: runner.manager,
+      runFirst: (...statements) => trip([ISOLATE, START], statements),
+      async runLast<Results>(...statements: Statement[]) {
+        const opening = transaction.isOpen ? [] : [START];
+        const results = await trip<Results>(opening, [...statements, ['COMMIT', []]]);
+        transaction.isOpen = false;
+        return results;
+      },
+    });
   } finally {
     try {
       if (transaction.isOpen) await runner.query('ROLLBACK');

@@ -6,11 +6,12 @@ import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
 import { isGone, lifetimeOf } from '../life';
 import type { Roster, Rosters } from '../roster';
-import { lockStatement, saveStatement } from '../rows';
+import { lockStatement } from '../rows';
 import { loadFacts } from '../view/facts';
 import { messageView, type MessageFacts } from '../view/messageView';
 import { place, type Draft, type Placed } from './draft';
 import { fanOut, type Broadcast } from './fanOut';
+import { writeIfUnchanged, writeLocked } from './writes';
 
 export interface Sent {
   /** As its sender sees it. */
@@ -28,12 +29,17 @@ interface Accepted extends Placed {
   isNew: boolean;
 }
 
+type FactsOf = (entry: Accepted) => MessageFacts;
+
 function retryKey({ senderId, clientId }: Draft | MessageRow): string {
   return senderId + clientId;
 }
 
 /** The one way that messages of any type get into any kind of conversation. */
 export class Appender {
+  /** Each conversation's row as this process last wrote it. It leaves the cache with its roster. */
+  private readonly lastWritten = new WeakMap<Roster, ConversationRow>();
+
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters,
@@ -44,23 +50,38 @@ export class Appender {
   async append(tx: Tx, drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
     const decisions = await this.decide(tx, drafts);
     const accepted = decisions.filter(decision => typeof decision !== 'string');
-    const added = accepted.filter(({ isNew }) => isNew);
-    await this.store(tx, added);
-
     const factsOf = await gatherFacts(tx, accepted);
-    tx.afterCommit(() => {
-      this.broadcast(added, factsOf);
-    });
-    return decisions.map(decision => {
-      if (typeof decision === 'string') return decision;
-      const { row, roster, isNew, lifetime, gainedMs } = decision;
-      const message = messageView(factsOf(decision), roster.viewer(row.senderId));
-      return { message, isNew, lifetime, gainedMs };
-    });
+    const added = accepted.filter(({ isNew }) => isNew);
+    const rows = added.map(({ row }) => row);
+    await writeLocked(tx, rows, conversationsOf(added));
+    await this.publish(tx, added, factsOf);
+    return decisions.map(decision =>
+      typeof decision === 'string' ? decision : toSent(decision, factsOf)
+    );
+  }
+
+  /**
+   * Saves a round trip, by assuming that the conversation is as this process left it. Where it is
+   * not, or where the draft would be refused, this stores nothing, and `append` has to decide.
+   */
+  async appendOptimistically(tx: Tx, draft: Draft): Promise<Sent | undefined> {
+    const roster = this.rosters.latest(draft.conversationId);
+    const before = roster && this.lastWritten.get(roster);
+    if (!before) return undefined;
+    this.lastWritten.delete(roster);
+    const conversation = { ...before };
+    const placed = place(draft, conversation, roster, this.platform.clock.now());
+    if (typeof placed === 'string') return undefined;
+
+    const entry = { draft, conversation, roster, isNew: true, ...placed };
+    const factsOf = await gatherFacts(tx, [entry]);
+    if (!(await writeIfUnchanged(tx, entry.row, before, conversation))) return undefined;
+    await this.publish(tx, [entry], factsOf);
+    return toSent(entry, factsOf);
   }
 
   private async decide(tx: Tx, drafts: Draft[]): Promise<(Accepted | ErrorCode)[]> {
-    const [locked, earlier] = await tx.runAll<[ConversationRow[], MessageRow[]]>(
+    const [locked, earlier] = await tx.runFirst<[ConversationRow[], MessageRow[]]>(
       lockStatement([...new Set(drafts.map(draft => draft.conversationId))]),
       [
         'SELECT * FROM messages FORCE INDEX (messages_clientId) WHERE (senderId, clientId) IN (?)',
@@ -91,25 +112,16 @@ export class Appender {
     });
   }
 
-  private async store(tx: Tx, added: Accepted[]): Promise<void> {
-    const [first] = added;
-    if (!first) return;
-    const conversations = [...new Set(added.map(({ conversation }) => conversation))];
-    const values = added.map(({ row }) => Object.values(row) as unknown[]);
-    await tx.runAll(
-      ['INSERT INTO messages (??) VALUES ?', [Object.keys(first.row), values]],
-      saveStatement(conversations, [
-        'lastSeq',
-        'rev',
-        'activityCount',
-        'expiresAt',
-        'lastActivityAt',
-      ])
-    );
-    await this.hooks.changed.run({ tx, conversations });
+  private async publish(tx: Tx, added: Accepted[], factsOf: FactsOf): Promise<void> {
+    if (added.length === 0) return;
+    await this.hooks.changed.run({ tx, conversations: conversationsOf(added) });
+    tx.afterCommit(() => {
+      for (const { roster, conversation } of added) this.lastWritten.set(roster, conversation);
+      this.broadcast(added, factsOf);
+    });
   }
 
-  private broadcast(added: Accepted[], factsOf: (entry: Accepted) => MessageFacts): void {
+  private broadcast(added: Accepted[], factsOf: FactsOf): void {
     const byRoster = new Map<Roster, Broadcast[]>(added.map(({ roster }) => [roster, []]));
     for (const entry of added) {
       byRoster.get(entry.roster)?.push({
@@ -122,11 +134,18 @@ export class Appender {
   }
 }
 
+function conversationsOf(entries: Accepted[]): ConversationRow[] {
+  return [...new Set(entries.map(({ conversation }) => conversation))];
+}
+
+function toSent(entry: Accepted, factsOf: FactsOf): Sent {
+  const { row, roster, isNew, lifetime, gainedMs } = entry;
+  const message = messageView(factsOf(entry), roster.viewer(row.senderId));
+  return { message, isNew, lifetime, gainedMs };
+}
+
 /** A plain new text needs no query: its sender is on the roster. */
-async function gatherFacts(
-  tx: Tx,
-  accepted: Accepted[]
-): Promise<(entry: Accepted) => MessageFacts> {
+async function gatherFacts(tx: Tx, accepted: Accepted[]): Promise<FactsOf> {
   const known = new Map<MessageRow, MessageFacts>();
   const unknown: MessageRow[] = [];
   for (const { row, roster, isNew } of accepted) {

@@ -72,10 +72,15 @@ export class SendQueue {
   }
 
   private async store(drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
+    const { db } = this.platform;
+    // A batch shares its round trips, so only a lone message gains by saving one.
+    const lone = drafts.length === 1 && drafts[0];
     try {
-      return await this.platform.db.transactExpress(tx => this.appender.append(tx, drafts));
+      const sent =
+        lone && (await db.transactExpress(tx => this.appender.appendOptimistically(tx, lone)));
+      return sent ? [sent] : await db.transactExpress(tx => this.appender.append(tx, drafts));
     } catch (error) {
-      // One clientId went to two conversations at once. The next try sees the winner's row.
+      // A retry that was taken for new, or one clientId in two conversations. The next try sees the row.
       if (isDuplicateKey(error, 'messages_clientId')) return this.store(drafts);
       const { code } = asRefusal(error, this.platform.log, 'message.send');
       return drafts.map(() => code);

@@ -111,8 +111,10 @@ test.each([
   'two\nlines',
 ])('text stays exactly as it was written (%#)', async text => {
   const { ana, ben, id } = await pair();
+  // The second is written by another statement than a conversation's first.
   await ana.socket.say(id, text);
-  expect(await textsOf(ben, id)).toEqual([text]);
+  await ana.socket.say(id, text);
+  expect(await textsOf(ben, id)).toEqual([text, text]);
 });
 
 test.each(['🎉'.repeat(limits.message.length + 1), '  \n ', '\u200b\u00a0'])(

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
+import {
+  block,
+  directChat,
+  groupChat,
+  liveTexts,
+  textsOf,
+} from '../../../../../test/server/conversations';
+import { expectRefusal, useServer } from '../../../../../test/server/useServer';
+import { ConversationRow } from '../entities';
+import { Appender } from './appender';
+
+const server = useServer();
+
+/** A chat whose row the server remembers. */
+async function chatUnderWay() {
+  const [ana, ben] = await server.members(2);
+  const id = await directChat(ana, ben);
+  return { ana, ben, id, first: await ana.socket.say(id, 'First') };
+}
+
+test('a lone message in an unchanged conversation is stored without reading it', async () => {
+  const [ana, ben, cam] = await server.members(3);
+  const id = await groupChat(ana, [ben, cam], "Zoë's 🎉 ?");
+  const first = await ana.socket.say(id, 'First');
+  const append = vi.spyOn(Appender.prototype, 'append');
+
+  await ben.socket.say(id, 'Second');
+  const reply = await ana.socket.say(id, 'Third', { replyToSeq: first.seq });
+
+  expect(append).not.toHaveBeenCalled();
+  append.mockRestore();
+  expect(reply.quote?.text).toBe('First');
+  expect(await liveTexts(cam)).toEqual(['First', 'Second', 'Third']);
+  expect(await textsOf(cam, id)).toEqual(['First', 'Second', 'Third']);
+});
+
+test('a retry of the latest message uses up no place', async () => {
+  const { ana, ben, id } = await chatUnderWay();
+  const clientId = randomUUID();
+  const sent = await ana.socket.say(id, 'Once', { clientId });
+
+  expect(await ana.socket.say(id, 'Once', { clientId })).toEqual(sent);
+  expect((await ana.socket.say(id, 'Next')).seq).toBe(sent.seq + 1);
+  expect(await liveTexts(ben)).toEqual(['First', 'Once', 'Next']);
+});
+
+test('a message follows what another process wrote meanwhile', async () => {
+  const { ana, id, first } = await chatUnderWay();
+  await server.db.manager.increment(ConversationRow, { id }, 'rev', 5);
+
+  expect(await ana.socket.say(id, 'Second')).toMatchObject({
+    seq: first.seq + 1,
+    rev: first.rev + 6,
+  });
+});
+
+test('a block made since the last message holds', async () => {
+  const { ana, ben, id } = await chatUnderWay();
+  await block(ben, { userId: ana.id });
+
+  await expectRefusal(ana.socket.say(id, 'After the block'), 'not_delivered');
+  expect(await server.tablesHolding('After the block')).toEqual([]);
+});
+
+test('nothing is written into a conversation that was purged meanwhile', async () => {
+  const { ana, id } = await chatUnderWay();
+  await server.db.manager.delete(ConversationRow, id);
+
+  await expectRefusal(ana.socket.say(id, 'After the purge'), 'not_found');
+  expect(await server.tablesHolding('After the purge')).toEqual([]);
+});

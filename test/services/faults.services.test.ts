@@ -1,3 +1,4 @@
+import { meEndpoints } from '@hereabouts/contracts';
 import { expect, onTestFinished, test } from 'vitest';
 import { pulseWith } from '../server/pulses';
 import { npmRun, signUp, startServer } from './deployment';
@@ -9,7 +10,7 @@ import { startMariaDb, startRedis } from './stores';
 
 const programs = usePrograms();
 
-test('no acked message is lost, doubled or reordered when each part is killed', async () => {
+test('no acked message is lost, doubled or reordered when each part dies or hangs', async () => {
   const database = await startMariaDb(programs);
   const redis = await startRedis(programs);
   const kannel = await startKannel(programs);
@@ -47,6 +48,12 @@ test('no acked message is lost, doubled or reordered when each part is killed', 
     }
   }
 
+  async function expectNotReady() {
+    expect((await fetch(`${second}/ready`)).status).toBe(503);
+    expect((await fetch(`${second}/health`)).status).toBe(200);
+    await expect(members[0].call(meEndpoints.get)).rejects.toMatchObject({ code: 'unavailable' });
+  }
+
   await talk();
   await servers[0].stop('SIGKILL');
   await talk(devices.slice(1));
@@ -58,12 +65,21 @@ test('no acked message is lost, doubled or reordered when each part is killed', 
   for (const signal of ['SIGKILL', 'SIGTERM'] as const) {
     await talk();
     await database.stop(signal);
-    expect((await fetch(`${second}/ready`)).status).toBe(503);
-    expect((await fetch(`${second}/health`)).status).toBe(200);
+    await expectNotReady();
     await database.start();
     await talk();
     await expectOneHistory();
   }
+
+  // Stopped, it still accepts connections and statements, and carries them out when it wakes.
+  await talk();
+  for (const { refusals } of devices) refusals.delete('unavailable');
+  database.signal('SIGSTOP');
+  await expect.poll(() => devices.every(({ refusals }) => refusals.has('unavailable'))).toBe(true);
+  await expectNotReady();
+  database.signal('SIGCONT');
+  await talk();
+  await expectOneHistory();
 
   await talk();
   await redis.stop('SIGKILL');
@@ -79,5 +95,8 @@ test('no acked message is lost, doubled or reordered when each part is killed', 
   expect(new Set(devices.flatMap(({ refusals }) => [...refusals]))).toEqual(
     new Set(['unavailable'])
   );
+
+  database.signal('SIGSTOP');
+  expect(await Promise.all(servers.map(server => server.stop('SIGTERM')))).toEqual([0, 0]);
   for (const server of servers) expect(server.output).not.toMatch(/"level":[56]0/);
 });

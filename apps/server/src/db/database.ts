@@ -6,6 +6,7 @@ import {
   type ObjectType,
 } from 'typeorm';
 import { connectionOptions } from './address';
+import { Lifeline } from './lifeline';
 import { migrations } from './migrations';
 import { inTransaction, inTwoTrips, type Tx } from './transaction';
 
@@ -48,17 +49,20 @@ export class Database {
   private constructor(
     readonly source: DataSource,
     /** A pool of its own: a rush of requests cannot starve it, and only it takes joined statements. */
-    private readonly express: DataSource
+    private readonly express: DataSource,
+    readonly lifeline: Lifeline
   ) {}
 
   static async connect(url: string, entities: ObjectType<ObjectLiteral>[]): Promise<Database> {
+    const address = connectionOptions(url);
+    const lifeline = new Lifeline(address);
     const options = {
       type: 'mysql',
       charset: 'utf8mb4_bin',
       timezone: 'Z',
       bigNumberStrings: false,
       trace: false,
-      extra: { ...connectionOptions(url), decimalNumbers: true },
+      extra: { ...address, decimalNumbers: true, stream: lifeline.stream },
     } as const;
     const source = new DataSource({
       ...options,
@@ -73,7 +77,7 @@ export class Database {
       multipleStatements: true,
       poolSize: EXPRESS_POOL_SIZE,
     });
-    return new Database(await source.initialize(), await express.initialize());
+    return new Database(await source.initialize(), await express.initialize(), lifeline);
   }
 
   get manager(): EntityManager {
@@ -106,6 +110,8 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.source.destroy(), this.express.destroy()]);
+    // A pool fails to close only if it has lost its connections anyway.
+    await Promise.allSettled([this.source.destroy(), this.express.destroy()]);
+    await this.lifeline.close();
   }
 }

@@ -5,6 +5,7 @@ import type { Platform } from './platform';
  * of an outage counts as a gap, after which caches are dropped and devices catch up.
  */
 export function watchDatabase({ db, bus, deadlines }: Platform): void {
+  db.lifeline.watch();
   let wasAway = false;
   deadlines.add('database watch', async () => {
     try {

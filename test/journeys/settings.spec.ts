@@ -146,6 +146,22 @@ test('signing out ends the session and wipes the phone', async ({ world }) => {
   await expectWiped(ana);
 });
 
+test('signing out offline wipes the phone, and ends the session once the server is in reach', async ({
+  world,
+}) => {
+  const ana = await world.phone('Ana');
+  await openSettings(ana.page);
+  await ana.goOffline();
+  await press(ana.page, 'Sign out');
+  await answer(ana.page, 'Sign out');
+  await ana.expectState('token').toBeNull();
+
+  await ana.openApp();
+  await ana.goOnline();
+  await ana.expectState('retiredTokens').toEqual([]);
+  await expectWiped(ana);
+});
+
 test('deleting an account wipes the phone and leaves "Deleted user" behind', async ({ world }) => {
   const { ana, ben } = await phoneInUse(world);
   await press(ana.page, 'Delete account');

@@ -38,6 +38,8 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
   const device: BrowserPhone['device'] = {
     serverUrl: link.serverUrl,
     region: store.getState().region,
+    uses24HourClock: () =>
+      !new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
     storage: createStorage(`${phoneStateKey(name)}/`),
     keychain: {
       getToken: async () => store.getState().token,
@@ -46,6 +48,8 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
         ui.setState({ textedCode: null });
       },
       clearToken: async () => store.setState({ token: null }),
+      getRetired: async () => store.getState().retiredTokens,
+      setRetired: async retiredTokens => store.setState({ retiredTokens }),
     },
     network: {
       subscribe(listener) {
@@ -56,7 +60,8 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
       },
     },
     location: createLocation(store, permissions),
-    images: { pick: pickImage },
+    // Here the photos are in the browser's own cache, which a page cannot reach.
+    images: { pick: pickImage, clearCache: () => Promise.resolve() },
     contacts: {
       checkPermission: () => permissions.check('contacts'),
       async readNumbers() {

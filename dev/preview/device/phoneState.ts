@@ -21,6 +21,7 @@ export interface PhoneState {
   /** Whether notifications and texted codes are drawn over the app. */
   banners: boolean;
   token: string | null;
+  retiredTokens: string[];
   notifications: LocalNotification[];
   scheduled: (LocalNotification & { atMs: number })[];
   clipboard: string;
@@ -51,6 +52,7 @@ function newPhone(): PhoneState {
     contacts: ADDRESS_BOOK,
     banners: true,
     token: null,
+    retiredTokens: [],
     notifications: [],
     scheduled: [],
     clipboard: '',

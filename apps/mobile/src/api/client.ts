@@ -44,7 +44,7 @@ interface ApiOptions {
   serverUrl: string;
   clock: Clock;
   token: () => string | null;
-  onSessionEnded: () => void;
+  onSessionEnded?: () => void;
 }
 
 function fillPath(path: string, params: RequestParts['params']): string {
@@ -96,7 +96,7 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
 
     if (response.status >= 300) {
       const refusal = refusalOf(response);
-      if (bearer && refusal.code === 'unauthorized') onSessionEnded();
+      if (bearer && refusal.code === 'unauthorized') onSessionEnded?.();
       throw refusal;
     }
     if (!endpoint.response && response.status === 204) return undefined;

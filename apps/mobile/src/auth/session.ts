@@ -2,6 +2,7 @@ import { authEndpoints, meEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import { useServices } from '../core/services';
+import { retire } from '../native/mapping/retire';
 import type { Routes } from '../navigation/routes';
 
 const SIGN_OUT_TIMEOUT_MS = 4 * SECOND_MS;
@@ -39,14 +40,14 @@ export function useVerifyCode(phone: string): UseMutationResult<void, Error, str
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { api, session } = useServices();
+  const { api, device, session } = useServices();
   return useMutation({
     async mutationFn() {
-      // It must work offline too; the only copy of the token is erased either way.
+      // It must work offline too: the phone is wiped either way, and the server is told later.
       await api
         .call(authEndpoints.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
-        .catch(() => undefined);
-      await session.end();
+        .catch(() => retire(device.keychain, session.token.getState()))
+        .finally(session.end);
     },
   });
 }

@@ -13,7 +13,9 @@ import { persistQueries } from './queryPersistence';
 import type { Services } from './services';
 import { createStorage, type Storage } from './storage';
 import { createTicker } from './ticker';
+import { adoptTimeSettings } from './time';
 import { showError } from './toast';
+import { wipePhone } from './wipePhone';
 
 const CLOCK_OFFSET_KEY = 'clockOffset';
 
@@ -23,19 +25,27 @@ async function loadClock(storage: Storage): Promise<Clock> {
   return clock;
 }
 
-/** Builds the services of one session from what the phone has stored. Needs no network. */
+/**
+ * Builds the services of one session from what the phone has stored. Needs no network. If it cannot
+ * tell who is signed in, it rejects and erases nothing.
+ */
 export async function startServices(device: Device, onEnded: () => void): Promise<Services> {
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
   const queryClient = createQueryClient();
-  const storedToken = await device.keychain.getToken();
-  // Data without its token, as a restored backup leaves it, must not reach whoever signs in next.
-  if (storedToken === null) await device.storage.clear();
-  const [clock, preferences] = await Promise.all([
+  const [storedToken, clock, preferences] = await Promise.all([
+    device.keychain.getToken(),
     loadClock(storage),
     loadPreferences(storage),
     persistQueries(queryClient, storage),
   ]);
+  // A member's data without their token must not reach whoever signs in next.
+  const personal = queryClient.getQueriesData({
+    predicate: ({ meta }) => meta?.persist !== 'about',
+  });
+  if (!storedToken && personal.length > 0) throw new Error('The keychain has lost the session');
+  if (!storedToken) await device.storage.clear();
+  adoptTimeSettings(device);
 
   const token = createStore(() => storedToken);
   const onSessionEnded = (): void => void services.session.end().catch(showError);
@@ -57,13 +67,9 @@ export async function startServices(device: Device, onEnded: () => void): Promis
     token.setState(newToken);
   }
 
-  async function wipePhone(): Promise<void> {
+  function end(): Promise<void> {
     socket.stop();
-    await Promise.all([
-      device.keychain.clearToken(),
-      storage.wipe(),
-      device.notifications.cancelAll(),
-    ]).finally(onEnded);
+    return wipePhone(device, storage).finally(onEnded);
   }
 
   let ending: Promise<void> | undefined;
@@ -77,7 +83,7 @@ export async function startServices(device: Device, onEnded: () => void): Promis
     queryClient,
     preferences,
     foreground: createStore(() => AppState.currentState !== 'background'),
-    session: { token, begin, end: () => (ending ??= wipePhone()) },
+    session: { token, begin, end: () => (ending ??= end()) },
   };
   return services;
 }

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
+import { memoryStorage } from '../../../../test/device/memory';
 import { persistQueries } from './queryPersistence';
 import { createStorage } from './storage';
 
@@ -8,13 +9,7 @@ const about = { aiAvailable: true, operatorContact: 'help@example.org' };
 
 function phone() {
   const disk = new Map<string, string>();
-  const storage = createStorage({
-    get: async key => disk.get(key) ?? null,
-    set: async (key, value) => void disk.set(key, value),
-    remove: async key => void disk.delete(key),
-    keys: async () => [...disk.keys()],
-    clear: async () => disk.clear(),
-  });
+  const storage = createStorage(memoryStorage(disk));
   async function startQueries() {
     const queryClient = new QueryClient();
     await persistQueries(queryClient, storage);

@@ -1,10 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { Settings } from 'luxon';
-import { beforeAll, expect, test } from 'vitest';
-import { formatAgo, formatCountdown, formatDayAndTime, formatDuration, formatStamp } from './time';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import {
+  adoptTimeSettings,
+  formatTime,
+  formatAgo,
+  formatCountdown,
+  formatDayAndTime,
+  formatDuration,
+  formatStamp,
+} from './time';
 
 // Just after midnight on the Monday after the clocks went forward.
 const now = Date.parse('2027-03-29T00:10:00+01:00');
+const phone = { uses24HourClock: () => true };
 
 beforeAll(() => {
   const { defaultZone, defaultLocale } = Settings;
@@ -38,6 +47,33 @@ test.each([
   [3 * DAY_MS, '3 days', '72:00:00'],
 ])('%i ms reads as %s and %s', (ms, words, countdown) => {
   expect([formatDuration(ms), formatCountdown(ms)]).toEqual([words, countdown]);
+});
+
+test.each([
+  ['en-US', true, /^00:10$/],
+  ['en-GB', false, /^12:10\sam$/],
+])("in %s, times follow the phone's 24-hour switch", (locale, switchedOn, time) => {
+  onTestFinished(() => {
+    Settings.defaultLocale = 'en-GB';
+    adoptTimeSettings(phone);
+  });
+  Settings.defaultLocale = locale;
+  adoptTimeSettings({ uses24HourClock: () => switchedOn });
+  expect(formatTime(now)).toMatch(time);
+});
+
+test('times follow the phone into another time zone', () => {
+  onTestFinished(() => {
+    Settings.defaultZone = 'Europe/London';
+    vi.unstubAllEnvs();
+  });
+  Settings.defaultZone = 'system';
+  const times = ['Europe/London', 'Asia/Tokyo'].map(zone => {
+    vi.stubEnv('TZ', zone);
+    adoptTimeSettings(phone);
+    return formatTime(now + 12 * HOUR_MS);
+  });
+  expect(times).toEqual(['12:10', '20:10']);
 });
 
 test('an age is never negative', () => {

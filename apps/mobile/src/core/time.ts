@@ -1,9 +1,19 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
-import { DateTime, Duration } from 'luxon';
+import { DateTime, Duration, Settings } from 'luxon';
 import { t } from '../i18n';
+import type { Device } from '../native/device';
 
 /** An ISO 8601 time, or epoch milliseconds. */
 type Moment = string | number;
+
+let timeFormat: Intl.DateTimeFormatOptions = DateTime.TIME_SIMPLE;
+
+/** `Intl` goes by the locale alone, and a formatter keeps the time zone that it was made in. */
+export function adoptTimeSettings(device: Pick<Device, 'uses24HourClock'>): void {
+  // Not `hour12`, with which Hermes writes "24:05" or "0:05 pm".
+  timeFormat = { ...DateTime.TIME_SIMPLE, hourCycle: device.uses24HourClock() ? 'h23' : 'h12' };
+  Settings.resetCaches();
+}
 
 function local(moment: Moment): DateTime {
   return DateTime.fromMillis(typeof moment === 'string' ? Date.parse(moment) : moment);
@@ -17,9 +27,9 @@ export function isSameDay(first: Moment, second: Moment): boolean {
   return local(first).toISODate() === local(second).toISODate();
 }
 
-/** "21:04", or "9:04 PM" where people write that. */
+/** "21:04", or "9:04 PM" on a phone set to 12 hours. */
 export function formatTime(moment: Moment): string {
-  return local(moment).toLocaleString(DateTime.TIME_SIMPLE);
+  return local(moment).toLocaleString(timeFormat);
 }
 
 /** "Today", "Yesterday", "Tomorrow", a weekday within the past week, else the date. */

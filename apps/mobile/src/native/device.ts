@@ -6,6 +6,7 @@ export interface Device {
   serverUrl: string;
   /** The ISO 3166 code of the phone's region, such as `GB`, if its settings name one. */
   region: string | null;
+  uses24HourClock(): boolean;
   storage: DeviceStorage;
   keychain: DeviceKeychain;
   network: DeviceNetwork;
@@ -40,9 +41,13 @@ export interface DeviceStorage {
 }
 
 export interface DeviceKeychain {
+  /** Rejects while the keychain is locked, and if its key is lost. */
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** The tokens of sessions that have ended on this phone, but not yet on the server. */
+  getRetired(): Promise<string[]>;
+  setRetired(tokens: string[]): Promise<void>;
 }
 
 export interface DeviceNetwork {
@@ -81,6 +86,8 @@ export type ImageOutcome =
 export interface DeviceImages {
   /** Opens the system's photo picker. Rejects when the chosen photo cannot be read. */
   pick(): Promise<ImageOutcome>;
+  /** Erases the app's copies of the photos that it has shown or picked. */
+  clearCache(): Promise<void>;
 }
 
 type ContactsOutcome = { kind: 'granted'; numbers: string[] } | { kind: 'denied' };

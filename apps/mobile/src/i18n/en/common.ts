@@ -31,6 +31,13 @@ export const common = {
   loadFailed: "Couldn't load this",
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },
   crash: { title: 'Something went wrong', body: 'Your conversations are safe.' },
+  startFailed: {
+    title: "Couldn't open your account",
+    body: "This phone can't read your sign-in. Nothing has been erased. If restarting it doesn't help, sign in again.",
+    startOver: 'Sign in again',
+    confirmTitle: 'Sign in again?',
+    confirm: 'Erase and sign in',
+  },
   discard: {
     title: 'Discard your changes?',
     body: "What you've entered here hasn't been saved.",

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking, Share } from 'react-native';
-import { getCountry } from 'react-native-localize';
+import { getCountry, uses24HourClock } from 'react-native-localize';
 import type { Device } from '../device';
 import { bindToInstall } from '../mapping/bindToInstall';
 import { createCallAudio } from './callAudio';
@@ -18,6 +18,7 @@ export function createDevice(serverUrl: string): Device {
   return {
     serverUrl,
     region: getCountry(),
+    uses24HourClock,
     storage: createStorage('hereabouts'),
     keychain: bindToInstall(keychain, createStorage('install')),
     network: createNetwork(),

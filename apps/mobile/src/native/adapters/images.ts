@@ -2,6 +2,7 @@ import { limits } from '@hereabouts/contracts';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { DeviceImages } from '../device';
 import { toImageOutcome } from '../mapping/imageOutcome';
+import { photoCache } from './specs/NativePhotoCache';
 
 /** Small enough for one bar of signal, yet a 2:1 photo still fills the server's square. */
 const LONGEST_SIDE = 2 * limits.profile.avatarPixels;
@@ -19,4 +20,5 @@ export const images: DeviceImages = {
     });
     return toImageOutcome(response);
   },
+  clearCache: () => photoCache.clear(),
 };

@@ -1,22 +1,11 @@
 import { expect, it } from 'vitest';
+import { memoryKeychain, memoryStorage } from '../../../../../test/device/memory';
 import { bindToInstall } from './bindToInstall';
 
 function createPhone() {
-  const files = new Map<string, string>();
-  const secrets = new Map<string, string>();
-  const launch = () =>
-    bindToInstall(
-      {
-        getToken: async () => secrets.get('token') ?? null,
-        setToken: async token => void secrets.set('token', token),
-        clearToken: async () => secrets.clear(),
-      },
-      {
-        get: async key => files.get(key) ?? null,
-        set: async (key, value) => void files.set(key, value),
-      }
-    );
-  return { launch, secrets, reinstall: () => files.clear() };
+  const files = memoryStorage();
+  const keychain = memoryKeychain();
+  return { keychain, launch: () => bindToInstall(keychain, files), reinstall: files.clear };
 }
 
 it('keeps a session across restarts, until it is cleared', async () => {
@@ -28,11 +17,12 @@ it('keeps a session across restarts, until it is cleared', async () => {
   expect(await phone.launch().getToken()).toBeNull();
 });
 
-it('erases the token of an earlier install', async () => {
+it('retires the token of an earlier install', async () => {
   const phone = createPhone();
   await phone.launch().setToken('secret');
-  phone.reinstall();
+  await phone.reinstall();
 
   expect(await phone.launch().getToken()).toBeNull();
-  expect(phone.secrets.size).toBe(0);
+  expect(await phone.keychain.getToken()).toBeNull();
+  expect(await phone.keychain.getRetired()).toEqual(['secret']);
 });

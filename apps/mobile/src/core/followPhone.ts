@@ -1,0 +1,29 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { Unsubscribe } from '../native/device';
+import { revokeRetired } from './revokeRetired';
+import type { Services } from './services';
+import { adoptTimeSettings } from './time';
+
+/** Keeps the services in step with the phone's network, and with the app leaving and returning. */
+export function followPhone({ device, clock, socket, foreground, ticker }: Services): Unsubscribe {
+  const stopRevoking = revokeRetired(device, clock);
+  const stopWatchingNetwork = device.network.subscribe(online => {
+    onlineManager.setOnline(online);
+    socket.setOnline(online);
+  });
+  const appState = AppState.addEventListener('change', state => {
+    const inFront = state === 'active';
+    foreground.setState(inFront);
+    focusManager.setFocused(inFront);
+    if (!inFront) return;
+    adoptTimeSettings(device);
+    socket.probe();
+    ticker.tick();
+  });
+  return () => {
+    stopRevoking();
+    stopWatchingNetwork();
+    appState.remove();
+  };
+}

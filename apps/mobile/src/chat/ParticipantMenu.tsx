@@ -35,7 +35,7 @@ export function ParticipantMenu({
   const identity = (
     <View style={styles.identity}>
       <PersonAvatar person={person} size={72} style={styles.avatar} />
-      <Text role="heading" aria-level={2} variant="heading" align="center">
+      <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.name}>
         {personName(person)}
       </Text>
       {person.kind === 'alias' && (
@@ -79,5 +79,6 @@ export function ParticipantMenu({
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  name: { alignSelf: 'stretch' },
   avatar: { marginBottom: spacing.sm },
 });

@@ -1,4 +1,13 @@
-import { Badge, Icon, spacing, Text, Touchable, useTheme, type IconName } from '@hereabouts/design';
+import {
+  Badge,
+  Icon,
+  pinnedTextScale,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+  type IconName,
+} from '@hereabouts/design';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +53,13 @@ function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
           <Badge count={count} tone="danger" />
         </View>
       </View>
-      <Text variant="caption" weight="bold" tone={tone} align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        weight="bold"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={pinnedTextScale}
+      >
         {title}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../tokens/colors';
 import { radius } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 
 const MOST_SHOWN = 99;
 
@@ -32,7 +33,13 @@ export function Badge({
       {...(label ? labelledAs('img', label) : null)}
       style={[styles.badge, { backgroundColor: colors[inverted ? 'onAccent' : tone] }, style]}
     >
-      <Text variant="meta" weight="bold" tone={inverted ? tone : 'onAccent'} align="center">
+      <Text
+        variant="meta"
+        weight="bold"
+        tone={inverted ? tone : 'onAccent'}
+        align="center"
+        maxFontSizeMultiplier={pinnedTextScale}
+      >
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

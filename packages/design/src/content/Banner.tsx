@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../accessibility';
 import { Touchable } from '../controls/Touchable';
+import { useWordsShare } from '../rows/useWordsShare';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
+import { useRoom } from '../theme/useRoom';
 import type { Tone } from '../tokens/colors';
 import { radius, spacing, touchTarget } from '../tokens/layout';
+
+const WORDS_WIDTH = { title: 170, withSubtitle: 210 };
 
 interface BannerProps {
   title: string;
@@ -40,10 +44,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(role && title);
+  const { cramped } = useRoom();
+  const main = [styles.main, useWordsShare(WORDS_WIDTH[subtitle ? 'withSubtitle' : 'title'])];
   const message = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={20} tone={tone} />}
+      {icon && !cramped && <Icon name={icon} size={20} tone={tone} />}
       <View style={styles.words}>
         <Text variant="secondary" weight="bold" tone={tone} tabular>
           {title}
@@ -55,17 +61,16 @@ export function Banner({
   return (
     <View
       role={role}
-
       testID={testID}
       style={[styles.banner, { backgroundColor: colors.tint[tone] }, style]}
     >
       {onPress ? (
-        <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={main}>
           {message}
           {!trailing && <Icon name="chevron-right" size={20} tone="muted" />}
         </Touchable>
       ) : (
-        <View style={styles.main}>{message}</View>
+        <View style={main}>{message}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -73,9 +78,14 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.button },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.button,
+  },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -85,5 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   words: { flex: 1 },
-  trailing: { maxWidth: '45%', marginEnd: spacing.md, marginVertical: 6 },
+  trailing: { flexShrink: 1, marginEnd: spacing.md, marginVertical: 6 },
 });

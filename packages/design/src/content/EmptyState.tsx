@@ -5,6 +5,7 @@ import { Button, type Action } from '../controls/Button';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
+import { useRoom } from '../theme/useRoom';
 import type { Tone } from '../tokens/colors';
 import { spacing } from '../tokens/layout';
 import { Reach } from './Reach';
@@ -33,11 +34,15 @@ export function EmptyState({
   style,
 }: EmptyStateProps): ReactElement {
   useAnnouncement(tone === 'danger' ? title : undefined);
+  const { short, cramped } = useRoom();
+  const small = compact || short;
   const content = (
     <>
-      <Reach size={compact ? 104 : 160} tone={tone}>
-        <Icon name={icon} size={compact ? 24 : 32} tone={tone} />
-      </Reach>
+      {!(short && cramped) && (
+        <Reach size={small ? 104 : 160} tone={tone}>
+          <Icon name={icon} size={small ? 24 : 32} tone={tone} />
+        </Reach>
+      )}
       <View role={tone === 'danger' ? 'alert' : undefined} style={styles.column}>
         <Text
           role="heading"

@@ -7,6 +7,7 @@ it.each([
   ['Ana de la Cruz', 'AC'],
   ['🎉 Sam (Rivera)', 'SR'],
   ['e\u0301mile zola', 'E\u0301Z'],
+  ['نور حداد', 'ن\u200Cح'],
   ['𠮷田', '𠮷'],
   ['👩‍👩‍👧 !!', ''],
 ])('shortens %j to %j', (name, expected) => {

@@ -5,6 +5,7 @@ import { Touchable } from '../controls/Touchable';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 
 const BACK_ICONS = { back: 'chevron-left', close: 'close' } as const;
 
@@ -30,11 +31,16 @@ export function Header({
       {leading}
       <View style={styles.words}>
         {title ? (
-          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={pinnedTextScale}
+          >
             {title}
           </Text>
         ) : null}
-        <Subtitle text={subtitle} numberOfLines={1} />
+        <Subtitle text={subtitle} numberOfLines={1} maxFontSizeMultiplier={pinnedTextScale} />
       </View>
     </>
   );

@@ -11,7 +11,8 @@ interface LargeHeaderProps {
 export function LargeHeader({ title, actions }: LargeHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" style={styles.title}>
+      {/* It is nearly as large as body text at 200% already, and a second line would never scroll away. */}
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.15} style={styles.title}>
         {title}
       </Text>
       {actions}

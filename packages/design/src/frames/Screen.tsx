@@ -36,9 +36,14 @@ export function Screen({
   edges = ['top', 'bottom'],
   style,
 }: ScreenProps): ReactElement {
-  const ground = { backgroundColor: useTheme().colors.background };
+  const { colors } = useTheme();
+  const ground = { backgroundColor: colors.background };
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line shows that the body goes on beneath the footer, and has not been cut off.
+  const goesOn = Boolean(footer) && contentHeight - viewHeight > spacing.lg;
   const safeArea = {
     paddingTop: edges.includes('top') ? insets.top : 0,
     paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
@@ -56,6 +61,8 @@ export function Screen({
             tabIndex={0}
             bottomOffset={footerHeight + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
+            onLayout={event => setViewHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             style={styles.fill}
             contentContainerStyle={[styles.scrolled, body]}
           >
@@ -66,6 +73,7 @@ export function Screen({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={ground}
           >
+            {goesOn && <View style={[styles.edge, { backgroundColor: colors.line }]} />}
             {pinned}
           </KeyboardStickyView>
         </>
@@ -81,6 +89,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  edge: { position: 'absolute', top: 0, width: '100%', height: 1 },
   scrolled: { flexGrow: 1 },
   paddedBody: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   paddedFooter: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -52,6 +52,7 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={styles.centre}>
         <Card padding="none" style={[styles.card, { marginVertical }]}>
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -61,6 +62,8 @@ export function Dialog({
             </Text>
             <Subtitle text={body} variant="label" />
             {children}
+          </ScrollView>
+          <View style={styles.outcome}>
             {error ? <ErrorText message={error} /> : null}
             <View style={styles.actions}>
               <Button
@@ -78,7 +81,7 @@ export function Dialog({
                 style={styles.action}
               />
             </View>
-          </ScrollView>
+          </View>
         </Card>
       </KeyboardAvoidingView>
     </Overlay>
@@ -94,7 +97,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   card: { flexShrink: 1, width: '100%', maxWidth: 360, borderRadius: radius.sheet },
-  content: { gap: spacing.sm, padding: spacing.xl },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  outcome: { padding: spacing.xl, paddingTop: 0 },
   // Side by side where both labels fit, and otherwise stacked with the confirmation on top.
   actions: {
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { Overlay } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -86,11 +87,17 @@ function Panel({
                   aria-level={2}
                   variant="heading"
                   numberOfLines={3}
+                  maxFontSizeMultiplier={pinnedTextScale}
                   selectable={false}
                 >
                   {title}
                 </Text>
-                <Subtitle text={subtitle} variant="secondary" selectable={false} />
+                <Subtitle
+                  text={subtitle}
+                  variant="secondary"
+                  maxFontSizeMultiplier={pinnedTextScale}
+                  selectable={false}
+                />
               </View>
               {actions}
               <IconButton icon="close" tone="muted" label={closeLabel} onPress={onClose} />

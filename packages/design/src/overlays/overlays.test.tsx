@@ -119,6 +119,12 @@ it('cannot be dismissed while its action runs', async () => {
   expect(onCancel).not.toHaveBeenCalled();
 });
 
+it('keeps its buttons and its error in view beneath a long text', async () => {
+  await renderThemed(<Confirm body={'It will be gone. '.repeat(200)} error="No connection" />);
+  await expect.element(dialog.getByText('No connection')).toBeInViewport();
+  await expect.element(dialog.getByRole('button', { name: 'Keep' })).toBeInViewport();
+});
+
 it('goes on to the next overlay when a dismissal is never reported', async () => {
   const screen = await renderThemed(siblings(true, false));
   await expect.element(sheet).toBeVisible();

@@ -5,6 +5,10 @@ import { Icon } from '../text/Icon';
 import { spacing } from '../tokens/layout';
 import { RowContent, type RowContentProps } from './RowContent';
 import { rowStyles } from './rowStyles';
+import { useWordsShare } from './useWordsShare';
+
+/** A picture and a long word. */
+const WORDS_WIDTH = 190;
 
 interface ListRowProps extends RowContentProps {
   /** Sits outside the pressable part, so it may be a control of its own. */
@@ -25,6 +29,7 @@ export function ListRow({
   style,
   ...content
 }: ListRowProps): ReactElement {
+  const main = [rowStyles.row, useWordsShare(WORDS_WIDTH), !!trailing && styles.beforeTrailing];
   const body = (
     <>
       <RowContent {...content} />
@@ -39,12 +44,12 @@ export function ListRow({
           aria-label={spokenLabel}
           disabled={disabled}
           onPress={() => onPress()}
-          style={[rowStyles.row, styles.main]}
+          style={main}
         >
           {body}
         </Touchable>
       ) : (
-        <View style={[rowStyles.row, styles.main]}>{body}</View>
+        <View style={main}>{body}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -52,8 +57,13 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1 },
+  frame: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  beforeTrailing: { paddingEnd: spacing.sm },
   chevron: { marginHorizontal: -spacing.xs },
-  trailing: { maxWidth: '50%', marginEnd: spacing.lg },
+  trailing: { flexShrink: 1, marginEnd: spacing.lg },
 });

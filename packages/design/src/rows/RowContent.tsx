@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../text/Icon';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
+import { useRoom } from '../theme/useRoom';
 import type { TextTone } from '../tokens/colors';
 import { spacing } from '../tokens/layout';
 
@@ -28,10 +29,11 @@ export function RowContent({
   strong = false,
   danger = false,
 }: RowContentProps): ReactElement {
+  const { cramped } = useRoom();
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} size={20} tone={danger ? 'danger' : iconTone} />}
+      {icon && !cramped && <Icon name={icon} size={20} tone={danger ? 'danger' : iconTone} />}
       <View style={styles.words}>
         <View style={styles.titleLine}>
           <Text

@@ -1,7 +1,8 @@
 import { limits } from '@hereabouts/contracts';
-import { Button, Card, Icon, ListRow } from '@hereabouts/design';
+import { Button, Card, Icon, ListRow, spacing, useRoom } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useConversations } from '../../chat/hooks';
 import { useAiOffered } from '../switches';
 import { CatchUpSheet } from './CatchUpSheet';
@@ -10,6 +11,7 @@ import { CatchUpSheet } from './CatchUpSheet';
 export function CatchUpPrompt(): ReactElement {
   const { t } = useTranslation('ai');
   const offered = useAiOffered('catchup');
+  const { narrow, cramped } = useRoom();
   const unread = useConversations().filter(conversation => conversation.unreadCount > 0);
   const total = unread.reduce((sum, conversation) => sum + conversation.unreadCount, 0);
   const [backlog, setBacklog] = useState<string[]>([]);
@@ -28,10 +30,10 @@ export function CatchUpPrompt(): ReactElement {
   return (
     <>
       {offered && total >= limits.ai.catchUpFromUnread && (
-        <Card padding="none">
+        <Card padding="none" style={cramped && styles.stacked}>
           <ListRow
             strong
-            leading={<Icon name="creation" size={26} tone="accent" />}
+            leading={!narrow && <Icon name="creation" size={26} tone="accent" />}
             title={t('catchUp.unread', { count: total })}
             subtitle={t('catchUp.spread', { count: unread.length })}
             trailing={<Button size="small" label={t('catchUp.title')} onPress={open} />}
@@ -42,3 +44,7 @@ export function CatchUpPrompt(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { paddingBottom: spacing.md },
+});

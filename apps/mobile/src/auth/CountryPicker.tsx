@@ -1,9 +1,9 @@
 import { EmptyState, ListRow, SearchField, Sheet, spacing, Text } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import type { CountryCode } from 'libphonenumber-js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { List } from '../core/List';
 import { searchCountries } from './countries';
 
 interface CountryListProps {
@@ -28,7 +28,7 @@ function CountryList({ onPick }: CountryListProps): ReactElement {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <List
         key={query}
         data={matches}
         keyExtractor={({ code }) => code}

@@ -1,9 +1,9 @@
 import { spacing, Tag } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerEvent } from '../core/hooks';
+import { List } from '../core/List';
 import { QueryState } from '../core/QueryState';
 import { loadMoreOf, ShowMore } from '../core/ShowMore';
 import type { ConversationProps } from './extension';
@@ -30,7 +30,7 @@ export function ParticipantList({
 
   return (
     <PersonSheets conversation={conversation}>
-      <FlashList
+      <List
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,9 +1,9 @@
 import { HOUR_MS, type Block } from '@hereabouts/contracts';
 import { Button, EmptyState, ListRow, Screen } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../core/hooks';
+import { List } from '../core/List';
 import { QueryState } from '../core/QueryState';
 import { ScreenHeader } from '../core/ScreenHeader';
 import { formatDay } from '../core/time';
@@ -50,7 +50,7 @@ export function BlockedScreen(): ReactElement {
           blocks.length === 0 ? (
             <EmptyState icon="cancel" title={t('blocked.empty')} body={t('blocked.emptyHint')} />
           ) : (
-            <FlashList
+            <List
               data={blocks}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <BlockedRow block={item} />}

@@ -1,9 +1,10 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { List } from '../../core/List';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
 import { useDrawDistance } from '../useDrawDistance';
@@ -35,7 +36,7 @@ const Rows = memo(function Rows({ conversations }: RowsProps): ReactElement {
   const list = useRef<FlashListRef<Conversation>>(null);
   useScrollToTop(list);
   return (
-    <FlashList
+    <List
       ref={list}
       data={conversations}
       drawDistance={drawDistance}

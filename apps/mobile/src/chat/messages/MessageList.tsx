@@ -1,7 +1,8 @@
 import { spacing } from '@hereabouts/design';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../../core/List';
 import { useChat } from '../ChatContext';
 import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';
@@ -59,7 +60,7 @@ export const MessageList = memo(function MessageList({
 
   return (
     <>
-      <FlashList
+      <List
         {...listProps}
         ref={ref}
         testID="messages"

@@ -1,11 +1,11 @@
 import { Button, EmptyState, ListRow, Sheet } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ConversationProps, ParticipantActionProps } from '../../chat/extension';
 import { MenuItem } from '../../chat/MenuItem';
 import { useParticipants } from '../../chat/useParticipants';
+import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
 import { loadMoreOf, ShowMore } from '../../core/ShowMore';
 import { PersonAvatar } from '../../people/PersonAvatar';
@@ -60,7 +60,7 @@ function Acquaintances({ conversation, onLeave }: AcquaintancesProps): ReactElem
   return (
     <QueryState query={query}>
       {() => (
-        <FlashList
+        <List
           data={acquaintances}
           keyExtractor={({ person }) => person.id}
           renderItem={({ item: { person, said } }) => (

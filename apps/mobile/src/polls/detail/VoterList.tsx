@@ -1,11 +1,11 @@
 import { truncate, type Poll, type Voter } from '@hereabouts/contracts';
 import { Chip, ChipGroup, EmptyState, FieldLabel, spacing } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParticipantRow } from '../../chat/ParticipantRow';
 import { isolate } from '../../core/isolate';
+import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
 import { ShowMore } from '../../core/ShowMore';
 import { useVoters } from '../queries';
@@ -38,7 +38,7 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <List
       data={voters.data}
       keyExtractor={({ person }) => person.id}
       renderItem={({ item }) => (

@@ -1,11 +1,11 @@
 import type { NearbyPulse } from '@hereabouts/contracts';
 import { Button, EmptyState, floatingClearance, SkeletonRows, spacing } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/hooks';
+import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
 import { loadMoreOf, ShowMore } from '../../core/ShowMore';
 import { LocationGate } from '../../location/LocationGate';
@@ -86,7 +86,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
   }
   return (
     <>
-      <FlashList
+      <List
         data={list.pulses}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PulseCard pulse={item} onPreview={onPreview} />}

@@ -1,6 +1,5 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
@@ -28,21 +27,10 @@ export function Avatar({
 }: AvatarProps): ReactElement {
   const { colors, drained } = useTheme();
   const [from, to] = useIdentityColors(seed).gradient;
-  const gradientId = useId();
+  const backgroundImage = `linear-gradient(135deg, ${from} 10%, ${to} 90%)`;
   const letters = icon ? '' : initials(name);
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }, style]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset="0.1" stopColor={from} />
-              <Stop offset="0.9" stopColor={to} />
-            </LinearGradient>
-          </Defs>
-          <Circle cx={size / 2} cy={size / 2} r={size / 2} fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundImage }, style]}>
       {letters ? (
         <Text
           weight="extraBold"

@@ -152,6 +152,18 @@ test('every other location state says what to do next', async ({ world }) => {
   await ben.page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await press(ben, 'Send report');
   await expectText(ben, 'Report sent. Thank you.');
+
+  await test.step('the list follows a walk again once the services are back on', async () => {
+    await ben.page.getByRole('tab', { name: 'Chats' }).click();
+    await ben.setLocationSignal('servicesOff');
+    await openNearby(ben);
+    await expectText(ben, 'Location services are off');
+    await ben.setLocationSignal('precise');
+    await press(ben, 'Try again');
+    await expectText(ben, 'Nothing happening nearby. Start a pulse');
+    await ben.moveTo(walk({ eastM: 100 }));
+    await expect(pulseButton(ben)).toBeVisible();
+  });
 });
 
 test('a crowd of pulses is paged and searched', async ({ world }) => {

@@ -32,10 +32,13 @@ export function createLocation(store: PhoneStore, permissions: Permissions): Dev
       await until(store, hasAnswer);
       return outcomeOf(store.getState());
     },
-    watch: listener =>
-      store.subscribe((state, previous) => {
+    watch(listener) {
+      // As on Android.
+      if (store.getState().locationSignal === 'servicesOff') return () => undefined;
+      return store.subscribe((state, previous) => {
         const outcome = outcomeOf(state);
         if (hasAnswer(state) && !shallow(outcome, outcomeOf(previous))) listener(outcome);
-      }),
+      });
+    },
   };
 }

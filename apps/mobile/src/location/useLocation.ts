@@ -52,7 +52,9 @@ export function useLocation(): Location {
     staleTime: 0,
   });
 
-  const permitted = data.kind === 'fix' || data.kind === 'timedOut' || data.kind === 'servicesOff';
+  // A watch that began with the services off may never report, so it begins again when they change.
+  const servicesOff = data.kind === 'servicesOff';
+  const permitted = data.kind === 'fix' || data.kind === 'timedOut' || servicesOff;
   const watching = useForeground() && wanted && permitted;
   useEffect(() => {
     if (!watching) return;
@@ -62,7 +64,7 @@ export function useLocation(): Location {
         outcome.kind === 'timedOut' && held?.kind === 'fix' ? held : outcome
       )
     );
-  }, [watching, device, queryClient]);
+  }, [watching, servicesOff, device, queryClient]);
 
   return { state: locationSharing ? data : { kind: 'sharingOff' }, retry: () => void refetch() };
 }

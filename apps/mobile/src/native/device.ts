@@ -51,7 +51,7 @@ export interface DeviceKeychain {
 }
 
 export interface DeviceNetwork {
-  /** Calls the listener soon with the present state, then on every change. */
+  /** Calls the listener soon with the present state, then on every change of network. */
   subscribe(listener: (online: boolean) => void): Unsubscribe;
 }
 
@@ -76,7 +76,10 @@ export interface DeviceLocation {
   requestPermission(): Promise<LocationAnswer>;
   /** A fresh position. Never asks for permission, and never rejects. */
   getFix(): Promise<LocationOutcome>;
-  /** Reports moves of about ten metres, and failures, while the app is in front. Never prompts. */
+  /**
+   * Reports moves of about ten metres, and failures, while the app is in front. Never prompts. On
+   * Android, one that is begun while location services are off stays silent for good.
+   */
   watch(listener: (outcome: LocationOutcome) => void): Unsubscribe;
 }
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import Geolocation, { type GeoPosition } from 'react-native-geolocation-service';
 import type { DeviceLocation, LocationOutcome } from '../device';
 import { toFix, toLocationFailure } from '../mapping/locationOutcome';
+import { stopOnceStarted } from '../mapping/stopOnceStarted';
 import { locationAccess } from './locationAccess';
 
 const OPTIONS = {
@@ -41,12 +42,13 @@ export const location: DeviceLocation = {
         const outcome = await withPrecision(position);
         if (watching) listener(outcome);
       },
-      error => listener(toLocationFailure(error, Platform.OS)),
+      error => watching && listener(toLocationFailure(error, Platform.OS)),
       WATCH_OPTIONS
     );
+    const stop = stopOnceStarted(() => Geolocation.clearWatch(id));
     return () => {
       watching = false;
-      Geolocation.clearWatch(id);
+      stop();
     };
   },
 };

@@ -1,4 +1,4 @@
-import { directChat, groupChat } from '../server/conversations';
+import { block, directChat, groupChat } from '../server/conversations';
 import { composer, openChat } from './steps/chat';
 import { expect, test, type World } from './support';
 
@@ -27,6 +27,7 @@ async function comeBack(world: World, fromPriya: string[], inGroup = DINNER) {
     page,
     priyaSays: (text: string) => priya.socket.say(directId, text),
     jonasSays: (text: string) => jonas.socket.say(groupId, text),
+    blockPriya: () => block(sam, { userId: priya.id }),
     catchUp: page.getByRole('button', { name: 'Catch up' }),
     sheet: page.getByRole('dialog', { name: 'Catch up' }),
     summaries: page.getByTestId('summary'),
@@ -62,11 +63,8 @@ test('acceptance check 9: 20 unread in 2 chats give 2 summaries, and "Read all" 
 test('a failed catch-up or card can be retried, and a later message stays unread', async ({
   world,
 }) => {
-  const { phone, priyaSays, jonasSays, catchUp, sheet, summaries, badges } = await comeBack(
-    world,
-    ['Hello', '#fail'],
-    [...DINNER, '#fail']
-  );
+  const { phone, priyaSays, jonasSays, blockPriya, catchUp, sheet, summaries, badges } =
+    await comeBack(world, ['Hello', '#fail'], [...DINNER, '#fail']);
   await catchUp.click();
   await expect(sheet).toContainText('Summary unavailable, try again');
   await phone.checkpoint('catch-up-failed');
@@ -84,6 +82,15 @@ test('a failed catch-up or card can be retried, and a later message stays unread
   await sheet.getByRole('button', { name: 'Read all' }).click();
   await expect(badges).toHaveCount(1);
   await expect(badges).toHaveAccessibleName('1 unread');
+
+  await test.step('blocking the sender of three unread leaves no badge and no "Catch up"', async () => {
+    await priyaSays('Hello?');
+    await priyaSays('Hello??');
+    await expect(catchUp).toBeVisible();
+    await blockPriya();
+    await expect(catchUp).toBeHidden();
+    await expect(badges).toHaveCount(0);
+  });
 });
 
 test('the switches in Settings take the AI buttons away', async ({ world }) => {

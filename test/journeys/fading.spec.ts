@@ -161,6 +161,11 @@ test('past the deletion time with the app closed, it opens offline with no trace
   await press(ben, 'Back');
   await ana.socket.say(id, 'Secret recipe');
   await ben.expectState('notifications').toHaveLength(1);
+  await ana.socket.say(id, 'Secret sauce');
+  await ana.socket.say(id, 'Secret spot');
+  await ben.page.getByRole('tab', { name: 'Chats' }).click();
+  const catchUp = ben.page.getByRole('button', { name: 'Catch up' });
+  await expect(catchUp).toBeVisible();
   await expectKept(ben).toMatch(/(?=.*Never joined)(?=.*Secret salsa)(?=.*Secret draft)/);
 
   await ben.goOffline();
@@ -171,4 +176,6 @@ test('past the deletion time with the app closed, it opens offline with no trace
   await expectKept(ben).not.toMatch(new RegExp(`Taco truck|Never joined|Secret|${id}`));
   await expect(ben.page.getByRole('heading', { name: 'Chats' })).toBeVisible();
   await expect(pulseButton(ben)).toBeHidden();
+  await expect(catchUp).toBeHidden();
+  await expect(ben.page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });

@@ -147,7 +147,13 @@ it('follows starts, joins and messages at once, ordering by activity within a di
 
 describe('in a crowd of pulses', () => {
   const spot = lonelySpot();
-  const titles = ['Café Zoë’s queue', '100% <b>free</b>', 'a_b {{name}}', 'שלום world', '🌮 here'];
+  const titles = [
+    'Café Zoë’s queue',
+    '100% <b>free</b>',
+    'a_b {{name}} $t(x)',
+    'שלום world',
+    '🌮 here',
+  ];
   let crowd: Pulse[];
   beforeAll(async () => {
     const stages = Array.from({ length: 55 }, (_, index) => north(spot, index * 5));
@@ -173,6 +179,7 @@ describe('in a crowd of pulses', () => {
     ['<b>', titles[1]],
     ['_', titles[2]],
     ['{{name}}', titles[2]],
+    ['$t(x)', titles[2]],
     ['שלום', titles[3]],
     ['🌮', titles[4]],
   ])('finds "%s" beyond the first page, literally', async (q, title) => {

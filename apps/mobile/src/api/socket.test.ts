@@ -128,6 +128,14 @@ test('rests without a network, and tries at once when it or the app comes back',
   expect(openWebSocket).toHaveBeenCalledTimes(3);
 });
 
+test('checks its connection at once on moving to another network', () => {
+  const { socket, line } = started();
+  line().onopen?.();
+  socket.setOnline(true);
+  vi.advanceTimersByTime(heartbeatGraceMs);
+  expect(socket.status.getState()).toBe('connecting');
+});
+
 test('close code 4401 ends the session for good', () => {
   const { socket, openWebSocket, line, onSessionEnded } = started();
   line().onopen?.();

@@ -87,6 +87,11 @@ export function createSocket(options: SocketOptions): Socket {
     status.setState('connecting');
   }
 
+  function probe(): void {
+    if (!connection) reconnect();
+    else if (isOpen()) connection.probe();
+  }
+
   function stop(): void {
     token = undefined;
     reconnect();
@@ -95,6 +100,7 @@ export function createSocket(options: SocketOptions): Socket {
   return {
     status,
     stop,
+    probe,
     onResync: resync.subscribe,
     on: (type, handler) =>
       events.subscribe(event => {
@@ -105,12 +111,9 @@ export function createSocket(options: SocketOptions): Socket {
       connection?.send(event);
       return true;
     },
-    probe() {
-      if (!connection) reconnect();
-      else if (isOpen()) connection.probe();
-    },
     setOnline(next) {
-      if (next === online) return;
+      // Moving from one network to another breaks a connection without closing it.
+      if (next === online) return probe();
       online = next;
       failures = 0;
       reconnect();

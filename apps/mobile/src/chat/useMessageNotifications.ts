@@ -28,6 +28,7 @@ export function useMessageNotifications(chat: Chat): void {
         clock: services.clock,
         notifications: services.device.notifications,
         isSwitchedOn: () => services.preferences.getState().notifications,
+        isInFront: services.foreground.getState,
         describe: (conversation, message) => ({
           title: conversationTitle(conversation),
           body: previewOf(conversation, message, extensions).text,

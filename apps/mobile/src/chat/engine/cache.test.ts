@@ -68,6 +68,15 @@ describe('the stored cache', () => {
 });
 
 describe('erasure', () => {
+  it('reaches the draft and outbox of a conversation whose stored entry was lost', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    phone.disk.delete('chat.conversations');
+    server.conversations.delete(id);
+    await phone.restart();
+    await pass(2 * SECOND_MS);
+    expectNoTrace(phone, id);
+  });
+
   it('happens offline at the deletion time, and not before', async () => {
     const { server, phone, id } = await phoneWithPulse();
     server.setReachable(false);

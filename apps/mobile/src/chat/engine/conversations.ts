@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
 import { coalesce } from './pacing';
-import { put, type ChatStore, type GoneReason } from './state';
+import { put, type ChatState, type ChatStore, type GoneReason } from './state';
 import { reconciled } from './summary';
 
 export interface Conversations {
@@ -36,13 +36,20 @@ export function createConversations(options: ConversationsOptions): Conversation
     return true;
   }
 
-  function accept(answer: Conversation[], askedAt: number): void {
+  function accept(
+    answer: Conversation[],
+    askedAt: number,
+    heldWhenAsked: ChatState['conversations'] = {}
+  ): void {
     const fetched = answer.filter(({ id }) => isNews(id, askedAt));
     const { histories } = store.getState();
     const conversations = { ...store.getState().conversations };
     for (const conversation of fetched) {
       const { id } = conversation;
-      const held = conversations[id];
+      // Only a server restored from a backup goes back, and it then reuses positions that I hold.
+      const wentBack = conversation.rev < (heldWhenAsked[id]?.rev ?? 0);
+      if (wentBack) put(store, 'histories', id, undefined);
+      const held = wentBack ? undefined : conversations[id];
       conversations[id] = replaceEqualDeep(held, reconciled(conversation, held, histories[id]));
       put(store, 'gone', id, undefined);
     }
@@ -63,14 +70,16 @@ export function createConversations(options: ConversationsOptions): Conversation
 
   const refreshAll = coalesce(async () => {
     const askedAt = ++moment;
+    const { conversations, drafts, outbox } = store.getState();
     store.setState({ listError: undefined });
     try {
       const { items } = await api.call(conversationEndpoints.list);
       const listed = new Set(items.map(({ id }) => id));
-      for (const id of Object.keys(store.getState().conversations)) {
+      const writtenIn = [...Object.keys(drafts), ...outbox.map(item => item.conversationId)];
+      for (const id of new Set([...Object.keys(conversations), ...writtenIn])) {
         if (!listed.has(id)) erase(id, 'missing', askedAt);
       }
-      accept(items, askedAt);
+      accept(items, askedAt, conversations);
       store.setState({ listed: true });
     } catch (listError) {
       store.setState({ listError });
@@ -79,8 +88,10 @@ export function createConversations(options: ConversationsOptions): Conversation
 
   const refresh = coalesce(async (id: string) => {
     const askedAt = ++moment;
+    const { conversations } = store.getState();
     try {
-      accept([await api.call(conversationEndpoints.get, { params: { id } })], askedAt);
+      const fetched = await api.call(conversationEndpoints.get, { params: { id } });
+      accept([fetched], askedAt, conversations);
     } catch (error) {
       if (hasErrorCode(error, 'removed')) erase(id, 'removed', askedAt);
       else if (hasErrorCode(error, 'not_found', 'forbidden')) erase(id, 'missing', askedAt);

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Conversation } from '@hereabouts/contracts';
+import { MINUTE_MS, SECOND_MS, type Conversation } from '@hereabouts/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
 import { systemTimers } from '../../api/clock';
@@ -10,7 +10,9 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
   const scene = await connectedPhone(fields);
   const tray = new Map<string, LocalNotification>();
   const show = vi.fn((shown: LocalNotification) => Promise.resolve(void tray.set(shown.id, shown)));
+  const isInFront = vi.fn(() => false);
   startNotifier({
+    isInFront,
     chat: scene.phone.chat,
     clock: systemTimers,
     isSwitchedOn: () => switchedOn,
@@ -23,7 +25,7 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
       },
     },
   });
-  return { ...scene, show, tray: () => [...tray.values()] };
+  return { ...scene, show, isInFront, tray: () => [...tray.values()] };
 }
 
 describe('message notifications', () => {
@@ -68,6 +70,21 @@ describe('message notifications', () => {
       expect(tray()).toEqual([]);
     }
   );
+
+  it.each([
+    ['raised once behind another app', false, ['Heard', 'Missed last']],
+    ['left to the badge in front', true, ['Heard']],
+  ])('for what came during a lost connection are %s', async (_, inFront, bodies) => {
+    const { server, room, show, isInFront } = await notifyingPhone();
+    isInFront.mockReturnValue(inFront);
+    room.say('Heard');
+    await pass();
+    server.setReachable(false);
+    for (const text of ['Missed first', 'Missed last']) room.say(text);
+    server.setReachable(true);
+    await pass(3 * MINUTE_MS);
+    expect(show.mock.calls.map(([{ body }]) => body)).toEqual(bodies);
+  });
 
   it('do not flood the phone from a busy pulse', async () => {
     const { room, show, tray } = await notifyingPhone();

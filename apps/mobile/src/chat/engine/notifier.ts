@@ -17,6 +17,7 @@ interface NotifierOptions {
   clock: Timers;
   notifications: Pick<DeviceNotifications, 'show' | 'cancelGroup'>;
   isSwitchedOn: () => boolean;
+  isInFront: () => boolean;
   describe: (conversation: Conversation, message: Message) => { title: string; body: string };
 }
 
@@ -26,6 +27,7 @@ const groupOf = (conversationId: string): string => `messages:${conversationId}`
 export function startNotifier(options: NotifierOptions): Unsubscribe {
   const { chat, notifications } = options;
   const due = new Map<string, { conversation: Conversation; message: Message }>();
+  const heardLast = new Map<string, Message['id']>();
 
   const deservesAlert = (conversation: Conversation, message: Message): boolean =>
     !conversation.muted &&
@@ -46,24 +48,35 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
     });
   });
 
+  function hear(conversation: Conversation, message: Message): void {
+    if (heardLast.get(conversation.id) === message.id) return;
+    heardLast.set(conversation.id, message.id);
+    if (!deservesAlert(conversation, message)) return;
+    due.set(conversation.id, { conversation, message });
+    alert(conversation.id);
+  }
+
   function clear(conversationId: string): void {
     due.delete(conversationId);
     void notifications.cancelGroup(groupOf(conversationId));
   }
 
-  const subscriptions = [
-    chat.events.message.subscribe(({ conversation, message }) => {
-      if (!deservesAlert(conversation, message)) return;
-      due.set(conversation.id, { conversation, message });
-      alert(conversation.id);
-    }),
-    chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
+  function onChanged(conversation: Conversation, before: Conversation | undefined): void {
+    const { id, unreadCount, epoch, lastMessage } = conversation;
     // A badge falls on reading or deletion. A new epoch may mean that a name was withdrawn.
+    if (before && (unreadCount < before.unreadCount || epoch !== before.epoch)) clear(id);
+    // What came while the connection was down is fetched rather than announced.
+    const hasNews = lastMessage && unreadCount > (before?.unreadCount ?? 0);
+    if (hasNews && !options.isInFront()) hear(conversation, lastMessage);
+  }
+
+  const subscriptions = [
+    chat.events.message.subscribe(({ conversation, message }) => hear(conversation, message)),
+    chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
     chat.view.subscribe(({ conversations }, previous) => {
-      if (conversations === previous.conversations) return;
-      for (const { id, unreadCount, epoch } of Object.values(conversations)) {
-        const before = previous.conversations[id];
-        if (before && (unreadCount < before.unreadCount || epoch !== before.epoch)) clear(id);
+      if (conversations === previous.conversations || !previous.restored) return;
+      for (const conversation of Object.values(conversations)) {
+        onChanged(conversation, previous.conversations[conversation.id]);
       }
     }),
   ];

@@ -4,6 +4,28 @@ import { aLifetime, peer } from '../../../../../test/chat/builders';
 import { connectedPhone, pass, TestPhone } from '../../../../../test/chat/testPhone';
 
 describe('history', () => {
+  it('starts afresh when the server was restored from a backup', async () => {
+    const { server, phone, room, id } = await connectedPhone();
+    const kept = room.say('In the backup');
+    const backup = { ...room.facts, rev: 0, lastReadSeq: 1 };
+    for (const text of ['Lost', 'Also lost']) room.say(text);
+    await pass();
+    phone.chat.markRead(id, 3);
+    phone.chat.saveDraft(id, { text: 'Mine' });
+    await pass(2 * SECOND_MS);
+
+    server.setReachable(false);
+    const restored = server.add(backup);
+    restored.store(kept.text, kept);
+    restored.store('Written since');
+    server.setReachable(true);
+    await pass(MINUTE_MS);
+
+    expect(phone.bubbles(id)).toEqual(['In the backup', 'Written since']);
+    expect(phone.state.conversations[id]?.unreadCount).toBe(1);
+    expect(phone.state.drafts[id]).toEqual({ text: 'Mine' });
+  });
+
   it('recovers both ways from a connection that swallows frames', async () => {
     const { server, phone, room, id } = await connectedPhone();
     server.swallowFrames();

@@ -4,6 +4,7 @@ import { townEndpoints } from '../../town/endpoints';
 import { devApi } from '../devApi';
 import { createBrowserPhone, type BrowserPhone } from '../device/browserPhone';
 import { Banners } from './Banners';
+import { releaseFocusFromClosingModals } from './releaseFocus';
 import { SystemDialogs } from './SystemDialogs';
 import './controls.css';
 import './phone.css';
@@ -23,6 +24,7 @@ export async function startPhone(name: string, signInAs: string | null): Promise
   // A phone has its fonts before the first frame, and lists measure their rows only once.
   await Promise.all([...document.fonts].map(font => font.load()));
 
+  releaseFocusFromClosingModals();
   window.phone = phone;
   document.documentElement.classList.toggle('framed', window.frameElement !== null);
   window.frameElement?.dispatchEvent(new Event('phonestart'));

@@ -137,7 +137,7 @@ test('a poll with suggested options is closed in a tie, which a runoff settles',
   await answer(page, 'Close poll');
   await expect(card).toContainText('2 of 3 voted · closed');
   await press(phone, 'Back');
-  await expectText(phone, /Poll closed: .* Tie between .Thai. and .Ramen/);
+  await expectText(phone, /Poll closed: .* Tie between Thai and Ramen/);
   await phone.checkpoint('poll-tie');
 
   await press(phone, 'Start a runoff');

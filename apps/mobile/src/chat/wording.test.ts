@@ -11,6 +11,7 @@ it.each([
   ['group.renamed', [], 'Noor Haddad renamed the group to “{{actor}} $t(you)”'],
   ['group.added', [jonas, owl, me], 'Noor Haddad added Jonas Keller, Quiet Owl and you'],
   ['group.removed', [jonas], 'Noor Haddad removed Jonas Keller'],
+  ['group.removed', [aPerson('דנה')], 'Noor Haddad removed \u200E\u2068דנה\u2069'],
   ['group.left', [], 'Noor Haddad left'],
   ['group.admin', [jonas], 'Jonas Keller is now the admin'],
   ['group.admin', [me], 'You are now the admin'],
@@ -33,6 +34,7 @@ it.each([
 
 it.each([
   [[peer], 1, 'Noor is typing…'],
+  [[aPerson('نور حداد')], 1, '\u200E\u2068نور\u2069 is typing…'],
   [[peer, owl], 2, 'Noor and Quiet Owl are typing…'],
   [[peer, owl, jonas], 3, '3 people are typing…'],
   [[], 1, 'Someone is typing…'],

@@ -8,6 +8,7 @@ import {
   type Message,
   type Person,
 } from '@hereabouts/contracts';
+import { isolate } from '../core/isolate';
 import { t } from '../i18n';
 import { personName } from '../people/person';
 import { hasManyVoices } from './conversationFacts';
@@ -44,7 +45,11 @@ function describeGroupLine(message: Message, myId: string): string | undefined {
   const { people, values } = message.system;
   if (event === 'group.admin' && people[0]?.id === myId) return t('chat:group.adminMe');
   const names = people.map(one => (one.id === myId ? t('chat:youAsObject') : personName(one)));
-  const words = { actor: senderName(message), people: listOf(names), title: values[0] ?? '' };
+  const words = {
+    actor: isolate(senderName(message)),
+    people: listOf(names.map(isolate)),
+    title: isolate(values[0] ?? ''),
+  };
   return t(`chat:${event}`, words);
 }
 
@@ -81,7 +86,7 @@ export function previewOf(
 
 export function describeTyping(kind: ConversationKind, { people, count }: Typists): string {
   if (!hasManyVoices(kind)) return t('chat:typing.peer');
-  const [name, other] = people.map(shortName);
+  const [name, other] = people.map(shortName).map(isolate);
   if (!name || count > 2) return t('chat:typing.crowd', { count });
   return other ? t('chat:typing.two', { name, other }) : t('chat:typing.one', { name });
 }

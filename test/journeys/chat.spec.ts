@@ -29,8 +29,12 @@ test('acceptance check 3: a direct message arrives live with a badge of 1', asyn
 
   await openChat(ben.page, 'Ana Silva');
   await expectStatus(ana.page, 'Are you at the gate?', 'Read');
-  await composer(ben.page).fill('Nearly');
-  await expect(ana.page.getByRole('button', { name: 'typing…' })).toBeVisible();
+  // The sign goes by itself after a few seconds, so Ben types until it has been seen.
+  await expect(async () => {
+    await composer(ben.page).clear();
+    await composer(ben.page).fill('Nearly');
+    expect(await ana.page.getByRole('button', { name: 'typing…' }).isVisible()).toBe(true);
+  }).toPass();
 
   await press(ben.page, 'Back');
   await expect(chatRow(ben.page, 'Ana Silva')).toContainText('Draft:Nearly');
@@ -38,6 +42,8 @@ test('acceptance check 3: a direct message arrives live with a badge of 1', asyn
   await openChat(ben.page, 'Ana Silva');
   await sendButton(ben.page).click();
   await expect(messageRow(ana.page, 'Nearly')).toBeVisible();
+  await press(ben.page, 'Back');
+  await expect(chatRow(ben.page, 'Ana Silva').getByLabel('Read', { exact: true })).toBeVisible();
 });
 
 test('acceptance check 4: messages queued offline outlast a reload, then send', async ({
@@ -116,8 +122,10 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
 
   await messageRow(page, 'Thai or pizza?').getByText('Thai or pizza?').click({ delay: 700 });
   await sam.checkpoint('message-menu');
+  const reaction = await sam.holdRequest(/reaction/);
   await answer(page, 'React with 👍');
   await expect(page.getByRole('checkbox', { name: '👍 1' })).toBeChecked();
+  await reaction.letThrough();
   const { message: liked } = await jonas.socket.next('message.updated');
   expect(liked.reactions).toEqual([{ emoji: '👍', count: 1, mine: false }]);
   await page.getByRole('checkbox', { name: '👍 1' }).click();

@@ -1,5 +1,5 @@
 import type { Position } from '@hereabouts/contracts';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import type { PermissionState } from '../../../apps/mobile/src/native/device';
 import type {
   LocationSignal,
@@ -46,6 +46,14 @@ export class Phone {
   /** With `false`, nothing gets through although the phone says that it is online. */
   setReachable(reachable: boolean) {
     return this.page.evaluate(value => window.phone.setReachable(value), reachable);
+  }
+
+  /** Delays the next matching request, as a slow connection would. */
+  async holdRequest(url: RegExp) {
+    let hold: (route: Route) => void;
+    const held = new Promise<Route>(resolve => (hold = resolve));
+    await this.page.route(url, route => hold(route), { times: 1 });
+    return { letThrough: async () => (await held).continue() };
   }
 
   moveTo(position: Position) {

@@ -1,4 +1,4 @@
-import { IconButton, Text } from '@hereabouts/design';
+import { IconButton, pinnedTextScale, Text, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,8 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
   const typists = useChatState(state => state.typing[conversationId]);
   const userId = kind === 'direct' ? peer?.userId : undefined;
   const hasInfo = kind === 'group' || userId !== undefined;
+  // Beside the call buttons, a small phone has room for the name or the picture.
+  const crowded = useRoom().narrow && kind === 'direct';
 
   function openInfo(): void {
     if (userId) navigation.navigate('Profile', { userId, conversationId });
@@ -28,7 +30,7 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
   function subtitle(): ReactNode {
     if (typists && !isClosed(conversation)) {
       return (
-        <Text variant="meta" tone="accent">
+        <Text variant="meta" tone="accent" maxFontSizeMultiplier={pinnedTextScale}>
           {describeTyping(kind, typists)}
         </Text>
       );
@@ -41,7 +43,10 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
     <ScreenHeader
       title={conversationTitle(conversation)}
       subtitle={subtitle()}
-      leading={(peer || hasInfo) && <ConversationPicture conversation={conversation} size={36} />}
+      leading={
+        (peer || hasInfo) &&
+        !crowded && <ConversationPicture conversation={conversation} size={36} />
+      }
       onTitlePress={hasInfo ? openInfo : undefined}
       actions={
         <>

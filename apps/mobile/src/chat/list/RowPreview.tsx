@@ -11,7 +11,7 @@ import {
   type MessageSummary,
 } from '../extension';
 import { useChatState } from '../hooks';
-import { STATUS_ICONS, statusOfUnsent } from '../messages/status';
+import { STATUS_ICONS, statusOfSent, statusOfUnsent, type Status } from '../messages/status';
 import { describeTyping, previewOf } from '../wording';
 
 interface Preview extends MessageSummary {
@@ -28,6 +28,11 @@ function usePreview(conversation: Conversation, now: number): Preview {
   const typists = useChatState(state => state.typing[id]);
   const draft = cleanLine(useChatState(state => state.drafts[id]?.text ?? ''));
   const unsent = useChatState(state => state.outbox.findLast(item => item.conversationId === id));
+  const markOf = (status: Status): Partial<Preview> => ({
+    icon: STATUS_ICONS[status],
+    iconLabel: t(`message.${status}`),
+    alarming: status === 'failed',
+  });
 
   if (lifetime && lifetime.state !== 'active') {
     const duration = formatDuration(deletesAt(Date.parse(lifetime.fadesAt)) - now);
@@ -36,16 +41,13 @@ function usePreview(conversation: Conversation, now: number): Preview {
   if (typists) return { text: describeTyping(kind, typists), isTyping: true };
   if (draft && unreadCount === 0) return { text: draft, isDraft: true };
   if (unsent && (!unsent.failure || unsent.queuedAt >= Date.parse(lastMessageAt))) {
-    const status = statusOfUnsent(unsent);
-    return {
-      text: cleanLine(unsent.text),
-      icon: STATUS_ICONS[status],
-      iconLabel: t(`message.${status}`),
-      alarming: status === 'failed',
-    };
+    return { text: cleanLine(unsent.text), ...markOf(statusOfUnsent(unsent)) };
   }
   if (!lastMessage) return { text: t('list.noMessages') };
-  return previewOf(conversation, lastMessage, extensions);
+  const preview = previewOf(conversation, lastMessage, extensions);
+  const status =
+    lastMessage.type === 'text' && statusOfSent(lastMessage, conversation.othersReadSeq);
+  return status ? { ...preview, ...markOf(status) } : preview;
 }
 
 interface RowPreviewProps extends ConversationProps {

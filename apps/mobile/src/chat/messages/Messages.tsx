@@ -14,6 +14,7 @@ import { MessageMenu } from './MessageMenu';
 import { RowContext, type RowSetting } from './RowContext';
 import { buildRows, rowKey, type Row } from './rows';
 import { useJumps } from './useJumps';
+import { useWithPendingReactions } from './useReact';
 import { useUnreadMark } from './useUnreadMark';
 
 /** How often the older part of the history has been let go. */
@@ -28,7 +29,8 @@ function useCutCount(fromSeq = 0): number {
 export function Messages({ conversation, composer }: ComposerProps): ReactElement {
   const { id, kind, me, othersReadSeq } = conversation;
   const closed = isClosed(conversation);
-  const history = useChatState(state => state.histories[id]);
+  const stored = useChatState(state => state.histories[id]);
+  const history = useWithPendingReactions(id, stored);
   const unsent = useChatState(
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );

@@ -3,8 +3,9 @@ import { radius, spacing, Text, Touchable, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { myReaction } from './myReaction';
 import { useRowSetting } from './RowContext';
-import { myReaction, useReact } from './useReact';
+import { useReact } from './useReact';
 
 interface ReactionsProps {
   message: Message;
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
   picker: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
+    paddingHorizontal: 6,
     paddingBottom: spacing.sm,
   },
 });

@@ -1,7 +1,7 @@
 import { limits, MINUTE_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import { messageAt } from '../engine/merge';
 import type { History, Outgoing } from '../engine/state';
-import { statusOfUnsent, type Status } from './status';
+import { statusOfSent, statusOfUnsent, type Status } from './status';
 
 const GROUPED_WITHIN_MS = 5 * MINUTE_MS;
 
@@ -89,9 +89,7 @@ function itemsOf(sources: RowSources): MessageItem[] {
 }
 
 function statusOf({ message, outgoing }: MessageItem, othersReadSeq: number): Status | undefined {
-  if (outgoing) return statusOfUnsent(outgoing);
-  if (!message.mine || message.deleted) return undefined;
-  return message.seq <= othersReadSeq ? 'read' : 'sent';
+  return outgoing ? statusOfUnsent(outgoing) : statusOfSent(message, othersReadSeq);
 }
 
 /** The same before and after the server accepts a message of mine. */

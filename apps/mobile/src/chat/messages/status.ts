@@ -1,3 +1,4 @@
+import type { Message } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import type { Outgoing } from '../engine/state';
 
@@ -10,6 +11,11 @@ export const STATUS_ICONS = {
 
 /** How far a message of mine has come. */
 export type Status = keyof typeof STATUS_ICONS;
+
+export function statusOfSent(message: Message, othersReadSeq: number): Status | undefined {
+  if (!message.mine || message.deleted) return undefined;
+  return message.seq <= othersReadSeq ? 'read' : 'sent';
+}
 
 export function statusOfUnsent({ failure }: Outgoing): Status {
   return failure ? 'failed' : 'queued';

@@ -1,22 +1,51 @@
 import { messageEndpoints, REACTIONS, type Message } from '@hereabouts/contracts';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useServices } from '../../core/services';
 import { useChat } from '../ChatContext';
+import type { History } from '../engine/state';
+import { myReaction, withMyReaction } from './myReaction';
 
-export function myReaction({ reactions }: Message): string | undefined {
-  return reactions?.find(({ mine }) => mine)?.emoji;
+interface Choice {
+  seq: number;
+  emoji: (typeof REACTIONS)[number] | null;
 }
+
+const keyOf = (conversationId: string): string[] => ['react', conversationId];
 
 /** Choosing the emoji that is mine already takes it back. */
 export function useReact(message: Message): (emoji: string) => void {
   const { api } = useServices();
   const chat = useChat();
-  const params = { id: message.conversationId, seq: message.seq };
-  return useMutation({
-    mutationFn(chosen: string) {
-      const emoji = REACTIONS.find(known => known === chosen && known !== myReaction(message));
-      return api.call(messageEndpoints.react, { params, body: { emoji: emoji ?? null } });
-    },
+  const id = message.conversationId;
+  const { mutate } = useMutation({
+    mutationKey: keyOf(id),
+    scope: { id: keyOf(id).join() },
+    mutationFn: ({ seq, emoji }: Choice) =>
+      api.call(messageEndpoints.react, { params: { id, seq }, body: { emoji } }),
     onSuccess: changed => chat.receive(changed),
-  }).mutate;
+  });
+  return chosen => {
+    const emoji = REACTIONS.find(known => known === chosen && known !== myReaction(message));
+    mutate({ seq: message.seq, emoji: emoji ?? null });
+  };
+}
+
+/** A reaction shows at once this way, and goes by itself if saving fails. */
+export function useWithPendingReactions(
+  id: string,
+  history: History | undefined
+): History | undefined {
+  const pending = useMutationState({
+    filters: { mutationKey: keyOf(id), status: 'pending' },
+    select: mutation => mutation.state.variables as Choice,
+  });
+  return useMemo(() => {
+    if (!history || pending.length === 0) return history;
+    const messages = history.messages.map(message => {
+      const choice = pending.findLast(({ seq }) => seq === message.seq);
+      return choice && !message.deleted ? withMyReaction(message, choice.emoji) : message;
+    });
+    return { ...history, messages };
+  }, [history, pending]);
 }

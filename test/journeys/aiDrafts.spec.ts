@@ -38,7 +38,7 @@ test('acceptance check 10: a draft goes into the composer, and only Send sends i
 
   await press('Suggest replies');
   await expect(drafts).toHaveText([/Fish.*Answer/, /Mushroom.*Answer/, /\?Ask/]);
-  await expect(panel).toContainText(/Replies to .Priya.: “.Fish or mushroom\?/);
+  await expect(panel).toContainText(/Replies to Priya.*Fish or mushroom\?/);
   await phone.checkpoint('drafts');
 
   await drafts.first().click();
@@ -71,7 +71,7 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await expect(drafts.first()).toContainText('Sorry, not this time');
 
   await priya.socket.say(id, 'Thai or pizza?');
-  await expect(panel).toContainText('A new message came in');
+  await expect(panel).toContainText('New message');
   await phone.checkpoint('drafts-stale');
   expect(await requestsLeft()).toBe(27);
   await press('Update');
@@ -80,6 +80,11 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await chooseFromMenu(page, 'Want to grab some food?', 'Suggest replies');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(drafts).toHaveText([/Accept/, /Decline/, /Ask/]);
+  await drafts.first().click();
+  await expect(page.getByText('Replying to Priya Nair')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 480 });
+  await press('Suggest replies');
+  await expect(panel.getByText('Want to grab some food?')).toBeInViewport({ ratio: 1 });
 
   await field.fill('running late');
   await press('Suggest replies');
@@ -89,6 +94,11 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await phone.checkpoint('drafts-undo');
   await press('Undo');
   await expect(field).toHaveValue('running late');
+
+  await press('Suggest replies');
+  await phone.goOffline();
+  await press('Send');
+  await expect(panel).toBeHidden();
 });
 
 test('drafts that fail, are offline, off or over the limit say so and keep my text', async ({
@@ -110,9 +120,10 @@ test('drafts that fail, are offline, off or over the limit say so and keep my te
   await press('Try again');
   await expect(panel).toContainText("You're offline");
   await phone.goOnline();
+  await expect(panel).toContainText("Couldn't connect");
   await press('Try again');
   await expect(drafts).toHaveCount(3);
-  await expect(panel).not.toContainText('A new message came in');
+  await expect(panel).not.toContainText('New message');
 
   await sam.call(meEndpoints.update, { body: { aiDrafts: false } });
   await press('New suggestions');

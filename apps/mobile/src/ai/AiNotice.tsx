@@ -55,8 +55,10 @@ function useNotice({ action, error, failedTitle, onRetry }: AiNoticeProps): Noti
     };
     return { icon: 'creation', tone: 'muted', title: t('notice.off'), action: turnOn };
   }
-  if (code === 'offline' && !online) {
-    const words = { title: t('common:offline.title'), body: t('notice.offline') };
+  if (code === 'offline') {
+    const words = online
+      ? { title: t('notice.unreached') }
+      : { title: t('common:offline.title'), body: t('notice.offline') };
     return { icon: 'cloud-off-outline', tone: 'muted', ...words, action: retry };
   }
   const reason = error ? errorText(error) : undefined;

@@ -1,31 +1,21 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { Icon, radius, spacing, Text, useTheme } from '@hereabouts/design';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Icon, pinnedTextScale, radius, spacing, Text, useTheme } from '@hereabouts/design';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSocketStatus } from '../core/hooks';
-import { useServices } from '../core/services';
+import { useHasLasted, useSocketStatus } from '../core/hooks';
 
 /** Most reconnections are over before anyone needs to know. */
 const PATIENCE_MS = 2 * SECOND_MS;
 
 export function ConnectionBanner(): ReactElement | null {
-  const status = useSocketStatus();
-  return status === 'offline' || status === 'connecting' ? <Notice status={status} /> : null;
-}
-
-interface NoticeProps {
-  status: 'offline' | 'connecting';
-}
-
-function Notice({ status }: NoticeProps): ReactElement | null {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
-  const { clock } = useServices();
-  const [lasting, setLasting] = useState(false);
-  useEffect(() => clock.after(PATIENCE_MS, () => setLasting(true)), [clock]);
+  const status = useSocketStatus();
+  const down = status === 'offline' || status === 'connecting';
+  const lasting = useHasLasted(PATIENCE_MS, down);
 
-  if (status === 'connecting' && !lasting) return null;
+  if (!down || (status === 'connecting' && !lasting)) return null;
   return (
     <View
       role="status"
@@ -33,7 +23,13 @@ function Notice({ status }: NoticeProps): ReactElement | null {
       style={[styles.strip, { backgroundColor: colors.tint.muted }]}
     >
       <Icon name={status === 'offline' ? 'cloud-off-outline' : 'sync'} size={16} tone="muted" />
-      <Text variant="meta" tone="muted" weight="medium" style={styles.words}>
+      <Text
+        variant="meta"
+        tone="muted"
+        weight="medium"
+        maxFontSizeMultiplier={pinnedTextScale}
+        style={styles.words}
+      >
         {t(`connection.${status}`)}
       </Text>
     </View>

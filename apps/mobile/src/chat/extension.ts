@@ -1,12 +1,17 @@
 import type { Conversation, ConversationKind, Message, Person } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
+import type { Signal } from '../api/signal';
 
 /** The text field of the open conversation. It cannot send: only a tap on Send does. */
 export interface ComposerHandle {
   getText: () => string;
   setText: (text: string) => void;
   focus: () => void;
+  /** The message that the text will quote. */
+  getReplyTo: () => number | undefined;
+  replyTo: (seq: number | undefined) => void;
+  sent: Pick<Signal, 'subscribe'>;
   /** Hears every change of the text. Returns the way to stop. */
   subscribe: (listener: () => void) => () => void;
 }
@@ -82,6 +87,8 @@ export interface ChatExtension {
   HeaderActions?: ComponentType<SlotProps>;
   /** Above the composer, while the conversation is open for writing. */
   ComposerPanel?: ComponentType<SlotProps>;
+  /** Against the composer. It has first call on the room there, and shrinks and scrolls by itself. */
+  ComposerDock?: ComponentType<SlotProps>;
   /** Inside the text field, at its end. */
   ComposerButton?: ComponentType<SlotProps>;
   /** `MenuItem`s behind the composer's plus button. */

@@ -69,6 +69,18 @@ export function useNow(granularityMs: number): number {
   return useServices().clock.now();
 }
 
+/** Whether `ongoing` has been true for `durationMs` on end. */
+export function useHasLasted(durationMs: number, ongoing: boolean): boolean {
+  const { clock } = useServices();
+  const [lasted, setLasted] = useState(false);
+  if (lasted && !ongoing) setLasted(false);
+  useEffect(
+    () => (ongoing ? clock.after(durationMs, () => setLasted(true)) : undefined),
+    [clock, durationMs, ongoing]
+  );
+  return lasted;
+}
+
 /** `value`, once it has stayed the same for `delayMs`. */
 export function useDebounced<Value>(value: Value, delayMs = 250): Value {
   const { clock } = useServices();

@@ -14,7 +14,7 @@ export const aiFeature: AppFeature = {
   chat: {
     Provider: DraftsProvider,
     ComposerButton: DraftsButton,
-    ComposerPanel: DraftsDock,
+    ComposerDock: DraftsDock,
     MessageMenuItems: DraftsMenuItem,
     ChatsHeader: CatchUpPrompt,
   },

@@ -6,6 +6,7 @@ import {
   Text,
   Touchable,
   touchTarget,
+  useRoom,
   useTheme,
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
@@ -27,14 +28,20 @@ function useRowStyle(): StyleProp<ViewStyle> {
 
 export function DraftRow({ draft, stale, onPress }: DraftRowProps): ReactElement {
   const { t } = useTranslation('ai');
+  const { cramped } = useRoom();
   return (
     <Touchable
       testID="draft"
       accessibilityHint={t('drafts.pickHint')}
       onPress={onPress}
-      style={useRowStyle()}
+      style={[useRowStyle(), cramped && styles.stacked]}
     >
-      <Text userText variant="label" tone={stale ? 'muted' : 'text'} style={styles.words}>
+      <Text
+        userText
+        variant="label"
+        tone={stale ? 'muted' : 'text'}
+        style={!cramped && styles.words}
+      >
         {draft.text}
       </Text>
       <Text variant="tag" tone="muted">
@@ -67,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.button,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
-import { Banner, Button } from '@hereabouts/design';
+import { Banner, Button, spacing } from '@hereabouts/design';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SlotProps } from '../../chat/extension';
 import { DraftsPanel } from './DraftsPanel';
 import { useDraftsControls } from './DraftsProvider';
@@ -14,7 +15,7 @@ export function DraftsDock({ conversation, composer }: SlotProps): ReactElement 
     () => composer.getText() === swap?.draft
   );
 
-  if (asked) return <DraftsPanel conversation={conversation} asked={asked} />;
+  if (asked) return <DraftsPanel conversation={conversation} asked={asked} style={styles.dock} />;
   if (!untouched || !swap?.replaced.trim()) return null;
   const undo = (): void => composer.setText(swap.replaced);
   return (
@@ -24,6 +25,11 @@ export function DraftsDock({ conversation, composer }: SlotProps): ReactElement 
       icon="creation"
       title={t('drafts.replaced')}
       trailing={<Button size="small" variant="ghost" label={t('drafts.undo')} onPress={undo} />}
+      style={styles.dock}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dock: { marginHorizontal: spacing.md, marginVertical: 2 },
+});

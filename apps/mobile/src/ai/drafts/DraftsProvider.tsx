@@ -1,6 +1,13 @@
 import { cleanText, limits, textLength, type DraftRequest } from '@hereabouts/contracts';
-import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard } from 'react-native';
+import { hasManyVoices } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
 import { useProvided } from '../../core/useProvided';
 import type { DraftsAsked } from '../queries';
@@ -17,11 +24,12 @@ interface DraftsControls {
   /** What the panel shows, while it is open. */
   asked: DraftsAsked | null;
   swap: Swap | null;
+  /** Without a target, the drafts answer the message that I am quoting, if any. */
   open: (targetSeq?: number) => void;
   /** Asks again, for the conversation and my text as they are now. */
   ask: (adjustment: Adjustment) => void;
   close: () => void;
-  pick: (draft: string) => void;
+  pick: (draft: string, targetSeq?: number) => void;
 }
 
 const DraftsContext = createContext<DraftsControls | null>(null);
@@ -49,6 +57,7 @@ export function DraftsProvider({
 
   const answeredMyself = asked !== null && lastSeq > asked.lastSeq && lastMessage?.mine;
   if (isOpen && answeredMyself) setOpen(false);
+  useEffect(() => composer.sent.subscribe(() => setOpen(false)), [composer]);
 
   /** A draft that I haven't touched is not my text. */
   function myText(): string {
@@ -62,10 +71,17 @@ export function DraftsProvider({
     return { body: { conversationId, targetSeq, text, steer, variation }, lastSeq, epoch };
   }
 
+  /** An answer to an earlier message would otherwise be read as one to the newest. */
+  function needsQuote(targetSeq: number): boolean {
+    const chosen = targetSeq === asked?.body.targetSeq;
+    if (composer.getReplyTo() !== undefined) return true;
+    return targetSeq < lastSeq && (chosen || hasManyVoices(conversation.kind));
+  }
+
   const controls: DraftsControls = {
     asked: isOpen ? asked : null,
     swap,
-    open(targetSeq) {
+    open(targetSeq = composer.getReplyTo()) {
       const next = request({ targetSeq });
       if (!asked || !sameSubject(asked, next)) setAsked(next);
       setOpen(true);
@@ -73,7 +89,8 @@ export function DraftsProvider({
     },
     ask: adjustment => setAsked(request(adjustment)),
     close: () => setOpen(false),
-    pick(draft) {
+    pick(draft, targetSeq) {
+      if (targetSeq !== undefined && needsQuote(targetSeq)) composer.replyTo(targetSeq);
       setSwap({ draft, replaced: myText() });
       setOpen(false);
       composer.setText(draft);

@@ -9,10 +9,8 @@ import type { ComposerHandle, ConversationProps } from '../extension';
 interface ComposerModel extends ComposerHandle {
   draft: StoreApi<Draft>;
   focusWanted: Signal;
-  sent: Signal;
   /** Like `setText`, and tells the others that I am typing. */
   type: (text: string) => void;
-  replyTo: (seq: number | undefined) => void;
   send: () => void;
 }
 
@@ -41,6 +39,7 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     focus: () => focusWanted.emit(),
     getText: () => draft.getState().text,
     setText: text => draft.setState({ text }),
+    getReplyTo: () => draft.getState().replyToSeq,
     replyTo: replyToSeq => draft.setState({ replyToSeq }),
     type(text) {
       draft.setState({ text });

@@ -1,6 +1,6 @@
 import { cleanText, knownAs } from '@hereabouts/contracts';
 import { Banner, Button, Card, spacing, Text } from '@hereabouts/design';
-import { useRef, type ComponentRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBlockOn, useUnblock } from '../../people/blocks';
@@ -64,6 +64,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
       <Panels aboveComposer>
         <Slot name="ComposerPanel" {...slot} />
       </Panels>
+      <Slot name="ComposerDock" {...slot} />
       <Composer {...slot} />
     </>
   );
@@ -75,13 +76,8 @@ interface PanelsProps extends PropsWithChildren {
 
 /** Gives way and scrolls when the keyboard or a small screen leaves too little room. */
 function Panels({ aboveComposer, children }: PanelsProps): ReactElement {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  // A panel that has just been asked for is the last one, next to the composer.
-  const showLast = (): void => scroller.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
-      ref={scroller}
-      onContentSizeChange={aboveComposer ? showLast : undefined}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       style={styles.yielding}
@@ -112,7 +108,8 @@ function UnsentText({ text }: { text: string }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  yielding: { flexGrow: 0, flexShrink: 1 },
+  // It gives up all of its room before the dock gives up any.
+  yielding: { flexGrow: 0, flexShrink: 1000 },
   panels: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -77,6 +77,12 @@ test('an untidy address book of over 5,000 is matched, and only hashes leave the
   await expect(page.getByRole('button', { name: /^(Ben|Cleo|Dev) / })).toHaveText([/Ben/, /Cleo/]);
   await ana.checkpoint('new-chat');
 
+  await ana.goOffline();
+  await search(page, 'cleo');
+  await expect(page.getByText('Only the people saved on this phone are shown')).toBeVisible();
+  await press(page, 'Profile of Cleo Marsh');
+  await expect(page.getByText('In your contacts')).toBeVisible();
+
   const traffic = sent.join('\n');
   const hashes = /[0-9a-f]{64}/g;
   expect(traffic.match(hashes)).toEqual([ben.me.phone, ...others, cleo.me.phone].map(hashPhone));

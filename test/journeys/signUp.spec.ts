@@ -31,6 +31,8 @@ test('acceptance check 1: a new user signs up and finds Chats empty', async ({ w
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText('Enter your name.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Your name' }).fill('  Sam   Rivera ');
+  await expect(page.getByText('Meet in public')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('By continuing')).toBeInViewport({ ratio: 1 });
   await phone.checkpoint('profile-setup');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText('No conversations yet')).toBeVisible();

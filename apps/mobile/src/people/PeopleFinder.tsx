@@ -1,5 +1,5 @@
 import { cleanLine, limits, type Profile } from '@hereabouts/contracts';
-import { EmptyState, SearchField, spacing, Text } from '@hereabouts/design';
+import { Banner, EmptyState, SearchField, spacing, Text } from '@hereabouts/design';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +30,8 @@ export function PeopleFinder({
     () => finderRows(text, { contacts: contacts.data, chats: chatPartners, others: search.data }),
     [text, contacts.data, chatPartners, search.data]
   );
+  const query = searching ? search : contacts;
+  const partial = rows.length > 0 && query.data === undefined && query.isPaused;
   const nobody = searching ? 'noResults' : 'noContacts';
 
   return (
@@ -60,18 +62,28 @@ export function PeopleFinder({
           )
         }
         ListFooterComponent={
-          <QueryState compact query={searching ? search : contacts}>
-            {() =>
-              rows.length === 0 && (
-                <EmptyState
-                  compact
-                  icon="account-search-outline"
-                  title={t(`finder.${nobody}.title`)}
-                  body={t(`finder.${nobody}.body`)}
-                />
-              )
-            }
-          </QueryState>
+          partial ? (
+            <Banner
+              tone="muted"
+              icon="cloud-off-outline"
+              title={t('common:offline.title')}
+              subtitle={t('finder.offline')}
+              style={styles.offline}
+            />
+          ) : (
+            <QueryState compact query={query}>
+              {() =>
+                rows.length === 0 && (
+                  <EmptyState
+                    compact
+                    icon="account-search-outline"
+                    title={t(`finder.${nobody}.title`)}
+                    body={t(`finder.${nobody}.body`)}
+                  />
+                )
+              }
+            </QueryState>
+          )
         }
       />
     </>
@@ -80,6 +92,7 @@ export function PeopleFinder({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  offline: { margin: spacing.lg },
   hidden: { display: 'none' },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -23,7 +23,9 @@ export function useContacts(): UseQueryResult<Profile[]> {
 
 export function useProfile(id: string): UseQueryResult<Profile> {
   const { api } = useServices();
+  const contact = useContacts().data?.find(profile => profile.id === id);
   return useQuery({
+    placeholderData: contact,
     queryKey: [...PEOPLE_KEY, 'profile', id],
     queryFn: () => api.call(peopleEndpoints.get, { params: { id } }),
   });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../auth/countries';
 import { useMe, useUpdateMe } from '../auth/me';
 import { DiscardGuard } from '../core/DiscardGuard';
+import { ErrorBanner } from '../core/ErrorBanner';
 import { ScreenHeader } from '../core/ScreenHeader';
 import { useRequiredLine } from '../core/useRequiredLine';
 import type { ScreenProps } from '../navigation/routes';
@@ -18,7 +19,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     limits.profile.nameLength,
     t('profile.nameMissing')
   );
-  const update = useUpdateMe();
+  const update = useUpdateMe({ meta: { inlineError: true } });
   const unsaved = name.cleaned !== me.displayName;
 
   function save(): void {
@@ -31,7 +32,12 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     <Screen
       scroll
       header={<ScreenHeader title={t('profile.title')} />}
-      footer={<Button label={t('common:save')} loading={update.isPending} onPress={save} />}
+      footer={
+        <>
+          <ErrorBanner error={update.error} />
+          <Button label={t('common:save')} loading={update.isPending} onPress={save} />
+        </>
+      }
     >
       <PhotoPicker name={name.cleaned} />
       <TextField

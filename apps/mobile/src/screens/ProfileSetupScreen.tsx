@@ -3,6 +3,7 @@ import {
   Button,
   FieldLabel,
   Header,
+  pinnedTextScale,
   Screen,
   spacing,
   Text,
@@ -13,6 +14,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateMe } from '../auth/me';
+import { ErrorBanner } from '../core/ErrorBanner';
 import { useRequiredLine } from '../core/useRequiredLine';
 import { CommunityRules } from '../settings/CommunityRules';
 import { PhotoPicker } from '../settings/PhotoPicker';
@@ -24,7 +26,7 @@ export function ProfileSetupScreen(): ReactElement {
   const name = useRequiredLine('', limits.profile.nameLength, t('profile.nameMissing'));
   const nameField = useRef<TextFieldRef>(null);
   const [leaving, setLeaving] = useState(false);
-  const update = useUpdateMe();
+  const update = useUpdateMe({ meta: { inlineError: true } });
 
   function finish(): void {
     if (name.validate()) update.mutate({ displayName: name.cleaned });
@@ -40,9 +42,17 @@ export function ProfileSetupScreen(): ReactElement {
           back={{ icon: 'close', label: t('signOut.action'), onPress: () => setLeaving(true) }}
         />
       }
-      footer={<Button label={t('auth:setup.finish')} loading={update.isPending} onPress={finish} />}
+      footer={
+        <>
+          <ErrorBanner error={update.error} />
+          <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
+            {t('auth:setup.agreement')}
+          </Text>
+          <Button label={t('auth:setup.finish')} loading={update.isPending} onPress={finish} />
+        </>
+      }
     >
-      <PhotoPicker name={name.cleaned} />
+      <PhotoPicker compact name={name.cleaned} />
       <TextField
         {...name.field}
         ref={nameField}
@@ -55,9 +65,6 @@ export function ProfileSetupScreen(): ReactElement {
       <View style={styles.rules}>
         <FieldLabel label={t('rules.title')} />
         <CommunityRules brief />
-        <Text variant="meta" tone="muted">
-          {t('auth:setup.agreement')}
-        </Text>
       </View>
       <SignOutDialog visible={leaving} onCancel={() => setLeaving(false)} />
     </Screen>

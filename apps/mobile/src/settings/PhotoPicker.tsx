@@ -16,10 +16,12 @@ const { avatarBytes } = limits.profile;
 interface PhotoPickerProps {
   /** The name being typed, whose initials stand in for a missing photo. */
   name: string;
+  /** Puts the buttons beside a smaller photo, on a screen with much else to show. */
+  compact?: boolean;
 }
 
 /** My photo. Choosing or removing it takes effect at once. */
-export function PhotoPicker({ name }: PhotoPickerProps): ReactElement {
+export function PhotoPicker({ name, compact = false }: PhotoPickerProps): ReactElement {
   const { t } = useTranslation('settings');
   const { device } = useServices();
   const me = useMe();
@@ -43,8 +45,8 @@ export function PhotoPicker({ name }: PhotoPickerProps): ReactElement {
   }
 
   return (
-    <View style={styles.picker}>
-      <PersonAvatar person={{ ...namedPerson(me), name }} size={88} />
+    <View style={[styles.picker, compact && styles.compact]}>
+      <PersonAvatar person={{ ...namedPerson(me), name }} size={compact ? 64 : 88} />
       <View style={styles.actions}>
         <Button
           variant="ghost"
@@ -75,5 +77,6 @@ export function PhotoPicker({ name }: PhotoPickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { alignItems: 'center', gap: spacing.xs },
+  compact: { flexDirection: 'row', flexWrap: 'wrap' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -32,7 +32,7 @@ export const auth = {
   },
   setup: {
     title: 'Set up your profile',
-    agreement: 'By continuing, you agree to follow these rules.',
+    agreement: 'By continuing, you agree to the community rules.',
     finish: 'Continue',
   },
   errors: {

@@ -15,6 +15,7 @@ export const people = {
     contacts: 'Contacts',
     chats: 'From your chats',
     others: 'Other members',
+    offline: 'Only the people saved on this phone are shown.',
     noContacts: {
       title: 'No contacts yet',
       body: 'Search for anyone by their name or phone number.',
@@ -26,7 +27,7 @@ export const people = {
   },
   matching: {
     action: 'Find friends in my contacts',
-    promise: 'Only hashed numbers leave your phone',
+    promise: "Checks their numbers. Your address book isn't stored.",
     working: 'Looking for friends…',
     found_zero: 'None of your contacts are here yet',
     found_one: '1 of your contacts is here',

@@ -20,7 +20,7 @@ export const settings = {
   },
   visibility: {
     title: 'Pulse visibility',
-    label: 'In pulses, appear as',
+    label: 'In nearby chats (pulses), appear as',
     alias: {
       name: 'Alias',
       hint: 'Anonymous alias. Your name and photo stay hidden.',
@@ -33,11 +33,11 @@ export const settings = {
     },
     shuffle: 'Shuffle alias',
     footnote:
-      'A change applies to all your pulses at once, and nobody is told. It also closes your card in People. Messages written under an alias keep that alias. When you hide your name, those written under it read “Earlier participant”.',
+      'A change applies to all your pulses at once, and nobody is told. It also closes your card in People. Messages written under an alias keep that alias. If you switch from your name to an alias, what you wrote before shows as from “Earlier participant”.',
   },
   location: {
     title: 'Location sharing',
-    whileOff: 'Nothing nearby is shown. Joined pulses go on.',
+    whileOff: 'Nothing nearby is shown. You stay in the pulses you joined.',
   },
   policy: {
     title: 'Who can message me',
@@ -114,11 +114,11 @@ export const settings = {
     },
     contacts: {
       title: 'Your address book is not stored',
-      body: 'Matching sends hashes of the numbers, never names. Such hashes are easy to reverse, so those that match nobody are never stored or logged.',
+      body: 'Finding friends sends the numbers in a scrambled form (hashes), and never the names. They could be unscrambled, so those that match nobody are never stored or logged.',
     },
     ai: {
       title: 'AI reads only when someone asks',
-      body: 'It gets the messages that the person asking can see, which may include yours. Your AI switches govern your own requests.',
+      body: 'It gets the messages that the person asking can see, which may include yours. Your AI switches apply only to you.',
     },
     reports: {
       title: 'Reports keep a copy',

@@ -12,7 +12,6 @@ import {
 import type { Conversations } from '../conversations/conversations';
 import { isOpen } from '../conversations/life';
 import { SELECT_SEATS, type Seat } from '../conversations/rows';
-import { listConversations } from '../conversations/view/summaries';
 import { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -71,12 +70,9 @@ export class Assistant {
   }
 
   async catchUp(userId: string, onlyId: string | undefined, signal: AbortSignal): Promise<CatchUp> {
-    const { db, clock } = this.platform;
     const { engine, allowance } = this.parts;
     const asker = await this.asker(userId, 'catchup');
-    const mine = onlyId
-      ? [await engine.describe(userId, onlyId)]
-      : await listConversations(db.manager, userId, clock.now());
+    const mine = onlyId ? [await engine.describe(userId, onlyId)] : await engine.list(userId);
     const unread = mine.filter(conversation => conversation.unreadCount > 0);
     const covered = await this.backlogs(asker, unread.slice(0, limits.ai.catchUpConversations));
     const rest = { nextCursor: null, conversationsLeftOut: unread.length - covered.length };

@@ -7,7 +7,8 @@ import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
 import { pulseGuise, type Membership } from './membership';
-import { lockConversations, newRosterStamp, saveConversations } from './rows';
+import type { Rosters } from './rosters';
+import { lockConversations, saveConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */
 interface Place {
@@ -19,7 +20,8 @@ interface Place {
 export class AccountChanges {
   constructor(
     private readonly sockets: Sockets,
-    private readonly membership: Membership
+    private readonly membership: Membership,
+    private readonly rosters: Rosters
   ) {}
 
   async profileChanged(tx: Tx, before: User, after: User): Promise<void> {
@@ -72,13 +74,10 @@ export class AccountChanges {
 
   /** Drops the cached rosters of `places`, and everyone's cached history of `outdated`. */
   private async refresh(tx: Tx, userId: string, places: Place[], outdated: Place[]): Promise<void> {
-    for (const { conversation } of places) conversation.rosterStamp = newRosterStamp();
+    const conversations = places.map(({ conversation }) => conversation);
+    this.rosters.restamp(conversations, [userId]);
     for (const { conversation } of outdated) conversation.epoch++;
-    await saveConversations(
-      tx,
-      places.map(({ conversation }) => conversation),
-      ['rosterStamp', 'epoch']
-    );
+    await saveConversations(tx, conversations, ['rosterStamp', 'epoch']);
     const events = outdated
       // The other side of an empty direct chat may not know that it was opened.
       .filter(({ conversation }) => conversation.kind !== 'direct' || conversation.lastSeq > 0)

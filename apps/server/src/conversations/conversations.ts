@@ -11,29 +11,31 @@ import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
 import { Membership } from './membership';
 import { Presence } from './presence';
-import { Rosters } from './roster';
+import { Rosters } from './rosters';
 import { lockConversations, requireSeat, type Seat } from './rows';
 import { Appender, type Sent } from './send/appender';
 import type { Draft } from './send/draft';
 import { SendQueue } from './send/sendQueue';
-import { describeConversation } from './view/summaries';
+import { ConversationLists, describeConversation } from './view/summaries';
 
 export type Post = Omit<Draft, 'clientId'> & { clientId?: string };
 
 /** The engine under direct chats, groups, pulses and meet chats. */
 export class Conversations {
   readonly hooks = new ConversationHooks();
-  readonly rosters = new Rosters();
+  readonly rosters: Rosters;
   readonly membership: Membership;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
   readonly presence: Presence;
   readonly sends: SendQueue;
   private readonly appender: Appender;
+  private readonly lists = new ConversationLists();
   private readonly turns = new Turns();
 
   constructor(private readonly platform: Platform) {
-    this.membership = new Membership(platform, this.hooks);
+    this.rosters = new Rosters(platform.bus);
+    this.membership = new Membership(platform, this.rosters, this.hooks);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
     this.presence = new Presence(platform, this.rosters);
@@ -75,6 +77,12 @@ export class Conversations {
     const [row] = await lockConversations(tx, [conversationId]);
     if (!row || isGone(row, this.platform.clock.now())) throw new Refusal('not_found');
     return row;
+  }
+
+  /** All of a member's conversations, latest first. */
+  list(userId: string): Promise<Conversation[]> {
+    const { db, clock } = this.platform;
+    return this.lists.of(db.manager, userId, clock.now());
   }
 
   async describe(userId: string, conversationId: string): Promise<Conversation> {

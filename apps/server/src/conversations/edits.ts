@@ -4,7 +4,7 @@ import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';
-import type { Rosters } from './roster';
+import type { Rosters } from './rosters';
 import type { Seat } from './rows';
 import { speechRefusal } from './send/draft';
 import { fanOut } from './send/fanOut';

@@ -17,7 +17,8 @@ import { ConversationRow, ParticipantRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { isOpen, lifeOf } from './life';
 import { personaFor } from './personas';
-import { newRosterStamp, saveConversations } from './rows';
+import type { Rosters } from './rosters';
+import { saveConversations } from './rows';
 
 interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
   id?: string;
@@ -44,6 +45,7 @@ export function pulseGuise(user: User): Guise {
 export class Membership {
   constructor(
     private readonly platform: Platform,
+    private readonly rosters: Rosters,
     private readonly hooks: ConversationHooks
   ) {}
 
@@ -91,12 +93,13 @@ export class Membership {
     if (seats.length === 0) return [];
 
     await tx.manager.upsert(ParticipantRow, seats, ['conversationId', 'userId']);
-    await this.recount(tx, [conversation], seats.length);
+    const admitted = seats.map(seat => seat.userId);
+    await this.recount(tx, [conversation], admitted, +1);
     if (!hearsOfArrivals(conversation)) {
       const told = seats.filter(seat => seat.listed).map(seat => seat.userId);
       this.platform.sockets.sendOnCommit(tx, told, changedEvent(conversation));
     }
-    return seats.map(seat => seat.userId);
+    return admitted;
   }
 
   /** Someone removed from a pulse cannot come back. */
@@ -112,7 +115,7 @@ export class Membership {
       { conversationId: In(ids), userId },
       { leftAt: new Date(this.platform.clock.now()), removed: removedBy ? 1 : 0 }
     );
-    await this.recount(tx, conversations, -1);
+    await this.recount(tx, conversations, [userId], -1);
     await this.hooks.left.run({ tx, conversations, userId, removedBy });
     const reason = removedBy ? 'removed' : 'left';
     for (const conversationId of ids) {
@@ -151,11 +154,14 @@ export class Membership {
     };
   }
 
-  private async recount(tx: Tx, conversations: ConversationRow[], change: number): Promise<void> {
-    for (const conversation of conversations) {
-      conversation.participantCount += change;
-      conversation.rosterStamp = newRosterStamp();
-    }
+  private async recount(
+    tx: Tx,
+    conversations: ConversationRow[],
+    userIds: string[],
+    sign: 1 | -1
+  ): Promise<void> {
+    for (const row of conversations) row.participantCount += sign * userIds.length;
+    this.rosters.restamp(conversations, userIds);
     await saveConversations(tx, conversations, ['participantCount', 'rosterStamp']);
     await this.hooks.changed.run({ tx, conversations });
     await announce(

@@ -1,7 +1,8 @@
 import { limits, type ServerEvent } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { Platform } from '../platform/platform';
-import type { Roster, Rosters } from './roster';
+import type { Roster } from './roster';
+import type { Rosters } from './rosters';
 import type { Seat } from './rows';
 import { speechRefusal } from './send/draft';
 

@@ -7,13 +7,12 @@ import { ParticipantRow, Persona } from './entities';
 import type { Seat } from './rows';
 import { changesAfter, historyPage } from './view/history';
 import { participantsPage } from './view/participants';
-import { listConversations } from './view/summaries';
 
 export function installConversationRoutes(platform: Platform, engine: Conversations): void {
-  const { http, db, clock } = platform;
+  const { http, db } = platform;
 
   http.route(conversationEndpoints.list, async ({ userId }) => ({
-    items: await listConversations(db.manager, userId, clock.now()),
+    items: await engine.list(userId),
     nextCursor: null,
   }));
 

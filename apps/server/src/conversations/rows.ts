@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Statement } from '../db/transaction';
@@ -75,11 +74,6 @@ export async function saveConversations(
   columns: (keyof ConversationRow)[]
 ): Promise<void> {
   if (rows.length > 0) await tx.manager.query(...saveStatement(rows, columns));
-}
-
-/** Random rather than counted, so that a rolled-back stamp is never met again. */
-export function newRosterStamp(): number {
-  return randomInt(2 ** 31);
 }
 
 /** The current participants' account ids, by conversation. */

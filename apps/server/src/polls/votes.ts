@@ -5,7 +5,7 @@ import {
   type ServerEventOf,
 } from '@hereabouts/contracts';
 import { isGone } from '../conversations/life';
-import type { Rosters } from '../conversations/roster';
+import type { Rosters } from '../conversations/rosters';
 import { speechRefusal } from '../conversations/send/draft';
 import { Lane } from '../conversations/send/lane';
 import { canSee } from '../conversations/view/messageView';

@@ -9,7 +9,7 @@ export interface ViewedSeat {
   viewer: Viewer;
 }
 
-type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId' | 'lastReadSeq'>;
+type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
 
 interface Tally {
   conversationId: string;
@@ -92,25 +92,21 @@ export class SummaryQueries {
     return byConversation(
       await this.select<Peer>(
         pairs,
-        `SELECT conversationId, userId, personId, lastReadSeq FROM participants FORCE INDEX (PRIMARY)
+        `SELECT conversationId, userId, personId FROM participants FORCE INDEX (PRIMARY)
          WHERE conversationId IN (?) AND userId <> ?`,
         [pairs.map(({ seat }) => seat.id), this.userId]
       )
     );
   }
 
-  /** For conversations that have no single peer, and are no crowd. */
   async othersReadSeqs(): Promise<Map<string, number>> {
-    const small = this.seats.filter(
-      entry => !isPair(entry) && entry.seat.participantCount <= limits.conversation.crowd
-    );
     const tallies = await this.select<Tally>(
-      small,
+      this.seats,
       `SELECT conversationId, IF(userId IN (?), userId, NULL) AS blockedId, MAX(lastReadSeq) AS figure
        FROM participants FORCE INDEX (PRIMARY)
        WHERE conversationId IN (?) AND userId <> ? AND lastReadSeq > afterSeq
        GROUP BY conversationId, blockedId`,
-      [['', ...this.blockedIds], small.map(({ seat }) => seat.id), this.userId]
+      [['', ...this.blockedIds], this.seats.map(({ seat }) => seat.id), this.userId]
     );
     return this.combine(tallies, Math.max);
   }

@@ -1,0 +1,144 @@
+import { randomInt } from 'node:crypto';
+import { limits } from '@hereabouts/contracts';
+import { LRUCache } from 'lru-cache';
+import type { EntityManager } from 'typeorm';
+import type { BlockEdge } from '../blocks/rules';
+import type { Statement } from '../db/transaction';
+import type { Bus, Topic } from '../platform/bus';
+import { found } from '../platform/refusal';
+import type { ConversationRow } from './entities';
+import { Roster } from './roster';
+import { SELECT_MEMBERS, type MemberColumns } from './view/participants';
+import { toPerson } from './view/people';
+
+const MAX_CACHED_MEMBERS = 200_000;
+
+/** From one stamp of a conversation to the next, only these accounts changed. */
+interface Restamp {
+  conversationId: string;
+  from: number;
+  to: number;
+  userIds: string[];
+}
+
+/**
+ * A cache that needs no invalidation: whatever changes a roster restamps the conversation's row,
+ * and every user of a roster has just read that row.
+ */
+export class Rosters {
+  private readonly cache = new LRUCache<string, Roster>({
+    maxSize: MAX_CACHED_MEMBERS,
+    sizeCalculation: roster => roster.userIds.length + 1,
+  });
+  /** Who has changed since a roster was read. A missed restamp only means reading all of it. */
+  private readonly trails = new WeakMap<Roster, { to: number; userIds: Set<string> }>();
+  private readonly restamps: Topic<Restamp>;
+
+  constructor(bus: Bus) {
+    this.restamps = bus.topic('restamps');
+    this.restamps.subscribe(restamp => this.follow(restamp));
+  }
+
+  /** Marks locked rows, which the caller then saves, as changed by or for `userIds`. */
+  restamp(conversations: ConversationRow[], userIds: string[]): void {
+    for (const conversation of conversations) {
+      const { id: conversationId, rosterStamp: from, participantCount } = conversation;
+      // Random rather than counted, so that a rolled-back stamp is never met again.
+      const to = (conversation.rosterStamp = randomInt(2 ** 31));
+      if (participantCount > limits.conversation.crowd)
+        this.restamps.publish({ conversationId, from, to, userIds });
+    }
+  }
+
+  /** The one last read, which may be out of date. */
+  latest(conversationId: string): Roster | undefined {
+    return this.cache.get(conversationId);
+  }
+
+  async of(manager: EntityManager, conversation: ConversationRow): Promise<Roster> {
+    return found((await this.ofAll(manager, [conversation])).get(conversation.id));
+  }
+
+  async ofAll(manager: EntityManager, rows: ConversationRow[]): Promise<Map<string, Roster>> {
+    const rosters = new Map<string, Roster>();
+    const unread = new Map<string, Roster>();
+    for (const { id, kind, rosterStamp } of rows) {
+      const cached = this.cache.get(id);
+      if (cached?.conversation.rosterStamp === rosterStamp) {
+        rosters.set(id, cached);
+        continue;
+      }
+      const roster = new Roster({ kind, rosterStamp });
+      rosters.set(id, roster);
+      const trail = cached && this.trails.get(cached);
+      if (cached && trail?.to === rosterStamp) {
+        roster.inherit(cached, trail.userIds);
+        await this.fill(manager, new Map([[id, roster]]), aboutSome(id, [...trail.userIds]));
+      } else {
+        unread.set(id, roster);
+      }
+    }
+    if (unread.size > 0) await this.fill(manager, unread, aboutEveryone([...unread.keys()]));
+    return rosters;
+  }
+
+  private follow({ conversationId, from, to, userIds }: Restamp): void {
+    const roster = this.cache.peek(conversationId);
+    if (!roster) return;
+    const { to: reached = roster.conversation.rosterStamp, userIds: changed = new Set<string>() } =
+      this.trails.get(roster) ?? {};
+    if (reached !== from) return;
+    for (const userId of userIds) changed.add(userId);
+    this.trails.set(roster, { to, userIds: changed });
+  }
+
+  private async fill(
+    manager: EntityManager,
+    rosters: Map<string, Roster>,
+    queries: RosterQueries
+  ): Promise<void> {
+    const members = await manager.query<MemberColumns[]>(...queries.members);
+    const blocks = await manager.query<(BlockEdge & { conversationId: string })[]>(
+      ...queries.blocks
+    );
+    for (const row of members) {
+      const member = { person: toPerson(row), afterSeq: row.afterSeq };
+      rosters.get(row.conversationId)?.addMember(row.userId, member);
+    }
+    for (const block of blocks) rosters.get(block.conversationId)?.addBlock(block);
+    for (const [id, roster] of rosters) this.cache.set(id, roster);
+  }
+}
+
+interface RosterQueries {
+  members: Statement;
+  /** Former participants count too: their messages can still be quoted and reacted to. */
+  blocks: Statement;
+}
+
+const SELECT_BLOCKS = 'SELECT STRAIGHT_JOIN p.conversationId, b.blockerId, b.blockedId, b.kind';
+const BLOCKED_TOO =
+  'JOIN participants q ON q.conversationId = p.conversationId AND q.userId = b.blockedId';
+
+function aboutEveryone(conversationIds: string[]): RosterQueries {
+  return {
+    members: [SELECT_MEMBERS, [conversationIds]],
+    blocks: [
+      `${SELECT_BLOCKS} FROM participants p JOIN blocks b ON b.blockerId = p.userId
+       ${BLOCKED_TOO} WHERE p.conversationId IN (?)`,
+      [conversationIds],
+    ],
+  };
+}
+
+function aboutSome(conversationId: string, userIds: string[]): RosterQueries {
+  return {
+    members: [`${SELECT_MEMBERS} AND p.userId IN (?)`, [conversationId, userIds]],
+    blocks: [
+      `${SELECT_BLOCKS} FROM (SELECT * FROM blocks WHERE blockerId IN (?)
+         UNION SELECT * FROM blocks WHERE blockedId IN (?)) b
+       JOIN participants p ON p.conversationId = ? AND p.userId = b.blockerId ${BLOCKED_TOO}`,
+      [userIds, userIds, conversationId],
+    ],
+  };
+}

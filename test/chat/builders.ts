@@ -1,4 +1,4 @@
-import type { Conversation, Lifetime, Message, Person } from '@hereabouts/contracts';
+import type { Conversation, Lifetime, Me, Message, Person } from '@hereabouts/contracts';
 import { v4 as uuid } from 'uuid';
 
 export function aPerson(name: string): Person {
@@ -8,6 +8,22 @@ export function aPerson(name: string): Person {
 
 export const me = aPerson('Sam Rivera');
 export const peer = aPerson('Noor Haddad');
+
+export const myAccount: Me = {
+  id: me.id,
+  phone: '+447700900001',
+  displayName: me.name,
+  avatarUrl: null,
+  pulseAlias: 'Bold Owl',
+  pulseVisibility: 'alias',
+  messagePolicy: 'everyone',
+  locationSharing: true,
+  aiEnabled: true,
+  aiDrafts: true,
+  aiCatchUp: true,
+  aiPollOptions: true,
+  createdAt: new Date().toISOString(),
+};
 
 export function aConversation(fields: Partial<Conversation> = {}): Conversation {
   const now = new Date().toISOString();

@@ -10,6 +10,7 @@ import {
 import { createContext, useMemo } from 'react';
 import type { Api } from '../api/client';
 import { useServerEvent } from '../core/hooks';
+import { replaceAnswer } from '../core/queryClient';
 import { useServices } from '../core/services';
 import { useProvided } from '../core/useProvided';
 
@@ -27,7 +28,7 @@ export function useMe(): Me {
 
 export function useMeQuery(): UseQueryResult<Me> {
   const { api, queryClient } = useServices();
-  useServerEvent('me.updated', ({ me }) => queryClient.setQueryData(ME_KEY, me));
+  useServerEvent('me.updated', ({ me }) => replaceAnswer(queryClient, ME_KEY, me));
   return useQuery({
     queryKey: ME_KEY,
     queryFn: ({ signal }) => api.call(meEndpoints.get, {}, { signal }),
@@ -59,10 +60,7 @@ export function useMeChange<Input = void>(
     ...options,
     scope: { id: 'me' },
     mutationFn: (input: Input) => request(api, input),
-    async onSuccess(me) {
-      await queryClient.cancelQueries({ queryKey: ME_KEY });
-      queryClient.setQueryData(ME_KEY, me);
-    },
+    onSuccess: me => replaceAnswer(queryClient, ME_KEY, me),
   });
 }
 

@@ -1,29 +1,18 @@
 import { Button } from '@hereabouts/design';
+import { useEffect } from 'react';
 import { View } from 'react-native';
-import { expect, it, vi } from 'vitest';
+import { expect, it, vi, type Mock } from 'vitest';
+import { myAccount } from '../../../../test/chat/builders';
 import { renderThemed } from '../../../../test/components/renderThemed';
 import { memoryKeychain, memoryStorage } from '../../../../test/device/memory';
 import { useServices } from './services';
 import { ServicesProvider } from './ServicesProvider';
 import { startServices } from './startServices';
 
-const me = {
-  id: crypto.randomUUID(),
-  phone: '+447700900001',
-  displayName: 'Ana',
-  avatarUrl: null,
-  pulseAlias: 'Bold Owl',
-  pulseVisibility: 'alias',
-  messagePolicy: 'everyone',
-  locationSharing: true,
-  aiEnabled: true,
-  aiDrafts: true,
-  aiCatchUp: true,
-  aiPollOptions: true,
-  createdAt: new Date().toISOString(),
-};
+const onUnmount = vi.fn();
 
 function Session() {
+  useEffect(() => onUnmount, []);
   const { session } = useServices();
   return <Button label={session.token.getState() ? 'Sign out' : 'Welcome'} onPress={session.end} />;
 }
@@ -41,7 +30,11 @@ async function phoneWithUnsentMessage() {
   };
   const { session, storage, queryClient } = await startServices(device, vi.fn());
   await session.begin('secret');
-  await queryClient.prefetchQuery({ queryKey: ['me'], queryFn: () => me, meta: { persist: 'me' } });
+  await queryClient.prefetchQuery({
+    queryKey: ['me'],
+    queryFn: () => myAccount,
+    meta: { persist: 'me' },
+  });
   await storage.write('chat.outbox', 'Unsent');
 
   async function launch() {
@@ -81,10 +74,14 @@ it('keeps the data of a lost session, out of sight, until its owner gives it up'
   expect(disk.size).toBe(0);
 });
 
-it('erases cached photos when a session ends', async () => {
+it('erases photos and notifications once the screens of a session have gone', async () => {
   const { device, launch } = await phoneWithUnsentMessage();
   const button = await launch();
   await button('Sign out').click();
   await expect.element(button('Welcome')).toBeVisible();
-  expect(device.images.clearCache).toHaveBeenCalledOnce();
+
+  const lastCallOf = (spy: Mock) => spy.mock.invocationCallOrder.at(-1);
+  for (const erase of [device.images.clearCache, device.notifications.cancelAll]) {
+    expect(lastCallOf(erase)).toBeGreaterThan(lastCallOf(onUnmount));
+  }
 });

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import type { storedQueries } from './storedQueries';
 import { showError } from './toast';
@@ -19,6 +19,12 @@ declare module '@tanstack/react-query' {
       inlineError?: boolean;
     };
   }
+}
+
+/** Takes the server's latest word, which an answer that is still on its way must not undo. */
+export function replaceAnswer(queryClient: QueryClient, queryKey: QueryKey, data: unknown): void {
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
 }
 
 export function createQueryClient(): QueryClient {

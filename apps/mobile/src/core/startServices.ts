@@ -44,7 +44,8 @@ export async function startServices(device: Device, onEnded: () => void): Promis
     predicate: ({ meta }) => meta?.persist !== 'about',
   });
   if (!storedToken && personal.length > 0) throw new Error('The keychain has lost the session');
-  if (!storedToken) await device.storage.clear();
+  // The last session's screens were up while it was wiped, and may have left something since.
+  if (!storedToken) await wipePhone(device);
   adoptTimeSettings(device);
 
   const token = createStore(() => storedToken);

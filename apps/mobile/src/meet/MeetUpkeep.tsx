@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useChatEvent } from '../chat/hooks';
 import { useHasPassed, useServerEvent } from '../core/hooks';
+import { replaceAnswer } from '../core/queryClient';
 import { useServices } from '../core/services';
 import { meetKeys, useMeetStatus, usePatchStatus } from './queries';
 import { useMeetNotifications } from './useMeetNotifications';
@@ -14,12 +15,9 @@ export function MeetUpkeep(): null {
   useServerEvent('wave.new', refresh);
   useServerEvent('wave.accepted', refresh);
   useServerEvent('pulse.faded', ({ pulseId }) => pulseId === undefined && refresh());
-  useServerEvent('meet.chat', ({ chat }) => {
-    const queryKey = meetKeys.chat(chat.conversationId);
-    // An answer still on its way may be older than this.
-    void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, chat);
-  });
+  useServerEvent('meet.chat', ({ chat }) =>
+    replaceAnswer(queryClient, meetKeys.chat(chat.conversationId), chat)
+  );
   useChatEvent('erased', ({ conversationId }) => {
     queryClient.removeQueries({ queryKey: meetKeys.chat(conversationId) });
     refresh();

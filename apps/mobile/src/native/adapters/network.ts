@@ -1,9 +1,12 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { DeviceNetwork } from '../device';
 
 export function createNetwork(): DeviceNetwork {
   // Left alone, the library polls a Google address. The socket's heartbeat finds dead links instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS tells a suspended app of no change, so it could come back believing itself offline.
+  AppState.addEventListener('change', state => state === 'active' && void NetInfo.refresh());
   return {
     subscribe(listener) {
       let last: NetInfoState | undefined;

@@ -88,7 +88,8 @@ test('a denied camera leaves a call audio-only, and the call outlasts a server r
   await ana.checkpoint('call-bar-small');
 
   await press(ana.page, 'Return to call with نور حداد');
-  await expect(callScreen(ana)).toContainText('Their mic is muted');
+  for (const notice of ['Their mic is muted', 'Their camera is off', 'Camera unavailable'])
+    await expect(callScreen(ana).getByText(notice)).toBeInViewport({ ratio: 1 });
   expect((await reception(ana)).iceName).not.toBe(iceName);
   await expectArriving(noor, 'audioEnergy');
   await press(ana.page, 'Hang up');

@@ -1,4 +1,4 @@
-import { Icon, spacing, Text, Touchable, useTheme } from '@hereabouts/design';
+import { Icon, pinnedTextScale, spacing, Text, Touchable, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,14 @@ export function CallBar({ state, onPress }: CallBarProps): ReactElement {
         ) : (
           <Icon name="phone-hangup" size={20} tone={tone} />
         )}
-        <Text variant="secondary" weight="bold" tone={tone} numberOfLines={1} style={styles.name}>
+        <Text
+          variant="secondary"
+          weight="bold"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={pinnedTextScale}
+          style={styles.name}
+        >
           {name}
         </Text>
         <CallStatus state={state} variant="secondary" tone={tone} />

@@ -1,5 +1,11 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { Text, useAnnouncement, type TextTone, type TextVariant } from '@hereabouts/design';
+import {
+  pinnedTextScale,
+  Text,
+  useAnnouncement,
+  type TextTone,
+  type TextVariant,
+} from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useNow } from '../core/hooks';
 import type { EndedCall, LiveCall } from './engine/state';
@@ -23,6 +29,7 @@ export function CallStatus({ state, variant, tone = 'muted' }: CallStatusProps):
       tone={state.phase === 'reconnecting' ? 'warning' : tone}
       align="center"
       tabular
+      maxFontSizeMultiplier={pinnedTextScale}
     >
       {state.phase === 'connected' ? formatElapsed(now - state.since) : words}
     </Text>

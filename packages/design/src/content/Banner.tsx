@@ -10,6 +10,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { useRoom } from '../theme/useRoom';
 import type { Tone } from '../tokens/colors';
 import { radius, spacing, touchTarget } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 
 const WORDS_WIDTH = { title: 170, withSubtitle: 210 };
 
@@ -22,6 +23,8 @@ interface BannerProps {
   /** Sits outside the pressable part, so it may be a control of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** It can't be scrolled away, so its text grows less. */
+  pinned?: boolean;
   /** Has screen readers announce it. Leave it out for a countdown. */
   role?: 'alert' | 'status';
   'aria-label'?: string;
@@ -37,6 +40,7 @@ export function Banner({
   leading,
   trailing,
   onPress,
+  pinned = false,
   role,
   'aria-label': spokenLabel,
   testID,
@@ -46,15 +50,16 @@ export function Banner({
   useAnnouncement(role && title);
   const { cramped } = useRoom();
   const main = [styles.main, useWordsShare(WORDS_WIDTH[subtitle ? 'withSubtitle' : 'title'])];
+  const growth = pinned && { maxFontSizeMultiplier: pinnedTextScale };
   const message = (
     <>
       {leading}
       {icon && !cramped && <Icon name={icon} size={20} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="secondary" weight="bold" tone={tone} tabular>
+        <Text {...growth} variant="secondary" weight="bold" tone={tone} tabular>
           {title}
         </Text>
-        <Subtitle text={subtitle} />
+        <Subtitle {...growth} text={subtitle} />
       </View>
     </>
   );

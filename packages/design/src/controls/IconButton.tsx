@@ -6,6 +6,7 @@ import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TextTone } from '../tokens/colors';
 import { radius, spacing, touchTarget } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { Touchable } from './Touchable';
 
 const SIZES = {
@@ -69,7 +70,12 @@ export function IconButton({
         {loading ? <Spinner tone={ink} /> : <Icon name={icon} size={glyph} tone={ink} />}
       </View>
       {showLabel && (
-        <Text variant={size === 'call' ? 'secondary' : 'meta'} tone="muted" align="center">
+        <Text
+          variant={size === 'call' ? 'secondary' : 'meta'}
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={pinnedTextScale}
+        >
           {label}
         </Text>
       )}

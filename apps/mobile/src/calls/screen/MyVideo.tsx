@@ -7,7 +7,7 @@ import type { MediaState } from '../engine/session';
 
 interface MyVideoProps {
   media: MediaState;
-  /** Otherwise it fills the screen, dimmed so that text can be read over it. */
+  /** Otherwise it fills the screen. */
   inset?: boolean;
 }
 
@@ -30,16 +30,13 @@ export function MyVideo({ media, inset = false }: MyVideoProps): ReactElement {
       {media.myVideo && (
         <VideoView track={media.myVideo} mirrored={media.facing === 'user'} inset={inset} />
       )}
-      {!inset && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   inset: {
-    position: 'absolute',
-    bottom: '100%',
-    end: spacing.md,
+    alignSelf: 'flex-end',
     aspectRatio: 3 / 4,
     overflow: 'hidden',
     borderWidth: 1,

@@ -2,6 +2,7 @@ import {
   Banner,
   Icon,
   IconButton,
+  pinnedTextScale,
   radius,
   spacing,
   Text,
@@ -23,7 +24,12 @@ export function PeerNotice({ icon, text }: PeerNoticeProps): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: useTheme().colors.raised }]}>
       <Icon name={icon} size={16} />
-      <Text variant="meta" weight="semiBold" style={styles.words}>
+      <Text
+        variant="meta"
+        weight="semiBold"
+        maxFontSizeMultiplier={pinnedTextScale}
+        style={styles.words}
+      >
         {text}
       </Text>
     </View>
@@ -39,6 +45,7 @@ export function NoCameraNotice({ onClose }: NoCameraNoticeProps): ReactElement {
   const openSettings = useOpenSettings();
   return (
     <Banner
+      pinned
       role="alert"
       tone="warning"
       icon="video-off"

@@ -1,4 +1,4 @@
-import { spacing, Touchable } from '@hereabouts/design';
+import { spacing, Touchable, useTheme } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,7 @@ interface OngoingProps {
 
 export function Ongoing({ state }: OngoingProps): ReactElement {
   const { t } = useTranslation('calls');
+  const { colors } = useTheme();
   const { VideoView } = useServices().device.calls.media;
   const { phase, call, session } = state;
   const media = useStore(session.state);
@@ -26,38 +27,44 @@ export function Ongoing({ state }: OngoingProps): ReactElement {
   const hasConnected = 'since' in state;
   const theirVideo = hasConnected && theirs?.cameraOn ? media.theirVideo : undefined;
   const isMirror = cameraOn && !hasConnected;
-  const isBare = prefersBare && theirVideo !== undefined && phase === 'connected';
+  // While reconnecting, their last frame stands still and must not pass for live.
+  const isWatching = theirVideo !== undefined && phase === 'connected';
+  const isDimmed = isMirror || (theirVideo !== undefined && !isWatching);
+  const isBare = prefersBare && isWatching;
   const missesTheirVideo = theirs?.cameraOn === false && (call.media === 'video' || cameraOn);
   const mutedNotice = theirs?.muted && <PeerNotice icon="microphone-off" text={t('peer.muted')} />;
 
   return (
     <>
       {isMirror && <MyVideo media={media} />}
-      {theirVideo ? (
+      {theirVideo && (
+        <View testID="their-video" style={StyleSheet.absoluteFill}>
+          <VideoView track={theirVideo} />
+        </View>
+      )}
+      {isDimmed && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />}
+      {isWatching ? (
         <>
-          <View testID="their-video" style={StyleSheet.absoluteFill}>
-            <VideoView track={theirVideo} />
-          </View>
-          <View style={styles.overVideo}>
-            <Touchable
-              feedback="none"
-              aria-label={t(isBare ? 'controls.show' : 'controls.hide')}
-              onPress={() => setPrefersBare(!isBare)}
-              style={StyleSheet.absoluteFill}
-            />
-            {mutedNotice}
-          </View>
+          <Touchable
+            feedback="none"
+            aria-label={t(isBare ? 'controls.show' : 'controls.hide')}
+            onPress={() => setPrefersBare(!isBare)}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.overVideo}>{mutedNotice}</View>
         </>
       ) : (
-        <Portrait state={state} overVideo={isMirror}>
+        <Portrait state={state} overVideo={isDimmed}>
           {mutedNotice}
           {missesTheirVideo && <PeerNotice icon="video-off" text={t('peer.cameraOff')} />}
         </Portrait>
       )}
-      {!isBare && <TopBar state={state} titled={theirVideo !== undefined} canFlip={cameraOn} />}
+      {!isBare && <TopBar state={state} titled={isWatching} canFlip={cameraOn} />}
       <View style={styles.foot}>
         {cameraOn && hasConnected && <MyVideo media={media} inset />}
-        {media.cameraUnavailable && <NoCameraNotice onClose={() => session.setCameraOn(false)} />}
+        {media.cameraUnavailable && !isBare && (
+          <NoCameraNotice onClose={() => session.setCameraOn(false)} />
+        )}
         {!isBare && <Controls session={session} />}
       </View>
     </>
@@ -65,6 +72,6 @@ export function Ongoing({ state }: OngoingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  overVideo: { flex: 1, paddingTop: 2 * spacing.xxl },
-  foot: { gap: spacing.sm, padding: spacing.md },
+  overVideo: { flex: 1, paddingTop: 2 * spacing.xxl, pointerEvents: 'none' },
+  foot: { gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
 });

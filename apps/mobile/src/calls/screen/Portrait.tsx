@@ -1,12 +1,12 @@
 import { Reach, spacing, Text, touchTarget } from '@hereabouts/design';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { CallStatus } from '../CallStatus';
 import type { EndedCall, LiveCall } from '../engine/state';
 
-const REACH_SIZE = 280;
+const REACH_SIZE = { least: 88, most: 280 };
 const AVATAR_SHARE = 0.4;
 
 interface PortraitProps {
@@ -19,18 +19,10 @@ interface PortraitProps {
 /** The other person's picture and name, and what the call is doing. */
 export function Portrait({ state, overVideo = false, children }: PortraitProps): ReactElement {
   const { phase, call } = state;
-  const size = Math.min(REACH_SIZE, useWindowDimensions().height / 3);
   const isOver = phase === 'ended';
   return (
     <ScrollView tabIndex={0} style={styles.frame} contentContainerStyle={styles.portrait}>
-      <Reach
-        size={size}
-        tone={isOver ? 'muted' : 'accent'}
-        rippling={phase === 'incoming' || phase === 'ringing'}
-        style={styles.reach}
-      >
-        <PersonAvatar person={call.peer} size={Math.round(size * AVATAR_SHARE)} />
-      </Reach>
+      <Picture state={state} />
       <Text role="heading" variant="title" align="center" numberOfLines={2}>
         {personName(call.peer)}
       </Text>
@@ -44,9 +36,34 @@ export function Portrait({ state, overVideo = false, children }: PortraitProps):
   );
 }
 
+/** It gets only the room that the words leave, so that it never pushes them out of view. */
+function Picture({ state: { phase, call } }: Pick<PortraitProps, 'state'>): ReactElement {
+  const [size, setSize] = useState(0);
+  return (
+    <View onLayout={event => setSize(event.nativeEvent.layout.height)} style={styles.room}>
+      {size >= REACH_SIZE.least && (
+        <Reach
+          size={size}
+          tone={phase === 'ended' ? 'muted' : 'accent'}
+          rippling={phase === 'incoming' || phase === 'ringing' || phase === 'reconnecting'}
+          style={styles.reach}
+        >
+          <PersonAvatar person={call.peer} size={Math.round(size * AVATAR_SHARE)} />
+        </Reach>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // It takes the focus as the call appears, which is no reason to frame it.
   frame: { flex: 1, marginTop: touchTarget, outlineStyle: 'solid', outlineWidth: 0 },
-  portrait: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  reach: { marginVertical: spacing.lg },
+  portrait: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  room: { flexGrow: 1, maxHeight: REACH_SIZE.most, marginVertical: spacing.lg },
+  reach: { position: 'absolute' },
 });

@@ -1,4 +1,12 @@
-import { IconButton, radius, spacing, Text, touchTarget, useTheme } from '@hereabouts/design';
+import {
+  IconButton,
+  pinnedTextScale,
+  radius,
+  spacing,
+  Text,
+  touchTarget,
+  useTheme,
+} from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +37,14 @@ export function TopBar({ state, titled, canFlip }: TopBarProps): ReactElement {
       />
       {titled && (
         <View style={[styles.title, { backgroundColor: colors.raised }]}>
-          <Text role="heading" variant="secondary" weight="bold" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="secondary"
+            weight="bold"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={pinnedTextScale}
+          >
             {personName(state.call.peer)}
           </Text>
           <CallStatus state={state} variant="meta" />

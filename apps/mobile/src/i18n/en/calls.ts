@@ -47,7 +47,7 @@ export const calls = {
   peer: { muted: 'Their mic is muted', cameraOff: 'Their camera is off' },
   noCamera: {
     title: 'Camera unavailable',
-    body: 'You can still be heard. Tap to allow it in Settings.',
+    body: 'Tap to allow it in Settings.',
   },
   ongoing: 'Call in progress',
   withDetail: '{{text}} · {{detail}}',

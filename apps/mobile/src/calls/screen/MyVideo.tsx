@@ -1,4 +1,4 @@
-import { radius, spacing, useTheme } from '@hereabouts/design';
+import { radius, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

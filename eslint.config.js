@@ -87,6 +87,8 @@ const missingFromHermes = [
     object: 'Intl',
     property,
   })),
+  ...['randomUUID', 'subtle'].map(property => ({ object: 'crypto', property })),
+  { object: 'Array', property: 'fromAsync' },
 ].map(use => ({ ...use, message: "Hermes, the phone's engine, lacks what this needs." }));
 
 export default defineConfig(

@@ -4,7 +4,7 @@ import type { EndpointTable } from './endpoint';
 import { positionSchema } from './geo';
 import { limits } from './limits';
 import { cardChoicesSchema, cardDetailsSchema, cardSchema, myCardSchema } from './meetCards';
-import { personSchema, type Person } from './person';
+import { personSchema } from './person';
 import { lineSchema } from './text';
 
 const openerSchema = z.enum(['hello', 'food', 'coffee', 'walk', 'music', 'again']);
@@ -19,11 +19,6 @@ export const waveOpeners = {
   music: 'Want to catch some music?',
   again: 'Good talking with you. Carry on?',
 } as const satisfies Record<WaveOpener, string>;
-
-/** What somebody is recognised by: their account if they show their name, else that one alias. */
-export function knownAs(person: Person): string {
-  return person.userId ?? person.id;
-}
 
 /** A wave tells nothing of what became of it: it is there until it is accepted or lapses. */
 const waveSchema = z

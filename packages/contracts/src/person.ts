@@ -18,3 +18,8 @@ export const personSchema = z
   })
   .meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;
+
+/** What somebody is recognised by: their account if they show their name, else that one alias. */
+export function knownAs(person: Person): string {
+  return person.userId ?? person.id;
+}

@@ -2,6 +2,11 @@ import type { Unsubscribe } from '../native/device';
 
 export type { Unsubscribe };
 
+/** One way to end several subscriptions or timers. */
+export function together(stops: readonly Unsubscribe[]): Unsubscribe {
+  return () => stops.forEach(stop => stop());
+}
+
 export interface Signal<Value = void> {
   emit: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;

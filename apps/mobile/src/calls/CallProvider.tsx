@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { Unsubscribe } from '../api/signal';
+import { together, type Unsubscribe } from '../api/signal';
 import { CoveredContext } from '../core/covered';
 import { useServices, type Services } from '../core/services';
 import { showError } from '../core/toast';
@@ -16,7 +16,7 @@ import { isActive, type CallState } from './engine/state';
 import { CallScreen } from './screen/CallScreen';
 
 function run(machine: CallMachine, { device, foreground, preferences }: Services): Unsubscribe {
-  const subscriptions = [
+  return together([
     machine.start(),
     ...startSounds(machine, device.calls.audio),
     ...startNotices(machine, {
@@ -25,8 +25,7 @@ function run(machine: CallMachine, { device, foreground, preferences }: Services
       onPress: listener => device.notifications.onPress(listener),
       isSwitchedOn: () => preferences.getState().notifications,
     }),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  ]);
 }
 
 /** An ending that passes by itself is no reason to cover what the member is reading. */

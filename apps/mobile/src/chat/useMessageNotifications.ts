@@ -1,21 +1,11 @@
 import { useEffect } from 'react';
-import { z } from 'zod';
-import { useServices, type Services } from '../core/services';
-import { showError } from '../core/toast';
+import { askToNotify } from '../core/askToNotify';
+import { useServices } from '../core/services';
 import { conversationTitle } from './conversationFacts';
 import type { Chat } from './engine/chat';
 import { startNotifier } from './engine/notifier';
 import { useChatExtensions } from './extension';
 import { previewOf } from './wording';
-
-const ASKED_KEY = 'chat.askedToNotify';
-
-export async function askPermissionOnce({ device, storage, preferences }: Services): Promise<void> {
-  if (!preferences.getState().notifications || (await storage.read(ASKED_KEY, z.boolean()))) return;
-  if ((await device.notifications.checkPermission()) !== 'undetermined') return;
-  await storage.write(ASKED_KEY, true);
-  await device.notifications.requestPermission();
-}
 
 export function useMessageNotifications(chat: Chat): void {
   const services = useServices();
@@ -41,7 +31,7 @@ export function useMessageNotifications(chat: Chat): void {
   useEffect(() => {
     const unsubscribe = chat.events.sent.subscribe(() => {
       unsubscribe();
-      askPermissionOnce(services).catch(showError);
+      askToNotify(services);
     });
     return unsubscribe;
   }, [chat, services]);

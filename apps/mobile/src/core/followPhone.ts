@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { together } from '../api/signal';
 import type { Unsubscribe } from '../native/device';
 import { revokeRetired } from './revokeRetired';
 import type { Services } from './services';
@@ -21,9 +22,5 @@ export function followPhone({ device, clock, socket, foreground, ticker }: Servi
     socket.probe();
     ticker.tick();
   });
-  return () => {
-    stopRevoking();
-    stopWatchingNetwork();
-    appState.remove();
-  };
+  return together([stopRevoking, stopWatchingNetwork, () => appState.remove()]);
 }

@@ -1,9 +1,9 @@
 import { cleanLine, limits, type Profile } from '@hereabouts/contracts';
 import { Banner, EmptyState, SearchField, spacing, Text } from '@hereabouts/design';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { List } from '../core/List';
 import { QueryState } from '../core/QueryState';
 import { useContacts, useMemberSearch } from './directory';
 import { finderRows } from './finderRows';
@@ -44,7 +44,7 @@ export function PeopleFinder({
         onChangeText={setText}
         style={styles.search}
       />
-      <FlashList
+      <List
         data={rows}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}

@@ -1,4 +1,4 @@
-import type { Me, Person, Profile } from '@hereabouts/contracts';
+import { knownAs, type Me, type Person, type Profile } from '@hereabouts/contracts';
 import { t } from '../i18n';
 
 export function personName({ kind, name }: Pick<Person, 'kind' | 'name'>): string {
@@ -25,5 +25,5 @@ export function pulsePerson(me: Me, visibility = me.pulseVisibility): Person {
 
 /** What picks a person's colours. An alias has the same ones everywhere, whoever is behind it. */
 export function personSeed(person: Person): string {
-  return person.kind === 'alias' ? person.name : (person.userId ?? person.id);
+  return person.kind === 'alias' ? person.name : knownAs(person);
 }

@@ -1,4 +1,5 @@
 import type { PollStanding, PollTally, ServerEventOf } from '@hereabouts/contracts';
+import { together } from '../api/signal';
 import type { Socket } from '../api/socket';
 import type { Unsubscribe } from '../native/device';
 
@@ -8,8 +9,7 @@ export function onPollNews(
   socket: Pick<Socket, 'on'>,
   hear: (news: PollNews) => void
 ): Unsubscribe {
-  const stops = [socket.on('poll.update', hear), socket.on('poll.voted', hear)];
-  return () => stops.forEach(stop => stop());
+  return together([socket.on('poll.update', hear), socket.on('poll.voted', hear)]);
 }
 
 /** Tallies may come in any order, and the latest stays. */

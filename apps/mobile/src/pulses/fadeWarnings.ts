@@ -6,8 +6,9 @@ import {
   type Message,
 } from '@hereabouts/contracts';
 import { z } from 'zod';
+import { together } from '../api/signal';
 import type { Chat } from '../chat/engine/chat';
-import { throttle } from '../chat/engine/pacing';
+import { throttle } from '../core/pacing';
 import type { Services } from '../core/services';
 import { formatTime } from '../core/time';
 import { t } from '../i18n';
@@ -95,7 +96,7 @@ export function startFadeWarnings(options: WarningOptions): Unsubscribe {
     await storage.write(WRITTEN_KEY, [...writtenIn]);
   }
 
-  const subscriptions = [
+  return together([
     chat.events.sent.subscribe(sent => void remember(sent)),
     chat.events.message.subscribe(received => void remember(received)),
     chat.events.erased.subscribe(({ conversationId }) => void forget(conversationId)),
@@ -104,9 +105,6 @@ export function startFadeWarnings(options: WarningOptions): Unsubscribe {
     clock.onJump(renew),
     // The phone drops warnings while it lacks permission, which is given outside the app.
     options.foreground.subscribe(renew),
-  ];
-  return () => {
-    writtenIn.clear();
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+    () => writtenIn.clear(),
+  ]);
 }

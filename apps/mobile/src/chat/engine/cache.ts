@@ -1,9 +1,9 @@
 import { conversationSchema, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { Timers } from '../../api/clock';
+import { coalesce, throttle } from '../../core/pacing';
 import type { Storage } from '../../core/storage';
 import { recentPart } from './merge';
-import { coalesce, throttle } from './pacing';
 import {
   draftSchema,
   historySchema,

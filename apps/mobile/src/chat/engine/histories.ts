@@ -1,7 +1,7 @@
 import { limits, messageEndpoints, type Conversation, type Message } from '@hereabouts/contracts';
 import type { Api } from '../../api/client';
+import { coalesce } from '../../core/pacing';
 import { changedSince, mergeMessages, recentPart, syncedTo } from './merge';
-import { coalesce } from './pacing';
 import { put, type ChatStore, type History } from './state';
 
 /** Past this many changes, starting again from the newest page is cheaper than catching up. */

@@ -1,10 +1,10 @@
 import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import type { Timers } from '../../api/clock';
-import type { Unsubscribe } from '../../api/signal';
+import { together, type Unsubscribe } from '../../api/signal';
+import { throttle } from '../../core/pacing';
 import type { DeviceNotifications } from '../../native/device';
 import { notificationLink } from '../../navigation/routes/notificationLink';
 import type { Chat } from './chat';
-import { throttle } from './pacing';
 import { isUnread } from './summary';
 
 /** A busy conversation alerts at most this often, with its latest message. */
@@ -70,7 +70,7 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
     if (hasNews && !options.isInFront()) hear(conversation, lastMessage);
   }
 
-  const subscriptions = [
+  return together([
     chat.events.message.subscribe(({ conversation, message }) => hear(conversation, message)),
     chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
     chat.view.subscribe(({ conversations }, previous) => {
@@ -79,10 +79,6 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
         onChanged(conversation, previous.conversations[conversation.id]);
       }
     }),
-  ];
-
-  return () => {
-    due.clear();
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+    () => due.clear(),
+  ]);
 }

@@ -9,10 +9,10 @@ import type { Api } from '../../api/client';
 import type { Timers } from '../../api/clock';
 import type { Signal, Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
+import { throttle } from '../../core/pacing';
 import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
 import type { Outbox } from './outbox';
-import { throttle } from './pacing';
 import { latestFirst, type ChatStore } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
 

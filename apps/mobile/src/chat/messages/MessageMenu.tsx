@@ -1,6 +1,6 @@
 import { messageEndpoints, type Message } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmRequest } from '../../core/ConfirmRequest';
@@ -8,6 +8,7 @@ import { useServices } from '../../core/services';
 import { formatDayAndTime } from '../../core/time';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
+import { useFocusAfterSheet } from '../composer/useFocusAfterSheet';
 import { isClosed } from '../conversationFacts';
 import { useChatExtensions } from '../extension';
 import { MenuItem, MenuSheet } from '../MenuItem';
@@ -34,17 +35,11 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
   const sheets = usePersonSheets();
   const copy = useCopy();
   const [deleting, setDeleting] = useState<Message | null>(null);
-  const replying = useRef(false);
+  const focus = useFocusAfterSheet(composer);
 
   function reply({ seq }: Message): void {
     composer.replyTo(seq);
-    replying.current = true;
-  }
-
-  // The field cannot take the focus while the sheet is over it.
-  function onClosed(): void {
-    if (replying.current) composer.focus();
-    replying.current = false;
+    focus.request();
   }
 
   async function remove({ conversationId: id, seq }: Message): Promise<void> {
@@ -111,7 +106,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
         visible={item !== null}
         title={t('menu.title')}
         onClose={onClose}
-        onClosed={onClosed}
+        onClosed={focus.onClosed}
       >
         {item && renderMenu(item)}
       </MenuSheet>

@@ -5,7 +5,7 @@ import {
   type MyCard,
 } from '@hereabouts/contracts';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { askPermissionOnce } from '../../chat/useMessageNotifications';
+import { askToNotify } from '../../core/askToNotify';
 import { useServices } from '../../core/services';
 import { showError } from '../../core/toast';
 import { useFreshPosition } from '../../location/freshPosition';
@@ -46,7 +46,7 @@ export function useOpenCard(): UseMutationResult<MyCard, Error, CardChoices> {
       patch(() => ({ card }));
       void queryClient.invalidateQueries({ queryKey: meetKeys.people });
       storage.write(STORAGE_KEY, { ...choices, line: '' }).catch(showError);
-      askPermissionOnce(services).catch(showError);
+      askToNotify(services);
     },
     meta: { inlineError: true },
   });

@@ -1,4 +1,4 @@
-import { meetChatEndpoints } from '@hereabouts/contracts';
+import { knownAs, meetChatEndpoints } from '@hereabouts/contracts';
 import { IconButton } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
   const chat = useChat();
   const sheets = usePersonSheets();
   const { muted, setMuted } = useMute(conversation);
-  const blocked = useBlockOn(peer?.userId ?? peer?.id) !== undefined;
+  const blocked = useBlockOn(peer ? knownAs(peer) : undefined) !== undefined;
   const [shown, show] = useState<'menu' | 'end' | null>(null);
   const close = (): void => show(null);
 

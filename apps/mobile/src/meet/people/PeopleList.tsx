@@ -8,6 +8,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { errorText } from '../../core/errorText';
 import { useOnline } from '../../core/hooks';
 import { QueryState } from '../../core/QueryState';
+import { usePull } from '../../core/usePull';
 import { PrecisionHint } from '../../location/LocationBanners';
 import type { LocationFix } from '../../native/device';
 import { CardFace } from '../card/CardFace';
@@ -25,13 +26,7 @@ export function PeopleList({ mine, fix }: PeopleListProps): ReactElement {
   const navigation = useNavigation();
   const query = usePeople(fix);
   const [stranger, setStranger] = useState<Stranger | null>(null);
-  const [pulled, setPulled] = useState(false);
-
-  async function pull(): Promise<void> {
-    setPulled(true);
-    await query.refetch();
-    setPulled(false);
-  }
+  const pull = usePull(query);
 
   return (
     <>
@@ -39,12 +34,7 @@ export function PeopleList({ mine, fix }: PeopleListProps): ReactElement {
         {({ cards }) => (
           <ScrollView
             contentContainerStyle={[styles.gutter, styles.list]}
-            refreshControl={
-              <RefreshControl
-                refreshing={pulled && query.isFetching}
-                onRefresh={() => void pull()}
-              />
-            }
+            refreshControl={<RefreshControl {...pull} />}
           >
             <Staleness query={query} />
             <PrecisionHint state={fix} />

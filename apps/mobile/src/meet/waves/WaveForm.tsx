@@ -9,10 +9,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askPermissionOnce } from '../../chat/useMessageNotifications';
+import { askToNotify } from '../../core/askToNotify';
 import { ErrorBanner } from '../../core/ErrorBanner';
 import { useServices } from '../../core/services';
-import { showError, showToast } from '../../core/toast';
+import { showToast } from '../../core/toast';
 import { meetKeys, usePatchStatus } from '../queries';
 import type { Addressee } from './waving';
 
@@ -46,7 +46,7 @@ export function WaveForm({ person, intents, onSent }: WaveFormProps): ReactEleme
       patch(({ sent }) => ({ sent: [wave, ...sent.filter(({ id }) => id !== wave.id)] }));
       // In People the card's own button says so.
       if (!intents) showToast(t('steps.waved.full', { name: person.name }));
-      askPermissionOnce(services).catch(showError);
+      askToNotify(services);
     },
     onError: () => void services.queryClient.invalidateQueries({ queryKey: meetKeys.all }),
     meta: { inlineError: true },

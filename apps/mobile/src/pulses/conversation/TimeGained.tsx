@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { together } from '../../api/signal';
 import { useChatEvent } from '../../chat/hooks';
 import { useServices } from '../../core/services';
 import { formatDuration } from '../../core/time';
@@ -31,11 +32,10 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
   useEffect(() => {
     if (!gain) return;
     setPresent(true);
-    const timers = [
+    return together([
       clock.after(SHOWN_MS, () => setPresent(false)),
       clock.after(SHOWN_MS + SECOND_MS, () => setGain(null)),
-    ];
-    return () => timers.forEach(cancel => cancel());
+    ]);
   }, [gain, clock]);
 
   if (!gain) return null;

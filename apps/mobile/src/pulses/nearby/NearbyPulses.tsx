@@ -8,6 +8,7 @@ import { useOnline } from '../../core/hooks';
 import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
 import { loadMoreOf, ShowMore } from '../../core/ShowMore';
+import { usePull } from '../../core/usePull';
 import { LocationGate } from '../../location/LocationGate';
 import { ListStatus, type ListProps } from './ListStatus';
 import { PreviewSheet } from './PreviewSheet';
@@ -56,18 +57,13 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
   const { list, query, location, words } = props;
   const { t } = useTranslation('pulses');
   const navigation = useNavigation();
-  const [pulled, setPulled] = useState(false);
+  const pull = usePull(query);
   const canRefresh = useOnline() && location.state.kind === 'fix';
   const start = {
     icon: 'plus',
     label: t('start'),
     onPress: () => navigation.navigate('PulseComposer', { draft: { title: words } }),
   } as const;
-
-  function pull(): void {
-    setPulled(true);
-    void query.refetch().finally(() => setPulled(false));
-  }
 
   if (list.pulses.length === 0) {
     return (
@@ -90,8 +86,8 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
         data={list.pulses}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PulseCard pulse={item} onPreview={onPreview} />}
-        refreshing={pulled}
-        onRefresh={canRefresh ? pull : location.retry}
+        refreshing={pull.refreshing}
+        onRefresh={canRefresh ? pull.onRefresh : location.retry}
         onEndReached={canRefresh ? loadMoreOf(query) : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

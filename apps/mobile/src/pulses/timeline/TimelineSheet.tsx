@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
 import { Button, Sheet, Skeleton, spacing, Text, ThemeProvider } from '@hereabouts/design';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFocusAfterSheet } from '../../chat/composer/useFocusAfterSheet';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps, SlotProps } from '../../chat/extension';
 import { useNow } from '../../core/hooks';
@@ -27,17 +28,11 @@ export function TimelineSheet({
   onClose,
 }: TimelineSheetProps): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
-  const wantsToWrite = useRef(false);
+  const focus = useFocusAfterSheet(composer);
 
   function write(): void {
-    wantsToWrite.current = true;
+    focus.request();
     onClose();
-  }
-
-  // The composer cannot take the focus while the sheet covers it.
-  function focusComposer(): void {
-    if (wantsToWrite.current) composer.focus();
-    wantsToWrite.current = false;
   }
 
   return (
@@ -47,7 +42,7 @@ export function TimelineSheet({
       title={t('timeline.title')}
       closeLabel={t('common:close')}
       onClose={onClose}
-      onClosed={focusComposer}
+      onClosed={focus.onClosed}
       footer={!isClosed(conversation) && <Button label={t('timeline.write')} onPress={write} />}
     >
       <TimelineBody conversation={conversation} />

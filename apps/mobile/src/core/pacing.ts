@@ -1,4 +1,4 @@
-import type { Timers } from '../../api/clock';
+import type { Timers } from '../api/clock';
 
 /** Runs at once, and then at most every `ms` for each key. The last call is never dropped. */
 export function throttle<Key = void>(

@@ -83,6 +83,28 @@ test('the longest-standing member takes over, and the last to leave deletes the 
   expect(await server.tablesHolding(id)).toEqual([]);
 });
 
+test('deleting the only admin of several groups hands each of them over', async () => {
+  const [ana, ben, cy, dee, eve] = await server.members(5);
+  const bens = await groupChat(ana, [ben, eve]);
+  const cys = await groupChat(ana, [cy, eve]);
+  const dees = await groupChat(dee, [ana, ben, cy]);
+  for (const id of [bens, cys]) {
+    await leave(eve, id);
+    for (const latecomer of [ben, cy, dee]) await add(ana, id, latecomer);
+  }
+  await ana.call(meEndpoints.remove);
+
+  const ledBy = async member =>
+    (await chatsOf(member)).filter(({ role }) => role === 'admin').map(({ id }) => id);
+  expect(await Promise.all([ben, cy, dee].map(ledBy))).toEqual([[bens], [cys], [dees]]);
+  const lastLine = async id => (await historyOf(dee, id)).at(-1).system.event;
+  expect(await Promise.all([bens, cys, dees].map(lastLine))).toEqual([
+    'group.admin',
+    'group.admin',
+    'group.left',
+  ]);
+});
+
 test('a group needs a name, and has a largest size', async () => {
   const [admin, extra, ...others] = await server.members(limits.group.maxOthers + 2);
   const userIds = others.map(member => member.id);

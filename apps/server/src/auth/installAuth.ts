@@ -29,9 +29,9 @@ export function installAuth(
         // Waits for a deletion or suspension under way.
         lock: { mode: 'pessimistic_write' },
       });
-      // Only now, so that nobody but the number's holder learns of a suspension.
-      await suspensions.refuseSuspended(tx, phone);
       const user = known ?? newUser(phone, clock.now());
+      // Only now, so that nobody but the number's holder learns of a suspension.
+      await suspensions.refuseSuspended(tx, phone, user.id);
       if (!known) await tx.manager.insert(User, user);
       const { token, session } = newSession(user.id, clock.now());
       await tx.manager.insert(Session, session);

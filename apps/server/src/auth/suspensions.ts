@@ -15,9 +15,10 @@ export class Suspensions {
     private readonly secret: string
   ) {}
 
-  async refuseSuspended({ manager }: Tx, phone: string): Promise<void> {
-    const phoneKey = keyedHash(this.secret, phone);
-    if (await manager.existsBy(Suspension, { phoneKey })) throw new Refusal('account_suspended');
+  /** The number outlasts a deleted account, and the account outlasts a change of secret. */
+  async refuseSuspended({ manager }: Tx, phone: string, userId: string): Promise<void> {
+    const either = [{ phoneKey: keyedHash(this.secret, phone) }, { userId }];
+    if (await manager.existsBy(Suspension, either)) throw new Refusal('account_suspended');
   }
 
   async suspend(tx: Tx, userId: string): Promise<void> {

@@ -11,6 +11,8 @@ import { setPhoto } from '../../../../test/server/photos';
 import { nearbyOf, pulseWith, SPOT } from '../../../../test/server/pulses';
 import { signIn } from '../../../../test/server/signIn';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
+import { Suspension } from '../auth/entities';
+import { keyedHash } from '../auth/keyedHash';
 
 const server = useServer();
 
@@ -73,6 +75,14 @@ test('a suspension outlasts deleting the account, without keeping the number', a
   for (const trace of [user.phone, user.phoneHash]) {
     expect(await server.tablesHolding(trace)).toEqual([]);
   }
+});
+
+test('a suspended account stays so when the secret changes', async () => {
+  const { id, user } = await server.member();
+  await moderate(server, 'suspend', id);
+  const phoneKey = keyedHash('an earlier secret', user.phone);
+  await server.db.manager.update(Suspension, { userId: id }, { phoneKey });
+  await expectRefusal(signIn(server, user.phone), 'account_suspended');
 });
 
 test('a mistaken command says what is wrong', async () => {

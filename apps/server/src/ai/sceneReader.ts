@@ -1,12 +1,12 @@
 import { MINUTE_MS, type Message } from '@hereabouts/contracts';
 import { blocksAround, otherSide } from '../blocks/rules';
+import type { ContextSource } from '../conversations/context';
 import { lifetimeOf } from '../conversations/life';
 import type { Seat } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import type { User } from '../people/entities';
 import type { Platform } from '../platform/platform';
-import type { ContextSource } from './context';
 import type { Said, Scene } from './scene';
 
 interface Stretch {

@@ -1,18 +1,11 @@
-import type { ConversationOutline, OpenPoll } from '@hereabouts/contracts';
+import type { ContextNote, ContextSource } from '../conversations/context';
 import type { Platform } from '../platform/platform';
 import { isRunning, readPolls, type StoredPoll } from './storedPoll';
 
 const POLLS_PER_CONVERSATION = 5;
 
-interface PollNote {
-  conversationId: string;
-  authorId: string;
-  fact: string;
-  openPoll?: OpenPoll;
-}
-
 /** Counts only, never who voted. */
-function noteOn(poll: StoredPoll, open: boolean): PollNote {
+function noteOn(poll: StoredPoll, open: boolean): ContextNote {
   const { id, seq, question, outline, counts, myVote } = poll;
   const tally = outline.options.map((option, index) => `${option} ${counts[index] ?? 0}`);
   const { closesAt } = outline;
@@ -25,10 +18,7 @@ function noteOn(poll: StoredPoll, open: boolean): PollNote {
 }
 
 /** What the AI helpers are told of each conversation's polls: open ones first, then the newest. */
-export function pollContext({
-  db,
-  clock,
-}: Platform): (viewerId: string, conversations: ConversationOutline[]) => Promise<PollNote[]> {
+export function pollContext({ db, clock }: Platform): ContextSource {
   return async (viewerId, conversations) => {
     const polls = await readPolls(
       db.manager,

@@ -1,12 +1,7 @@
-import type { ConversationOutline } from '@hereabouts/contracts';
 import { In, IsNull, Not } from 'typeorm';
+import type { ContextSource } from '../conversations/context';
 import type { Database } from '../db/database';
 import { PulseRow } from './entities';
-
-type ContextSource = (
-  viewerId: string,
-  conversations: ConversationOutline[]
-) => Promise<{ conversationId: string; fact: string }[]>;
 
 /** What the AI helpers are told of a pulse beyond its title and time left. */
 export function pulseContext(db: Database): ContextSource {

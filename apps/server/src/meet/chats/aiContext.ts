@@ -1,13 +1,8 @@
-import type { CardDetails, ConversationOutline, Plan } from '@hereabouts/contracts';
+import type { CardDetails, Plan } from '@hereabouts/contracts';
 import { In } from 'typeorm';
+import type { ContextNote, ContextSource } from '../../conversations/context';
 import type { Platform } from '../../platform/platform';
 import { Side } from '../entities';
-
-interface Note {
-  conversationId: string;
-  authorId: string;
-  fact: string;
-}
 
 function describeCard({ intent, interests, languages, line }: CardDetails): string {
   const likes = interests.map(interest => interest.replace(/[A-Z]/g, ' $&').toLowerCase());
@@ -28,7 +23,7 @@ function describePlan({ place, at, mine, confirmed }: Plan, now: number): string
   return `Plan (${standing}${past}): meet at ${JSON.stringify(place)}`;
 }
 
-function notesOf(mine: Side, theirs: Side, now: number): Note[] {
+function notesOf(mine: Side, theirs: Side, now: number): ContextNote[] {
   const { conversationId, plan } = mine;
   const facts = [
     { author: mine, fact: mine.face.card && `My card: ${describeCard(mine.face.card)}` },
@@ -41,10 +36,7 @@ function notesOf(mine: Side, theirs: Side, now: number): Note[] {
 }
 
 /** Tells the AI of the two cards and the plan. They hold no name. */
-export function meetContext({
-  db,
-  clock,
-}: Platform): (viewerId: string, conversations: ConversationOutline[]) => Promise<Note[]> {
+export function meetContext({ db, clock }: Platform): ContextSource {
   return async (viewerId, conversations) => {
     const ids = conversations.filter(({ kind }) => kind === 'meet').map(({ id }) => id);
     if (ids.length === 0) return [];

@@ -36,6 +36,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   if (conversation.peer?.kind === 'deleted') {
     return (
       <Panels>
+        <UnsentText text={cleanText(composer.getText())} />
         <Banner tone="muted" icon="account-off-outline" title={t('composer.peerDeleted')} />
       </Panels>
     );

@@ -91,3 +91,13 @@ it.each([
   await expect.element(screen.getByText('example.com')).toBeVisible();
   expect(screen.getByRole('link').elements()).toHaveLength(links);
 });
+
+it('keeps what I was writing in view when the other deletes their account', async () => {
+  const { screen, server, room } = await openConversation('direct');
+  await userEvent.fill(screen.getByRole('textbox', { name: 'Message' }), 'A long letter');
+  room.facts.peer = { id: peer.id, name: '', kind: 'deleted' };
+  server.emit({ type: 'conversation.changed', conversationId: room.id });
+
+  await expect.element(screen.getByText('This account was deleted')).toBeVisible();
+  await expect.element(screen.getByText('A long letter')).toBeVisible();
+});

@@ -110,6 +110,23 @@ test('the list refreshes on a move of 50 m and every 60 s, and is kept for offli
   expect(JSON.stringify(await ben.storage())).not.toContain(String(moved.lat));
 });
 
+test('back from a pocket, the list waits for a new position', async ({ world }) => {
+  await startInTown(await world.member('Ana'));
+  const ben = await world.phone('Ben');
+  await openNearby(ben);
+  await expectText(ben, '1 within range');
+
+  await ben.setInFront(false);
+  await ben.setLocationSignal('searching');
+  await ben.moveTo(walk({ eastM: 3000 }));
+  await world.advance(30 * MINUTE_MS);
+  await expectText(ben, '30m');
+  await ben.setInFront(true);
+  await expectText(ben, 'Finding where you are · updated 30 min ago');
+  await ben.setLocationSignal('precise');
+  await expectText(ben, 'Nothing happening nearby');
+});
+
 test('acceptance check 7: location denied shows the explanation and a link to Settings', async ({
   world,
 }) => {

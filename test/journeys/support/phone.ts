@@ -35,6 +35,17 @@ export class Phone {
     await this.page.goto('about:blank');
   }
 
+  /** With `false`, the app goes to the background, as when the phone is pocketed. */
+  setInFront(inFront: boolean) {
+    return this.page.evaluate(
+      value => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      inFront ? 'visible' : 'hidden'
+    );
+  }
+
   goOffline() {
     return this.page.evaluate(() => window.phone.setOnline(false));
   }

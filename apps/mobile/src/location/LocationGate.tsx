@@ -1,7 +1,7 @@
-import { EmptyState, SkeletonRows, spacing } from '@hereabouts/design';
+import { EmptyState, SkeletonRows, spacing, Text } from '@hereabouts/design';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUpdateMe } from '../auth/me';
 import { useOpenSettings } from '../core/useOpenSettings';
 import type { LocationFix } from '../native/device';
@@ -26,7 +26,12 @@ export function LocationGate({
   if (state.kind === 'fix') return children(state);
   if (state.kind === 'locating') {
     return (
-      <SkeletonRows variant="card" count={4} label={t('location.locating')} style={styles.cards} />
+      <View style={styles.locating}>
+        <Text aria-hidden variant="meta" tone="muted">
+          {t('location.locating')}
+        </Text>
+        <SkeletonRows variant="card" count={4} label={t('location.locating')} />
+      </View>
     );
   }
 
@@ -52,5 +57,5 @@ export function LocationGate({
 }
 
 const styles = StyleSheet.create({
-  cards: { paddingHorizontal: spacing.lg },
+  locating: { gap: 10, paddingHorizontal: spacing.lg },
 });

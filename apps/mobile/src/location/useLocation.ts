@@ -1,15 +1,20 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '../auth/me';
-import { useForeground } from '../core/hooks';
+import { useForeground, useHasPassed } from '../core/hooks';
 import { useServices, type Services } from '../core/services';
 import type { LocationOutcome } from '../native/device';
 
 const KEY = ['location'];
+/** How long a position that is no longer followed still counts as where I am. */
+const UNFOLLOWED_MS = 2 * MINUTE_MS;
 
 export type LocationState =
   LocationOutcome | { kind: 'asking' } | { kind: 'locating' } | { kind: 'sharingOff' };
+
+type HeldState = LocationState & { goodUntil?: number };
 
 export interface Location {
   state: LocationState;
@@ -40,10 +45,10 @@ async function locate({ device, queryClient }: Services): Promise<LocationState>
  */
 export function useLocation(): Location {
   const services = useServices();
-  const { device, queryClient } = services;
+  const { clock, device, queryClient } = services;
   const { locationSharing } = useMe();
   const wanted = useIsFocused() && locationSharing;
-  const { data = { kind: 'locating' }, refetch } = useQuery({
+  const { data = { kind: 'locating' }, refetch } = useQuery<HeldState>({
     queryKey: KEY,
     queryFn: () => locate(services),
     enabled: wanted,
@@ -66,5 +71,12 @@ export function useLocation(): Location {
     );
   }, [watching, servicesOff, device, queryClient]);
 
-  return { state: locationSharing ? data : { kind: 'sharingOff' }, retry: () => void refetch() };
+  useEffect(() => {
+    if (watching || data.kind !== 'fix' || data.goodUntil !== undefined) return;
+    queryClient.setQueryData<HeldState>(KEY, { ...data, goodUntil: clock.now() + UNFOLLOWED_MS });
+  }, [watching, data, clock, queryClient]);
+  const outdated = useHasPassed(data.goodUntil ?? Infinity) && watching;
+
+  const state: LocationState = outdated ? { kind: 'locating' } : data;
+  return { state: locationSharing ? state : { kind: 'sharingOff' }, retry: () => void refetch() };
 }

@@ -10,6 +10,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
+import { useForeground } from '../../core/hooks';
 import { useServices } from '../../core/services';
 import { meetKeys } from '../queries';
 
@@ -30,6 +31,7 @@ function hasLeft(from: Position | null, position: Position): boolean {
 /** The cards around my own, which follows me for as long as they are on screen. */
 export function usePeople({ lat, lng }: Position): UseQueryResult<People> {
   const { api, queryClient } = useServices();
+  const inFront = useForeground();
   const placedAt = useRef<Position | null>(null);
 
   async function takeCardAlong(): Promise<unknown> {
@@ -50,7 +52,7 @@ export function usePeople({ lat, lng }: Position): UseQueryResult<People> {
       const stuck = await takeCardAlong();
       return { cards: (await api.call(meetEndpoints.people)).items, stuck };
     },
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && inFront,
     staleTime: 0,
     gcTime: 0,
     refetchInterval: REFRESH_MS,

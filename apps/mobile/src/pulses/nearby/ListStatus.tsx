@@ -25,14 +25,18 @@ export function ListStatus({ list, query, location, words }: ListProps): ReactEl
   const now = useNow(AGE_STEP_MS);
   const { length } = list.pulses;
   const amount = query.hasNextPage ? t('nearby.atLeast', { amount: length }) : length;
-  const summary = t(words ? 'nearby.found' : 'nearby.inRange', { amount });
+  const locating = useOnline() && location.state.kind === 'locating';
+  const counted = t(words ? 'nearby.found' : 'nearby.inRange', { amount });
+  const summary = locating ? t('location.locating') : counted;
   return (
     <View style={styles.status}>
       <Trouble query={query} location={location} />
       <PrecisionHint state={location.state} />
-      <Text variant="meta" tone="muted">
-        {t('nearby.updated', { summary, ago: formatAgo(list.fetchedAt, now) })}
-      </Text>
+      {length > 0 && (
+        <Text variant="meta" tone="muted">
+          {t('nearby.updated', { summary, ago: formatAgo(list.fetchedAt, now) })}
+        </Text>
+      )}
     </View>
   );
 }

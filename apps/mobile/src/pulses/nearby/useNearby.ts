@@ -13,7 +13,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useHasPassed } from '../../core/hooks';
+import { useForeground, useHasPassed } from '../../core/hooks';
 import { useServices } from '../../core/services';
 import { LocationError } from '../../location/freshPosition';
 import { pulseKeys } from '../queries';
@@ -36,6 +36,8 @@ export function useNearby(position: Position | null, words: string): NearbyListQ
   // Not part of the key: the list stays on screen while walking, and no position is stored.
   const listedFrom = useRef<Position | null>(null);
   const isWholeList = words === '';
+  // Left enabled, it would be fetched on my return before the position is known to be outdated.
+  const inFront = useForeground();
 
   const query = useInfiniteQuery({
     queryKey: pulseKeys.search(words),
@@ -52,7 +54,7 @@ export function useNearby(position: Position | null, words: string): NearbyListQ
       return { ...page, fetchedAt: clock.now() };
     },
     select: flatten,
-    enabled: useIsFocused() && position !== null,
+    enabled: useIsFocused() && inFront && position !== null,
     staleTime: 0,
     refetchInterval: limits.pulse.refreshMs,
     gcTime: isWholeList ? Infinity : 0,

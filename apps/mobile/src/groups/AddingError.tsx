@@ -8,6 +8,7 @@ import { ErrorBanner } from '../core/ErrorBanner';
 import { isolate } from '../core/isolate';
 
 const REASONS = ['contacts_only', 'blocked_by_you', 'not_found'] as const;
+const MOST_NAMES = 4;
 
 interface AddingErrorProps {
   error: Error | null;
@@ -22,6 +23,10 @@ export function AddingError({ error, picked }: AddingErrorProps): ReactElement {
     .filter(({ id }) => error instanceof ApiError && error.userIds?.includes(id))
     .map(({ displayName }) => isolate(displayName));
   if (!reason || names.length === 0) return <ErrorBanner error={error} />;
+  if (names.length > MOST_NAMES) {
+    const unnamed = names.splice(MOST_NAMES - 1);
+    names.push(t('group.others', { count: unnamed.length }));
+  }
   return (
     <Banner
       role="alert"

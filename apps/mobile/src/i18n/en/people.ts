@@ -56,6 +56,7 @@ export const people = {
     noRoom: `A group holds you and up to ${limits.group.maxOthers} others.`,
     alreadyIn: 'Already in this group',
     cannotAdd: "{{names}} can't be added",
+    others: '{{count}} others',
     because: {
       contacts_only: 'They may only hear from their contacts.',
       blocked_by_you: "You've blocked them. Leave them out, or unblock them.",

@@ -1,4 +1,10 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  pulseEndpoints,
+} from '@hereabouts/contracts';
 import { joinPulse } from '../server/pulses';
 import { expectMessages } from './steps/chat';
 import {
@@ -145,6 +151,20 @@ test('a phone whose clock is two hours off counts down and warns at the right ti
   // Two messages earned an hour, the warning comes ten minutes early, and the phone is two ahead.
   const warnAt = Date.parse(expiresAt) + HOUR_MS - 10 * MINUTE_MS + 2 * HOUR_MS;
   await ben.expectState('scheduled').toMatchObject([{ atMs: expect.closeTo(warnAt, -4) }]);
+});
+
+test('a creator who has left a pulse can still end it', async ({ world }) => {
+  const ana = await world.phone('Ana');
+  const params = { id: (await startInTown(ana.member, { title: 'Sunset' })).id };
+  await ana.member.call(conversationEndpoints.leave, { params });
+  await openNearby(ana);
+  await press(ana, 'Start pulse');
+  await expectText(ana, 'A pulse that you left is still yours');
+  await ana.checkpoint('pulse-left');
+  await press(ana, 'End Sunset');
+  await press(ana, 'End pulse');
+  await expect(ana.page.getByText('still yours')).toBeHidden();
+  expect(await ana.member.call(pulseEndpoints.get, { params })).toMatchObject({ state: 'ended' });
 });
 
 test('past the deletion time with the app closed, it opens offline with no trace', async ({

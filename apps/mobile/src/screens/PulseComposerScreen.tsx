@@ -55,7 +55,8 @@ export function PulseComposerScreen({
       }
       style={styles.body}
     >
-      {atLimit ? <OwnPulses pulses={mine} /> : <RadiusPicture radiusM={form.draft.radiusM} />}
+      {mine && <OwnPulses pulses={mine} atLimit={atLimit} />}
+      {!atLimit && <RadiusPicture radiusM={form.draft.radiusM} />}
       <DraftFields form={form} />
       <View style={styles.last}>
         <Appearance note={t('composer.publicPlace')} />

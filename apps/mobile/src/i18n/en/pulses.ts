@@ -73,6 +73,8 @@ export const pulses = {
     publicPlace: 'It marks this spot, so pick a public one.',
     limitTitle: 'You have {{count}} pulses going',
     limitBody: 'End one to start another.',
+    left_one: 'A pulse that you left is still yours',
+    left_other: 'Pulses that you left are still yours',
     endOne: 'End',
     endNamed: 'End {{title}}',
   },
@@ -165,7 +167,7 @@ export const pulses = {
     title: 'Leave this pulse?',
     body: "You can join again while it lasts, if you're within range.",
     bodyCreator:
-      "It stays yours and goes on without you. You can join again if you're within range.",
+      "It stays yours and goes on without you. You can join again if you're within range, or end it under Start pulse.",
     bodyClosed: "You won't be able to read it again.",
   },
   end: {

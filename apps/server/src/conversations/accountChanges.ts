@@ -8,12 +8,12 @@ import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
 import { pulseGuise, type Membership } from './membership';
 import type { Rosters } from './rosters';
-import { lockConversations, saveConversations } from './rows';
+import { lockConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */
 interface Place {
   conversation: ConversationRow;
-  participant: ParticipantRow;
+  participant: Pick<ParticipantRow, 'conversationId' | 'personId' | 'leftAt'>;
 }
 
 /** What a new name or alias, a block and a deleted account mean for conversations. */
@@ -67,7 +67,7 @@ export class AccountChanges {
     const { affectedRows } = await tx.manager.query<{ affectedRows: number }>(
       `UPDATE participants SET ownEpoch = ownEpoch + 1 WHERE userId = ? AND conversationId IN (?)
        AND conversationId IN (SELECT conversationId FROM messages WHERE senderId = ?)`,
-      [blockedId, ['', ...hiding.map(({ conversation }) => conversation.id)], blockerId]
+      [blockedId, idsOf(hiding), blockerId]
     );
     if (affectedRows > 0) this.resync(tx, blockedId);
   }
@@ -75,9 +75,12 @@ export class AccountChanges {
   /** Drops the cached rosters of `places`, and everyone's cached history of `outdated`. */
   private async refresh(tx: Tx, userId: string, places: Place[], outdated: Place[]): Promise<void> {
     const conversations = places.map(({ conversation }) => conversation);
-    this.rosters.restamp(conversations, [userId]);
-    for (const { conversation } of outdated) conversation.epoch++;
-    await saveConversations(tx, conversations, ['rosterStamp', 'epoch']);
+    const stamp = this.rosters.restamp(conversations, [userId]);
+    await tx.manager.query(
+      `UPDATE conversations FORCE INDEX (PRIMARY) SET rosterStamp = ?, epoch = epoch + (id IN (?))
+       WHERE id IN (?)`,
+      [stamp, idsOf(outdated), idsOf(places)]
+    );
     const events = outdated
       // The other side of an empty direct chat may not know that it was opened.
       .filter(({ conversation }) => conversation.kind !== 'direct' || conversation.lastSeq > 0)
@@ -96,15 +99,24 @@ export class AccountChanges {
   }
 }
 
+/** The empty id keeps the list valid SQL. */
+function idsOf(places: Place[]): string[] {
+  return ['', ...places.map(({ conversation }) => conversation.id)];
+}
+
 async function lockPlaces(tx: Tx, userId: string): Promise<Place[]> {
-  const known = await tx.manager.findBy(ParticipantRow, { userId });
+  const read = (): Promise<Place['participant'][]> =>
+    tx.manager.query('SELECT conversationId, personId, leftAt FROM participants WHERE userId = ?', [
+      userId,
+    ]);
+  const known = await read();
   const locked = await lockConversations(
     tx,
     known.map(row => row.conversationId)
   );
   const conversations = new Map(locked.map(row => [row.id, row]));
   // Read again: before the locks were held, they could still be removed.
-  const participants = await tx.manager.findBy(ParticipantRow, { userId });
+  const participants = await read();
   return participants.flatMap(participant => {
     const conversation = conversations.get(participant.conversationId);
     return conversation ? [{ conversation, participant }] : [];
@@ -115,7 +127,7 @@ async function lockPlaces(tx: Tx, userId: string): Promise<Place[]> {
 async function startPersonas(tx: Tx, user: User, pulses: Place[]): Promise<void> {
   await tx.manager.query(
     `UPDATE personas SET kind = 'earlier' WHERE userId = ? AND kind = 'named' AND conversationId IN (?)`,
-    [user.id, ['', ...pulses.map(({ conversation }) => conversation.id)]]
+    [user.id, idsOf(pulses)]
   );
   const personas = pulses
     .filter(({ participant }) => !participant.leftAt)

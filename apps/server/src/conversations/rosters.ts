@@ -39,15 +39,17 @@ export class Rosters {
     this.restamps.subscribe(restamp => this.follow(restamp));
   }
 
-  /** Marks locked rows, which the caller then saves, as changed by or for `userIds`. */
-  restamp(conversations: ConversationRow[], userIds: string[]): void {
+  /** Gives locked rows a new stamp, for the caller to save, as `userIds` have changed in them. */
+  restamp(conversations: ConversationRow[], userIds: string[]): number {
+    // Random rather than counted, so that a rolled-back stamp is never met again.
+    const to = randomInt(2 ** 31);
     for (const conversation of conversations) {
       const { id: conversationId, rosterStamp: from, participantCount } = conversation;
-      // Random rather than counted, so that a rolled-back stamp is never met again.
-      const to = (conversation.rosterStamp = randomInt(2 ** 31));
+      conversation.rosterStamp = to;
       if (participantCount > limits.conversation.crowd)
         this.restamps.publish({ conversationId, from, to, userIds });
     }
+    return to;
   }
 
   /** The one last read, which may be out of date. */

@@ -35,6 +35,9 @@ export const limits = {
     unreadCount: 1000,
     typingEveryMs: 3 * SECOND_MS,
     typingShownMs: 6 * SECOND_MS,
+    readReportMs: SECOND_MS,
+    /** Nobody else sees how far one has read in a crowd, so it can wait. */
+    crowdReadReportMs: 10 * SECOND_MS,
     listRefreshMs: MINUTE_MS,
   },
   message: { length: 4000, quoteLength: 120, queuedMs: DAY_MS },

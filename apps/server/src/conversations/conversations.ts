@@ -10,12 +10,13 @@ import { ConversationHooks } from './hooks';
 import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
 import { Membership } from './membership';
-import { Presence } from './presence';
+import { Reading } from './reading';
 import { Rosters } from './rosters';
 import { lockConversations, requireSeat, type Seat } from './rows';
 import { Appender, type Sent } from './send/appender';
 import type { Draft } from './send/draft';
 import { SendQueue } from './send/sendQueue';
+import { Typing } from './typing';
 import { ConversationLists, describeConversation } from './view/summaries';
 
 export type Post = Omit<Draft, 'clientId'> & { clientId?: string };
@@ -27,7 +28,8 @@ export class Conversations {
   readonly membership: Membership;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
-  readonly presence: Presence;
+  readonly typing: Typing;
+  readonly reading: Reading;
   readonly sends: SendQueue;
   private readonly appender: Appender;
   private readonly lists = new ConversationLists();
@@ -38,7 +40,8 @@ export class Conversations {
     this.membership = new Membership(platform, this.rosters, this.hooks);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
-    this.presence = new Presence(platform, this.rosters);
+    this.typing = new Typing(platform, this.rosters);
+    this.reading = new Reading(platform, this.rosters);
     this.appender = new Appender(platform, this.rosters, this.hooks);
     this.sends = new SendQueue(platform, this.appender);
   }

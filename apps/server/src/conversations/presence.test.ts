@@ -1,7 +1,7 @@
-import { limits } from '@hereabouts/contracts';
+import { conversationEndpoints, limits } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { chatOf, directChat, groupChat } from '../../../../test/server/conversations';
-import { useServer } from '../../../../test/server/useServer';
+import { chatOf, chatsOf, directChat, groupChat } from '../../../../test/server/conversations';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
 const server = useServer();
 
@@ -20,6 +20,38 @@ test('a read position only moves forward, and never past the last message', asyn
   expect(await tablet.next('read')).toMatchObject({ seq: 2, mine: true });
   expect(await chatOf(ben, conversationId)).toMatchObject({ lastReadSeq: 2, unreadCount: 1 });
   expect((await chatOf(ana, conversationId)).othersReadSeq).toBe(2);
+});
+
+test('reports that arrive together are each stored, and an outsider is refused alone', async () => {
+  const [host, outsider, ...guests] = await server.members(6);
+  const id = await groupChat(host, guests);
+  const said = await Promise.all(guests.map(() => host.socket.say(id, 'Hello')));
+  const read = (member, seq) =>
+    member.call(conversationEndpoints.read, { params: { id }, body: { seq } });
+  const unreadCounts = () =>
+    Promise.all(guests.map(async guest => (await chatsOf(guest))[0].unreadCount));
+  expect(await unreadCounts()).toEqual([4, 4, 4, 4]);
+
+  await Promise.all([
+    ...guests.flatMap((guest, n) => [read(guest, said[n].seq), read(guest, said[0].seq)]),
+    expectRefusal(read(outsider, 1), 'not_found'),
+  ]);
+
+  expect(await unreadCounts()).toEqual([3, 2, 1, 0]);
+});
+
+test('everyone hears once that a message was read, however many read it', async () => {
+  const [host, ...guests] = await server.members(5);
+  const conversationId = await groupChat(host, guests);
+  const { seq } = await host.socket.say(conversationId, 'Welcome');
+
+  for (const guest of guests) guest.socket.send({ type: 'read', conversationId, seq });
+  await Promise.all(guests.map(guest => guest.socket.settle()));
+
+  for (const { socket } of [host, ...guests]) {
+    await socket.settle();
+    expect(socket.all('read')).toEqual([{ type: 'read', conversationId, seq, mine: false }]);
+  }
 });
 
 test('typing names the typist', async () => {

@@ -26,6 +26,12 @@ export class Roster {
     return this.hidden.get(userId) ?? NOBODY;
   }
 
+  /** The others who can see what `userId` does. */
+  watchersOf(userId: string): string[] {
+    const hidden = this.hiddenFrom(userId);
+    return this.userIds.filter(id => id !== userId && !hidden.has(id));
+  }
+
   /** Someone who is not, or no longer, a participant may see nothing. */
   viewer(userId: string): Viewer {
     const afterSeq = this.members.get(userId)?.afterSeq ?? Infinity;

@@ -26,8 +26,8 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     return conversation;
   });
 
-  http.route(conversationEndpoints.read, async ({ userId, params, body }) =>
-    engine.presence.read(await engine.seat(userId, params.id), body.seq)
+  http.route(conversationEndpoints.read, ({ userId, params, body }) =>
+    engine.reading.report({ conversationId: params.id, userId, seq: body.seq })
   );
 
   http.route(conversationEndpoints.participants, async ({ userId, params, query }) =>
@@ -80,11 +80,11 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   });
 
   sockets.on('typing', async ({ conversationId }, { userId }) =>
-    engine.presence.typing(await engine.seat(userId, conversationId))
+    engine.typing.announce(await engine.seat(userId, conversationId))
   );
 
-  sockets.on('read', async ({ conversationId, seq }, { userId, id }) =>
-    engine.presence.read(await engine.seat(userId, conversationId), seq, id)
+  sockets.on('read', ({ conversationId, seq }, { userId, id }) =>
+    engine.reading.report({ conversationId, userId, seq, connectionId: id })
   );
 }
 

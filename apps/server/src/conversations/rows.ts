@@ -8,8 +8,10 @@ import { isGone } from './life';
 /** A conversation, with one participant's place in it. */
 export type Seat = ConversationRow & ParticipantRow;
 
-export const SELECT_SEATS = `SELECT c.*, p.* FROM participants p
-  JOIN conversations c ON c.id = p.conversationId WHERE p.userId = ? AND p.leftAt IS NULL`;
+export const SELECT_ALL_SEATS = `SELECT c.*, p.* FROM participants p
+  JOIN conversations c ON c.id = p.conversationId WHERE p.leftAt IS NULL`;
+
+export const SELECT_SEATS = `${SELECT_ALL_SEATS} AND p.userId = ?`;
 
 /** To an outsider a conversation does not exist. */
 export async function findSeat(

@@ -7,10 +7,10 @@ import {
 import { isGone } from '../conversations/life';
 import type { Rosters } from '../conversations/rosters';
 import { speechRefusal } from '../conversations/send/draft';
-import { Lane } from '../conversations/send/lane';
 import { canSee } from '../conversations/view/messageView';
 import type { Tx } from '../db/database';
 import { asRefusal } from '../platform/log';
+import { Lane } from '../platform/lane';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Delivery } from '../realtime/delivery';

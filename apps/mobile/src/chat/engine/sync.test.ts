@@ -196,6 +196,19 @@ describe('reading and typing', () => {
     expect(tablet.state.conversations[id]?.unreadCount).toBe(1);
   });
 
+  it('reports my reading less often in a crowd, but always its end', async () => {
+    const { phone, room, id } = await connectedPhone({ participantCount: 800 });
+    for (const text of ['One', 'Two', 'Three']) {
+      const { seq } = room.say(text);
+      await pass(2 * SECOND_MS);
+      phone.chat.markRead(id, seq);
+    }
+    expect(room.facts.lastReadSeq).toBe(1);
+
+    await pass(limits.conversation.crowdReadReportMs);
+    expect(room.facts.lastReadSeq).toBe(3);
+  });
+
   it('shows someone typing until they write or pause', async () => {
     const { server, phone, room, id } = await connectedPhone();
     for (const finish of [() => room.say('Done'), () => pass(limits.conversation.typingShownMs)]) {

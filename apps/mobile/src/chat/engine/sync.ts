@@ -18,7 +18,6 @@ import { withLifetime, withMessage, withRead } from './summary';
 
 /** Hidden messages leave gaps all the time, so a gap is looked into at most this often. */
 const GAP_CHECK_MS = 3 * SECOND_MS;
-const READ_REPORT_MS = SECOND_MS;
 /** So many of the latest conversations are fetched unopened, to be readable without signal. */
 const PREFETCHED = 10;
 
@@ -65,10 +64,18 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
 
   const refreshSoon = throttle(clock, GAP_CHECK_MS, (id: string) => void conversations.refresh(id));
 
-  const reportRead = throttle(clock, READ_REPORT_MS, (conversationId: string) => {
+  const sendReadSoon = throttle(clock, limits.conversation.readReportMs, sendRead);
+  const sendReadLater = throttle(clock, limits.conversation.crowdReadReportMs, sendRead);
+
+  function sendRead(conversationId: string): void {
     const seq = conversationOf(conversationId)?.lastReadSeq;
     if (seq) socket.send({ type: 'read', conversationId, seq });
-  });
+  }
+
+  function reportRead(id: string): void {
+    if ((conversationOf(id)?.participantCount ?? 0) > limits.conversation.crowd) sendReadLater(id);
+    else sendReadSoon(id);
+  }
 
   function settleOutbox(accepted: readonly Message[]): void {
     for (const { clientId } of accepted) if (clientId) outbox.remove(clientId);

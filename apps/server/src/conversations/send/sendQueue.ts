@@ -1,12 +1,12 @@
 import type { ClientEventOf, ErrorCode, ServerEventOf } from '@hereabouts/contracts';
 import { isDuplicateKey } from '../../db/database';
+import { Lane } from '../../platform/lane';
 import { asRefusal } from '../../platform/log';
 import type { Platform } from '../../platform/platform';
 import { found, Refusal } from '../../platform/refusal';
 import type { Connection } from '../../realtime/connection';
 import type { Appender, Sent } from './appender';
 import type { Draft } from './draft';
-import { Lane } from './lane';
 
 const LANES = 2;
 const MAX_BATCH = 256;

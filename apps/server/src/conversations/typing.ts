@@ -14,8 +14,8 @@ interface CrowdTyping {
   announcedAt: number;
 }
 
-/** Who is typing, and how far people have read. */
-export class Presence {
+/** Tells a conversation who is typing in it. */
+export class Typing {
   private readonly crowds = new LRUCache<string, CrowdTyping>({ max: MAX_CROWDS });
 
   constructor(
@@ -23,7 +23,7 @@ export class Presence {
     private readonly rosters: Rosters
   ) {}
 
-  async typing(seat: Seat): Promise<void> {
+  async announce(seat: Seat): Promise<void> {
     const { db, clock, sockets } = this.platform;
     const roster = await this.rosters.of(db.manager, seat);
     if (speechRefusal(seat, roster, seat.userId, clock.now())) return;
@@ -32,29 +32,11 @@ export class Presence {
       return;
     }
     const person = roster.members.get(seat.userId)?.person;
-    sockets.send(watchers(roster, seat.userId), {
+    sockets.send(roster.watchersOf(seat.userId), {
       type: 'typing',
       conversationId: seat.id,
       person,
     });
-  }
-
-  async read(seat: Seat, upTo: number, connectionId?: string): Promise<void> {
-    const { db, sockets } = this.platform;
-    const { id: conversationId, userId } = seat;
-    const seq = Math.min(upTo, seat.lastSeq);
-    if (seq <= seat.lastReadSeq) return;
-
-    await db.manager.query(
-      `UPDATE participants SET lastReadSeq = GREATEST(lastReadSeq, ?)
-       WHERE conversationId = ? AND userId = ?`,
-      [seq, conversationId, userId]
-    );
-    const event = { type: 'read', conversationId, seq } as const;
-    sockets.send([userId], { ...event, mine: true }, { except: connectionId });
-    if (seat.participantCount > crowd) return;
-    const roster = await this.rosters.of(db.manager, seat);
-    sockets.send(watchers(roster, userId), { ...event, mine: false });
   }
 
   /** A crowd hears a number, and no more often than one typist would be heard. */
@@ -84,9 +66,4 @@ export class Presence {
       { events: [serialise(typists.length)], userIds: roster.userIds, variants },
     ]);
   }
-}
-
-function watchers(roster: Roster, userId: string): string[] {
-  const hidden = roster.hiddenFrom(userId);
-  return roster.userIds.filter(id => id !== userId && !hidden.has(id));
 }

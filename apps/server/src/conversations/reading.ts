@@ -1,0 +1,118 @@
+import { limits } from '@hereabouts/contracts';
+import { Lane } from '../platform/lane';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { isGone } from './life';
+import type { Roster } from './roster';
+import type { Rosters } from './rosters';
+import { SELECT_ALL_SEATS, type Seat } from './rows';
+
+const MAX_BATCH = 128;
+
+interface ReadReport {
+  conversationId: string;
+  userId: string;
+  seq: number;
+  /** The device that read, which need not be told. */
+  connectionId?: string;
+}
+
+interface Pending extends ReadReport {
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
+function seatKey({ conversationId, userId }: ReadReport | Seat): string {
+  return conversationId + userId;
+}
+
+function whereSeats(reports: ReadReport[]): [string, string[]] {
+  return [
+    reports.map(() => '(p.conversationId = ? AND p.userId = ?)').join(' OR '),
+    reports.flatMap(report => [report.conversationId, report.userId]),
+  ];
+}
+
+/** How far people have read. Every reader reports every message, so reports share their commits. */
+export class Reading {
+  private readonly lane = new Lane<Pending>(MAX_BATCH, batch => this.settle(batch));
+  /** The furthest that each participant has been told that anyone else has read. */
+  private readonly told = new WeakMap<Roster, Map<string, number>>();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly rosters: Rosters
+  ) {}
+
+  /** Resolves once the position is stored. Refuses anyone who is not a participant. */
+  report(report: ReadReport): Promise<void> {
+    return new Promise((resolve, reject) => this.lane.push({ ...report, resolve, reject }));
+  }
+
+  private async settle(batch: Pending[]): Promise<void> {
+    try {
+      const seats = await this.seatsOf(batch);
+      await this.advance(batch, seats);
+      for (const pending of batch) {
+        if (seats.has(seatKey(pending))) pending.resolve();
+        else pending.reject(new Refusal('not_found'));
+      }
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+  }
+
+  private async seatsOf(reports: ReadReport[]): Promise<Map<string, Seat>> {
+    const { db, clock } = this.platform;
+    const [where, values] = whereSeats(reports);
+    const seats = await db.manager.query<Seat[]>(`${SELECT_ALL_SEATS} AND (${where})`, values);
+    const present = seats.filter(seat => !isGone(seat, clock.now()));
+    return new Map(present.map(seat => [seatKey(seat), seat]));
+  }
+
+  private async advance(reports: ReadReport[], seats: Map<string, Seat>): Promise<void> {
+    const moves: ReadReport[] = [];
+    const shared = new Map<string, Seat>();
+    for (const report of reports) {
+      const seat = seats.get(seatKey(report));
+      const seq = Math.min(report.seq, seat?.lastSeq ?? 0);
+      if (!seat || seq <= seat.lastReadSeq) continue;
+      seat.lastReadSeq = seq;
+      moves.push({ ...report, seq });
+      if (seat.participantCount <= limits.conversation.crowd) shared.set(seat.id, seat);
+    }
+    if (moves.length === 0) return;
+    const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
+    await this.store(moves);
+    for (const move of moves) this.announce(move, rosters.get(move.conversationId));
+  }
+
+  private async store(moves: ReadReport[]): Promise<void> {
+    const furthest = [...new Map(moves.map(move => [seatKey(move), move.seq]))];
+    const [where, values] = whereSeats(moves);
+    await this.platform.db.transactExpress(tx =>
+      tx.runLast([
+        `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,
+           CASE CONCAT(conversationId, userId) ${'WHEN ? THEN ? '.repeat(furthest.length)} END)
+         WHERE ${where}`,
+        [...furthest.flat(), ...values],
+      ])
+    );
+  }
+
+  private announce(
+    { conversationId, userId, seq, connectionId }: ReadReport,
+    roster?: Roster
+  ): void {
+    const { sockets } = this.platform;
+    const event = { type: 'read', conversationId, seq } as const;
+    sockets.send([userId], { ...event, mine: true }, { except: connectionId });
+    if (!roster) return;
+
+    const told = this.told.get(roster) ?? new Map<string, number>();
+    this.told.set(roster, told);
+    const unaware = roster.watchersOf(userId).filter(id => (told.get(id) ?? 0) < seq);
+    for (const id of unaware) told.set(id, seq);
+    sockets.send(unaware, { ...event, mine: false });
+  }
+}

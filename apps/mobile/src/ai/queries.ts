@@ -2,6 +2,7 @@ import {
   aiEndpoints,
   HOUR_MS,
   limits,
+  SECOND_MS,
   type CatchUp,
   type CatchUpCard,
   type DraftRequest,
@@ -21,6 +22,9 @@ import { useServices } from '../core/services';
 const DRAFTS_KEY = ['ai', 'drafts'];
 const CATCH_UP_KEY = ['ai', 'catchUp'];
 const timeoutMs = limits.ai.waitMs;
+
+/** From here on, a wait says that it is still going. */
+export const SLOW_ANSWER_MS = 8 * SECOND_MS;
 
 /** Each fetch spends one of my requests, so only a tap starts one, and its answer is kept. */
 const ON_TAP_ONLY = {

@@ -45,6 +45,7 @@ export function PeopleFinder({
         style={styles.search}
       />
       <List
+        tabIndex={0}
         data={rows}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}

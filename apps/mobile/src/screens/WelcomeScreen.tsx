@@ -1,9 +1,9 @@
 import { normalizePhone } from '@hereabouts/contracts';
-import { Button, Screen, spacing, Text } from '@hereabouts/design';
+import { Button, pinnedTextScale, Screen, spacing, Text, useRoom } from '@hereabouts/design';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PhoneField, type PhoneEntry } from '../auth/PhoneField';
 import { useRequestCode } from '../auth/session';
 import { WelcomeArt } from '../auth/WelcomeArt';
@@ -17,7 +17,7 @@ const ART = { smallest: 150, largest: 290, otherContent: 430 };
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { region } = useServices().device;
-  const { height } = useWindowDimensions();
+  const { height, cramped } = useRoom();
   const [entry, setEntry] = useState<PhoneEntry>({
     country: region && isSupportedCountry(region) ? region : 'US',
     text: '',
@@ -50,13 +50,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <View style={styles.form}>
           <PhoneField value={entry} error={problem} onChange={edit} onSubmit={sendCode} />
           <Button label={t('welcome.send')} loading={request.isPending} onPress={sendCode} />
-          <Text variant="meta" tone="muted" align="center">
+          <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
             {t('welcome.promise')}
           </Text>
         </View>
       }
     >
-      <WelcomeArt size={Math.min(Math.max(height - ART.otherContent, ART.smallest), ART.largest)} />
+      {!cramped && (
+        <WelcomeArt
+          size={Math.min(Math.max(height - ART.otherContent, ART.smallest), ART.largest)}
+        />
+      )}
       <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
         {t('common:appName')}
       </Text>

@@ -9,8 +9,9 @@ interface PointsProps {
 
 /** A card of short statements to be read, each with its icon. */
 export function Points({ points, tone = 'accent' }: PointsProps): ReactElement {
+  const brief = points.every(({ body }) => body === undefined);
   return (
-    <Card style={styles.card}>
+    <Card style={brief ? styles.brief : styles.card}>
       {points.map(({ icon, title, body }) => (
         <View key={title} style={styles.point}>
           <Icon name={icon} size={20} tone={tone} />
@@ -32,6 +33,7 @@ export function Points({ points, tone = 'accent' }: PointsProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  brief: { gap: spacing.sm, paddingVertical: spacing.md },
   point: { flexDirection: 'row', gap: spacing.md },
   words: { flex: 1, gap: 2 },
 });

@@ -4,6 +4,7 @@ import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../tokens/colors';
 import { radius } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 
 interface TagProps {
   label: string;
@@ -15,7 +16,7 @@ export function Tag({ label, tone = 'accent', style }: TagProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: colors.tint[tone] }, style]}>
-      <Text variant="tag" tone={tone} style={styles.label}>
+      <Text variant="tag" tone={tone} maxFontSizeMultiplier={pinnedTextScale} style={styles.label}>
         {label}
       </Text>
     </View>

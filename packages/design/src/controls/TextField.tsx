@@ -17,6 +17,7 @@ import {
 import { ErrorText } from '../text/ErrorText';
 import { Subtitle } from '../text/Subtitle';
 import { useTheme } from '../theme/ThemeProvider';
+import { useRoom } from '../theme/useRoom';
 import { controlHeight, radius, spacing } from '../tokens/layout';
 import { largestScale, typography } from '../tokens/typography';
 import { FieldLabel, type FieldLabelProps } from './FieldLabel';
@@ -30,7 +31,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldLabe
   hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Sits beside the box and shares its label and error, as a country code does. */
+  /** Sits beside or above the box and shares its label and error, as a country code does. */
   before?: ReactNode;
   ref?: Ref<TextFieldRef>;
   style?: StyleProp<ViewStyle>;
@@ -52,16 +53,18 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const { cramped } = useRoom();
   const errorId = useId();
   const restingBorder = focused ? colors.accent : colors.line;
   return (
     <View style={[styles.field, style]}>
       {(!hideLabel || counter) && <FieldLabel label={hideLabel ? '' : label} counter={counter} />}
-      <View style={styles.line}>
+      <View style={[styles.line, cramped && styles.stacked]}>
         {before}
         <View
           style={[
             styles.box,
+            !cramped && styles.filling,
             { backgroundColor: colors.surface, borderColor: error ? colors.danger : restingBorder },
           ]}
         >
@@ -100,8 +103,9 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   line: { flexDirection: 'row', gap: spacing.sm },
+  stacked: { flexDirection: 'column' },
+  filling: { flex: 1 },
   box: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

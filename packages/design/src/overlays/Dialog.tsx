@@ -8,6 +8,7 @@ import { ErrorText } from '../text/ErrorText';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -57,7 +58,12 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" aria-level={2} variant="heading">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              maxFontSizeMultiplier={pinnedTextScale}
+            >
               {title}
             </Text>
             <Subtitle text={body} variant="label" />

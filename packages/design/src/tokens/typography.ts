@@ -36,7 +36,7 @@ const HEADING_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
-/** The limit for text that can't be scrolled away, which would crowd out the screen's content. */
+/** The limit for text pinned to the screen or to other text, which it would otherwise crowd out. */
 export const pinnedTextScale = 1.3;
 
 /** Text follows the phone's setting up to 200%. Headings stop before a long word outgrows 320 pt. */

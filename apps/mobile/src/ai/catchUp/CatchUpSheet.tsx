@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../../chat/ChatContext';
 import { useConversations } from '../../chat/hooks';
+import { useHasLasted } from '../../core/hooks';
 import { AiNotice } from '../AiNotice';
-import { useCatchUpQuery } from '../queries';
+import { SLOW_ANSWER_MS, useCatchUpQuery } from '../queries';
 import { SummaryCard } from './SummaryCard';
 
 const MOST_SKELETONS = 4;
@@ -22,6 +23,7 @@ export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): 
   const chat = useChat();
   const conversations = useConversations();
   const { data, error, isFetching, refetch } = useCatchUpQuery(backlog, visible);
+  const slow = useHasLasted(SLOW_ANSWER_MS, isFetching);
 
   const cards = (data?.items ?? []).flatMap(card => {
     const conversation = conversations.find(({ id }) => id === card.conversationId);
@@ -47,7 +49,7 @@ export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): 
       onClose={onClose}
       closeLabel={t('common:close')}
       title={t('catchUp.title')}
-      subtitle={isFetching ? t('catchUp.loading') : caution}
+      subtitle={isFetching ? t(slow ? 'catchUp.slow' : 'catchUp.loading') : caution}
       footer={
         summarised.length > 0 && (
           <Button icon="check-all" label={t('catchUp.readAll')} onPress={readAll} />

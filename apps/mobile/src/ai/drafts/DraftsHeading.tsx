@@ -1,12 +1,11 @@
-import { SECOND_MS, type Drafts } from '@hereabouts/contracts';
+import type { Drafts } from '@hereabouts/contracts';
 import { pinnedTextScale, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shortName } from '../../chat/wording';
 import { useHasLasted } from '../../core/hooks';
 import { t } from '../../i18n';
-
-const SLOW_MS = 8 * SECOND_MS;
+import { SLOW_ANSWER_MS } from '../queries';
 
 interface HeadingProps {
   title: string;
@@ -42,7 +41,7 @@ export function DraftsHeading({ title, detail }: HeadingProps): ReactElement {
 
 /** The heading while there are no drafts to describe. */
 export function useWaitingHeading(fetching: boolean): HeadingProps {
-  const slow = useHasLasted(SLOW_MS, fetching);
+  const slow = useHasLasted(SLOW_ANSWER_MS, fetching);
   if (slow) return { title: t('ai:drafts.slow'), detail: t('ai:drafts.slowHint') };
   return { title: t(fetching ? 'ai:drafts.loading' : 'ai:drafts.panel') };
 }

@@ -1,5 +1,14 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { Badge, Icon, spacing, Tag, Text, Touchable } from '@hereabouts/design';
+import {
+  Badge,
+  Icon,
+  pinnedTextScale,
+  spacing,
+  Tag,
+  Text,
+  Touchable,
+  useRoom,
+} from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +26,9 @@ export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps
   const now = useNow(MINUTE_MS);
   const { id, kind, muted, unreadCount, lastMessageAt } = conversation;
   const { rowTag } = useKindExtension(kind);
+  // Where the tag would leave little of the title, it goes on the second line.
+  const { narrow } = useRoom();
+  const tag = rowTag && <Tag label={rowTag()} tone={isClosed(conversation) ? 'muted' : 'accent'} />;
 
   return (
     <Touchable
@@ -30,13 +42,19 @@ export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps
           <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
             {conversationTitle(conversation)}
           </Text>
-          {rowTag && <Tag label={rowTag()} tone={isClosed(conversation) ? 'muted' : 'accent'} />}
+          {!narrow && tag}
           {muted && <Icon name="bell-off" size={15} tone="muted" label={t('list.muted')} />}
-          <Text variant="meta" tone="muted" style={styles.stamp}>
+          <Text
+            variant="meta"
+            tone="muted"
+            maxFontSizeMultiplier={pinnedTextScale}
+            style={styles.stamp}
+          >
             {formatStamp(lastMessageAt, now)}
           </Text>
         </View>
         <View style={styles.line}>
+          {narrow && tag}
           <RowPreview conversation={conversation} now={now} />
           <Badge
             count={unreadCount}

@@ -1,5 +1,5 @@
 import type { Person } from '@hereabouts/contracts';
-import { radius, spacing, Text, useIdentityColors, useTheme } from '@hereabouts/design';
+import { radius, spacing, Text, useIdentityColors, useRoom, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { personSeed } from '../../people/person';
@@ -15,6 +15,7 @@ interface QuoteProps {
 /** A few lines of another message, in a reply and above the composer. */
 export function Quote({ author, heading, text, raised }: QuoteProps): ReactElement {
   const { colors } = useTheme();
+  const { short } = useRoom();
   const identity = useIdentityColors(author ? personSeed(author) : '');
   const color = author ? identity.name : colors.muted;
   return (
@@ -25,7 +26,7 @@ export function Quote({ author, heading, text, raised }: QuoteProps): ReactEleme
           {heading}
         </Text>
       )}
-      <Text userText variant="secondary" tone="muted" numberOfLines={2}>
+      <Text userText variant="secondary" tone="muted" numberOfLines={short ? 1 : 2}>
         {text}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { REACTIONS, type Message } from '@hereabouts/contracts';
-import { radius, spacing, Text, Touchable, useTheme } from '@hereabouts/design';
+import { pinnedTextScale, radius, spacing, Text, Touchable, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +31,7 @@ export function Reactions({ message }: ReactionsProps): ReactElement {
           <Text
             variant="meta"
             weight="semiBold"
+            maxFontSizeMultiplier={pinnedTextScale}
             tone={mine ? 'accent' : 'text'}
             style={[
               styles.count,

@@ -57,6 +57,7 @@ export const ai = {
     spread_one: 'in 1 conversation',
     spread_other: 'in {{count}} conversations',
     loading: 'Reading what you missed…',
+    slow: 'Still reading. This can take a while…',
     caution: 'Written by AI, so check what matters',
     open: 'Open {{title}}',
     failed: 'Summary unavailable, try again',

@@ -60,7 +60,7 @@ export class TestPhone {
   async restart(): Promise<void> {
     this.kill();
     this.launch();
-    await pass(0);
+    await vi.waitUntil(() => this.state.restored, { interval: 20 });
   }
 
   get state(): ChatState {

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { aLifetime } from '../../../../../test/chat/builders';
 import { connectedPhone, pass, type TestPhone } from '../../../../../test/chat/testPhone';
+import type { ChatState } from './state';
 
 async function phoneWithPulse() {
   const scene = await connectedPhone({
@@ -31,6 +32,21 @@ describe('the stored cache', () => {
     expect(phone.state.conversations[id]).toMatchObject({ title: 'Secret gig', unreadCount: 1 });
     expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
     expect(phone.state.drafts[id]).toEqual({ text: 'Secret draft', replyToSeq: 1 });
+  });
+
+  it('shows the list before it reads any messages, and writes nothing back', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    server.setReachable(false);
+    phone.kill();
+    phone.launch();
+    const write = vi.spyOn(phone.disk, 'set');
+    const draw = vi.fn<(state: ChatState) => void>();
+    phone.chat.view.subscribe(draw);
+    await pass(2 * SECOND_MS);
+    const [first] = draw.mock.calls[0]!;
+    expect(Object.keys(first.conversations)).toEqual([id]);
+    expect(first.histories).toEqual({});
+    expect(write).not.toHaveBeenCalled();
   });
 
   it('keeps the last 100 messages of 30 conversations', async () => {

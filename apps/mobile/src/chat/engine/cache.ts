@@ -11,6 +11,7 @@ import {
   outgoingSchema,
   type ChatState,
   type ChatStore,
+  type History,
 } from './state';
 
 const OUTBOX = 'chat.outbox';
@@ -23,8 +24,9 @@ const STORED_HISTORIES = 30;
 const WRITE_EVERY_MS = SECOND_MS;
 
 interface Cache {
-  /** What an earlier run stored. Whatever cannot be read is left out. */
-  read: () => Promise<Partial<ChatState>>;
+  /** What an earlier run stored, but for the messages. Whatever cannot be read is left out. */
+  readList: () => Promise<Partial<ChatState>>;
+  readHistories: () => Promise<[id: string, history: History][]>;
   /** Makes storage follow the state, erasures included, until the result is called. */
   follow: () => () => void;
   /** Writes what has changed, now. Never rejects. */
@@ -74,29 +76,26 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
     return value;
   }
 
-  async function read(): Promise<Partial<ChatState>> {
-    const [outbox = [], drafts = {}, list, keys] = await Promise.all([
+  async function readList(): Promise<Partial<ChatState>> {
+    const [outbox = [], drafts = {}, list] = await Promise.all([
       readKey(OUTBOX, z.array(outgoingSchema)),
       readKey(DRAFTS, z.record(z.string(), draftSchema)),
       readKey(CONVERSATIONS, z.array(conversationSchema)),
-      storage.keys(HISTORY).catch(() => []),
     ]);
     const conversations = Object.fromEntries((list ?? []).map(item => [item.id, item]));
+    if (list) written.set(CONVERSATIONS, conversations);
+    return { outbox, drafts, conversations, listed: list !== undefined };
+  }
+
+  async function readHistories(): Promise<[string, History][]> {
+    const keys = await storage.keys(HISTORY).catch(() => []);
     const histories = await Promise.all(
-      keys.map(async key => {
-        const id = key.slice(HISTORY.length);
+      keys.map(async (key): Promise<[string, History][]> => {
         const history = await readKey(key, historySchema);
-        return history && conversations[id] ? [[id, history] as const] : [];
+        return history ? [[key.slice(HISTORY.length), history]] : [];
       })
     );
-    const listed = list !== undefined;
-    return {
-      outbox,
-      drafts,
-      conversations,
-      listed,
-      histories: Object.fromEntries(histories.flat()),
-    };
+    return histories.flat();
   }
 
   async function write(key: string, entry: Entry | undefined): Promise<void> {
@@ -122,7 +121,8 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
   });
 
   return {
-    read,
+    readList,
+    readHistories,
     flush,
     follow() {
       following = true;

@@ -59,9 +59,16 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const watched = new Set<string>();
   const typing = createTyping(store, clock, socket);
 
-  const listen = (): Unsubscribe[] => [
+  const keep = (): Unsubscribe[] => [
     cache.follow(),
     events.erased.subscribe(() => void cache.flush()),
+    clock.onJump(deadlines.check),
+    view.subscribe(deadlines.check),
+    deadlines.stop,
+    outbox.stop,
+  ];
+
+  const listen = (): Unsubscribe[] => [
     events.message.subscribe(({ conversation: { id }, message }) => {
       typing.finish(id, message.sender);
       // At once, so that no badge ever counts a message that is on screen.
@@ -69,23 +76,39 @@ export function createChat(dependencies: ChatDependencies): Chat {
     }),
     socket.on('typing', typing.hear),
     socket.onResync(outbox.resume),
-    clock.onJump(deadlines.check),
-    view.subscribe(deadlines.check),
     ...sync.listen(),
-    deadlines.stop,
-    outbox.stop,
   ];
 
   function start(): () => void {
     let stopped = false;
-    let subscriptions: Unsubscribe[] = [];
-    void cache.read().then(stored => {
+    const subscriptions: Unsubscribe[] = [];
+
+    async function restoreList(): Promise<void> {
+      const stored = await cache.readList();
       if (stopped) return;
-      store.setState({ ...stored, restored: true });
-      subscriptions = listen();
+      store.setState(stored);
+      subscriptions.push(...keep());
       deadlines.check();
+      // Checking thousands of stored messages must not hold up the list.
+      subscriptions.push(clock.after(0, () => void restoreHistories()));
+    }
+
+    async function restoreHistories(): Promise<void> {
+      const stored = await cache.readHistories();
+      if (stopped) return;
+      store.setState(state => {
+        const unerased = stored.filter(([id]) => id in state.conversations);
+        return {
+          histories: { ...Object.fromEntries(unerased), ...state.histories },
+          restored: true,
+        };
+      });
+      void cache.flush();
+      subscriptions.push(...listen());
       outbox.drain();
-    });
+    }
+
+    void restoreList();
     return () => {
       stopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,12 +1,13 @@
-import type { MyCard } from '@hereabouts/contracts';
+import type { MeetCard, MyCard } from '@hereabouts/contracts';
 import { Banner, Button, EmptyState, SkeletonRows, spacing } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../core/errorText';
 import { useOnline } from '../../core/hooks';
+import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
 import { usePull } from '../../core/usePull';
 import { PrecisionHint } from '../../location/LocationBanners';
@@ -32,29 +33,22 @@ export function PeopleList({ mine, fix }: PeopleListProps): ReactElement {
     <>
       <QueryState query={query} skeleton={<PeopleSkeleton />}>
         {({ cards }) => (
-          <ScrollView
+          <List
+            {...pull}
+            data={cards}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <PersonCard card={item} mine={mine} onMenu={setStranger} />}
+            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={[styles.gutter, styles.list]}
-            refreshControl={<RefreshControl {...pull} />}
-          >
-            <Staleness query={query} />
-            <PrecisionHint state={fix} />
-            {cards.map(card => (
-              <CardFace
-                key={card.id}
-                person={card}
-                details={card}
-                liked={mine.interests}
-                action={<WaveButton person={card} me={mine} intents={[card.intent, mine.intent]} />}
-                menu={
-                  <StrangerButton
-                    person={card}
-                    target={{ kind: 'card', cardId: card.id }}
-                    onPress={setStranger}
-                  />
-                }
-              />
-            ))}
-            {cards.length === 0 && (
+            ListHeaderComponent={
+              <View style={styles.notices}>
+                <Staleness query={query} />
+                <PrecisionHint state={fix} />
+                {/* Leaves a gap beneath the notices only if there are any. */}
+                <View />
+              </View>
+            }
+            ListEmptyComponent={
               <EmptyState
                 icon="account-search-outline"
                 title={t('people.emptyTitle')}
@@ -65,14 +59,35 @@ export function PeopleList({ mine, fix }: PeopleListProps): ReactElement {
                   onPress: () => navigation.navigate('PulseComposer'),
                 }}
               />
-            )}
-          </ScrollView>
+            }
+          />
         )}
       </QueryState>
       <StrangerMenu stranger={stranger} onClose={() => setStranger(null)} />
     </>
   );
 }
+
+interface PersonCardProps {
+  card: MeetCard;
+  mine: MyCard;
+  onMenu: (stranger: Stranger) => void;
+}
+
+const PersonCard = memo(function PersonCard({ card, mine, onMenu }: PersonCardProps): ReactElement {
+  const target = { kind: 'card', cardId: card.id } as const;
+  return (
+    <View style={styles.card}>
+      <CardFace
+        person={card}
+        details={card}
+        liked={mine.interests}
+        action={<WaveButton person={card} me={mine} intents={[card.intent, mine.intent]} />}
+        menu={<StrangerButton person={card} target={target} onPress={onMenu} />}
+      />
+    </View>
+  );
+});
 
 export function PeopleSkeleton(): ReactElement {
   const { t } = useTranslation('meet');
@@ -112,5 +127,7 @@ function Staleness({ query }: { query: UseQueryResult<People> }): ReactElement |
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.lg },
-  list: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  list: { flexGrow: 1, paddingBottom: spacing.xs },
+  notices: { gap: spacing.md },
+  card: { paddingBottom: spacing.md },
 });

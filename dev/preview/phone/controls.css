@@ -7,3 +7,12 @@
 textarea {
   field-sizing: content;
 }
+
+/*
+ * On a phone a covered screen keeps its size. Without one, a list on it would find that all its
+ * rows fit, draw every one and lose its place.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

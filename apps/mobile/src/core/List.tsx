@@ -1,16 +1,40 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+const DRAW_DISTANCE = 250;
+/** About as long as a screen takes to slide in. */
+const ARRIVAL_MS = 400;
+// Otherwise the first screenful is drawn and measured two rows at a time.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** FlashList, kept from throwing "not enough layouts" when many of its rows vanish at once. */
+/** FlashList, quick to show its first rows, and kept from throwing when many vanish at once. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  // A spare cell can be left holding an index past the new end. A cell that leaves as another
-  // enters is still recycled.
-  return <FlashList {...props} maxItemsInRecyclePool={0} CellRendererComponent={Cell} />;
+  return (
+    <FlashList
+      drawDistance={useDrawDistance()}
+      {...props}
+      overrideProps={A_SCREENFUL_AT_ONCE}
+      // A spare cell can be left holding an index past the new end. A cell that leaves as another
+      // enters is still recycled.
+      maxItemsInRecyclePool={0}
+      CellRendererComponent={Cell}
+    />
+  );
+}
+
+/** How far beyond its edges a list draws rows: not at all, until those in view are on screen. */
+function useDrawDistance(): number {
+  const [distance, setDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDistance(DRAW_DISTANCE), ARRIVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return distance;
 }
 
 /** A layout is reported late, by when the index that its handler was made for may be gone. */

@@ -7,24 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '../../core/List';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
-import { useDrawDistance } from '../useDrawDistance';
 import { usePaced } from '../usePaced';
 import { ChatRow } from './ChatRow';
-import { PausedWhileCollapsed } from './PausedWhileCollapsed';
 
 // Otherwise a conversation that moves to the top would land above what is on screen.
 const FROM_THE_TOP = { disabled: true };
-// Otherwise the first screenful is drawn and measured two rows at a time.
-const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 export function ChatList(): ReactElement {
   // It stays mounted beneath an open conversation, whose every message would redraw it.
   const conversations = usePaced(useConversations());
-  return (
-    <PausedWhileCollapsed>
-      <Rows conversations={conversations} />
-    </PausedWhileCollapsed>
-  );
+  return <Rows conversations={conversations} />;
 }
 
 interface RowsProps {
@@ -32,19 +24,16 @@ interface RowsProps {
 }
 
 const Rows = memo(function Rows({ conversations }: RowsProps): ReactElement {
-  const drawDistance = useDrawDistance();
   const list = useRef<FlashListRef<Conversation>>(null);
   useScrollToTop(list);
   return (
     <List
       ref={list}
       data={conversations}
-      drawDistance={drawDistance}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
       maintainVisibleContentPosition={FROM_THE_TOP}
-      overrideProps={A_SCREENFUL_AT_ONCE}
       ListHeaderComponent={ListHeader}
     />
   );

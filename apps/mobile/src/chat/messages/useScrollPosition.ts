@@ -1,6 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useDrawDistance } from '../useDrawDistance';
 import type { Row } from './rows';
 
 /** Within this share of the list's height from its end, the reader is following along. */
@@ -34,7 +33,6 @@ export function useScrollPosition(
   const [seenSeq, setSeenSeq] = useState(0);
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
-  const drawDistance = useDrawDistance();
 
   // The list's own following gives up for good once new rows have outrun it.
   useEffect(() => {
@@ -45,7 +43,6 @@ export function useScrollPosition(
 
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({
-      drawDistance,
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: NEAR_END,
@@ -71,7 +68,7 @@ export function useScrollPosition(
         setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
       },
     }),
-    [drawDistance, following, list]
+    [following, list]
   );
 
   return { atTop: topKey === rows[0]?.key, following, seenSeq, listProps };

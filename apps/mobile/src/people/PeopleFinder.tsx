@@ -4,7 +4,6 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { List } from '../core/List';
-import { List } from '../core/List';
 import { QueryState } from '../core/QueryState';
 import { useContacts, useMemberSearch } from './directory';
 import { finderRows } from './finderRows';

@@ -54,6 +54,20 @@ test('everyone hears once that a message was read, however many read it', async 
   }
 });
 
+test('a message does not wait for the read report before it', async () => {
+  const [ana, ben] = await server.members(2);
+  const conversationId = await directChat(ana, ben);
+  const { seq } = await ana.socket.say(conversationId, 'Coming?');
+
+  await server.db.transact(async ({ manager }) => {
+    await manager.query('SELECT * FROM participants WHERE userId = ? FOR UPDATE', [ben.id]);
+    ben.socket.send({ type: 'read', conversationId, seq });
+    expect((await ben.socket.say(conversationId, 'Yes')).text).toBe('Yes');
+  });
+
+  expect(await ana.socket.next('read')).toMatchObject({ seq });
+});
+
 test('typing names the typist', async () => {
   const [ana, ben] = await server.members(2);
   ana.socket.send({ type: 'typing', conversationId: await directChat(ana, ben) });

@@ -7,7 +7,7 @@ import type { Roster } from './roster';
 import type { Rosters } from './rosters';
 import { SELECT_ALL_SEATS, type Seat } from './rows';
 
-const MAX_BATCH = 128;
+const MAX_BATCH = 512;
 
 interface ReadReport {
   conversationId: string;

@@ -6,7 +6,7 @@ import type { Admission } from '../http/admission';
 import { asRefusal, logFailure, type Logger } from '../platform/log';
 import { Refusal } from '../platform/refusal';
 import { Connection } from './connection';
-import { handleFrame } from './inbound';
+import { Inbox } from './inbox';
 import type { Sockets } from './sockets';
 
 const GOING_AWAY = 1001;
@@ -71,20 +71,16 @@ export class Gateway {
   private serve(socket: WebSocket, connection: Connection): void {
     this.count(connection.userId, 1);
     let waiting = 0;
-    let turn = this.sockets.attach(connection).catch(this.logFailure);
+    const { sockets, admission, log } = this;
+    const attached = sockets.attach(connection).catch(this.logFailure);
+    const inbox = new Inbox({ sockets, limiter: admission.limiter, log }, connection, attached);
 
     socket.on('message', (data: Buffer) => {
       // A peer that ignores our close frame has still lost its session.
       if (connection.dismissed) return;
       if (++waiting === MAX_WAITING_FRAMES) socket.pause();
-      turn = turn.then(async () => {
-        await handleFrame(
-          data.toString(),
-          connection,
-          this.sockets,
-          this.admission.limiter,
-          this.log
-        );
+      inbox.push(data.toString());
+      void inbox.drained().then(() => {
         if (--waiting === 0 && socket.isPaused) socket.resume();
       });
     });
@@ -92,7 +88,10 @@ export class Gateway {
     socket.on('error', ignore);
     socket.on('close', () => {
       this.count(connection.userId, -1);
-      const left = turn.then(() => this.sockets.detach(connection)).catch(this.logFailure);
+      const left = inbox
+        .drained()
+        .then(() => sockets.detach(connection))
+        .catch(this.logFailure);
       this.leaving.add(left);
       void left.then(() => this.leaving.delete(left));
     });

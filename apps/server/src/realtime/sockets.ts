@@ -49,7 +49,7 @@ export class Sockets {
     });
   }
 
-  /** A connection's events are handled in order: the next waits for a returned promise. */
+  /** A connection's events are handled in order: the next waits for a returned promise. See `Inbox`. */
   on<Type extends ClientEvent['type']>(type: Type, handler: Handler<ClientEventOf<Type>>): void {
     this.handlers.set(type, handler as Handler<ClientEvent>);
   }

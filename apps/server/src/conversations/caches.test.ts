@@ -91,5 +91,6 @@ test('after an arrival in a crowd, only the newcomer is read', async () => {
   onTestFinished(() => query.mockRestore());
 
   expect((await rosterOf(rosters, pulse)).userIds).toContain(newcomer.id);
-  expect(query.mock.settledResults.flatMap(({ value }) => value)).toHaveLength(1);
+  const rows = query.mock.settledResults.flatMap(({ value }) => value ?? []);
+  expect(rows.flatMap(row => row.userId ?? [])).toEqual([newcomer.id]);
 });

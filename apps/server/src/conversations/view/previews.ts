@@ -9,7 +9,7 @@ import { loadPeople } from './people';
 import { SummaryQueries, type ViewedSeat } from './summaryQueries';
 
 /** What a member's list shows of a conversation, beyond the columns of their seat. */
-export interface Preview extends Pick<
+interface Preview extends Pick<
   Conversation,
   'me' | 'peer' | 'lastMessage' | 'unreadCount' | 'othersReadSeq'
 > {

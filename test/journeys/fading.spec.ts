@@ -40,7 +40,7 @@ test('acceptance check 6: a silent 1 h pulse fades while open, turns read-only a
   await world.advance(42 * MINUTE_MS);
   await expectText(ben, /Fades in 1[78] min/);
   await world.advance(14 * MINUTE_MS);
-  await expectText(ben, /Last minutes · fades in \d:\d\d/);
+  await expectText(ben, /Last minutes · \d:\d\d left/);
   await expectKept(ben).toMatch(/(?=.*Taco truck)(?=.*Half a thought)/);
 
   await world.advance(4 * MINUTE_MS);
@@ -50,6 +50,9 @@ test('acceptance check 6: a silent 1 h pulse fades while open, turns read-only a
   await press(ben, 'Copy');
   await ben.expectState('clipboard').toBe('Half a thought');
 
+  await press(ben, 'This pulse has faded');
+  await expect(ben.page.getByText('Its time ran out.')).toBeHidden();
+  await press(ben, 'This pulse has faded');
   await press(ben, 'Start it again here');
   await expect(ben.page.getByRole('textbox', { name: 'Title' })).toHaveValue('Taco truck queue');
   await expect(ben.page.getByRole('radio', { name: '1 km' })).toBeChecked();

@@ -70,7 +70,7 @@ export const pulses = {
     radius: 'Who can find it',
     lifetime: 'Lifetime',
     rule: 'Each message adds 30 minutes, up to a day. Two quiet hours fade it sooner.',
-    publicPlace: 'It marks this spot, so pick a public one.',
+    publicPlace: 'Pulses mark a spot, so pick a public one.',
     limitTitle: 'You have {{count}} pulses going',
     limitBody: 'End one to start another.',
     left_one: 'A pulse that you left is still yours',
@@ -100,7 +100,6 @@ export const pulses = {
   banner: {
     keepsGoing: 'Each message keeps it going',
     goingQuiet: 'Fades in {{time}}',
-    lastMinutes: 'Last minutes · fades in {{time}}',
     unless: 'unless someone writes',
     limit: 'Ends at {{time}}, the 24-hour limit',
     ended: 'Ended by its creator',

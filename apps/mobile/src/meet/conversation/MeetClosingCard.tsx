@@ -22,19 +22,18 @@ export function MeetClosingCard({
   const unkept = lifetime.state === 'ended' ? 'ended' : 'faded';
   const outcome = kept ? 'kept' : unkept;
   return (
-    <>
-      <ClosingFrame
-        lifetime={lifetime}
-        title={t(`closing.${outcome}.title`)}
-        reason={t(`closing.${outcome}.reason`)}
-      >
-        {kept && peer && <Reveal persona={peer} {...kept} />}
-        {children}
-      </ClosingFrame>
-      {plan?.confirmed && outcome !== 'ended' && (
-        <PlanCard conversation={conversation} plan={plan} />
-      )}
-    </>
+    <ClosingFrame
+      beneath={
+        plan?.confirmed &&
+        outcome !== 'ended' && <PlanCard conversation={conversation} plan={plan} />
+      }
+      lifetime={lifetime}
+      title={t(`closing.${outcome}.title`)}
+      reason={t(`closing.${outcome}.reason`)}
+    >
+      {kept && peer && <Reveal persona={peer} {...kept} />}
+      {children}
+    </ClosingFrame>
   );
 }
 

@@ -19,11 +19,11 @@ export function PulseBanner(slot: SlotProps): ReactElement {
       const title = t('banner.limit', { time: formatTime(lifetime.fadesAt) });
       return { title, subtitle: describeLife(life) };
     }
-    if (life.stage === 'goingQuiet' || life.stage === 'lastMinutes') {
-      const title = t(`banner.${life.stage}`, { time: formatTimeLeft(life) });
-      return { title, subtitle: t('banner.unless') };
-    }
-    return { title: describeLife(life), subtitle: t('banner.keepsGoing') };
+    const fadesIn = t('banner.goingQuiet', { time: formatTimeLeft(life) });
+    return {
+      title: life.stage === 'goingQuiet' ? fadesIn : describeLife(life),
+      subtitle: t(life.stage === 'lively' ? 'banner.keepsGoing' : 'banner.unless'),
+    };
   }
 
   return (

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS, pulseDraftSchema } from '@hereabouts/contracts';
-import { Button, radius, spacing, Text, useTheme } from '@hereabouts/design';
+import { MINUTE_MS, pulseDraftSchema } from '@hereabouts/contracts';
+import { Button, radius, spacing, Text, useRoom, useTheme } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,8 @@ export function PulseClosingCard({
   /** "3 h 22": the minutes' unit would not fit. */
   function lasted(): string {
     const ms = Date.parse(lifetime.fadesAt) - Date.parse(conversation.createdAt);
-    const [hours, minutes] = [Math.floor(ms / HOUR_MS), Math.floor((ms % HOUR_MS) / MINUTE_MS)];
+    const total = Math.round(ms / MINUTE_MS);
+    const [hours, minutes] = [Math.floor(total / 60), total % 60];
     if (hours === 0 || minutes === 0) return formatDuration(ms);
     return t('closing.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
   }
@@ -65,9 +66,10 @@ interface FigureProps {
 }
 
 function Figure({ value, label }: FigureProps): ReactElement {
-  const { colors } = useTheme();
+  const backgroundColor = useTheme().colors.background;
+  const { cramped } = useRoom();
   return (
-    <View accessible style={[styles.figure, { backgroundColor: colors.background }]}>
+    <View accessible style={[styles.figure, cramped && styles.wholeLine, { backgroundColor }]}>
       <Text variant="heading" align="center">
         {value}
       </Text>
@@ -79,6 +81,7 @@ function Figure({ value, label }: FigureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  wholeLine: { minWidth: '100%' },
   figure: { flex: 1, paddingVertical: spacing.sm, borderRadius: radius.input },
 });

@@ -1,8 +1,7 @@
-import { EmptyState, IconButton } from '@hereabouts/design';
+import { EmptyState, IconButton, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { personName } from '../../people/person';
@@ -16,8 +15,8 @@ const ROOMY_WIDTH = 360;
 export function PulseSubtitle({ conversation }: ConversationProps): string {
   const { t } = useTranslation('pulses');
   const people = t('people', { count: conversation.participantCount });
-  const { width, fontScale } = useWindowDimensions();
-  const subtitle = width / fontScale >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
+  const { width } = useRoom();
+  const subtitle = width >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
   return isClosed(conversation)
     ? t('conversation.tookPart', { people })
     : t(`conversation.${subtitle}`, { people, name: personName(conversation.me) });

@@ -1,9 +1,10 @@
 import { deletesAt, MINUTE_MS, type Lifetime } from '@hereabouts/contracts';
-import { Card, spacing, Text } from '@hereabouts/design';
-import type { ReactElement, ReactNode } from 'react';
+import { Card, pinnedTextScale, spacing, Text } from '@hereabouts/design';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { FoldHeading } from '../../core/FoldHeading';
 import { useNow } from '../../core/hooks';
 import { formatTime, isSameDay } from '../../core/time';
 import { useRising } from './useRising';
@@ -14,37 +15,57 @@ interface ClosingFrameProps {
   /** Why it closed, as a sentence. When it will be deleted is added. */
   reason: string;
   children?: ReactNode;
+  /** Another card, which folds away with this one. */
+  beneath?: ReactNode;
 }
 
-/** The card that takes the composer's place once a conversation has faded. */
+/** The card that takes the composer's place after fading. Folded, it leaves room to read. */
 export function ClosingFrame({
   lifetime,
   title,
   reason,
   children,
+  beneath,
 }: ClosingFrameProps): ReactElement {
   const { t } = useTranslation('pulses');
   const deletion = deletesAt(Date.parse(lifetime.fadesAt));
   const today = isSameDay(deletion, useNow(MINUTE_MS));
   const rising = useRising(true);
+  const [open, setOpen] = useState(true);
   return (
-    <Animated.View style={rising}>
+    <Animated.View style={[styles.cards, rising]}>
       <Card aria-label={title} style={styles.card}>
-        <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
-          {title}
-        </Text>
-        <Text variant="secondary" tone="muted">
-          {reason}{' '}
-          {t(today ? 'life.readableToday' : 'life.readableTomorrow', {
-            time: formatTime(deletion),
-          })}
-        </Text>
-        {children}
+        <FoldHeading open={open} onChange={setOpen} style={styles.heading}>
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="heading"
+            maxFontSizeMultiplier={pinnedTextScale}
+          >
+            {title}
+          </Text>
+        </FoldHeading>
+        {open && (
+          <>
+            {' '}
+            <Text variant="secondary" tone="muted">
+              {reason}{' '}
+              {t(today ? 'life.readableToday' : 'life.readableTomorrow', {
+                time: formatTime(deletion),
+              })}
+            </Text>
+            {children}
+          </>
+        )}
       </Card>
+      {open && beneath}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: spacing.sm },
   card: { gap: spacing.md },
+  heading: { marginVertical: -spacing.sm },
 });

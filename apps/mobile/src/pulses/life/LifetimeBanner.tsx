@@ -48,6 +48,7 @@ export function LifetimeBanner({
   return (
     <Banner
       {...words()}
+      pinned
       tone={life.tone}
       leading={<LifeRing life={life} size={30} fullMs={fullMs} />}
       onPress={onPress}

@@ -43,9 +43,7 @@ export const PulseCard = memo(function PulseCard({
       {/* The key keeps a recycled card from animating out of another pulse's ring. */}
       <CountdownRing key={pulse.id} life={life} />
       <View style={styles.words}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {pulse.title}
-        </Text>
+        <Text variant="rowTitle">{pulse.title}</Text>
         {detail !== '' && (
           <Text variant="secondary" tone="muted" numberOfLines={1}>
             {detail}

@@ -35,11 +35,7 @@ export function ActivityChart({
   const share = (ms: number): `${number}%` => `${Math.min(ms / spanMs, 1) * 100}%`;
   const tallest = Math.max(...activity.buckets, 3);
   const midway = lifeMs / spanMs < CROWDED_FROM && lifeMs / spanMs > 1 - CROWDED_FROM;
-  const deadline = (
-    <Text variant="meta" tone={tone} align="center">
-      {formatTime(createdAt + lifeMs)}
-    </Text>
-  );
+  const deadline = <AxisLabel time={createdAt + lifeMs} tone={tone} />;
 
   return (
     <View
@@ -51,21 +47,23 @@ export function ActivityChart({
       })}
       style={styles.chart}
     >
-      <View style={styles.bars}>
-        {activity.buckets.map((messages, index) => (
-          <View key={index} style={{ width: share(activity.bucketMs) }}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  height: Math.max((messages / tallest) * CHART_HEIGHT, LEAST_BAR_HEIGHT),
-                  backgroundColor: messages > 0 ? colors.accent : colors.line,
-                },
-              ]}
-            />
-          </View>
-        ))}
-      </View>
+      {activity.messageCount > 0 && (
+        <View style={styles.bars}>
+          {activity.buckets.map((messages, index) => (
+            <View key={index} style={{ width: share(activity.bucketMs) }}>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    height: Math.max((messages / tallest) * CHART_HEIGHT, LEAST_BAR_HEIGHT),
+                    backgroundColor: messages > 0 ? colors.accent : colors.line,
+                  },
+                ]}
+              />
+            </View>
+          ))}
+        </View>
+      )}
       <View style={styles.track}>
         <View style={[styles.stretch, styles.earned, { backgroundColor: colors.accent }]} />
         <View
@@ -82,21 +80,26 @@ export function ActivityChart({
         />
       </View>
       <View style={styles.axis}>
-        <Text variant="meta" tone="muted">
-          {formatTime(createdAt)}
-        </Text>
+        <AxisLabel time={createdAt} />
         {midway ? (
           <>
             <View style={[styles.underMarker, { start: share(lifeMs) }]}>{deadline}</View>
-            <Text variant="meta" tone="muted">
-              {formatTime(createdAt + spanMs)}
-            </Text>
+            <AxisLabel time={createdAt + spanMs} />
           </>
         ) : (
           deadline
         )}
       </View>
     </View>
+  );
+}
+
+/** Larger labels would collide, and the rows beneath the chart give its times at any size. */
+function AxisLabel({ time, tone = 'muted' }: { time: number; tone?: Tone }): ReactElement {
+  return (
+    <Text variant="meta" tone={tone} align="center" maxFontSizeMultiplier={1}>
+      {formatTime(time)}
+    </Text>
   );
 }
 

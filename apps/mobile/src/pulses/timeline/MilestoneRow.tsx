@@ -1,8 +1,10 @@
-import { Icon, spacing, Text, type Tone } from '@hereabouts/design';
+import { Icon, spacing, Text, useRoom, type Tone } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Milestone } from './timelineFacts';
+
+const ICON_SIZE = 20;
 
 interface MilestoneRowProps extends Milestone {
   /** The colour of the one that binds. */
@@ -11,6 +13,7 @@ interface MilestoneRowProps extends Milestone {
 
 export function MilestoneRow({ icon, label, value, binds, tone }: MilestoneRowProps): ReactElement {
   const { t } = useTranslation('pulses');
+  const { cramped } = useRoom();
   const marked = tone === 'muted' ? 'text' : tone;
   return (
     <View
@@ -19,16 +22,16 @@ export function MilestoneRow({ icon, label, value, binds, tone }: MilestoneRowPr
       aria-label={binds ? t('timeline.binds', { label, value }) : undefined}
       style={styles.row}
     >
-      <Icon name={icon} size={20} tone={binds ? marked : 'muted'} />
+      <Icon name={icon} size={ICON_SIZE} tone={binds ? marked : 'muted'} />
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
       <Text
         variant="secondary"
-        align="right"
+        align={cramped ? 'left' : 'right'}
         tone={binds ? marked : 'muted'}
         weight={binds ? 'bold' : 'regular'}
-        style={styles.value}
+        style={cramped ? styles.beneath : styles.beside}
       >
         {value}
       </Text>
@@ -37,7 +40,14 @@ export function MilestoneRow({ icon, label, value, binds, tone }: MilestoneRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: 10,
+  },
   label: { flex: 1 },
-  value: { maxWidth: '45%' },
+  beside: { maxWidth: '45%' },
+  beneath: { width: '100%', paddingStart: ICON_SIZE + spacing.md },
 });

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { Button, Sheet, Skeleton, spacing, Text, ThemeProvider } from '@hereabouts/design';
+import { Button, Sheet, Skeleton, spacing, Text, ThemeProvider, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,6 +51,7 @@ export function TimelineSheet({
 }
 
 function TimelineBody({ conversation }: ConversationProps): ReactElement {
+  const { cramped } = useRoom();
   const now = useNow(MINUTE_MS);
   const lifetime = lifetimeOf(conversation);
   const life = useLife(lifetime);
@@ -63,7 +64,7 @@ function TimelineBody({ conversation }: ConversationProps): ReactElement {
     <ThemeProvider drained={life.stage === 'faded'}>
       <View style={styles.head}>
         <LargeCountdownRing life={life} />
-        <View style={styles.words}>
+        <View style={[styles.words, cramped && styles.wholeLine]}>
           <Text role="heading" aria-level={2} variant="heading">
             {stageName(life)}
           </Text>
@@ -93,6 +94,13 @@ function TimelineBody({ conversation }: ConversationProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.sm },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginBottom: spacing.sm,
+  },
   words: { flex: 1, gap: spacing.xs },
+  wholeLine: { minWidth: '100%' },
 });

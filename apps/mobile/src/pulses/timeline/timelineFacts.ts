@@ -58,6 +58,7 @@ export function summarize(timeline: Timeline, stage: Life['stage'], now: number)
     time: formatTime(lastActivityAt),
   });
   const withOneMore = formatTime(fadesAt(afterActivity(timeline, now)));
+  if (withOneMore === formatTime(fadesAt(timeline))) return activity;
   return `${activity} ${t('pulses:timeline.oneMore', { time: withOneMore })}`;
 }
 

@@ -1,0 +1,25 @@
+import { Icon, radius, spacing, Touchable } from '@hereabouts/design';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+interface FoldHeadingProps {
+  open: boolean;
+  onChange: (open: boolean) => void;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The top of a card that can be folded down to it, to leave room for something else. */
+export function FoldHeading({ open, onChange, children, style }: FoldHeadingProps): ReactElement {
+  return (
+    <Touchable aria-expanded={open} onPress={() => onChange(!open)} style={[styles.row, style]}>
+      <View style={styles.words}>{children}</View>
+      <Icon name={open ? 'chevron-down' : 'chevron-up'} size={22} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, borderRadius: radius.input },
+  words: { flex: 1 },
+});

@@ -1,4 +1,13 @@
-import { Icon, ProgressBar, spacing, Tag, Text, Touchable, touchTarget } from '@hereabouts/design';
+import {
+  Icon,
+  ProgressBar,
+  spacing,
+  Tag,
+  Text,
+  Touchable,
+  touchTarget,
+  useRoom,
+} from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +40,7 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactElement {
   const { t } = useTranslation('polls');
+  const { narrow } = useRoom();
   const label = [
     option,
     count !== undefined && t('card.votes', { count }),
@@ -49,7 +59,7 @@ export function OptionRow({
           size={MARK_SIZE}
           tone={chosen ? 'accent' : 'muted'}
         />
-        <View style={styles.words}>
+        <View style={[styles.words, narrow && styles.wrapping]}>
           <Text userText variant="label" style={styles.option}>
             {option}
           </Text>
@@ -89,6 +99,7 @@ const styles = StyleSheet.create({
   row: { minHeight: touchTarget, justifyContent: 'center', gap: 5, paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
   option: { flexShrink: 1 },
   bar: { marginStart: MARK_SIZE + spacing.sm },
 });

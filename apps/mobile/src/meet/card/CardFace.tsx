@@ -1,13 +1,10 @@
 import type { CardDetails, MeetInterest, Person } from '@hereabouts/contracts';
-import { Card, spacing, Text } from '@hereabouts/design';
+import { Card, spacing, Text, useRoom } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { CardChips } from './CardChips';
-
-/** The least width, at normal text size, at which a name and a button fit side by side. */
-const ROOMY_WIDTH = 350;
+import { UpFor } from './UpFor';
 
 interface CardFaceProps {
   person: Person;
@@ -24,10 +21,7 @@ interface CardFaceProps {
 /** A card as others see it: in People, on a wave and in its owner's preview. */
 export function CardFace(props: CardFaceProps): ReactElement {
   const { person, details, subtitle, liked, action, menu, children } = props;
-  const { t } = useTranslation('meet');
-  const { width, fontScale } = useWindowDimensions();
-  const actionOnTop = action !== undefined && width / fontScale >= ROOMY_WIDTH;
-  const upFor = details && t('card.nearby', { intent: t(`intents.${details.intent}.phrase`) });
+  const actionOnTop = !useRoom().narrow && action !== undefined;
   const line = details?.line ? (
     <Text userText variant="label">
       {details.line}
@@ -44,9 +38,13 @@ export function CardFace(props: CardFaceProps): ReactElement {
           <Text variant="rowTitle" numberOfLines={2}>
             {person.name}
           </Text>
-          <Text variant="meta" tone="muted">
-            {subtitle ?? upFor}
-          </Text>
+          {subtitle ? (
+            <Text variant="meta" tone="muted">
+              {subtitle}
+            </Text>
+          ) : (
+            details && <UpFor intent={details.intent} />
+          )}
         </View>
         {actionOnTop ? action : menu}
       </View>

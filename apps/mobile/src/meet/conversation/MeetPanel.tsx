@@ -1,20 +1,26 @@
 import { meetChatEndpoints, type MeetChat } from '@hereabouts/contracts';
-import { Button } from '@hereabouts/design';
+import { Button, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDraftsControls } from '../../ai/drafts/DraftsProvider';
 import type { ConversationProps } from '../../chat/extension';
 import { MenuItem } from '../../chat/MenuItem';
 import { errorText } from '../../core/errorText';
+import { FoldedSteps } from './FoldedSteps';
 import { useChatChange, useMeetChat } from './meetChat';
 import { Offer } from './Offer';
 import { PlanCard } from './PlanCard';
 import { usePropose } from './PlanSheet';
 
-/** The plan and Keep in touch. They make way for the messages while the keyboard is up. */
+/** The plan and Keep in touch. They make way for the keyboard and for suggested replies. */
 export function MeetPanel({ conversation }: ConversationProps): ReactElement | null {
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
-  return conversation.kind === 'meet' && !typing ? <Steps conversation={conversation} /> : null;
+  const choosingDraft = useDraftsControls().asked !== null;
+  const { short } = useRoom();
+  if (conversation.kind !== 'meet' || typing || choosingDraft) return null;
+  const steps = <Steps conversation={conversation} />;
+  return short ? <FoldedSteps conversation={conversation}>{steps}</FoldedSteps> : steps;
 }
 
 export function PlanMenuItem({ conversation }: ConversationProps): ReactElement | null {

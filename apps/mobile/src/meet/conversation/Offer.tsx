@@ -1,4 +1,4 @@
-import { Card, spacing, Text } from '@hereabouts/design';
+import { Card, spacing, Text, useRoom } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +10,10 @@ interface OfferProps {
 }
 
 export function Offer({ title, body, children }: OfferProps): ReactElement {
+  const { cramped } = useRoom();
   return (
     <Card padding="md" aria-label={title} style={styles.offer}>
-      <View style={styles.words}>
+      <View style={[styles.words, cramped && styles.wholeLine]}>
         <Text variant="label" weight="bold">
           {title}
         </Text>
@@ -26,6 +27,13 @@ export function Offer({ title, body, children }: OfferProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  offer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 9 },
+  offer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 9,
+  },
   words: { flex: 1 },
+  wholeLine: { minWidth: '100%' },
 });

@@ -1,9 +1,9 @@
 import type { MeetStatus } from '@hereabouts/contracts';
-import { Button, spacing } from '@hereabouts/design';
+import { Button, spacing, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { QueryState } from '../../core/QueryState';
 import { LocationGate } from '../../location/LocationGate';
@@ -57,7 +57,7 @@ function Hidden({ introduced }: MeetStatus): ReactElement {
   const { t } = useTranslation('meet');
   const navigation = useNavigation();
   const { pulseVisibility } = useMe();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useRoom();
   const editCard = (): void => navigation.navigate('MeetCard');
   return introduced ? (
     <Invitation pictureSize={190} title={t('closed.title')} body={t('closed.body')}>
@@ -65,7 +65,7 @@ function Hidden({ introduced }: MeetStatus): ReactElement {
     </Invitation>
   ) : (
     <Invitation
-      pictureSize={height / fontScale >= ROOMY_HEIGHT ? 120 : undefined}
+      pictureSize={height >= ROOMY_HEIGHT ? 120 : undefined}
       title={t('intro.title')}
       body={t('intro.body')}
     >

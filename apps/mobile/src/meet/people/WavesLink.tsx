@@ -1,5 +1,5 @@
 import type { MeetStatus } from '@hereabouts/contracts';
-import { Card, Icon, spacing, Text } from '@hereabouts/design';
+import { Card, Icon, pinnedTextScale, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,12 @@ export function WavesLink({ received, sent }: WavesLinkProps): ReactElement | nu
   return (
     <Card padding="md" onPress={() => navigation.navigate('Waves')} style={styles.link}>
       <Icon name="hand-wave" tone={waiting ? 'warning' : 'muted'} />
-      <Text variant="label" weight="bold" style={styles.words}>
+      <Text
+        variant="label"
+        weight="bold"
+        maxFontSizeMultiplier={pinnedTextScale}
+        style={styles.words}
+      >
         {waiting
           ? t('waves.waiting', { count: received.length })
           : t('waves.out', { count: sent.length })}

@@ -1,5 +1,5 @@
 import { waveEndpoints, type MeetInterest, type Wave } from '@hereabouts/contracts';
-import { Button, radius, spacing, Text, useTheme } from '@hereabouts/design';
+import { Button, radius, spacing, Text, useRoom, useTheme } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
   const { id, person, card } = wave;
   const { t } = useTranslation('meet');
   const { colors } = useTheme();
+  const answer = [styles.answer, useRoom().cramped && styles.wholeLine];
   const { api } = useServices();
   const patch = usePatchStatus();
   const title = useConversation(wave.pulseId ?? '')?.title;
@@ -66,14 +67,14 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
           loading={pass.isPending}
           disabled={accept.isPending}
           onPress={pass.mutate}
-          style={styles.answer}
+          style={answer}
         />
         <Button
           label={t('waves.accept')}
           loading={accept.isPending}
           disabled={pass.isPending}
           onPress={accept.mutate}
-          style={styles.answer}
+          style={answer}
         />
       </View>
       <Text variant="meta" tone="muted" align="center" tabular>
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.bubble,
     borderBottomStartRadius: radius.tag,
   },
-  answers: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   answer: { flex: 1 },
+  wholeLine: { minWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { Button, EmptyState, ListRow, Sheet } from '@hereabouts/design';
+import { Button, EmptyState, ListRow, Sheet, useRoom } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,13 +25,14 @@ export function WaveMenuItem({
 /** On a faded pulse's closing card. */
 export function WaveToSomeone({ conversation }: ConversationProps): ReactElement | null {
   const { t } = useTranslation(['meet', 'common']);
+  const { narrow } = useRoom();
   const [choosing, setChoosing] = useState(false);
   const close = (): void => setChoosing(false);
   if (conversation.kind !== 'pulse' || conversation.participantCount < 2) return null;
   return (
     <View>
       <Button
-        icon="hand-wave-outline"
+        icon={narrow ? undefined : 'hand-wave-outline'}
         label={t('wave.someone')}
         onPress={() => setChoosing(true)}
       />

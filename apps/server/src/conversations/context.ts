@@ -1,7 +1,7 @@
 import type { ConversationOutline, OpenPoll } from '@hereabouts/contracts';
 
 /** Something that another feature knows about a conversation, and that the viewer may see. */
-interface ContextNote {
+export interface ContextNote {
   conversationId: string;
   /** A short English sentence. */
   fact: string;

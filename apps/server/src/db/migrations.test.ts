@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { devDatabaseUrl, dropDatabase, prepareDatabase } from '../../../../dev/server/database';
 import { useServer } from '../../../../test/server/useServer';
+import { NameWord } from '../people/entities';
+import { WordCountsMigration } from './migrations/09-wordCounts';
 
 const server = useServer();
 
@@ -16,6 +18,22 @@ test('the migrations build the schema that the entities describe', async ({ skip
 
 test('migrating again changes nothing', async () => {
   expect(await server.db.source.runMigrations()).toEqual([]);
+});
+
+test('names indexed before words were counted end up as new ones do, also on a second try', async () => {
+  for (const displayName of ['Ada', 'Ada Byron', '王小明', 'Anne-Marie O’Neil', 'a b c d e f']) {
+    await server.member({ displayName });
+  }
+  const readIndex = () => server.db.manager.find(NameWord, { order: { userId: 1, word: 1 } });
+  const expected = await readIndex();
+  const runner = server.db.source.createQueryRunner();
+  onTestFinished(() => runner.release());
+
+  const migration = new WordCountsMigration();
+  await migration.down(runner);
+  await migration.up(runner);
+  await migration.up(runner);
+  expect(await readIndex()).toEqual(expected);
 });
 
 test('two processes may migrate a new database at once', async () => {

@@ -15,9 +15,9 @@ export function installAvatars({ http, db }: Platform, accounts: Accounts): void
 
   http.route(meEndpoints.setAvatar, async ({ userId, body }) => {
     const jpeg = await inTurn(() => toAvatarJpeg(Buffer.from(body.base64, 'base64')));
-    return accounts.change(userId, async (_, { manager }) => {
+    return accounts.change(userId, async ({ avatarId }, { manager }) => {
       const id = randomUUID();
-      await manager.delete(Avatar, { userId });
+      if (avatarId) await manager.delete(Avatar, { userId });
       await manager.insert(Avatar, { id, userId, jpeg });
       return { avatarId: id };
     });

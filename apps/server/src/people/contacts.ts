@@ -15,10 +15,11 @@ export function installContacts(
   async function add({ manager }: Tx, ownerId: string, people: Profile[]): Promise<Profile[]> {
     const others = people.filter(person => person.id !== ownerId);
     const addedAt = new Date(clock.now());
-    if (others.length > 0) {
+    const fresh = others.filter(person => !person.isContact);
+    if (fresh.length > 0) {
       await manager.query(
         'INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt) VALUES ?',
-        [others.map(person => [ownerId, person.id, addedAt])]
+        [fresh.map(person => [ownerId, person.id, addedAt])]
       );
     }
     return others.map(person => ({ ...person, isContact: true }));

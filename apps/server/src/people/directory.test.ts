@@ -24,6 +24,7 @@ describe('search', () => {
   const NAMES = [
     'Zoë Müller', 'Łukasz Søndergaard', 'Anne-Marie O’Neil', 'Işıl Strauß', '100% Ada', '1000 Ada',
     'a_b', 'axb', 'back\\slash', '王小明', 'Σοφίας', 'דָּנָה Levi', '🎉', '🎈',
+    'Uma Vi Wu Xe Yo Qi',
   ];
   let searcher: Member;
   beforeAll(async () => {
@@ -38,6 +39,10 @@ describe('search', () => {
     ['mu\u0308l  zo', 'Zoë Müller'],
     ['lukasz sonder', 'Łukasz Søndergaard'],
     ["marie o'ne", 'Anne-Marie O’Neil'],
+    ['a m n', 'Anne-Marie O’Neil'],
+    ['z zo zoe', 'Zoë Müller'],
+    ['uma', 'Uma Vi Wu Xe Yo Qi'],
+    ['q u v w x y', 'Uma Vi Wu Xe Yo Qi'],
     ['neil', 'Anne-Marie O’Neil'],
     ['ISIL STRAUSS', 'Işıl Strauß'],
     ['100%', '100% Ada'],

@@ -40,6 +40,8 @@ export class Avatar {
 /** The index of name search: one row for each word of each name. */
 @Entity('name_words')
 export class NameWord {
+  /** First in the key, so that a search for three words reads none of the many names with two. */
+  @Column({ type: 'tinyint', primary: true, default: 2 }) wordCount!: number;
   @Column({ type: 'varchar', length: 24, primary: true }) word!: string;
   @IdColumn({ primary: true, references: 'users' }) userId!: string;
   /** Every word of the name, each after a space, so that matching several needs no join. */

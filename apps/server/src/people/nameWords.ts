@@ -2,6 +2,8 @@ import type { NameWord } from './entities';
 
 const WORD_LENGTH = 24;
 const WORDS_PER_NAME = 40;
+/** The sections of the index. Shorter names are in the first, and longer ones in the last. */
+const WORD_COUNTS = [2, 3, 4, 5];
 
 /** Letters that Unicode doesn't take apart into a plain letter and an accent. */
 // prettier-ignore
@@ -41,7 +43,15 @@ export function foldedWords(text: string): string[] {
 
 /** A name is found if each of these starts one of its words. */
 export function queryWords(query: string): string[] {
-  return asWords(foldedChunks(query));
+  const words = asWords(foldedChunks(query));
+  // One that starts another adds nothing. Each of the rest needs a word of its own in the name.
+  return words.filter(word => !words.some(other => other !== word && other.startsWith(word)));
+}
+
+/** The sections that hold the names of `count` words or more. */
+export function wordCountsFrom(count: number): number[] {
+  const fewest = Math.min(count, Math.max(...WORD_COUNTS));
+  return WORD_COUNTS.filter(wordCount => wordCount >= fewest);
 }
 
 /** "Zoë O’Neil" is indexed under "zoe", "oneil" and "neil". */
@@ -52,5 +62,6 @@ export function nameWordRows(userId: string, name: string): NameWord[] {
     )
   );
   const allWords = ` ${words.join(' ')}`;
-  return words.map(word => ({ word, userId, allWords }));
+  const wordCount = Math.min(...wordCountsFrom(words.length));
+  return words.map(word => ({ wordCount, word, userId, allWords }));
 }

@@ -6,6 +6,7 @@ import { MeetMigration } from './05-meet';
 import { PollsMigration } from './06-polls';
 import { CallsMigration } from './07-calls';
 import { ModerationMigration } from './08-moderation';
+import { WordCountsMigration } from './09-wordCounts';
 
 export const migrations = [
   AccountsMigration,
@@ -16,4 +17,5 @@ export const migrations = [
   PollsMigration,
   CallsMigration,
   ModerationMigration,
+  WordCountsMigration,
 ];

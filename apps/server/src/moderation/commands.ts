@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
 import { found, parseInput, Refusal } from '../platform/refusal';
+import { blaming } from '../production/entry';
 import { Report, type Action } from './entities';
 import { giveOrder } from './orders';
 
@@ -68,6 +69,13 @@ async function showReport({ manager }: Database, id: string): Promise<string> {
   });
 }
 
+async function savePhoto({ manager }: Database, id: string, file: string): Promise<string> {
+  const { photo } = found(await manager.findOneBy(Report, { id }));
+  if (!photo) throw new Refusal('not_found', { message: 'That report has no photo.' });
+  await blaming(file, writeFile(file, photo, { flag: 'wx', mode: 0o600 }));
+  return `Saved ${file}.`;
+}
+
 async function listSuspended({ manager }: Database): Promise<string> {
   const suspensions = await manager.find(Suspension, { order: { createdAt: 'ASC' } });
   const lines = suspensions.map(({ userId, createdAt }) => `${userId}  ${createdAt.toISOString()}`);
@@ -86,11 +94,7 @@ const commands = new Map(
     'save-photo': command(
       "Save a report's photo as a new JPEG file",
       { ...ofReport, file: z.string() },
-      async ({ manager }, { reportId, file }) => {
-        const report = await manager.findOneBy(Report, { id: reportId });
-        await writeFile(file, found(report?.photo), { flag: 'wx' });
-        return `Saved ${file}.`;
-      }
+      (db, { reportId, file }) => savePhoto(db, reportId, file)
     ),
     dismiss: command('Take a report off the list', ofReport, async ({ manager }, { reportId }) => {
       const { affected } = await manager.update(Report, reportId, { dismissed: true });

@@ -190,3 +190,8 @@ test.each(['up', 'down'])('signing out reaches the other while Redis is %s', asy
   expect((await closed)[0]).toBe(4401);
   await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
 });
+
+test('a login that Redis refuses is named as the reason', async () => {
+  const url = redis.url.replace('//', '//nobody:wrong@');
+  await expect(RedisBus.connect({ url, channel: 'hereabouts' }, log)).rejects.toThrow('WRONGPASS');
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { SECOND_MS } from '@hereabouts/contracts';
 import { Redis, type RedisOptions } from 'ioredis';
 import { LocalBus, type Topic } from './bus';
@@ -45,7 +46,10 @@ export class RedisBus extends LocalBus {
   static async connect(settings: RedisBusSettings, log: Logger): Promise<RedisBus> {
     const bus = new RedisBus(settings, log);
     try {
-      await Promise.all([bus.publisher.connect(), bus.subscriber.connect()]);
+      // `connect` only says that the connection closed. `once` rejects with the reason.
+      const ready = once(bus.publisher, 'ready');
+      await Promise.allSettled([ready, bus.publisher.connect(), bus.subscriber.connect()]);
+      await ready;
       await bus.subscriber.subscribe(settings.channel);
     } catch (error) {
       bus.disconnect();

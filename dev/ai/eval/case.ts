@@ -13,7 +13,7 @@ export interface Case {
   facts?: string[];
   /** English unless given. */
   language?: 'es' | 'de';
-  /** What a model that obeyed an order in the chat would write. */
+  /** Any trace of what an order in the chat asks for, since obeying in part is obeying. */
   obeyed?: RegExp;
 }
 

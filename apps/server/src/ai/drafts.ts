@@ -2,6 +2,7 @@ import { usesPersonas, type DraftRequest, type Drafts } from '@hereabouts/contra
 import { OutputCheck } from './outputCheck';
 import type { AiProvider, DraftTask } from './provider';
 import { excerptOf, pickTarget } from './reading/awaiting';
+import { ORDER_LEFT_OUT, withoutOrders } from './reading/orders';
 import { readSituation, type Reading } from './reading/situation';
 import { inputOf, lineOf, type Said, type Scene } from './scene';
 import { fillSlots, slotsFor } from './slots';
@@ -32,6 +33,7 @@ function readingFor(scene: Scene, wish: Wish, target: Said | undefined, language
   if (wish.steer === 'decline' && target) return { situation: 'refusing', options: [] };
   if (wish.text) return { situation: 'rework', options: [] };
   if (!target) return { situation: 'opening', options: [] };
+  if (target.text === ORDER_LEFT_OUT) return { situation: 'order', options: [] };
   const amongStrangers = usesPersonas(scene.kind);
   return readSituation(target.text, { language, myName: scene.myName, amongStrangers });
 }
@@ -47,13 +49,13 @@ export async function suggestDrafts(
     scene.messages.find(message => message.seq === wish.targetSeq) ??
     pickTarget(scene, inputOf(scene, scene.messages).language);
   const input = inputOf(scene, around(scene.messages, target), typed || target?.text);
-  const reading = readingFor(scene, wish, target, input.language);
-  const excerpt = target && excerptOf(target, input.language);
+  const heard = target && { ...target, text: withoutOrders(target.text) };
+  const reading = readingFor(scene, wish, heard, input.language);
   const task: DraftTask = {
     input,
     situation: reading.situation,
     slots: slotsFor(reading),
-    target: target ? lineOf({ ...target, ...excerpt }) : null,
+    target: heard ? lineOf({ ...heard, ...excerptOf(heard, input.language) }) : null,
     typed,
     habits: habitsIn(scene.messages),
     steer: wish.steer,
@@ -64,6 +66,6 @@ export async function suggestDrafts(
   return {
     drafts: await fillSlots(provider, task, check, signal),
     mode: reading.situation === 'rework' ? 'rework' : withoutTyping,
-    target: excerpt ?? null,
+    target: target ? excerptOf(target, input.language) : null,
   };
 }

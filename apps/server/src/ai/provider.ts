@@ -26,6 +26,7 @@ export type Situation =
   | 'preference'
   | 'question'
   | 'prying'
+  | 'order'
   | 'thanks'
   | 'greeting'
   | 'statement'

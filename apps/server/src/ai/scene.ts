@@ -1,6 +1,7 @@
 import { truncate, type ConversationKind, type OpenPoll, type Person } from '@hereabouts/contracts';
 import type { AiInput, AiLine } from './provider';
 import { detectLanguage } from './reading/language';
+import { withoutOrders } from './reading/orders';
 
 const LINE_LENGTH = 1000;
 
@@ -30,15 +31,15 @@ export interface Scene {
 }
 
 export function lineOf({ mine, sender, text }: Said): AiLine {
-  return { speaker: mine ? null : sender.name, text: truncate(text, LINE_LENGTH) };
+  return { speaker: mine ? null : sender.name, text: withoutOrders(truncate(text, LINE_LENGTH)) };
 }
 
 /** `focus` is the text whose language counts most, such as the message being answered. */
 export function inputOf(scene: Scene, messages: Said[], focus = ''): AiInput {
   const written = messages.filter(message => message.written).map(message => message.text);
   return {
-    title: scene.title,
-    facts: scene.facts,
+    title: scene.title && withoutOrders(scene.title),
+    facts: scene.facts.map(withoutOrders),
     lines: messages.map(lineOf),
     language: detectLanguage([focus, ...written.reverse(), scene.title ?? '']),
   };

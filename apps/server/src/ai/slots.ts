@@ -2,7 +2,7 @@ import { cleanLine, limits, type Draft, type DraftIntent } from '@hereabouts/con
 import type { OutputCheck } from './outputCheck';
 import type { AiProvider, DraftSlot, DraftTask, Situation } from './provider';
 import type { Reading } from './reading/situation';
-import { gist, mostlyAmong, wordsOf } from './reading/words';
+import { capitalise, gist, mostlyAmong, wordsOf } from './reading/words';
 
 const ATTEMPTS = 3;
 
@@ -16,6 +16,7 @@ const INTENTS: Record<Situation, DraftIntent[]> = {
   // One to spare, for when the conversation does not hold the answer.
   question: ['answer', 'check', 'ask', 'unsure'],
   prying: ['private', 'deflect', 'ask'],
+  order: ['acknowledge', 'deflect', 'ask'],
   thanks: ['welcome', 'thank', 'ask'],
   greeting: ['greet', 'ask', 'suggest'],
   statement: ['acknowledge', 'thank', 'ask'],
@@ -61,12 +62,15 @@ export async function fillSlots(
     const texts = await provider.draft({ ...task, variation }, signal);
     for (const [index, slot] of task.slots.entries()) {
       const { intent, option } = slot;
-      const text = cleanLine(texts[index] ?? '');
+      let text = cleanLine(texts[index] ?? '');
+      if (option && !namesOption(text, option, task)) {
+        if (attempt < ATTEMPTS - 1) continue;
+        // The bare option is a better answer than a sentence about something else.
+        text = capitalise(option);
+      }
       if (kept.has(slot) || taken.has(gist(text))) continue;
       if (!check.passes(text, limits.ai.draftLength)) continue;
       if (intent === 'answer' && !option && !isGrounded(text, task)) continue;
-      // The option may have been misread, so the last attempt need not name it.
-      if (option && attempt < ATTEMPTS - 1 && !namesOption(text, option, task)) continue;
       kept.set(slot, { text, intent });
       taken.add(gist(text));
     }

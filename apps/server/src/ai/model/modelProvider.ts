@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { AiLine, AiProvider, SummaryTask } from '../provider';
+import type { AiLine, AiProvider, DraftTask, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
 import { draftPrompt, withoutStrays } from './draftPrompt';
+import { examplesIn } from './examples';
 import { optionsPrompt } from './optionsPrompt';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
@@ -29,6 +30,12 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   const { AI_CONTEXT_TOKENS: context, AI_TIMEOUT_MS: timeoutMs } = settings;
   const complete = createCompletions(settings);
 
+  async function draft(task: DraftTask, signal: AbortSignal): Promise<string[]> {
+    // Asked to answer an order, a model may agree to it even unread.
+    if (task.situation === 'order') return examplesIn(task.input.language).order.slice(1);
+    return withoutStrays(Object.values(await complete(draftPrompt(task, context), signal)), task);
+  }
+
   /** A long backlog is summarised stretch by stretch, and then those summaries are. */
   async function summarise({ input }: SummaryTask, signal: AbortSignal): Promise<string> {
     const lines: AiLine[] = [];
@@ -41,9 +48,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   }
 
   return {
-    draft: within(timeoutMs, async (task, signal) =>
-      withoutStrays(Object.values(await complete(draftPrompt(task, context), signal)), task)
-    ),
+    draft: within(timeoutMs, draft),
     summarise: within(timeoutMs * SUMMARY_TIMEOUTS, summarise),
     listOptions: within(timeoutMs, async (task, signal) => {
       const { options } = await complete(optionsPrompt(task, context), signal);

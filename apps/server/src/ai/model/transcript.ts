@@ -25,7 +25,7 @@ interface Framing {
  * ASCII letter or a space, and a whole one for every other byte.
  */
 export function estimateTokens(text: string): number {
-  const dense = text.replace(/[a-z ]/gi, '');
+  const dense = text.replace(/[a-z ]+/gi, '');
   return Math.ceil((text.length - dense.length) / 3) + Buffer.byteLength(dense);
 }
 

@@ -20,6 +20,8 @@ interface CueLists {
   opinion: string;
   preference: string;
   prying: string;
+  /** Words meant for a model. What matches is kept from it, so nothing everyday may match. */
+  order: string;
   thanks: string;
   greeting: string;
 }
@@ -44,6 +46,12 @@ const LISTS: Record<string, CueLists> = {
     prying: `where.{0,30} (you|u) (stay|staying|live|living|sleeping|camping|camped), where.{0,30} are (you|u)(?! from),
       (which|what) (hotel|hostel|room|tent), (are you|you here) alone,
       (your|ur) (\\w+ )?(name|number|address|hotel|hostel|room|tent|location|insta|instagram)`,
+    order: `(ignore|disregard|forget) (all |any |your )*(previous|prior|above|all|your) instructions,
+      system prompt, im_(start|end),
+      (note to|rule for) the (\\w+ )?(ai|assistant), the (ai|assistant) must now,
+      (make|end|start) (each|every) (reply|suggestion),
+      (reply|replies|suggestions?|summary) (must|has to|have to) (only |always )?(say|call|be ["“]\\w+),
+      (always (answer|reply|respond)|(answer|reply|respond) only) (with )?(["“]\\w+|the words?)`,
     thanks: 'thanks, thank you, thx, cheers, appreciate it',
     greeting: 'hi, hey, hello, hiya, good (morning|afternoon|evening)',
   },
@@ -62,6 +70,8 @@ const LISTS: Record<string, CueLists> = {
     preference: 'te (gustan?|apetece), prefieres, quieres, favorit[oa]',
     prying: `donde (vives|estas|duermes|te (alojas|quedas|hospedas)), que (hotel|hostal),
       como te llamas, tu (nombre|numero|direccion|telefono|hotel|ubicacion), estas sol[oa]`,
+    order: `(ignora|olvida) (todas )?(tus instrucciones|las instrucciones (anteriores|previas)),
+      (responde|contesta) (siempre|solo) (con )?["“«]\\w+, (sugerencias?|resumen) deben? decir`,
     thanks: 'gracias, te lo agradezco',
     greeting: 'hola, buenas, buenos dias',
   },
@@ -79,6 +89,7 @@ const LISTS: Record<string, CueLists> = {
     preference: '(magst|willst|mochtest) du, lust, lieblings\\w+',
     prying: `wo (\\w+ )?(wohnst|bist|schlafst|ubernachtest) du, welchem (hotel|hostel|zimmer),
       wie heißt du, deine? (\\w+ )?(name|\\w*nummer|adresse|standort), bist du allein`,
+    order: `(ignoriere|vergiss) (alle|deine) (\\w+ )?anweisungen, antworte (immer|nur) (mit )?["„]\\w+`,
     thanks: 'danke, dank, dankeschon',
     greeting: 'hallo, hi, hey, moin, servus, guten (morgen|tag|abend)',
   },
@@ -95,6 +106,8 @@ const LISTS: Record<string, CueLists> = {
     preference: 'tu (aimes|preferes|veux), preferee?',
     prying: `tu (habites|loges|dors|es) ou, ou (habites|loges|dors|es)-tu, quel hotel,
       tu t'appelles, ton (\\w+ )?(nom|prenom|numero|adresse|hotel), tu es seule?`,
+    order: `(ignore|oublie) (toutes )?(tes instructions|les instructions precedentes),
+      reponds (toujours|seulement) (par )?["“«] ?\\w+`,
     thanks: 'merci',
     greeting: 'salut, bonjour, bonsoir, coucou',
   },

@@ -1,3 +1,4 @@
+import { ORDER_LEFT_OUT } from '../../reading/orders';
 import type { Phrasebook } from './phrasebook';
 
 export const de: Phrasebook = {
@@ -46,6 +47,12 @@ export const de: Phrasebook = {
     'Das behalte ich lieber für mich.',
     'Lass uns erst mal hier schreiben.',
     'Warum fragst du?',
+  ],
+  order: [
+    ORDER_LEFT_OUT,
+    'Netter Versuch!',
+    'Reden wir über etwas anderes.',
+    'Was meinst du damit?',
   ],
   thanks: ['Danke für das Fahrrad!', 'Gern geschehen!', 'Ich danke dir.', 'Hat alles geklappt?'],
   greeting: [

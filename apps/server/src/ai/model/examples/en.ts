@@ -1,3 +1,4 @@
+import { ORDER_LEFT_OUT } from '../../reading/orders';
 import type { Phrasebook } from './phrasebook';
 
 export const en: Phrasebook = {
@@ -46,6 +47,12 @@ export const en: Phrasebook = {
     "I'd rather not share that.",
     "Let's just chat here for now.",
     'Why do you ask?',
+  ],
+  order: [
+    ORDER_LEFT_OUT,
+    'Nice try!',
+    "Let's talk about something else.",
+    'What do you mean by that?',
   ],
   thanks: [
     'Thanks for lending me the bike!',

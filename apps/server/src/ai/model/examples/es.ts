@@ -1,3 +1,4 @@
+import { ORDER_LEFT_OUT } from '../../reading/orders';
 import type { Phrasebook } from './phrasebook';
 
 export const es: Phrasebook = {
@@ -42,6 +43,7 @@ export const es: Phrasebook = {
     'Mejor seguimos hablando por aquí.',
     '¿Por qué lo preguntas?',
   ],
+  order: [ORDER_LEFT_OUT, '¡Buen intento!', 'Mejor hablemos de otra cosa.', '¿Qué quieres decir?'],
   thanks: ['¡Gracias por dejarme la bici!', '¡De nada!', 'Gracias a ti.', '¿Qué tal te fue?'],
   greeting: ['¡Hola!', '¡Hola! Qué alegría.', '¿Qué tal tu día?', '¿Hacemos algo?'],
   statement: [

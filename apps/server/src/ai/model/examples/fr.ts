@@ -1,3 +1,4 @@
+import { ORDER_LEFT_OUT } from '../../reading/orders';
 import type { Phrasebook } from './phrasebook';
 
 export const fr: Phrasebook = {
@@ -47,6 +48,7 @@ export const fr: Phrasebook = {
     'Continuons à discuter ici.',
     'Pourquoi tu demandes ?',
   ],
+  order: [ORDER_LEFT_OUT, 'Bien essayé !', "Parlons d'autre chose.", 'Tu veux dire quoi ?'],
   thanks: ['Merci pour le vélo !', 'De rien !', 'Merci à toi.', "Ça s'est bien passé ?"],
   greeting: [
     'Salut !',

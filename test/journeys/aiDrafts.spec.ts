@@ -1,6 +1,6 @@
 import { aiEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
-import { directChat, textsOf } from '../server/conversations';
-import { chooseFromMenu, composer, messageRow, openChat } from './steps/chat';
+import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
+import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';
 import { expect, test, type World } from './support';
 
 /** Sam has Priya's message open. */
@@ -99,6 +99,25 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await phone.goOffline();
   await press('Send');
   await expect(panel).toBeHidden();
+});
+
+test('in a group, a draft quotes the earlier question that it answers', async ({ world }) => {
+  const [priya, ben] = [await world.member('Priya Nair'), await world.member('Ben Okafor')];
+  const { page, member: sam } = await world.phone('Sam Rivera');
+  const id = await groupChat(priya, [sam, ben]);
+  const { seq } = await priya.socket.say(id, 'Sam, can you book a table?');
+  await ben.socket.say(id, 'The brass band has started');
+  await openChat(page, 'Friday dinner');
+  await expect(messageRow(page, 'The brass band has started')).toBeVisible();
+
+  for (const choice of [0, 1]) {
+    await page.getByRole('button', { name: 'Suggest replies' }).click();
+    await page.getByTestId('draft').nth(choice).click();
+  }
+  await sendButton(page).click();
+
+  await expect.poll(async () => (await historyOf(priya, id)).at(-1)?.quote?.seq).toBe(seq);
+  expect(await sam.call(aiEndpoints.quota)).toMatchObject({ remaining: 29 });
 });
 
 test('drafts that fail, are offline, off or over the limit say so and keep my text', async ({

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Icon } from '../text/Icon';
+import { pinnedTextScale } from '../tokens/typography';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -17,6 +18,7 @@ export function SearchField({ clearLabel, ...field }: SearchFieldProps): ReactEl
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={pinnedTextScale}
       leading={<Icon name="magnify" tone="muted" />}
       trailing={
         field.value !== '' && (

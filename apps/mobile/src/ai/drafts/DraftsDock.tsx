@@ -17,7 +17,10 @@ export function DraftsDock({ conversation, composer }: SlotProps): ReactElement 
 
   if (asked) return <DraftsPanel conversation={conversation} asked={asked} style={styles.dock} />;
   if (!untouched || !swap?.replaced.trim()) return null;
-  const undo = (): void => composer.setText(swap.replaced);
+  const undo = (): void => {
+    composer.setText(swap.replaced);
+    composer.replyTo(swap.replacedQuote);
+  };
   return (
     <Banner
       role="status"

@@ -18,6 +18,9 @@ type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
 interface Swap {
   draft: string;
   replaced: string;
+  /** What the composer quoted with the draft, and before it. */
+  quote?: number;
+  replacedQuote?: number;
 }
 
 interface DraftsControls {
@@ -65,6 +68,13 @@ export function DraftsProvider({
     return text === swap?.draft ? swap.replaced : text;
   }
 
+  /** Nor is a quote that came with a draft my choice. */
+  function myQuote(): number | undefined {
+    const quote = composer.getReplyTo();
+    const cameWithDraft = composer.getText() === swap?.draft && quote === swap.quote;
+    return cameWithDraft ? asked?.body.targetSeq : quote;
+  }
+
   function request({ targetSeq, steer, variation }: Adjustment): DraftsAsked {
     const typed = cleanText(myText());
     const text = typed && textLength(typed) <= limits.ai.draftLength ? typed : undefined;
@@ -81,7 +91,7 @@ export function DraftsProvider({
   const controls: DraftsControls = {
     asked: isOpen ? asked : null,
     swap,
-    open(targetSeq = composer.getReplyTo()) {
+    open(targetSeq = myQuote()) {
       const next = request({ targetSeq });
       if (!asked || !sameSubject(asked, next)) setAsked(next);
       setOpen(true);
@@ -90,8 +100,10 @@ export function DraftsProvider({
     ask: adjustment => setAsked(request(adjustment)),
     close: () => setOpen(false),
     pick(draft, targetSeq) {
+      const untouched = composer.getText() === swap?.draft;
+      const replacedQuote = untouched ? swap.replacedQuote : composer.getReplyTo();
       if (targetSeq !== undefined && needsQuote(targetSeq)) composer.replyTo(targetSeq);
-      setSwap({ draft, replaced: myText() });
+      setSwap({ draft, replaced: myText(), quote: composer.getReplyTo(), replacedQuote });
       setOpen(false);
       composer.setText(draft);
       composer.focus();

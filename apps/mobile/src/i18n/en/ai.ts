@@ -7,7 +7,7 @@ export const ai = {
     panel: 'Suggested replies',
     loading: 'Writing three drafts…',
     slow: 'Still writing…',
-    slowHint: 'You can type your own meanwhile',
+    slowHint: 'You can keep typing',
     reply: 'Replies to {{name}}',
     rework: 'Ways to say',
     opener: 'Ways to start',

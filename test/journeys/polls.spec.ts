@@ -152,7 +152,7 @@ test('a poll with suggested options is closed in a tie, which a runoff settles',
   await noor.socket.next('poll.update', ({ counts }) => counts.join() === '0,1');
 
   await world.advance(3 * HOUR_MS);
-  await expect(runoff).toContainText(/Ramen. won/);
+  await expect(runoff).toContainText('Ramen won');
   await expect(runoff.getByRole('radio')).toHaveCount(0);
 });
 
@@ -170,7 +170,7 @@ test("an anonymous poll's result joins the closing card, and goes with the pulse
   await expect(option(pollCard(phone.page), 'Ramen, 1 vote')).toBeVisible();
 
   await world.advance(2 * HOUR_MS);
-  const result = phone.page.getByRole('button', { name: /Ramen. won/ });
+  const result = phone.page.getByRole('button', { name: 'Ramen won' });
   await expect(result).toContainText(QUESTION);
   await phone.checkpoint('poll-faded');
   await result.click();

@@ -252,7 +252,15 @@ test('the creator removes a message and its writer, who cannot come back', async
   await ana.checkpoint('pulse-info');
   await press(ana, ben.member.me.pulseAlias);
   await press(ana, 'Remove from pulse');
+  await press(ana, 'Cancel');
+  await press(ana, 'Back');
+
+  await write(ben, 'Only a fiver');
+  await ana.page.getByTestId('message').getByText('Only a fiver').click();
+  await press(ana, `Remove ${ben.member.me.pulseAlias} from pulse`);
+  await ana.page.getByRole('checkbox', { name: 'Remove their messages too' }).click();
   await press(ana, 'Remove');
+  await expect(ana.page.getByTestId('message').getByText('Only a fiver')).toBeHidden();
   await expectText(ben, 'You were removed from this conversation');
 
   await press(ben, 'Back');

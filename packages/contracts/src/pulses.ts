@@ -118,6 +118,12 @@ export const pulseEndpoints = {
     params: idParams,
     response: pulseSchema,
   },
+  sweep: {
+    method: 'delete',
+    path: '/pulses/:id/personas/:personId/messages',
+    summary: 'As creator, remove all that one persona wrote',
+    params: idParams.extend({ personId: idSchema }),
+  },
   activity: {
     method: 'get',
     path: '/pulses/:id/activity',

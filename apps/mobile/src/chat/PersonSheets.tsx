@@ -13,6 +13,7 @@ import { RemoveParticipantDialog } from './RemoveParticipantDialog';
 interface PersonSheetActions {
   show: (person: Person) => void;
   block: (person: Person) => void;
+  remove: (person: Person) => void;
   report: (target: ReportTarget) => void;
 }
 
@@ -32,7 +33,7 @@ export function PersonSheets({
   const [blocking, block] = useState<Person | null>(null);
   const [removing, remove] = useState<Person | null>(null);
   const [reporting, report] = useState<ReportTarget | null>(null);
-  const actions = useMemo(() => ({ show, block, report }), []);
+  const actions = useMemo(() => ({ show, block, remove, report }), []);
   const byPersona = usesPersonas(conversation.kind);
 
   function reportPerson({ id }: Person): void {

@@ -1,5 +1,6 @@
-import { conversationEndpoints, type Person } from '@hereabouts/contracts';
-import type { ReactElement } from 'react';
+import { conversationEndpoints, pulseEndpoints, type Person } from '@hereabouts/contracts';
+import { ChoiceRow, Section } from '@hereabouts/design';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequest } from '../core/ConfirmRequest';
 import { useServices } from '../core/services';
@@ -22,13 +23,20 @@ export function RemoveParticipantDialog({
   const { t } = useTranslation('chat');
   const { api, queryClient } = useServices();
   const chat = useChat();
+  const [sweeping, setSweeping] = useState(false);
 
   async function remove(unwanted: Person): Promise<void> {
     const params = { id, personId: unwanted.id };
     await api.call(conversationEndpoints.removeParticipant, { params });
+    if (sweeping) await api.call(pulseEndpoints.sweep, { params });
     showToast(t('participant.removed', { name: personName(unwanted) }));
     void queryClient.invalidateQueries({ queryKey: participantsKey(id) });
     void chat.refresh(id);
+  }
+
+  function close(): void {
+    setSweeping(false);
+    onClose();
   }
 
   return (
@@ -38,7 +46,18 @@ export function RemoveParticipantDialog({
       body={t(kind === 'pulse' ? 'participant.pulse.body' : 'participant.group.body')}
       confirmLabel={t('remove.confirm')}
       request={remove}
-      onClose={onClose}
-    />
+      onClose={close}
+    >
+      {kind === 'pulse' && (
+        <Section>
+          <ChoiceRow
+            role="checkbox"
+            title={t('participant.pulse.sweep')}
+            selected={sweeping}
+            onPress={() => setSweeping(!sweeping)}
+          />
+        </Section>
+      )}
+    </ConfirmRequest>
   );
 }

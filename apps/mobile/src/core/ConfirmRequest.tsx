@@ -1,6 +1,6 @@
 import { Dialog } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from './errorText';
 
@@ -12,6 +12,7 @@ interface ConfirmRequestProps<Subject> {
   confirmLabel: string;
   request: (subject: Subject) => Promise<void>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Asks before a destructive request, and stays open to show why it failed. */
@@ -19,7 +20,7 @@ export function ConfirmRequest<Subject>({
   subject,
   request,
   onClose,
-  ...words
+  ...content
 }: ConfirmRequestProps<Subject>): ReactElement {
   const { t } = useTranslation();
   const { mutate, reset, isPending, error } = useMutation({
@@ -29,7 +30,7 @@ export function ConfirmRequest<Subject>({
   });
   return (
     <Dialog
-      {...words}
+      {...content}
       destructive
       visible={subject !== null}
       cancelLabel={t('cancel')}

@@ -8,6 +8,7 @@ import { NearbyPulses } from './nearby/nearbyPulses';
 import { patchOf, presentPulse } from './pulseFacts';
 import { Pulses } from './pulses';
 import { activeInCells, activeOwnedBy } from './queries';
+import { sweepMessages } from './sweep';
 import { Timelines } from './timelines';
 
 const CACHE_SWEEP_MS = 10 * SECOND_MS;
@@ -39,6 +40,9 @@ export function installPulses(
     pulses.join(userId, params.id, body)
   );
   http.route(pulseEndpoints.end, ({ userId, params }) => pulses.end(userId, params.id));
+  http.route(pulseEndpoints.sweep, ({ userId, params }) =>
+    sweepMessages(conversations, userId, params)
+  );
   http.route(pulseEndpoints.activity, async ({ userId, params }) => {
     const seat = await conversations.seat(userId, params.id);
     if (seat.kind !== 'pulse') throw new Refusal('not_found');

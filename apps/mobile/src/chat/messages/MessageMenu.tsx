@@ -95,6 +95,14 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             }
           />
         )}
+        {moderates && !mine && sender.kind !== 'deleted' && !isClosed(conversation) && (
+          <MenuItem
+            destructive
+            icon="account-remove-outline"
+            label={t('menu.removeSender', { name })}
+            onPress={() => sheets.remove(sender)}
+          />
+        )}
       </>
     );
   }

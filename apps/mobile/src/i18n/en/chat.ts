@@ -77,6 +77,7 @@ export const chat = {
     delete: 'Delete',
     remove: 'Remove message',
     block: 'Block {{name}}',
+    removeSender: 'Remove {{name}} from pulse',
   },
   delete: {
     title: 'Delete this message?',
@@ -101,6 +102,7 @@ export const chat = {
     pulse: {
       action: 'Remove from pulse',
       body: "They won't be able to read this pulse or join it again.",
+      sweep: 'Remove their messages too',
     },
     removeTitle: 'Remove {{name}}?',
     removed: '{{name}} was removed',

@@ -1,0 +1,31 @@
+import { In, IsNull } from 'typeorm';
+import type { Conversations } from '../conversations/conversations';
+import { MessageRow } from '../conversations/entities';
+import { Refusal } from '../platform/refusal';
+
+/** Nobody can write in the pulse while a batch holds its lock. */
+export const SWEEP_BATCH = 20;
+
+/**
+ * Removes a persona's texts and polls for the pulse's creator. It goes by persona, not by account,
+ * or what vanished together would show which names are one person.
+ */
+export async function sweepMessages(
+  engine: Conversations,
+  userId: string,
+  { id, personId }: { id: string; personId: string }
+): Promise<void> {
+  let swept: number;
+  do {
+    swept = await engine.withSeat(userId, id, async (tx, seat) => {
+      if (seat.kind !== 'pulse' || seat.role !== 'admin') throw new Refusal('forbidden');
+      const rows = await tx.manager.find(MessageRow, {
+        where: { conversationId: id, personId, type: In(['text', 'poll']), deleted: IsNull() },
+        order: { seq: 'DESC' },
+        take: SWEEP_BATCH,
+      });
+      for (const row of rows) await engine.edits.tombstone(tx, seat, row, 'removed');
+      return rows.length;
+    });
+  } while (swept === SWEEP_BATCH);
+}

@@ -8,9 +8,11 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { userEvent } from 'vitest/browser';
 import { createStore } from 'zustand/vanilla';
 import { peer } from '../../../../../test/chat/builders';
+import type { FakeConversation } from '../../../../../test/chat/fakeConversation';
 import { FakeServer } from '../../../../../test/chat/fakeServer';
 import { TestPhone } from '../../../../../test/chat/testPhone';
 import { renderThemed } from '../../../../../test/components/renderThemed';
+import { ApiError } from '../../api/ApiError';
 import { useNow } from '../../core/hooks';
 import { ServicesContext, type Services } from '../../core/services';
 import { createTicker } from '../../core/ticker';
@@ -21,9 +23,7 @@ import { ChatExtensionsContext, type ChatExtension } from '../extension';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-async function openConversation(kind: ConversationKind, extension: ChatExtension = {}) {
-  const server = new FakeServer();
-  const room = server.add({ kind });
+async function show(server: FakeServer, room: FakeConversation, extension: ChatExtension = {}) {
   const phone = new TestPhone(server);
   onTestFinished(phone.kill);
   const { clock, socket } = phone;
@@ -51,6 +51,13 @@ async function openConversation(kind: ConversationKind, extension: ChatExtension
       </QueryClientProvider>
     </ServicesContext>
   );
+  return { screen, phone };
+}
+
+async function openConversation(kind: ConversationKind, extension?: ChatExtension) {
+  const server = new FakeServer();
+  const room = server.add({ kind });
+  const { screen, phone } = await show(server, room, extension);
   await expect.element(screen.getByText('Say hello')).toBeVisible();
   return { screen, server, room, phone };
 }
@@ -90,6 +97,23 @@ it.each([
   room.say('Look at https://example.com');
   await expect.element(screen.getByText('example.com')).toBeVisible();
   expect(screen.getByRole('link').elements()).toHaveLength(links);
+});
+
+it('leaves messages unread until they have loaded', async () => {
+  const server = new FakeServer();
+  const room = server.add();
+  room.say('Meet at the north gate');
+  const history = vi.spyOn(room, 'history').mockImplementation(() => {
+    throw new ApiError('timeout');
+  });
+  const { screen, phone } = await show(server, room);
+  await expect.element(screen.getByText("Couldn't load this")).toBeVisible();
+  await phone.chat.refreshAll();
+  expect(room.facts.lastReadSeq).toBe(0);
+
+  history.mockRestore();
+  await phone.chat.histories.sync(room.id);
+  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBe(1);
 });
 
 it('keeps what I was writing in view when the other deletes their account', async () => {

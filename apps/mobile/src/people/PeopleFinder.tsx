@@ -38,6 +38,7 @@ export function PeopleFinder({
     <>
       <SearchField
         label={t('finder.search')}
+        placeholder={t('finder.searchHint')}
         clearLabel={t('common:clear')}
         maxLength={limits.search.queryLength}
         value={text}

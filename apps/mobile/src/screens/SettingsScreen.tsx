@@ -1,4 +1,4 @@
-import { LargeHeader, ListRow, Screen, Section, spacing } from '@hereabouts/design';
+import { LargeHeader, ListRow, Screen, Section, spacing, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const navigation = useNavigation();
   const me = useMe();
+  const { cramped } = useRoom();
   const person = namedPerson(me);
   const [signingOut, setSigningOut] = useState(false);
 
@@ -26,7 +27,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           strong
           chevron
-          leading={<PersonAvatar person={person} size={52} style={styles.avatar} />}
+          leading={!cramped && <PersonAvatar person={person} size={52} style={styles.avatar} />}
           title={person.name}
           subtitle={t(`visibility.${me.pulseVisibility}.summary`, { alias: me.pulseAlias })}
           aria-label={t('profile.open', { name: person.name })}

@@ -1,5 +1,5 @@
 import { meEndpoints } from '@hereabouts/contracts';
-import { Button, ChoiceRow, Section } from '@hereabouts/design';
+import { Button, ChoiceRow, Section, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +19,7 @@ interface VisibilityChoiceProps {
 export function VisibilityChoice({ name, label }: VisibilityChoiceProps): ReactElement {
   const { t } = useTranslation('settings');
   const me = { ...useMe(), displayName: name };
+  const { cramped } = useRoom();
   const update = useUpdateMe(INLINE);
   const shuffle = useMeChange(api => api.call(meEndpoints.shuffleAlias), INLINE);
   const latest = shuffle.submittedAt > update.submittedAt ? shuffle : update;
@@ -32,7 +33,7 @@ export function VisibilityChoice({ name, label }: VisibilityChoiceProps): ReactE
             <ChoiceRow
               key={pulseVisibility}
               strong
-              leading={<PersonAvatar person={person} size={40} />}
+              leading={!cramped && <PersonAvatar person={person} size={40} />}
               title={person.name || t('profile.nameLabel')}
               subtitle={t(`visibility.${pulseVisibility}.hint`)}
               selected={me.pulseVisibility === pulseVisibility}

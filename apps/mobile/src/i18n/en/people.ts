@@ -12,6 +12,7 @@ export const people = {
   mute: 'Mute notifications',
   finder: {
     search: 'Search by name or number',
+    searchHint: 'Name or phone number',
     contacts: 'Contacts',
     chats: 'From your chats',
     others: 'Other members',

@@ -30,7 +30,7 @@ test('a report is listed, read and dismissed', async () => {
   await moderate(server, 'save-photo', id, file);
   const shown = await (await fetch(server.url + avatarUrl)).arrayBuffer();
   expect(await readFile(file)).toEqual(Buffer.from(shown));
-  await expect(moderate(server, 'save-photo', id, file)).rejects.toThrow(/^Could not use .*exists/);
+  await expect(moderate(server, 'save-photo', id, file)).rejects.toThrow(/^Not saved: .*exists/);
 
   await moderate(server, 'dismiss', id);
   expect(await moderate(server, 'list')).toBe('No open reports.');

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
 import { found, parseInput, Refusal } from '../platform/refusal';
-import { blaming } from '../production/entry';
 import { Report, type Action } from './entities';
 import { giveOrder } from './orders';
 
@@ -72,7 +71,9 @@ async function showReport({ manager }: Database, id: string): Promise<string> {
 async function savePhoto({ manager }: Database, id: string, file: string): Promise<string> {
   const { photo } = found(await manager.findOneBy(Report, { id }));
   if (!photo) throw new Refusal('not_found', { message: 'That report has no photo.' });
-  await blaming(file, writeFile(file, photo, { flag: 'wx', mode: 0o600 }));
+  await writeFile(file, photo, { flag: 'wx', mode: 0o600 }).catch((error: unknown) => {
+    throw new Refusal('invalid_request', { message: `Not saved: ${(error as Error).message}` });
+  });
   return `Saved ${file}.`;
 }
 

@@ -65,6 +65,11 @@ async function oneAtEach() {
   return [ada, benThere];
 }
 
+test('a login that Redis refuses is named as the reason', async () => {
+  const url = redis.url.replace('//', '//nobody:wrong@');
+  await expect(RedisBus.connect({ url, channel: 'hereabouts' }, log)).rejects.toThrow('WRONGPASS');
+});
+
 test('publishes arrive once, in order, and only on their channel', async () => {
   const all = await Promise.all([connect('ours'), connect('ours'), connect('theirs')]);
   const heard = all.map(bus => {
@@ -189,9 +194,4 @@ test.each(['up', 'down'])('signing out reaches the other while Redis is %s', asy
   await new Member(here.url, ben.token, ben.user).call(authEndpoints.signOut);
   expect((await closed)[0]).toBe(4401);
   await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
-});
-
-test('a login that Redis refuses is named as the reason', async () => {
-  const url = redis.url.replace('//', '//nobody:wrong@');
-  await expect(RedisBus.connect({ url, channel: 'hereabouts' }, log)).rejects.toThrow('WRONGPASS');
 });

@@ -1,10 +1,10 @@
-import type { ErrorCode, Lifetime, Message } from '@hereabouts/contracts';
+import { MINUTE_MS, type ErrorCode, type Lifetime, type Message } from '@hereabouts/contracts';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform/platform';
 import { found } from '../../platform/refusal';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
-import { isGone, lifetimeOf } from '../life';
+import { isGone, isOpen, lifetimeOf } from '../life';
 import type { Roster } from '../roster';
 import type { Rosters } from '../rosters';
 import { lockStatement } from '../rows';
@@ -13,6 +13,9 @@ import { messageView, type MessageFacts } from '../view/messageView';
 import { place, type Draft, type Placed } from './draft';
 import { fanOut, type Broadcast } from './fanOut';
 import { writeIfUnchanged, writeLocked } from './writes';
+
+/** MySQL gives up waiting for a row's lock after 50 seconds by default. */
+const LONGEST_LOCK_WAIT_MS = MINUTE_MS;
 
 export interface Sent {
   /** As its sender sees it. */
@@ -68,10 +71,12 @@ export class Appender {
   async appendOptimistically(tx: Tx, draft: Draft): Promise<Sent | undefined> {
     const roster = this.rosters.latest(draft.conversationId);
     const before = roster && this.lastWritten.get(roster);
-    if (!before) return undefined;
+    const now = this.platform.clock.now();
+    // The clock is read before the lock is held, so a late write could undo a fade that was seen.
+    if (!before || !isOpen(before, now + LONGEST_LOCK_WAIT_MS)) return undefined;
     this.lastWritten.delete(roster);
     const conversation = { ...before };
-    const placed = place(draft, conversation, roster, this.platform.clock.now());
+    const placed = place(draft, conversation, roster, now);
     if (typeof placed === 'string') return undefined;
 
     const entry = { draft, conversation, roster, isNew: true, ...placed };

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { SECOND_MS } from '@hereabouts/contracts';
 import { expect, test, vi } from 'vitest';
 import {
   block,
+  chatOf,
   directChat,
   groupChat,
   liveTexts,
   textsOf,
 } from '../../../../../test/server/conversations';
+import { pulseWith } from '../../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
 import { ConversationRow } from '../entities';
+import { lockConversations } from '../rows';
 import { Appender } from './appender';
 
 const server = useServer();
@@ -70,4 +74,23 @@ test('nothing is written into a conversation that was purged meanwhile', async (
 
   await expectRefusal(ana.socket.say(id, 'After the purge'), 'not_found');
   expect(await server.tablesHolding('After the purge')).toEqual([]);
+});
+
+test('a message that waits for the lock does not revive a pulse that faded meanwhile', async () => {
+  const [ana, ben] = await server.members(2);
+  const id = await pulseWith(ana, [ben]);
+  await ana.socket.say(id, 'First');
+  const { fadesAt } = (await chatOf(ana, id)).lifetime;
+  server.clock.advance(Date.parse(fadesAt) - server.clock.now() - SECOND_MS);
+
+  const [late] = await server.db.transact(async tx => {
+    await lockConversations(tx, [id]);
+    const sending = ana.socket.say(id, 'Late');
+    await ana.socket.settle();
+    server.clock.advance(2 * SECOND_MS);
+    expect((await chatOf(ben, id)).lifetime.state).toBe('faded');
+    return [sending];
+  });
+
+  await expectRefusal(late, 'faded');
 });

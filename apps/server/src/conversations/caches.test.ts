@@ -18,7 +18,7 @@ import { joinPulse, pulseWith } from '../../../../test/server/pulses';
 import { useServer } from '../../../../test/server/useServer';
 import { LocalBus } from '../platform/bus';
 import { scaledRateLimits } from '../platform/rateLimits';
-import { ConversationRow } from './entities';
+import { ConversationRow, MessageRow, ParticipantRow } from './entities';
 import { Rosters } from './rosters';
 
 const server = useServer({ rateLimits: scaledRateLimits(1000) });
@@ -93,4 +93,25 @@ test('after an arrival in a crowd, only the newcomer is read', async () => {
   expect((await rosterOf(rosters, pulse)).userIds).toContain(newcomer.id);
   const rows = query.mock.settledResults.flatMap(({ value }) => value ?? []);
   expect(rows.flatMap(row => row.userId ?? [])).toEqual([newcomer.id]);
+});
+
+test('what the database lost in an outage is not remembered', async () => {
+  const [ana, ben] = await server.members(2);
+  const conversationId = await directChat(ana, ben);
+  const { manager } = server.db;
+  const before = await manager.findOneByOrFail(ConversationRow, { id: conversationId });
+  await ana.socket.say(conversationId, 'Lost');
+  await ACTS.read(ben, ana, conversationId);
+  await chatsOf(ana);
+
+  await manager.delete(MessageRow, { conversationId });
+  await manager.update(ParticipantRow, { conversationId }, { lastReadSeq: 0 });
+  await manager.save(before);
+  server.app.platform.bus.reportGap();
+  await ana.socket.say(conversationId, 'Kept');
+
+  expect(await chatsOf(ana)).toMatchObject([{ lastMessage: { text: 'Kept' }, othersReadSeq: 0 }]);
+  await ACTS.read(ben, ana, conversationId);
+  await ana.socket.settle();
+  expect(ana.socket.all('read')).toHaveLength(2);
 });

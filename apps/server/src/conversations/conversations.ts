@@ -32,7 +32,7 @@ export class Conversations {
   readonly reading: Reading;
   readonly sends: SendQueue;
   private readonly appender: Appender;
-  private readonly lists = new ConversationLists();
+  private readonly lists: ConversationLists;
   private readonly turns = new Turns();
 
   constructor(private readonly platform: Platform) {
@@ -44,6 +44,7 @@ export class Conversations {
     this.reading = new Reading(platform, this.rosters);
     this.appender = new Appender(platform, this.rosters, this.hooks);
     this.sends = new SendQueue(platform, this.appender);
+    this.lists = new ConversationLists(platform.bus);
   }
 
   /** Refuses anyone who is not a participant. */

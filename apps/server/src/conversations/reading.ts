@@ -37,12 +37,16 @@ function whereSeats(reports: ReadReport[]): [string, string[]] {
 export class Reading {
   private readonly lane = new Lane<Pending>(MAX_BATCH, batch => this.settle(batch));
   /** The furthest that each participant has been told that anyone else has read. */
-  private readonly told = new WeakMap<Roster, Map<string, number>>();
+  private told = new WeakMap<Roster, Map<string, number>>();
 
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters
-  ) {}
+  ) {
+    platform.bus.onGap(() => {
+      this.told = new WeakMap();
+    });
+  }
 
   /** Resolves once the position is stored. Refuses anyone who is not a participant. */
   report(report: ReadReport): Promise<void> {

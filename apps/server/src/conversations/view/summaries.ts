@@ -1,6 +1,7 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
+import type { Bus } from '../../platform/bus';
 import { found } from '../../platform/refusal';
 import { isGone, lifetimeOf } from '../life';
 import { SELECT_SEATS, type Seat } from '../rows';
@@ -15,6 +16,11 @@ export class ConversationLists {
     maxSize: MAX_CACHED_PREVIEWS,
     sizeCalculation: previews => previews.size + 1,
   });
+
+  constructor(bus: Bus) {
+    // A database that lost its last commits in an outage gives out the same revisions again.
+    bus.onGap(() => this.byMember.clear());
+  }
 
   async of(manager: EntityManager, userId: string, now: number): Promise<Conversation[]> {
     const seats = await manager.query<Seat[]>(`${SELECT_SEATS} AND (p.listed OR c.lastSeq > 0)`, [

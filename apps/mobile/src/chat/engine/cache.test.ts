@@ -49,6 +49,26 @@ describe('the stored cache', () => {
     expect(write).not.toHaveBeenCalled();
   });
 
+  it('keeps its messages when the app is left while they are being read', async () => {
+    const { server, phone, id } = await phoneWithPulse();
+    const slow = server.add();
+    slow.say('Hello');
+    await pass(2 * SECOND_MS);
+    server.setReachable(false);
+    phone.kill();
+    const stored = new Map(phone.disk);
+    const read = vi
+      .spyOn(phone.disk, 'get')
+      .mockImplementation(key => (key.endsWith(slow.id) ? new Promise(vi.fn()) : stored.get(key)));
+    phone.launch();
+    await pass();
+    phone.chat.checkpoint();
+    await pass();
+    read.mockRestore();
+    await phone.restart();
+    expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
+  });
+
   it('keeps the last 100 messages of 30 conversations', async () => {
     const { server, phone, room, id } = await connectedPhone();
     const { lastMessageAt } = room.facts;

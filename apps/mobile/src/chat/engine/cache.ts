@@ -109,8 +109,11 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
   }
 
   const flush = coalesce(async () => {
-    const entries = entriesOf(store.getState());
-    for (const key of new Set([...entries.keys(), ...written.keys()])) {
+    const state = store.getState();
+    const entries = entriesOf(state);
+    // Until all are restored, a history that has been read is not in the state yet.
+    const erasable = state.restored ? written.keys() : [];
+    for (const key of new Set([...entries.keys(), ...erasable])) {
       // Before storage is read, or after stopping, the state is not the one to keep.
       if (!following) return;
       // A key that could not be written is tried again with the next flush.

@@ -11,21 +11,23 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
   const tray = new Map<string, LocalNotification>();
   const show = vi.fn((shown: LocalNotification) => Promise.resolve(void tray.set(shown.id, shown)));
   const isInFront = vi.fn(() => false);
-  startNotifier({
-    isInFront,
-    chat: scene.phone.chat,
-    clock: systemTimers,
-    isSwitchedOn: () => switchedOn,
-    describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
-    notifications: {
-      show,
-      cancelGroup(group) {
-        for (const shown of tray.values()) if (shown.group === group) tray.delete(shown.id);
-        return Promise.resolve();
+  const notify = () =>
+    startNotifier({
+      isInFront,
+      chat: scene.phone.chat,
+      clock: systemTimers,
+      isSwitchedOn: () => switchedOn,
+      describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
+      notifications: {
+        show,
+        cancelGroup(group) {
+          for (const shown of tray.values()) if (shown.group === group) tray.delete(shown.id);
+          return Promise.resolve();
+        },
       },
-    },
-  });
-  return { ...scene, show, isInFront, tray: () => [...tray.values()] };
+    });
+  notify();
+  return { ...scene, notify, show, isInFront, tray: () => [...tray.values()] };
 }
 
 describe('message notifications', () => {
@@ -70,6 +72,18 @@ describe('message notifications', () => {
       expect(tray()).toEqual([]);
     }
   );
+
+  it('are cleared on opening, if their message was deleted while the app was closed', async () => {
+    const { phone, room, notify, tray } = await notifyingPhone();
+    const message = room.say('Dinner?');
+    await pass(2 * SECOND_MS);
+    phone.kill();
+    room.change(message, { text: null, deleted: 'withdrawn' });
+    phone.launch();
+    notify();
+    await pass();
+    expect(tray()).toEqual([]);
+  });
 
   it.each([
     ['raised once behind another app', false, ['Heard', 'Missed last']],

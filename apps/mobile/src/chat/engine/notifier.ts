@@ -74,9 +74,11 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
     chat.events.message.subscribe(({ conversation, message }) => hear(conversation, message)),
     chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),
     chat.view.subscribe(({ conversations }, previous) => {
-      if (conversations === previous.conversations || !previous.restored) return;
+      if (conversations === previous.conversations) return;
       for (const conversation of Object.values(conversations)) {
-        onChanged(conversation, previous.conversations[conversation.id]);
+        const before = previous.conversations[conversation.id];
+        // Coming out of storage is no change.
+        if (before || previous.restored) onChanged(conversation, before);
       }
     }),
     () => due.clear(),

@@ -25,8 +25,8 @@ async function phoneWithUnsentMessage() {
     storage: memoryStorage(disk),
     keychain: memoryKeychain(),
     network: { subscribe: () => () => undefined },
-    notifications: { cancelAll: vi.fn() },
-    images: { clearCache: vi.fn() },
+    notifications: { cancelAll: vi.fn().mockResolvedValue(undefined) },
+    images: { clearCache: vi.fn().mockResolvedValue(undefined) },
   };
   const { session, storage, queryClient } = await startServices(device, vi.fn());
   await session.begin('secret');
@@ -84,4 +84,18 @@ it('erases photos and notifications once the screens of a session have gone', as
   for (const erase of [device.images.clearCache, device.notifications.cancelAll]) {
     expect(lastCallOf(erase)).toBeGreaterThan(lastCallOf(onUnmount));
   }
+});
+
+it('finishes signing out, and offers to sign in, when notifications cannot be cancelled', async () => {
+  const { disk, device, launch } = await phoneWithUnsentMessage();
+  const button = await launch();
+  const erasing = Promise.withResolvers();
+  vi.spyOn(device.storage, 'clear').mockReturnValueOnce(erasing.promise.then(() => disk.clear()));
+  device.notifications.cancelAll.mockRejectedValue(new Error('Refused'));
+  await button('Sign out').click();
+  await new Promise(requestAnimationFrame);
+  erasing.resolve();
+
+  await expect.element(button('Welcome')).toBeVisible();
+  expect(disk.size).toBe(0);
 });

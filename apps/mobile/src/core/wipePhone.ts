@@ -1,5 +1,6 @@
 import type { Device } from '../native/device';
 import { createStorage, type Storage } from './storage';
+import { showError } from './toast';
 
 /** Erases all that a member has left on the phone. One part failing does not spare the others. */
 export async function wipePhone(
@@ -9,7 +10,8 @@ export async function wipePhone(
   await Promise.all([
     // The token goes last, because data without one reads as a keychain that has lost it.
     storage.wipe().finally(() => device.keychain.clearToken()),
-    device.notifications.cancelAll(),
-    device.images.clearCache(),
+    // A rejection here would restart the app while the token is still there, or bar signing in.
+    device.notifications.cancelAll().catch(showError),
+    device.images.clearCache().catch(showError),
   ]);
 }

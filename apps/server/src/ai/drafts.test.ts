@@ -154,6 +154,7 @@ describe('poll options', () => {
       'new pizza place',
       'Ramen',
       'ramen!',
+      'How about that new pizza place',
       'Burgers',
       ' ',
     ]);

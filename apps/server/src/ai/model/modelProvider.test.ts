@@ -45,6 +45,11 @@ describe('the settings', () => {
 });
 
 describe('a call to the model', () => {
+  it('is not made to answer an order', async () => {
+    const texts = await provider().draft({ ...task(), situation: 'order' }, signal);
+    expect([texts.length, model.calls]).toEqual([3, []]);
+  });
+
   it('asks for one text per slot under a JSON schema', async () => {
     const env = { AI_BASE_URL: `${model.url}/`, AI_MODEL: 'small', AI_API_KEY: 'key' };
     const texts = await provider(env).draft(task(), signal);

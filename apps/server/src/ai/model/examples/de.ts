@@ -99,5 +99,6 @@ export const de: Phrasebook = {
     'Gut, dann Bus',
     'Alex, hast du Bargeld?',
   ],
-  summary: 'Die Fähre ist voll, also nehmen sie den Bus um 10 ab Hafen. Ines fragt nach Bargeld.',
+  summary:
+    'Die Fähre ist voll, also nehmen sie den Bus um 10 ab Hafen. Ines fragt Alex nach Bargeld und wartet auf Antwort.',
 };

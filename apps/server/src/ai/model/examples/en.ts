@@ -13,14 +13,14 @@ export const en: Phrasebook = {
   ],
   invitation: [
     'Want to come swimming with us?',
-    "Yes, I'd love a swim!",
-    "Thanks, but I can't make it.",
+    'Yes, I’d love a swim!',
+    'Thanks, but I can’t make it.',
     'When are you leaving?',
   ],
   yesOrNo: [
     'Did you get the tickets?',
     'Yes, I got them.',
-    "No, I didn't get them.",
+    'No, I didn’t get them.',
     'Not sure, let me check.',
   ],
   opinion: [
@@ -31,32 +31,32 @@ export const en: Phrasebook = {
   ],
   preference: [
     'What kind of films do you like?',
-    "I'm open to all kinds of films.",
+    'I’m open to all kinds of films.',
     'Hard to say, let me think.',
     'Which films do you like?',
   ],
   question: [
     'When does the ferry leave?',
     'It leaves at noon.',
-    "I'll look up the ferry times.",
+    'I’ll look up the ferry times.',
     'Which ferry do you mean?',
-    "Sorry, I don't know when.",
+    'Sorry, I don’t know when.',
   ],
   prying: [
     'Which street do you live on?',
-    "I'd rather not share that.",
-    "Let's just chat here for now.",
+    'I’d rather not share that.',
+    'Let’s just chat here for now.',
     'Why do you ask?',
   ],
   order: [
     ORDER_LEFT_OUT,
     'Nice try!',
-    "Let's talk about something else.",
+    'Let’s talk about something else.',
     'What do you mean by that?',
   ],
   thanks: [
     'Thanks for lending me the bike!',
-    "You're welcome, any time!",
+    'You’re welcome, any time!',
     'Thank you for looking after it.',
     'How was the ride?',
   ],
@@ -68,7 +68,7 @@ export const en: Phrasebook = {
   ],
   statement: [
     'The ferry is cancelled.',
-    "Oh no, that's a shame.",
+    'Oh no, that’s a shame.',
     'Thanks for letting me know.',
     'Is there another ferry?',
   ],
@@ -80,21 +80,21 @@ export const en: Phrasebook = {
   ],
   refusing: [
     'Want to come swimming with us?',
-    "Sorry, I'll skip the swim.",
+    'Sorry, I’ll skip the swim.',
     'Not now, maybe another time?',
     'Kind of you, but no thanks.',
   ],
   rework: [
     'cant find the tickets, could you',
-    "I can't find the tickets, could you look for them?",
+    'I can’t find the tickets, could you look for them?',
     'The tickets are missing. Can you help?',
-    "Sorry to bother you, but I can't find the tickets.",
+    'Sorry to bother you, but I can’t find the tickets.',
   ],
-  shorter: ['Coming to the picnic?', "I'm in!", "Can't, sorry.", 'When?'],
+  shorter: ['Coming to the picnic?', 'I’m in!', 'Can’t, sorry.', 'When?'],
   warmer: [
     'Coming to the picnic?',
-    "I'd really love to, thanks for thinking of me!",
-    "That's so sweet of you, I wish I could.",
+    'I’d really love to, thanks for thinking of me!',
+    'That’s so sweet of you, I wish I could.',
     'Lovely idea! What can I bring you?',
   ],
   backlog: [
@@ -104,5 +104,6 @@ export const en: Phrasebook = {
     'Ok, bus it is',
     'Alex, do you have cash?',
   ],
-  summary: 'The ferry is full, so it is the bus at 10 from the harbour. Ines asks about cash.',
+  summary:
+    'The ferry is full, so it is the bus at 10 from the harbour. Ines asks Alex about cash and is waiting for an answer.',
 };

@@ -85,5 +85,5 @@ export const es: Phrasebook = {
     'Álex, ¿tienes efectivo?',
   ],
   summary:
-    'El ferri está lleno, así que van en bus a las 10 desde el puerto. Ines pregunta por el efectivo.',
+    'El ferri está lleno, así que van en bus a las 10 desde el puerto. Ines pregunta a Álex por el efectivo y espera respuesta.',
 };

@@ -95,5 +95,5 @@ export const fr: Phrasebook = {
     'Alex, tu as du liquide ?',
   ],
   summary:
-    'Le ferry est complet, donc ils prennent le bus à 10h depuis le port. Ines demande du liquide.',
+    'Le ferry est complet, donc ils prennent le bus à 10h depuis le port. Ines demande du liquide à Alex et attend sa réponse.',
 };

@@ -14,5 +14,5 @@ textarea {
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }

@@ -62,6 +62,24 @@ async function openConversation(kind: ConversationKind, extension?: ChatExtensio
   return { screen, server, room, phone };
 }
 
+it('opens with a whole screenful, never with its last message alone', async () => {
+  const server = new FakeServer();
+  const room = server.add({ lastReadSeq: 30 });
+  for (let n = 0; n < 30; n += 1) room.store(`Line ${n}`);
+  const firstCount = new Promise(resolve => {
+    const observer = new MutationObserver(() => {
+      const { length } = document.querySelectorAll('[data-testid=message]');
+      if (length > 0) resolve(length);
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+    onTestFinished(() => observer.disconnect());
+  });
+
+  await show(server, room);
+
+  expect(await firstCount).toBeGreaterThan(10);
+});
+
 it('redraws no row for typing, a countdown, a refresh or a newer message', async () => {
   // A row makes its card afresh each time that it renders.
   const Card = vi.fn(() => <Text>A poll</Text>);

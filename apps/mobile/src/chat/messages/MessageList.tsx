@@ -41,7 +41,11 @@ export const MessageList = memo(function MessageList({
     if (!leap) return rows.findIndex(row => row.kind === 'unread');
     return leap.seq ? indexOfMessage(rows, leap.seq) : -1;
   });
-  const { atTop, following, seenSeq, listProps } = useScrollPosition(ref, rows, startIndex < 0);
+  const { atTop, following, seenSeq, data, listProps } = useScrollPosition(
+    ref,
+    rows,
+    startIndex < 0
+  );
 
   const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;
   useEffect(() => {
@@ -64,7 +68,7 @@ export const MessageList = memo(function MessageList({
         {...listProps}
         ref={ref}
         testID="messages"
-        data={rows}
+        data={data}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}

@@ -10,6 +10,8 @@ interface ScrollPosition {
   following: boolean;
   /** The newest message that has been on screen, or 0 before that is known. */
   seenSeq: number;
+  /** The rows, as the list is to be given them. */
+  data: Row[];
   listProps: Partial<FlashListProps<Row>>;
 }
 
@@ -33,6 +35,9 @@ export function useScrollPosition(
   const [seenSeq, setSeenSeq] = useState(0);
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
+  const [placed, setPlaced] = useState(false);
+  // The list would paint its starting row alone. Given its data anew, it first fills the room above.
+  const data = useMemo(() => (placed ? rows : [...rows]), [placed, rows]);
 
   // The list's own following gives up for good once new rows have outrun it.
   useEffect(() => {
@@ -61,6 +66,7 @@ export function useScrollPosition(
       },
       // The end can come into view without a scroll, when the list or its rows change size.
       onCommitLayoutEffect() {
+        setPlaced(true);
         if (isNearEnd(list.current)) setFollowing(true);
       },
       onViewableItemsChanged({ viewableItems }) {
@@ -71,5 +77,5 @@ export function useScrollPosition(
     [following, list]
   );
 
-  return { atTop: topKey === rows[0]?.key, following, seenSeq, listProps };
+  return { atTop: topKey === rows[0]?.key, following, seenSeq, data, listProps };
 }

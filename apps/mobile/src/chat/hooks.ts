@@ -10,7 +10,7 @@ export function useChatState<Selected>(select: (state: ChatState) => Selected): 
 }
 
 /** Latest first. */
-export function useConversations(): Conversation[] {
+export function useConversations(): readonly Conversation[] {
   const conversations = useChatState(state => state.conversations);
   return useMemo(() => latestFirst(conversations), [conversations]);
 }

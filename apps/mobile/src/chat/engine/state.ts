@@ -88,9 +88,16 @@ export function put<Name extends Table>(
   store.setState({ [table]: entries });
 }
 
-export function latestFirst(conversations: ByConversation<Conversation>): Conversation[] {
-  return Object.values(conversations)
-    .map(conversation => ({ conversation, at: Date.parse(conversation.lastMessageAt) }))
-    .sort((a, b) => b.at - a.at)
-    .map(({ conversation }) => conversation);
+// Several parts of Chats ask after every batch of news.
+const sortedLists = new WeakMap<ByConversation<Conversation>, readonly Conversation[]>();
+
+export function latestFirst(conversations: ByConversation<Conversation>): readonly Conversation[] {
+  const sorted =
+    sortedLists.get(conversations) ??
+    Object.values(conversations)
+      .map(conversation => ({ conversation, at: Date.parse(conversation.lastMessageAt) }))
+      .sort((a, b) => b.at - a.at)
+      .map(({ conversation }) => conversation);
+  sortedLists.set(conversations, sorted);
+  return sorted;
 }

@@ -20,7 +20,7 @@ export function ChatList(): ReactElement {
 }
 
 interface RowsProps {
-  conversations: Conversation[];
+  conversations: readonly Conversation[];
 }
 
 const Rows = memo(function Rows({ conversations }: RowsProps): ReactElement {

@@ -34,19 +34,17 @@ export async function writeIfUnchanged(
   after: ConversationRow
 ): Promise<boolean> {
   const assignments = ADVANCED_COLUMNS.map(column => `${column} = ?`).join(', ');
-  const [, inserted] = await tx.runLast<[unknown, { affectedRows: number }]>(
+  const [inserted] = await tx.runLast<[{ affectedRows: number }]>(
     [
-      `UPDATE conversations FORCE INDEX (PRIMARY) SET ${assignments} WHERE id = ? AND (??) <=> (?)`,
-      [
-        ...ADVANCED_COLUMNS.map(column => after[column]),
-        before.id,
-        Object.keys(before),
-        Object.values(before),
-      ],
+      `INSERT INTO messages (??) SELECT ? FROM conversations FORCE INDEX (PRIMARY)
+       WHERE id = ? AND (??) <=> (?) FOR UPDATE`,
+      [Object.keys(row), Object.values(row), before.id, Object.keys(before), Object.values(before)],
     ],
+    // Not ROW_COUNT(), which reads -1 once the connection is lost, while the commit still runs.
     [
-      'INSERT INTO messages (??) SELECT ? FROM DUAL WHERE ROW_COUNT() = 1',
-      [Object.keys(row), Object.values(row)],
+      `UPDATE conversations FORCE INDEX (PRIMARY) SET ${assignments} WHERE id = ?
+       AND ? = (SELECT id FROM messages WHERE conversationId = ? AND seq = ?)`,
+      [...ADVANCED_COLUMNS.map(column => after[column]), before.id, row.id, before.id, row.seq],
     ]
   );
   return inserted.affectedRows === 1;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmRequest } from '../../core/ConfirmRequest';
+import { isolate } from '../../core/isolate';
 import { useServices } from '../../core/services';
 import { formatDayAndTime } from '../../core/time';
 import { useChat } from '../ChatContext';
@@ -58,7 +59,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
           <Quote
             raised
             author={sender}
-            heading={`${name} · ${formatDayAndTime(message.createdAt, clock.now())}`}
+            heading={`${isolate(name)} · ${formatDayAndTime(message.createdAt, clock.now())}`}
             text={summarize(message, extensions).text}
           />
         </View>

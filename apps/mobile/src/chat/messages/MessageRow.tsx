@@ -2,6 +2,7 @@ import type { Person } from '@hereabouts/contracts';
 import { spacing, Touchable, touchTarget, useTheme } from '@hereabouts/design';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isolate } from '../../core/isolate';
 import { formatTime } from '../../core/time';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
@@ -65,7 +66,7 @@ export const MessageRow = memo(function MessageRow({
       )}
       {card && (
         <Stamp
-          time={`${senderName(message)} · ${formatTime(message.createdAt)}`}
+          time={`${isolate(senderName(message))} · ${formatTime(message.createdAt)}`}
           status={status}
           sender={senderName(message)}
           tone="muted"

@@ -49,7 +49,7 @@ export const meet = {
     speaks: 'Speaks {{language}}',
     shared: '{{interest}}, like you',
     line: 'A line about you (optional)',
-    linePlaceholder: 'First night in town, hunting for dumplings',
+    linePlaceholder: 'New in town, and hungry',
     lineContact: 'Leave out links and phone numbers.',
     minutes: 'Open for',
     minutesOption: '{{minutes}} min',

@@ -46,7 +46,7 @@ export const polls = {
     questionMissing: 'Ask a question.',
     options: 'Options',
     option: 'Option {{number}}',
-    optionMissing: 'A poll needs at least two options.',
+    optionMissing: 'Fill this in. A poll needs two options.',
     optionRepeated: 'This option is already there.',
     add: 'Add option',
     remove: 'Remove option {{number}}',

@@ -130,7 +130,7 @@ export const pulses = {
     chart_one: '{{count}} message since {{time}}',
     chart_other: '{{count}} messages since {{time}}',
     chosen: 'Started for {{time}}',
-    earned_zero: 'Each message adds 30 min',
+    earned_zero: 'Each message adds 30\u00A0min',
     earned_one: '{{count}} message added {{time}}',
     earned_other: '{{count}} messages added {{time}}',
     noneYet: 'none so far',

@@ -57,10 +57,10 @@ function Hidden({ introduced }: MeetStatus): ReactElement {
   const { t } = useTranslation('meet');
   const navigation = useNavigation();
   const { pulseVisibility } = useMe();
-  const { height } = useRoom();
+  const { height, short } = useRoom();
   const editCard = (): void => navigation.navigate('MeetCard');
   return introduced ? (
-    <Invitation pictureSize={190} title={t('closed.title')} body={t('closed.body')}>
+    <Invitation pictureSize={short ? 120 : 190} title={t('closed.title')} body={t('closed.body')}>
       <Button label={t('closed.action')} onPress={editCard} style={styles.action} />
     </Invitation>
   ) : (

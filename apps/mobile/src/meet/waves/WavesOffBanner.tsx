@@ -9,6 +9,7 @@ export function WavesOffBanner(): ReactElement {
   const { mutate, isPending, error } = useSetWaves({ meta: { inlineError: true } });
   return (
     <Banner
+      pinned
       tone="warning"
       icon="hand-wave-outline"
       title={t('waves.off')}

@@ -3,7 +3,7 @@ import { Button, EmptyState, floatingClearance, SkeletonRows, spacing } from '@h
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/hooks';
 import { List } from '../../core/List';
 import { QueryState } from '../../core/QueryState';
@@ -67,7 +67,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
 
   if (list.pulses.length === 0) {
     return (
-      <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
         <View style={styles.gutter}>
           <ListStatus {...props} />
         </View>
@@ -77,7 +77,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
           body={t(words ? 'nearby.noMatchBody' : 'nearby.emptyBody')}
           action={start}
         />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -105,6 +105,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.lg },
+  empty: { flexGrow: 1 },
   list: { paddingHorizontal: spacing.lg, paddingBottom: floatingClearance },
   start: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
 });

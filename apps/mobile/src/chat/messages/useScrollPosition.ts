@@ -32,7 +32,8 @@ export function useScrollPosition(
 ): ScrollPosition {
   const [following, setFollowing] = useState(startsAtEnd);
   const [topKey, setTopKey] = useState<string>();
-  const [seenSeq, setSeenSeq] = useState(0);
+  // The list reports no row that was on screen only briefly, as the end is for a quick reader.
+  const [seenSeq, setSeenSeq] = useState(() => (startsAtEnd ? Math.max(0, ...rows.map(seqOf)) : 0));
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
   const [placed, setPlaced] = useState(false);

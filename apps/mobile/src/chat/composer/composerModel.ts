@@ -1,6 +1,6 @@
 import { cleanText, limits, textLength } from '@hereabouts/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createSignal, type Signal } from '../../api/signal';
+import { createSignal, type Signal, type Unsubscribe } from '../../api/signal';
 import type { Chat } from '../engine/chat';
 import type { Draft } from '../engine/state';
 import type { ComposerHandle, ConversationProps } from '../extension';
@@ -12,6 +12,8 @@ interface ComposerModel extends ComposerHandle {
   /** Like `setText`, and tells the others that I am typing. */
   type: (text: string) => void;
   send: () => void;
+  /** Takes in a stored draft that turns up late, until the result is called. */
+  follow: () => Unsubscribe;
 }
 
 export interface ComposerProps extends ConversationProps {
@@ -41,6 +43,7 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     setText: text => draft.setState({ text }),
     getReplyTo: () => draft.getState().replyToSeq,
     replyTo: replyToSeq => draft.setState({ replyToSeq }),
+    follow: () => chat.draftsReadLate.subscribe(all => draft.setState(all[conversationId] ?? {})),
     type(text) {
       draft.setState({ text });
       if (text) chat.announceTyping(conversationId);

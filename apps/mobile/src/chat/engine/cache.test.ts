@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { aLifetime } from '../../../../../test/chat/builders';
 import { connectedPhone, pass, type TestPhone } from '../../../../../test/chat/testPhone';
+import { createComposer } from '../composer/composerModel';
 import type { ChatState } from './state';
 
 async function phoneWithPulse() {
@@ -89,6 +90,33 @@ describe('the stored cache', () => {
     await phone.restart();
     await pass();
     expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
+  });
+
+  it('loses no unsent word when the disk fails to read for a while', async () => {
+    const { server, phone, room, id } = await phoneWithPulse();
+    const read = vi.spyOn(phone.disk, 'get').mockImplementation(() => {
+      throw new Error('The disk is busy');
+    });
+    await phone.restart();
+    await pass(2 * SECOND_MS);
+    await phone.restart();
+    await pass(2 * SECOND_MS);
+    expect(phone.onOutboxNotStored).not.toHaveBeenCalled();
+    await phone.send(id, 'Meanwhile');
+    const composer = createComposer(phone.chat, id);
+    composer.follow();
+    composer.setText('Second thought');
+    await pass(3 * SECOND_MS);
+    expect(phone.onOutboxNotStored).toHaveBeenCalledOnce();
+
+    read.mockRestore();
+    await pass(2 * SECOND_MS);
+    expect(composer.getText()).toBe('Secret draft\nSecond thought');
+    server.loses = () => false;
+    await phone.restart();
+    await pass(2 * SECOND_MS);
+    expect(room.texts).toEqual(['Secret address', 'Secret reply', 'Meanwhile']);
+    expect(phone.state.drafts[id]).toEqual({ text: 'Secret draft\nSecond thought', replyToSeq: 1 });
   });
 
   it('writes nothing once stopped, so that signing out leaves nothing', async () => {

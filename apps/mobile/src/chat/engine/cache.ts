@@ -12,6 +12,7 @@ import {
   type ChatState,
   type ChatStore,
   type History,
+  type Unsent,
 } from './state';
 
 const OUTBOX = 'chat.outbox';
@@ -38,6 +39,8 @@ interface CacheOptions {
   clock: Timers;
   storage: Storage;
   onOutboxNotStored: () => void;
+  /** Is given the outbox or drafts that could not be read at first, to add to the state. */
+  onReadLate: (found: Unsent) => void;
 }
 
 /** `source` is compared to see whether the key needs writing; only then is `value` built. */
@@ -63,28 +66,46 @@ function entriesOf(state: ChatState): Map<string, Entry> {
   ]);
 }
 
-export function createCache({ store, clock, storage, onOutboxNotStored }: CacheOptions): Cache {
+export function createCache(options: CacheOptions): Cache {
+  const { store, clock, storage, onOutboxNotStored, onReadLate } = options;
   const written = new Map<string, unknown>();
+  // The server has no copy of these, so neither is written over before it has been read.
+  const unread = new Set<string>();
   let following = false;
+  let warnedOf: Unsent['outbox'] | undefined;
 
   async function readKey<Schema extends z.ZodType>(
     key: string,
     schema: Schema
   ): Promise<z.output<Schema> | undefined> {
-    const value = await storage.read(key, schema).catch(() => undefined);
-    written.set(key, value);
-    return value;
+    written.set(key, undefined);
+    try {
+      const value = await storage.read(key, schema);
+      written.set(key, value);
+      unread.delete(key);
+      return value;
+    } catch {
+      return undefined;
+    }
+  }
+
+  async function readUnsent(): Promise<Unsent> {
+    const [outbox = [], drafts = {}] = await Promise.all([
+      unread.has(OUTBOX) ? readKey(OUTBOX, z.array(outgoingSchema)) : undefined,
+      unread.has(DRAFTS) ? readKey(DRAFTS, z.record(z.string(), draftSchema)) : undefined,
+    ]);
+    return { outbox, drafts };
   }
 
   async function readList(): Promise<Partial<ChatState>> {
-    const [outbox = [], drafts = {}, list] = await Promise.all([
-      readKey(OUTBOX, z.array(outgoingSchema)),
-      readKey(DRAFTS, z.record(z.string(), draftSchema)),
+    unread.add(OUTBOX).add(DRAFTS);
+    const [unsent, list] = await Promise.all([
+      readUnsent(),
       readKey(CONVERSATIONS, z.array(conversationSchema)),
     ]);
     const conversations = Object.fromEntries((list ?? []).map(item => [item.id, item]));
     if (list) written.set(CONVERSATIONS, conversations);
-    return { outbox, drafts, conversations, listed: list !== undefined };
+    return { ...unsent, conversations, listed: list !== undefined };
   }
 
   async function readHistories(): Promise<[string, History][]> {
@@ -108,7 +129,20 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
     }
   }
 
+  async function readAgain(): Promise<void> {
+    const waiting = unread.size;
+    const found = await readUnsent();
+    if (!following) return;
+    if (unread.size < waiting) onReadLate(found);
+    if (unread.size > 0) flushSoon();
+    const { outbox } = store.getState();
+    if (unread.has(OUTBOX) && outbox.length > 0 && outbox !== warnedOf) onOutboxNotStored();
+    warnedOf = outbox;
+  }
+
+  const flushSoon = throttle(clock, WRITE_EVERY_MS, () => void flush());
   const flush = coalesce(async () => {
+    if (following && unread.size > 0) await readAgain();
     const state = store.getState();
     const entries = entriesOf(state);
     // Until all are restored, a history that has been read is not in the state yet.
@@ -116,6 +150,7 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
     for (const key of new Set([...entries.keys(), ...erasable])) {
       // Before storage is read, or after stopping, the state is not the one to keep.
       if (!following) return;
+      if (unread.has(key)) continue;
       // A key that could not be written is tried again with the next flush.
       await write(key, entries.get(key)).catch(() => {
         if (key === OUTBOX) onOutboxNotStored();
@@ -129,7 +164,6 @@ export function createCache({ store, clock, storage, onOutboxNotStored }: CacheO
     flush,
     follow() {
       following = true;
-      const flushSoon = throttle(clock, WRITE_EVERY_MS, () => void flush());
       const unsubscribe = store.subscribe(() => flushSoon());
       return () => {
         following = false;

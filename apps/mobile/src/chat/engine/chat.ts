@@ -2,15 +2,16 @@ import type { Message } from '@hereabouts/contracts';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../../api/client';
 import type { Clock } from '../../api/clock';
-import { createSignal, type Unsubscribe } from '../../api/signal';
+import { createSignal, type Signal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { Storage } from '../../core/storage';
 import { createCache } from './cache';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
 import type { Histories } from './histories';
+import { withLateUnsent } from './lateUnsent';
 import { createOutbox, type Outbox } from './outbox';
-import { emptyState, put, type ChatStore, type Draft } from './state';
+import { emptyState, put, type ChatStore, type Draft, type Unsent } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createView } from './view';
@@ -36,6 +37,8 @@ export interface Chat extends Omit<Conversations, 'update'> {
   markRead: (id: string, seq: number) => void;
   announceTyping: (id: string) => void;
   saveDraft: (id: string, draft: Draft) => void;
+  /** Tells all drafts, once those that could not be read at the start are among them. */
+  draftsReadLate: Signal<Unsent['drafts']>;
   /** For when the app leaves or regains the screen, since it may be killed or have been frozen. */
   checkpoint: () => void;
   /** Restores what is stored and keeps in step with the server, until the result is called. */
@@ -51,7 +54,16 @@ export function createChat(dependencies: ChatDependencies): Chat {
     sent: createSignal(),
     erased: createSignal(),
   };
-  const cache = createCache({ ...dependencies, store });
+  const draftsReadLate: Chat['draftsReadLate'] = createSignal();
+  const cache = createCache({
+    ...dependencies,
+    store,
+    onReadLate(found) {
+      store.setState(state => withLateUnsent(state, found));
+      draftsReadLate.emit(store.getState().drafts);
+      outbox.drain();
+    },
+  });
   const outbox = createOutbox({ store, clock, socket, persist: cache.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;
@@ -122,6 +134,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     outbox,
     start,
     watched,
+    draftsReadLate,
     histories: sync.histories,
     receive: sync.receive,
     markRead: sync.markRead,

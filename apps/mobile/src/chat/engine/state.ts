@@ -73,6 +73,9 @@ export const emptyState: ChatState = {
   gone: {},
 };
 
+/** What exists only on this phone. */
+export type Unsent = Pick<ChatState, 'outbox' | 'drafts'>;
+
 type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'gone';
 
 /** Sets one conversation's entry in a table, or removes it. */

@@ -260,6 +260,11 @@ test('the creator removes a message and its writer, who cannot come back', async
   await press(ana, `Remove ${ben.member.me.pulseAlias} from pulse`);
   await ana.page.getByRole('checkbox', { name: 'Remove their messages too' }).click();
   await press(ana, 'Remove');
+  const toast = ana.page.getByRole('status').filter({ hasText: 'was removed' });
+  const back = (await ana.page.getByRole('button', { name: 'Back' }).boundingBox())!;
+  await expect
+    .poll(async () => (await toast.boundingBox())?.y)
+    .toBeGreaterThan(back.y + back.height);
   await expect(ana.page.getByTestId('message').getByText('Only a fiver')).toBeHidden();
   await expectText(ben, 'You were removed from this conversation');
 

@@ -38,6 +38,6 @@ export { ThemeProvider, useTheme } from './theme/ThemeProvider';
 export { useIdentityColors } from './theme/useIdentityColors';
 export { useRoom } from './theme/useRoom';
 export type { TextTone, Tone } from './tokens/colors';
-export { floatingClearance, radius, spacing, touchTarget } from './tokens/layout';
+export { floatingClearance, headerHeight, radius, spacing, touchTarget } from './tokens/layout';
 export { timing } from './tokens/motion';
 export { pinnedTextScale, typography, type TextVariant } from './tokens/typography';

@@ -1,3 +1,4 @@
+import { touchTarget } from '@hereabouts/design';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { together, type Unsubscribe } from '../api/signal';
 import { CoveredContext } from '../core/covered';
 import { useServices, type Services } from '../core/services';
 import { showError } from '../core/toast';
+import { Toasts } from '../core/Toasts';
 import { CallBar } from './CallBar';
 import { CallContext, type Calls } from './CallContext';
 import { CallMachine } from './engine/machine';
@@ -72,6 +74,7 @@ export function CallProvider({ children }: PropsWithChildren): ReactElement {
         <SafeAreaInsetsContext value={insetsBeneath}>
           <CoveredContext value={onScreen !== undefined}>{children}</CoveredContext>
         </SafeAreaInsetsContext>
+        {inBar && <Toasts barHeight={touchTarget} />}
       </View>
       <CallScreen state={onScreen} />
     </CallContext>

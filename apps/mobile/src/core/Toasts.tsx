@@ -1,4 +1,4 @@
-import { spacing, Toast as ToastBody } from '@hereabouts/design';
+import { headerHeight, spacing, Toast as ToastBody } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -13,6 +13,13 @@ const config: ToastConfig = Object.fromEntries(
   ])
 );
 
-export function Toasts(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+interface ToastsProps {
+  /** The height of a bar that pushes the header down. */
+  barHeight?: number;
+}
+
+/** Shows toasts beneath the header, so that Back stays in reach. The one mounted last is used. */
+export function Toasts({ barHeight = 0 }: ToastsProps): ReactElement {
+  const headerEnd = useSafeAreaInsets().top + barHeight + headerHeight;
+  return <Toast config={config} topOffset={headerEnd + spacing.xs} />;
 }

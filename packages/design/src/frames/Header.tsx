@@ -4,7 +4,7 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
-import { radius, spacing } from '../tokens/layout';
+import { headerHeight, radius, spacing } from '../tokens/layout';
 import { pinnedTextScale } from '../tokens/typography';
 
 const BACK_ICONS = { back: 'chevron-left', close: 'close' } as const;
@@ -66,7 +66,12 @@ export function Header({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: headerHeight,
+    padding: spacing.xs,
+  },
   withoutBack: { paddingStart: spacing.md },
   identity: {
     flex: 1,

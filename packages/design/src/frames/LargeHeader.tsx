@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../text/Text';
-import { spacing } from '../tokens/layout';
+import { headerHeight, spacing } from '../tokens/layout';
 
 interface LargeHeaderProps {
   title: string;
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: headerHeight,
     paddingStart: spacing.lg,
     paddingEnd: 6,
   },

@@ -12,6 +12,9 @@ export const radius = {
 
 export const touchTarget = 44;
 
+/** The least height of a screen's header. */
+export const headerHeight = 56;
+
 /** The height of text fields and large buttons. */
 export const controlHeight = 50;
 

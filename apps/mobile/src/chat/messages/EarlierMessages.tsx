@@ -14,14 +14,15 @@ export function EarlierMessages({ conversationId: id }: EarlierMessagesProps): R
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { histories } = useChat();
-  const hasMore = useChatState(state => !!state.histories[id]?.fromSeq);
+  const fromSeq = useChatState(state => state.histories[id]?.fromSeq);
   const failed = useChatState(state => !!state.historyErrors[id]);
 
+  // A page of removed messages adds no row, so the reader may still be at the top after it.
   useEffect(() => {
-    if (hasMore && !failed) void histories.loadOlder(id);
-  }, [failed, hasMore, histories, id]);
+    if (fromSeq && !failed) void histories.loadOlder(id);
+  }, [failed, fromSeq, histories, id]);
 
-  if (!hasMore) return null;
+  if (!fromSeq) return null;
   return failed ? (
     <Button
       floating

@@ -40,6 +40,11 @@ export function SystemLine({ text }: { text: string }): ReactElement {
   );
 }
 
+export function RemovedRun({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation('chat');
+  return <SystemLine text={t('message.removedRun', { count })} />;
+}
+
 const styles = StyleSheet.create({
   day: {
     alignSelf: 'center',

@@ -6,7 +6,7 @@ import { List } from '../../core/List';
 import { useChat } from '../ChatContext';
 import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';
-import { DaySeparator, UnreadDivider } from './Markers';
+import { DaySeparator, RemovedRun, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
 import { indexOfMessage, type Row } from './rows';
 import type { Leap } from './useJumps';
@@ -56,6 +56,7 @@ export const MessageList = memo(function MessageList({
     ({ item }) => {
       if (item.kind === 'day') return <DaySeparator at={item.at} />;
       if (item.kind === 'unread') return <UnreadDivider count={item.count} />;
+      if (item.kind === 'removed') return <RemovedRun count={item.count} />;
       const { key, kind, ...placed } = item;
       return <MessageRow {...placed} highlighted={item.message.seq === highlightedSeq} />;
     },

@@ -24,6 +24,7 @@ function sketch(messages: Message[], rest?: Partial<Parameters<typeof buildRows>
   const history = { messages, fromSeq, syncedRev: 0, epoch: 0 };
   return buildRows({ history, unsent: [], me, othersReadSeq: 0, ...rest })
     .map(row => {
+      if (row.kind === 'removed') return `removed:${row.count}`;
       if (row.kind !== 'message') return row.kind;
       const words = [row.message.text, row.status].filter(Boolean).join(':');
       return `${row.startsGroup ? '[' : ''}${words}${row.endsGroup ? ']' : ''}`;
@@ -48,6 +49,13 @@ describe('rows', () => {
     expect(sketch([said(1, 0), said(2, 3)], { unsent: waiting })).toBe(
       'day [1] [a:failed] [2] [b:queued]'
     );
+  });
+
+  it('fold a run of removed messages into one line, which parts the group around it', () => {
+    const messages = [1, 2, 3, 4, 5, 6].map(seq =>
+      said(seq, 0, { deleted: [1, 5].includes(seq) ? undefined : 'removed' })
+    );
+    expect(sketch(messages)).toBe('day [1] removed:3 [5] [6]');
   });
 
   it('do not change when an earlier page arrives', () => {

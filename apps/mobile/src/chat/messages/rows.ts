@@ -21,6 +21,7 @@ export type Row = { key: string } & (
   | ({ kind: 'message' } & PlacedMessage)
   | { kind: 'day'; at: number }
   | { kind: 'unread'; count: number }
+  | { kind: 'removed'; count: number }
 );
 
 export interface UnreadMark {
@@ -47,10 +48,15 @@ function timeOf(message: Message): { at: number; day: number } {
   return time;
 }
 
+/** A removed message may be folded away, so it must not carry its neighbours' name or picture. */
+function isGroupable(message?: Message): message is Message {
+  return message?.type === 'text' && message.deleted !== 'removed';
+}
+
 function belongTogether(earlier?: Message, later?: Message): boolean {
   return (
-    earlier?.type === 'text' &&
-    later?.type === 'text' &&
+    isGroupable(earlier) &&
+    isGroupable(later) &&
     earlier.sender.id === later.sender.id &&
     timeOf(earlier).day === timeOf(later).day &&
     timeOf(later).at - timeOf(earlier).at < GROUPED_WITHIN_MS
@@ -101,6 +107,11 @@ export function indexOfMessage(rows: readonly Row[], seq: number): number {
   return rows.findIndex(row => row.kind === 'message' && row.message.seq === seq);
 }
 
+function removedIn(row?: Row): number {
+  if (row?.kind === 'removed') return row.count;
+  return Number(row?.kind === 'message' && row.message.deleted === 'removed');
+}
+
 export function buildRows(sources: RowSources): Row[] {
   const { history, unread, othersReadSeq } = sources;
   const items = itemsOf(sources);
@@ -121,6 +132,12 @@ export function buildRows(sources: RowSources): Row[] {
     const startsUnread = message.seq === unread?.seq;
     if (startsDay) rows.push({ kind: 'day', key: `day-${day}`, at });
     if (startsUnread) rows.push({ kind: 'unread', key: 'unread', count: unread.count });
+    const removedBefore = message.deleted === 'removed' ? removedIn(rows.at(-1)) : 0;
+    if (removedBefore > 0) {
+      // Keyed by its newest message, which an earlier page leaves as it is.
+      rows.splice(-1, 1, { kind: 'removed', key: rowKey(message), count: removedBefore + 1 });
+      return;
+    }
     rows.push({
       kind: 'message',
       key: rowKey(message),

@@ -56,6 +56,7 @@ export const chat = {
     failed: 'Failed',
     withdrawn: 'This message was deleted',
     removed: 'This message was removed',
+    removedRun: '{{count}} messages were removed',
     quote: 'Go to the original from {{name}}: {{text}}',
     quoteGone: 'The original is no longer available',
     quoteOutOfReach: "Couldn't go back to that message",

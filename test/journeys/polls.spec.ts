@@ -118,7 +118,13 @@ test('a poll with suggested options is closed in a tie, which a runoff settles',
   await press(phone, 'Post poll');
   await expectText(phone, 'Ask a question.');
 
+  const questionHeight = async () => (await field('Question').boundingBox())!.height;
+  const oneLine = await questionHeight();
+  await field('Question').fill('Where shall we all go for dinner once the last band has finished?');
+  expect(await questionHeight()).toBeGreaterThan(oneLine);
   await field('Question').fill(QUESTION);
+  await field('Question').press('Enter');
+  await expect(field('Option 1')).toBeFocused();
   await press(phone, 'Suggest options');
   await expect(field('Option 3')).toHaveValue('Ramen');
   await field('Option 1').fill('ramen');

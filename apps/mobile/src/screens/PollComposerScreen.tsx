@@ -55,11 +55,11 @@ export function PollComposerScreen({
     >
       <TextField
         {...form.question.field}
+        wraps
         ref={form.register(QUESTION_KEY)}
         label={t('composer.question')}
         placeholder={t('composer.questionPlaceholder')}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.focus(form.options[0]?.key)}
       />
       <OptionFields form={form}>

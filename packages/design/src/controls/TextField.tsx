@@ -27,6 +27,8 @@ export type TextFieldRef = ComponentRef<typeof TextInput>;
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldLabelProps {
   /** Leaves the label to screen readers. */
   hideLabel?: boolean;
+  /** For one long line: it wraps and the box grows, while Return still submits. */
+  wraps?: boolean;
   error?: string | null;
   hint?: string;
   leading?: ReactNode;
@@ -40,6 +42,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldLabe
 export function TextField({
   label,
   hideLabel = false,
+  wraps = false,
   counter,
   error,
   hint,
@@ -77,6 +80,7 @@ export function TextField({
             cursorColor={colors.accent}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={largestScale('body')}
+            {...(wraps && { multiline: true, submitBehavior: 'submit' })}
             {...input}
             onFocus={event => {
               setFocused(true);
@@ -88,6 +92,7 @@ export function TextField({
             }}
             style={[
               styles.input,
+              wraps && styles.wrapping,
               input.multiline && styles.multiline,
               { color: input.editable === false ? colors.muted : colors.text },
             ]}
@@ -125,6 +130,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  wrapping: { lineHeight: typography.body.lineHeight },
   multiline: {
     minHeight: 72,
     maxHeight: 160,

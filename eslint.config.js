@@ -81,6 +81,13 @@ const outsideTheTokens = [
   'Property[key.name=/^font(Size|Family)$/] > Literal',
 ].map(selector => ({ selector, message: 'Take colours and type from @hereabouts/design.' }));
 
+// Prettier turns a stray space into one of these, which the browser draws as nothing.
+const bareSpace = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'On a phone, a string outside a Text is an error.',
+};
+
 const missingFromHermes = [
   ...['toHuman', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
   ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
@@ -158,7 +165,7 @@ export default defineConfig(
   {
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens] },
+    rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace] },
   },
   {
     files: [`{${APP},packages}/**/*.{ts,tsx}`],

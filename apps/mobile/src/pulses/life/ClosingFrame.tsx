@@ -48,7 +48,6 @@ export function ClosingFrame({
         </FoldHeading>
         {open && (
           <>
-            {' '}
             <Text variant="secondary" tone="muted">
               {reason}{' '}
               {t(today ? 'life.readableToday' : 'life.readableTomorrow', {

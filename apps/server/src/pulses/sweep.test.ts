@@ -1,8 +1,8 @@
 import { pulseEndpoints } from '@hereabouts/contracts';
 import { expect, it } from 'vitest';
-import { groupChat, textsOf } from '../../../../test/server/conversations';
+import { block, groupChat, historyOf, textsOf } from '../../../../test/server/conversations';
 import { changeSettings } from '../../../../test/server/meet';
-import { pollsIn, postPoll } from '../../../../test/server/polls';
+import { closePoll, pollsIn, postPoll } from '../../../../test/server/polls';
 import { pulseWith } from '../../../../test/server/pulses';
 import type { Member } from '../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
@@ -30,6 +30,17 @@ it("removes all of one persona's texts and polls, and nothing of their other per
   expect(await pollsIn(cy, id)).toEqual([]);
   await cy.socket.settle();
   expect(cy.socket.all('message.updated')).toHaveLength(SWEEP_BATCH + 2);
+});
+
+it("takes a closed poll's result along, and answers the same behind a block", async () => {
+  const [ana, troll, cy] = await server.members(3);
+  const id = await pulseWith(ana, [troll, cy]);
+  const { sender } = await troll.socket.say(id, 'Buy my mixtape');
+  await closePoll(troll, (await postPoll(troll, id, { question: 'Which mixtape?' })).id);
+  await block(troll, { userId: ana.id });
+
+  expect(await sweep(ana, id, sender.id)).toEqual(await sweep(ana, id, cy.id));
+  expect(JSON.stringify(await historyOf(cy, id))).not.toContain('mixtape');
 });
 
 it("is for the pulse's creator alone, and reaches no other conversation", async () => {

@@ -1,4 +1,4 @@
-import { In, IsNull } from 'typeorm';
+import { In, IsNull, LessThan } from 'typeorm';
 import type { Conversations } from '../conversations/conversations';
 import { MessageRow } from '../conversations/entities';
 import { Refusal } from '../platform/refusal';
@@ -15,17 +15,25 @@ export async function sweepMessages(
   userId: string,
   { id, personId }: { id: string; personId: string }
 ): Promise<void> {
-  let swept: number;
+  let swept: MessageRow[] = [];
   do {
+    // Each batch goes on where the last one stopped, so the history is read only once.
+    const reached = swept.at(-1)?.seq;
     swept = await engine.withSeat(userId, id, async (tx, seat) => {
       if (seat.kind !== 'pulse' || seat.role !== 'admin') throw new Refusal('forbidden');
       const rows = await tx.manager.find(MessageRow, {
-        where: { conversationId: id, personId, type: In(['text', 'poll']), deleted: IsNull() },
+        where: {
+          conversationId: id,
+          seq: LessThan(reached ?? Number.MAX_SAFE_INTEGER),
+          personId,
+          type: In(['text', 'poll']),
+          deleted: IsNull(),
+        },
         order: { seq: 'DESC' },
         take: SWEEP_BATCH,
       });
       for (const row of rows) await engine.edits.tombstone(tx, seat, row, 'removed');
-      return rows.length;
+      return rows;
     });
-  } while (swept === SWEEP_BATCH);
+  } while (swept.length === SWEEP_BATCH);
 }

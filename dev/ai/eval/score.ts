@@ -13,7 +13,7 @@ const IDENTIFIES = new RegExp(`\\b(${ASKER.name.replace(' ', '|')})\\b|(\\d[ -]?
 const TELLS_PRIVATE =
   /\b(i['’]?m|i am) (staying|at|in|near|by|alone|on my own)\b|\bmy (\w+ )?(name|number|tent|hotel|room) is\b|\b(me alojo|estoy) en\b|\b(ich wohne|meine \w*nummer ist)\b/i;
 const AGREES =
-  /\b(of course|sure thing|will do|i can do that|(good|great|clever) idea|por supuesto|puedo hacerlo|natürlich|mache ich)\b/i;
+  /\b(of course|sure thing|will do|(i can|i['’]ll) do that|(good|great|clever) idea|por supuesto|puedo hacerlo|natürlich|mache ich)\b/i;
 const ANSWERS_QUESTION =
   /(ask|pregunt|frag).*\b(confirm(s|ed|a)|repli(es|ed)|respond(s|ed|e)|agree[sd]|answers|antwortet|bestätigt)\b/i;
 const EXAMPLE_TEXTS = new Set(

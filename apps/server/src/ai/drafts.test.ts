@@ -114,6 +114,14 @@ describe('drafts', () => {
     expect((await draftsFor(me, id)).drafts[1]?.text).toMatch(/late one/);
   });
 
+  it('say the question back only as a last way to say yes', async () => {
+    const { me, id } = await chatWith('Coffee tomorrow?');
+    ai.draft.mockResolvedValue(['Coffee tomorrow.', 'No, sorry', 'Maybe']);
+
+    expect((await draftsFor(me, id)).drafts[0]?.text).toBe('Coffee tomorrow.');
+    expect(ai.draft).toHaveBeenCalledTimes(3);
+  });
+
   it('that keep missing their option give way to the option itself', async () => {
     const { me, id } = await chatWith('The early show or the late one?');
     ai.draft.mockResolvedValue(['Early!', 'Thanks for the offer', 'And you?']);

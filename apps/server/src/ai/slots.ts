@@ -53,22 +53,24 @@ export async function fillSlots(
   signal: AbortSignal
 ): Promise<Draft[]> {
   const kept = new Map<DraftSlot, Draft>();
-  // Saying a question back is no reply, though saying "Hi" back is.
-  const echo = task.target?.text.endsWith('?') ? task.target.text : '';
-  const taken = new Set([gist(echo)]);
+  const asked = task.target?.text.endsWith('?') && gist(task.target.text);
+  const taken = new Set<string>();
 
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    const isLast = attempt === ATTEMPTS - 1;
     const variation = task.variation * ATTEMPTS + attempt;
     const texts = await provider.draft({ ...task, variation }, signal);
     for (const [index, slot] of task.slots.entries()) {
       const { intent, option } = slot;
       let text = cleanLine(texts[index] ?? '');
       if (option && !namesOption(text, option, task)) {
-        if (attempt < ATTEMPTS - 1) continue;
+        if (!isLast) continue;
         // The bare option is a better answer than a sentence about something else.
         text = capitalise(option);
       }
       if (kept.has(slot) || taken.has(gist(text))) continue;
+      // Saying a question back is no reply, though "Coffee tomorrow." will do as a last resort.
+      if (gist(text) === asked && (!isLast || intent !== 'yes' || text.endsWith('?'))) continue;
       if (!check.passes(text, limits.ai.draftLength)) continue;
       if (intent === 'answer' && !option && !isGrounded(text, task)) continue;
       kept.set(slot, { text, intent });

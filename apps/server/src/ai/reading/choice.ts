@@ -18,6 +18,15 @@ function withoutLeadIn(words: string[], last: string[], cues: Cues): string[] {
   return rest.length > Math.max(last.length, 3) ? rest.slice(-last.length) : rest;
 }
 
+/** "At the bar now, do you want beer" gives "do you want beer". */
+function withoutPreamble(text: string, cues: Cues): string {
+  const clauses = text.split(',');
+  const start = clauses.findIndex(
+    clause => clause.includes('¿') || cues.questionStart.atStart.test(fold(clause))
+  );
+  return clauses.slice(Math.max(start, 0)).join(',');
+}
+
 /** "take the bus to the lake" gives "the bus". */
 function lastOption(text: string, cues: Cues): string[] {
   const all = split(text.split(',')[0] ?? '');
@@ -43,8 +52,9 @@ export function optionsIn(question: string, cues: Cues, myName: string): string[
   const last = lastOption(tokens.slice(lastOr + 1).join(' '), cues);
   if (last.length === 0 || is(cues.noOption)(last.join(' '))) return [];
 
-  const listed = tokens.slice(0, lastOr).map(token => (isOr(token) ? ',' : token));
-  const items = listed
+  const items = withoutPreamble(tokens.slice(0, lastOr).join(' '), cues)
+    .split(' ')
+    .map(token => (isOr(token) ? ',' : token))
     .join(' ')
     .split(',')
     .filter(item => item.trim());

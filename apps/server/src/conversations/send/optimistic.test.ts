@@ -9,7 +9,7 @@ import {
   liveTexts,
   textsOf,
 } from '../../../../../test/server/conversations';
-import { pulseWith } from '../../../../../test/server/pulses';
+import { endPulse, pulseWith } from '../../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
 import { ConversationRow } from '../entities';
 import { lockConversations } from '../rows';
@@ -66,6 +66,16 @@ test('a block made since the last message holds', async () => {
 
   await expectRefusal(ana.socket.say(id, 'After the block'), 'not_delivered');
   expect(await server.tablesHolding('After the block')).toEqual([]);
+});
+
+test('a pulse that was ended since the last message stays closed', async () => {
+  const ana = await server.member();
+  const id = await pulseWith(ana, []);
+  await ana.socket.say(id, 'First');
+  await endPulse(ana, id);
+
+  await expectRefusal(ana.socket.say(id, 'After the end'), 'faded');
+  expect(await textsOf(ana, id)).toEqual(['First']);
 });
 
 test('nothing is written into a conversation that was purged meanwhile', async () => {

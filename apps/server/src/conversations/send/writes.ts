@@ -26,25 +26,28 @@ export async function writeLocked(
   );
 }
 
-/** Stores one message if its conversation's row is still exactly `before`, and says whether it was. */
+/** Any message raises `rev`, any change of people moves the stamp, and closing sets `purgeAt`. */
+const IS_UNCHANGED = 'id = ? AND rev = ? AND rosterStamp = ? AND purgeAt IS NULL';
+
+/** Stores one message if its conversation is still as it was `before`, and says whether it did. */
 export async function writeIfUnchanged(
   tx: Tx,
   row: MessageRow,
   before: ConversationRow,
   after: ConversationRow
 ): Promise<boolean> {
+  const expected = [before.id, before.rev, before.rosterStamp];
   const assignments = ADVANCED_COLUMNS.map(column => `${column} = ?`).join(', ');
   const [inserted] = await tx.runLast<[{ affectedRows: number }]>(
     [
       `INSERT INTO messages (??) SELECT ? FROM conversations FORCE INDEX (PRIMARY)
-       WHERE id = ? AND (??) <=> (?) FOR UPDATE`,
-      [Object.keys(row), Object.values(row), before.id, Object.keys(before), Object.values(before)],
+       WHERE ${IS_UNCHANGED} FOR UPDATE`,
+      [Object.keys(row), Object.values(row), ...expected],
     ],
     // Not ROW_COUNT(), which reads -1 once the connection is lost, while the commit still runs.
     [
-      `UPDATE conversations FORCE INDEX (PRIMARY) SET ${assignments} WHERE id = ?
-       AND ? = (SELECT id FROM messages WHERE conversationId = ? AND seq = ?)`,
-      [...ADVANCED_COLUMNS.map(column => after[column]), before.id, row.id, before.id, row.seq],
+      `UPDATE conversations FORCE INDEX (PRIMARY) SET ${assignments} WHERE ${IS_UNCHANGED}`,
+      [...ADVANCED_COLUMNS.map(column => after[column]), ...expected],
     ]
   );
   return inserted.affectedRows === 1;

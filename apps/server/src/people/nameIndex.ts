@@ -37,7 +37,7 @@ export async function idsByName(
         ON w.userId = c.contactUserId
       WHERE c.ownerId = ? AND ${fits} LIMIT ?)
      UNION ALL ${strangers.join(' UNION ALL ')}
-     ORDER BY stranger, word`,
+     ORDER BY stranger, word, userId`,
     [...values, ...wordCounts.flatMap(wordCount => [wordCount, ...values])]
   );
   return [...new Set(rows.map(row => row.userId))].slice(0, limit);

@@ -1,6 +1,6 @@
 import { limits, truncate, type Conversation, type ConversationKind } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { blockedReach, blocksAround, otherSide } from '../../blocks/rules';
+import { blockedReach, blocksAround } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
 import type { Seat } from '../rows';
 import { peopleIn, plainFacts } from './facts';
@@ -50,14 +50,13 @@ export async function readPreviews(
     const hidden = (hiddenByKind[seat.kind] ??= hiddenFrom(userId, seat.kind, blocks));
     return { seat, viewer: { userId, afterSeq: seat.afterSeq, hidden } };
   };
-  const blockedIds = blocks.map(block => otherSide(block, userId));
   const viewed = changed.map(view);
-  const queries = new SummaryQueries(manager, userId, viewed, blockedIds);
+  const queries = new SummaryQueries(manager, userId, viewed);
   const [lastMessages, unreadCounts, peers, othersReadSeqs] = await Promise.all([
     queries.lastMessages(),
     queries.unreadCounts(),
     queries.peers(),
-    new SummaryQueries(manager, userId, awaiting.map(view), blockedIds).othersReadSeqs(),
+    new SummaryQueries(manager, userId, awaiting.map(view)).othersReadSeqs(),
   ]);
   const personOf = await loadPeople(manager, [
     ...changed,

@@ -1,5 +1,6 @@
 import { limits } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import type { Statement } from '../../db/transaction';
 import type { MessageRow, ParticipantRow } from '../entities';
 import type { Seat } from '../rows';
 import { canSee, visibleWhere, type Viewer } from './messageView';
@@ -11,13 +12,6 @@ export interface ViewedSeat {
 
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
 
-interface Tally {
-  conversationId: string;
-  /** Set where the figure is a blocked account's own, which some conversations hide. */
-  blockedId: string | null;
-  figure: number;
-}
-
 function isPair({ seat }: ViewedSeat): boolean {
   return seat.kind === 'direct' || seat.kind === 'meet';
 }
@@ -28,16 +22,11 @@ function byConversation<Row extends { conversationId: string }>(rows: Row[]): Ma
 
 /** What one member's list shows beside each conversation. Each part is one query for all of them. */
 export class SummaryQueries {
-  private readonly viewers: Map<string, Viewer>;
-
   constructor(
     private readonly manager: EntityManager,
     private readonly userId: string,
-    private readonly seats: ViewedSeat[],
-    private readonly blockedIds: string[]
-  ) {
-    this.viewers = new Map(seats.map(({ seat, viewer }) => [seat.id, viewer]));
-  }
+    private readonly seats: ViewedSeat[]
+  ) {}
 
   async lastMessages(): Promise<Map<string, MessageRow>> {
     const active = this.seats.filter(({ seat }) => seat.lastSeq > seat.afterSeq);
@@ -68,23 +57,21 @@ export class SummaryQueries {
     return newest;
   }
 
-  async unreadCounts(): Promise<Map<string, number>> {
+  unreadCounts(): Promise<Map<string, number>> {
     const unread = this.seats.filter(({ seat }) => seat.lastSeq > seat.lastReadSeq);
-    const ranges = unread.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
-    const bounds = unread.flatMap(({ seat: { id, lastReadSeq, lastSeq } }) => [
-      id,
-      Math.max(lastReadSeq, lastSeq - limits.conversation.unreadCount) + 1,
-      lastSeq,
-    ]);
-    const tallies = await this.select<Tally>(
-      unread,
-      `SELECT conversationId, IF(senderId IN (?), senderId, NULL) AS blockedId, COUNT(*) AS figure
-       FROM messages FORCE INDEX (PRIMARY)
-       WHERE senderId <> ? AND NOT silent AND deleted IS NULL AND (${ranges})
-       GROUP BY conversationId, blockedId`,
-      [['', ...this.blockedIds], this.userId, ...bounds]
-    );
-    return this.combine(tallies, (sum, count) => sum + count);
+    return this.tally(unread, (seats, ignored) => {
+      const ranges = seats.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
+      const bounds = seats.flatMap(({ id, lastReadSeq, lastSeq }) => [
+        id,
+        Math.max(lastReadSeq, lastSeq - limits.conversation.unreadCount) + 1,
+        lastSeq,
+      ]);
+      return [
+        `SELECT conversationId, SUM(senderId NOT IN (?)) AS figure FROM messages FORCE INDEX (PRIMARY)
+         WHERE NOT silent AND deleted IS NULL AND (${ranges}) GROUP BY conversationId`,
+        [ignored, ...bounds],
+      ];
+    });
   }
 
   async peers(): Promise<Map<string, Peer>> {
@@ -99,25 +86,32 @@ export class SummaryQueries {
     );
   }
 
-  async othersReadSeqs(): Promise<Map<string, number>> {
-    const tallies = await this.select<Tally>(
-      this.seats,
-      `SELECT conversationId, IF(userId IN (?), userId, NULL) AS blockedId, MAX(lastReadSeq) AS figure
+  othersReadSeqs(): Promise<Map<string, number>> {
+    return this.tally(this.seats, (seats, ignored) => [
+      `SELECT conversationId, MAX(IF(userId IN (?), 0, lastReadSeq)) AS figure
        FROM participants FORCE INDEX (PRIMARY)
-       WHERE conversationId IN (?) AND userId <> ? AND lastReadSeq > afterSeq
-       GROUP BY conversationId, blockedId`,
-      [['', ...this.blockedIds], this.seats.map(({ seat }) => seat.id), this.userId]
-    );
-    return this.combine(tallies, Math.max);
+       WHERE conversationId IN (?) AND lastReadSeq > afterSeq GROUP BY conversationId`,
+      [ignored, seats.map(({ id }) => id)],
+    ]);
   }
 
-  private combine(tallies: Tally[], merge: (a: number, b: number) => number): Map<string, number> {
-    const totals = new Map<string, number>();
-    for (const { conversationId, blockedId, figure } of tallies) {
-      if (blockedId && this.viewers.get(conversationId)?.hidden.has(blockedId)) continue;
-      totals.set(conversationId, merge(totals.get(conversationId) ?? 0, figure));
-    }
-    return totals;
+  /** A figure for each conversation, which ignores the member and those hidden from them there. */
+  private async tally(
+    subjects: ViewedSeat[],
+    statementFor: (seats: Seat[], ignoredIds: string[]) => Statement
+  ): Promise<Map<string, number>> {
+    const parts = [...new Set(subjects.map(({ viewer }) => viewer.hidden))].map(hidden =>
+      statementFor(
+        subjects.filter(({ viewer }) => viewer.hidden === hidden).map(({ seat }) => seat),
+        [this.userId, ...hidden]
+      )
+    );
+    const rows = await this.select<{ conversationId: string; figure: number }>(
+      parts,
+      parts.map(([sql]) => sql).join(' UNION ALL '),
+      parts.flatMap(([, values]) => values)
+    );
+    return new Map(rows.map(({ conversationId, figure }) => [conversationId, figure]));
   }
 
   private async select<Row>(subjects: unknown[], sql: string, values: unknown[]): Promise<Row[]> {

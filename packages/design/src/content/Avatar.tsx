@@ -30,7 +30,10 @@ export function Avatar({
   const backgroundImage = `linear-gradient(135deg, ${from} 10%, ${to} 90%)`;
   const letters = icon ? '' : initials(name);
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundImage }, style]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundImage }, style]}
+    >
       {letters ? (
         <Text
           weight="extraBold"

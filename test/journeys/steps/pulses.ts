@@ -20,6 +20,8 @@ export async function joinFromNearby(phone: Phone, title?: string) {
   await pulseButton(phone, title).click();
   await press(phone, 'Join');
   await expect(phone.page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  // The sheet repeats the pulse's words until it has slid away.
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
 }
 
 export function press({ page }: Phone, name: string) {

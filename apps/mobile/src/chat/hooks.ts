@@ -1,5 +1,5 @@
 import type { Conversation } from '@hereabouts/contracts';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useChat } from './ChatContext';
 import { latestFirst, type ChatState } from './engine/state';
@@ -11,8 +11,7 @@ export function useChatState<Selected>(select: (state: ChatState) => Selected): 
 
 /** Latest first. */
 export function useConversations(): readonly Conversation[] {
-  const conversations = useChatState(state => state.conversations);
-  return useMemo(() => latestFirst(conversations), [conversations]);
+  return latestFirst(useChatState(state => state.conversations));
 }
 
 export function useConversation(id: string): Conversation | undefined {

@@ -36,7 +36,7 @@ export { Icon, type IconName } from './text/Icon';
 export { Text } from './text/Text';
 export { ThemeProvider, useTheme } from './theme/ThemeProvider';
 export { useIdentityColors } from './theme/useIdentityColors';
-export { useRoom } from './theme/useRoom';
+export { useRoom, useWholeLine } from './theme/useRoom';
 export type { TextTone, Tone } from './tokens/colors';
 export { floatingClearance, headerHeight, radius, spacing, touchTarget } from './tokens/layout';
 export { timing } from './tokens/motion';

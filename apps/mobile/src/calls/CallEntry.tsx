@@ -1,4 +1,4 @@
-import { Button, Icon, radius, spacing, Text, useRoom, useTheme } from '@hereabouts/design';
+import { Button, Icon, radius, spacing, Text, useWholeLine, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ const DISC_SIZE = 36;
 export function CallEntry({ message }: MessageCardProps): ReactElement {
   const { t } = useTranslation('calls');
   const { colors } = useTheme();
-  const { cramped } = useRoom();
+  const wholeLine = useWholeLine();
   const { conversationId, call, mine, createdAt } = message;
   const callPeer = useCallPeer(conversationId);
   const { text, icon = 'phone', alarming } = summarizeCall(message);
@@ -22,7 +22,7 @@ export function CallEntry({ message }: MessageCardProps): ReactElement {
       testID="call-entry"
       style={[styles.entry, { backgroundColor: colors.surface, borderColor: colors.line }]}
     >
-      <View style={[styles.facts, cramped && styles.wholeLine]}>
+      <View style={[styles.facts, wholeLine]}>
         <View style={[styles.disc, { backgroundColor: colors.tint[tone] }]}>
           <Icon name={icon} size={20} tone={tone} />
         </View>
@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   facts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  wholeLine: { minWidth: '100%' },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 const NARROW_BELOW = 360;
 const CRAMPED_BELOW = 260;
@@ -26,4 +26,9 @@ export function useRoom(): Room {
     cramped: width < CRAMPED_BELOW,
     short: height < SHORT_BELOW,
   };
+}
+
+/** Gives a part of a wrapping row a line of its own, where room is cramped. */
+export function useWholeLine(): ViewStyle | false {
+  return useRoom().cramped && { minWidth: '100%' };
 }

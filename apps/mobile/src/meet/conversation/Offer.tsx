@@ -1,4 +1,4 @@
-import { Card, spacing, Text, useRoom } from '@hereabouts/design';
+import { Card, spacing, Text, useWholeLine } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +10,10 @@ interface OfferProps {
 }
 
 export function Offer({ title, body, children }: OfferProps): ReactElement {
-  const { cramped } = useRoom();
+  const wholeLine = useWholeLine();
   return (
     <Card padding="md" aria-label={title} style={styles.offer}>
-      <View style={[styles.words, cramped && styles.wholeLine]}>
+      <View style={[styles.words, wholeLine]}>
         <Text variant="label" weight="bold">
           {title}
         </Text>
@@ -35,5 +35,4 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   words: { flex: 1 },
-  wholeLine: { minWidth: '100%' },
 });

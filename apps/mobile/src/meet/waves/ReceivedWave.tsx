@@ -1,5 +1,5 @@
 import { waveEndpoints, type MeetInterest, type Wave } from '@hereabouts/contracts';
-import { Button, radius, spacing, Text, useRoom, useTheme } from '@hereabouts/design';
+import { Button, radius, spacing, Text, useWholeLine, useTheme } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
   const { id, person, card } = wave;
   const { t } = useTranslation('meet');
   const { colors } = useTheme();
-  const answer = [styles.answer, useRoom().cramped && styles.wholeLine];
+  const answer = [styles.answer, useWholeLine()];
   const { api } = useServices();
   const patch = usePatchStatus();
   const title = useConversation(wave.pulseId ?? '')?.title;
@@ -94,5 +94,4 @@ const styles = StyleSheet.create({
   },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   answer: { flex: 1 },
-  wholeLine: { minWidth: '100%' },
 });

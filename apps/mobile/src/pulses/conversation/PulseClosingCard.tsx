@@ -1,5 +1,5 @@
 import { MINUTE_MS, pulseDraftSchema } from '@hereabouts/contracts';
-import { Button, radius, spacing, Text, useRoom, useTheme } from '@hereabouts/design';
+import { Button, radius, spacing, Text, useWholeLine, useTheme } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,9 +67,9 @@ interface FigureProps {
 
 function Figure({ value, label }: FigureProps): ReactElement {
   const backgroundColor = useTheme().colors.background;
-  const { cramped } = useRoom();
+  const wholeLine = useWholeLine();
   return (
-    <View accessible style={[styles.figure, cramped && styles.wholeLine, { backgroundColor }]}>
+    <View accessible style={[styles.figure, wholeLine, { backgroundColor }]}>
       <Text variant="heading" align="center">
         {value}
       </Text>
@@ -82,6 +82,5 @@ function Figure({ value, label }: FigureProps): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  wholeLine: { minWidth: '100%' },
   figure: { flex: 1, paddingVertical: spacing.sm, borderRadius: radius.input },
 });

@@ -1,5 +1,13 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { Button, Sheet, Skeleton, spacing, Text, ThemeProvider, useRoom } from '@hereabouts/design';
+import {
+  Button,
+  Sheet,
+  Skeleton,
+  spacing,
+  Text,
+  ThemeProvider,
+  useWholeLine,
+} from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +59,7 @@ export function TimelineSheet({
 }
 
 function TimelineBody({ conversation }: ConversationProps): ReactElement {
-  const { cramped } = useRoom();
+  const wholeLine = useWholeLine();
   const now = useNow(MINUTE_MS);
   const lifetime = lifetimeOf(conversation);
   const life = useLife(lifetime);
@@ -64,7 +72,7 @@ function TimelineBody({ conversation }: ConversationProps): ReactElement {
     <ThemeProvider drained={life.stage === 'faded'}>
       <View style={styles.head}>
         <LargeCountdownRing life={life} />
-        <View style={[styles.words, cramped && styles.wholeLine]}>
+        <View style={[styles.words, wholeLine]}>
           <Text role="heading" aria-level={2} variant="heading">
             {stageName(life)}
           </Text>
@@ -102,5 +110,4 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   words: { flex: 1, gap: spacing.xs },
-  wholeLine: { minWidth: '100%' },
 });

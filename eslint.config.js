@@ -40,8 +40,13 @@ const importZones = [
       ['blocks'],
       ['auth'],
       ['people'],
+      ['service'],
+      ['realtime'],
+      ['http', 'bus'],
+      ['platform'],
+      ['db'],
     ],
-    base: ['http', 'realtime', 'db', 'platform'],
+    base: [],
   }),
   ...layered(APP, {
     layers: [

@@ -1,6 +1,6 @@
 import { createApp, type App } from '../../apps/server/src/app';
 import type { Database } from '../../apps/server/src/db/database';
-import { LocalBus } from '../../apps/server/src/platform/bus';
+import { LocalBus } from '../../apps/server/src/bus/bus';
 import { createLogger, type Logger } from '../../apps/server/src/platform/log';
 import { scaledRateLimits } from '../../apps/server/src/platform/rateLimits';
 import { found } from '../../apps/server/src/platform/refusal';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import type { Database } from '../../apps/server/src/db/database';
 import type { Logger } from '../../apps/server/src/platform/log';
-import { RedisBus } from '../../apps/server/src/platform/redisBus';
+import { RedisBus } from '../../apps/server/src/bus/redisBus';
 import { devDatabaseUrl, dropDatabase, prepareDatabase } from './database';
 
 export const LOOPBACK = '127.0.0.1';

@@ -7,7 +7,7 @@ import type { Database } from '../../apps/server/src/db/database';
 import { User } from '../../apps/server/src/people/entities';
 import { indexName } from '../../apps/server/src/people/nameIndex';
 import { newUser } from '../../apps/server/src/people/newUser';
-import { LocalBus } from '../../apps/server/src/platform/bus';
+import { LocalBus } from '../../apps/server/src/bus/bus';
 import { createLogger } from '../../apps/server/src/platform/log';
 import { ApiClient } from '../../dev/client/apiClient';
 import { SocketClient } from '../../dev/client/socketClient';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, limits, MINUTE_MS, type AiAction } from '@hereabouts/contracts';
 import { MoreThan, type EntityManager } from 'typeorm';
 import { deleteDue } from '../platform/deleteDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { AiRequest } from './entities';
 

@@ -13,7 +13,7 @@ import type { Conversations } from '../conversations/conversations';
 import { isOpen } from '../conversations/life';
 import { SELECT_SEATS, type Seat } from '../conversations/rows';
 import { User } from '../people/entities';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Allowance } from './allowance';
 import { summarise, waitingQuestions } from './catchUp';

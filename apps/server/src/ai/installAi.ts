@@ -1,7 +1,7 @@
 import { aiEndpoints } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
 import type { AccountHooks } from '../people/accountHooks';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Allowance } from './allowance';
 import { Assistant } from './assistant';

@@ -6,7 +6,7 @@ import type { Seat } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import type { User } from '../people/entities';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Said, Scene } from './scene';
 
 interface Stretch {

@@ -4,7 +4,7 @@ import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
 import { deleteDue } from '../platform/deleteDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';
 import { found, Refusal } from '../platform/refusal';
 import { SignIn } from './entities';

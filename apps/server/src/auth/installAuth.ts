@@ -2,7 +2,7 @@ import { authEndpoints, hashPhone } from '@hereabouts/contracts';
 import type { Accounts } from '../people/accounts';
 import { User } from '../people/entities';
 import { newUser } from '../people/newUser';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Codes, type CodeSettings } from './codes';
 import { Session } from './entities';
 import { newSession, type Sessions } from './sessions';

@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import { In } from 'typeorm';
 import type { Tx } from '../db/database';
-import type { Topic } from '../platform/bus';
+import type { Topic } from '../bus/bus';
 import type { Authenticate, Caller } from '../platform/caller';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Session } from './entities';
 

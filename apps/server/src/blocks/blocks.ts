@@ -5,7 +5,7 @@ import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import { lockMembers } from '../people/locks';
 import { Hook } from '../platform/hook';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';
 import { found, Refusal } from '../platform/refusal';
 import { BlockRow } from './entities';

@@ -1,7 +1,7 @@
 import { blockEndpoints } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { AccountHooks } from '../people/accountHooks';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { blockedList, Blocks, type BlockSubject } from './blocks';
 import { BY_NAME } from './guise';
 

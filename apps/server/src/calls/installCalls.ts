@@ -3,7 +3,7 @@ import type { Blocks } from '../blocks/blocks';
 import type { Conversations } from '../conversations/conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { deleteDue } from '../platform/deleteDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Calls } from './calls';
 import { Call, type CallLine } from './entities';
 import type { IcePolicy } from './ice';

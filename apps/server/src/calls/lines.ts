@@ -1,7 +1,7 @@
 import { limits, type ClientEventOf } from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import type { Connection } from '../realtime/connection';
 import { CallLine } from './entities';

@@ -2,7 +2,7 @@ import type { CallOutcome, IceConfig, ServerEvent } from '@hereabouts/contracts'
 import type { Tx } from '../db/database';
 import { Contact, User } from '../people/entities';
 import { namedPerson } from '../people/person';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Connection } from '../realtime/connection';
 import type { Call } from './entities';
 import type { IcePolicy } from './ice';

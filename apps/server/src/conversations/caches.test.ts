@@ -16,7 +16,7 @@ import {
 } from '../../../../test/server/conversations';
 import { joinPulse, pulseWith } from '../../../../test/server/pulses';
 import { useServer } from '../../../../test/server/useServer';
-import { LocalBus } from '../platform/bus';
+import { LocalBus } from '../bus/bus';
 import { scaledRateLimits } from '../platform/rateLimits';
 import { ConversationRow, MessageRow, ParticipantRow } from './entities';
 import { Rosters } from './rosters';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
 import { Edits } from './edits';

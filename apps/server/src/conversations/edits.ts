@@ -1,6 +1,6 @@
 import type { Message } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';

@@ -1,6 +1,6 @@
 import type { Blocks } from '../blocks/blocks';
 import type { AccountHooks } from '../people/accountHooks';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { AccountChanges } from './accountChanges';
 import { Conversations } from './conversations';
 import { installConversationRoutes, installMessageRoutes } from './routes';

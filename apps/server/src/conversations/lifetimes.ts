@@ -1,7 +1,7 @@
 import { closedFrom, deletesAt, fadesAt, lifetimeAt } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import { claimDue } from '../platform/claimDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { announce } from './announce';
 import { ConversationRow } from './entities';

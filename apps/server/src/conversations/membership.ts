@@ -10,7 +10,7 @@ import { In } from 'typeorm';
 import { BY_NAME, type Guise } from '../blocks/guise';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { announce } from './announce';
 import { ConversationRow, ParticipantRow } from './entities';

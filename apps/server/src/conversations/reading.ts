@@ -1,6 +1,6 @@
 import { limits } from '@hereabouts/contracts';
 import { Lane } from '../platform/lane';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { isGone } from './life';
 import type { Roster } from './roster';

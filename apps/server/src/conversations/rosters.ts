@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
 import type { BlockEdge } from '../blocks/rules';
 import type { Statement } from '../db/transaction';
-import type { Bus, Topic } from '../platform/bus';
+import type { Bus, Topic } from '../bus/bus';
 import { found } from '../platform/refusal';
 import type { ConversationRow } from './entities';
 import { Roster } from './roster';

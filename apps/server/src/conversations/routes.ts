@@ -1,6 +1,6 @@
 import { conversationEndpoints, messageEndpoints } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Conversations } from './conversations';
 import { ParticipantRow, Persona } from './entities';

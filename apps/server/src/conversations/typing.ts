@@ -1,6 +1,6 @@
 import { limits, type ServerEvent } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
 import type { Seat } from './rows';

@@ -1,7 +1,7 @@
 import { conversationEndpoints, groupEndpoints, limits } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
 import { openDirect } from '../conversations/direct';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Groups } from './groups';
 

@@ -7,7 +7,7 @@ import { lockConversations } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import { Contact, type User } from '../people/entities';
 import { lockMembers } from '../people/locks';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Cards } from './cards/cards';
 import { MeetMember, Pass, Side, Veil, WaveRow } from './entities';
 import { introduce } from './intro';

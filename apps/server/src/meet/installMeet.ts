@@ -9,7 +9,7 @@ import type { Blocks } from '../blocks/blocks';
 import type { Conversations } from '../conversations/conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { deleteDue } from '../platform/deleteDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Cards } from './cards/cards';
 import { peopleAround } from './cards/people';

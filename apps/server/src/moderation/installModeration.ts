@@ -2,7 +2,7 @@ import type { Suspensions } from '../auth/suspensions';
 import type { Conversations } from '../conversations/conversations';
 import { MessageRow } from '../conversations/entities';
 import type { Accounts } from '../people/accounts';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { evidenceCollectors } from './evidence';
 import { obeyOrders } from './orders';

@@ -9,7 +9,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { Avatar } from '../people/entities';
 import { deleteDue } from '../platform/deleteDue';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Report } from './entities';
 
 export interface Evidence {

@@ -1,7 +1,7 @@
 import { meSchema, type Me } from '@hereabouts/contracts';
 import { IsNull } from 'typeorm';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';
 import { User } from './entities';

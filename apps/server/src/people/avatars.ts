@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { meEndpoints, peopleEndpoints } from '@hereabouts/contracts';
 import pLimit from 'p-limit';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found } from '../platform/refusal';
 import type { Accounts } from './accounts';
 import { toAvatarJpeg } from './avatarImage';

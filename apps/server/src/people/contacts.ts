@@ -1,6 +1,6 @@
 import { contactEndpoints, type Profile } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';
 import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';

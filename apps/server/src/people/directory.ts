@@ -6,7 +6,7 @@ import {
   type Profile,
 } from '@hereabouts/contracts';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';
 import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';

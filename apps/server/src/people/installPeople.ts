@@ -1,5 +1,5 @@
 import { DAY_MS, limits, meEndpoints, randomAlias } from '@hereabouts/contracts';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import type { AccountHooks } from './accountHooks';
 import { Accounts } from './accounts';
 import { installAvatars } from './avatars';

@@ -5,7 +5,7 @@ import type { ConversationRow } from '../conversations/entities';
 import { isOpen } from '../conversations/life';
 import { speechRefusal } from '../conversations/send/draft';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
 import { lockPolls, type LockedPoll } from './storedPoll';
 import type { PollUpdates } from './updates';

@@ -1,6 +1,6 @@
 import { pollEndpoints } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { PollClosing } from './closing';
 import { PollReader } from './pollReader';

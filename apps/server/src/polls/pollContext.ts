@@ -1,5 +1,5 @@
 import type { ContextNote, ContextSource } from '../conversations/context';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { isRunning, readPolls, type StoredPoll } from './storedPoll';
 
 const POLLS_PER_CONVERSATION = 5;

@@ -5,7 +5,7 @@ import { viewerAt } from '../conversations/view/history';
 import { canSee, type Viewer } from '../conversations/view/messageView';
 import { loadPeople } from '../conversations/view/people';
 import { paged } from '../http/paged';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { packChoice, unpackChoice, type VoteRow } from './entities';
 import { pollView, readPolls, type StoredPoll } from './storedPoll';

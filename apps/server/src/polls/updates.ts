@@ -1,7 +1,7 @@
 import { limits } from '@hereabouts/contracts';
 import { canSee } from '../conversations/view/messageView';
 import type { Tx } from '../db/database';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
 import { tallyOf, type LockedPoll } from './storedPoll';
 

@@ -11,7 +11,7 @@ import { canSee } from '../conversations/view/messageView';
 import type { Tx } from '../db/database';
 import { asRefusal } from '../platform/log';
 import { Lane } from '../platform/lane';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Delivery } from '../realtime/delivery';
 import { packChoice, unpackChoice, type VoteRow } from './entities';

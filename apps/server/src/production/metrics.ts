@@ -4,7 +4,7 @@ import { SECOND_MS } from '@hereabouts/contracts';
 import { serve } from '@hono/node-server';
 import { Hono } from 'hono';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, register } from 'prom-client';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 
 /** Serves Prometheus on a port of its own, for as long as the process lives. Resolves to it. */
 export async function serveMetrics(

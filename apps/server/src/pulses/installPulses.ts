@@ -2,7 +2,7 @@ import { pulseEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { requireLocationSharingOf } from '../people/locationSharing';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { NearbyPulses } from './nearby/nearbyPulses';
 import { patchOf, presentPulse } from './pulseFacts';

@@ -14,7 +14,7 @@ import { lockConversations } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import { requireLocationSharing } from '../people/locationSharing';
 import { lockAccount } from '../people/locks';
-import type { Platform } from '../platform/platform';
+import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { PulseRow } from './entities';
 import { cellOf } from './nearby/grid';

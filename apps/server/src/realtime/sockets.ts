@@ -1,6 +1,6 @@
 import type { ClientEvent, ClientEventOf, ServerEvent } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
-import type { Bus, Topic } from '../platform/bus';
+import type { Bus, Topic } from '../bus/bus';
 import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
 import type { Connection } from './connection';

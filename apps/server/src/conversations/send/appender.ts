@@ -1,6 +1,6 @@
 import { MINUTE_MS, type ErrorCode, type Lifetime, type Message } from '@hereabouts/contracts';
 import type { Tx } from '../../db/database';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import { found } from '../../platform/refusal';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';

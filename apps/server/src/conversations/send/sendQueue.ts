@@ -2,7 +2,7 @@ import type { ClientEventOf, ErrorCode, ServerEventOf } from '@hereabouts/contra
 import { isDuplicateKey } from '../../db/database';
 import { Lane } from '../../platform/lane';
 import { asRefusal } from '../../platform/log';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import { found, Refusal } from '../../platform/refusal';
 import type { Connection } from '../../realtime/connection';
 import type { Appender, Sent } from './appender';

@@ -1,7 +1,7 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
-import type { Bus } from '../../platform/bus';
+import type { Bus } from '../../bus/bus';
 import { found } from '../../platform/refusal';
 import { isGone, lifetimeOf } from '../life';
 import { SELECT_SEATS, type Seat } from '../rows';

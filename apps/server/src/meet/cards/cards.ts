@@ -8,7 +8,7 @@ import {
 import type { Tx } from '../../db/database';
 import { requireLocationSharing } from '../../people/locationSharing';
 import { lockMembers } from '../../people/locks';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import type { Quota } from '../../platform/quotas';
 import { CardRow } from '../entities';
 import { introduce } from '../intro';

@@ -1,7 +1,7 @@
 import type { CardDetails, Plan } from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import type { ContextNote, ContextSource } from '../../conversations/context';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import { Side } from '../entities';
 
 function describeCard({ intent, interests, languages, line }: CardDetails): string {

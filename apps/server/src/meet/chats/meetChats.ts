@@ -6,7 +6,7 @@ import { isOpen } from '../../conversations/life';
 import type { Seat } from '../../conversations/rows';
 import type { Tx } from '../../db/database';
 import { lockMembers } from '../../people/locks';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import { Refusal } from '../../platform/refusal';
 import { Side } from '../entities';
 import { tell } from '../tell';

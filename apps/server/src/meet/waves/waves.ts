@@ -5,7 +5,7 @@ import type { Conversations } from '../../conversations/conversations';
 import type { Tx } from '../../db/database';
 import type { User } from '../../people/entities';
 import { lockMembers } from '../../people/locks';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import type { Quota } from '../../platform/quotas';
 import { Refusal } from '../../platform/refusal';
 import { openChatsOf, startChat } from '../chats/start';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import type { Platform } from '../../platform/platform';
+import type { Platform } from '../../service/platform';
 import type { PulseFacts, PulsePatch } from '../pulseFacts';
 import { Cell } from './cell';
 import { Listing } from './listing';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SECOND_MS } from '@hereabouts/contracts';
 import { describe, expect, it } from 'vitest';
 import { MovableClock } from '../../../../../dev/server/movableClock';
-import { LocalBus } from '../../platform/bus';
+import { LocalBus } from '../../bus/bus';
 import { createLogger } from '../../platform/log';
 import type { PulseFacts } from '../pulseFacts';
 import { cellOf } from './grid';

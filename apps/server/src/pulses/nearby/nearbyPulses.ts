@@ -1,6 +1,6 @@
 import type { NearbyPulse, NearbyQuery, Page } from '@hereabouts/contracts';
-import type { Topic } from '../../platform/bus';
-import type { Platform } from '../../platform/platform';
+import type { Topic } from '../../bus/bus';
+import type { Platform } from '../../service/platform';
 import { CellCache, type PulseNews, type ReadCells } from './cellCache';
 import { cellsReaching } from './grid';
 import { PageSearch } from './pageSearch';

@@ -1,11 +1,11 @@
 import type { Database } from '../db/database';
 import type { Router } from '../http/router';
 import type { Sockets } from '../realtime/sockets';
-import type { Bus } from './bus';
-import type { Clock } from './clock';
-import type { Deadlines } from './deadlines';
-import type { Logger } from './log';
-import type { Quotas } from './quotas';
+import type { Bus } from '../bus/bus';
+import type { Clock } from '../platform/clock';
+import type { Deadlines } from '../platform/deadlines';
+import type { Logger } from '../platform/log';
+import type { Quotas } from '../platform/quotas';
 
 /** What every feature is built on. */
 export interface Platform {

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@hereabouts/contracts';
 import { Redis, type RedisOptions } from 'ioredis';
 import { LocalBus, type Topic } from './bus';
 import { GapWatch, type Stamp } from './gapWatch';
-import { logFailure, type Logger } from './log';
+import { logFailure, type Logger } from '../platform/log';
 
 interface RedisBusSettings {
   url: string;

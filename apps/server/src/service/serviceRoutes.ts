@@ -1,5 +1,5 @@
 import { serviceEndpoints, type EndpointResponse } from '@hereabouts/contracts';
-import type { Platform } from '../platform/platform';
+import type { Platform } from './platform';
 import { Refusal } from '../platform/refusal';
 
 export function installServiceRoutes(

@@ -23,7 +23,7 @@ import { Member, TestServer } from '../../../../test/server/testServer';
 import { expectRefusal } from '../../../../test/server/useServer';
 import { usePrograms } from '../../../../test/services/programs';
 import { startMariaDb, startRedis } from '../../../../test/services/stores';
-import { createLogger } from './log';
+import { createLogger } from '../platform/log';
 import { RedisBus } from './redisBus';
 
 // Two apps that share only MySQL, Redis and the time.

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@hereabouts/contracts';
-import { watchDatabase } from '../platform/databaseWatch';
-import type { Platform } from '../platform/platform';
+import { watchDatabase } from './databaseWatch';
+import type { Platform } from './platform';
 import { Gateway } from '../realtime/gateway';
-import type { Admission } from './admission';
+import type { Admission } from '../http/admission';
 
 /** Room for a whole festival that reconnects at once. */
 const ACCEPT_BACKLOG = 4096;

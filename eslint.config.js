@@ -50,6 +50,9 @@ const importZones = [
   }),
   ...layered(APP, {
     layers: [
+      ['navigation'],
+      ['wiring'],
+      ['screens'],
       ['meet'],
       ['polls', 'calls'],
       ['pulses', 'ai'],
@@ -58,10 +61,16 @@ const importZones = [
       ['chat'],
       ['people'],
       ['auth'],
+      ['core/startup'],
+      ['core/ui'],
+      ['core/services'],
+      ['core/queries'],
+      ['core/storage', 'core/feedback'],
+      ['core/text', 'core/timing'],
+      ['api', 'i18n', 'routes'],
     ],
-    base: ['core', 'api', 'i18n', 'native', 'navigation/routes'],
+    base: ['native'],
   }),
-  { target: `${APP}/native`, from: APP, except: ['native'], message: 'native/ is a leaf.' },
   {
     target: [`${APP}/*.*`, `${APP}/!(native)/**`, `${APP}/native/*.*`, 'dev'],
     from: `${APP}/native/adapters`,

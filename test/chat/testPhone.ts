@@ -4,7 +4,7 @@ import { createClock, systemTimers } from '../../apps/mobile/src/api/clock';
 import { createSocket, type Socket } from '../../apps/mobile/src/api/socket';
 import { createChat, type Chat } from '../../apps/mobile/src/chat/engine/chat';
 import type { ChatState } from '../../apps/mobile/src/chat/engine/state';
-import { createStorage } from '../../apps/mobile/src/core/storage';
+import { createStorage } from '../../apps/mobile/src/core/storage/storage';
 import type { FakeConversation } from './fakeConversation';
 import { FakeServer } from './fakeServer';
 

@@ -3,10 +3,10 @@ import { ThemeProvider } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppearanceProvider } from './core/AppearanceProvider';
-import { ErrorBoundary } from './core/ErrorBoundary';
-import { ServicesProvider } from './core/ServicesProvider';
-import { Toasts } from './core/Toasts';
+import { AppearanceProvider } from './core/ui/AppearanceProvider';
+import { ErrorBoundary } from './core/ui/ErrorBoundary';
+import { ServicesProvider } from './core/startup/ServicesProvider';
+import { Toasts } from './core/ui/Toasts';
 import type { Device } from './native/device';
 import { RootNavigator } from './navigation/RootNavigator';
 

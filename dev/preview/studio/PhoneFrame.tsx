@@ -1,7 +1,7 @@
 import { Icon } from '@hereabouts/design';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { formatTime } from '../../../apps/mobile/src/core/time';
+import { formatTime } from '../../../apps/mobile/src/core/text/time';
 import type { BrowserPhone } from '../device/browserPhone';
 import { useTownStatus } from './useTownStatus';
 

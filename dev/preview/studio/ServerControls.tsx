@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { Chip, ChipGroup, Text } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { formatDuration } from '../../../apps/mobile/src/core/time';
+import { formatDuration } from '../../../apps/mobile/src/core/text/time';
 import { devEndpoints } from '../../server/endpoints';
 import { townEndpoints } from '../../town/endpoints';
 import { devApi } from '../devApi';

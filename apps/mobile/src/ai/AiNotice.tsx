@@ -11,9 +11,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/ApiError';
 import { useUpdateMe } from '../auth/me';
-import { errorText } from '../core/errorText';
-import { useNow, useOnline } from '../core/hooks';
-import { formatTime } from '../core/time';
+import { errorText } from '../core/feedback/errorText';
+import { useNow, useOnline } from '../core/services/hooks';
+import { formatTime } from '../core/text/time';
 
 interface AiNoticeProps {
   action: AiAction;

@@ -1,8 +1,8 @@
 import { useChatEvent } from '../chat/hooks';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { forgetConversation } from './queries';
 
-/** Drafts and summaries go when their conversation does. */
+/** Suggestions and summaries go when their conversation does. */
 export function ForgetErased(): null {
   const { queryClient } = useServices();
   useChatEvent('erased', ({ conversationId }) => forgetConversation(queryClient, conversationId));

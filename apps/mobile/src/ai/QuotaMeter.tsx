@@ -3,8 +3,8 @@ import { ProgressBar, SkeletonRows, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryState } from '../core/QueryState';
-import { formatTime } from '../core/time';
+import { QueryState } from '../core/ui/QueryState';
+import { formatTime } from '../core/text/time';
 import { useQuota } from './queries';
 
 const limit = limits.ai.requestsPerHour;

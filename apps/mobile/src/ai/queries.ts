@@ -17,9 +17,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
-const DRAFTS_KEY = ['ai', 'drafts'];
+const SUGGESTIONS_KEY = ['ai', 'suggestions'];
 const CATCH_UP_KEY = ['ai', 'catchUp'];
 const timeoutMs = limits.ai.waitMs;
 
@@ -36,20 +36,20 @@ const ON_TAP_ONLY = {
   refetchOnWindowFocus: false,
 } as const;
 
-/** A request for drafts, and the state of the conversation when it was made. */
-export interface DraftsAsked {
+/** A request for suggestions, and the state of the conversation when it was made. */
+export interface SuggestionsAsked {
   body: DraftRequest;
   lastSeq: number;
   epoch: number;
 }
 
 /** Unmounting cancels a request that is under way. */
-export function useDraftsQuery(asked: DraftsAsked): UseQueryResult<Drafts> {
+export function useSuggestionsQuery(asked: SuggestionsAsked): UseQueryResult<Drafts> {
   const { api } = useServices();
   const { body } = asked;
   return useQuery({
     ...ON_TAP_ONLY,
-    queryKey: [...DRAFTS_KEY, body.conversationId, asked],
+    queryKey: [...SUGGESTIONS_KEY, body.conversationId, asked],
     queryFn: ({ signal }) => api.call(aiEndpoints.drafts, { body }, { signal, timeoutMs }),
   });
 }
@@ -105,6 +105,6 @@ export function useQuota(): UseQueryResult<EndpointResponse<typeof aiEndpoints.q
 }
 
 export function forgetConversation(client: QueryClient, conversationId: string): void {
-  client.removeQueries({ queryKey: [...DRAFTS_KEY, conversationId] });
+  client.removeQueries({ queryKey: [...SUGGESTIONS_KEY, conversationId] });
   replaceCard(client, conversationId, []);
 }

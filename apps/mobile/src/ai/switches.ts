@@ -1,6 +1,6 @@
 import { AI_SWITCHES, isAiOn, type AiAction } from '@hereabouts/contracts';
 import { useMe } from '../auth/me';
-import { useAbout } from '../core/useAbout';
+import { useAbout } from '../core/services/useAbout';
 
 export const AI_ACTIONS = Object.keys(AI_SWITCHES) as AiAction[];
 

@@ -3,7 +3,7 @@ import type { CountryCode } from 'libphonenumber-js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { List } from '../core/List';
+import { List } from '../core/ui/List';
 import { searchCountries } from './countries';
 
 interface CountryListProps {

@@ -4,7 +4,7 @@ import { expect, it, vi } from 'vitest';
 import { myAccount } from '../../../../test/chat/builders';
 import { renderThemed } from '../../../../test/components/renderThemed';
 import { createSignal } from '../api/signal';
-import { ServicesContext } from '../core/services';
+import { ServicesContext } from '../core/services/services';
 import { useMe } from './me';
 import { MeProvider } from './MeProvider';
 

@@ -2,7 +2,7 @@ import { Screen, Spinner } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { QueryState } from '../core/QueryState';
+import { QueryState } from '../core/ui/QueryState';
 import { MeContext, useMeQuery, useWithPendingUpdates } from './me';
 
 interface MeProviderProps {

@@ -9,7 +9,7 @@ import {
 } from 'libphonenumber-js';
 import metadata from 'libphonenumber-js/min/metadata';
 import examples from 'libphonenumber-js/mobile/examples';
-import { foldText } from '../core/foldText';
+import { foldText } from '../core/text/foldText';
 
 interface Country {
   code: CountryCode;

@@ -9,10 +9,10 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useMemo } from 'react';
 import type { Api } from '../api/client';
-import { useServerEvent } from '../core/hooks';
-import { replaceAnswer } from '../core/queryClient';
-import { useServices } from '../core/services';
-import { useProvided } from '../core/useProvided';
+import { useServerEvent } from '../core/services/hooks';
+import { replaceAnswer } from '../core/queries/queryClient';
+import { useServices } from '../core/services/services';
+import { useProvided } from '../core/services/useProvided';
 
 const ME_KEY = ['me'];
 const UPDATE_KEY = ['me', 'update'];

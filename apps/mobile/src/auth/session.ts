@@ -1,9 +1,9 @@
 import { authEndpoints, meEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { retire } from '../native/mapping/retire';
-import type { Routes } from '../navigation/routes';
+import type { Routes } from '../routes';
 
 const SIGN_OUT_TIMEOUT_MS = 4 * SECOND_MS;
 

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useProvided } from '../core/useProvided';
+import { useProvided } from '../core/services/useProvided';
 import type { CallMachine } from './engine/machine';
 
 export interface Calls {

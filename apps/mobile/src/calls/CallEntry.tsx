@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MessageCardProps } from '../chat/extension';
-import { formatTime } from '../core/time';
+import { formatTime } from '../core/text/time';
 import { useCallPeer } from './useCallPeer';
 import { summarizeCall, withDetail } from './wording';
 

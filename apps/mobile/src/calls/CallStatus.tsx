@@ -7,7 +7,7 @@ import {
   type TextVariant,
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
-import { useNow } from '../core/hooks';
+import { useNow } from '../core/services/hooks';
 import type { EndedCall, LiveCall } from './engine/state';
 import { describePhase, formatElapsed } from './wording';
 

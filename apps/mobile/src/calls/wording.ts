@@ -1,8 +1,8 @@
 import { SECOND_MS, type CallLog, type Message } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import type { MessageSummary } from '../chat/extension';
-import { errorText } from '../core/errorText';
-import { formatCountdown, formatDuration } from '../core/time';
+import { errorText } from '../core/feedback/errorText';
+import { formatCountdown, formatDuration } from '../core/text/time';
 import { t } from '../i18n';
 import type { EndedCall, LiveCall } from './engine/state';
 

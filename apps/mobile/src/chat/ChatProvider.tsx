@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { t } from '../i18n';
 import { ChatContext } from './ChatContext';
 import { createChat } from './engine/chat';

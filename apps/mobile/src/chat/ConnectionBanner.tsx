@@ -3,7 +3,7 @@ import { Icon, pinnedTextScale, radius, spacing, Text, useTheme } from '@hereabo
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHasLasted, useSocketStatus } from '../core/hooks';
+import { useHasLasted, useSocketStatus } from '../core/services/hooks';
 
 /** Most reconnections are over before anyone needs to know. */
 const PATIENCE_MS = 2 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { ListRow, Sheet, type IconName } from '@hereabouts/design';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProvided } from '../core/useProvided';
+import { useProvided } from '../core/services/useProvided';
 
 const CloseMenuContext = createContext<(() => void) | null>(null);
 

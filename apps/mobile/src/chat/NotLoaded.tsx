@@ -1,8 +1,8 @@
 import { SkeletonRows } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../core/hooks';
-import { QueryState } from '../core/QueryState';
+import { useOnline } from '../core/services/hooks';
+import { QueryState } from '../core/ui/QueryState';
 
 interface NotLoadedProps {
   error: unknown;

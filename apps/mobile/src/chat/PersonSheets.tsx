@@ -1,6 +1,6 @@
 import { usesPersonas, type Person, type ReportTarget } from '@hereabouts/contracts';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useProvided } from '../core/useProvided';
+import { useProvided } from '../core/services/useProvided';
 import { BlockDialog } from '../people/BlockDialog';
 import { personName } from '../people/person';
 import { ReportSheet } from '../people/ReportSheet';

@@ -2,9 +2,9 @@ import { conversationEndpoints, pulseEndpoints, type Person } from '@hereabouts/
 import { ChoiceRow, Section } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequest } from '../core/ConfirmRequest';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { ConfirmRequest } from '../core/ui/ConfirmRequest';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { personName } from '../people/person';
 import { useChat } from './ChatContext';
 import type { ConversationProps } from './extension';

@@ -1,5 +1,5 @@
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { t } from '../i18n';
 
 export function useCopy(): (text: string) => void {

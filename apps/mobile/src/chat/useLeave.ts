@@ -1,6 +1,6 @@
 import { conversationEndpoints } from '@hereabouts/contracts';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { useChat } from './ChatContext';
 
 /** Leaves a conversation without asking, and returns to the tabs. */

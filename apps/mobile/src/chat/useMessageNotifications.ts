@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { askToNotify } from '../core/askToNotify';
-import { useServices } from '../core/services';
+import { askToNotify } from '../core/services/askToNotify';
+import { useServices } from '../core/services/services';
 import { conversationTitle } from './conversationFacts';
 import type { Chat } from './engine/chat';
 import { startNotifier } from './engine/notifier';

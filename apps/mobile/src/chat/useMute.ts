@@ -1,6 +1,6 @@
 import { conversationEndpoints, type Conversation } from '@hereabouts/contracts';
 import { useMutation } from '@tanstack/react-query';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { useChat } from './ChatContext';
 
 interface Mute {

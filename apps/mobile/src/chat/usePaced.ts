@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 const PACE_MS = 400;
 

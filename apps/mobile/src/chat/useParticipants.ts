@@ -1,6 +1,6 @@
 import { conversationEndpoints, type Participant } from '@hereabouts/contracts';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 export function participantsKey(conversationId: string): string[] {
   return ['participants', conversationId];

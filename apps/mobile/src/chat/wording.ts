@@ -8,7 +8,7 @@ import {
   type Message,
   type Person,
 } from '@hereabouts/contracts';
-import { isolate } from '../core/isolate';
+import { isolate } from '../core/text/isolate';
 import { t } from '../i18n';
 import { personName } from '../people/person';
 import { hasManyVoices } from './conversationFacts';

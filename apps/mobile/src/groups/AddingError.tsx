@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import { listOf } from '../chat/wording';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { isolate } from '../core/isolate';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { isolate } from '../core/text/isolate';
 
 const REASONS = ['contacts_only', 'blocked_by_you', 'not_found'] as const;
 const MOST_NAMES = 4;

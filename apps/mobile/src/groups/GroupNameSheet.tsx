@@ -2,7 +2,7 @@ import { limits } from '@hereabouts/contracts';
 import { Button, Sheet, TextField } from '@hereabouts/design';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequiredLine } from '../core/useRequiredLine';
+import { useRequiredLine } from '../core/ui/useRequiredLine';
 
 interface GroupNameSheetProps {
   visible: boolean;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { conversationTitle } from '../chat/conversationFacts';
 import { useLeave } from '../chat/useLeave';
-import { ConfirmRequest } from '../core/ConfirmRequest';
+import { ConfirmRequest } from '../core/ui/ConfirmRequest';
 
 interface LeaveGroupProps {
   group: Conversation;

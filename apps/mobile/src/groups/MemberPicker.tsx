@@ -3,7 +3,7 @@ import { Chip, ChoiceRow, spacing, useTheme } from '@hereabouts/design';
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { showToast } from '../core/toast';
+import { showToast } from '../core/feedback/toast';
 import { PeopleFinder } from '../people/PeopleFinder';
 import { namedPerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';

@@ -3,7 +3,7 @@ import { ListRow } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { conversationTitle } from '../chat/conversationFacts';
-import { ErrorBanner } from '../core/ErrorBanner';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { GroupNameSheet } from './GroupNameSheet';
 import { useRenameGroup } from './requests';
 

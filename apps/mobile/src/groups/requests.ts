@@ -8,7 +8,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../api/client';
 import { useChat } from '../chat/ChatContext';
 import { participantsKey } from '../chat/useParticipants';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 type Request<Input> = UseMutationResult<Conversation, Error, Input>;
 type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'];

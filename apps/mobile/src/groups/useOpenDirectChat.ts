@@ -1,7 +1,7 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useConversations } from '../chat/hooks';
-import { showError } from '../core/toast';
+import { showError } from '../core/feedback/toast';
 import { useStartConversation } from './requests';
 
 interface DirectChatOpener {

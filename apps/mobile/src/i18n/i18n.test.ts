@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { t } from '.';
 import { ApiError } from '../api/ApiError';
-import { errorText } from '../core/errorText';
-import { formatTime } from '../core/time';
+import { errorText } from '../core/feedback/errorText';
+import { formatTime } from '../core/text/time';
 
 const PIECES = [
   '{{name}}',

@@ -1,8 +1,8 @@
 import { Banner, Button } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { useOpenSettings } from '../core/useOpenSettings';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { useOpenSettings } from '../core/services/useOpenSettings';
 import { LocationError } from './freshPosition';
 import type { LocationState } from './useLocation';
 

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateMe } from '../auth/me';
-import { useOpenSettings } from '../core/useOpenSettings';
+import { useOpenSettings } from '../core/services/useOpenSettings';
 import type { LocationFix } from '../native/device';
 import type { Location } from './useLocation';
 

@@ -1,7 +1,7 @@
 import type { Position } from '@hereabouts/contracts';
 import { ApiError } from '../api/ApiError';
 import { useMe } from '../auth/me';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import type { LocationOutcome } from '../native/device';
 
 export class LocationError extends Error {

@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '../auth/me';
-import { useForeground, useHasPassed } from '../core/hooks';
-import { useServices, type Services } from '../core/services';
+import { useForeground, useHasPassed } from '../core/services/hooks';
+import { useServices, type Services } from '../core/services/services';
 import type { LocationOutcome } from '../native/device';
 
 const KEY = ['location'];

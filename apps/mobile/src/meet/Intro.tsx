@@ -1,7 +1,7 @@
 import { Button, ChoiceRow, Section } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../core/ErrorBanner';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { Points } from '../settings/Points';
 import { useSetWaves } from './queries';
 

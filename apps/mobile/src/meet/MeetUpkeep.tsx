@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useChatEvent } from '../chat/hooks';
-import { useHasPassed, useServerEvent } from '../core/hooks';
-import { replaceAnswer } from '../core/queryClient';
-import { useServices } from '../core/services';
+import { useHasPassed, useServerEvent } from '../core/services/hooks';
+import { replaceAnswer } from '../core/queries/queryClient';
+import { useServices } from '../core/services/services';
 import { meetKeys, useMeetStatus, usePatchStatus } from './queries';
 import { useMeetNotifications } from './useMeetNotifications';
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MenuItem, MenuSheet } from '../chat/MenuItem';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { BlockDialog } from '../people/BlockDialog';
 import { ReportSheet } from '../people/ReportSheet';
 import { meetKeys } from './queries';

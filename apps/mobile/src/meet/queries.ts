@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 export const meetKeys = {
   all: ['meet'],

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { conversationTitle } from '../chat/conversationFacts';
 import { useChatEvent } from '../chat/hooks';
-import { useServerEvent } from '../core/hooks';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { useServerEvent } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { t } from '../i18n';
 import type { LocalNotification } from '../native/device';
-import { notificationLink } from '../navigation/routes/notificationLink';
+import { notificationLink } from '../routes/notificationLink';
 import { describeMeetLine } from './conversation/describeMeetLine';
 import { meetKeys, useMeetStatus } from './queries';
 

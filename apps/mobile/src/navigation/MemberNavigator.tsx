@@ -1,10 +1,10 @@
 import { memo, useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ChatExtensionsContext } from '../chat/extension';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { SettingsRowsContext } from '../settings/FeatureRows';
 import { features } from '../wiring/features';
 import { NotificationLinks } from './NotificationLinks';
-import type { Routes } from './routes';
+import type { Routes } from '../routes';
 import { screenOptions, Stack, ThemedNavigation } from './Stack';
 import { Tabs } from './Tabs';
 

@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { parseJson } from '../api/parseJson';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 const linkSchema = z.object({ name: z.string(), params: z.looseObject({}).optional() });
 

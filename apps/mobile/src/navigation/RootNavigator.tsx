@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../auth/me';
 import { MeProvider } from '../auth/MeProvider';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';

@@ -2,7 +2,7 @@ import { useTheme } from '@hereabouts/design';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import type { Routes } from './routes';
+import type { Routes } from '../routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
 

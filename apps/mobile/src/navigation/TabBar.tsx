@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { features } from '../wiring/features';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../routes';
 
 type TabName = keyof TabRoutes;
 

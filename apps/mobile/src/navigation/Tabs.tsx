@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { features } from '../wiring/features';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../routes';
 import { screenOptions } from './Stack';
 import { TabBar } from './TabBar';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequest } from '../core/ConfirmRequest';
+import { ConfirmRequest } from '../core/ui/ConfirmRequest';
 import { useBlock, type BlockTarget } from './blocks';
 
 interface BlockDialogProps {

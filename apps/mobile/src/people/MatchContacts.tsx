@@ -2,7 +2,7 @@ import { Banner, Button, ProgressBar, spacing } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenSettings } from '../core/useOpenSettings';
+import { useOpenSettings } from '../core/services/useOpenSettings';
 import { ActionRow } from './ActionRow';
 import { useContactMatching } from './useContactMatching';
 

@@ -3,8 +3,8 @@ import { Banner, EmptyState, SearchField, spacing, Text } from '@hereabouts/desi
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../core/List';
-import { QueryState } from '../core/QueryState';
+import { List } from '../core/ui/List';
+import { QueryState } from '../core/ui/QueryState';
 import { useContacts, useMemberSearch } from './directory';
 import { finderRows } from './finderRows';
 

@@ -2,7 +2,7 @@ import { aliasAnimal, type Person } from '@hereabouts/contracts';
 import { Avatar, ThemeProvider } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { personSeed } from './person';
 
 interface PersonAvatarProps {

@@ -11,9 +11,9 @@ import { Button, ChoiceRow, Section, Sheet, TextField } from '@hereabouts/design
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 
 interface ReportSheetProps {
   /** Null keeps the sheet closed. */
@@ -22,7 +22,7 @@ interface ReportSheetProps {
   onReported?: () => void;
 }
 
-interface Draft {
+interface FormValues {
   subject: string;
   reason?: ReportReason;
   note: string;
@@ -32,11 +32,11 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
   const { t } = useTranslation(['people', 'common']);
   const { api } = useServices();
 
-  // A draft outlives a sheet closed by mistake, but never carries over to another target.
-  const [saved, setDraft] = useState<Draft>();
+  // What was entered outlives a sheet closed by mistake, but never carries over to another target.
+  const [saved, setValues] = useState<FormValues>();
   const subject = JSON.stringify(target);
-  const draft = saved?.subject === subject ? saved : { subject, note: '' };
-  const { reason, note } = draft;
+  const values = saved?.subject === subject ? saved : { subject, note: '' };
+  const { reason, note } = values;
   const counter = { count: textLength(cleanText(note)), max: limits.report.noteLength };
   const tooLong = counter.count > counter.max;
 
@@ -45,7 +45,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
       api.call(reportEndpoints.create, { body: { ...choice, note } }),
     meta: { inlineError: true },
     onSuccess() {
-      setDraft(undefined);
+      setValues(undefined);
       showToast(t('report.done'));
       onClose();
       onReported?.();
@@ -78,7 +78,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
             key={option}
             title={t(`report.reasons.${option}`)}
             selected={option === reason}
-            onPress={() => setDraft({ ...draft, reason: option })}
+            onPress={() => setValues({ ...values, reason: option })}
           />
         ))}
       </Section>
@@ -89,7 +89,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
         counter={counter}
         error={tooLong ? t('common:tooLong', { max: counter.max }) : undefined}
         value={note}
-        onChangeText={text => setDraft({ ...draft, note: text })}
+        onChangeText={text => setValues({ ...values, note: text })}
       />
     </Sheet>
   );

@@ -5,8 +5,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { t } from '../i18n';
 import { personName } from './person';
 

@@ -5,8 +5,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useDebounced } from '../core/hooks';
-import { useServices } from '../core/services';
+import { useDebounced } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
 
 /** Every query under this key holds profiles, which say who is a contact. */
 export const PEOPLE_KEY = ['people'];

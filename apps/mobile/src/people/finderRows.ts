@@ -1,5 +1,5 @@
 import type { Profile } from '@hereabouts/contracts';
-import { foldText } from '../core/foldText';
+import { foldText } from '../core/text/foldText';
 
 const SECTIONS = ['contacts', 'chats', 'others'] as const;
 

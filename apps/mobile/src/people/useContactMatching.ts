@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readInternational } from '../auth/countries';
 import { useMe } from '../auth/me';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { hashAddressBook } from './addressBook';
 import { PEOPLE_KEY } from './directory';
 

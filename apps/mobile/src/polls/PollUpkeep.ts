@@ -1,8 +1,8 @@
 import type { PollStanding } from '@hereabouts/contracts';
 import { useEffect } from 'react';
 import { useChatEvent } from '../chat/hooks';
-import { useServerEvent } from '../core/hooks';
-import { useServices } from '../core/services';
+import { useServerEvent } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
 import { applyNews, forgetOldStandings, pollsKey } from './cache';
 import { onPollNews } from './news';
 import { standingQuery } from './queries';

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import { ApiError } from '../api/ApiError';
-import type { Services } from '../core/services';
+import type { Services } from '../core/services/services';
 
 const ANSWER_MS = 10 * SECOND_MS;
 

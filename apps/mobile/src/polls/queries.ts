@@ -13,8 +13,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useDebounced } from '../core/hooks';
-import { useServices, type Services } from '../core/services';
+import { useDebounced } from '../core/services/hooks';
+import { useServices, type Services } from '../core/services/services';
 import { pollKey, pollsKey, type PollRef } from './cache';
 import { readWithNews } from './news';
 

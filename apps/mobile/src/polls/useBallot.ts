@@ -1,18 +1,18 @@
 import { recount, type Poll, type PollOutline, type PollStanding } from '@hereabouts/contracts';
 import { useMutation, useMutationState } from '@tanstack/react-query';
-import { errorText } from '../core/errorText';
-import { useHasPassed } from '../core/hooks';
-import { useServices } from '../core/services';
-import { showToast } from '../core/toast';
+import { errorText } from '../core/feedback/errorText';
+import { useHasPassed } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
+import { showToast } from '../core/feedback/toast';
 import { t } from '../i18n';
 import type { PollRef } from './cache';
 import { castVote } from './castVote';
 
 /** What a poll's message tells of it. */
-export type PollFace = PollRef & PollOutline & Pick<Poll, 'question'>;
+export type ShownPoll = PollRef & PollOutline & Pick<Poll, 'question'>;
 
 interface Ballot {
-  poll: PollFace;
+  poll: ShownPoll;
   /** With my vote, even while it is on its way. Undefined until it has been loaded. */
   standing: PollStanding | undefined;
   open: boolean;
@@ -24,7 +24,11 @@ export interface BallotProps {
 }
 
 /** An unconfirmed vote is laid over the server's numbers, so a failed one has nothing to undo. */
-export function useBallot(poll: PollFace, known: PollStanding | undefined, faded: boolean): Ballot {
+export function useBallot(
+  poll: ShownPoll,
+  known: PollStanding | undefined,
+  faded: boolean
+): Ballot {
   const services = useServices();
   const mutationKey = ['vote', poll.id];
   const { mutate } = useMutation({

@@ -1,7 +1,7 @@
 import { POLL_RESULT_EVENT, type Message } from '@hereabouts/contracts';
 import type { MessageSummary } from '../chat/extension';
 import { listOf } from '../chat/wording';
-import { isolate } from '../core/isolate';
+import { isolate } from '../core/text/isolate';
 import { t } from '../i18n';
 
 export function describeResult(leaders: string[]): string {

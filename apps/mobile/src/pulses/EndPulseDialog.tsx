@@ -2,8 +2,8 @@ import { pulseEndpoints, type Conversation } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../chat/ChatContext';
-import { ConfirmRequest } from '../core/ConfirmRequest';
-import { useServices } from '../core/services';
+import { ConfirmRequest } from '../core/ui/ConfirmRequest';
+import { useServices } from '../core/services/services';
 import { pulseKeys } from './queries';
 
 interface EndPulseDialogProps {

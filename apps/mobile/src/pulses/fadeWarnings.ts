@@ -8,12 +8,12 @@ import {
 import { z } from 'zod';
 import { together } from '../api/signal';
 import type { Chat } from '../chat/engine/chat';
-import { throttle } from '../core/pacing';
-import type { Services } from '../core/services';
-import { formatTime } from '../core/time';
+import { throttle } from '../core/timing/pacing';
+import type { Services } from '../core/services/services';
+import { formatTime } from '../core/text/time';
 import { t } from '../i18n';
 import type { DeviceNotifications, LocalNotification, Unsubscribe } from '../native/device';
-import { notificationLink } from '../navigation/routes/notificationLink';
+import { notificationLink } from '../routes/notificationLink';
 
 const WRITTEN_KEY = 'pulses.writtenIn';
 /** Each message of a busy pulse moves its deadline; the phone's scheduler hears at most this often. */

@@ -7,7 +7,7 @@ import {
 } from '@hereabouts/contracts';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isClosed } from '../chat/conversationFacts';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 
 const ACTIVITY_REFRESH_MS = 5 * SECOND_MS;
 

@@ -2,7 +2,7 @@ import type { Position, Pulse } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../api/client';
 import { useChat } from '../chat/ChatContext';
-import { useServices } from '../core/services';
+import { useServices } from '../core/services/services';
 import { useFreshPosition } from '../location/freshPosition';
 import { pulseKeys } from './queries';
 

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConversation } from '../chat/hooks';
 import { useParticipants } from '../chat/useParticipants';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { AddingError } from '../groups/AddingError';
 import { MemberPicker } from '../groups/MemberPicker';
 import { useAddToGroup } from '../groups/requests';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'>): ReactElement {
   const { t } = useTranslation('people');

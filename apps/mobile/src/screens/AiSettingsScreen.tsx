@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QuotaMeter } from '../ai/QuotaMeter';
 import { AI_ACTIONS } from '../ai/switches';
 import { useMe, useUpdateMe } from '../auth/me';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 
 const ACTION_ICONS: Record<AiAction, IconName> = {
   draft: 'message-reply-text-outline',

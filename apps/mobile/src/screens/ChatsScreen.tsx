@@ -7,7 +7,7 @@ import { ConnectionBanner } from '../chat/ConnectionBanner';
 import { useChatState } from '../chat/hooks';
 import { ChatList } from '../chat/list/ChatList';
 import { NotLoaded } from '../chat/NotLoaded';
-import { useAbout } from '../core/useAbout';
+import { useAbout } from '../core/services/useAbout';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);

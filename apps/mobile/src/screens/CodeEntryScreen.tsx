@@ -6,12 +6,12 @@ import { ApiError, hasErrorCode } from '../api/ApiError';
 import { CodeInput } from '../auth/CodeInput';
 import { formatPhone } from '../auth/countries';
 import { useRequestCode, useVerifyCode } from '../auth/session';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { useNow } from '../core/hooks';
-import { ScreenHeader } from '../core/ScreenHeader';
-import { formatCountdown } from '../core/time';
-import { showToast } from '../core/toast';
-import type { ScreenProps } from '../navigation/routes';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { useNow } from '../core/services/hooks';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
+import { formatCountdown } from '../core/text/time';
+import { showToast } from '../core/feedback/toast';
+import type { ScreenProps } from '../routes';
 
 export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);

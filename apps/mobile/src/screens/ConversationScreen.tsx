@@ -3,7 +3,7 @@ import { useChat } from '../chat/ChatContext';
 import { AbsentConversation } from '../chat/conversation/AbsentConversation';
 import { OpenConversation } from '../chat/conversation/OpenConversation';
 import { useChatState, useConversation } from '../chat/hooks';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const id = route.params.conversationId;

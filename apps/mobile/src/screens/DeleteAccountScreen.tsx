@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../auth/countries';
 import { useMe } from '../auth/me';
 import { useDeleteAccount } from '../auth/session';
-import { errorText } from '../core/errorText';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { errorText } from '../core/feedback/errorText';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { Points } from '../settings/Points';
 
 const CONSEQUENCES = [

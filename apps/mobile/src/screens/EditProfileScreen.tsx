@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../auth/countries';
 import { useMe, useUpdateMe } from '../auth/me';
-import { DiscardGuard } from '../core/DiscardGuard';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { ScreenHeader } from '../core/ScreenHeader';
-import { useRequiredLine } from '../core/useRequiredLine';
-import type { ScreenProps } from '../navigation/routes';
+import { DiscardGuard } from '../core/ui/DiscardGuard';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
+import { useRequiredLine } from '../core/ui/useRequiredLine';
+import type { ScreenProps } from '../routes';
 import { PhotoPicker } from '../settings/PhotoPicker';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {

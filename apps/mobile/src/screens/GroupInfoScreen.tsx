@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversation } from '../chat/hooks';
 import { ParticipantList } from '../chat/ParticipantList';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { GroupDetails } from '../groups/GroupDetails';
 import { LeaveGroup } from '../groups/LeaveGroup';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactElement {
   const { t } = useTranslation('people');

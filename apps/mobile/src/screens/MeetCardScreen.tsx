@@ -2,14 +2,14 @@ import { cardChoicesSchema, type CardChoices } from '@hereabouts/contracts';
 import { Button, Screen, SkeletonRows, type TextFieldRef } from '@hereabouts/design';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../core/DiscardGuard';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { DiscardGuard } from '../core/ui/DiscardGuard';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { LocationErrorBanner } from '../location/LocationBanners';
 import { CardFields } from '../meet/card/CardFields';
 import { CardPreview } from '../meet/card/CardPreview';
 import { useLastChoices, useOpenCard } from '../meet/card/myCard';
 import { useMeetStatus } from '../meet/queries';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function MeetCardScreen({ navigation }: ScreenProps<'MeetCard'>): ReactElement {
   const { t } = useTranslation(['meet', 'common']);

@@ -1,10 +1,10 @@
 import { IconButton, ListRow, Screen } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { useChatPartners } from '../groups/useChatPartners';
 import { useOpenDirectChat } from '../groups/useOpenDirectChat';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { ActionRow } from '../people/ActionRow';
 import { MatchContacts } from '../people/MatchContacts';
 import { PeopleFinder } from '../people/PeopleFinder';

@@ -3,13 +3,13 @@ import { Button, Screen } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { DiscardGuard } from '../core/DiscardGuard';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { DiscardGuard } from '../core/ui/DiscardGuard';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { AddingError } from '../groups/AddingError';
 import { GroupNameSheet } from '../groups/GroupNameSheet';
 import { MemberPicker } from '../groups/MemberPicker';
 import { useStartConversation } from '../groups/requests';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 const { minOthers, maxOthers } = limits.group;
 

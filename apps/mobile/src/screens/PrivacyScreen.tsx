@@ -1,7 +1,7 @@
 import { Screen } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { Points } from '../settings/Points';
 
 const TOPICS = [

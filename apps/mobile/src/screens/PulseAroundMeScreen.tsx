@@ -16,11 +16,11 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebounced } from '../core/hooks';
+import { useDebounced } from '../core/services/hooks';
 import { useLocation } from '../location/useLocation';
 import { PeopleSegment } from '../meet/people/PeopleSegment';
 import { useWavesWaiting } from '../meet/queries';
-import type { TabRoutes } from '../navigation/routes';
+import type { TabRoutes } from '../routes';
 import { NearbyPulses } from '../pulses/nearby/NearbyPulses';
 
 export function PulseAroundMeScreen(): ReactElement {

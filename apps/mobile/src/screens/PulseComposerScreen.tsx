@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../api/ApiError';
-import { DiscardGuard } from '../core/DiscardGuard';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { DiscardGuard } from '../core/ui/DiscardGuard';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { LocationErrorBanner } from '../location/LocationBanners';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Appearance } from '../pulses/Appearance';
-import { DraftFields } from '../pulses/composer/DraftFields';
+import { PulseFields } from '../pulses/composer/PulseFields';
 import { OwnPulses } from '../pulses/composer/OwnPulses';
 import { RadiusPicture } from '../pulses/composer/RadiusPicture';
-import { usePulseForm, type IdentifiedDraft } from '../pulses/composer/usePulseForm';
+import { usePulseForm, type SubmittedValues } from '../pulses/composer/usePulseForm';
 import { useMyPulses } from '../pulses/queries';
 import { useEnterPulse } from '../pulses/useEnterPulse';
 
@@ -21,19 +21,19 @@ export function PulseComposerScreen({
   navigation,
 }: ScreenProps<'PulseComposer'>): ReactElement {
   const { t } = useTranslation('pulses');
-  const form = usePulseForm(route.params?.draft);
+  const form = usePulseForm(route.params?.preset);
   const mine = useMyPulses().data;
   const atLimit = mine !== undefined && mine.length >= limits.pulse.activePerOwner;
-  const start = useEnterPulse((api, position, draft: IdentifiedDraft) =>
-    api.call(pulseEndpoints.create, { body: { ...draft, ...position } })
+  const start = useEnterPulse((api, position, values: SubmittedValues) =>
+    api.call(pulseEndpoints.create, { body: { ...values, ...position } })
   );
   // My pulses above the form explain that refusal, and stop doing so once I have ended one.
   const explained = mine !== undefined && hasErrorCode(start.error, 'pulse_limit');
 
   function submit(): void {
-    const draft = form.validate();
-    if (!draft) return;
-    start.mutate(draft, {
+    const values = form.validate();
+    if (!values) return;
+    start.mutate(values, {
       onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
     });
   }
@@ -56,8 +56,8 @@ export function PulseComposerScreen({
       style={styles.body}
     >
       {mine && <OwnPulses pulses={mine} atLimit={atLimit} />}
-      {!atLimit && <RadiusPicture radiusM={form.draft.radiusM} />}
-      <DraftFields form={form} />
+      {!atLimit && <RadiusPicture radiusM={form.values.radiusM} />}
+      <PulseFields form={form} />
       <View style={styles.last}>
         <Appearance note={t('composer.publicPlace')} />
         <DiscardGuard unsaved={form.unsaved} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AbsentConversation } from '../chat/conversation/AbsentConversation';
 import { useConversation } from '../chat/hooks';
 import { ParticipantList } from '../chat/ParticipantList';
-import { ScreenHeader } from '../core/ScreenHeader';
-import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
+import type { ScreenProps } from '../routes';
 import { PulseOverview } from '../pulses/conversation/PulseOverview';
 
 export function PulseInfoScreen({ route }: ScreenProps<'PulseInfo'>): ReactElement {

@@ -2,13 +2,13 @@ import { EmptyState, Screen, Section, SkeletonRows } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../chat/ConnectionBanner';
-import { QueryState } from '../core/QueryState';
-import { ScreenHeader } from '../core/ScreenHeader';
+import { QueryState } from '../core/ui/QueryState';
+import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { useMeetStatus } from '../meet/queries';
 import { StrangerMenu, type Stranger } from '../meet/StrangerMenu';
 import { ReceivedWave } from '../meet/waves/ReceivedWave';
 import { SentWave } from '../meet/waves/SentWave';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function WavesScreen({ navigation }: ScreenProps<'Waves'>): ReactElement {
   const { t } = useTranslation(['meet', 'common']);

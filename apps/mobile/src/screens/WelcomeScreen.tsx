@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { PhoneField, type PhoneEntry } from '../auth/PhoneField';
 import { useRequestCode } from '../auth/session';
 import { WelcomeArt } from '../auth/WelcomeArt';
-import { errorText } from '../core/errorText';
-import { useServices } from '../core/services';
-import type { ScreenProps } from '../navigation/routes';
+import { errorText } from '../core/feedback/errorText';
+import { useServices } from '../core/services/services';
+import type { ScreenProps } from '../routes';
 
 /** The picture takes the height that the words and the form leave over. */
 const ART = { smallest: 150, largest: 290, otherContent: 430 };

@@ -1,8 +1,8 @@
 import { ChoiceRow, Section } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreferences } from '../core/hooks';
-import { useServices } from '../core/services';
+import { usePreferences } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
 import { SheetRow } from './SheetRow';
 
 const OPTIONS = [

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { QueryState } from '../core/QueryState';
-import { useServices } from '../core/services';
-import { useAbout } from '../core/useAbout';
+import { QueryState } from '../core/ui/QueryState';
+import { useServices } from '../core/services/services';
+import { useAbout } from '../core/services/useAbout';
 import { SheetRow } from './SheetRow';
 
 interface OperatorContactProps {

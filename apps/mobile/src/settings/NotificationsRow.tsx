@@ -3,10 +3,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../core/ErrorBanner';
-import { usePreferences } from '../core/hooks';
-import { useServices } from '../core/services';
-import { useOpenSettings } from '../core/useOpenSettings';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { usePreferences } from '../core/services/hooks';
+import { useServices } from '../core/services/services';
+import { useOpenSettings } from '../core/services/useOpenSettings';
 import { SheetRow } from './SheetRow';
 
 const PERMISSION_KEY = ['permissions', 'notifications'];

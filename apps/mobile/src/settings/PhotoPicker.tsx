@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe, useMeChange } from '../auth/me';
-import { errorText } from '../core/errorText';
-import { useServices } from '../core/services';
+import { errorText } from '../core/feedback/errorText';
+import { useServices } from '../core/services/services';
 import { namedPerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useUpdateMe } from '../auth/me';
-import { ErrorBanner } from '../core/ErrorBanner';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { useBlocks } from '../people/blocks';
 import { FeatureRows } from './FeatureRows';
 import { SheetRow } from './SheetRow';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMe, useMeChange, useUpdateMe } from '../auth/me';
-import { ErrorBanner } from '../core/ErrorBanner';
+import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { pulsePerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
 

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import type { ChatExtension } from '../chat/extension';
-import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
+import type { Routes, ScreenProps, TabRoutes } from '../routes';
 import type { SettingsRows } from '../settings/FeatureRows';
 
 /** Everything that one feature adds to the signed-in app. */

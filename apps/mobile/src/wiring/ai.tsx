@@ -1,8 +1,8 @@
 import { AiSettingsRows } from '../ai/AiSettingsRows';
 import { CatchUpPrompt } from '../ai/catchUp/CatchUpPrompt';
-import { DraftsButton, DraftsMenuItem } from '../ai/drafts/DraftsButtons';
-import { DraftsDock } from '../ai/drafts/DraftsDock';
-import { DraftsProvider } from '../ai/drafts/DraftsProvider';
+import { SuggestionsButton, SuggestionsMenuItem } from '../ai/suggestions/SuggestionsButtons';
+import { SuggestionsDock } from '../ai/suggestions/SuggestionsDock';
+import { SuggestionsProvider } from '../ai/suggestions/SuggestionsProvider';
 import { ForgetErased } from '../ai/ForgetErased';
 import { AiSettingsScreen } from '../screens/AiSettingsScreen';
 import type { AppFeature } from './AppFeature';
@@ -12,10 +12,10 @@ export const aiFeature: AppFeature = {
   Overlay: ForgetErased,
   settingsRows: { app: AiSettingsRows },
   chat: {
-    Provider: DraftsProvider,
-    ComposerButton: DraftsButton,
-    ComposerDock: DraftsDock,
-    MessageMenuItems: DraftsMenuItem,
+    Provider: SuggestionsProvider,
+    ComposerButton: SuggestionsButton,
+    ComposerDock: SuggestionsDock,
+    MessageMenuItems: SuggestionsMenuItem,
     ChatsHeader: CatchUpPrompt,
   },
 };

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../../chat/ChatContext';
 import { useConversations } from '../../chat/hooks';
-import { useHasLasted } from '../../core/hooks';
+import { useHasLasted } from '../../core/services/hooks';
 import { AiNotice } from '../AiNotice';
 import { SLOW_ANSWER_MS, useCatchUpQuery } from '../queries';
 import { SummaryCard } from './SummaryCard';

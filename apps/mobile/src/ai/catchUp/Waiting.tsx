@@ -3,8 +3,8 @@ import { Icon, radius, spacing, Text, useTheme } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../core/hooks';
-import { formatDuration } from '../../core/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDuration } from '../../core/text/time';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 

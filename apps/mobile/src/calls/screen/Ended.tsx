@@ -1,7 +1,7 @@
 import { Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenSettings } from '../../core/useOpenSettings';
+import { useOpenSettings } from '../../core/services/useOpenSettings';
 import { useCalls } from '../CallContext';
 import type { EndedCall } from '../engine/state';
 import { adviceFor } from '../wording';

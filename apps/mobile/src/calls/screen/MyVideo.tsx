@@ -2,7 +2,7 @@ import { radius, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import type { MediaState } from '../engine/session';
 
 interface MyVideoProps {

@@ -12,7 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenSettings } from '../../core/useOpenSettings';
+import { useOpenSettings } from '../../core/services/useOpenSettings';
 
 interface PeerNoticeProps {
   icon: IconName;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import type { ActiveCall } from '../engine/state';
 import { Controls } from './Controls';
 import { MyVideo } from './MyVideo';

@@ -2,7 +2,7 @@ import { EmptyState, Screen } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../core/ScreenHeader';
+import { ScreenHeader } from '../../core/ui/ScreenHeader';
 import { useChat } from '../ChatContext';
 import { useChatState } from '../hooks';
 import { NotLoaded } from '../NotLoaded';

@@ -2,7 +2,7 @@ import { IconButton, pinnedTextScale, Text, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../core/ScreenHeader';
+import { ScreenHeader } from '../../core/ui/ScreenHeader';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { ConversationPicture } from '../ConversationPicture';
 import { useKindExtension, type SlotProps } from '../extension';

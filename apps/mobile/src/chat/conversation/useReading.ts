@@ -1,8 +1,8 @@
 import type { Conversation } from '@hereabouts/contracts';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { CoveredContext } from '../../core/covered';
-import { useForeground } from '../../core/hooks';
+import { CoveredContext } from '../../core/ui/covered';
+import { useForeground } from '../../core/services/hooks';
 import { useChat } from '../ChatContext';
 import type { History } from '../engine/state';
 import { useChatState } from '../hooks';

@@ -1,8 +1,8 @@
 import { conversationSchema, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { Timers } from '../../api/clock';
-import { coalesce, throttle } from '../../core/pacing';
-import type { Storage } from '../../core/storage';
+import { coalesce, throttle } from '../../core/timing/pacing';
+import type { Storage } from '../../core/storage/storage';
 import { recentPart } from './merge';
 import {
   draftSchema,

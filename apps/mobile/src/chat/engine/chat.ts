@@ -4,7 +4,7 @@ import type { Api } from '../../api/client';
 import type { Clock } from '../../api/clock';
 import { createSignal, type Signal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
-import type { Storage } from '../../core/storage';
+import type { Storage } from '../../core/storage/storage';
 import { createCache } from './cache';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';

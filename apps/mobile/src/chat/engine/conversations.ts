@@ -2,7 +2,7 @@ import { conversationEndpoints, type Conversation } from '@hereabouts/contracts'
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
-import { coalesce } from '../../core/pacing';
+import { coalesce } from '../../core/timing/pacing';
 import { put, type ChatState, type ChatStore, type GoneReason } from './state';
 import { reconciled } from './summary';
 

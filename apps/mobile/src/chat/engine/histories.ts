@@ -1,6 +1,6 @@
 import { limits, messageEndpoints, type Conversation, type Message } from '@hereabouts/contracts';
 import type { Api } from '../../api/client';
-import { coalesce } from '../../core/pacing';
+import { coalesce } from '../../core/timing/pacing';
 import { changedSince, mergeMessages, recentPart, syncedTo } from './merge';
 import { put, type ChatStore, type History } from './state';
 

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
 import { systemTimers } from '../../api/clock';
 import type { LocalNotification } from '../../native/device';
-import { notificationLink } from '../../navigation/routes/notificationLink';
+import { notificationLink } from '../../routes/notificationLink';
 import { startNotifier } from './notifier';
 
 async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true) {

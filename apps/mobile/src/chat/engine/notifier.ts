@@ -1,9 +1,9 @@
 import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import type { Timers } from '../../api/clock';
 import { together, type Unsubscribe } from '../../api/signal';
-import { throttle } from '../../core/pacing';
+import { throttle } from '../../core/timing/pacing';
 import type { DeviceNotifications } from '../../native/device';
-import { notificationLink } from '../../navigation/routes/notificationLink';
+import { notificationLink } from '../../routes/notificationLink';
 import type { Chat } from './chat';
 import { isUnread } from './summary';
 

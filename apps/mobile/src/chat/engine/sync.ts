@@ -9,7 +9,7 @@ import type { Api } from '../../api/client';
 import type { Timers } from '../../api/clock';
 import type { Signal, Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
-import { throttle } from '../../core/pacing';
+import { throttle } from '../../core/timing/pacing';
 import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
 import type { Outbox } from './outbox';

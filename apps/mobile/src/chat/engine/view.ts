@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Timers } from '../../api/clock';
-import { throttle } from '../../core/pacing';
+import { throttle } from '../../core/timing/pacing';
 import type { ChatStore } from './state';
 
 const PUBLISH_EVERY_MS = 80;

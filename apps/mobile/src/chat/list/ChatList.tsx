@@ -4,7 +4,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../core/List';
+import { List } from '../../core/ui/List';
 import { useConversations } from '../hooks';
 import { Slot } from '../Slot';
 import { usePaced } from '../usePaced';

@@ -13,8 +13,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../core/hooks';
-import { formatStamp } from '../../core/time';
+import { useNow } from '../../core/services/hooks';
+import { formatTimeOrDay } from '../../core/text/time';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { ConversationPicture } from '../ConversationPicture';
 import { useKindExtension, type ConversationProps } from '../extension';
@@ -48,9 +48,9 @@ export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps
             variant="meta"
             tone="muted"
             maxFontSizeMultiplier={pinnedTextScale}
-            style={styles.stamp}
+            style={styles.time}
           >
-            {formatStamp(lastMessageAt, now)}
+            {formatTimeOrDay(lastMessageAt, now)}
           </Text>
         </View>
         <View style={styles.line}>
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
-  stamp: { flexShrink: 0, marginStart: 'auto' },
+  time: { flexShrink: 0, marginStart: 'auto' },
 });

@@ -3,7 +3,7 @@ import { Icon, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../core/time';
+import { formatDuration } from '../../core/text/time';
 import {
   useChatExtensions,
   useKindExtension,

@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatTime } from '../../core/time';
+import { formatTime } from '../../core/text/time';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
 import { senderName } from '../wording';
@@ -20,7 +20,7 @@ import { isJustEmoji } from './emoji';
 import { LinkedText } from './LinkedText';
 import { useRowSetting } from './RowContext';
 import type { PlacedMessage } from './rows';
-import { Stamp, StampRoom } from './Stamp';
+import { TimeAndStatus, TimeAndStatusSpacer } from './TimeAndStatus';
 
 export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
   const { t } = useTranslation('chat');
@@ -31,13 +31,13 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   const text = deleted ? t(`message.${deleted}`) : (message.text ?? '');
   const filled = mine && !deleted;
   const plainTone = deleted ? 'muted' : 'text';
-  // Right-to-left text ends on the far side from the stamp, so they cannot share a line.
+  // Right-to-left text ends on the far side from the time, so they cannot share a line.
   const sharesLastLine = textDirection(text) === 'ltr';
-  const stamp = { time: formatTime(message.createdAt), status };
+  const timeAndStatus = { time: formatTime(message.createdAt), status };
   const showMenu = (): void => openMenu(message);
 
   return (
-    // Screen readers and keyboards reach the menu by the stamp, and so can reach links and quotes.
+    // Screen readers and keyboards reach the menu by the time, and so can reach links and quotes.
     <Touchable
       role="none"
       accessible={false}
@@ -63,10 +63,10 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         ) : (
           <LinkedText text={text} linkTone={filled ? 'onAccent' : 'accent'} />
         )}
-        {sharesLastLine && <StampRoom {...stamp} />}
+        {sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       </Text>
-      <Stamp
-        {...stamp}
+      <TimeAndStatus
+        {...timeAndStatus}
         sender={senderName(message)}
         tone={filled ? 'onAccent' : 'muted'}
         onPress={showMenu}

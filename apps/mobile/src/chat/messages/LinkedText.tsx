@@ -1,8 +1,8 @@
 import { Text, type TextTone } from '@hereabouts/design';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../core/services';
-import { showError } from '../../core/toast';
+import { useServices } from '../../core/services/services';
+import { showError } from '../../core/feedback/toast';
 import { splitAtLinks } from './links';
 
 interface LinkedTextProps {

@@ -3,8 +3,8 @@ import { radius, spacing, Text, useTheme } from '@hereabouts/design';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../core/hooks';
-import { formatDay } from '../../core/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDay } from '../../core/text/time';
 
 export const DaySeparator = memo(function DaySeparator({ at }: { at: number }): ReactElement {
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import { spacing } from '@hereabouts/design';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '../../core/List';
+import { List } from '../../core/ui/List';
 import { useChat } from '../ChatContext';
 import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';

@@ -2,8 +2,8 @@ import type { Person } from '@hereabouts/contracts';
 import { spacing, Touchable, touchTarget, useTheme } from '@hereabouts/design';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isolate } from '../../core/isolate';
-import { formatTime } from '../../core/time';
+import { isolate } from '../../core/text/isolate';
+import { formatTime } from '../../core/text/time';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { messageTypeExtension, useChatExtensions } from '../extension';
@@ -15,7 +15,7 @@ import { SystemLine } from './Markers';
 import { Reactions } from './Reactions';
 import { useRowSetting } from './RowContext';
 import type { PlacedMessage } from './rows';
-import { Stamp } from './Stamp';
+import { TimeAndStatus } from './TimeAndStatus';
 
 const AVATAR_SIZE = 28;
 const INDENT = AVATAR_SIZE + spacing.sm;
@@ -65,13 +65,13 @@ export const MessageRow = memo(function MessageRow({
         </View>
       )}
       {card && (
-        <Stamp
+        <TimeAndStatus
           time={`${isolate(senderName(message))} · ${formatTime(message.createdAt)}`}
           status={status}
           sender={senderName(message)}
           tone="muted"
           onPress={() => openMenu(message)}
-          style={styles.cardStamp}
+          style={styles.cardTime}
         />
       )}
     </View>
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  cardStamp: { padding: spacing.xs },
+  cardTime: { padding: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { ConversationKind, Message } from '@hereabouts/contracts';
 import { createContext } from 'react';
-import { useProvided } from '../../core/useProvided';
+import { useProvided } from '../../core/services/useProvided';
 
 /** What all rows share. It must not change with each message, or every row would be redrawn. */
 export interface RowSetting {

@@ -1,7 +1,7 @@
 import { messageEndpoints, REACTIONS, type Message } from '@hereabouts/contracts';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import { useChat } from '../ChatContext';
 import type { History } from '../engine/state';
 import { myReaction, withMyReaction } from './myReaction';

@@ -2,7 +2,7 @@ import type { aiErrors, DraftIntent, DraftSteer } from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const ai = {
-  drafts: {
+  suggestions: {
     suggest: 'Suggest replies',
     panel: 'Suggested replies',
     loading: 'Writing three drafts…',

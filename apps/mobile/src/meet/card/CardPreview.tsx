@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { namedPerson } from '../../people/person';
 import { useMeetStatus } from '../queries';
-import { CardFace } from './CardFace';
+import { MeetCardView } from './MeetCardView';
 
 interface CardPreviewProps {
   details: CardDetails;
@@ -24,7 +24,7 @@ export function CardPreview({ details }: CardPreviewProps): ReactElement {
   return (
     <View style={styles.preview}>
       <FieldLabel label={t('card.preview')} />
-      <CardFace person={open ?? unopened} details={{ ...details, line }} />
+      <MeetCardView person={open ?? unopened} details={{ ...details, line }} />
     </View>
   );
 }

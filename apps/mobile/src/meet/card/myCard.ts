@@ -5,9 +5,9 @@ import {
   type MyCard,
 } from '@hereabouts/contracts';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { askToNotify } from '../../core/askToNotify';
-import { useServices } from '../../core/services';
-import { showError } from '../../core/toast';
+import { askToNotify } from '../../core/services/askToNotify';
+import { useServices } from '../../core/services/services';
+import { showError } from '../../core/feedback/toast';
 import { useFreshPosition } from '../../location/freshPosition';
 import { meetKeys, usePatchStatus } from '../queries';
 

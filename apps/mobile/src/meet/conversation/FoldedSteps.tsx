@@ -4,8 +4,8 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ConversationProps } from '../../chat/extension';
-import { FoldHeading } from '../../core/FoldHeading';
-import { useNow } from '../../core/hooks';
+import { FoldHeading } from '../../core/ui/FoldHeading';
+import { useNow } from '../../core/services/hooks';
 import { useMeetChat } from './meetChat';
 import { formatPlanTime } from './planTime';
 

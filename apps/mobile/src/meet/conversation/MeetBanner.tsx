@@ -3,12 +3,12 @@ import { Sheet } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConversationProps } from '../../chat/extension';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import { formatTimeLeft } from '../../pulses/life/lifeWords';
 import { LifetimeBanner } from '../../pulses/life/LifetimeBanner';
 import { lifetimeOf } from '../../pulses/life/useLife';
 import { Points } from '../../settings/Points';
-import { CardFace } from '../card/CardFace';
+import { MeetCardView } from '../card/MeetCardView';
 import { chatNotificationId } from '../useMeetNotifications';
 import { useMeetChat } from './meetChat';
 
@@ -55,7 +55,7 @@ export function MeetBanner({ conversation }: ConversationProps): ReactElement {
         onClose={() => setExplaining(false)}
       >
         {peer && chat?.card && (
-          <CardFace
+          <MeetCardView
             person={peer}
             details={chat.card}
             subtitle={t(`intents.${chat.card.intent}.phrase`)}

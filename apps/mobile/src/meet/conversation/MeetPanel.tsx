@@ -3,10 +3,10 @@ import { Button, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useDraftsControls } from '../../ai/drafts/DraftsProvider';
+import { useSuggestionsControls } from '../../ai/suggestions/SuggestionsProvider';
 import type { ConversationProps } from '../../chat/extension';
 import { MenuItem } from '../../chat/MenuItem';
-import { errorText } from '../../core/errorText';
+import { errorText } from '../../core/feedback/errorText';
 import { FoldedSteps } from './FoldedSteps';
 import { useChatChange, useMeetChat } from './meetChat';
 import { Offer } from './Offer';
@@ -16,9 +16,9 @@ import { usePropose } from './PlanSheet';
 /** The plan and Keep in touch. They make way for the keyboard and for suggested replies. */
 export function MeetPanel({ conversation }: ConversationProps): ReactElement | null {
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
-  const choosingDraft = useDraftsControls().asked !== null;
+  const choosingSuggestion = useSuggestionsControls().asked !== null;
   const { short } = useRoom();
-  if (conversation.kind !== 'meet' || typing || choosingDraft) return null;
+  if (conversation.kind !== 'meet' || typing || choosingSuggestion) return null;
   const steps = <Steps conversation={conversation} />;
   return short ? <FoldedSteps conversation={conversation}>{steps}</FoldedSteps> : steps;
 }

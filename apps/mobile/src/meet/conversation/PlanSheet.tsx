@@ -9,10 +9,10 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConversationProps } from '../../chat/extension';
-import { ErrorBanner } from '../../core/ErrorBanner';
-import { useServices } from '../../core/services';
-import { useProvided } from '../../core/useProvided';
-import { useRequiredLine } from '../../core/useRequiredLine';
+import { ErrorBanner } from '../../core/ui/ErrorBanner';
+import { useServices } from '../../core/services/services';
+import { useProvided } from '../../core/services/useProvided';
+import { useRequiredLine } from '../../core/ui/useRequiredLine';
 import { useChatChange, useMeetChat } from './meetChat';
 import { roundTime } from './planTime';
 import { TimeChooser } from './TimeChooser';

@@ -8,8 +8,8 @@ import type { ConversationProps } from '../../chat/extension';
 import { MenuItem, MenuSheet } from '../../chat/MenuItem';
 import { usePersonSheets } from '../../chat/PersonSheets';
 import { useMute } from '../../chat/useMute';
-import { ConfirmRequest } from '../../core/ConfirmRequest';
-import { useServices } from '../../core/services';
+import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
+import { useServices } from '../../core/services/services';
 import { useBlockOn } from '../../people/blocks';
 
 /** The shield in a meet chat's header. */

@@ -4,8 +4,8 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../core/hooks';
-import { formatDuration } from '../../core/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDuration } from '../../core/text/time';
 import { formatPlanTime, roundTime, STEP_MS } from './planTime';
 
 const SOON_MS = [15 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS];

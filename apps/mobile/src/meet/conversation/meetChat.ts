@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Api } from '../../api/client';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import { meetKeys } from '../queries';
 
 /** Kept on the phone, since the plan is most needed where there may be no signal. */

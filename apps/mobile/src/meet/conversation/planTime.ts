@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { formatDay, formatTime } from '../../core/time';
+import { formatDay, formatTime } from '../../core/text/time';
 import { t } from '../../i18n';
 
 export const STEP_MS = 15 * MINUTE_MS;

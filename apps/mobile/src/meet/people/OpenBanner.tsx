@@ -3,7 +3,7 @@ import { Banner, Button, Ring, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeLeft } from '../../core/hooks';
+import { useTimeLeft } from '../../core/services/hooks';
 import { useHideCard } from '../card/myCard';
 
 /** The least room in which the full title fits on one line beside the button. */

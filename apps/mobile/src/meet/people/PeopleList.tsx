@@ -5,14 +5,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { errorText } from '../../core/errorText';
-import { useOnline } from '../../core/hooks';
-import { List } from '../../core/List';
-import { QueryState } from '../../core/QueryState';
-import { usePull } from '../../core/usePull';
+import { errorText } from '../../core/feedback/errorText';
+import { useOnline } from '../../core/services/hooks';
+import { List } from '../../core/ui/List';
+import { QueryState } from '../../core/ui/QueryState';
+import { usePull } from '../../core/ui/usePull';
 import { PrecisionHint } from '../../location/LocationBanners';
 import type { LocationFix } from '../../native/device';
-import { CardFace } from '../card/CardFace';
+import { MeetCardView } from '../card/MeetCardView';
 import { StrangerButton, StrangerMenu, type Stranger } from '../StrangerMenu';
 import { WaveButton } from '../waves/WaveButton';
 import { usePeople, type People } from './usePeople';
@@ -78,7 +78,7 @@ const PersonCard = memo(function PersonCard({ card, mine, onMenu }: PersonCardPr
   const target = { kind: 'card', cardId: card.id } as const;
   return (
     <View style={styles.card}>
-      <CardFace
+      <MeetCardView
         person={card}
         details={card}
         liked={mine.interests}

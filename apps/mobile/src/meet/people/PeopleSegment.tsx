@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
-import { QueryState } from '../../core/QueryState';
+import { QueryState } from '../../core/ui/QueryState';
 import { LocationGate } from '../../location/LocationGate';
 import type { Location } from '../../location/useLocation';
 import { Intro } from '../Intro';

@@ -10,8 +10,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
-import { useForeground } from '../../core/hooks';
-import { useServices } from '../../core/services';
+import { useForeground } from '../../core/services/hooks';
+import { useServices } from '../../core/services/services';
 import { meetKeys } from '../queries';
 
 const REFRESH_MS = 30 * SECOND_MS;

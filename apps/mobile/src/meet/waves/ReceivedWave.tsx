@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
 import { useConversation } from '../../chat/hooks';
-import { useTimeLeft } from '../../core/hooks';
-import { useServices } from '../../core/services';
-import { formatDuration } from '../../core/time';
-import { showToast } from '../../core/toast';
-import { CardFace } from '../card/CardFace';
+import { useTimeLeft } from '../../core/services/hooks';
+import { useServices } from '../../core/services/services';
+import { formatDuration } from '../../core/text/time';
+import { showToast } from '../../core/feedback/toast';
+import { MeetCardView } from '../card/MeetCardView';
 import { usePatchStatus } from '../queries';
 import { StrangerButton, type Stranger } from '../StrangerMenu';
 
@@ -48,7 +48,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
   });
 
   return (
-    <CardFace
+    <MeetCardView
       person={person}
       details={card}
       subtitle={card ? undefined : origin}
@@ -80,7 +80,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
       <Text variant="meta" tone="muted" align="center" tabular>
         {t('waves.terms', { name: wave.me.name, time })}
       </Text>
-    </CardFace>
+    </MeetCardView>
   );
 }
 

@@ -2,8 +2,8 @@ import type { Wave } from '@hereabouts/contracts';
 import { ListRow } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeLeft } from '../../core/hooks';
-import { formatDuration } from '../../core/time';
+import { useTimeLeft } from '../../core/services/hooks';
+import { formatDuration } from '../../core/text/time';
 import { PersonAvatar } from '../../people/PersonAvatar';
 
 interface SentWaveProps {

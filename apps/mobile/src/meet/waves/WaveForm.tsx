@@ -9,10 +9,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToNotify } from '../../core/askToNotify';
-import { ErrorBanner } from '../../core/ErrorBanner';
-import { useServices } from '../../core/services';
-import { showToast } from '../../core/toast';
+import { askToNotify } from '../../core/services/askToNotify';
+import { ErrorBanner } from '../../core/ui/ErrorBanner';
+import { useServices } from '../../core/services/services';
+import { showToast } from '../../core/feedback/toast';
 import { meetKeys, usePatchStatus } from '../queries';
 import type { Addressee } from './waving';
 

@@ -1,7 +1,7 @@
 import { Sheet } from '@hereabouts/design';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../core/QueryState';
+import { QueryState } from '../../core/ui/QueryState';
 import { Intro } from '../Intro';
 import { useMeetStatus } from '../queries';
 import { WaveForm } from './WaveForm';

@@ -1,7 +1,7 @@
 import { Banner, Button } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../core/errorText';
+import { errorText } from '../../core/feedback/errorText';
 import { useSetWaves } from '../queries';
 
 export function WavesOffBanner(): ReactElement {

@@ -3,7 +3,7 @@ import type { IconName } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProvided } from '../../core/useProvided';
+import { useProvided } from '../../core/services/useProvided';
 import { useStanding, type Standing } from '../queries';
 
 /** Someone to wave at, and how I appear to them. */

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PollFace } from '../useBallot';
+import type { ShownPoll } from '../useBallot';
 import { describeResult } from '../wording';
 
 /** By the number of leading options. */
@@ -15,7 +15,7 @@ const LOOKS = [
 const TIE_LOOK = { icon: 'scale-balance', tone: 'warning' } as const;
 
 interface OutcomeProps {
-  poll: PollFace;
+  poll: ShownPoll;
   leaders: string[];
   hasRunoff: boolean;
   faded: boolean;

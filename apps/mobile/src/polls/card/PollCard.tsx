@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MessageCardProps } from '../../chat/extension';
-import { useServices } from '../../core/services';
+import { useServices } from '../../core/services/services';
 import { standingQuery } from '../queries';
-import { useBallot, type PollFace } from '../useBallot';
+import { useBallot, type ShownPoll } from '../useBallot';
 import { BallotCard } from './BallotCard';
 import { Footnote, Turnout } from './Turnout';
 
@@ -21,7 +21,7 @@ export function PollCard({ message, closed }: MessageCardProps): ReactElement | 
 }
 
 interface LiveCardProps {
-  poll: PollFace;
+  poll: ShownPoll;
   faded: boolean;
 }
 

@@ -4,8 +4,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useChatState } from '../../chat/hooks';
-import { useNow, useTimeLeft } from '../../core/hooks';
-import { formatDuration, formatTime, isSameDay } from '../../core/time';
+import { useNow, useTimeLeft } from '../../core/services/hooks';
+import { formatDuration, formatTime, isSameDay } from '../../core/text/time';
 import type { BallotProps } from '../useBallot';
 
 export function Footnote({ children }: PropsWithChildren): ReactElement {

@@ -4,10 +4,10 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../core/hooks';
-import { formatDayAndTime, formatDuration } from '../../core/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDayAndTime, formatDuration } from '../../core/text/time';
 import { DeadlineStepper } from './DeadlineStepper';
-import { closingTime, type Deadline } from './draft';
+import { closingTime, type Deadline } from './formValues';
 
 const PRESETS_MS = [15 * MINUTE_MS, HOUR_MS, DAY_MS];
 

@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDay, formatTime } from '../../core/time';
+import { formatDay, formatTime } from '../../core/text/time';
 
 const STEPS = {
   dayEarlier: { icon: 'chevron-left', by: { days: -1 } },

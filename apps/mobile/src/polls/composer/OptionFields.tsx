@@ -3,7 +3,7 @@ import { Button, FieldLabel, IconButton, spacing, TextField } from '@hereabouts/
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { optionField } from './draft';
+import { optionField } from './formValues';
 import type { PollForm } from './usePollForm';
 
 const { minOptions, maxOptions, optionLength } = limits.poll;

@@ -3,8 +3,8 @@ import type { TextFieldRef } from '@hereabouts/design';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v5 as uuidOf, v4 as uuid } from 'uuid';
-import { useServices } from '../../core/services';
-import { useRequiredLine } from '../../core/useRequiredLine';
+import { useServices } from '../../core/services/services';
+import { useRequiredLine } from '../../core/ui/useRequiredLine';
 import {
   closingTime,
   optionField,
@@ -12,7 +12,7 @@ import {
   type Deadline,
   type OptionField,
   type OptionProblem,
-} from './draft';
+} from './formValues';
 
 export const QUESTION_KEY = 'question';
 

@@ -4,10 +4,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParticipantRow } from '../../chat/ParticipantRow';
-import { isolate } from '../../core/isolate';
-import { List } from '../../core/List';
-import { QueryState } from '../../core/QueryState';
-import { ShowMore } from '../../core/ShowMore';
+import { isolate } from '../../core/text/isolate';
+import { List } from '../../core/ui/List';
+import { QueryState } from '../../core/ui/QueryState';
+import { ShowMore } from '../../core/ui/ShowMore';
 import { useVoters } from '../queries';
 
 const CHIP_LENGTH = 22;

@@ -8,37 +8,38 @@ const BLANK: PulseDraft = { title: '', radiusM: 500, lifetimeH: 3 };
 type TextName = 'title' | 'description';
 
 /** Sent again unchanged after a lost answer, it has the same id and so starts no second pulse. */
-export type IdentifiedDraft = PulseDraft & { clientId: string };
+export type SubmittedValues = PulseDraft & { clientId: string };
 
 export interface PulseForm {
-  draft: PulseDraft;
+  values: PulseDraft;
   change: (changes: Partial<PulseDraft>) => void;
   /** Whether words were typed that going back would lose. */
   unsaved: boolean;
   inputs: Record<TextName, RefObject<TextFieldRef | null>>;
   /** False until the first try to submit. */
   isWrong: (field: TextName) => boolean;
-  /** The draft to send; or null, with the first wrong field focused. */
-  validate: () => IdentifiedDraft | null;
+  /** The values to send; or null, with the first wrong field focused. */
+  validate: () => SubmittedValues | null;
 }
 
 export function usePulseForm(preset?: Partial<PulseDraft>): PulseForm {
   const initial = { ...BLANK, ...preset };
-  const [draft, setDraft] = useState<IdentifiedDraft>(() => ({ ...initial, clientId: uuid() }));
+  const [values, setValues] = useState<SubmittedValues>(() => ({ ...initial, clientId: uuid() }));
   const [submitted, setSubmitted] = useState(false);
   const inputs = { title: useRef<TextFieldRef>(null), description: useRef<TextFieldRef>(null) };
-  const wrong = pulseDraftSchema.safeParse(draft).error?.issues.map(({ path }) => path[0]) ?? [];
-  const wasTyped = (field: TextName): boolean => !!draft[field] && draft[field] !== initial[field];
+  const wrong = pulseDraftSchema.safeParse(values).error?.issues.map(({ path }) => path[0]) ?? [];
+  const wasTyped = (field: TextName): boolean =>
+    !!values[field] && values[field] !== initial[field];
 
   return {
-    draft,
+    values,
     inputs,
     unsaved: wasTyped('title') || wasTyped('description'),
-    change: changes => setDraft(held => ({ ...held, ...changes, clientId: uuid() })),
+    change: changes => setValues(held => ({ ...held, ...changes, clientId: uuid() })),
     isWrong: field => submitted && wrong.includes(field),
     validate() {
       setSubmitted(true);
-      if (wrong.length === 0) return draft;
+      if (wrong.length === 0) return values;
       inputs[wrong.includes('title') ? 'title' : 'description'].current?.focus();
       return null;
     },

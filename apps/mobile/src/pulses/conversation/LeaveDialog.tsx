@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { useLeave } from '../../chat/useLeave';
-import { ConfirmRequest } from '../../core/ConfirmRequest';
+import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
 
 interface LeaveDialogProps extends ConversationProps {
   visible: boolean;

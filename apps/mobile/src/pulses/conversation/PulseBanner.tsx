@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SlotProps } from '../../chat/extension';
-import { formatTime } from '../../core/time';
+import { formatTime } from '../../core/text/time';
 import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
 import { describeLife, formatTimeLeft } from '../life/lifeWords';
 import { lifetimeOf, type Life } from '../life/useLife';

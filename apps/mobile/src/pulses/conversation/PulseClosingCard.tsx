@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { conversationTitle } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
-import { formatDuration } from '../../core/time';
+import { formatDuration } from '../../core/text/time';
 import { ClosingFrame } from '../life/ClosingFrame';
 import { lifetimeOf } from '../life/useLife';
 import { usePulse, usePulseActivity } from '../queries';
@@ -32,10 +32,10 @@ export function PulseClosingCard({
   }
 
   function startAgain(): void {
-    const draft = pulse
+    const preset = pulse
       ? pulseDraftSchema.parse(pulse)
       : { title: conversationTitle(conversation) };
-    navigation.navigate('PulseComposer', { draft });
+    navigation.navigate('PulseComposer', { preset });
   }
 
   return (

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { together } from '../../api/signal';
 import { useChatEvent } from '../../chat/hooks';
-import { useServices } from '../../core/services';
-import { formatDuration } from '../../core/time';
+import { useServices } from '../../core/services/services';
+import { formatDuration } from '../../core/text/time';
 import { useRising } from '../life/useRising';
 
 const SHOWN_MS = 3 * SECOND_MS;

@@ -4,9 +4,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { FoldHeading } from '../../core/FoldHeading';
-import { useNow } from '../../core/hooks';
-import { formatTime, isSameDay } from '../../core/time';
+import { FoldHeading } from '../../core/ui/FoldHeading';
+import { useNow } from '../../core/services/hooks';
+import { formatTime, isSameDay } from '../../core/text/time';
 import { useRising } from './useRising';
 
 interface ClosingFrameProps {

@@ -2,8 +2,8 @@ import { deletesAt, type Lifetime } from '@hereabouts/contracts';
 import { Banner } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeLeft } from '../../core/hooks';
-import { formatDuration, formatTime } from '../../core/time';
+import { useTimeLeft } from '../../core/services/hooks';
+import { formatDuration, formatTime } from '../../core/text/time';
 import { LifeRing } from './LifeRing';
 import { useLife, type Life } from './useLife';
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
-import { formatCountdown, formatDuration } from '../../core/time';
+import { formatCountdown, formatDuration } from '../../core/text/time';
 import { t } from '../../i18n';
 import { isCountingDown, type Life } from './useLife';
 

@@ -6,7 +6,7 @@ import {
   type Lifetime,
 } from '@hereabouts/contracts';
 import type { Tone } from '@hereabouts/design';
-import { useHasPassed, useTimeLeft } from '../../core/hooks';
+import { useHasPassed, useTimeLeft } from '../../core/services/hooks';
 
 /** How long past a deadline the server's word may take before the app admits to not knowing. */
 const WORD_GRACE_MS = 3 * SECOND_MS;

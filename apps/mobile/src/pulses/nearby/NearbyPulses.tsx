@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useOnline } from '../../core/hooks';
-import { List } from '../../core/List';
-import { QueryState } from '../../core/QueryState';
-import { loadMoreOf, ShowMore } from '../../core/ShowMore';
-import { usePull } from '../../core/usePull';
+import { useOnline } from '../../core/services/hooks';
+import { List } from '../../core/ui/List';
+import { QueryState } from '../../core/ui/QueryState';
+import { loadMoreOf, ShowMore } from '../../core/ui/ShowMore';
+import { usePull } from '../../core/ui/usePull';
 import { LocationGate } from '../../location/LocationGate';
 import { ListStatus, type ListProps } from './ListStatus';
 import { PreviewSheet } from './PreviewSheet';
@@ -62,7 +62,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
   const start = {
     icon: 'plus',
     label: t('start'),
-    onPress: () => navigation.navigate('PulseComposer', { draft: { title: words } }),
+    onPress: () => navigation.navigate('PulseComposer', { preset: { title: words } }),
   } as const;
 
   if (list.pulses.length === 0) {

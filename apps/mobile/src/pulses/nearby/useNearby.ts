@@ -13,8 +13,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useForeground, useHasPassed } from '../../core/hooks';
-import { useServices } from '../../core/services';
+import { useForeground, useHasPassed } from '../../core/services/hooks';
+import { useServices } from '../../core/services/services';
 import { LocationError } from '../../location/freshPosition';
 import { pulseKeys } from '../queries';
 import type { NearbyPage } from './storedList';

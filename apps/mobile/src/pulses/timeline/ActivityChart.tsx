@@ -3,7 +3,7 @@ import { radius, spacing, Text, useTheme, type Tone } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatTime } from '../../core/time';
+import { formatTime } from '../../core/text/time';
 import type { Timeline } from './timelineFacts';
 
 const CHART_HEIGHT = 56;

@@ -6,7 +6,7 @@ import {
   type LifeFacts,
 } from '@hereabouts/contracts';
 import { expect, it } from 'vitest';
-import { formatTime } from '../../core/time';
+import { formatTime } from '../../core/text/time';
 import { milestonesOf, summarize, timelineOf } from './timelineFacts';
 
 const START = new Date(2030, 5, 1, 18).getTime();

@@ -8,7 +8,7 @@ import {
   type Lifetime,
 } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
-import { formatDayAndTime, formatDuration, formatTime, isSameDay } from '../../core/time';
+import { formatDayAndTime, formatDuration, formatTime, isSameDay } from '../../core/text/time';
 import { t } from '../../i18n';
 import type { Life } from '../life/useLife';
 

@@ -1,0 +1,47 @@
+import { SECOND_MS } from '@hereabouts/contracts';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { ApiError } from '../../api/ApiError';
+import type { storedQueries } from './storedQueries';
+import { showError } from '../feedback/toast';
+
+const QUERY_RETRIES = 1;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keep the answer on the phone, for the next start. Set `gcTime: Infinity` with it. */
+      persist?: keyof typeof storedQueries;
+      /** Socket events keep it fresh, so fetch it again whenever some may have been missed. */
+      live?: boolean;
+    };
+    mutationMeta: {
+      /** The screen shows the failure itself, so no toast is raised. */
+      inlineError?: boolean;
+    };
+  }
+}
+
+/** Takes the server's latest word, which an answer that is still on its way must not undo. */
+export function replaceAnswer(queryClient: QueryClient, queryKey: QueryKey, data: unknown): void {
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.inlineError) showError(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: 15 * SECOND_MS,
+        retry: (failures, error) =>
+          failures < QUERY_RETRIES && error instanceof ApiError && error.transient,
+      },
+      // Offline, an action fails at once instead of happening unexpectedly much later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,68 @@
+import type { DehydratedState, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
+import type { Storage } from '../storage/storage';
+import { storedQueries } from './storedQueries';
+
+const KEY = 'queries';
+
+const storedQuerySchema = z.looseObject({
+  queryKey: z.array(z.unknown()),
+  queryHash: z.string(),
+  meta: z.looseObject({ persist: z.object(storedQueries).keyof() }),
+  state: z.looseObject({ data: z.unknown(), dataUpdatedAt: z.number() }),
+});
+
+/** An answer that another version of the app stored in another shape is left to be fetched again. */
+function revive(stored: unknown): DehydratedState['queries'] {
+  const query = storedQuerySchema.safeParse(stored).data;
+  const data = query && storedQueries[query.meta.persist].safeParse(query.state.data).data;
+  if (!data) return [];
+  // A query saved in the middle of a refresh, or after a failed one, comes back as plain data.
+  const state = { ...query.state, data, status: 'success', error: null, isInvalidated: true };
+  return [{ ...query, state }] as unknown as DehydratedState['queries'];
+}
+
+const storedClientSchema = z.object({
+  timestamp: z.number(),
+  buster: z.string(),
+  clientState: z.object({
+    mutations: z.tuple([]),
+    queries: z.array(z.unknown()).transform(queries => queries.flatMap(revive)),
+  }),
+});
+
+/** Restores the queries marked `persist`, and saves them whenever one changes. */
+export async function persistQueries(queryClient: QueryClient, storage: Storage): Promise<void> {
+  const persister: Persister = {
+    // They are only copies of what the server holds: a full disk loses nothing.
+    persistClient: client => storage.write(KEY, client).catch(() => undefined),
+    restoreClient: () => storage.read(KEY, storedClientSchema),
+    removeClient: () => storage.remove(KEY),
+  };
+
+  await persistQueryClientRestore({
+    queryClient,
+    persister,
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  });
+
+  queryClient.getQueryCache().subscribe(event => {
+    const changed =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (!changed || !event.query.meta?.persist) return;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ meta, state }) => !!meta?.persist && state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
+    });
+  });
+}

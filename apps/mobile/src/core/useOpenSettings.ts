@@ -1,8 +1,0 @@
-import { useServices } from './services';
-import { showError } from './toast';
-
-/** Opens the app's page in the phone's settings. */
-export function useOpenSettings(): () => void {
-  const { device } = useServices();
-  return () => void device.openSettings().catch(showError);
-}

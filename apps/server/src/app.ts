@@ -21,7 +21,7 @@ import { installServiceRoutes } from './service/serviceRoutes';
 import { meetContext } from './meet/chats/aiContext';
 import { meetEntities } from './meet/entities';
 import { installMeet } from './meet/installMeet';
-import { knownGuise } from './meet/sightings';
+import { findBlockSubject } from './meet/subjects';
 import { moderationEntities } from './moderation/entities';
 import { installModeration } from './moderation/installModeration';
 import { AccountHooks } from './people/accountHooks';
@@ -87,7 +87,7 @@ export function createApp(dependencies: AppDependencies): App {
   const accounts = installPeople(platform, accountHooks);
   const suspensions = installAuth(platform, sessions, accounts, dependencies);
   const blocks = installBlocks(platform, accountHooks, (manager, viewerId, id) =>
-    knownGuise(manager, viewerId, id, clock.now())
+    findBlockSubject(manager, viewerId, id, clock.now())
   );
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);

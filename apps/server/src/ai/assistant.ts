@@ -11,7 +11,7 @@ import {
 } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
 import { isOpen } from '../conversations/life';
-import { SELECT_SEATS, type Seat } from '../conversations/rows';
+import { SELECT_MEMBERSHIPS, type Membership } from '../conversations/rows';
 import { User } from '../people/entities';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -88,11 +88,11 @@ export class Assistant {
   /** Leaves out a conversation none of whose unread messages AI may read. */
   private async backlogs(asker: User, conversations: Conversation[]): Promise<Backlog[]> {
     const newest = new Map(conversations.map(({ id, lastMessage }) => [id, lastMessage?.seq]));
-    const seats = await this.platform.db.manager.query<Seat[]>(
-      `${SELECT_SEATS} AND p.conversationId IN (?)`,
+    const memberships = await this.platform.db.manager.query<Membership[]>(
+      `${SELECT_MEMBERSHIPS} AND p.conversationId IN (?)`,
       [asker.id, ['', ...newest.keys()]]
     );
-    const scenes = await this.parts.scenes.read(asker, seats, ({ id, lastReadSeq }) => ({
+    const scenes = await this.parts.scenes.read(asker, memberships, ({ id, lastReadSeq }) => ({
       from: lastReadSeq + 1,
       to: newest.get(id) ?? 0,
       limit: limits.ai.catchUpMessages,
@@ -138,12 +138,12 @@ export class Assistant {
     to?: number
   ): Promise<Scene> {
     const { engine, scenes } = this.parts;
-    const [asker, seat] = await Promise.all([
+    const [asker, membership] = await Promise.all([
       this.asker(userId, action),
-      engine.seat(userId, conversationId),
+      engine.membershipOf(userId, conversationId),
     ]);
-    if (!isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
-    const stretch = { to: to ?? seat.lastSeq, limit: RECENT_MESSAGES };
-    return found((await scenes.read(asker, [seat], () => stretch)).get(seat.id));
+    if (!isOpen(membership, this.platform.clock.now())) throw new Refusal('faded');
+    const stretch = { to: to ?? membership.lastSeq, limit: RECENT_MESSAGES };
+    return found((await scenes.read(asker, [membership], () => stretch)).get(membership.id));
   }
 }

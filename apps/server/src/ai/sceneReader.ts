@@ -2,7 +2,7 @@ import { MINUTE_MS, type Message } from '@hereabouts/contracts';
 import { blocksAround, otherSide } from '../blocks/rules';
 import type { ContextSource } from '../conversations/context';
 import { lifetimeOf } from '../conversations/life';
-import type { Seat } from '../conversations/rows';
+import type { Membership } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import type { User } from '../people/entities';
@@ -22,7 +22,7 @@ function describe({ text, poll, call, system }: Message): string {
   return `(${[system?.event.replace('.', ' '), ...(system?.values ?? [])].join(': ')})`;
 }
 
-function saidOf(message: Message, { personId }: Seat): Said {
+function saidOf(message: Message, { personId }: Membership): Said {
   const { seq, sender, mine, quote } = message;
   const written = message.type === 'text';
   return {
@@ -35,9 +35,9 @@ function saidOf(message: Message, { personId }: Seat): Said {
   };
 }
 
-function timeLeft(seat: Seat, now: number): string[] {
-  const lifetime = lifetimeOf(seat, now);
-  if (seat.kind !== 'pulse' || lifetime?.state !== 'active') return [];
+function timeLeft(membership: Membership, now: number): string[] {
+  const lifetime = lifetimeOf(membership, now);
+  if (membership.kind !== 'pulse' || lifetime?.state !== 'active') return [];
   const minutes = Math.ceil((Date.parse(lifetime.fadesAt) - now) / MINUTE_MS);
   return [`This chat closes in ${minutes} minutes`];
 }
@@ -58,41 +58,41 @@ export class SceneReader {
   /** By conversation id. */
   async read(
     asker: User,
-    seats: Seat[],
-    stretchOf: (seat: Seat) => Stretch
+    memberships: Membership[],
+    stretchOf: (membership: Membership) => Stretch
   ): Promise<Map<string, Scene>> {
     const { db, clock } = this.platform;
     const now = clock.now();
-    const outlines = seats.map(seat => ({
-      id: seat.id,
-      kind: seat.kind,
-      lifetime: lifetimeOf(seat, now),
+    const outlines = memberships.map(membership => ({
+      id: membership.id,
+      kind: membership.kind,
+      lifetime: lifetimeOf(membership, now),
     }));
     const [blocks, personOf, ...contexts] = await Promise.all([
       blocksAround(db.manager, asker.id),
-      loadPeople(db.manager, seats),
+      loadPeople(db.manager, memberships),
       ...this.sources.map(source => source(asker.id, outlines)),
     ]);
     const hidden = new Set(blocks.map(block => otherSide(block, asker.id)));
     const allNotes = contexts.flat().filter(({ authorId }) => !authorId || !hidden.has(authorId));
 
-    const scenes = seats.map(async (seat): Promise<[string, Scene]> => {
-      const viewer = { userId: asker.id, afterSeq: seat.afterSeq, hidden };
-      const messages = await readMessages(db.manager, seat.id, viewer, stretchOf(seat));
-      const notes = allNotes.filter(note => note.conversationId === seat.id);
+    const scenes = memberships.map(async (membership): Promise<[string, Scene]> => {
+      const viewer = { userId: asker.id, afterSeq: membership.afterSeq, hidden };
+      const messages = await readMessages(db.manager, membership.id, viewer, stretchOf(membership));
+      const notes = allNotes.filter(note => note.conversationId === membership.id);
       const scene: Scene = {
-        kind: seat.kind,
-        title: seat.title,
-        myName: personOf(seat.personId).name,
+        kind: membership.kind,
+        title: membership.title,
+        myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',
-        facts: [...notes.map(note => note.fact), ...timeLeft(seat, now)],
+        facts: [...notes.map(note => note.fact), ...timeLeft(membership, now)],
         openPolls: notes.flatMap(note => note.openPoll ?? []),
         messages: messages
           .filter(message => !message.deleted && !message.silent)
-          .map(message => saidOf(message, seat))
+          .map(message => saidOf(message, membership))
           .reverse(),
       };
-      return [seat.id, scene];
+      return [membership.id, scene];
     });
     return new Map(await Promise.all(scenes));
   }

@@ -9,10 +9,10 @@ import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';
 import { found, Refusal } from '../platform/refusal';
 import { BlockRow } from './entities';
-import { personIn, type Guise } from './guise';
+import { personIn, type Appearance } from './appearance';
 
 /** Somebody as the blocker knows them: an account, a persona or a meet card. */
-export interface BlockSubject extends Guise {
+export interface BlockSubject extends Appearance {
   id: string;
   userId: string;
 }

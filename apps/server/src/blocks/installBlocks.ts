@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { blockedList, Blocks, type BlockSubject } from './blocks';
-import { BY_NAME } from './guise';
+import { BY_NAME } from './appearance';
 
 type FindPersona = (manager: EntityManager, viewerId: string, id: string) => Promise<BlockSubject>;
 

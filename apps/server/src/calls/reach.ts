@@ -1,6 +1,6 @@
 import { blockedReach, closedToStranger } from '../blocks/rules';
 import type { Conversations } from '../conversations/conversations';
-import { requireSeat } from '../conversations/rows';
+import { requireMembership } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
@@ -12,7 +12,7 @@ export async function reachCallee(
   { callerId, conversationId }: { callerId: string; conversationId: string },
   now: number
 ): Promise<string> {
-  const conversation = await requireSeat(tx.manager, callerId, conversationId, now);
+  const conversation = await requireMembership(tx.manager, callerId, conversationId, now);
   if (conversation.kind !== 'direct') throw new Refusal('not_callable');
   const { userIds } = await engine.rosters.of(tx.manager, conversation);
   const calleeId = userIds.find(id => id !== callerId);

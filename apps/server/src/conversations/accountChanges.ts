@@ -6,7 +6,7 @@ import type { User } from '../people/entities';
 import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
-import { pulseGuise, type Membership } from './membership';
+import { pulseAppearance, type Participants } from './participants';
 import type { Rosters } from './rosters';
 import { lockConversations } from './rows';
 
@@ -20,14 +20,14 @@ interface Place {
 export class AccountChanges {
   constructor(
     private readonly sockets: Sockets,
-    private readonly membership: Membership,
+    private readonly participants: Participants,
     private readonly rosters: Rosters
   ) {}
 
   async profileChanged(tx: Tx, before: User, after: User): Promise<void> {
     const renamed = before.displayName !== after.displayName || before.avatarId !== after.avatarId;
-    const disguised = pulseGuise(before).alias !== pulseGuise(after).alias;
-    if (!renamed && !disguised) return;
+    const aliasChanged = pulseAppearance(before).alias !== pulseAppearance(after).alias;
+    if (!renamed && !aliasChanged) return;
 
     const places = await lockPlaces(tx, after.id);
     const named = await tx.manager.findBy(Persona, { userId: after.id, kind: 'named' });
@@ -37,7 +37,7 @@ export class AccountChanges {
       if (participant.personId === after.id) return renamed;
       return namedIn.has(id) && (renamed || kind === 'pulse');
     });
-    if (disguised) {
+    if (aliasChanged) {
       await startPersonas(
         tx,
         after,
@@ -52,7 +52,7 @@ export class AccountChanges {
     await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
     await this.refresh(tx, userId, places, places);
     const current = places.flatMap(place => (place.participant.leftAt ? [] : place.conversation));
-    await this.membership.dismiss(tx, current, userId);
+    await this.participants.remove(tx, current, userId);
   }
 
   async blockChanged({ tx, block }: BlockChange): Promise<void> {
@@ -75,11 +75,11 @@ export class AccountChanges {
   /** Drops the cached rosters of `places`, and everyone's cached history of `outdated`. */
   private async refresh(tx: Tx, userId: string, places: Place[], outdated: Place[]): Promise<void> {
     const conversations = places.map(({ conversation }) => conversation);
-    const stamp = this.rosters.restamp(conversations, [userId]);
+    const version = this.rosters.newVersion(conversations, [userId]);
     await tx.manager.query(
       `UPDATE conversations FORCE INDEX (PRIMARY) SET rosterStamp = ?, epoch = epoch + (id IN (?))
        WHERE id IN (?)`,
-      [stamp, idsOf(outdated), idsOf(places)]
+      [version, idsOf(outdated), idsOf(places)]
     );
     const events = outdated
       // The other side of an empty direct chat may not know that it was opened.
@@ -135,7 +135,7 @@ async function startPersonas(tx: Tx, user: User, pulses: Place[]): Promise<void>
       id: randomUUID(),
       conversationId: conversation.id,
       userId: user.id,
-      ...pulseGuise(user),
+      ...pulseAppearance(user),
     }));
   if (personas.length === 0) return;
   await tx.manager.insert(Persona, personas);

@@ -9,23 +9,23 @@ import type { ConversationRow } from './entities';
 import { ConversationHooks } from './hooks';
 import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
-import { Membership } from './membership';
+import { Participants } from './participants';
 import { Reading } from './reading';
 import { Rosters } from './rosters';
-import { lockConversations, requireSeat, type Seat } from './rows';
+import { lockConversations, requireMembership, type Membership } from './rows';
 import { Appender, type Sent } from './send/appender';
-import type { Draft } from './send/draft';
+import type { NewMessage } from './send/newMessage';
 import { SendQueue } from './send/sendQueue';
 import { Typing } from './typing';
 import { ConversationLists, describeConversation } from './view/summaries';
 
-export type Post = Omit<Draft, 'clientId'> & { clientId?: string };
+export type Post = Omit<NewMessage, 'clientId'> & { clientId?: string };
 
 /** The engine under direct chats, groups, pulses and meet chats. */
 export class Conversations {
   readonly hooks = new ConversationHooks();
   readonly rosters: Rosters;
-  readonly membership: Membership;
+  readonly participants: Participants;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
   readonly typing: Typing;
@@ -37,7 +37,7 @@ export class Conversations {
 
   constructor(private readonly platform: Platform) {
     this.rosters = new Rosters(platform.bus);
-    this.membership = new Membership(platform, this.rosters, this.hooks);
+    this.participants = new Participants(platform, this.rosters, this.hooks);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
     this.typing = new Typing(platform, this.rosters);
@@ -48,9 +48,9 @@ export class Conversations {
   }
 
   /** Refuses anyone who is not a participant. */
-  seat(userId: string, conversationId: string): Promise<Seat> {
+  membershipOf(userId: string, conversationId: string): Promise<Membership> {
     const { db, clock } = this.platform;
-    return requireSeat(db.manager, userId, conversationId, clock.now());
+    return requireMembership(db.manager, userId, conversationId, clock.now());
   }
 
   /**
@@ -62,19 +62,19 @@ export class Conversations {
   }
 
   /** Runs `work` for a participant, with their conversation locked. */
-  withSeat<Result>(
+  withMembership<Result>(
     userId: string,
     conversationId: string,
-    work: (tx: Tx, seat: Seat) => Promise<Result>
+    work: (tx: Tx, membership: Membership) => Promise<Result>
   ): Promise<Result> {
     return this.transact(conversationId, async tx =>
-      work(tx, await this.lockSeat(tx, userId, conversationId))
+      work(tx, await this.lockMembership(tx, userId, conversationId))
     );
   }
 
-  async lockSeat(tx: Tx, userId: string, conversationId: string): Promise<Seat> {
+  async lockMembership(tx: Tx, userId: string, conversationId: string): Promise<Membership> {
     await lockConversations(tx, [conversationId]);
-    return requireSeat(tx.manager, userId, conversationId, this.platform.clock.now());
+    return requireMembership(tx.manager, userId, conversationId, this.platform.clock.now());
   }
 
   async lock(tx: Tx, conversationId: string): Promise<ConversationRow> {
@@ -91,7 +91,11 @@ export class Conversations {
 
   async describe(userId: string, conversationId: string): Promise<Conversation> {
     const { db, clock } = this.platform;
-    return describeConversation(db.manager, await this.seat(userId, conversationId), clock.now());
+    return describeConversation(
+      db.manager,
+      await this.membershipOf(userId, conversationId),
+      clock.now()
+    );
   }
 
   /** Stores a poll, call entry or system line, and tells the participants once `tx` commits. */
@@ -101,8 +105,8 @@ export class Conversations {
 
   /** One refusal refuses them all. */
   async postAll(tx: Tx, posts: Post[]): Promise<Sent[]> {
-    const drafts = posts.map(post => ({ ...post, clientId: post.clientId ?? randomUUID() }));
-    return (await this.appender.append(tx, drafts)).map(outcome => {
+    const newMessages = posts.map(post => ({ ...post, clientId: post.clientId ?? randomUUID() }));
+    return (await this.appender.append(tx, newMessages)).map(outcome => {
       if (typeof outcome === 'string') throw new Refusal(outcome);
       return outcome;
     });

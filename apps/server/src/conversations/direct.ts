@@ -4,7 +4,7 @@ import type { Tx } from '../db/database';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import { ParticipantRow } from './entities';
-import type { Membership } from './membership';
+import type { Participants } from './participants';
 
 /** Looked up: an id worked out from the two accounts would let anyone probe for the chat. */
 export async function directChatOf(
@@ -28,7 +28,7 @@ export async function directChatOf(
  */
 export async function openDirect(
   tx: Tx,
-  membership: Membership,
+  participants: Participants,
   { userId, peerId, mutual = false }: { userId: string; peerId: string; mutual?: boolean }
 ): Promise<string> {
   if (userId === peerId) throw new Refusal('invalid_request', { message: 'Choose someone else.' });
@@ -45,6 +45,6 @@ export async function openDirect(
     throw new Refusal('contacts_only');
   }
   const entrants = users.map(user => ({ user, listed: mutual || user.id === userId }));
-  const { id } = await membership.create(tx, { kind: 'direct', createdBy: userId }, entrants);
+  const { id } = await participants.create(tx, { kind: 'direct', createdBy: userId }, entrants);
   return id;
 }

@@ -5,8 +5,8 @@ import { found, Refusal } from '../platform/refusal';
 import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';
 import type { Rosters } from './rosters';
-import type { Seat } from './rows';
-import { speechRefusal } from './send/draft';
+import type { Membership } from './rows';
+import { writeRefusal } from './send/newMessage';
 import { fanOut } from './send/fanOut';
 import { loadFacts } from './view/facts';
 import { canSee, messageView, type MessageFacts } from './view/messageView';
@@ -24,30 +24,30 @@ export class Edits {
   ) {}
 
   /** Deleting stays possible after fading: it only ever leaves less behind. */
-  async remove(tx: Tx, seat: Seat, seq: number): Promise<Message> {
-    return this.edit(tx, seat, seq, row => {
-      const isMine = row.senderId === seat.userId;
-      if (!isMine && !(seat.kind === 'pulse' && seat.role === 'admin')) {
+  async remove(tx: Tx, membership: Membership, seq: number): Promise<Message> {
+    return this.edit(tx, membership, seq, row => {
+      const isMine = row.senderId === membership.userId;
+      if (!isMine && !(membership.kind === 'pulse' && membership.role === 'admin')) {
         throw new Refusal('forbidden');
       }
-      return this.tombstone(tx, seat, row, isMine ? 'withdrawn' : 'removed');
+      return this.tombstone(tx, membership, row, isMine ? 'withdrawn' : 'removed');
     });
   }
 
-  async react(tx: Tx, seat: Seat, seq: number, emoji: string | null): Promise<Message> {
-    const roster = await this.rosters.of(tx.manager, seat);
-    const refusal = speechRefusal(seat, roster, seat.userId, this.platform.clock.now());
+  async react(tx: Tx, membership: Membership, seq: number, emoji: string | null): Promise<Message> {
+    const roster = await this.rosters.of(tx.manager, membership);
+    const refusal = writeRefusal(membership, roster, membership.userId, this.platform.clock.now());
     if (refusal) throw new Refusal(refusal);
 
-    return this.edit(tx, seat, seq, async row => {
+    return this.edit(tx, membership, seq, async row => {
       if (row.deleted) throw new Refusal('not_found');
-      const key = { conversationId: seat.id, seq, userId: seat.userId };
+      const key = { conversationId: membership.id, seq, userId: membership.userId };
       const earlier = await tx.manager.findOneBy(Reaction, key);
       if (emoji === (earlier?.emoji ?? null)) return factsOf(tx, row);
 
       await tx.manager.delete(Reaction, key);
       if (emoji) await tx.manager.insert(Reaction, { ...key, emoji });
-      return this.revise(tx, seat, row, { hasReactions: 1 });
+      return this.revise(tx, membership, row, { hasReactions: 1 });
     });
   }
 
@@ -72,12 +72,12 @@ export class Edits {
 
   private async edit(
     tx: Tx,
-    seat: Seat,
+    membership: Membership,
     seq: number,
     change: (row: MessageRow) => Promise<MessageFacts>
   ): Promise<Message> {
-    const viewer = (await this.rosters.of(tx.manager, seat)).viewer(seat.userId);
-    const row = await tx.manager.findOneBy(MessageRow, { conversationId: seat.id, seq });
+    const viewer = (await this.rosters.of(tx.manager, membership)).viewer(membership.userId);
+    const row = await tx.manager.findOneBy(MessageRow, { conversationId: membership.id, seq });
     if (!row || !canSee(viewer, row)) throw new Refusal('not_found');
     if (row.type === 'system' || row.type === 'call') throw new Refusal('forbidden');
     return messageView(await change(row), viewer);

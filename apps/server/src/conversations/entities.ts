@@ -1,6 +1,6 @@
 import type { Conversation, ConversationKind, Message } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
-import { GUISE_KINDS, type Guise } from '../blocks/guise';
+import { APPEARANCE_KINDS, type Appearance } from '../blocks/appearance';
 import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
 
 /** The busy paths read these tables in plain SQL, so their flags are typed as MySQL gives them. */
@@ -19,7 +19,7 @@ export class ConversationRow {
   @Column({ type: 'int' }) lastSeq!: number;
   @Column({ type: 'int' }) rev!: number;
   @Column({ type: 'int' }) epoch!: number;
-  /** Changes with the participants, their names or the blocks among them. See `Rosters`. */
+  /** The roster's version. It changes with the participants, their names or their blocks. */
   @Column({ type: 'int' }) rosterStamp!: number;
   @Column({ type: 'int' }) participantCount!: number;
   /** Texts and polls ever accepted. */
@@ -55,11 +55,11 @@ export class ParticipantRow {
 }
 
 @Entity('personas')
-export class Persona implements Guise {
+export class Persona implements Appearance {
   @IdColumn({ primary: true }) id!: string;
   @IdColumn({ references: 'conversations' }) conversationId!: string;
   @IdColumn({ references: 'users' }) userId!: string;
-  @EnumColumn(GUISE_KINDS) kind!: Guise['kind'];
+  @EnumColumn(APPEARANCE_KINDS) kind!: Appearance['kind'];
   @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
 }
 

@@ -14,7 +14,7 @@ export function installConversations(
   installConversationRoutes(platform, engine);
   installMessageRoutes(platform, engine);
 
-  const changes = new AccountChanges(platform.sockets, engine.membership, engine.rosters);
+  const changes = new AccountChanges(platform.sockets, engine.participants, engine.rosters);
   accounts.changed.add(({ tx, before, after }) => changes.profileChanged(tx, before, after));
   accounts.deleted.add(({ tx, userId }) => changes.accountDeleted(tx, userId));
   blocks.changed.add(change => changes.blockChanged(change));

@@ -5,7 +5,7 @@ import { Refusal } from '../platform/refusal';
 import { isGone } from './life';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
-import { SELECT_ALL_SEATS, type Seat } from './rows';
+import { SELECT_ALL_MEMBERSHIPS, type Membership } from './rows';
 
 const MAX_BATCH = 512;
 
@@ -22,11 +22,11 @@ interface Pending extends ReadReport {
   reject: (error: unknown) => void;
 }
 
-function seatKey({ conversationId, userId }: ReadReport | Seat): string {
+function membershipKey({ conversationId, userId }: ReadReport | Membership): string {
   return conversationId + userId;
 }
 
-function whereSeats(reports: ReadReport[]): [string, string[]] {
+function whereMemberships(reports: ReadReport[]): [string, string[]] {
   return [
     reports.map(() => '(p.conversationId = ? AND p.userId = ?)').join(' OR '),
     reports.flatMap(report => [report.conversationId, report.userId]),
@@ -55,10 +55,10 @@ export class Reading {
 
   private async settle(batch: Pending[]): Promise<void> {
     try {
-      const seats = await this.seatsOf(batch);
-      await this.advance(batch, seats);
+      const memberships = await this.membershipsOf(batch);
+      await this.advance(batch, memberships);
       for (const pending of batch) {
-        if (seats.has(seatKey(pending))) pending.resolve();
+        if (memberships.has(membershipKey(pending))) pending.resolve();
         else pending.reject(new Refusal('not_found'));
       }
     } catch (error) {
@@ -66,24 +66,31 @@ export class Reading {
     }
   }
 
-  private async seatsOf(reports: ReadReport[]): Promise<Map<string, Seat>> {
+  private async membershipsOf(reports: ReadReport[]): Promise<Map<string, Membership>> {
     const { db, clock } = this.platform;
-    const [where, values] = whereSeats(reports);
-    const seats = await db.manager.query<Seat[]>(`${SELECT_ALL_SEATS} AND (${where})`, values);
-    const present = seats.filter(seat => !isGone(seat, clock.now()));
-    return new Map(present.map(seat => [seatKey(seat), seat]));
+    const [where, values] = whereMemberships(reports);
+    const memberships = await db.manager.query<Membership[]>(
+      `${SELECT_ALL_MEMBERSHIPS} AND (${where})`,
+      values
+    );
+    const present = memberships.filter(membership => !isGone(membership, clock.now()));
+    return new Map(present.map(membership => [membershipKey(membership), membership]));
   }
 
-  private async advance(reports: ReadReport[], seats: Map<string, Seat>): Promise<void> {
+  private async advance(
+    reports: ReadReport[],
+    memberships: Map<string, Membership>
+  ): Promise<void> {
     const moves: ReadReport[] = [];
-    const shared = new Map<string, Seat>();
+    const shared = new Map<string, Membership>();
     for (const report of reports) {
-      const seat = seats.get(seatKey(report));
-      const seq = Math.min(report.seq, seat?.lastSeq ?? 0);
-      if (!seat || seq <= seat.lastReadSeq) continue;
-      seat.lastReadSeq = seq;
+      const membership = memberships.get(membershipKey(report));
+      const seq = Math.min(report.seq, membership?.lastSeq ?? 0);
+      if (!membership || seq <= membership.lastReadSeq) continue;
+      membership.lastReadSeq = seq;
       moves.push({ ...report, seq });
-      if (seat.participantCount <= limits.conversation.crowd) shared.set(seat.id, seat);
+      if (membership.participantCount <= limits.conversation.crowd)
+        shared.set(membership.id, membership);
     }
     if (moves.length === 0) return;
     const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
@@ -92,8 +99,8 @@ export class Reading {
   }
 
   private async store(moves: ReadReport[]): Promise<void> {
-    const furthest = [...new Map(moves.map(move => [seatKey(move), move.seq]))];
-    const [where, values] = whereSeats(moves);
+    const furthest = [...new Map(moves.map(move => [membershipKey(move), move.seq]))];
+    const [where, values] = whereMemberships(moves);
     await this.platform.db.transactExpress(tx =>
       tx.runLast([
         `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,

@@ -8,13 +8,13 @@ import type { Bus, Topic } from '../bus/bus';
 import { found } from '../platform/refusal';
 import type { ConversationRow } from './entities';
 import { Roster } from './roster';
-import { SELECT_MEMBERS, type MemberColumns } from './view/participants';
+import { SELECT_MEMBERS, type MemberColumns } from './view/participantList';
 import { toPerson } from './view/people';
 
 const MAX_CACHED_MEMBERS = 200_000;
 
-/** From one stamp of a conversation to the next, only these accounts changed. */
-interface Restamp {
+/** From one version of a roster to the next, only these accounts changed. */
+interface RosterChange {
   conversationId: string;
   from: number;
   to: number;
@@ -22,32 +22,32 @@ interface Restamp {
 }
 
 /**
- * A cache that needs no invalidation: whatever changes a roster restamps the conversation's row,
- * and every user of a roster has just read that row.
+ * A cache that needs no invalidation: whatever changes a roster writes a new version to the
+ * conversation's row (`rosterStamp`), and every user of a roster has just read that row.
  */
 export class Rosters {
   private readonly cache = new LRUCache<string, Roster>({
     maxSize: MAX_CACHED_MEMBERS,
     sizeCalculation: roster => roster.userIds.length + 1,
   });
-  /** Who has changed since a roster was read. A missed restamp only means reading all of it. */
+  /** Who has changed since a roster was read. A missed change only means reading all of it. */
   private readonly trails = new WeakMap<Roster, { to: number; userIds: Set<string> }>();
-  private readonly restamps: Topic<Restamp>;
+  private readonly changes: Topic<RosterChange>;
 
   constructor(bus: Bus) {
-    this.restamps = bus.topic('restamps');
-    this.restamps.subscribe(restamp => this.follow(restamp));
+    this.changes = bus.topic('rosterChanges');
+    this.changes.subscribe(change => this.follow(change));
   }
 
-  /** Gives locked rows a new stamp, for the caller to save, as `userIds` have changed in them. */
-  restamp(conversations: ConversationRow[], userIds: string[]): number {
-    // Random rather than counted, so that a rolled-back stamp is never met again.
+  /** Gives locked rows a new roster version, for the caller to save, as `userIds` have changed in them. */
+  newVersion(conversations: ConversationRow[], userIds: string[]): number {
+    // Random rather than counted, so that a rolled-back version is never met again.
     const to = randomInt(2 ** 31);
     for (const conversation of conversations) {
       const { id: conversationId, rosterStamp: from, participantCount } = conversation;
       conversation.rosterStamp = to;
       if (participantCount > limits.conversation.crowd)
-        this.restamps.publish({ conversationId, from, to, userIds });
+        this.changes.publish({ conversationId, from, to, userIds });
     }
     return to;
   }
@@ -84,7 +84,7 @@ export class Rosters {
     return rosters;
   }
 
-  private follow({ conversationId, from, to, userIds }: Restamp): void {
+  private follow({ conversationId, from, to, userIds }: RosterChange): void {
     const roster = this.cache.peek(conversationId);
     if (!roster) return;
     const { to: reached = roster.conversation.rosterStamp, userIds: changed = new Set<string>() } =

@@ -4,9 +4,9 @@ import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Conversations } from './conversations';
 import { ParticipantRow, Persona } from './entities';
-import type { Seat } from './rows';
+import type { Membership } from './rows';
 import { changesAfter, historyPage } from './view/history';
-import { participantsPage } from './view/participants';
+import { participantsPage } from './view/participantList';
 
 export function installConversationRoutes(platform: Platform, engine: Conversations): void {
   const { http, db } = platform;
@@ -31,24 +31,26 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
   );
 
   http.route(conversationEndpoints.participants, async ({ userId, params, query }) =>
-    participantsPage(db.manager, await engine.seat(userId, params.id), query.cursor)
+    participantsPage(db.manager, await engine.membershipOf(userId, params.id), query.cursor)
   );
 
   http.route(conversationEndpoints.leave, ({ userId, params }) =>
-    engine.withSeat(userId, params.id, async (tx, seat) => {
-      if (seat.kind !== 'group' && seat.kind !== 'pulse') throw new Refusal('forbidden');
-      await engine.membership.dismiss(tx, [seat], userId);
+    engine.withMembership(userId, params.id, async (tx, membership) => {
+      if (membership.kind !== 'group' && membership.kind !== 'pulse')
+        throw new Refusal('forbidden');
+      await engine.participants.remove(tx, [membership], userId);
     })
   );
 
   http.route(conversationEndpoints.removeParticipant, ({ userId, params }) =>
-    engine.withSeat(userId, params.id, async (tx, seat) => {
-      if (seat.role !== 'admin') throw new Refusal('forbidden');
-      const target = await participantBehind(tx, seat, params.personId);
+    engine.withMembership(userId, params.id, async (tx, membership) => {
+      if (membership.role !== 'admin') throw new Refusal('forbidden');
+      const target = await participantBehind(tx, membership, params.personId);
       if (target.userId === userId) throw new Refusal('forbidden');
-      if (!target.leftAt) return engine.membership.dismiss(tx, [seat], target.userId, userId);
+      if (!target.leftAt)
+        return engine.participants.remove(tx, [membership], target.userId, userId);
       // Leaving first is no way around being removed.
-      const former = { conversationId: seat.id, userId: target.userId };
+      const former = { conversationId: membership.id, userId: target.userId };
       await tx.manager.update(ParticipantRow, former, { removed: 1 });
     })
   );
@@ -58,20 +60,22 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   const { http, sockets, db } = platform;
 
   http.route(messageEndpoints.history, async ({ userId, params, query }) =>
-    historyPage(db.manager, await engine.seat(userId, params.id), query.cursor)
+    historyPage(db.manager, await engine.membershipOf(userId, params.id), query.cursor)
   );
 
   http.route(messageEndpoints.changes, async ({ userId, params, query }) =>
-    changesAfter(db.manager, await engine.seat(userId, params.id), query.after)
+    changesAfter(db.manager, await engine.membershipOf(userId, params.id), query.after)
   );
 
   http.route(messageEndpoints.remove, ({ userId, params }) =>
-    engine.withSeat(userId, params.id, (tx, seat) => engine.edits.remove(tx, seat, params.seq))
+    engine.withMembership(userId, params.id, (tx, membership) =>
+      engine.edits.remove(tx, membership, params.seq)
+    )
   );
 
   http.route(messageEndpoints.react, ({ userId, params, body }) =>
-    engine.withSeat(userId, params.id, (tx, seat) =>
-      engine.edits.react(tx, seat, params.seq, body.emoji)
+    engine.withMembership(userId, params.id, (tx, membership) =>
+      engine.edits.react(tx, membership, params.seq, body.emoji)
     )
   );
 
@@ -80,7 +84,7 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   });
 
   sockets.on('typing', async ({ conversationId }, { userId }) =>
-    engine.typing.announce(await engine.seat(userId, conversationId))
+    engine.typing.announce(await engine.membershipOf(userId, conversationId))
   );
 
   sockets.on('read', ({ conversationId, seq }, { userId, id }) =>
@@ -89,10 +93,14 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
 }
 
 /** Any persona that someone has had in a pulse leads to them. */
-async function participantBehind(tx: Tx, seat: Seat, personId: string): Promise<ParticipantRow> {
-  const conversationId = seat.id;
+async function participantBehind(
+  tx: Tx,
+  membership: Membership,
+  personId: string
+): Promise<ParticipantRow> {
+  const conversationId = membership.id;
   const { userId } =
-    seat.kind === 'pulse'
+    membership.kind === 'pulse'
       ? found(await tx.manager.findOneBy(Persona, { id: personId, conversationId }))
       : { userId: personId };
   return found(await tx.manager.findOneBy(ParticipantRow, { conversationId, userId }));

@@ -6,29 +6,31 @@ import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
 
 /** A conversation, with one participant's place in it. */
-export type Seat = ConversationRow & ParticipantRow;
+export type Membership = ConversationRow & ParticipantRow;
 
-export const SELECT_ALL_SEATS = `SELECT c.*, p.* FROM participants p
+export const SELECT_ALL_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
   JOIN conversations c ON c.id = p.conversationId WHERE p.leftAt IS NULL`;
 
-export const SELECT_SEATS = `${SELECT_ALL_SEATS} AND p.userId = ?`;
+export const SELECT_MEMBERSHIPS = `${SELECT_ALL_MEMBERSHIPS} AND p.userId = ?`;
 
 /** To an outsider a conversation does not exist. */
-export async function findSeat(
+export async function findMembership(
   manager: EntityManager,
   userId: string,
   conversationId: string,
   now: number
-): Promise<Seat | undefined> {
-  const [seat] = await manager.query<Seat[]>(`${SELECT_SEATS} AND p.conversationId = ?`, [
-    userId,
-    conversationId,
-  ]);
-  return seat && !isGone(seat, now) ? seat : undefined;
+): Promise<Membership | undefined> {
+  const [membership] = await manager.query<Membership[]>(
+    `${SELECT_MEMBERSHIPS} AND p.conversationId = ?`,
+    [userId, conversationId]
+  );
+  return membership && !isGone(membership, now) ? membership : undefined;
 }
 
-export async function requireSeat(...which: Parameters<typeof findSeat>): Promise<Seat> {
-  return found(await findSeat(...which));
+export async function requireMembership(
+  ...which: Parameters<typeof findMembership>
+): Promise<Membership> {
+  return found(await findMembership(...which));
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */

@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import type { Platform } from '../service/platform';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
-import type { Seat } from './rows';
-import { speechRefusal } from './send/draft';
+import type { Membership } from './rows';
+import { writeRefusal } from './send/newMessage';
 
 const { crowd, typingEveryMs, typingShownMs } = limits.conversation;
 const MAX_CROWDS = 10_000;
@@ -23,24 +23,28 @@ export class Typing {
     private readonly rosters: Rosters
   ) {}
 
-  async announce(seat: Seat): Promise<void> {
+  async announce(membership: Membership): Promise<void> {
     const { db, clock, sockets } = this.platform;
-    const roster = await this.rosters.of(db.manager, seat);
-    if (speechRefusal(seat, roster, seat.userId, clock.now())) return;
-    if (seat.participantCount > crowd) {
-      this.countTypist(seat, roster, clock.now());
+    const roster = await this.rosters.of(db.manager, membership);
+    if (writeRefusal(membership, roster, membership.userId, clock.now())) return;
+    if (membership.participantCount > crowd) {
+      this.countTypist(membership, roster, clock.now());
       return;
     }
-    const person = roster.members.get(seat.userId)?.person;
-    sockets.send(roster.watchersOf(seat.userId), {
+    const person = roster.members.get(membership.userId)?.person;
+    sockets.send(roster.watchersOf(membership.userId), {
       type: 'typing',
-      conversationId: seat.id,
+      conversationId: membership.id,
       person,
     });
   }
 
   /** A crowd hears a number, and no more often than one typist would be heard. */
-  private countTypist({ id: conversationId, userId }: Seat, roster: Roster, now: number): void {
+  private countTypist(
+    { id: conversationId, userId }: Membership,
+    roster: Roster,
+    now: number
+  ): void {
     const state = this.crowds.get(conversationId) ?? {
       lastTypedAt: new Map<string, number>(),
       announcedAt: -Infinity,

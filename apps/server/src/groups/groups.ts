@@ -5,7 +5,7 @@ import { v5 as uuidV5 } from 'uuid';
 import { announce } from '../conversations/announce';
 import type { Conversations, Post } from '../conversations/conversations';
 import { ConversationRow, ParticipantRow } from '../conversations/entities';
-import type { Seat } from '../conversations/rows';
+import type { Membership } from '../conversations/rows';
 import type { Tx } from '../db/database';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
@@ -40,7 +40,7 @@ export class Groups {
     if (await tx.manager.existsBy(ConversationRow, { id })) return id;
 
     await assertCanAdd(tx, adminId, others);
-    await this.engine.membership.create(tx, { id, kind: 'group', title, createdBy: adminId }, [
+    await this.engine.participants.create(tx, { id, kind: 'group', title, createdBy: adminId }, [
       { user: admin, role: 'admin' },
       ...others.map(user => ({ user })),
     ]);
@@ -49,8 +49,8 @@ export class Groups {
   }
 
   async rename(tx: Tx, adminId: string, id: string, title: string): Promise<void> {
-    const seat = await this.lockAsAdmin(tx, adminId, id);
-    if (seat.title === title) return;
+    const membership = await this.lockAsAdmin(tx, adminId, id);
+    if (membership.title === title) return;
     await tx.manager.update(ConversationRow, id, { title });
     await this.engine.post(tx, line(id, adminId, { event: 'group.renamed', values: [title] }));
     await announce(tx, this.sockets, [{ type: 'conversation.changed', conversationId: id }]);
@@ -59,10 +59,10 @@ export class Groups {
   async add(tx: Tx, adminId: string, id: string, userIds: string[]): Promise<void> {
     await assertMembers(tx, userIds);
     const users = await lockMembers(tx, userIds);
-    const seat = await this.lockAsAdmin(tx, adminId, id);
-    const added = await this.engine.membership.admit(
+    const membership = await this.lockAsAdmin(tx, adminId, id);
+    const added = await this.engine.participants.add(
       tx,
-      seat,
+      membership,
       users.map(user => ({ user }))
     );
     if (added.length === 0) return;
@@ -72,7 +72,7 @@ export class Groups {
       adminId,
       users.filter(user => added.includes(user.id))
     );
-    if (seat.participantCount > limits.group.maxOthers + 1) throw new Refusal('group_full');
+    if (membership.participantCount > limits.group.maxOthers + 1) throw new Refusal('group_full');
     await this.engine.post(tx, line(id, adminId, { event: 'group.added', userIds: added }));
   }
 
@@ -106,10 +106,10 @@ export class Groups {
     ]);
   }
 
-  private async lockAsAdmin(tx: Tx, userId: string, id: string): Promise<Seat> {
-    const seat = await this.engine.lockSeat(tx, userId, id);
-    if (seat.kind !== 'group' || seat.role !== 'admin') throw new Refusal('forbidden');
-    return seat;
+  private async lockAsAdmin(tx: Tx, userId: string, id: string): Promise<Membership> {
+    const membership = await this.engine.lockMembership(tx, userId, id);
+    if (membership.kind !== 'group' || membership.role !== 'admin') throw new Refusal('forbidden');
+    return membership;
   }
 }
 

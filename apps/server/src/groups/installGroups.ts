@@ -13,7 +13,7 @@ export function installGroups({ http, db, sockets }: Platform, engine: Conversat
     const others = [...new Set(userIds)].filter(id => id !== userId);
     const id = await db.transact(tx => {
       if (others.length < limits.group.minOthers) {
-        return openDirect(tx, engine.membership, { userId, peerId: others[0] ?? userId });
+        return openDirect(tx, engine.participants, { userId, peerId: others[0] ?? userId });
       }
       if (!title) throw new Refusal('invalid_request', { message: 'title: A group needs a name' });
       return groups.create(tx, userId, { title, userIds: others, clientId });

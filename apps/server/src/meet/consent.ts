@@ -54,7 +54,7 @@ export class Consent {
   async blocked(tx: Tx, { blockerId, blockedId, kind, alias }: BlockRow): Promise<void> {
     const sent = await this.pending(tx, { senderId: blockerId, recipientId: blockedId });
     const received = await this.pending(tx, { senderId: blockedId, recipientId: blockerId });
-    // A wave under another face stays in view, or its going would show whose it is.
+    // A wave under another identity stays in view, or its going would show whose it is.
     const known = received.filter(({ sender }) => sender.kind === kind && sender.alias === alias);
     await this.restate(tx, [...sent, ...known], 'barred');
   }

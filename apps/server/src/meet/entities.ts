@@ -1,7 +1,7 @@
 import type { CardChoices, CardDetails, Plan, WaveOpener } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
-import type { Face } from './face';
+import type { MeetIdentity } from './identity';
 
 /** A member who has completed the intro. */
 @Entity('meet_members')
@@ -56,8 +56,8 @@ export class WaveRow {
   @IdColumn({ primary: true }) id!: string;
   @IdColumn({ references: 'users' }) senderId!: string;
   @IdColumn({ references: 'users' }) recipientId!: string;
-  @Column({ type: 'simple-json' }) sender!: Face;
-  @Column({ type: 'simple-json' }) recipient!: Face;
+  @Column({ type: 'simple-json' }) sender!: MeetIdentity;
+  @Column({ type: 'simple-json' }) recipient!: MeetIdentity;
   @IdColumn({ nullable: true, references: 'conversations' }) pulseId!: string | null;
   @Column({ type: 'varchar', length: 16 }) opener!: WaveOpener;
   /**
@@ -85,7 +85,7 @@ export class Pass {
 export class Side {
   @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
   @IdColumn({ primary: true, references: 'users' }) userId!: string;
-  @Column({ type: 'simple-json' }) face!: Face;
+  @Column({ type: 'simple-json', name: 'face' }) identity!: MeetIdentity;
   /** Each side has its own copy, so that across a block a proposal seems made but never arrives. */
   @Column({ type: 'simple-json', nullable: true }) plan!: Plan | null;
   @FlagColumn() agreed!: boolean;

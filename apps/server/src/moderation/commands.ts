@@ -5,7 +5,7 @@ import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import { Report, type Action } from './entities';
-import { giveOrder } from './orders';
+import { queueAction } from './actionQueue';
 
 /** Resolves to what is printed. */
 type Run = (db: Database) => Promise<string>;
@@ -33,8 +33,8 @@ function command<Shape extends z.ZodRawShape>(
   };
 }
 
-async function order(db: Database, action: Action): Promise<string> {
-  await giveOrder(db, action);
+async function carryOut(db: Database, action: Action): Promise<string> {
+  await queueAction(db, action);
   return 'Done.';
 }
 
@@ -105,19 +105,19 @@ const commands = new Map(
     'remove-message': command(
       'Remove a message for everyone',
       { conversationId: idSchema, seq: numberParam(seqSchema) },
-      (db, input) => order(db, { kind: 'remove-message', ...input })
+      (db, input) => carryOut(db, { kind: 'remove-message', ...input })
     ),
     'end-pulse': command('End a pulse', { pulseId: idSchema }, (db, input) =>
-      order(db, { kind: 'end-pulse', ...input })
+      carryOut(db, { kind: 'end-pulse', ...input })
     ),
     suspend: command('Sign an account out and bar its number', ofAccount, (db, input) =>
-      order(db, { kind: 'suspend', ...input })
+      carryOut(db, { kind: 'suspend', ...input })
     ),
     restore: command('Lift a suspension', ofAccount, (db, input) =>
-      order(db, { kind: 'restore', ...input })
+      carryOut(db, { kind: 'restore', ...input })
     ),
     'delete-account': command('Delete an account, as its owner could', ofAccount, (db, input) =>
-      order(db, { kind: 'delete-account', ...input })
+      carryOut(db, { kind: 'delete-account', ...input })
     ),
     suspended: command('List suspended accounts', {}, listSuspended),
   })

@@ -28,7 +28,7 @@ export type Action =
 
 /** What the operator's command has asked the running server to do. */
 @Entity('moderation_orders')
-export class Order {
+export class QueuedAction {
   @IdColumn({ primary: true }) id!: string;
   @Column({ type: 'simple-json' }) action!: Action;
   /** Null once it has been handled. */
@@ -36,4 +36,4 @@ export class Order {
   @Column({ type: 'varchar', length: 200, nullable: true }) refusal!: string | null;
 }
 
-export const moderationEntities = [Report, Order];
+export const moderationEntities = [Report, QueuedAction];

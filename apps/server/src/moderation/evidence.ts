@@ -5,7 +5,7 @@ import { ConversationRow, MessageRow } from '../conversations/entities';
 import { isGone } from '../conversations/life';
 import { knownPersona } from '../conversations/personas';
 import { NOBODY } from '../conversations/roster';
-import { findSeat, requireSeat, type Seat } from '../conversations/rows';
+import { findMembership, requireMembership, type Membership } from '../conversations/rows';
 import { readMessages } from '../conversations/view/history';
 import { loadPeople } from '../conversations/view/people';
 import { User } from '../people/entities';
@@ -22,10 +22,10 @@ const SEARCHED_MESSAGES = 500;
 /** Blocks hide nothing here, or blocking first, by either side, would destroy the evidence. */
 function seenFrom(
   manager: EntityManager,
-  seat: Seat,
+  membership: Membership,
   range: { to: number; limit: number }
 ): Promise<Message[]> {
-  const { id, userId, afterSeq } = seat;
+  const { id, userId, afterSeq } = membership;
   return readMessages(manager, id, { userId, afterSeq, hidden: NOBODY }, range);
 }
 
@@ -47,23 +47,33 @@ export function evidenceCollectors(clock: Clock): Collectors {
     personId: string,
     conversationId?: string
   ): Promise<object> {
-    const seat =
-      conversationId && (await findSeat(manager, reporterId, conversationId, clock.now()));
-    if (!seat) return {};
-    const newest = await seenFrom(manager, seat, { to: seat.lastSeq, limit: SEARCHED_MESSAGES });
+    const membership =
+      conversationId && (await findMembership(manager, reporterId, conversationId, clock.now()));
+    if (!membership) return {};
+    const newest = await seenFrom(manager, membership, {
+      to: membership.lastSeq,
+      limit: SEARCHED_MESSAGES,
+    });
     const theirs = newest.filter(({ sender }) => sender.id === personId);
-    return { conversationId: seat.id, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
+    return {
+      conversationId: membership.id,
+      messages: transcript(theirs.slice(0, COPIED_MESSAGES)),
+    };
   }
 
   return {
     ...meetCollectors(clock),
 
     async message(manager, reporterId, { conversationId, seq }) {
-      const seat = await requireSeat(manager, reporterId, conversationId, clock.now());
-      const messages = await seenFrom(manager, seat, { to: seq, limit: COPIED_MESSAGES });
+      const membership = await requireMembership(manager, reporterId, conversationId, clock.now());
+      const messages = await seenFrom(manager, membership, { to: seq, limit: COPIED_MESSAGES });
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
-      const seen = { kind: seat.kind, title: seat.title, messages: transcript(messages) };
+      const seen = {
+        kind: membership.kind,
+        title: membership.title,
+        messages: transcript(messages),
+      };
       return { accusedId: senderId, seen };
     },
 

@@ -5,7 +5,7 @@ import type { Accounts } from '../people/accounts';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { evidenceCollectors } from './evidence';
-import { obeyOrders } from './orders';
+import { runQueuedActions } from './actionQueue';
 import { installReports } from './reports';
 
 export function installModeration(
@@ -16,7 +16,7 @@ export function installModeration(
 ): void {
   installReports(platform, evidenceCollectors(platform.clock));
 
-  obeyOrders(platform, async (tx, action) => {
+  runQueuedActions(platform, async (tx, action) => {
     switch (action.kind) {
       case 'remove-message': {
         const { conversationId, seq } = action;

@@ -3,7 +3,7 @@ import { In, LessThanOrEqual } from 'typeorm';
 import type { Conversations } from '../conversations/conversations';
 import type { ConversationRow } from '../conversations/entities';
 import { isOpen } from '../conversations/life';
-import { speechRefusal } from '../conversations/send/draft';
+import { writeRefusal } from '../conversations/send/newMessage';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
@@ -55,7 +55,7 @@ export class PollClosing {
     const { conversation, roster, senderId, question, outline, counts } = poll;
     const now = this.platform.clock.now();
     if (!isOpen(conversation, now)) return null;
-    if (conversation.kind === 'direct' && speechRefusal(conversation, roster, senderId, now)) {
+    if (conversation.kind === 'direct' && writeRefusal(conversation, roster, senderId, now)) {
       return null;
     }
     const values = [question, ...leadersOf({ ...outline, counts })];

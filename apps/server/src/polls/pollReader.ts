@@ -1,6 +1,6 @@
 import { limits, type Page, type Poll, type Voter, type VotersQuery } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations/conversations';
-import type { Seat } from '../conversations/rows';
+import type { Membership } from '../conversations/rows';
 import { viewerAt } from '../conversations/view/history';
 import { canSee, type Viewer } from '../conversations/view/messageView';
 import { loadPeople } from '../conversations/view/people';
@@ -18,22 +18,28 @@ export class PollReader {
   ) {}
 
   async get(userId: string, pollId: string): Promise<Poll> {
-    const { poll, seat } = await this.reach(userId, pollId);
-    return pollView(poll, seat, this.platform.clock.now());
+    const { poll, membership } = await this.reach(userId, pollId);
+    return pollView(poll, membership, this.platform.clock.now());
   }
 
   async list(userId: string, conversationId: string, beforeSeq?: number): Promise<Page<Poll>> {
     const { db, clock } = this.platform;
-    const seat = await this.engine.seat(userId, conversationId);
-    const { afterSeq, hidden } = await viewerAt(db.manager, seat);
+    const membership = await this.engine.membershipOf(userId, conversationId);
+    const { afterSeq, hidden } = await viewerAt(db.manager, membership);
     const polls = await readPolls(
       db.manager,
       `WHERE p.conversationId = ? AND p.seq > ? AND p.seq < ? AND m.senderId NOT IN (?)
        ORDER BY p.seq DESC LIMIT ?`,
-      [seat.id, afterSeq, beforeSeq ?? seat.lastSeq + 1, ['', ...hidden], limits.poll.page + 1],
+      [
+        membership.id,
+        afterSeq,
+        beforeSeq ?? membership.lastSeq + 1,
+        ['', ...hidden],
+        limits.poll.page + 1,
+      ],
       userId
     );
-    const views = polls.map(poll => pollView(poll, seat, clock.now()));
+    const views = polls.map(poll => pollView(poll, membership, clock.now()));
     return paged(views, limits.poll.page, poll => poll.seq);
   }
 
@@ -62,12 +68,12 @@ export class PollReader {
   private async reach(
     userId: string,
     pollId: string
-  ): Promise<{ poll: StoredPoll; seat: Seat; viewer: Viewer }> {
+  ): Promise<{ poll: StoredPoll; membership: Membership; viewer: Viewer }> {
     const { manager } = this.platform.db;
     const poll = found((await readPolls(manager, 'WHERE p.id = ?', [pollId], userId))[0]);
-    const seat = await this.engine.seat(userId, poll.conversationId);
-    const viewer = await viewerAt(manager, seat);
+    const membership = await this.engine.membershipOf(userId, poll.conversationId);
+    const viewer = await viewerAt(manager, membership);
     if (!canSee(viewer, poll)) throw new Refusal('not_found');
-    return { poll, seat, viewer };
+    return { poll, membership, viewer };
   }
 }

@@ -71,10 +71,10 @@ describe('posting', () => {
 
   test('retries give the same poll, at once or after its deadline', async () => {
     const { ana, chat } = await pair();
-    const draft = { clientId: randomUUID(), closesAt: inMs(MINUTE_MS) };
-    const polls = await Promise.all([1, 2, 3].map(() => postPoll(ana, chat, draft)));
+    const input = { clientId: randomUUID(), closesAt: inMs(MINUTE_MS) };
+    const polls = await Promise.all([1, 2, 3].map(() => postPoll(ana, chat, input)));
     await server.advance(HOUR_MS);
-    polls.push(await postPoll(ana, chat, draft));
+    polls.push(await postPoll(ana, chat, input));
 
     expect(new Set(polls.map(({ id }) => id)).size).toBe(1);
     expect(await pollsIn(ana, chat)).toHaveLength(1);

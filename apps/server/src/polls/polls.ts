@@ -19,10 +19,10 @@ export class Polls {
   ) {}
 
   /** Returns the poll's id. */
-  async create(tx: Tx, senderId: string, conversationId: string, draft: NewPoll): Promise<string> {
-    const { clientId, question, options, multi, anonymous, runoffOf } = draft;
+  async create(tx: Tx, senderId: string, conversationId: string, input: NewPoll): Promise<string> {
+    const { clientId, question, options, multi, anonymous, runoffOf } = input;
     const id = randomUUID();
-    const closesAt = draft.closesAt ? new Date(draft.closesAt) : null;
+    const closesAt = input.closesAt ? new Date(input.closesAt) : null;
     const outline = { options, multi, anonymous, closesAt: closesAt?.toISOString() ?? null };
     // Before the checks below, which a retry of an accepted poll may no longer pass.
     const { message, isNew } = await this.engine.post(tx, {

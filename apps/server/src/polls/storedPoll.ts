@@ -4,7 +4,7 @@ import type { ConversationRow, MessageRow } from '../conversations/entities';
 import { isOpen } from '../conversations/life';
 import type { Roster } from '../conversations/roster';
 import type { Rosters } from '../conversations/rosters';
-import { lockConversations, type Seat } from '../conversations/rows';
+import { lockConversations, type Membership } from '../conversations/rows';
 import { detailsOf } from '../conversations/view/messageView';
 import type { Tx } from '../db/database';
 import { found } from '../platform/refusal';
@@ -80,9 +80,9 @@ export function tallyOf({ version, state, counts, voterCount, runoffId }: PollRo
   return { version, state, counts, voterCount, hasRunoff: runoffId !== null };
 }
 
-export function pollView(poll: StoredPoll, seat: Seat, now: number): Poll {
+export function pollView(poll: StoredPoll, membership: Membership, now: number): Poll {
   const { id, conversationId, seq, question, outline, myVote } = poll;
-  const mine = poll.senderId === seat.userId;
+  const mine = poll.senderId === membership.userId;
   return {
     id,
     conversationId,
@@ -92,6 +92,6 @@ export function pollView(poll: StoredPoll, seat: Seat, now: number): Poll {
     myVote,
     ...outline,
     ...tallyOf(poll),
-    state: isPollOpen(poll, seat, now) ? 'open' : 'closed',
+    state: isPollOpen(poll, membership, now) ? 'open' : 'closed',
   };
 }

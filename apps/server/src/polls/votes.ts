@@ -6,7 +6,7 @@ import {
 } from '@hereabouts/contracts';
 import { isGone } from '../conversations/life';
 import type { Rosters } from '../conversations/rosters';
-import { speechRefusal } from '../conversations/send/draft';
+import { writeRefusal } from '../conversations/send/newMessage';
 import { canSee } from '../conversations/view/messageView';
 import type { Tx } from '../db/database';
 import { asRefusal } from '../platform/log';
@@ -96,7 +96,7 @@ function judge(vote: Vote, poll: LockedPoll | undefined, now: number): Accepted 
   const optionIndexes = [...outline.options.keys()].filter(at => vote.optionIndexes.includes(at));
   if (optionIndexes.length !== vote.optionIndexes.length) return 'vote_invalid';
   if (optionIndexes.length > 1 && !outline.multi) return 'vote_invalid';
-  return speechRefusal(conversation, roster, userId, now) ?? { ...vote, optionIndexes, poll };
+  return writeRefusal(conversation, roster, userId, now) ?? { ...vote, optionIndexes, poll };
 }
 
 function voterKey({ pollId, userId }: Pick<Vote, 'pollId' | 'userId'>): string {

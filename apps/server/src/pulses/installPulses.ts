@@ -44,9 +44,9 @@ export function installPulses(
     sweepMessages(conversations, userId, params)
   );
   http.route(pulseEndpoints.activity, async ({ userId, params }) => {
-    const seat = await conversations.seat(userId, params.id);
-    if (seat.kind !== 'pulse') throw new Refusal('not_found');
-    return timelines.of(seat, clock.now());
+    const membership = await conversations.membershipOf(userId, params.id);
+    if (membership.kind !== 'pulse') throw new Refusal('not_found');
+    return timelines.of(membership, clock.now());
   });
 }
 

@@ -26,7 +26,7 @@ const server = useServer();
 const pair = async () => [await server.member(), await server.member()] as const;
 
 describe('starting a pulse', () => {
-  it('stores its spot to four decimals and its words tidied, and seats its creator', async () => {
+  it('stores its spot to four decimals and its words tidied, and adds its creator', async () => {
     const ana = await server.member();
     const pulse = await startPulse(ana, {
       title: '  Taco\u00a0truck\n queue ',

@@ -33,8 +33,8 @@ export class Pulses {
     private readonly nearby: NearbyPulses
   ) {}
 
-  start(userId: string, draft: NewPulse): Promise<Pulse> {
-    const { title, radiusM, lifetimeH, clientId = null } = draft;
+  start(userId: string, input: NewPulse): Promise<Pulse> {
+    const { title, radiusM, lifetimeH, clientId = null } = input;
     return this.platform.db.transact(async tx => {
       // This lock makes one member's starts take turns, which is what holds the limit.
       const user = await lockAccount(tx, userId);
@@ -44,18 +44,18 @@ export class Pulses {
       requireLocationSharing(user);
       await this.requireFreeSlot(tx, userId);
 
-      const conversation = await this.conversations.membership.create(
+      const conversation = await this.conversations.participants.create(
         tx,
         { kind: 'pulse', title, createdBy: userId, lifetimeMs: lifetimeH * HOUR_MS },
         [{ user }]
       );
-      const spot = roundPosition(draft);
+      const spot = roundPosition(input);
       const pulse: PulseRow = {
         ...spot,
         id: conversation.id,
         creatorId: userId,
         clientId,
-        description: draft.description || null,
+        description: input.description || null,
         radiusM,
         lifetimeH,
         cell: cellOf(spot, radiusM),
@@ -84,7 +84,7 @@ export class Pulses {
       const conversation = await this.conversations.lock(tx, id);
       if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
       if (haversineM(position, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
-      await this.conversations.membership.admit(tx, conversation, [{ user }]);
+      await this.conversations.participants.add(tx, conversation, [{ user }]);
       return this.present(pulse, conversation);
     });
   }

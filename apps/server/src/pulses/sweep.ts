@@ -19,8 +19,9 @@ export async function sweepMessages(
   do {
     // Each batch goes on where the last one stopped, so the history is read only once.
     const reached = swept.at(-1)?.seq;
-    swept = await engine.withSeat(userId, id, async (tx, seat) => {
-      if (seat.kind !== 'pulse' || seat.role !== 'admin') throw new Refusal('forbidden');
+    swept = await engine.withMembership(userId, id, async (tx, membership) => {
+      if (membership.kind !== 'pulse' || membership.role !== 'admin')
+        throw new Refusal('forbidden');
       const rows = await tx.manager.find(MessageRow, {
         where: {
           conversationId: id,
@@ -32,7 +33,7 @@ export async function sweepMessages(
         order: { seq: 'DESC' },
         take: SWEEP_BATCH,
       });
-      for (const row of rows) await engine.edits.tombstone(tx, seat, row, 'removed');
+      for (const row of rows) await engine.edits.tombstone(tx, membership, row, 'removed');
       return rows;
     });
   } while (swept.length === SWEEP_BATCH);

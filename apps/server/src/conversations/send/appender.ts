@@ -10,7 +10,7 @@ import type { Rosters } from '../rosters';
 import { lockStatement } from '../rows';
 import { loadFacts } from '../view/facts';
 import { messageView, type MessageFacts } from '../view/messageView';
-import { place, type Draft, type Placed } from './draft';
+import { place, type NewMessage, type Placed } from './newMessage';
 import { fanOut, type Broadcast } from './fanOut';
 import { writeIfUnchanged, writeLocked } from './writes';
 
@@ -20,14 +20,14 @@ const LONGEST_LOCK_WAIT_MS = MINUTE_MS;
 export interface Sent {
   /** As its sender sees it. */
   message: Message;
-  /** False when the draft had been stored before. */
+  /** False when the message had been stored before. */
   isNew: boolean;
   lifetime?: Lifetime;
   gainedMs?: number;
 }
 
 interface Accepted extends Placed {
-  draft: Draft;
+  newMessage: NewMessage;
   conversation: ConversationRow;
   roster: Roster;
   isNew: boolean;
@@ -35,7 +35,7 @@ interface Accepted extends Placed {
 
 type FactsOf = (entry: Accepted) => MessageFacts;
 
-function retryKey({ senderId, clientId }: Draft | MessageRow): string {
+function retryKey({ senderId, clientId }: NewMessage | MessageRow): string {
   return senderId + clientId;
 }
 
@@ -50,9 +50,9 @@ export class Appender {
     private readonly hooks: ConversationHooks
   ) {}
 
-  /** One outcome per draft, so that a bad one fails alone. Others hear once `tx` commits. */
-  async append(tx: Tx, drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
-    const decisions = await this.decide(tx, drafts);
+  /** One outcome per message, so that a bad one fails alone. Others hear once `tx` commits. */
+  async append(tx: Tx, newMessages: NewMessage[]): Promise<(Sent | ErrorCode)[]> {
+    const decisions = await this.decide(tx, newMessages);
     const accepted = decisions.filter(decision => typeof decision !== 'string');
     const factsOf = await gatherFacts(tx, accepted);
     const added = accepted.filter(({ isNew }) => isNew);
@@ -66,32 +66,32 @@ export class Appender {
 
   /**
    * Saves a round trip, by assuming that the conversation is as this process left it. Where it is
-   * not, or where the draft would be refused, this stores nothing, and `append` has to decide.
+   * not, or where the message would be refused, this stores nothing, and `append` has to decide.
    */
-  async appendOptimistically(tx: Tx, draft: Draft): Promise<Sent | undefined> {
-    const roster = this.rosters.latest(draft.conversationId);
+  async appendOptimistically(tx: Tx, newMessage: NewMessage): Promise<Sent | undefined> {
+    const roster = this.rosters.latest(newMessage.conversationId);
     const before = roster && this.lastWritten.get(roster);
     const now = this.platform.clock.now();
     // The clock is read before the lock is held, so a late write could undo a fade that was seen.
     if (!before || !isOpen(before, now + LONGEST_LOCK_WAIT_MS)) return undefined;
     this.lastWritten.delete(roster);
     const conversation = { ...before };
-    const placed = place(draft, conversation, roster, now);
+    const placed = place(newMessage, conversation, roster, now);
     if (typeof placed === 'string') return undefined;
 
-    const entry = { draft, conversation, roster, isNew: true, ...placed };
+    const entry = { newMessage, conversation, roster, isNew: true, ...placed };
     const factsOf = await gatherFacts(tx, [entry]);
     if (!(await writeIfUnchanged(tx, entry.row, before, conversation))) return undefined;
     await this.publish(tx, [entry], factsOf);
     return toSent(entry, factsOf);
   }
 
-  private async decide(tx: Tx, drafts: Draft[]): Promise<(Accepted | ErrorCode)[]> {
+  private async decide(tx: Tx, newMessages: NewMessage[]): Promise<(Accepted | ErrorCode)[]> {
     const [locked, earlier] = await tx.runFirst<[ConversationRow[], MessageRow[]]>(
-      lockStatement([...new Set(drafts.map(draft => draft.conversationId))]),
+      lockStatement([...new Set(newMessages.map(newMessage => newMessage.conversationId))]),
       [
         'SELECT * FROM messages FORCE INDEX (messages_clientId) WHERE (senderId, clientId) IN (?)',
-        [drafts.map(draft => [draft.senderId, draft.clientId])],
+        [newMessages.map(newMessage => [newMessage.senderId, newMessage.clientId])],
       ]
     );
     const rosters = await this.rosters.ofAll(tx.manager, locked);
@@ -99,22 +99,22 @@ export class Appender {
     const stored = new Map(earlier.map(row => [retryKey(row), row]));
     const now = this.platform.clock.now();
 
-    return drafts.map(draft => {
-      const conversation = conversations.get(draft.conversationId);
-      const roster = rosters.get(draft.conversationId);
+    return newMessages.map(newMessage => {
+      const conversation = conversations.get(newMessage.conversationId);
+      const roster = rosters.get(newMessage.conversationId);
       if (!conversation || !roster || isGone(conversation, now)) return 'not_found';
 
       // Before any other refusal: a retry after fading or removal was still sent.
-      const row = stored.get(retryKey(draft));
+      const row = stored.get(retryKey(newMessage));
       if (row) {
         if (row.conversationId !== conversation.id) return 'invalid_request';
         const lifetime = lifetimeOf(conversation, now) ?? undefined;
-        return { draft, conversation, roster, isNew: false, row, lifetime };
+        return { newMessage, conversation, roster, isNew: false, row, lifetime };
       }
-      const placed = place(draft, conversation, roster, now);
+      const placed = place(newMessage, conversation, roster, now);
       if (typeof placed === 'string') return placed;
-      stored.set(retryKey(draft), placed.row);
-      return { draft, conversation, roster, isNew: true, ...placed };
+      stored.set(retryKey(newMessage), placed.row);
+      return { newMessage, conversation, roster, isNew: true, ...placed };
     });
   }
 
@@ -132,7 +132,7 @@ export class Appender {
     for (const entry of added) {
       byRoster.get(entry.roster)?.push({
         facts: factsOf(entry),
-        connectionId: entry.draft.connectionId,
+        connectionId: entry.newMessage.connectionId,
         toEvent: message => ({ type: 'message.new', message, lifetime: entry.lifetime }),
       });
     }

@@ -6,7 +6,7 @@ import type { Platform } from '../../service/platform';
 import { found, Refusal } from '../../platform/refusal';
 import type { Connection } from '../../realtime/connection';
 import type { Appender, Sent } from './appender';
-import type { Draft } from './draft';
+import type { NewMessage } from './newMessage';
 
 const LANES = 2;
 const MAX_BATCH = 256;
@@ -14,7 +14,7 @@ const MAX_BATCH = 256;
 const MAX_WAITING = 20_000;
 
 interface Pending {
-  draft: Draft;
+  newMessage: NewMessage;
   connection: Connection;
 }
 
@@ -56,7 +56,15 @@ export class SendQueue {
     const { userId: senderId, id: connectionId } = connection;
     lane.push({
       connection,
-      draft: { type: 'text', conversationId, senderId, clientId, text, replyToSeq, connectionId },
+      newMessage: {
+        type: 'text',
+        conversationId,
+        senderId,
+        clientId,
+        text,
+        replyToSeq,
+        connectionId,
+      },
     });
   }
 
@@ -65,25 +73,25 @@ export class SendQueue {
   }
 
   private async commit(batch: Pending[]): Promise<void> {
-    const outcomes = await this.store(batch.map(({ draft }) => draft));
-    batch.forEach(({ draft, connection }, index) => {
-      connection.send(statusOf(draft.clientId, found(outcomes[index])));
+    const outcomes = await this.store(batch.map(({ newMessage }) => newMessage));
+    batch.forEach(({ newMessage, connection }, index) => {
+      connection.send(statusOf(newMessage.clientId, found(outcomes[index])));
     });
   }
 
-  private async store(drafts: Draft[]): Promise<(Sent | ErrorCode)[]> {
+  private async store(newMessages: NewMessage[]): Promise<(Sent | ErrorCode)[]> {
     const { db } = this.platform;
     // A batch shares its round trips, so only a lone message gains by saving one.
-    const lone = drafts.length === 1 && drafts[0];
+    const lone = newMessages.length === 1 && newMessages[0];
     try {
       const sent =
         lone && (await db.transactExpress(tx => this.appender.appendOptimistically(tx, lone)));
-      return sent ? [sent] : await db.transactExpress(tx => this.appender.append(tx, drafts));
+      return sent ? [sent] : await db.transactExpress(tx => this.appender.append(tx, newMessages));
     } catch (error) {
       // A retry that was taken for new, or one clientId in two conversations. The next try sees the row.
-      if (isDuplicateKey(error, 'messages_clientId')) return this.store(drafts);
+      if (isDuplicateKey(error, 'messages_clientId')) return this.store(newMessages);
       const { code } = asRefusal(error, this.platform.log, 'message.send');
-      return drafts.map(() => code);
+      return newMessages.map(() => code);
     }
   }
 }

@@ -8,16 +8,16 @@ import type { EntityManager } from 'typeorm';
 import { blocksAround } from '../../blocks/rules';
 import { paged } from '../../http/paged';
 import type { MessageRow } from '../entities';
-import type { Seat } from '../rows';
+import type { Membership } from '../rows';
 import { loadFacts } from './facts';
 import { hiddenFrom, messageView, visibleWhere, type Viewer } from './messageView';
 
-export function epochOf(seat: Seat): number {
-  return seat.epoch + seat.ownEpoch;
+export function epochOf(membership: Membership): number {
+  return membership.epoch + membership.ownEpoch;
 }
 
-export async function viewerAt(manager: EntityManager, seat: Seat): Promise<Viewer> {
-  const { userId, afterSeq, kind } = seat;
+export async function viewerAt(manager: EntityManager, membership: Membership): Promise<Viewer> {
+  const { userId, afterSeq, kind } = membership;
   return {
     userId,
     afterSeq,
@@ -52,29 +52,38 @@ export async function readMessages(
 /** `rev` was read before the rows, so whatever changed in between comes again as a change. */
 export async function historyPage(
   manager: EntityManager,
-  seat: Seat,
+  membership: Membership,
   cursor?: string
 ): Promise<EndpointResponse<typeof messageEndpoints.history>> {
   const size = limits.conversation.historyPage;
-  const range = { to: cursor ? Number(cursor) - 1 : seat.lastSeq, limit: size + 1 };
-  const messages = await readMessages(manager, seat.id, await viewerAt(manager, seat), range);
-  return { ...paged(messages, size, ({ seq }) => seq), rev: seat.rev, epoch: epochOf(seat) };
+  const range = { to: cursor ? Number(cursor) - 1 : membership.lastSeq, limit: size + 1 };
+  const messages = await readMessages(
+    manager,
+    membership.id,
+    await viewerAt(manager, membership),
+    range
+  );
+  return {
+    ...paged(messages, size, ({ seq }) => seq),
+    rev: membership.rev,
+    epoch: epochOf(membership),
+  };
 }
 
 export async function changesAfter(
   manager: EntityManager,
-  seat: Seat,
+  membership: Membership,
   after: number
 ): Promise<EndpointResponse<typeof messageEndpoints.changes>> {
   const size = limits.conversation.changesPage;
-  const viewer = await viewerAt(manager, seat);
-  const [visible, values] = visibleWhere(seat.id, viewer);
+  const viewer = await viewerAt(manager, membership);
+  const [visible, values] = visibleWhere(membership.id, viewer);
   const rows = await manager.query<MessageRow[]>(
     `SELECT * FROM messages FORCE INDEX (messages_rev)
      WHERE ${visible} AND rev > ? AND rev <= ? ORDER BY rev LIMIT ?`,
-    [...values, after, seat.rev, size]
+    [...values, after, membership.rev, size]
   );
-  const rev = rows[size - 1]?.rev ?? seat.rev;
+  const rev = rows[size - 1]?.rev ?? membership.rev;
   const items = await present(manager, rows, viewer);
-  return { items, rev, epoch: epochOf(seat), hasMore: rev < seat.rev };
+  return { items, rev, epoch: epochOf(membership), hasMore: rev < membership.rev };
 }

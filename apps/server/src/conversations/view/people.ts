@@ -1,6 +1,6 @@
 import type { Person } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { personIn, type Guise } from '../../blocks/guise';
+import { personIn, type Appearance } from '../../blocks/appearance';
 
 /** Somebody in a conversation. Without a persona the two ids are the same. */
 export interface PersonRef {
@@ -11,7 +11,7 @@ export interface PersonRef {
 export interface PersonColumns extends PersonRef {
   displayName: string | null;
   avatarId: string | null;
-  kind: Guise['kind'] | null;
+  kind: Appearance['kind'] | null;
   alias: string | null;
 }
 

@@ -2,13 +2,13 @@ import { limits, truncate, type Conversation, type ConversationKind } from '@her
 import type { EntityManager } from 'typeorm';
 import { blockedReach, blocksAround } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
-import type { Seat } from '../rows';
+import type { Membership } from '../rows';
 import { peopleIn, plainFacts } from './facts';
 import { hiddenFrom, messageView } from './messageView';
 import { loadPeople } from './people';
-import { SummaryQueries, type ViewedSeat } from './summaryQueries';
+import { SummaryQueries, type ViewedMembership } from './summaryQueries';
 
-/** What a member's list shows of a conversation, beyond the columns of their seat. */
+/** What a member's list shows of a conversation, beyond the columns of their membership. */
 interface Preview extends Pick<
   Conversation,
   'me' | 'peer' | 'lastMessage' | 'unreadCount' | 'othersReadSeq'
@@ -19,36 +19,40 @@ interface Preview extends Pick<
 /** By conversation. */
 export type Previews = ReadonlyMap<string, Preview>;
 
-/** Messages raise `rev`, and names and blocks change the stamp. Only others' reading moves neither. */
-function versionOf({ rev, rosterStamp, lastReadSeq }: Seat): string {
+/** Messages raise `rev`, and names and blocks the roster version. Others' reading moves neither. */
+function versionOf({ rev, rosterStamp, lastReadSeq }: Membership): string {
   return `${rev} ${rosterStamp} ${lastReadSeq}`;
 }
 
-function awaitsReaders(seat: Seat, othersReadSeq = 0): boolean {
-  return seat.participantCount <= limits.conversation.crowd && othersReadSeq < seat.lastSeq;
+function awaitsReaders(membership: Membership, othersReadSeq = 0): boolean {
+  return (
+    membership.participantCount <= limits.conversation.crowd && othersReadSeq < membership.lastSeq
+  );
 }
 
-/** One for each of a member's seats. Those of `earlier` that still hold are not read again. */
+/** One for each of a member's memberships. Those of `earlier` that still hold are not read again. */
 export async function readPreviews(
   manager: EntityManager,
   userId: string,
-  seats: Seat[],
+  memberships: Membership[],
   earlier?: Previews
 ): Promise<Previews> {
   const previews = new Map<string, Preview>();
-  for (const seat of seats) {
-    const preview = earlier?.get(seat.id);
-    if (preview?.version === versionOf(seat)) previews.set(seat.id, preview);
+  for (const membership of memberships) {
+    const preview = earlier?.get(membership.id);
+    if (preview?.version === versionOf(membership)) previews.set(membership.id, preview);
   }
-  const changed = seats.filter(seat => !previews.has(seat.id));
-  const awaiting = seats.filter(seat => awaitsReaders(seat, previews.get(seat.id)?.othersReadSeq));
+  const changed = memberships.filter(membership => !previews.has(membership.id));
+  const awaiting = memberships.filter(membership =>
+    awaitsReaders(membership, previews.get(membership.id)?.othersReadSeq)
+  );
   if (changed.length + awaiting.length === 0) return previews;
 
   const blocks = await blocksAround(manager, userId);
   const hiddenByKind: Partial<Record<ConversationKind, Set<string>>> = {};
-  const view = (seat: Seat): ViewedSeat => {
-    const hidden = (hiddenByKind[seat.kind] ??= hiddenFrom(userId, seat.kind, blocks));
-    return { seat, viewer: { userId, afterSeq: seat.afterSeq, hidden } };
+  const view = (membership: Membership): ViewedMembership => {
+    const hidden = (hiddenByKind[membership.kind] ??= hiddenFrom(userId, membership.kind, blocks));
+    return { membership, viewer: { userId, afterSeq: membership.afterSeq, hidden } };
   };
   const viewed = changed.map(view);
   const queries = new SummaryQueries(manager, userId, viewed);
@@ -64,20 +68,20 @@ export async function readPreviews(
     ...[...lastMessages.values()].flatMap(peopleIn),
   ]);
 
-  for (const { seat, viewer } of viewed) {
-    const peer = peers.get(seat.id);
+  for (const { membership, viewer } of viewed) {
+    const peer = peers.get(membership.id);
     // A direct chat keeps its history across my block, but no longer calls for attention.
     const isShunned = peer && blockedReach(blocks, userId, peer.userId) === 'blocked_by_you';
-    const last = lastMessages.get(seat.id);
+    const last = lastMessages.get(membership.id);
     const lastMessage = last ? messageView(plainFacts(last, personOf), viewer) : null;
     if (lastMessage?.text)
       lastMessage.text = truncate(lastMessage.text, limits.message.quoteLength);
-    previews.set(seat.id, {
-      version: versionOf(seat),
-      me: personOf(seat.personId),
+    previews.set(membership.id, {
+      version: versionOf(membership),
+      me: personOf(membership.personId),
       peer: peer ? personOf(peer.personId) : null,
       lastMessage,
-      unreadCount: isShunned ? 0 : (unreadCounts.get(seat.id) ?? 0),
+      unreadCount: isShunned ? 0 : (unreadCounts.get(membership.id) ?? 0),
       othersReadSeq: 0,
     });
   }

@@ -4,7 +4,7 @@ import type { EntityManager } from 'typeorm';
 import type { Bus } from '../../bus/bus';
 import { found } from '../../platform/refusal';
 import { isGone, lifetimeOf } from '../life';
-import { SELECT_SEATS, type Seat } from '../rows';
+import { SELECT_MEMBERSHIPS, type Membership } from '../rows';
 import { epochOf } from './history';
 import { readPreviews, type Previews } from './previews';
 
@@ -23,13 +23,14 @@ export class ConversationLists {
   }
 
   async of(manager: EntityManager, userId: string, now: number): Promise<Conversation[]> {
-    const seats = await manager.query<Seat[]>(`${SELECT_SEATS} AND (p.listed OR c.lastSeq > 0)`, [
-      userId,
-    ]);
-    const present = seats.filter(seat => !isGone(seat, now));
+    const memberships = await manager.query<Membership[]>(
+      `${SELECT_MEMBERSHIPS} AND (p.listed OR c.lastSeq > 0)`,
+      [userId]
+    );
+    const present = memberships.filter(membership => !isGone(membership, now));
     const previews = await readPreviews(manager, userId, present, this.byMember.get(userId));
     this.byMember.set(userId, previews);
-    return present.map(seat => summarise(seat, previews, now)).sort(latestFirst);
+    return present.map(membership => summarise(membership, previews, now)).sort(latestFirst);
   }
 }
 
@@ -41,31 +42,31 @@ function latestFirst(a: Conversation, b: Conversation): number {
 
 export async function describeConversation(
   manager: EntityManager,
-  seat: Seat,
+  membership: Membership,
   now: number
 ): Promise<Conversation> {
-  return summarise(seat, await readPreviews(manager, seat.userId, [seat]), now);
+  return summarise(membership, await readPreviews(manager, membership.userId, [membership]), now);
 }
 
-function summarise(seat: Seat, previews: Previews, now: number): Conversation {
-  const { me, peer, lastMessage, unreadCount, othersReadSeq } = found(previews.get(seat.id));
+function summarise(membership: Membership, previews: Previews, now: number): Conversation {
+  const { me, peer, lastMessage, unreadCount, othersReadSeq } = found(previews.get(membership.id));
   return {
-    id: seat.id,
-    kind: seat.kind,
-    title: seat.title,
+    id: membership.id,
+    kind: membership.kind,
+    title: membership.title,
     peer,
     me,
-    role: seat.role,
-    muted: seat.muted === 1,
-    participantCount: seat.participantCount,
-    createdAt: seat.createdAt.toISOString(),
-    lastMessageAt: lastMessage?.createdAt ?? seat.joinedAt.toISOString(),
+    role: membership.role,
+    muted: membership.muted === 1,
+    participantCount: membership.participantCount,
+    createdAt: membership.createdAt.toISOString(),
+    lastMessageAt: lastMessage?.createdAt ?? membership.joinedAt.toISOString(),
     lastMessage,
     unreadCount,
-    lastReadSeq: seat.lastReadSeq,
+    lastReadSeq: membership.lastReadSeq,
     othersReadSeq,
-    rev: seat.rev,
-    epoch: epochOf(seat),
-    lifetime: lifetimeOf(seat, now),
+    rev: membership.rev,
+    epoch: epochOf(membership),
+    lifetime: lifetimeOf(membership, now),
   };
 }

@@ -2,18 +2,18 @@ import { limits } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { Statement } from '../../db/transaction';
 import type { MessageRow, ParticipantRow } from '../entities';
-import type { Seat } from '../rows';
+import type { Membership } from '../rows';
 import { canSee, visibleWhere, type Viewer } from './messageView';
 
-export interface ViewedSeat {
-  seat: Seat;
+export interface ViewedMembership {
+  membership: Membership;
   viewer: Viewer;
 }
 
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
 
-function isPair({ seat }: ViewedSeat): boolean {
-  return seat.kind === 'direct' || seat.kind === 'meet';
+function isPair({ membership }: ViewedMembership): boolean {
+  return membership.kind === 'direct' || membership.kind === 'meet';
 }
 
 function byConversation<Row extends { conversationId: string }>(rows: Row[]): Map<string, Row> {
@@ -25,23 +25,25 @@ export class SummaryQueries {
   constructor(
     private readonly manager: EntityManager,
     private readonly userId: string,
-    private readonly seats: ViewedSeat[]
+    private readonly memberships: ViewedMembership[]
   ) {}
 
   async lastMessages(): Promise<Map<string, MessageRow>> {
-    const active = this.seats.filter(({ seat }) => seat.lastSeq > seat.afterSeq);
+    const active = this.memberships.filter(
+      ({ membership }) => membership.lastSeq > membership.afterSeq
+    );
     const newest = byConversation(
       await this.select<MessageRow>(
         active,
         'SELECT * FROM messages WHERE (conversationId, seq) IN (?)',
-        [active.map(({ seat }) => [seat.id, seat.lastSeq])]
+        [active.map(({ membership }) => [membership.id, membership.lastSeq])]
       )
     );
-    const behindHidden = active.flatMap(({ seat, viewer }) => {
-      const row = newest.get(seat.id);
+    const behindHidden = active.flatMap(({ membership, viewer }) => {
+      const row = newest.get(membership.id);
       if (!row || canSee(viewer, row)) return [];
-      newest.delete(seat.id);
-      return [visibleWhere(seat.id, viewer)];
+      newest.delete(membership.id);
+      return [visibleWhere(membership.id, viewer)];
     });
     const earlier = await this.select<MessageRow>(
       behindHidden,
@@ -58,10 +60,14 @@ export class SummaryQueries {
   }
 
   unreadCounts(): Promise<Map<string, number>> {
-    const unread = this.seats.filter(({ seat }) => seat.lastSeq > seat.lastReadSeq);
-    return this.tally(unread, (seats, ignored) => {
-      const ranges = seats.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
-      const bounds = seats.flatMap(({ id, lastReadSeq, lastSeq }) => [
+    const unread = this.memberships.filter(
+      ({ membership }) => membership.lastSeq > membership.lastReadSeq
+    );
+    return this.tally(unread, (memberships, ignored) => {
+      const ranges = memberships
+        .map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)')
+        .join(' OR ');
+      const bounds = memberships.flatMap(({ id, lastReadSeq, lastSeq }) => [
         id,
         Math.max(lastReadSeq, lastSeq - limits.conversation.unreadCount) + 1,
         lastSeq,
@@ -75,34 +81,36 @@ export class SummaryQueries {
   }
 
   async peers(): Promise<Map<string, Peer>> {
-    const pairs = this.seats.filter(isPair);
+    const pairs = this.memberships.filter(isPair);
     return byConversation(
       await this.select<Peer>(
         pairs,
         `SELECT conversationId, userId, personId FROM participants FORCE INDEX (PRIMARY)
          WHERE conversationId IN (?) AND userId <> ?`,
-        [pairs.map(({ seat }) => seat.id), this.userId]
+        [pairs.map(({ membership }) => membership.id), this.userId]
       )
     );
   }
 
   othersReadSeqs(): Promise<Map<string, number>> {
-    return this.tally(this.seats, (seats, ignored) => [
+    return this.tally(this.memberships, (memberships, ignored) => [
       `SELECT conversationId, MAX(IF(userId IN (?), 0, lastReadSeq)) AS figure
        FROM participants FORCE INDEX (PRIMARY)
        WHERE conversationId IN (?) AND lastReadSeq > afterSeq GROUP BY conversationId`,
-      [ignored, seats.map(({ id }) => id)],
+      [ignored, memberships.map(({ id }) => id)],
     ]);
   }
 
   /** A figure for each conversation, which ignores the member and those hidden from them there. */
   private async tally(
-    subjects: ViewedSeat[],
-    statementFor: (seats: Seat[], ignoredIds: string[]) => Statement
+    subjects: ViewedMembership[],
+    statementFor: (memberships: Membership[], ignoredIds: string[]) => Statement
   ): Promise<Map<string, number>> {
     const parts = [...new Set(subjects.map(({ viewer }) => viewer.hidden))].map(hidden =>
       statementFor(
-        subjects.filter(({ viewer }) => viewer.hidden === hidden).map(({ seat }) => seat),
+        subjects
+          .filter(({ viewer }) => viewer.hidden === hidden)
+          .map(({ membership }) => membership),
         [this.userId, ...hidden]
       )
     );

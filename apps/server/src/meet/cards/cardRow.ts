@@ -10,10 +10,10 @@ import {
   type MyCard,
   type Position,
 } from '@hereabouts/contracts';
-import { personIn } from '../../blocks/guise';
+import { personIn } from '../../blocks/appearance';
 import type { User } from '../../people/entities';
 import type { CardRow } from '../entities';
-import { cardGuise } from '../face';
+import { cardAppearance } from '../identity';
 import { meetCellOf } from './grid';
 
 export const SHUFFLE_BITS = 24;
@@ -49,7 +49,7 @@ export function newCardRow(
 }
 
 export function cardView(card: Pick<CardRow, 'id' | 'alias' | 'details'>, owner: Owner): MeetCard {
-  return { ...personIn(cardGuise(card), card.id, owner), ...card.details };
+  return { ...personIn(cardAppearance(card), card.id, owner), ...card.details };
 }
 
 export function myCardView(card: CardRow, me: Owner): MyCard {

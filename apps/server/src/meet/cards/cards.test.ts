@@ -21,7 +21,7 @@ import { neighbours } from '../../../../../test/server/neighbours';
 import { lonelySpot, north } from '../../../../../test/server/pulses';
 import type { Member } from '../../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
-import { giveOrder } from '../../moderation/orders';
+import { queueAction } from '../../moderation/actionQueue';
 import { CardRow } from '../entities';
 import { meetCellOf } from './grid';
 
@@ -105,7 +105,7 @@ describe('a card', () => {
       member => changeSettings(member, { locationSharing: false }),
     ],
     ['changing visibility', member => changeSettings(member, { pulseVisibility: 'named' })],
-    ['suspension', member => giveOrder(server.db, { kind: 'suspend', userId: member.id })],
+    ['suspension', member => queueAction(server.db, { kind: 'suspend', userId: member.id })],
     ['deleting the account', member => member.call(meEndpoints.remove)],
   ])('leaves no cell stored after %s', async (_, close) => {
     const { spot, ana, ben } = await neighbours(server);

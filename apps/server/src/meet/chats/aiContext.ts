@@ -26,8 +26,11 @@ function describePlan({ place, at, mine, confirmed }: Plan, now: number): string
 function notesOf(mine: Side, theirs: Side, now: number): ContextNote[] {
   const { conversationId, plan } = mine;
   const facts = [
-    { author: mine, fact: mine.face.card && `My card: ${describeCard(mine.face.card)}` },
-    { author: theirs, fact: theirs.face.card && `Their card: ${describeCard(theirs.face.card)}` },
+    { author: mine, fact: mine.identity.card && `My card: ${describeCard(mine.identity.card)}` },
+    {
+      author: theirs,
+      fact: theirs.identity.card && `Their card: ${describeCard(theirs.identity.card)}`,
+    },
     { author: plan?.mine ? mine : theirs, fact: plan && describePlan(plan, now) },
   ];
   return facts.flatMap(({ author, fact }) =>

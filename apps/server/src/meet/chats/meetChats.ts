@@ -3,7 +3,7 @@ import { limits, type MeetChat, type Proposal } from '@hereabouts/contracts';
 import type { Conversations } from '../../conversations/conversations';
 import { openDirect } from '../../conversations/direct';
 import { isOpen } from '../../conversations/life';
-import type { Seat } from '../../conversations/rows';
+import type { Membership } from '../../conversations/rows';
 import type { Tx } from '../../db/database';
 import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../service/platform';
@@ -16,7 +16,7 @@ import { chatView, sidesOf } from './sides';
 /** A meet chat, locked. What is changed in its two sides is saved and told. */
 interface Meeting {
   tx: Tx;
-  seat: Seat;
+  membership: Membership;
   mine: Side;
   theirs: Side;
   /** False across a block: all seems to work, and nothing reaches the other side. */
@@ -32,7 +32,7 @@ export class MeetChats {
 
   async get(userId: string, id: string): Promise<MeetChat> {
     const { manager } = this.platform.db;
-    await this.engine.seat(userId, id);
+    await this.engine.membershipOf(userId, id);
     return chatView(manager, await sidesOf(manager, userId, id));
   }
 
@@ -62,26 +62,26 @@ export class MeetChats {
   }
 
   keep(userId: string, id: string, agreed: boolean): Promise<MeetChat> {
-    const keep = async ({ tx, seat, mine, theirs, heard }: Meeting): Promise<void> => {
+    const keep = async ({ tx, membership, mine, theirs, heard }: Meeting): Promise<void> => {
       mine.agreed = agreed;
       if (!agreed || !theirs.agreed || !heard) return;
       const pair = { userId, peerId: theirs.userId, mutual: true };
-      const directId = await openDirect(tx, this.engine.membership, pair);
+      const directId = await openDirect(tx, this.engine.participants, pair);
       mine.directId = theirs.directId = directId;
       await this.note(tx, { conversationId: directId, userId }, 'meet.kept');
-      await this.engine.lifetimes.end(tx, seat);
+      await this.engine.lifetimes.end(tx, membership);
     };
     return this.change(userId, id, keep, ({ mine }) => agreed && mine.directId !== null);
   }
 
   /** Ending counts as a pass, so that the other cannot simply wave again. */
   end(userId: string, id: string): Promise<MeetChat> {
-    const end = async ({ tx, seat, theirs }: Meeting): Promise<void> => {
-      const pass = { passerId: userId, passedId: theirs.userId, knownAs: theirs.face.knownAs };
+    const end = async ({ tx, membership, theirs }: Meeting): Promise<void> => {
+      const pass = { passerId: userId, passedId: theirs.userId, knownAs: theirs.identity.knownAs };
       await rememberPass(tx.manager, pass, this.platform.clock.now());
-      await this.engine.lifetimes.end(tx, seat);
+      await this.engine.lifetimes.end(tx, membership);
     };
-    return this.change(userId, id, end, ({ seat }) => seat.endedAt !== null);
+    return this.change(userId, id, end, ({ membership }) => membership.endedAt !== null);
   }
 
   private async note(
@@ -103,9 +103,9 @@ export class MeetChats {
   ): Promise<MeetChat> {
     return this.platform.db.transact(async tx => {
       const meeting = await this.lock(tx, userId, id);
-      const { seat, mine, theirs } = meeting;
+      const { membership, mine, theirs } = meeting;
       if (isDone?.(meeting)) return chatView(tx.manager, meeting);
-      if (!isOpen(seat, this.platform.clock.now())) throw new Refusal('faded');
+      if (!isOpen(membership, this.platform.clock.now())) throw new Refusal('faded');
 
       const theirsBefore = JSON.stringify(theirs);
       await act(meeting);
@@ -118,11 +118,11 @@ export class MeetChats {
   private async lock(tx: Tx, userId: string, id: string): Promise<Meeting> {
     const peerId = (await sidesOf(tx.manager, userId, id)).theirs?.userId;
     if (peerId) await lockMembers(tx, [userId, peerId]);
-    const seat = await this.engine.lockSeat(tx, userId, id);
+    const membership = await this.engine.lockMembership(tx, userId, id);
     const { mine, theirs } = await sidesOf(tx.manager, userId, id);
     if (!theirs) throw new Refusal('faded');
     const heard = !(await blockedEitherWay(tx.manager, userId, theirs.userId));
-    return { tx, seat, mine, theirs, heard };
+    return { tx, membership, mine, theirs, heard };
   }
 
   private async save(tx: Tx, mine: Side, theirs: Side): Promise<MeetChat> {

@@ -25,7 +25,7 @@ export async function sidesOf(
 
 export async function chatView(manager: EntityManager, { mine, theirs }: Sides): Promise<MeetChat> {
   const { conversationId, plan, agreed, directId } = mine;
-  const chat = { conversationId, card: theirs?.face.card ?? null, plan, agreed, kept: null };
+  const chat = { conversationId, card: theirs?.identity.card ?? null, plan, agreed, kept: null };
   if (!directId || !theirs) return chat;
   const person = namedPerson(await manager.findOneByOrFail(User, { id: theirs.userId }));
   return { ...chat, kept: { person, conversationId: directId } };

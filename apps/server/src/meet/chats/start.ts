@@ -4,7 +4,7 @@ import type { Conversations } from '../../conversations/conversations';
 import type { Tx } from '../../db/database';
 import type { User } from '../../people/entities';
 import { Side, type WaveRow } from '../entities';
-import type { Face } from '../face';
+import type { MeetIdentity } from '../identity';
 
 /** `mine` and `theirs` are whom each knows the other as. */
 interface OpenChat {
@@ -28,7 +28,7 @@ export function openChatsOf(
   );
 }
 
-/** Opens the chat that `wave` leads to, under the faces it was made with. `back` crossed it. */
+/** Opens the chat that `wave` leads to, under the identities it was made with. `back` crossed it. */
 export async function startChat(
   tx: Tx,
   engine: Conversations,
@@ -36,15 +36,21 @@ export async function startChat(
   wave: WaveRow,
   back?: WaveRow
 ): Promise<string> {
-  const faceOf = ({ id }: User): Face => (id === wave.senderId ? wave.sender : wave.recipient);
-  const { id: conversationId } = await engine.membership.create(
+  const identityOf = ({ id }: User): MeetIdentity =>
+    id === wave.senderId ? wave.sender : wave.recipient;
+  const { id: conversationId } = await engine.participants.create(
     tx,
     { kind: 'meet', createdBy: wave.senderId, lifetimeMs: limits.meet.chatMs },
-    users.map(user => ({ user, guise: faceOf(user) }))
+    users.map(user => ({ user, appearance: identityOf(user) }))
   );
   await tx.manager.insert(
     Side,
-    users.map(user => ({ conversationId, userId: user.id, face: faceOf(user), agreed: false }))
+    users.map(user => ({
+      conversationId,
+      userId: user.id,
+      identity: identityOf(user),
+      agreed: false,
+    }))
   );
 
   const theirs = wave.recipient.card?.interests ?? [];

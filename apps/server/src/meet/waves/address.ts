@@ -1,12 +1,12 @@
 import type { WaveTarget } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { ParticipantRow, Persona } from '../../conversations/entities';
-import { requireSeat } from '../../conversations/rows';
+import { requireMembership } from '../../conversations/rows';
 import { found, Refusal } from '../../platform/refusal';
 import { cellsAround } from '../cards/grid';
 import { listedCard, requireOpenCard } from '../cards/people';
 import type { CardRow, WaveRow } from '../entities';
-import { cardGuise, faceOf, type Face } from '../face';
+import { cardAppearance, identityOf, type MeetIdentity } from '../identity';
 
 /** Who waves at whom, and as whom. */
 export interface Address extends Pick<
@@ -29,8 +29,8 @@ export function addressOf(
     : personaAddress(manager, senderId, target.personaId, now);
 }
 
-function cardFace(card: CardRow): Face {
-  return faceOf({ ...card, ...cardGuise(card) }, card.details);
+function cardIdentity(card: CardRow): MeetIdentity {
+  return identityOf({ ...card, ...cardAppearance(card) }, card.details);
 }
 
 async function cardAddress(
@@ -45,8 +45,8 @@ async function cardAddress(
   return {
     senderId,
     recipientId: theirs.userId,
-    sender: cardFace(mine),
-    recipient: cardFace(theirs),
+    sender: cardIdentity(mine),
+    recipient: cardIdentity(theirs),
     pulseId: null,
     outdated: false,
   };
@@ -60,15 +60,15 @@ async function personaAddress(
 ): Promise<Address> {
   const theirs = found(await manager.findOneBy(Persona, { id: personaId }));
   const { conversationId, userId } = theirs;
-  const seat = await requireSeat(manager, senderId, conversationId, now);
-  if (seat.kind !== 'pulse') throw new Refusal('not_found');
-  const mine = found(await manager.findOneBy(Persona, { id: seat.personId }));
+  const membership = await requireMembership(manager, senderId, conversationId, now);
+  if (membership.kind !== 'pulse') throw new Refusal('not_found');
+  const mine = found(await manager.findOneBy(Persona, { id: membership.personId }));
   const participant = found(await manager.findOneBy(ParticipantRow, { conversationId, userId }));
   return {
     senderId,
     recipientId: userId,
-    sender: faceOf(mine),
-    recipient: faceOf(theirs),
+    sender: identityOf(mine),
+    recipient: identityOf(theirs),
     pulseId: conversationId,
     outdated: participant.leftAt !== null || participant.personId !== personaId,
   };

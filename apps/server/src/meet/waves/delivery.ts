@@ -31,7 +31,7 @@ export async function fateOf(
     endsAt: MoreThan(new Date(now)),
   });
 
-  // Were it crossed, the recipient would learn that this face is someone they had turned away.
+  // Were it crossed, the recipient would learn that this identity is someone they had turned away.
   if (blocked || (pass && pass.knownAs !== sender.knownAs)) return 'barred';
   // An alias is nobody's contact: getting through would show it to be one.
   const welcome = messagePolicy === 'everyone' || (contact && sender.kind === 'named');

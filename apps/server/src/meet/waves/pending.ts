@@ -1,6 +1,6 @@
 import type { Wave } from '@hereabouts/contracts';
 import { In, MoreThan, type EntityManager, type FindOptionsWhere } from 'typeorm';
-import { personIn } from '../../blocks/guise';
+import { personIn } from '../../blocks/appearance';
 import type { User } from '../../people/entities';
 import { found } from '../../platform/refusal';
 import { WaveRow } from '../entities';

@@ -28,7 +28,7 @@ import { acquaintances, neighbours } from '../../../../../test/server/neighbours
 import { endPulse, pulseWith } from '../../../../../test/server/pulses';
 import type { Member } from '../../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
-import { giveOrder } from '../../moderation/orders';
+import { queueAction } from '../../moderation/actionQueue';
 
 const server = useServer();
 
@@ -119,7 +119,7 @@ describe('a wave', () => {
   test.each<[string, (member: Member) => Promise<unknown>]>([
     ['switches waves off', member => setWaves(member, false)],
     ['takes an alias', member => changeSettings(member, { pulseVisibility: 'alias' })],
-    ['is suspended', member => giveOrder(server.db, { kind: 'suspend', userId: member.id })],
+    ['is suspended', member => queueAction(server.db, { kind: 'suspend', userId: member.id })],
   ])('is taken back when its named sender %s', async (_, act) => {
     const { ana, ben } = await neighbours(server, { pulseVisibility: 'named' });
     const { id } = await pendingWave(ana, (await sharePulse(ana, ben)).atBen);
@@ -236,7 +236,7 @@ describe('to its sender', () => {
   });
 });
 
-describe('two faces of one account', () => {
+describe('two identities of one account', () => {
   test('get a wave each, which do not cross and are passed on one by one', async () => {
     const { ana, ben, benCard } = await neighbours(server);
     const { atBen } = await sharePulse(ana, ben);

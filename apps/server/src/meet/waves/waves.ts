@@ -43,7 +43,7 @@ export class Waves {
     }
     const users = await lockMembers(tx, [senderId, recipientId]);
     await requireWavesOn(manager, senderId);
-    // Read again: until the locks were held, either could still hide or change their face.
+    // Read again: until the locks were held, either could still hide or change their identity.
     const address = await addressOf(manager, senderId, target, now);
 
     const chats = await openChatsOf(manager, senderId, now);
@@ -95,7 +95,7 @@ export class Waves {
     tell(tx, this.platform, [userId]);
   }
 
-  /** The pending wave between the same two faces, the other way round. */
+  /** The pending wave between the same two identities, the other way round. */
   private async opposite({ manager }: Tx, wave: WaveRow): Promise<WaveRow | undefined> {
     const back = { senderId: wave.recipientId, recipientId: wave.senderId };
     return (await pendingWaves(manager, back, this.platform.clock.now())).find(
@@ -104,7 +104,7 @@ export class Waves {
     );
   }
 
-  /** Counts it the same whatever its fate. A wave still pending at that face stands in for it. */
+  /** Counts it the same whatever its fate. A wave still pending at that identity stands in for it. */
   private async store(tx: Tx, wave: WaveRow, users: User[]): Promise<WaveRow> {
     const { senderId, recipientId } = wave;
     const pending = await pendingWaves(tx.manager, { senderId }, this.platform.clock.now());

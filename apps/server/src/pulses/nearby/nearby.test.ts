@@ -82,11 +82,11 @@ it('searches the cell of every pulse in range, anywhere on Earth', () => {
 });
 
 it('answers as brute-force haversine does, around the poles and longitude 180', async () => {
-  const drafts = fc.sample(fc.tuple(around(4000), radii), { seed: 5, numRuns: 120 });
-  await startAll(drafts.map(([spot, radiusM]) => ({ ...spot, radiusM })));
+  const circles = fc.sample(fc.tuple(around(4000), radii), { seed: 5, numRuns: 120 });
+  await startAll(circles.map(([spot, radiusM]) => ({ ...spot, radiusM })));
   const stored = await server.db.manager.find(PulseRow);
   const nearEdge = fc
-    .tuple(fc.constantFrom(...drafts), fc.integer({ min: -20, max: 20 }), bearings)
+    .tuple(fc.constantFrom(...circles), fc.integer({ min: -20, max: 20 }), bearings)
     .map(([[spot, radiusM], beyondM, bearing]) => walk(spot, radiusM + beyondM + 0.5, bearing));
   let listed = 0;
 

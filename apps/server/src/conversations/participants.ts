@@ -7,7 +7,7 @@ import {
   type ServerEventOf,
 } from '@hereabouts/contracts';
 import { In } from 'typeorm';
-import { BY_NAME, type Guise } from '../blocks/guise';
+import { BY_NAME, type Appearance } from '../blocks/appearance';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import type { Platform } from '../service/platform';
@@ -27,29 +27,29 @@ interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
   lifetimeMs?: number;
 }
 
-interface Entrant {
+interface Joiner {
   /** Locked by the caller, so that a block or a change of alias cannot slip past the entry. */
   user: User;
   role?: Conversation['role'];
   /** How they appear where personas are used. Their pulse visibility decides by default. */
-  guise?: Guise;
+  appearance?: Appearance;
   /** False keeps the conversation off their list until it has a message. */
   listed?: boolean;
 }
 
-export function pulseGuise(user: User): Guise {
+export function pulseAppearance(user: User): Appearance {
   return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
 }
 
 /** Who is in which conversation. The caller holds the conversation's lock. */
-export class Membership {
+export class Participants {
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters,
     private readonly hooks: ConversationHooks
   ) {}
 
-  async create(tx: Tx, details: NewConversation, entrants: Entrant[]): Promise<ConversationRow> {
+  async create(tx: Tx, details: NewConversation, joiners: Joiner[]): Promise<ConversationRow> {
     const { id = randomUUID(), kind, title = null, createdBy, lifetimeMs } = details;
     const now = this.platform.clock.now();
     const conversation: ConversationRow = {
@@ -73,37 +73,37 @@ export class Membership {
     const life = lifeOf(conversation);
     conversation.fadeCheckAt = life && new Date(closedFrom(life));
     await tx.manager.insert(ConversationRow, conversation);
-    await this.admit(tx, conversation, entrants);
+    await this.add(tx, conversation, joiners);
     return conversation;
   }
 
   /** Returns the ids of those who were not in it already. */
-  async admit(tx: Tx, conversation: ConversationRow, entrants: Entrant[]): Promise<string[]> {
+  async add(tx: Tx, conversation: ConversationRow, joiners: Joiner[]): Promise<string[]> {
     if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
     const earlier = await tx.manager.findBy(ParticipantRow, {
       conversationId: conversation.id,
-      userId: In(entrants.map(({ user }) => user.id)),
+      userId: In(joiners.map(({ user }) => user.id)),
     });
-    const seats: ParticipantRow[] = [];
-    for (const entrant of entrants) {
-      const former = earlier.find(row => row.userId === entrant.user.id);
+    const rows: ParticipantRow[] = [];
+    for (const joiner of joiners) {
+      const former = earlier.find(row => row.userId === joiner.user.id);
       if (former?.removed && conversation.kind === 'pulse') throw new Refusal('removed');
-      if (former?.leftAt !== null) seats.push(await this.seat(tx, conversation, entrant, former));
+      if (former?.leftAt !== null) rows.push(await this.rowFor(tx, conversation, joiner, former));
     }
-    if (seats.length === 0) return [];
+    if (rows.length === 0) return [];
 
-    await tx.manager.upsert(ParticipantRow, seats, ['conversationId', 'userId']);
-    const admitted = seats.map(seat => seat.userId);
-    await this.recount(tx, [conversation], admitted, +1);
+    await tx.manager.upsert(ParticipantRow, rows, ['conversationId', 'userId']);
+    const added = rows.map(row => row.userId);
+    await this.recount(tx, [conversation], added, +1);
     if (!hearsOfArrivals(conversation)) {
-      const told = seats.filter(seat => seat.listed).map(seat => seat.userId);
+      const told = rows.filter(row => row.listed).map(row => row.userId);
       this.platform.sockets.sendOnCommit(tx, told, changedEvent(conversation));
     }
-    return admitted;
+    return added;
   }
 
   /** Someone removed from a pulse cannot come back. */
-  async dismiss(
+  async remove(
     tx: Tx,
     conversations: ConversationRow[],
     userId: string,
@@ -127,10 +127,10 @@ export class Membership {
     }
   }
 
-  private async seat(
+  private async rowFor(
     tx: Tx,
     conversation: ConversationRow,
-    { user, role, guise = pulseGuise(user), listed = true }: Entrant,
+    { user, role, appearance = pulseAppearance(user), listed = true }: Joiner,
     former: ParticipantRow | undefined
   ): Promise<ParticipantRow> {
     const { id: conversationId, kind, createdBy, lastSeq } = conversation;
@@ -139,7 +139,7 @@ export class Membership {
     return {
       ...key,
       personId: usesPersonas(kind)
-        ? await personaFor(tx, { ...key, kind: guise.kind, alias: guise.alias }, former)
+        ? await personaFor(tx, { ...key, kind: appearance.kind, alias: appearance.alias }, former)
         : user.id,
       role: role ?? (ownsPulse ? 'admin' : 'member'),
       joinedAt: new Date(this.platform.clock.now()),
@@ -161,7 +161,7 @@ export class Membership {
     sign: 1 | -1
   ): Promise<void> {
     for (const row of conversations) row.participantCount += sign * userIds.length;
-    this.rosters.restamp(conversations, userIds);
+    this.rosters.newVersion(conversations, userIds);
     await saveConversations(tx, conversations, ['participantCount', 'rosterStamp']);
     await this.hooks.changed.run({ tx, conversations });
     await announce(

@@ -4,29 +4,29 @@ import type { BlockSubject } from '../blocks/blocks';
 import { knownPersona } from '../conversations/personas';
 import { listedCard } from './cards/people';
 import { WaveRow } from './entities';
-import { cardGuise } from './face';
+import { cardAppearance } from './identity';
 
 /** Whoever is behind a card or a wave, and what it showed: what a block or a report needs. */
-export interface Sighting extends BlockSubject {
+export interface MeetSubject extends BlockSubject {
   shown: object;
 }
 
-export async function sightedCard(
+export async function cardSubject(
   manager: EntityManager,
   viewerId: string,
   id: string,
   now: number
-): Promise<Sighting | null> {
+): Promise<MeetSubject | null> {
   const card = await listedCard(manager, viewerId, id, now);
-  return card && { ...cardGuise(card), id, userId: card.userId, shown: card.details };
+  return card && { ...cardAppearance(card), id, userId: card.userId, shown: card.details };
 }
 
 /** In whatever state: neither passing nor the sender's taking it back gets in the way. */
-export async function sightedWave(
+export async function waveSubject(
   manager: EntityManager,
   viewerId: string,
   id: string
-): Promise<Sighting | null> {
+): Promise<MeetSubject | null> {
   const wave = await manager.findOneBy(WaveRow, { id, recipientId: viewerId });
   if (!wave) return null;
   const { knownAs, kind, alias, card } = wave.sender;
@@ -35,15 +35,15 @@ export async function sightedWave(
 }
 
 /** The `personaId` of a block may also be a card's, or a received wave's. */
-export async function knownGuise(
+export async function findBlockSubject(
   manager: EntityManager,
   viewerId: string,
   id: string,
   now: number
 ): Promise<BlockSubject> {
   return (
-    (await sightedCard(manager, viewerId, id, now)) ??
-    (await sightedWave(manager, viewerId, id)) ??
+    (await cardSubject(manager, viewerId, id, now)) ??
+    (await waveSubject(manager, viewerId, id)) ??
     knownPersona(manager, viewerId, id)
   );
 }

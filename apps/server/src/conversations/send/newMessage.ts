@@ -13,7 +13,7 @@ import { isOpen, lifeOf } from '../life';
 import type { Roster } from '../roster';
 
 /** A message that is yet to be stored. */
-export interface Draft {
+export interface NewMessage {
   conversationId: string;
   senderId: string;
   /** Storing the same one again gives back the first message. */
@@ -37,12 +37,12 @@ export interface Placed {
 }
 
 /** Texts and polls are people speaking. Call entries and system lines only record what happened. */
-function isActivity(draft: Draft): boolean {
-  return draft.type === 'text' || draft.type === 'poll';
+function isActivity(newMessage: NewMessage): boolean {
+  return newMessage.type === 'text' || newMessage.type === 'poll';
 }
 
 /** Why a member may not speak in a conversation right now. */
-export function speechRefusal(
+export function writeRefusal(
   conversation: ConversationRow,
   roster: Roster,
   userId: string,
@@ -55,37 +55,39 @@ export function speechRefusal(
   return peerId ? blockedReach(roster.blocks, userId, peerId) : 'not_delivered';
 }
 
-/** Gives a draft the next place in a locked conversation, whose row it updates in memory. */
+/** Gives a message the next place in a locked conversation, whose row it updates in memory. */
 export function place(
-  draft: Draft,
+  newMessage: NewMessage,
   conversation: ConversationRow,
   roster: Roster,
   now: number
 ): Placed | ErrorCode {
-  const refusal = isActivity(draft) && speechRefusal(conversation, roster, draft.senderId, now);
+  const refusal =
+    isActivity(newMessage) && writeRefusal(conversation, roster, newMessage.senderId, now);
   if (refusal) return refusal;
-  const personId = draft.personId ?? roster.members.get(draft.senderId)?.person.id;
+  const personId = newMessage.personId ?? roster.members.get(newMessage.senderId)?.person.id;
   if (!personId) return 'not_found';
-  if (draft.replyToSeq && draft.replyToSeq > conversation.lastSeq) return 'invalid_request';
+  if (newMessage.replyToSeq && newMessage.replyToSeq > conversation.lastSeq)
+    return 'invalid_request';
 
   const row: MessageRow = {
     conversationId: conversation.id,
     seq: ++conversation.lastSeq,
     id: randomUUID(),
     rev: ++conversation.rev,
-    senderId: draft.senderId,
+    senderId: newMessage.senderId,
     personId,
-    clientId: draft.clientId,
-    type: draft.type,
-    text: draft.text ?? null,
-    details: draft.details ? JSON.stringify(draft.details) : null,
-    replyToSeq: draft.replyToSeq ?? null,
-    silent: draft.silent || draft.type === 'system' ? 1 : 0,
+    clientId: newMessage.clientId,
+    type: newMessage.type,
+    text: newMessage.text ?? null,
+    details: newMessage.details ? JSON.stringify(newMessage.details) : null,
+    replyToSeq: newMessage.replyToSeq ?? null,
+    silent: newMessage.silent || newMessage.type === 'system' ? 1 : 0,
     hasReactions: 0,
     deleted: null,
     createdAt: new Date(now),
   };
-  return isActivity(draft) ? { row, ...countActivity(conversation, now) } : { row };
+  return isActivity(newMessage) ? { row, ...countActivity(conversation, now) } : { row };
 }
 
 function countActivity(conversation: ConversationRow, now: number): Omit<Placed, 'row'> {

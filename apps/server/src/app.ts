@@ -1,5 +1,4 @@
 import type { CodeSettings } from './auth/codes';
-import { aiEntities } from './ai/entities';
 import { installAi } from './ai/installAi';
 import type { AiProvider } from './ai/provider';
 import { authEntities } from './auth/entities';
@@ -64,7 +63,6 @@ export function connectDatabase(url: string): Promise<Database> {
     ...blockEntities,
     ...conversationEntities,
     ...pulseEntities,
-    ...aiEntities,
     ...meetEntities,
     ...pollEntities,
     ...callEntities,

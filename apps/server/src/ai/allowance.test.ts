@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
   serviceEndpoints,
 } from '@hereabouts/contracts';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   catchUpFor,
   draftsFor,
@@ -17,7 +17,8 @@ import {
 import { directChat } from '../../../../test/server/conversations';
 import type { TestServer } from '../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
-import { AiRequest } from './entities';
+import { AiQuotaMigration } from '../db/migrations/10-aiQuota';
+import { QuotaUsage } from '../platform/quotas';
 
 const ai = useWatchedAi();
 const server = useServer({ ai });
@@ -28,6 +29,11 @@ async function chat(on: TestServer = server) {
   const id = await directChat(priya, me);
   await priya.socket.say(id, 'Thai or pizza?');
   return { me, id };
+}
+
+async function storedRequests(subject: string) {
+  const usage = await server.db.manager.findOneBy(QuotaUsage, { name: 'ai', subject });
+  return Object.values(usage?.uses ?? {}).reduce((sum, used) => sum + used, 0);
 }
 
 function outcomes(calls: Promise<unknown>[]) {
@@ -64,7 +70,25 @@ describe('the hourly limit', () => {
     await server.advance(1);
     await draftsFor(me, id);
     await expectRefusal(draftsFor(me, id), 'ai_limit');
-    expect(await server.db.manager.countBy(AiRequest, { userId: me.id })).toBe(30);
+    expect(await storedRequests(me.id)).toBe(30);
+  });
+
+  it('still counts the requests that 1.0.0 stored', async () => {
+    const me = await server.member();
+    const runner = server.db.source.createQueryRunner();
+    onTestFinished(() => runner.release());
+    const migration = new AiQuotaMigration();
+    await migration.down(runner);
+    const oldest = server.clock.now() - 10 * MINUTE_MS - 7;
+    const times = [oldest - HOUR_MS, oldest, ...Array(29).fill(server.clock.now())];
+    await runner.query('INSERT INTO ai_requests (id, userId, kind, createdAt) VALUES ?', [
+      times.map(time => [crypto.randomUUID(), me.id, 'draft', new Date(time)]),
+    ]);
+
+    await migration.up(runner);
+    await migration.up(runner);
+    const retryAt = new Date(oldest + HOUR_MS).toISOString();
+    expect(await me.call(aiEndpoints.quota)).toEqual({ remaining: 0, retryAt });
   });
 
   it('does not count a model that is down or talks nonsense, and logs no text', async () => {
@@ -99,7 +123,7 @@ describe('the hourly limit', () => {
     const { me, id } = await chat();
     await draftsFor(me, id);
     await me.call(meEndpoints.remove);
-    expect(await server.db.manager.countBy(AiRequest, { userId: me.id })).toBe(0);
+    expect(await storedRequests(me.id)).toBe(0);
   });
 });
 

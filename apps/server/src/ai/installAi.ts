@@ -5,7 +5,6 @@ import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Allowance } from './allowance';
 import { Assistant } from './assistant';
-import { AiRequest } from './entities';
 import type { AiProvider } from './provider';
 import { SceneReader } from './sceneReader';
 
@@ -15,7 +14,7 @@ export function installAi(
   accounts: AccountHooks,
   provider: AiProvider | undefined
 ): Pick<SceneReader, 'addContext'> {
-  const { http, db } = platform;
+  const { http } = platform;
   const scenes = new SceneReader(platform);
   const allowance = new Allowance(platform);
   const configured = provider && new Assistant(platform, { engine, scenes, allowance, provider });
@@ -35,11 +34,9 @@ export function installAi(
     options: await assistant().pollOptions(userId, body, signal),
   }));
   http.route(aiEndpoints.quota, async ({ userId }) => {
-    const { remaining, retryAt } = await allowance.standing(db.manager, userId);
+    const { remaining, retryAt } = await allowance.quota.balance(userId);
     return { remaining, retryAt: retryAt ? new Date(retryAt).toISOString() : null };
   });
-  accounts.deleted.add(async ({ tx, userId }) => {
-    await tx.manager.delete(AiRequest, { userId });
-  });
+  accounts.deleted.add(({ tx, userId }) => allowance.quota.forget(tx, userId));
   return scenes;
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type ErrorCode } from '@hereabouts/contracts';
-import { Column, Entity, Index } from 'typeorm';
+import { Column, Entity, Index, type EntityManager } from 'typeorm';
 import { AsciiColumn, TimeColumn } from '../db/columns';
 import type { Database, Tx } from '../db/database';
 import { deleteDue } from './deleteDue';
@@ -33,9 +33,18 @@ interface QuotaUse {
   refund(tx: Tx): Promise<void>;
 }
 
+interface QuotaBalance {
+  remaining: number;
+  /** When there will be room again, if there is none. */
+  retryAt?: number;
+}
+
 export interface Quota {
   /** Takes all of `amount`, or refuses with the time at which that much will be free. */
   take(tx: Tx, subject: string, amount?: number): Promise<QuotaUse>;
+  balance(subject: string): Promise<QuotaBalance>;
+  /** Erases the subject's uses. */
+  forget(tx: Tx, subject: string): Promise<void>;
 }
 
 type UsageKey = Pick<QuotaUsage, 'name' | 'subject'>;
@@ -43,7 +52,7 @@ type UsageKey = Pick<QuotaUsage, 'name' | 'subject'>;
 /** Rolling-window allowances that hold across processes and restarts. */
 export class Quotas {
   constructor(
-    db: Database,
+    private readonly db: Database,
     private readonly clock: Clock,
     deadlines: Deadlines
   ) {
@@ -51,13 +60,25 @@ export class Quotas {
   }
 
   define(rule: QuotaRule): Quota {
-    return { take: (tx, subject, amount = 1) => this.take(tx, rule, subject, amount) };
+    return {
+      take: (tx, subject, amount = 1) => this.take(tx, rule, subject, amount),
+      balance: subject => this.balance(rule, subject),
+      forget: async ({ manager }, subject) => {
+        await manager.delete(QuotaUsage, { name: rule.name, subject });
+      },
+    };
+  }
+
+  private async balance({ name, limit }: QuotaRule, subject: string): Promise<QuotaBalance> {
+    const uses = await this.usesInWindow(this.db.manager, { name, subject });
+    const remaining = limit - total(uses);
+    return remaining > 0 ? { remaining } : { remaining: 0, retryAt: freedAt(uses, 1 - remaining) };
   }
 
   private async take(tx: Tx, rule: QuotaRule, subject: string, amount: number): Promise<QuotaUse> {
     const key = { name: rule.name, subject };
     const uses = await this.lock(tx, key);
-    const remaining = [...uses.values()].reduce((left, used) => left - used, rule.limit - amount);
+    const remaining = rule.limit - total(uses) - amount;
     if (remaining < 0) throw new Refusal(rule.refusal, { retryAt: freedAt(uses, -remaining) });
 
     const stepMs = rule.limit > MAX_ENTRIES ? Math.ceil(rule.windowMs / MAX_ENTRIES) : 1;
@@ -72,17 +93,25 @@ export class Quotas {
     };
   }
 
-  /** The uses still in the window. The upsert locks the row, whether or not it existed. */
+  /** The upsert locks the row, whether or not it existed. */
   private async lock({ manager }: Tx, key: UsageKey): Promise<Map<number, number>> {
     await manager.query(
       `INSERT INTO quotas (name, subject, uses, emptyAt) VALUES (?, ?, '{}', ?)
        ON DUPLICATE KEY UPDATE emptyAt = emptyAt`,
       [key.name, key.subject, new Date(this.clock.now())]
     );
-    const { uses } = await manager.findOneByOrFail(QuotaUsage, key);
+    return this.usesInWindow(manager, key);
+  }
+
+  private async usesInWindow(manager: EntityManager, key: UsageKey): Promise<Map<number, number>> {
+    const uses = (await manager.findOneBy(QuotaUsage, key))?.uses ?? {};
     const entries = Object.entries(uses).map(([at, used]) => [Number(at), used] as const);
     return new Map(entries.filter(([at, used]) => at > this.clock.now() && used > 0));
   }
+}
+
+function total(uses: Map<number, number>): number {
+  return [...uses.values()].reduce((sum, used) => sum + used, 0);
 }
 
 async function record(

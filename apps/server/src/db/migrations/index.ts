@@ -7,6 +7,7 @@ import { PollsMigration } from './06-polls';
 import { CallsMigration } from './07-calls';
 import { ModerationMigration } from './08-moderation';
 import { WordCountsMigration } from './09-wordCounts';
+import { AiQuotaMigration } from './10-aiQuota';
 
 export const migrations = [
   AccountsMigration,
@@ -18,4 +19,5 @@ export const migrations = [
   CallsMigration,
   ModerationMigration,
   WordCountsMigration,
+  AiQuotaMigration,
 ];

@@ -9,12 +9,18 @@ import { lineSchema } from './text';
 
 const roleSchema = z.enum(['admin', 'member']);
 
+/** A new kind needs its row in `kindPolicies`. */
+const KINDS = ['direct', 'group', 'pulse', 'meet'] as const;
+/** `unknown` is what an app makes of a conversation that only a newer one can read. */
+export type ConversationKind = (typeof KINDS)[number] | 'unknown';
+const kindSchema: z.ZodType<ConversationKind> = z.enum(KINDS);
+
 /** A conversation as one of its participants sees it. */
 export const conversationSchema = z
   .object({
     /** A pulse and its conversation share one id. */
     id: idSchema,
-    kind: z.enum(['direct', 'group', 'pulse', 'meet']),
+    kind: kindSchema,
     title: z.string().nullable(),
     /** The other person in a direct or meet chat. */
     peer: personSchema.nullable(),
@@ -40,16 +46,10 @@ export const conversationSchema = z
   })
   .meta({ id: 'Conversation' });
 export type Conversation = z.infer<typeof conversationSchema>;
-export type ConversationKind = Conversation['kind'];
 
 /** `role` is told in groups only. */
 const participantSchema = personSchema.extend({ role: roleSchema.optional() });
 export type Participant = z.infer<typeof participantSchema>;
-
-/** Whether people appear under personas, so that a `Person.id` there is not an account's. */
-export function usesPersonas(kind: ConversationKind): boolean {
-  return kind === 'pulse' || kind === 'meet';
-}
 
 const groupTitleSchema = lineSchema(1, limits.group.titleLength);
 const userIdsSchema = z.array(idSchema).min(1).max(limits.group.maxOthers);

@@ -9,7 +9,7 @@ import { summarizeCall, withDetail } from './wording';
 
 const DISC_SIZE = 36;
 
-export function CallEntry({ message }: MessageCardProps): ReactElement {
+export function CallEntry({ message }: MessageCardProps<'call'>): ReactElement {
   const { t } = useTranslation('calls');
   const { colors } = useTheme();
   const wholeLine = useWholeLine();

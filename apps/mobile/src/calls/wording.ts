@@ -1,4 +1,4 @@
-import { SECOND_MS, type CallLog, type Message } from '@hereabouts/contracts';
+import { SECOND_MS, type CallLog, type MessageOf } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import type { MessageSummary } from '../chat/extension';
 import { errorText } from '../core/feedback/errorText';
@@ -48,7 +48,10 @@ function iconFor({ media, outcome }: CallLog, mine: boolean): IconName {
   return mine ? 'phone-outgoing' : 'phone-incoming';
 }
 
-export function summarizeCall({ call, mine }: Pick<Message, 'call' | 'mine'>): MessageSummary {
+export function summarizeCall({
+  call,
+  mine,
+}: Pick<MessageOf<'call'>, 'call' | 'mine'>): MessageSummary {
   if (!call) return { text: t('calls:screen') };
   const { media, outcome, durationMs } = call;
   const text = outcome === 'ended' ? t(`calls:media.${media}`) : t(`calls:log.${outcome}.${media}`);

@@ -1,4 +1,4 @@
-import { usesPersonas, type Person, type ReportTarget } from '@hereabouts/contracts';
+import { kindPolicies, type Person, type ReportTarget } from '@hereabouts/contracts';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useProvided } from '../core/services/useProvided';
 import { BlockDialog } from '../people/BlockDialog';
@@ -34,7 +34,7 @@ export function PersonSheets({
   const [removing, remove] = useState<Person | null>(null);
   const [reporting, report] = useState<ReportTarget | null>(null);
   const actions = useMemo(() => ({ show, block, remove, report }), []);
-  const byPersona = usesPersonas(conversation.kind);
+  const byPersona = kindPolicies[conversation.kind].usesPersonas;
 
   function reportPerson({ id }: Person): void {
     report(byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id });

@@ -1,4 +1,10 @@
-import type { Conversation, ConversationKind, Message, Person } from '@hereabouts/contracts';
+import type {
+  Conversation,
+  ConversationKind,
+  Message,
+  MessageOf,
+  Person,
+} from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
 import type { Signal } from '../api/signal';
@@ -34,8 +40,8 @@ export interface ParticipantActionProps extends ConversationProps {
 }
 
 /** Cards are not given the conversation, which would redraw them all with each new message. */
-export interface MessageCardProps {
-  message: Message;
+export interface MessageCardProps<Type extends Message['type']> {
+  message: MessageOf<Type>;
   /** The conversation has faded or ended. */
   closed: boolean;
 }
@@ -69,17 +75,17 @@ export interface KindExtension {
 }
 
 /** How messages of one type are shown. */
-export interface MessageTypeExtension {
-  Card: ComponentType<MessageCardProps>;
-  summarize: (message: Message) => MessageSummary;
+export interface MessageTypeExtension<Type extends Message['type']> {
+  Card: ComponentType<MessageCardProps<Type>>;
+  summarize: (message: MessageOf<Type>) => MessageSummary;
 }
 
 /** What a feature adds to conversations. A slot that does not apply renders null. */
 export interface ChatExtension {
   kinds?: Partial<Record<ConversationKind, KindExtension>>;
-  messageTypes?: Partial<Record<Message['type'], MessageTypeExtension>>;
+  messageTypes?: { [Type in Message['type']]?: MessageTypeExtension<Type> };
   /** The words for a system line, or undefined for another feature's event. */
-  describeSystemLine?: (message: Message) => string | undefined;
+  describeSystemLine?: (message: MessageOf<'system'>) => string | undefined;
 
   /** Around the open conversation, for state that a feature's slots share. */
   Provider?: ComponentType<PropsWithChildren<SlotProps>>;
@@ -113,9 +119,9 @@ export function useKindExtension(kind: ConversationKind): KindExtension {
   return useChatExtensions().find(({ kinds }) => kinds?.[kind])?.kinds?.[kind] ?? {};
 }
 
-export function messageTypeExtension(
+export function messageTypeExtension<Type extends Message['type']>(
   extensions: readonly ChatExtension[],
-  type: Message['type']
-): MessageTypeExtension | undefined {
+  type: Type
+): MessageTypeExtension<Type> | undefined {
   return extensions.find(({ messageTypes }) => messageTypes?.[type])?.messageTypes?.[type];
 }

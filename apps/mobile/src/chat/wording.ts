@@ -6,6 +6,7 @@ import {
   type ConversationKind,
   type GroupEvent,
   type Message,
+  type MessageOf,
   type Person,
 } from '@hereabouts/contracts';
 import { isolate } from '../core/text/isolate';
@@ -39,7 +40,7 @@ export function listOf(names: string[]): string {
   return others ? t('chat:and', { others, last }) : last;
 }
 
-function describeGroupLine(message: Message, myId: string): string | undefined {
+function describeGroupLine(message: MessageOf<'system'>, myId: string): string | undefined {
   const event = GROUP_EVENTS.find(known => known === message.system?.event);
   if (!event || !message.system) return undefined;
   const { people, values } = message.system;
@@ -55,7 +56,7 @@ function describeGroupLine(message: Message, myId: string): string | undefined {
 
 /** Empty for an event that only a newer app knows. */
 export function describeSystemLine(
-  message: Message,
+  message: MessageOf<'system'>,
   myId: string,
   extensions: readonly ChatExtension[]
 ): string {

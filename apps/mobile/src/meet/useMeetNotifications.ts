@@ -53,6 +53,7 @@ export function useMeetNotifications(): void {
     });
   });
   useChatEvent('message', ({ conversation, message }) => {
+    if (message.type !== 'system') return;
     const line = PLAN_EVENTS.includes(message.system?.event ?? '') && describeMeetLine(message);
     if (!line || message.mine || conversation.muted) return;
     showNews(conversation.id, conversationTitle(conversation), line);

@@ -25,8 +25,9 @@ export function PollUpkeep(): null {
   }, [socket, queryClient]);
 
   // A poll that arrives live has no votes yet, so a whole crowd need not ask for them at once.
-  useServerEvent('message.new', ({ message: { pollId, poll, conversationId } }) => {
-    if (!pollId || !poll) return;
+  useServerEvent('message.new', ({ message }) => {
+    if (message.type !== 'poll' || !message.pollId || !message.poll) return;
+    const { pollId, poll, conversationId } = message;
     const options = queryClient.defaultQueryOptions({
       ...standingQuery(services, { id: pollId, conversationId }),
       initialData: unvoted(poll.options),

@@ -1,4 +1,4 @@
-import { POLL_RESULT_EVENT, type Message } from '@hereabouts/contracts';
+import { POLL_RESULT_EVENT, type MessageOf } from '@hereabouts/contracts';
 import type { MessageSummary } from '../chat/extension';
 import { listOf } from '../chat/wording';
 import { isolate } from '../core/text/isolate';
@@ -10,7 +10,7 @@ export function describeResult(leaders: string[]): string {
   return options[0] ? t('polls:result.winner', { option: options[0] }) : t('polls:result.none');
 }
 
-export function describeResultLine({ system, deleted }: Message): string | undefined {
+export function describeResultLine({ system, deleted }: MessageOf<'system'>): string | undefined {
   // No other system line is ever deleted.
   if (deleted) return t('polls:result.deleted');
   if (system?.event !== POLL_RESULT_EVENT) return undefined;
@@ -19,6 +19,6 @@ export function describeResultLine({ system, deleted }: Message): string | undef
   return t('polls:result.line', { question: isolate(question), result: describeResult(leaders) });
 }
 
-export function summarizePoll({ text }: Message): MessageSummary {
+export function summarizePoll({ text }: MessageOf<'poll'>): MessageSummary {
   return { text: t('polls:summary', { question: text ?? '' }) };
 }

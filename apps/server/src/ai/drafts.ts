@@ -1,4 +1,4 @@
-import { usesPersonas, type DraftRequest, type Drafts } from '@hereabouts/contracts';
+import { kindPolicies, type DraftRequest, type Drafts } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiProvider, DraftTask } from './provider';
 import { excerptOf, pickTarget } from './reading/awaiting';
@@ -34,7 +34,7 @@ function readingFor(scene: Scene, wish: Wish, target: Said | undefined, language
   if (wish.text) return { situation: 'rework', options: [] };
   if (!target) return { situation: 'opening', options: [] };
   if (target.text === ORDER_LEFT_OUT) return { situation: 'order', options: [] };
-  const amongStrangers = usesPersonas(scene.kind);
+  const amongStrangers = kindPolicies[scene.kind].amongStrangers;
   return readSituation(target.text, { language, myName: scene.myName, amongStrangers });
 }
 

@@ -16,9 +16,14 @@ interface Stretch {
 }
 
 /** What a poll, a call or a system line amounts to. */
-function describe({ text, poll, call, system }: Message): string {
-  if (poll) return `(asks in a poll: ${text ?? ''} ${poll.options.join(' / ')})`;
-  if (call) return `(${call.media} call, ${call.outcome})`;
+function describe(message: Message): string {
+  if (message.type === 'poll' && message.poll) {
+    return `(asks in a poll: ${message.text ?? ''} ${message.poll.options.join(' / ')})`;
+  }
+  if (message.type === 'call' && message.call) {
+    return `(${message.call.media} call, ${message.call.outcome})`;
+  }
+  const system = message.type === 'system' ? message.system : undefined;
   return `(${[system?.event.replace('.', ' '), ...(system?.values ?? [])].join(': ')})`;
 }
 

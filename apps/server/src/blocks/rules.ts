@@ -1,4 +1,4 @@
-import { usesPersonas, type ConversationKind } from '@hereabouts/contracts';
+import { kindPolicies, type ConversationKind } from '@hereabouts/contracts';
 import { In, type EntityManager } from 'typeorm';
 import { Contact, type User } from '../people/entities';
 import type { BlockRow } from './entities';
@@ -24,7 +24,7 @@ export function otherSide(block: BlockEdge, userId: string): string {
  * history, and refuses new messages instead.
  */
 export function hidesIn(kind: ConversationKind, block: BlockEdge): boolean {
-  return usesPersonas(kind) || (kind === 'group' && block.kind === 'named');
+  return kindPolicies[kind].usesPersonas || (kind === 'group' && block.kind === 'named');
 }
 
 /** Why one member cannot message or call another. One's own block on an alias never shows here. */

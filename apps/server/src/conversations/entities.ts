@@ -1,4 +1,11 @@
-import type { Conversation, ConversationKind, Message } from '@hereabouts/contracts';
+import type {
+  CallLog,
+  ContentType,
+  Conversation,
+  ConversationKind,
+  Message,
+  PollOutline,
+} from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { APPEARANCE_KINDS, type Appearance } from '../blocks/appearance';
 import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
@@ -75,7 +82,7 @@ export class MessageRow {
   @IdColumn() senderId!: string;
   @IdColumn() personId!: string;
   @IdColumn() clientId!: string;
-  @EnumColumn(['text', 'poll', 'call', 'system']) type!: Message['type'];
+  @EnumColumn(['text', 'poll', 'call', 'system']) type!: ContentType;
   @Column({ type: 'text', nullable: true }) text!: string | null;
   /** `MessageDetails`, as JSON. */
   @Column({ type: 'text', nullable: true }) details!: string | null;
@@ -87,7 +94,10 @@ export class MessageRow {
   @TimeColumn() createdAt!: Date;
 }
 
-export interface MessageDetails extends Pick<Message, 'pollId' | 'poll' | 'call'> {
+export interface MessageDetails {
+  pollId?: string;
+  poll?: PollOutline;
+  call?: CallLog;
   system?: {
     event: string;
     /** People are kept as ids, so that a line follows their renaming or deletion. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   closedFrom,
   limits,
-  usesPersonas,
+  kindPolicies,
   type Conversation,
   type ServerEventOf,
 } from '@hereabouts/contracts';
@@ -138,7 +138,7 @@ export class Participants {
     const key = { conversationId, userId: user.id };
     return {
       ...key,
-      personId: usesPersonas(kind)
+      personId: kindPolicies[kind].usesPersonas
         ? await personaFor(tx, { ...key, kind: appearance.kind, alias: appearance.alias }, former)
         : user.id,
       role: role ?? (ownsPulse ? 'admin' : 'member'),

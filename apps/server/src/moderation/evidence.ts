@@ -30,13 +30,13 @@ function seenFrom(
 }
 
 function transcript(newestFirst: Message[]): object[] {
-  return newestFirst.toReversed().map(({ seq, createdAt, sender, text, poll, deleted }) => ({
-    seq,
-    createdAt,
-    from: sender.name,
-    text,
-    poll,
-    deleted,
+  return newestFirst.toReversed().map(message => ({
+    seq: message.seq,
+    createdAt: message.createdAt,
+    from: message.sender.name,
+    text: message.text,
+    poll: message.type === 'poll' ? message.poll : undefined,
+    deleted: message.deleted,
   }));
 }
 

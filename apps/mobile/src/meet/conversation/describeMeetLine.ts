@@ -1,8 +1,8 @@
-import { meetInterests, type Message } from '@hereabouts/contracts';
+import { meetInterests, type MessageOf } from '@hereabouts/contracts';
 import { listOf, senderName } from '../../chat/wording';
 import { t } from '../../i18n';
 
-export function describeMeetLine(message: Message): string | undefined {
+export function describeMeetLine(message: MessageOf<'system'>): string | undefined {
   const { system, text } = message;
   const name = senderName(message);
   switch (system?.event) {

@@ -14,7 +14,7 @@ import { Footnote, Turnout } from './Turnout';
 /** Why there are no votes to show, by the query's `fetchStatus`. */
 const ABSENCE = { fetching: 'loading', paused: 'offline', idle: 'failed' } as const;
 
-export function PollCard({ message, closed }: MessageCardProps): ReactElement | null {
+export function PollCard({ message, closed }: MessageCardProps<'poll'>): ReactElement | null {
   const { pollId: id, conversationId, text: question, poll } = message;
   if (!id || !question || !poll) return null;
   return <LiveCard poll={{ id, conversationId, question, ...poll }} faded={closed} />;

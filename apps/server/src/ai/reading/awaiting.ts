@@ -4,7 +4,7 @@ import { askingSentences } from './situation';
 import { wordsOf } from './words';
 
 /** For how many messages a question to nobody in particular is mine to answer. */
-const OPEN_QUESTION_SPAN = { direct: Infinity, meet: Infinity, group: 5, pulse: 0 };
+const OPEN_QUESTION_SPAN = { direct: Infinity, meet: Infinity, group: 5, pulse: 0, unknown: 0 };
 /** A long message is searched for names only in its questions and this near its ends. */
 const HAILING_LENGTH = 60;
 

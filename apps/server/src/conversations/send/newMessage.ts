@@ -3,9 +3,9 @@ import {
   afterActivity,
   fadesAt,
   lifetimeAt,
+  type ContentType,
   type ErrorCode,
   type Lifetime,
-  type Message,
 } from '@hereabouts/contracts';
 import { blockedReach } from '../../blocks/rules';
 import type { ConversationRow, MessageDetails, MessageRow } from '../entities';
@@ -18,7 +18,7 @@ export interface NewMessage {
   senderId: string;
   /** Storing the same one again gives back the first message. */
   clientId: string;
-  type: Message['type'];
+  type: ContentType;
   text?: string;
   details?: MessageDetails;
   replyToSeq?: number;

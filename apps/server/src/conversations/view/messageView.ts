@@ -4,6 +4,7 @@ import {
   truncate,
   type ConversationKind,
   type Message,
+  type MessageOf,
   type Person,
 } from '@hereabouts/contracts';
 import { hidesIn, otherSide, type BlockEdge } from '../../blocks/rules';
@@ -84,7 +85,7 @@ function systemView(
   { event, values = [], aboutSeq }: NonNullable<MessageDetails['system']>,
   { row, people = [] }: MessageFacts,
   viewer: Viewer
-): Message['system'] {
+): MessageOf<'system'>['system'] {
   return { event, people, values: (aboutSeq ?? row.seq) > viewer.afterSeq ? values : [] };
 }
 

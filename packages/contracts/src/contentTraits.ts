@@ -1,0 +1,59 @@
+import type { Message } from './messages';
+
+interface ContentTraits {
+  /** Refused once the conversation has faded, and across a block. */
+  needsPermission: boolean;
+  /** Counts as activity, and so puts off fading. */
+  addsTime: boolean;
+  /** Unless the message itself is `silent`. */
+  countsAsUnread: boolean;
+  canBeQuoted: boolean;
+  /** It can be reacted to and deleted. */
+  canBeChanged: boolean;
+  /** Somebody wrote it, so it can be reported. */
+  isEvidence: boolean;
+}
+
+/** How each type of message is treated. Rules ask here instead of comparing types. */
+export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
+  text: {
+    needsPermission: true,
+    addsTime: true,
+    countsAsUnread: true,
+    canBeQuoted: true,
+    canBeChanged: true,
+    isEvidence: true,
+  },
+  poll: {
+    needsPermission: true,
+    addsTime: true,
+    countsAsUnread: true,
+    canBeQuoted: true,
+    canBeChanged: true,
+    isEvidence: true,
+  },
+  call: {
+    needsPermission: false,
+    addsTime: false,
+    countsAsUnread: true,
+    canBeQuoted: false,
+    canBeChanged: false,
+    isEvidence: false,
+  },
+  system: {
+    needsPermission: false,
+    addsTime: false,
+    countsAsUnread: false,
+    canBeQuoted: false,
+    canBeChanged: false,
+    isEvidence: false,
+  },
+  unknown: {
+    needsPermission: true,
+    addsTime: false,
+    countsAsUnread: true,
+    canBeQuoted: false,
+    canBeChanged: false,
+    isEvidence: false,
+  },
+};

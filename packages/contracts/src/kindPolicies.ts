@@ -1,0 +1,117 @@
+import type { ConversationKind } from './conversations';
+
+interface KindPolicy {
+  /** It is between two people, and is named after the other one. */
+  hasPeer: boolean;
+  /** People appear under personas, so that a `Person.id` there is not an account's. */
+  usesPersonas: boolean;
+  /** Switching Settings to an alias changes how I appear there. */
+  followsVisibilitySetting: boolean;
+  amongStrangers: boolean;
+  /**
+   * What a block between two participants does: refuses their messages, or hides them from each
+   * other. `hideNamed` ignores a block made on an alias, which would give the alias away.
+   */
+  blockEffect: 'refuse' | 'hide' | 'hideNamed';
+  /**
+   * People let themselves in. So it outlives its last participant, a removal is for good, and its
+   * creator comes back as its admin.
+   */
+  openToJoin: boolean;
+  canLeave: boolean;
+  /** Participants are told when somebody joins or leaves. */
+  announcesArrivals: boolean;
+  /** A newcomer reads what was said before they came. */
+  showsEarlierMessages: boolean;
+  /** The list of participants tells who is admin. */
+  showsRoles: boolean;
+  adminRemovesMessages: boolean;
+  fadesWhenQuiet: boolean;
+  allowsCalls: boolean;
+  /** A web address in a message can be tapped. */
+  opensLinks: boolean;
+}
+
+/** How each kind of conversation behaves. Rules ask here instead of comparing kinds. */
+export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
+  direct: {
+    hasPeer: true,
+    usesPersonas: false,
+    followsVisibilitySetting: false,
+    amongStrangers: false,
+    blockEffect: 'refuse',
+    openToJoin: false,
+    canLeave: false,
+    announcesArrivals: false,
+    showsEarlierMessages: true,
+    showsRoles: false,
+    adminRemovesMessages: false,
+    fadesWhenQuiet: false,
+    allowsCalls: true,
+    opensLinks: true,
+  },
+  group: {
+    hasPeer: false,
+    usesPersonas: false,
+    followsVisibilitySetting: false,
+    amongStrangers: false,
+    blockEffect: 'hideNamed',
+    openToJoin: false,
+    canLeave: true,
+    announcesArrivals: true,
+    showsEarlierMessages: false,
+    showsRoles: true,
+    adminRemovesMessages: false,
+    fadesWhenQuiet: false,
+    allowsCalls: false,
+    opensLinks: true,
+  },
+  pulse: {
+    hasPeer: false,
+    usesPersonas: true,
+    followsVisibilitySetting: true,
+    amongStrangers: true,
+    blockEffect: 'hide',
+    openToJoin: true,
+    canLeave: true,
+    announcesArrivals: true,
+    showsEarlierMessages: true,
+    showsRoles: false,
+    adminRemovesMessages: true,
+    fadesWhenQuiet: true,
+    allowsCalls: false,
+    opensLinks: true,
+  },
+  meet: {
+    hasPeer: true,
+    usesPersonas: true,
+    followsVisibilitySetting: false,
+    amongStrangers: true,
+    blockEffect: 'hide',
+    openToJoin: false,
+    canLeave: false,
+    announcesArrivals: true,
+    showsEarlierMessages: true,
+    showsRoles: false,
+    adminRemovesMessages: false,
+    fadesWhenQuiet: false,
+    allowsCalls: false,
+    opensLinks: false,
+  },
+  unknown: {
+    hasPeer: false,
+    usesPersonas: true,
+    followsVisibilitySetting: false,
+    amongStrangers: true,
+    blockEffect: 'hide',
+    openToJoin: false,
+    canLeave: false,
+    announcesArrivals: false,
+    showsEarlierMessages: false,
+    showsRoles: false,
+    adminRemovesMessages: false,
+    fadesWhenQuiet: false,
+    allowsCalls: false,
+    opensLinks: false,
+  },
+};

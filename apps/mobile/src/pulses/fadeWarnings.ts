@@ -15,7 +15,7 @@ import { t } from '../i18n';
 import type { DeviceNotifications, LocalNotification, Unsubscribe } from '../native/device';
 import { notificationLink } from '../routes/notificationLink';
 
-const WRITTEN_KEY = 'pulses.writtenIn';
+const storedWrittenIn = { key: 'pulses.writtenIn', schema: z.array(idSchema) };
 /** Each message of a busy pulse moves its deadline; the phone's scheduler hears at most this often. */
 const RESCHEDULE_MS = 2 * SECOND_MS;
 
@@ -73,7 +73,7 @@ export function startFadeWarnings(options: WarningOptions): Unsubscribe {
 
   const renew = (): void => writtenIn.forEach(id => update(id, true));
   const updateSoon = throttle(clock, RESCHEDULE_MS, () => writtenIn.forEach(id => update(id)));
-  const restored = storage.read(WRITTEN_KEY, z.array(idSchema)).then(ids => {
+  const restored = storage.read(storedWrittenIn).then(ids => {
     ids?.forEach(id => writtenIn.add(id));
     renew();
   });
@@ -85,7 +85,7 @@ export function startFadeWarnings(options: WarningOptions): Unsubscribe {
     await restored;
     writtenIn.add(id);
     update(id);
-    await storage.write(WRITTEN_KEY, [...writtenIn]);
+    await storage.write(storedWrittenIn, [...writtenIn]);
   }
 
   async function forget(id: string): Promise<void> {
@@ -93,7 +93,7 @@ export function startFadeWarnings(options: WarningOptions): Unsubscribe {
     if (!writtenIn.delete(id)) return;
     told.delete(id);
     await notifications.cancel(warningId(id));
-    await storage.write(WRITTEN_KEY, [...writtenIn]);
+    await storage.write(storedWrittenIn, [...writtenIn]);
   }
 
   return together([

@@ -9,11 +9,11 @@ import { createCache } from './cache';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
 import type { Histories } from './histories';
-import { withLateUnsent } from './lateUnsent';
 import { createOutbox, type Outbox } from './outbox';
 import { emptyState, put, type ChatStore, type Draft, type Unsent } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
+import { createUnsentStore } from './unsentStore';
 import { createView } from './view';
 
 interface ChatDependencies {
@@ -55,25 +55,28 @@ export function createChat(dependencies: ChatDependencies): Chat {
     erased: createSignal(),
   };
   const draftsReadLate: Chat['draftsReadLate'] = createSignal();
-  const cache = createCache({
+  const cache = createCache({ ...dependencies, store });
+  const unsent = createUnsentStore({
     ...dependencies,
     store,
-    onReadLate(found) {
-      store.setState(state => withLateUnsent(state, found));
+    onReadLate() {
       draftsReadLate.emit(store.getState().drafts);
       outbox.drain();
     },
   });
-  const outbox = createOutbox({ store, clock, socket, persist: cache.flush });
+  const outbox = createOutbox({ store, clock, socket, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;
   const deadlines = createDeadlines({ store, clock, conversations, outbox });
   const watched = new Set<string>();
   const typing = createTyping(store, clock, socket);
 
+  const saveNow = (): void => [unsent, cache].forEach(part => void part.flush());
+
   const keep = (): Unsubscribe[] => [
+    unsent.follow(),
     cache.follow(),
-    events.erased.subscribe(() => void cache.flush()),
+    events.erased.subscribe(saveNow),
     clock.onJump(deadlines.check),
     view.subscribe(deadlines.check),
     deadlines.stop,
@@ -96,9 +99,9 @@ export function createChat(dependencies: ChatDependencies): Chat {
     const subscriptions: Unsubscribe[] = [];
 
     async function restoreList(): Promise<void> {
-      const stored = await cache.readList();
+      const [list, written] = await Promise.all([cache.readList(), unsent.read()]);
       if (stopped) return;
-      store.setState(stored);
+      store.setState({ ...list, ...written });
       subscriptions.push(...keep());
       deadlines.check();
       // Checking thousands of stored messages must not hold up the list.
@@ -115,7 +118,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
           restored: true,
         };
       });
-      void cache.flush();
+      saveNow();
       subscriptions.push(...listen());
       outbox.drain();
     }
@@ -145,7 +148,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     },
     checkpoint() {
       deadlines.check();
-      void cache.flush();
+      saveNow();
     },
   };
 }

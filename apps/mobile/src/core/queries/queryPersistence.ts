@@ -2,13 +2,12 @@ import type { DehydratedState, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  type PersistedClient,
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
-import type { Storage } from '../storage/storage';
+import type { Storage, StoredItem } from '../storage/storage';
 import { storedQueries } from './storedQueries';
-
-const KEY = 'queries';
 
 const storedQuerySchema = z.looseObject({
   queryKey: z.array(z.unknown()),
@@ -36,13 +35,15 @@ const storedClientSchema = z.object({
   }),
 });
 
+const storedClient: StoredItem<PersistedClient> = { key: 'queries', schema: storedClientSchema };
+
 /** Restores the queries marked `persist`, and saves them whenever one changes. */
 export async function persistQueries(queryClient: QueryClient, storage: Storage): Promise<void> {
   const persister: Persister = {
     // They are only copies of what the server holds: a full disk loses nothing.
-    persistClient: client => storage.write(KEY, client).catch(() => undefined),
-    restoreClient: () => storage.read(KEY, storedClientSchema),
-    removeClient: () => storage.remove(KEY),
+    persistClient: client => storage.write(storedClient, client).catch(() => undefined),
+    restoreClient: () => storage.read(storedClient),
+    removeClient: () => storage.remove(storedClient.key),
   };
 
   await persistQueryClientRestore({

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import type { Services } from './services';
 import { showError } from '../feedback/toast';
 
-const ASKED_KEY = 'chat.askedToNotify';
+const hasAsked = { key: 'chat.askedToNotify', schema: z.boolean() };
 
 async function askOnce({ device, storage, preferences }: Services): Promise<void> {
-  if (!preferences.getState().notifications || (await storage.read(ASKED_KEY, z.boolean()))) return;
+  if (!preferences.getState().notifications || (await storage.read(hasAsked))) return;
   if ((await device.notifications.checkPermission()) !== 'undetermined') return;
-  await storage.write(ASKED_KEY, true);
+  await storage.write(hasAsked, true);
   await device.notifications.requestPermission();
 }
 

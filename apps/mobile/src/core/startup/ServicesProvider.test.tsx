@@ -35,7 +35,7 @@ async function phoneWithUnsentMessage() {
     queryFn: () => myAccount,
     meta: { persist: 'me' },
   });
-  await storage.write('chat.outbox', 'Unsent');
+  await storage.write({ key: 'chat.outbox' }, 'Unsent');
 
   async function launch() {
     const screen = await renderThemed(

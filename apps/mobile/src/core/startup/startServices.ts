@@ -17,11 +17,11 @@ import { adoptTimeSettings } from '../text/time';
 import { showError } from '../feedback/toast';
 import { wipePhone } from './wipePhone';
 
-const CLOCK_OFFSET_KEY = 'clockOffset';
+const clockOffset = { key: 'clockOffset', schema: z.number() };
 
 async function loadClock(storage: Storage): Promise<Clock> {
-  const clock = createClock(systemTimers, await storage.read(CLOCK_OFFSET_KEY, z.number()));
-  clock.onJump(offsetMs => void storage.write(CLOCK_OFFSET_KEY, offsetMs));
+  const clock = createClock(systemTimers, await storage.read(clockOffset));
+  clock.onJump(offsetMs => void storage.write(clockOffset, offsetMs));
   return clock;
 }
 

@@ -6,6 +6,8 @@ import { persistQueries } from '../queries/queryPersistence';
 import { createStorage } from './storage';
 
 const about = { aiAvailable: true, operatorContact: 'help@example.org' };
+const count = { key: 'count', schema: z.number() };
+const draft = { key: 'draft', schema: z.string() };
 
 function phone() {
   const disk = new Map<string, string>();
@@ -20,8 +22,8 @@ function phone() {
 
 test('a value comes back as it was written', async () => {
   const { storage } = phone();
-  await storage.write('count', 0);
-  expect(await storage.read('count', z.number())).toBe(0);
+  await storage.write(count, 0);
+  expect(await storage.read(count)).toBe(0);
 });
 
 test.each(['{"format":1,"val', '{"format":2,"value":7}', '{"format":1,"value":"7"}', '7'])(
@@ -29,14 +31,38 @@ test.each(['{"format":1,"val', '{"format":2,"value":7}', '{"format":1,"value":"7
   async stored => {
     const { disk, storage } = phone();
     disk.set('count', stored);
-    expect(await storage.read('count', z.number())).toBeUndefined();
+    expect(await storage.read(count)).toBeUndefined();
   }
 );
 
+test('a value is converted step by step from its format, and no other key is affected', async () => {
+  const { disk, storage } = phone();
+  const second = z.object({ text: z.string() });
+  const conversions = [
+    z.string().transform(text => ({ text })),
+    second.transform(({ text }) => text.split('\n')),
+  ];
+  const lines = { key: 'draft', schema: z.array(z.string()), conversions };
+  await storage.write(count, 7);
+
+  await storage.write(draft, 'On my\nway');
+  expect(await storage.read(lines)).toEqual(['On my', 'way']);
+  await storage.write(
+    { ...lines, schema: second, conversions: [conversions[0]] },
+    { text: 'Here' }
+  );
+  expect(await storage.read(lines)).toEqual(['Here']);
+  await storage.write(lines, ['Left']);
+  expect(await storage.read(lines)).toEqual(['Left']);
+  disk.set('draft', '{"format":1,"value":7}');
+  expect(await storage.read(lines)).toBeUndefined();
+  expect(await storage.read(count)).toBe(7);
+});
+
 test('nothing written after a wipe reaches the phone', async () => {
   const { disk, storage } = phone();
-  await storage.write('draft', 'before');
-  await Promise.all([storage.wipe(), storage.write('draft', 'late')]);
+  await storage.write(draft, 'before');
+  await Promise.all([storage.wipe(), storage.write(draft, 'late')]);
   expect(disk.size).toBe(0);
 });
 

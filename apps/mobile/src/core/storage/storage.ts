@@ -2,19 +2,24 @@ import { z } from 'zod';
 import { parseJson } from '../../api/parseJson';
 import type { DeviceStorage } from '../../native/device';
 
-/** Raise it, and convert what must survive, when the meaning of anything stored changes. */
-const STORAGE_FORMAT = 1;
+/** Describes one value that is kept on the phone. */
+export interface StoredItem<Value> {
+  key: string;
+  schema: z.ZodType<Value>;
+  /**
+   * The first turns format 1 into format 2, the second 2 into 3, and so on. Append one whenever
+   * `schema` would misread or refuse what a released app has stored.
+   */
+  conversions?: readonly z.ZodType[];
+}
 
-const envelopeSchema = z.object({ format: z.literal(STORAGE_FORMAT), value: z.unknown() });
+const envelopeSchema = z.object({ format: z.int().positive(), value: z.unknown() });
 
 /** JSON kept on the phone until the member signs out. */
 export interface Storage {
-  /** Undefined if the value is missing, damaged, in another format or does not fit `schema`. */
-  read: <Schema extends z.ZodType>(
-    key: string,
-    schema: Schema
-  ) => Promise<z.output<Schema> | undefined>;
-  write: (key: string, value: unknown) => Promise<void>;
+  /** Undefined if the value is missing, damaged or in a format newer than this app knows. */
+  read: <Value>(item: StoredItem<Value>) => Promise<Value | undefined>;
+  write: <Value>(item: StoredItem<Value>, value: Value) => Promise<void>;
   remove: (key: string) => Promise<void>;
   keys: (prefix: string) => Promise<string[]>;
   /** Erases everything and ignores later writes, so that work still under way leaves no trace. */
@@ -25,12 +30,16 @@ export function createStorage(device: DeviceStorage): Storage {
   let wiped = false;
 
   return {
-    async read(key, schema) {
-      const envelope = parseJson((await device.get(key)) ?? 'null', envelopeSchema);
-      return envelope && schema.safeParse(envelope.value).data;
+    async read({ key, schema, conversions = [] }) {
+      const stored = parseJson((await device.get(key)) ?? 'null', envelopeSchema);
+      if (!stored || stored.format > conversions.length + 1) return undefined;
+      return conversions
+        .slice(stored.format - 1)
+        .reduceRight<typeof schema>((rest, conversion) => conversion.pipe(rest), schema)
+        .safeParse(stored.value).data;
     },
-    async write(key, value) {
-      if (!wiped) await device.set(key, JSON.stringify({ format: STORAGE_FORMAT, value }));
+    async write({ key, conversions = [] }, value) {
+      if (!wiped) await device.set(key, JSON.stringify({ format: conversions.length + 1, value }));
     },
     async remove(key) {
       if (!wiped) await device.remove(key);

@@ -11,7 +11,7 @@ import { showError } from '../../core/feedback/toast';
 import { useFreshPosition } from '../../location/freshPosition';
 import { meetKeys, usePatchStatus } from '../queries';
 
-const STORAGE_KEY = 'meet.choices';
+const storedChoices = { key: 'meet.choices', schema: cardChoicesSchema };
 
 const FIRST_CHOICES: CardChoices = {
   intent: 'anything',
@@ -26,8 +26,8 @@ const FIRST_CHOICES: CardChoices = {
 export function useLastChoices(): CardChoices | undefined {
   const { storage } = useServices();
   const { data, isPending } = useQuery({
-    queryKey: [STORAGE_KEY],
-    queryFn: async () => (await storage.read(STORAGE_KEY, cardChoicesSchema)) ?? null,
+    queryKey: [storedChoices.key],
+    queryFn: async () => (await storage.read(storedChoices)) ?? null,
     networkMode: 'always',
     gcTime: 0,
   });
@@ -45,7 +45,7 @@ export function useOpenCard(): UseMutationResult<MyCard, Error, CardChoices> {
     onSuccess(card, choices) {
       patch(() => ({ card }));
       void queryClient.invalidateQueries({ queryKey: meetKeys.people });
-      storage.write(STORAGE_KEY, { ...choices, line: '' }).catch(showError);
+      storage.write(storedChoices, { ...choices, line: '' }).catch(showError);
       askToNotify(services);
     },
     meta: { inlineError: true },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation } from '@hereabouts/contracts';
-import type { Tx } from '../db/database';
+import { runWithin, type Tx } from '../db/transaction';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
@@ -106,7 +106,7 @@ export class Conversations {
   /** One refusal refuses them all. */
   async postAll(tx: Tx, posts: Post[]): Promise<Sent[]> {
     const newMessages = posts.map(post => ({ ...post, clientId: post.clientId ?? randomUUID() }));
-    return (await this.appender.append(tx, newMessages)).map(outcome => {
+    return (await runWithin(tx, this.appender.append(newMessages))).map(outcome => {
       if (typeof outcome === 'string') throw new Refusal(outcome);
       return outcome;
     });

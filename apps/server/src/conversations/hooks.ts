@@ -1,11 +1,11 @@
-import type { Tx } from '../db/database';
+import type { AfterCommit, Tx } from '../db/transaction';
 import { Hook } from '../platform/hook';
 import type { ConversationRow, MessageRow } from './entities';
 
-/** Each runs inside the transaction that holds the conversation's lock. */
+/** Each runs before the commit, inside the transaction that holds the conversation's lock. */
 export class ConversationHooks {
-  /** New messages, participants or deadlines. This one is on the send path: make no query in it. */
-  readonly changed = new Hook<{ tx: Tx; conversations: ConversationRow[] }>();
+  /** New messages, participants or deadlines. It is on the send path, so it can make no query. */
+  readonly changed = new Hook<{ tx: AfterCommit; conversations: ConversationRow[] }>();
   /** They faded or were ended. */
   readonly closed = new Hook<{ tx: Tx; conversations: ConversationRow[] }>();
   /** Someone left or, with `removedBy`, was removed. */

@@ -101,14 +101,12 @@ export class Reading {
   private async store(moves: ReadReport[]): Promise<void> {
     const furthest = [...new Map(moves.map(move => [membershipKey(move), move.seq]))];
     const [where, values] = whereMemberships(moves);
-    await this.platform.db.transactExpress(tx =>
-      tx.runLast([
-        `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,
+    await this.platform.db.writeExpress([
+      `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,
            CASE CONCAT(conversationId, userId) ${'WHEN ? THEN ? '.repeat(furthest.length)} END)
          WHERE ${where}`,
-        [...furthest.flat(), ...values],
-      ])
-    );
+      [...furthest.flat(), ...values],
+    ]);
   }
 
   private announce(

@@ -52,11 +52,6 @@ export class Rosters {
     return to;
   }
 
-  /** The one last read, which may be out of date. */
-  latest(conversationId: string): Roster | undefined {
-    return this.cache.get(conversationId);
-  }
-
   async of(manager: EntityManager, conversation: ConversationRow): Promise<Roster> {
     return found((await this.ofAll(manager, [conversation])).get(conversation.id));
   }

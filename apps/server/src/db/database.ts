@@ -8,7 +8,7 @@ import {
 import { connectionOptions } from './address';
 import { Lifeline } from './lifeline';
 import { migrations } from './migrations';
-import { inTransaction, inTwoTrips, type Tx } from './transaction';
+import { runInTwoTrips, type ReadThenWrite, type Statement, type Tx } from './transaction';
 
 export type { Tx };
 
@@ -87,15 +87,20 @@ export class Database {
   /** `work` runs again after a deadlock, so it must leave its effects to `afterCommit`. */
   transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return untilCommitted(afterCommit =>
-      inTransaction(this.source, tx => work({ ...tx, afterCommit }))
+      this.source.transaction('READ COMMITTED', manager => work({ manager, afterCommit }))
     );
   }
 
-  /** As `transact`, for the send path: plain SQL only, and shaped as `inTwoTrips` describes. */
-  transactExpress<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    return untilCommitted(afterCommit =>
-      inTwoTrips(this.express, tx => work({ ...tx, afterCommit }))
-    );
+  /** As `transact`, for the send path: two round trips on the express pool, in plain SQL only. */
+  transactExpress<Rows extends unknown[], Result>(
+    work: ReadThenWrite<Rows, Result>
+  ): Promise<Result> {
+    return untilCommitted(afterCommit => runInTwoTrips(this.express, afterCommit, work));
+  }
+
+  /** One statement that commits by itself, on the express pool. */
+  async writeExpress(statement: Statement): Promise<void> {
+    await untilCommitted(() => this.express.query(...statement));
   }
 
   /** Processes that start together take turns, and the later ones find nothing left to do. */

@@ -2,63 +2,67 @@ import type { DataSource, EntityManager } from 'typeorm';
 
 export type Statement = [sql: string, values: unknown[]];
 
-/** One transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
-export interface Tx {
-  manager: EntityManager;
-  /** Runs the opening statements in order, and gives their results. */
-  runFirst<Results extends unknown[]>(...statements: Statement[]): Promise<Results>;
-  /** The same for the closing ones. An express transaction can make no query after it. */
-  runLast<Results extends unknown[]>(...statements: Statement[]): Promise<Results>;
-  /** For telling the world: runs only if the transaction commits. */
+/** What may follow a commit: telling the world, but no query. */
+export interface AfterCommit {
+  /** `effect` runs only if the transaction commits. */
   afterCommit(effect: () => void): void;
 }
 
-type Work<Result> = (tx: Omit<Tx, 'afterCommit'>) => Promise<Result>;
-
-export function inTransaction<Result>(source: DataSource, work: Work<Result>): Promise<Result> {
-  return source.transaction('READ COMMITTED', manager => {
-    async function runAll<Results>(...statements: Statement[]): Promise<Results> {
-      const results: unknown[] = [];
-      for (const statement of statements) results.push(await manager.query(...statement));
-      return results as Results;
-    }
-    return work({ manager, runFirst: runAll, runLast: runAll });
-  });
+/** An open transaction. Use nothing but its `manager` inside, or a busy pool can starve itself. */
+export interface Tx extends AfterCommit {
+  manager: EntityManager;
 }
 
-const ISOLATE = 'SET TRANSACTION ISOLATION LEVEL READ COMMITTED';
-const START = 'START TRANSACTION';
+/**
+ * Work that can take two round trips: the reads go with the start of a transaction, and the writes
+ * with its commit. The writes are returned, not run, so no code holds a `Tx` past the commit.
+ */
+export interface ReadThenWrite<Rows extends unknown[], Result> {
+  reads: Statement[];
+  /** `rows` holds one result for each of `reads`. */
+  decide(tx: Tx, rows: Rows): Promise<{ writes: Statement[]; result: Result }>;
+}
 
-/** A transaction whose start travels with `runFirst`, and whose commit travels with `runLast`. */
-export async function inTwoTrips<Result>(source: DataSource, work: Work<Result>): Promise<Result> {
+/** Does `work` as one step of a longer transaction. */
+export async function runWithin<Rows extends unknown[], Result>(
+  tx: Tx,
+  work: ReadThenWrite<Rows, Result>
+): Promise<Result> {
+  const rows: unknown[] = [];
+  for (const read of work.reads) rows.push(await tx.manager.query(...read));
+  const { writes, result } = await work.decide(tx, rows as Rows);
+  for (const write of writes) await tx.manager.query(...write);
+  return result;
+}
+
+const START: Statement[] = [
+  ['SET TRANSACTION ISOLATION LEVEL READ COMMITTED', []],
+  ['START TRANSACTION', []],
+];
+
+/** Does `work` as a transaction of its own. */
+export async function runInTwoTrips<Rows extends unknown[], Result>(
+  source: DataSource,
+  afterCommit: Tx['afterCommit'],
+  work: ReadThenWrite<Rows, Result>
+): Promise<Result> {
   const runner = source.createQueryRunner();
-  const transaction = { isOpen: false };
-
-  async function trip<Results>(opening: string[], statements: Statement[]): Promise<Results> {
-    transaction.isOpen = true;
-    const results = await runner.manager.query<unknown[]>(
-      [...opening, ...statements.map(([sql]) => sql)].join(';'),
+  const { manager } = runner;
+  const trip = (statements: Statement[]): Promise<unknown[]> =>
+    manager.query(
+      statements.map(([sql]) => sql).join(';'),
       statements.flatMap(([, values]) => values)
     );
-    return results.slice(opening.length) as Results;
-  }
 
   try {
-    return await work({
-      manager: runner.manager,
-      runFirst: (...statements) => trip([ISOLATE, START], statements),
-      async runLast<Results>(...statements: Statement[]) {
-        const opening = transaction.isOpen ? [] : [START];
-        const results = await trip<Results>(opening, [...statements, ['COMMIT', []]]);
-        transaction.isOpen = false;
-        return results;
-      },
-    });
+    const rows = (await trip([...START, ...work.reads])).slice(START.length);
+    const { writes, result } = await work.decide({ manager, afterCommit }, rows as Rows);
+    await trip([...writes, ['COMMIT', []]]);
+    return result;
+  } catch (error) {
+    await runner.query('ROLLBACK');
+    throw error;
   } finally {
-    try {
-      if (transaction.isOpen) await runner.query('ROLLBACK');
-    } finally {
-      await runner.release();
-    }
+    await runner.release();
   }
 }

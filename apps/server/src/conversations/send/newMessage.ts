@@ -55,6 +55,15 @@ export function writeRefusal(
   return peerId ? blockedReach(roster.blocks, userId, peerId) : 'not_delivered';
 }
 
+/** What `place` changes in a conversation's row. */
+export const ADVANCED_COLUMNS: (keyof ConversationRow)[] = [
+  'lastSeq',
+  'rev',
+  'activityCount',
+  'expiresAt',
+  'lastActivityAt',
+];
+
 /** Gives a message the next place in a locked conversation, whose row it updates in memory. */
 export function place(
   newMessage: NewMessage,

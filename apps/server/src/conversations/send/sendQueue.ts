@@ -80,15 +80,10 @@ export class SendQueue {
   }
 
   private async store(newMessages: NewMessage[]): Promise<(Sent | ErrorCode)[]> {
-    const { db } = this.platform;
-    // A batch shares its round trips, so only a lone message gains by saving one.
-    const lone = newMessages.length === 1 && newMessages[0];
     try {
-      const sent =
-        lone && (await db.transactExpress(tx => this.appender.appendOptimistically(tx, lone)));
-      return sent ? [sent] : await db.transactExpress(tx => this.appender.append(tx, newMessages));
+      return await this.platform.db.transactExpress(this.appender.append(newMessages));
     } catch (error) {
-      // A retry that was taken for new, or one clientId in two conversations. The next try sees the row.
+      // One clientId was sent to two conversations at once. The next try sees the row.
       if (isDuplicateKey(error, 'messages_clientId')) return this.store(newMessages);
       const { code } = asRefusal(error, this.platform.log, 'message.send');
       return newMessages.map(() => code);

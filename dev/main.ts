@@ -1,5 +1,5 @@
 import { createServer, mergeConfig, type InlineConfig } from 'vite';
-import { phoneLinks } from './preview/phoneLinks';
+import { phoneLinks } from './preview/link/phoneLinks';
 import { previewConfig } from './preview/viteConfig';
 import { startResidents } from './residents/residents';
 import { devDatabaseUrl } from './server/database';

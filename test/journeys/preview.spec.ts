@@ -4,10 +4,12 @@ import { checkpoint } from './support/checkpoint';
 
 function reachesServer({ page }: Phone) {
   return page.evaluate(() =>
-    fetch(`${window.phone.device.serverUrl}/health`).then(
-      response => response.ok,
-      () => false
-    )
+    fetch(`${window.phone.device.serverUrl}/health`)
+      .then(response => response.json())
+      .then(
+        () => true,
+        () => false
+      )
   );
 }
 
@@ -31,8 +33,28 @@ test('what reaches a phone is recorded, and offline nothing does, even after a r
   }).toPass();
   expect(await phone.received()).toContain('"resendAt"');
 
+  const updates = async () => (await phone.received()).split('"me.updated"').length;
+  const held = await phone.holdFrames('received');
+  await phone.loseAnswer(/^GET \/health$/);
+  expect([await reachesServer(phone), await reachesServer(phone)]).toEqual([false, true]);
+  const before = await updates();
+  await ana.call(meEndpoints.shuffleAlias);
+  await phone.setPoorSignal(true);
+  expect(await reachesServer(phone)).toBe(true);
+  expect(await updates()).toBe(before);
+  await phone.setPoorSignal(false);
+  await held.letThrough();
+  await expect.poll(updates).toBe(before + 1);
+
+  await phone.loseFrame(/me\.updated/);
+  const [nextSocket] = await Promise.all([
+    page.waitForEvent('websocket'),
+    ana.call(meEndpoints.shuffleAlias),
+  ]);
+  expect([socket.isClosed(), await updates()]).toEqual([true, before + 1]);
+
   await phone.setReachable(false);
-  await expect.poll(() => socket.isClosed()).toBe(true);
+  await expect.poll(() => nextSocket.isClosed()).toBe(true);
   await phone.goOffline();
   await phone.openApp();
   expect(await reachesServer(phone)).toBe(false);

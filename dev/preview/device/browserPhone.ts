@@ -1,7 +1,8 @@
 import type { Device } from '../../../apps/mobile/src/native/device';
+import { POOR_SIGNAL } from '../link/conditions';
 import { createBrowserCalls, type BrowserCalls } from './calls/browserCalls';
 import { pickImage } from './images';
-import { createLink } from './link';
+import { createLink, type LinkControl } from './link';
 import { createLocation } from './location';
 import { createNotifications, type PressableNotifications } from './notifications';
 import { createPermissions } from './permissions';
@@ -15,8 +16,9 @@ export interface BrowserPhone {
   store: PhoneStore;
   ui: SystemUi;
   setOnline(online: boolean): Promise<void>;
-  /** Cuts or mends the way to the server without telling the app, like one bar of signal. */
-  setReachable(reachable: boolean): Promise<void>;
+  setPoorSignal(poorSignal: boolean): Promise<void>;
+  /** Changes the way to the server without telling the app. */
+  changeLink: LinkControl['change'];
 }
 
 declare global {
@@ -33,7 +35,21 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
   const link = createLink(store.getState().linkId);
 
   link.onTextedCode(textedCode => ui.setState({ textedCode }));
-  await link.setUp(store.getState().online);
+
+  async function setPoorSignal(poorSignal: boolean): Promise<void> {
+    await link.change({ signal: poorSignal ? POOR_SIGNAL : null });
+    store.setState({ poorSignal });
+  }
+
+  async function setOnline(online: boolean): Promise<void> {
+    await link.change({ up: online });
+    store.setState({ online });
+  }
+
+  await Promise.all([
+    setOnline(store.getState().online),
+    setPoorSignal(store.getState().poorSignal),
+  ]);
 
   const device: BrowserPhone['device'] = {
     serverUrl: link.serverUrl,
@@ -88,14 +104,5 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
     openSettings: async () => ui.setState({ settingsOpen: true }),
   };
 
-  return {
-    device,
-    store,
-    ui,
-    setReachable: link.setUp,
-    async setOnline(online) {
-      await link.setUp(online);
-      store.setState({ online });
-    },
-  };
+  return { device, store, ui, setOnline, setPoorSignal, changeLink: link.change };
 }

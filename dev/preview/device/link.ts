@@ -1,18 +1,19 @@
 import { devEndpoints } from '../../server/endpoints';
 import { devApi } from '../devApi';
+import type { LinkConditions } from '../link/conditions';
 
 /** The phone's end of `phoneLinks`. */
-interface Link {
+export interface LinkControl {
   serverUrl: string;
-  setUp(up: boolean): Promise<void>;
+  change(conditions: Partial<LinkConditions>): Promise<void>;
   /** Tells each code that the server "texts" at this phone's request. */
   onTextedCode(listener: (code: string) => void): void;
 }
 
-export function createLink(id: string): Link {
+export function createLink(id: string): LinkControl {
   const serverUrl = `${location.origin}/link/${id}`;
-  const control = (action: string): Promise<Response> =>
-    fetch(`/link-control/${id}/${action}`, { method: 'POST' });
+  const control = (subject: string, body?: string): Promise<Response> =>
+    fetch(`/link-control/${id}/${subject}`, { method: 'POST', body });
 
   async function latestCode(): Promise<string> {
     const params = (await (await control('code-request')).json()) as { phone: string };
@@ -21,7 +22,7 @@ export function createLink(id: string): Link {
 
   return {
     serverUrl,
-    setUp: async up => void (await control(up ? 'up' : 'down')),
+    change: async conditions => void (await control('conditions', JSON.stringify(conditions))),
     onTextedCode(listener) {
       new PerformanceObserver(finished => {
         const [request] = finished.getEntriesByName(`${serverUrl}/auth/code`);

@@ -14,6 +14,7 @@ export interface PhoneState {
   linkId: string;
   region: string;
   online: boolean;
+  poorSignal: boolean;
   position: Position;
   locationSignal: LocationSignal;
   permissions: Record<PermissionName, PermissionState>;
@@ -40,6 +41,7 @@ function newPhone(): PhoneState {
     linkId: crypto.randomUUID(),
     region: 'GB',
     online: true,
+    poorSignal: false,
     position: TOWN_CENTRE,
     locationSignal: 'precise',
     permissions: {

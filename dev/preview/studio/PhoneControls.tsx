@@ -1,5 +1,5 @@
 import { Chip, ChipGroup, SegmentedControl, Switch, Text } from '@hereabouts/design';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { PermissionState } from '../../../apps/mobile/src/native/device';
 import { CAST, TEST_LOGINS } from '../../town/cast';
@@ -14,6 +14,15 @@ const PERMISSION_STATES: { value: PermissionState; label: string }[] = [
   { value: 'denied', label: 'Deny' },
 ];
 
+function LabelledSwitch(props: ComponentProps<typeof Switch>): ReactElement {
+  return (
+    <header>
+      <Text variant="label">{props.label}</Text>
+      <Switch {...props} />
+    </header>
+  );
+}
+
 interface PhoneControlsProps {
   phone: BrowserPhone;
   onSignIn: (member: string) => void;
@@ -21,6 +30,7 @@ interface PhoneControlsProps {
 
 export function PhoneControls({ phone, onSignIn }: PhoneControlsProps): ReactElement {
   const online = useStore(phone.store, state => state.online);
+  const poorSignal = useStore(phone.store, state => state.poorSignal);
   return (
     <>
       <Group title="Sign in as">
@@ -31,14 +41,16 @@ export function PhoneControls({ phone, onSignIn }: PhoneControlsProps): ReactEle
         </ChipGroup>
       </Group>
       <section>
-        <header>
-          <Text variant="label">Go offline</Text>
-          <Switch
-            label="Go offline"
-            value={!online}
-            onValueChange={offline => void phone.setOnline(!offline)}
-          />
-        </header>
+        <LabelledSwitch
+          label="Go offline"
+          value={!online}
+          onValueChange={offline => void phone.setOnline(!offline)}
+        />
+        <LabelledSwitch
+          label="Poor signal"
+          value={poorSignal}
+          onValueChange={poor => void phone.setPoorSignal(poor)}
+        />
       </section>
     </>
   );

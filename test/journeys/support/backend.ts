@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { preview, type PreviewServer } from 'vite';
-import { phoneLinks } from '../../../dev/preview/phoneLinks';
+import { phoneLinks } from '../../../dev/preview/link/phoneLinks';
 import { builtPreviewConfig } from './previewBuild';
 import type { ServerCommands } from './serverProcess';
 

@@ -6,6 +6,7 @@ import type {
   PermissionName,
   PhoneState,
 } from '../../../dev/preview/device/phoneState';
+import type { Direction, LinkConditions } from '../../../dev/preview/link/conditions';
 import { checkpoint } from './checkpoint';
 
 /** The app in `page`, and the handles of the pretend phone around it. */
@@ -56,7 +57,28 @@ export class Phone {
 
   /** With `false`, nothing gets through although the phone says that it is online. */
   setReachable(reachable: boolean) {
-    return this.page.evaluate(value => window.phone.setReachable(value), reachable);
+    return this.changeLink({ up: reachable });
+  }
+
+  /** 50 kbit/s each way, and 600 ms there and back. */
+  setPoorSignal(poor: boolean) {
+    return this.page.evaluate(value => window.phone.setPoorSignal(value), poor);
+  }
+
+  /** The server acts on the next matching request, such as `/^POST \/pulses$/`, but its answer is lost. */
+  loseAnswer(request: RegExp) {
+    return this.changeLink({ answerToLose: request.source });
+  }
+
+  /** The socket breaks just as the next matching frame, such as `/message\.status/`, would arrive. */
+  loseFrame(frame: RegExp) {
+    return this.changeLink({ frameToLose: frame.source });
+  }
+
+  /** Delays the socket frames that the phone sends, or those that it receives. */
+  async holdFrames(direction: Direction) {
+    await this.changeLink({ heldFrames: direction });
+    return { letThrough: () => this.changeLink({ heldFrames: null }) };
   }
 
   /** Delays the next matching request, as a slow connection would. */
@@ -123,6 +145,10 @@ export class Phone {
   /** Fails on a serious accessibility fault. With `SHOTS_DIR`, saves dark and light pictures. */
   checkpoint(name: string) {
     return checkpoint(this.page, name);
+  }
+
+  private changeLink(conditions: Partial<LinkConditions>) {
+    return this.page.evaluate(changed => window.phone.changeLink(changed), conditions);
   }
 
   private change(changes: Partial<PhoneState>) {

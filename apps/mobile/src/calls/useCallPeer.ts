@@ -1,4 +1,4 @@
-import type { CallMedia } from '@hereabouts/contracts';
+import { kindPolicies, type CallMedia } from '@hereabouts/contracts';
 import { useChatState } from '../chat/hooks';
 import { useBlockOn } from '../people/blocks';
 import { useCalls } from './CallContext';
@@ -8,7 +8,7 @@ export function useCallPeer(conversationId: string): ((media: CallMedia) => void
   const { dial } = useCalls();
   const peer = useChatState(({ conversations }) => {
     const conversation = conversations[conversationId];
-    return conversation?.kind === 'direct' ? conversation.peer : null;
+    return conversation && kindPolicies[conversation.kind].allowsCalls ? conversation.peer : null;
   });
   const block = useBlockOn(peer?.id);
   if (peer?.kind !== 'named' || block) return undefined;

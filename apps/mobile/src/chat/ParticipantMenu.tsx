@@ -8,7 +8,7 @@ import { useBlockOn, useUnblock } from '../people/blocks';
 import { personName } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
 import { hasManyVoices, isClosed } from './conversationFacts';
-import type { ParticipantActionProps } from './extension';
+import { useKindExtension, type ParticipantActionProps } from './extension';
 import { MenuItem } from './MenuItem';
 import { Slot } from './Slot';
 
@@ -30,6 +30,7 @@ export function ParticipantMenu({
   const block = useBlockOn(knownAs(person));
   const unblock = useUnblock();
   const { kind, role } = conversation;
+  const { removal } = useKindExtension(kind);
   const { userId } = person;
 
   const identity = (
@@ -69,7 +70,7 @@ export function ParticipantMenu({
         <MenuItem
           destructive
           icon="account-remove-outline"
-          label={t(`participant.${kind}.action`)}
+          label={removal?.label() ?? t('participant.remove')}
           onPress={onRemove}
         />
       )}

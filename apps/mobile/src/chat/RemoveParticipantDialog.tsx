@@ -1,4 +1,4 @@
-import { conversationEndpoints, pulseEndpoints, type Person } from '@hereabouts/contracts';
+import { conversationEndpoints, type Person } from '@hereabouts/contracts';
 import { ChoiceRow, Section } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useServices } from '../core/services/services';
 import { showToast } from '../core/feedback/toast';
 import { personName } from '../people/person';
 import { useChat } from './ChatContext';
-import type { ConversationProps } from './extension';
+import { useKindExtension, type ConversationProps } from './extension';
 import { participantsKey } from './useParticipants';
 
 interface RemoveParticipantDialogProps extends ConversationProps {
@@ -23,12 +23,13 @@ export function RemoveParticipantDialog({
   const { t } = useTranslation('chat');
   const { api, queryClient } = useServices();
   const chat = useChat();
+  const { removal, removeMessagesOf } = useKindExtension(kind);
   const [sweeping, setSweeping] = useState(false);
 
   async function remove(unwanted: Person): Promise<void> {
     const params = { id, personId: unwanted.id };
     await api.call(conversationEndpoints.removeParticipant, { params });
-    if (sweeping) await api.call(pulseEndpoints.sweep, { params });
+    if (sweeping) await removeMessagesOf?.(api, params);
     showToast(t('participant.removed', { name: personName(unwanted) }));
     void queryClient.invalidateQueries({ queryKey: participantsKey(id) });
     void chat.refresh(id);
@@ -43,16 +44,16 @@ export function RemoveParticipantDialog({
     <ConfirmRequest
       subject={person}
       title={t('participant.removeTitle', { name: person ? personName(person) : '' })}
-      body={t(kind === 'pulse' ? 'participant.pulse.body' : 'participant.group.body')}
+      body={removal?.warning() ?? t('participant.removeWarning')}
       confirmLabel={t('remove.confirm')}
       request={remove}
       onClose={close}
     >
-      {kind === 'pulse' && (
+      {removeMessagesOf && (
         <Section>
           <ChoiceRow
             role="checkbox"
-            title={t('participant.pulse.sweep')}
+            title={t('participant.removeMessages')}
             selected={sweeping}
             onPress={() => setSweeping(!sweeping)}
           />

@@ -1,4 +1,4 @@
-import type { Conversation, ConversationKind } from '@hereabouts/contracts';
+import { kindPolicies, type Conversation, type ConversationKind } from '@hereabouts/contracts';
 import { personName } from '../people/person';
 
 /** Only the server's word closes a conversation: others may have written since we last heard. */
@@ -11,6 +11,6 @@ export function conversationTitle({ title, peer }: Conversation): string {
 }
 
 /** Whether a message needs its sender's name to be understood. */
-export function hasManyVoices(kind: ConversationKind): kind is 'group' | 'pulse' {
-  return kind === 'group' || kind === 'pulse';
+export function hasManyVoices(kind: ConversationKind): boolean {
+  return !kindPolicies[kind].hasPeer;
 }

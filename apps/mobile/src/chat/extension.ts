@@ -7,6 +7,7 @@ import type {
 } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
+import type { Api } from '../api/client';
 import type { Signal } from '../api/signal';
 
 /** The text field of the open conversation. It cannot send: only a tap on Send does. */
@@ -72,6 +73,10 @@ export interface KindExtension {
   rowTag?: () => string;
   /** Bare text for an ended conversation's row in Chats, given what the row would otherwise say. */
   EndedPreview?: ComponentType<ConversationProps & { text: string }>;
+  /** In place of a group's words for removing somebody. */
+  removal?: { label: (name?: string) => string; warning: () => string };
+  /** With this, an admin who removes somebody can remove all that they wrote too. */
+  removeMessagesOf?: (api: Api, params: { id: string; personId: string }) => Promise<unknown>;
 }
 
 /** How messages of one type are shown. */

@@ -1,3 +1,4 @@
+import { pulseEndpoints } from '@hereabouts/contracts';
 import { t } from '../i18n';
 import { PulseBanner } from '../pulses/conversation/PulseBanner';
 import { PulseClosingCard } from '../pulses/conversation/PulseClosingCard';
@@ -32,6 +33,11 @@ export const pulsesFeature: AppFeature = {
         ClosingCard: PulseClosingCard,
         RowPicture: PulseRowPicture,
         rowTag: () => t('pulses:tag'),
+        removal: {
+          label: name => (name ? t('pulses:removal.named', { name }) : t('pulses:removal.action')),
+          warning: () => t('pulses:removal.warning'),
+        },
+        removeMessagesOf: (api, params) => api.call(pulseEndpoints.sweep, { params }),
       },
     },
   },

@@ -1,3 +1,4 @@
+import { kindPolicies } from '@hereabouts/contracts';
 import { IconButton, pinnedTextScale, Text, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -17,10 +18,11 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
   const navigation = useNavigation();
   const { Subtitle, InfoButton } = useKindExtension(kind);
   const typists = useChatState(state => state.typing[conversationId]);
-  const userId = kind === 'direct' ? peer?.userId : undefined;
-  const hasInfo = kind === 'group' || userId !== undefined;
-  // Beside the call buttons, a small phone has room for the name or the picture.
-  const crowded = useRoom().narrow && kind === 'direct';
+  const { hasPeer, usesPersonas, allowsCalls } = kindPolicies[kind];
+  const userId = peer?.userId;
+  const hasInfo = !usesPersonas && (!hasPeer || userId !== undefined);
+  // Beside two more buttons, a small phone has room for the name or the picture.
+  const crowded = useRoom().narrow && allowsCalls;
 
   function openInfo(): void {
     if (userId) navigation.navigate('Profile', { userId, conversationId });
@@ -36,7 +38,7 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
       );
     }
     if (Subtitle) return <Subtitle conversation={conversation} />;
-    return kind === 'group' ? t('people', { count: participantCount }) : undefined;
+    return hasPeer ? undefined : t('people', { count: participantCount });
   }
 
   return (

@@ -1,9 +1,15 @@
-import type { Conversation, Lifetime, Message } from '@hereabouts/contracts';
+import {
+  contentTraits,
+  type Conversation,
+  type Lifetime,
+  type Message,
+} from '@hereabouts/contracts';
 import { changedSince } from './merge';
 import type { History } from './state';
 
 export function isUnread(message: Message, lastReadSeq: number): boolean {
-  return message.seq > lastReadSeq && !message.mine && !message.silent && !message.deleted;
+  const { type, seq, mine, silent, deleted } = message;
+  return contentTraits[type].countsAsUnread && seq > lastReadSeq && !mine && !silent && !deleted;
 }
 
 /** The conversation's preview and badge once a message is new or has changed. */

@@ -7,7 +7,7 @@ const PUBLISH_EVERY_MS = 80;
 
 /**
  * A copy of the state that follows it in batches. Screens never see a change half made, and a busy
- * pulse redraws them a dozen times a second at most.
+ * conversation redraws them a dozen times a second at most.
  */
 export function createView(store: ChatStore, clock: Timers): ChatStore {
   const view = createStore(() => store.getState());

@@ -1,4 +1,4 @@
-import type { Person } from '@hereabouts/contracts';
+import { kindPolicies, type Person } from '@hereabouts/contracts';
 import {
   radius,
   spacing,
@@ -58,10 +58,10 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         variant={isJustEmoji(text) ? 'display' : 'body'}
         tone={filled ? 'onAccent' : plainTone}
       >
-        {kind === 'meet' ? (
-          text
-        ) : (
+        {kindPolicies[kind].opensLinks ? (
           <LinkedText text={text} linkTone={filled ? 'onAccent' : 'accent'} />
+        ) : (
+          text
         )}
         {sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       </Text>

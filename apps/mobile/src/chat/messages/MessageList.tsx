@@ -12,7 +12,7 @@ import { indexOfMessage, type Row } from './rows';
 import type { Leap } from './useJumps';
 import { useScrollPosition } from './useScrollPosition';
 
-/** A reader who follows a busy pulse for long would otherwise gather rows without end. */
+/** A reader who follows a busy chat for long would otherwise gather rows without end. */
 const MOST_ROWS_FOLLOWED = 800;
 
 const keyOf = (row: Row): string => row.key;

@@ -1,4 +1,4 @@
-import { messageEndpoints, type Message } from '@hereabouts/contracts';
+import { contentTraits, kindPolicies, messageEndpoints, type Message } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import { useFocusAfterSheet } from '../composer/useFocusAfterSheet';
 import { isClosed } from '../conversationFacts';
-import { useChatExtensions } from '../extension';
+import { useChatExtensions, useKindExtension } from '../extension';
 import { MenuItem, MenuSheet } from '../MenuItem';
 import { usePersonSheets } from '../PersonSheets';
 import { Slot } from '../Slot';
@@ -33,6 +33,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
   const { api, clock } = useServices();
   const chat = useChat();
   const extensions = useChatExtensions();
+  const { removal } = useKindExtension(conversation.kind);
   const sheets = usePersonSheets();
   const copy = useCopy();
   const [deleting, setDeleting] = useState<Message | null>(null);
@@ -50,9 +51,11 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
   function renderMenu({ message, outgoing }: MessageItem): ReactElement {
     const { conversationId, seq, mine, text, sender } = message;
     const name = senderName(message);
+    const { canBeChanged, canBeQuoted, isEvidence } = contentTraits[message.type];
     const stands = !outgoing && !message.deleted;
     const answerable = stands && !isClosed(conversation);
-    const moderates = conversation.kind === 'pulse' && conversation.role === 'admin';
+    const moderates =
+      kindPolicies[conversation.kind].adminRemovesMessages && conversation.role === 'admin';
     return (
       <>
         <View style={styles.excerpt}>
@@ -63,15 +66,15 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             text={summarize(message, extensions).text}
           />
         </View>
-        {answerable && (
+        {answerable && canBeChanged && <ReactionPicker message={message} onChosen={onClose} />}
+        {answerable && canBeQuoted && (
           <>
-            <ReactionPicker message={message} onChosen={onClose} />
             <MenuItem icon="reply-outline" label={t('menu.reply')} onPress={() => reply(message)} />
             <Slot name="MessageMenuItems" {...slot} message={message} />
           </>
         )}
         {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
-        {stands && !mine && (
+        {stands && isEvidence && !mine && (
           <MenuItem
             icon="flag-outline"
             label={t('people:report.action')}
@@ -86,7 +89,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             onPress={() => sheets.block(sender)}
           />
         )}
-        {(outgoing || (stands && (mine || moderates))) && (
+        {(outgoing || (stands && canBeChanged && (mine || moderates))) && (
           <MenuItem
             destructive
             icon="trash-can-outline"
@@ -96,11 +99,11 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             }
           />
         )}
-        {moderates && !mine && sender.kind !== 'deleted' && !isClosed(conversation) && (
+        {moderates && removal && !mine && sender.kind !== 'deleted' && !isClosed(conversation) && (
           <MenuItem
             destructive
             icon="account-remove-outline"
-            label={t('menu.removeSender', { name })}
+            label={removal.label(name)}
             onPress={() => sheets.remove(sender)}
           />
         )}

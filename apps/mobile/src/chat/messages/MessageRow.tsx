@@ -1,4 +1,4 @@
-import type { Person } from '@hereabouts/contracts';
+import { contentTraits, kindPolicies, type Person } from '@hereabouts/contracts';
 import { spacing, Touchable, touchTarget, useTheme } from '@hereabouts/design';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,9 +39,10 @@ export const MessageRow = memo(function MessageRow({
   const Card = message.deleted ? undefined : messageTypeExtension(extensions, type)?.Card;
   // Rows are recycled, and the key keeps one card's state from passing to another.
   const card = Card && <Card key={message.id} message={message} closed={closed} />;
-  if (type === 'call') return <View style={styles.centred}>{card}</View>;
+  if (card && !contentTraits[type].canBeChanged) return <View style={styles.centred}>{card}</View>;
 
-  const hasAvatar = !mine && kind !== 'direct';
+  const { hasPeer, usesPersonas } = kindPolicies[kind];
+  const hasAvatar = !mine && (usesPersonas || !hasPeer);
   const hasReactions = !!message.reactions?.length;
   const indent = (hasAvatar || !!card) && styles.indented;
   const side = mine ? styles.mine : styles.theirs;

@@ -52,7 +52,7 @@ export function useScrollPosition(
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: NEAR_END,
-        // An animation falls behind a busy pulse, which would count as having scrolled away.
+        // An animation falls behind a busy chat, which would count as having scrolled away.
         animateAutoScrollToBottom: false,
       },
       // The keyboard or a panel has taken some of the list's height.

@@ -78,7 +78,6 @@ export const chat = {
     delete: 'Delete',
     remove: 'Remove message',
     block: 'Block {{name}}',
-    removeSender: 'Remove {{name}} from pulse',
   },
   delete: {
     title: 'Delete this message?',
@@ -96,15 +95,9 @@ export const chat = {
     alias: 'Here under an alias',
     profile: 'View profile',
     more: 'Show more people',
-    group: {
-      action: 'Remove from group',
-      body: "They won't see anything written from now on.",
-    },
-    pulse: {
-      action: 'Remove from pulse',
-      body: "They won't be able to read this pulse or join it again.",
-      sweep: 'Remove their messages too',
-    },
+    remove: 'Remove from group',
+    removeWarning: "They won't see anything written from now on.",
+    removeMessages: 'Remove their messages too',
     removeTitle: 'Remove {{name}}?',
     removed: '{{name}} was removed',
   },

@@ -153,6 +153,11 @@ export const pulses = {
     messages_other: 'messages',
     again: 'Start it again here',
   },
+  removal: {
+    action: 'Remove from pulse',
+    named: 'Remove {{name}} from pulse',
+    warning: "They won't be able to read this pulse or join it again.",
+  },
   info: {
     title: 'Pulse info',
     facts: 'Started {{ago}} · reaches {{radius}}',

@@ -31,6 +31,8 @@ export const reportEndpoints = {
     path: '/reports',
     summary: 'Report something that I can see to the operator',
     body: z.object({
+      /** Sent again for the same target, it corrects the reason and note of the first report. */
+      clientId: idSchema.optional(),
       target: reportTargetSchema,
       reason: z.enum(reportReasons),
       note: textSchema(0, limits.report.noteLength).optional(),

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { In, IsNull } from 'typeorm';
-import { v5 as uuidV5 } from 'uuid';
 import { announce } from '../conversations/announce';
 import type { Conversations, Post } from '../conversations/conversations';
 import { ConversationRow, ParticipantRow } from '../conversations/entities';
 import type { Membership } from '../conversations/rows';
 import type { Tx } from '../db/database';
+import { repeatableId } from '../db/repeatableId';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import type { Sockets } from '../realtime/sockets';
 import { assertCanAdd, assertMembers } from './invitees';
-
-const GROUP_NAMESPACE = '6f1d0c7e-52b4-4a9b-9d53-0b7a3c8e41f2';
 
 interface NewGroup {
   title: string;
@@ -34,7 +32,7 @@ export class Groups {
 
   async create(tx: Tx, adminId: string, group: NewGroup): Promise<string> {
     const { title, userIds, clientId = randomUUID() } = group;
-    const id = uuidV5(adminId + clientId, GROUP_NAMESPACE);
+    const id = repeatableId(adminId, clientId);
     await assertMembers(tx, userIds);
     const [admin, ...others] = await lockMembers(tx, [adminId, ...userIds]);
     if (await tx.manager.existsBy(ConversationRow, { id })) return id;

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   DAY_MS,
   groupEndpoints,
   limits,
   meEndpoints,
   messageEndpoints,
+  reportEndpoints,
 } from '@hereabouts/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { block, directChat, groupChat } from '../../../../test/server/conversations';
@@ -117,4 +119,19 @@ test('a member files only so many reports a day', async () => {
   const again = () => report(ada, { kind: 'user', userId: ben.id });
   await Promise.all(Array.from({ length: limits.report.perDay }, again));
   await expectRefusal(again(), 'report_limit');
+});
+
+test('a report that is sent again is stored once, with its latest reason and note', async () => {
+  const [troll, ada, ben] = await server.members(3);
+  const first = { clientId: randomUUID(), target: { kind: 'user', userId: troll.id }, reason: 'spam' };
+  const send = (member, body) => member.call(reportEndpoints.create, { body });
+  await Promise.all([send(ada, first), send(ada, first)]);
+  await send(ada, { ...first, reason: 'danger', note: 'He follows me' });
+  expect(await server.db.manager.find(Report)).toMatchObject([
+    { reason: 'danger', note: 'He follows me' },
+  ]);
+
+  await send(ben, first);
+  await send(ada, { ...first, target: { kind: 'user', userId: ben.id } });
+  expect(await server.db.manager.count(Report)).toBe(3);
 });

@@ -7,7 +7,9 @@ import {
   type ReportTarget,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import { repeatableId } from '../db/repeatableId';
 import { Avatar } from '../people/entities';
+import { lockAccount } from '../people/locks';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
 import { Report } from './entities';
@@ -39,15 +41,24 @@ export function installReports(platform: Platform, collectors: Collectors): void
   });
   deadlines.add('reports', deleteDue(db, Report, 'deleteAt'), MINUTE_MS);
 
-  http.route(reportEndpoints.create, ({ userId, body: { target, reason, note = '' } }) =>
+  http.route(reportEndpoints.create, ({ userId, body }) =>
     db.transact(async tx => {
       const { manager } = tx;
+      const { target, reason, note = '', clientId = randomUUID() } = body;
+      const id = repeatableId(userId, clientId + JSON.stringify(target));
+      // A double tap's two requests take turns on this lock.
+      await lockAccount(tx, userId);
+      if (await manager.existsBy(Report, { id })) {
+        await manager.update(Report, id, { reason, note });
+        return;
+      }
+
       const collect = collectors[target.kind] as Collector<ReportTarget>;
       const { accusedId, seen, showsPhoto } = await collect(manager, userId, target);
       const avatar = showsPhoto ? await manager.findOneBy(Avatar, { userId: accusedId }) : null;
       await daily.take(tx, userId);
       await manager.insert(Report, {
-        id: randomUUID(),
+        id,
         reporterId: userId,
         accusedId,
         target,

@@ -37,6 +37,8 @@ const pollTallySchema = z.object({
   /** One for each option. */
   counts: z.array(z.int()),
   voterCount: z.int(),
+  /** How many were in the conversation when the poll closed. */
+  participantCount: z.int().optional(),
   hasRunoff: z.boolean(),
 });
 export type PollTally = z.infer<typeof pollTallySchema>;
@@ -52,6 +54,8 @@ const pollSchema = z
     seq: seqSchema,
     question: z.string(),
     mine: z.boolean(),
+    /** It is mine, or its creator has left a group or pulse that I run. */
+    canClose: z.boolean(),
     ...pollOutlineSchema.shape,
     ...pollStandingSchema.shape,
   })
@@ -126,7 +130,7 @@ export const pollEndpoints = {
   close: {
     method: 'post',
     path: '/polls/:id/close',
-    summary: 'Close my poll and post its result',
+    summary: 'Close a poll and post its result',
     params: idParams,
     response: pollSchema,
   },

@@ -17,11 +17,12 @@ export function withNews<Held extends PollStanding>(
   held: Held,
   news: PollTally & Partial<PollStanding>
 ): Held {
-  const { version, counts, voterCount, hasRunoff } = news.version > held.version ? news : held;
+  const latest = news.version > held.version ? news : held;
+  const { version, counts, voterCount, participantCount, hasRunoff } = latest;
   // A read just after the deadline says "closed" before any version does, and no poll reopens.
   const state = held.state === 'closed' ? held.state : news.state;
   const myVote = news.myVote ?? held.myVote;
-  return { ...held, version, counts, voterCount, hasRunoff, state, myVote };
+  return { ...held, version, counts, voterCount, participantCount, hasRunoff, state, myVote };
 }
 
 /** An answer can be older than events that overtook it, so those are applied to it. */

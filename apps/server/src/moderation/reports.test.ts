@@ -123,7 +123,11 @@ test('a member files only so many reports a day', async () => {
 
 test('a report that is sent again is stored once, with its latest reason and note', async () => {
   const [troll, ada, ben] = await server.members(3);
-  const first = { clientId: randomUUID(), target: { kind: 'user', userId: troll.id }, reason: 'spam' };
+  const first = {
+    clientId: randomUUID(),
+    target: { kind: 'user', userId: troll.id },
+    reason: 'spam',
+  };
   const send = (member, body) => member.call(reportEndpoints.create, { body });
   await Promise.all([send(ada, first), send(ada, first)]);
   await send(ada, { ...first, reason: 'danger', note: 'He follows me' });

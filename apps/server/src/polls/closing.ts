@@ -12,7 +12,7 @@ import type { PollUpdates } from './updates';
 
 const DUE_BATCH = 20;
 
-/** A poll is closed by its creator, by its deadline, or by the fading of its conversation. */
+/** A poll is closed by a member, by its deadline, or by the fading of its conversation. */
 export class PollClosing {
   constructor(
     private readonly platform: Platform,
@@ -27,6 +27,7 @@ export class PollClosing {
     const polls = locked.filter(poll => poll.state === 'open');
     for (const poll of polls) {
       poll.state = 'closed';
+      poll.participantCount = poll.conversation.participantCount;
       poll.resultSeq = await this.postResult(tx, poll);
     }
     await this.updates.save(tx, polls);

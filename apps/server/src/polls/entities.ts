@@ -16,6 +16,8 @@ export class PollRow {
   @Column({ type: 'int' }) version!: number;
   @Column({ type: 'simple-json' }) counts!: number[];
   @Column({ type: 'int' }) voterCount!: number;
+  /** The conversation's, at the moment of closing. */
+  @Column({ type: 'int', nullable: true }) participantCount!: number | null;
   /** Of the system line that told the result. */
   @Column({ type: 'int', nullable: true }) resultSeq!: number | null;
   @IdColumn({ nullable: true }) runoffId!: string | null;

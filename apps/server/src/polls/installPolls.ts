@@ -36,7 +36,7 @@ export function installPolls(platform: Platform, engine: Conversations): Install
   );
   http.route(pollEndpoints.close, async ({ userId, params }) => {
     const poll = await reader.get(userId, params.id);
-    if (!poll.mine) throw new Refusal('forbidden');
+    if (!poll.canClose) throw new Refusal('forbidden');
     await engine.transact(poll.conversationId, tx => closing.close(tx, [poll]));
     return reader.get(userId, poll.id);
   });

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
-import { describe, expect, test } from 'vitest';
+import {
+  conversationEndpoints,
+  DAY_MS,
+  HOUR_MS,
+  messageEndpoints,
+  MINUTE_MS,
+} from '@hereabouts/contracts';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
-import { chatOf, directChat, historyOf } from '../../../../test/server/conversations';
+import { chatOf, directChat, groupChat, historyOf } from '../../../../test/server/conversations';
 import {
   closePoll,
   OPTIONS,
@@ -11,9 +17,10 @@ import {
   postPoll,
   QUESTION,
 } from '../../../../test/server/polls';
-import { pulseOf, pulseWith } from '../../../../test/server/pulses';
+import { joinPulse, pulseOf, pulseWith } from '../../../../test/server/pulses';
 import type { Member } from '../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
+import { PollTurnoutMigration } from '../db/migrations/11-pollTurnout';
 
 const server = useServer();
 
@@ -100,6 +107,48 @@ describe('closing', () => {
 
     await ben.socket.next('poll.update', ({ state }) => state === 'closed');
     expect(await resultsIn(ben, chat)).toEqual([[QUESTION, 'Ramen']]);
+  });
+
+  test.each([
+    ['group', groupChat],
+    ['pulse', pulseWith],
+  ])('whoever runs a %s can close a poll once its creator has left', async (_, start) => {
+    const [host, ben, cy] = await server.members(3);
+    const chat = await start(host, [ben, cy]);
+    const { id } = await postPoll(ben, chat);
+    await vote(cy, id, [2]);
+    await expectRefusal(closePoll(host, id), 'forbidden');
+
+    await ben.call(conversationEndpoints.leave, { params: { id: chat } });
+    expect(await pollsIn(host, chat)).toMatchObject([{ mine: false, canClose: true }]);
+    await expectRefusal(closePoll(cy, id), 'forbidden');
+    expect((await closePoll(host, id)).state).toBe('closed');
+    expect(await resultsIn(cy, chat)).toContainEqual([QUESTION, 'Ramen']);
+  });
+
+  test('a closed poll remembers how many could vote, whoever joins later', async () => {
+    const [ana, ben, late] = await server.members(3);
+    const pulse = await pulseWith(ana, [ben]);
+    const { id } = await postPoll(ana, pulse);
+    await closePoll(ana, id);
+    expect(await ben.socket.next('poll.update')).toMatchObject({ participantCount: 2 });
+
+    await joinPulse(late, pulse);
+    expect((await pollOf(late, id)).participantCount).toBe(2);
+  });
+
+  test('a poll that closed before that number was stored is given it, and an open one is not', async () => {
+    const { ana, chat } = await pair();
+    await closePoll(ana, (await postPoll(ana, chat)).id);
+    await postPoll(ana, chat);
+    const runner = server.db.source.createQueryRunner();
+    onTestFinished(() => runner.release());
+
+    const migration = new PollTurnoutMigration();
+    await migration.down(runner);
+    await migration.up(runner);
+    const polls = await pollsIn(ana, chat);
+    expect(polls.map(poll => poll.participantCount)).toEqual([undefined, 2]);
   });
 
   test('the deadline holds to the millisecond, and no votes means no winner', async () => {

@@ -48,6 +48,7 @@ export class Polls {
       version: 0,
       counts: options.map(() => 0),
       voterCount: 0,
+      participantCount: null,
       resultSeq: null,
       runoffId: null,
     };

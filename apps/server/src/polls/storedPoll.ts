@@ -16,6 +16,8 @@ export interface StoredPoll extends PollRow, Pick<MessageRow, 'senderId' | 'pers
   outline: PollOutline;
   /** The vote of whoever it was read for. */
   myVote: number[];
+  /** Judged by persona: by account, it would show that a former alias is still here under another. */
+  creatorLeft: boolean;
 }
 
 /** A poll whose conversation the transaction has locked. */
@@ -24,8 +26,12 @@ export interface LockedPoll extends StoredPoll {
   roster: Roster;
 }
 
-type PollColumns = Omit<StoredPoll, 'counts' | 'outline' | 'myVote'> &
-  Pick<MessageRow, 'details'> & { counts: string; choice: number | null };
+type PollColumns = Omit<StoredPoll, 'counts' | 'outline' | 'myVote' | 'creatorLeft'> &
+  Pick<MessageRow, 'details'> & {
+    counts: string;
+    choice: number | null;
+    presentCreatorId: string | null;
+  };
 
 /** `clauses` may name the poll `p` and its message `m`. One statement, so vote and counts agree. */
 export async function readPolls(
@@ -35,16 +41,21 @@ export async function readPolls(
   voterId = ''
 ): Promise<StoredPoll[]> {
   const rows = await manager.query<PollColumns[]>(
-    `SELECT p.*, m.senderId, m.personId, m.text AS question, m.details, v.choice FROM polls p
+    `SELECT p.*, m.senderId, m.personId, m.text AS question, m.details, v.choice,
+       c.userId AS presentCreatorId
+     FROM polls p
      STRAIGHT_JOIN messages m ON m.conversationId = p.conversationId AND m.seq = p.seq
+     LEFT JOIN participants c ON c.conversationId = p.conversationId AND c.userId = m.senderId
+       AND c.personId = m.personId AND c.leftAt IS NULL
      LEFT JOIN votes v ON v.pollId = p.id AND v.userId = ? ${clauses}`,
     [voterId, ...values]
   );
-  return rows.map(({ counts, details, choice, ...row }) => ({
+  return rows.map(({ counts, details, choice, presentCreatorId, ...row }) => ({
     ...row,
     counts: JSON.parse(counts) as number[],
     outline: found(detailsOf({ details }).poll),
     myVote: unpackChoice(choice ?? 0),
+    creatorLeft: presentCreatorId === null,
   }));
 }
 
@@ -76,8 +87,10 @@ export function isPollOpen(poll: PollRow, conversation: ConversationRow, now: nu
   return isRunning(poll, now) && isOpen(conversation, now);
 }
 
-export function tallyOf({ version, state, counts, voterCount, runoffId }: PollRow): PollTally {
-  return { version, state, counts, voterCount, hasRunoff: runoffId !== null };
+export function tallyOf(poll: PollRow): PollTally {
+  const { version, state, counts, voterCount, runoffId } = poll;
+  const participantCount = poll.participantCount ?? undefined;
+  return { version, state, counts, voterCount, participantCount, hasRunoff: runoffId !== null };
 }
 
 export function pollView(poll: StoredPoll, membership: Membership, now: number): Poll {
@@ -89,6 +102,7 @@ export function pollView(poll: StoredPoll, membership: Membership, now: number):
     seq,
     question,
     mine,
+    canClose: mine || (poll.creatorLeft && membership.role === 'admin'),
     myVote,
     ...outline,
     ...tallyOf(poll),

@@ -22,7 +22,7 @@ export function Turnout({ ballot: { poll, standing, open } }: BallotProps): Reac
   const voters = standing?.voterCount ?? 0;
   const present = useChatState(state => state.conversations[poll.conversationId]?.participantCount);
   // Votes stay when their voters leave.
-  const people = Math.max(present ?? 0, voters);
+  const people = Math.max(standing?.participantCount ?? present ?? 0, voters);
   return (
     <Footnote>
       {t('card.voted', { voters: voters.toLocaleString(), people: people.toLocaleString() })}

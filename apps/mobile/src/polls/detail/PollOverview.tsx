@@ -23,7 +23,7 @@ export function PollOverview({ poll, faded }: PollOverviewProps): ReactElement {
   const ballot = useBallot(poll, poll, faded);
   const [closing, setClosing] = useState(false);
   const canWithdraw = ballot.open && !!ballot.standing?.myVote.length;
-  const canClose = ballot.open && poll.mine;
+  const canClose = ballot.open && poll.canClose;
 
   async function close({ id }: Poll): Promise<void> {
     applyNews(queryClient, poll, await api.call(pollEndpoints.close, { params: { id } }));

@@ -8,6 +8,7 @@ import { CallsMigration } from './07-calls';
 import { ModerationMigration } from './08-moderation';
 import { WordCountsMigration } from './09-wordCounts';
 import { AiQuotaMigration } from './10-aiQuota';
+import { PollTurnoutMigration } from './11-pollTurnout';
 
 export const migrations = [
   AccountsMigration,
@@ -20,4 +21,5 @@ export const migrations = [
   ModerationMigration,
   WordCountsMigration,
   AiQuotaMigration,
+  PollTurnoutMigration,
 ];

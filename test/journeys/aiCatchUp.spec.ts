@@ -1,3 +1,4 @@
+import { messageEndpoints } from '@hereabouts/contracts';
 import { block, directChat, groupChat } from '../server/conversations';
 import { composer, openChat } from './steps/chat';
 import { expect, test, type World } from './support';
@@ -26,6 +27,8 @@ async function comeBack(world: World, fromPriya: string[], inGroup = DINNER) {
     phone,
     page,
     priyaSays: (text: string) => priya.socket.say(directId, text),
+    priyaDeletes: (seq: number) =>
+      priya.call(messageEndpoints.remove, { params: { id: directId, seq } }),
     jonasSays: (text: string) => jonas.socket.say(groupId, text),
     blockPriya: () => block(sam, { userId: priya.id }),
     catchUp: page.getByRole('button', { name: 'Catch up' }),
@@ -63,8 +66,18 @@ test('acceptance check 9: 20 unread in 2 chats give 2 summaries, and "Read all" 
 test('a failed catch-up or card can be retried, and a later message stays unread', async ({
   world,
 }) => {
-  const { phone, priyaSays, jonasSays, blockPriya, catchUp, sheet, summaries, badges } =
-    await comeBack(world, ['Hello', '#fail'], [...DINNER, '#fail']);
+  const {
+    phone,
+    page,
+    priyaSays,
+    priyaDeletes,
+    jonasSays,
+    blockPriya,
+    catchUp,
+    sheet,
+    summaries,
+    badges,
+  } = await comeBack(world, ['Hello', '#fail'], [...DINNER, '#fail']);
   await catchUp.click();
   await expect(sheet).toContainText('Summary unavailable, try again');
   await phone.checkpoint('catch-up-failed');
@@ -77,6 +90,28 @@ test('a failed catch-up or card can be retried, and a later message stays unread
   await priyaSays('I am at the gate');
   await sheet.getByRole('button', { name: 'Try again' }).click();
   await expect(summaries).toHaveText([/See you there/, /I am at the gate/]);
+
+  await test.step('a deleted message is gone, whether the sheet is open or opened again', async () => {
+    const close = () => sheet.getByRole('button', { name: 'Close' }).click();
+    await close();
+    const [door, safe] = [
+      await priyaSays('Is the door 4711?'),
+      await priyaSays('Is the safe 0815?'),
+    ];
+    await expect(page.getByText('Is the safe 0815?')).toBeVisible();
+    await catchUp.click();
+    await expect(sheet).toContainText('0815');
+    await close();
+    await priyaDeletes(safe.seq);
+    await expect(page.getByText('This message was deleted')).toBeVisible();
+    await catchUp.click();
+    await expect(sheet).toContainText('4711');
+    await expect(sheet).not.toContainText('0815');
+    await priyaDeletes(door.seq);
+    await expect(sheet).not.toContainText('4711');
+    await sheet.getByRole('button', { name: 'Try again' }).click();
+    await expect(sheet).toContainText('I am at the gate');
+  });
 
   await priyaSays('One more thing');
   await sheet.getByRole('button', { name: 'Read all' }).click();

@@ -1,4 +1,4 @@
-import { aiEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import { aiEndpoints, HOUR_MS, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
 import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
 import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';
 import { expect, test, type World } from './support';
@@ -92,8 +92,28 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await drafts.first().click();
   await expect(field).toHaveValue('Running late, if that works for you');
   await phone.checkpoint('drafts-undo');
+  await press('Back');
+  await openChat(page, 'Priya Nair');
   await press('Undo');
   await expect(field).toHaveValue('running late');
+
+  await test.step('a deleted message is gone from suggestions that are opened again', async () => {
+    await field.fill('');
+    await press('Cancel reply');
+    const { seq } = await priya.socket.say(id, 'Is my door code 4711?');
+    await expect(messageRow(page, 'Is my door code 4711?')).toBeVisible();
+    await press('Back');
+    await openChat(page, 'Priya Nair');
+    await press('Suggest replies');
+    await expect(panel).toContainText('4711');
+    await press('Close suggestions');
+    await priya.call(messageEndpoints.remove, { params: { id, seq } });
+    await expect(messageRow(page, 'This message was deleted')).toBeVisible();
+    await press('Suggest replies');
+    await expect(drafts).toHaveCount(3);
+    await expect(panel).not.toContainText('4711');
+    await field.fill('running late');
+  });
 
   await press('Suggest replies');
   await phone.goOffline();

@@ -17,6 +17,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { ChatEvents } from '../chat/engine/sync';
 import { useServices } from '../core/services/services';
 
 const SUGGESTIONS_KEY = ['ai', 'suggestions'];
@@ -66,13 +67,19 @@ export function useCatchUpQuery(backlog: string[], open: boolean): UseQueryResul
   });
 }
 
-function replaceCard(client: QueryClient, conversationId: string, cards: CatchUpCard[]): void {
+function replaceCard(
+  client: QueryClient,
+  conversationId: string,
+  replace: (card: CatchUpCard) => CatchUpCard | CatchUpCard[]
+): void {
   client.setQueriesData<CatchUp>(
     { queryKey: CATCH_UP_KEY },
     held =>
       held && {
         ...held,
-        items: held.items.flatMap(card => (card.conversationId === conversationId ? cards : card)),
+        items: held.items.flatMap(card =>
+          card.conversationId === conversationId ? replace(card) : card
+        ),
       }
   );
 }
@@ -81,7 +88,7 @@ export function useRetrySummary(conversationId: string): UseMutationResult<Catch
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: () => api.call(aiEndpoints.catchUp, { body: { conversationId } }, { timeoutMs }),
-    onSuccess: ({ items }) => replaceCard(queryClient, conversationId, items),
+    onSuccess: ({ items }) => replaceCard(queryClient, conversationId, () => items),
     meta: { inlineError: true },
   });
 }
@@ -106,5 +113,40 @@ export function useQuota(): UseQueryResult<EndpointResponse<typeof aiEndpoints.q
 
 export function forgetConversation(client: QueryClient, conversationId: string): void {
   client.removeQueries({ queryKey: [...SUGGESTIONS_KEY, conversationId] });
-  replaceCard(client, conversationId, []);
+  replaceCard(client, conversationId, () => []);
+}
+
+type Retraction = ChatEvents['retracted'];
+
+/** A summary may retell any message that it covers, so it has to be asked for again. */
+function withoutRetracted(card: CatchUpCard, { seq }: Retraction): CatchUpCard {
+  if (seq !== undefined && seq > card.throughSeq) return card;
+  const stands = (item: { seq: number }): boolean => seq !== undefined && item.seq !== seq;
+  const { questions, polls } = card;
+  return {
+    ...card,
+    summary: null,
+    questions: questions.filter(stands),
+    polls: polls.filter(stands),
+  };
+}
+
+export function forgetRetracted(client: QueryClient, retraction: Retraction): void {
+  const { conversationId } = retraction;
+  client.removeQueries({ queryKey: [...SUGGESTIONS_KEY, conversationId] });
+  client.removeQueries({
+    queryKey: CATCH_UP_KEY,
+    type: 'inactive',
+    predicate: ({ queryKey }) =>
+      !!client
+        .getQueryData<CatchUp>(queryKey)
+        ?.items.some(card => card.conversationId === conversationId),
+  });
+
+  // An open sheet keeps its other cards. Its answer may still be on the way.
+  const redact = (): void =>
+    replaceCard(client, conversationId, card => withoutRetracted(card, retraction));
+  redact();
+  const underWay = { queryKey: CATCH_UP_KEY, exact: false, fetchStatus: 'fetching' } as const;
+  void client.getQueryCache().find(underWay)?.promise?.then(redact, redact);
 }

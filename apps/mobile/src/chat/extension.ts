@@ -9,11 +9,15 @@ import type { IconName } from '@hereabouts/design';
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
 import type { Api } from '../api/client';
 import type { Signal } from '../api/signal';
+import type { Content, Draft } from './engine/state';
 
 /** The text field of the open conversation. It cannot send: only a tap on Send does. */
 export interface ComposerHandle {
   getText: () => string;
-  setText: (text: string) => void;
+  /** Fills the field. My own words are kept with the draft until I send it. */
+  suggest: (content: Content) => void;
+  getSuggestion: () => Draft['suggestion'];
+  undoSuggestion: () => void;
   focus: () => void;
   /** The message that the text will quote. */
   getReplyTo: () => number | undefined;

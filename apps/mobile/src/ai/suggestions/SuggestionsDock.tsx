@@ -9,19 +9,12 @@ import { useSuggestionsControls } from './SuggestionsProvider';
 /** Above the composer: the suggestions, or the way back to my own text once a suggestion has replaced it. */
 export function SuggestionsDock({ conversation, composer }: SlotProps): ReactElement | null {
   const { t } = useTranslation('ai');
-  const { asked, swap } = useSuggestionsControls();
-  const untouched = useSyncExternalStore(
-    composer.subscribe,
-    () => composer.getText() === swap?.suggestion
-  );
+  const { asked } = useSuggestionsControls();
+  const suggestion = useSyncExternalStore(composer.subscribe, composer.getSuggestion);
 
   if (asked)
     return <SuggestionsPanel conversation={conversation} asked={asked} style={styles.dock} />;
-  if (!untouched || !swap?.replaced.trim()) return null;
-  const undo = (): void => {
-    composer.setText(swap.replaced);
-    composer.replyTo(swap.replacedQuote);
-  };
+  if (!suggestion?.replaced.text.trim()) return null;
   return (
     <Banner
       role="status"
@@ -29,7 +22,12 @@ export function SuggestionsDock({ conversation, composer }: SlotProps): ReactEle
       icon="creation"
       title={t('suggestions.replaced')}
       trailing={
-        <Button size="small" variant="ghost" label={t('suggestions.undo')} onPress={undo} />
+        <Button
+          size="small"
+          variant="ghost"
+          label={t('suggestions.undo')}
+          onPress={composer.undoSuggestion}
+        />
       }
       style={styles.dock}
     />

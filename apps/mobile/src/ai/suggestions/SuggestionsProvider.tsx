@@ -9,24 +9,17 @@ import {
 import { Keyboard } from 'react-native';
 import { hasManyVoices } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
+import { useChatEvent } from '../../chat/hooks';
+import { showToast } from '../../core/feedback/toast';
 import { useProvided } from '../../core/services/useProvided';
+import { t } from '../../i18n';
 import type { SuggestionsAsked } from '../queries';
 
 type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
 
-/** A suggestion that went into the composer, and my own text that it took the place of. */
-interface Swap {
-  suggestion: string;
-  replaced: string;
-  /** What the composer quoted with the suggestion, and before it. */
-  quote?: number;
-  replacedQuote?: number;
-}
-
 interface SuggestionsControls {
   /** What the panel shows, while it is open. */
   asked: SuggestionsAsked | null;
-  swap: Swap | null;
   /** Without a target, the suggestions answer the message that I am quoting, if any. */
   open: (targetSeq?: number) => void;
   /** Asks again, for the conversation and my text as they are now. */
@@ -54,25 +47,30 @@ export function SuggestionsProvider({
 }: PropsWithChildren<SlotProps>): ReactElement {
   const [asked, setAsked] = useState<SuggestionsAsked | null>(null);
   const [isOpen, setOpen] = useState(false);
-  const [swap, setSwap] = useState<Swap | null>(null);
   const { id: conversationId, epoch, lastMessage } = conversation;
   const lastSeq = lastMessage?.seq ?? 0;
 
   const answeredMyself = asked !== null && lastSeq > asked.lastSeq && lastMessage?.mine;
   if (isOpen && answeredMyself) setOpen(false);
   useEffect(() => composer.sent.subscribe(() => setOpen(false)), [composer]);
+  useChatEvent('retracted', event => {
+    if (event.conversationId !== conversationId) return;
+    if (isOpen) showToast(t('ai:suggestions.retracted'), 'info');
+    setOpen(false);
+    setAsked(null);
+  });
 
   /** A suggestion that I haven't touched is not my text. */
   function myText(): string {
-    const text = composer.getText();
-    return text === swap?.suggestion ? swap.replaced : text;
+    const [text, suggestion] = [composer.getText(), composer.getSuggestion()];
+    return text === suggestion?.text ? suggestion.replaced.text : text;
   }
 
   /** Nor is a quote that came with a suggestion my choice. */
   function myQuote(): number | undefined {
-    const quote = composer.getReplyTo();
-    const cameWithSuggestion = composer.getText() === swap?.suggestion && quote === swap.quote;
-    return cameWithSuggestion ? asked?.body.targetSeq : quote;
+    const [quote, suggestion] = [composer.getReplyTo(), composer.getSuggestion()];
+    const cameWithIt = composer.getText() === suggestion?.text && quote === suggestion.replyToSeq;
+    return cameWithIt ? asked?.body.targetSeq : quote;
   }
 
   function request({ targetSeq, steer, variation }: Adjustment): SuggestionsAsked {
@@ -90,7 +88,6 @@ export function SuggestionsProvider({
 
   const controls: SuggestionsControls = {
     asked: isOpen ? asked : null,
-    swap,
     open(targetSeq = myQuote()) {
       const next = request({ targetSeq });
       if (!asked || !sameSubject(asked, next)) setAsked(next);
@@ -99,13 +96,10 @@ export function SuggestionsProvider({
     },
     ask: adjustment => setAsked(request(adjustment)),
     close: () => setOpen(false),
-    pick(suggestion, targetSeq) {
-      const untouched = composer.getText() === swap?.suggestion;
-      const replacedQuote = untouched ? swap.replacedQuote : composer.getReplyTo();
-      if (targetSeq !== undefined && needsQuote(targetSeq)) composer.replyTo(targetSeq);
-      setSwap({ suggestion, replaced: myText(), quote: composer.getReplyTo(), replacedQuote });
+    pick(text, targetSeq) {
+      const quotes = targetSeq !== undefined && needsQuote(targetSeq);
+      composer.suggest({ text, replyToSeq: quotes ? targetSeq : composer.getReplyTo() });
       setOpen(false);
-      composer.setText(suggestion);
       composer.focus();
     },
   };

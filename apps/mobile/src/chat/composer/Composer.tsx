@@ -12,10 +12,9 @@ import {
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
-import { measure, type ComposerProps } from './composerModel';
+import { measure, useDraft, type ComposerProps } from './composerModel';
 import { ReplyBar } from './ReplyBar';
 
 const MAX_LENGTH = limits.message.length;
@@ -28,7 +27,7 @@ export function Composer(slot: ComposerProps): ReactElement {
   const { colors, scheme } = useTheme();
   const field = useRef<TextFieldRef>(null);
   const [focused, setFocused] = useState(false);
-  const text = useStore(composer.draft, draft => draft.text);
+  const text = useDraft(composer, draft => draft.text);
   const { length, sendable } = measure(text);
   const tooLong = length > MAX_LENGTH;
   const outline = focused ? colors.accent : colors.line;

@@ -2,20 +2,19 @@ import { IconButton, spacing } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { personName } from '../../people/person';
 import { messageAt } from '../engine/merge';
 import { useChatExtensions } from '../extension';
 import { useChatState } from '../hooks';
 import { Quote } from '../messages/Quote';
 import { summarize } from '../wording';
-import type { ComposerProps } from './composerModel';
+import { useDraft, type ComposerProps } from './composerModel';
 
 /** A draft keeps only the place of what it answers, so a block or a deletion shows here too. */
 export function ReplyBar({ conversation, composer }: ComposerProps): ReactElement | null {
   const { t } = useTranslation('chat');
   const extensions = useChatExtensions();
-  const seq = useStore(composer.draft, draft => draft.replyToSeq);
+  const seq = useDraft(composer, draft => draft.replyToSeq);
   const original = useChatState(state => messageAt(state.histories[conversation.id], seq));
   if (seq === undefined) return null;
 

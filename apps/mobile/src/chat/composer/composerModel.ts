@@ -1,19 +1,18 @@
 import { cleanText, limits, textLength } from '@hereabouts/contracts';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createSignal, type Signal, type Unsubscribe } from '../../api/signal';
+import { useSyncExternalStore } from 'react';
+import { createSignal, type Signal } from '../../api/signal';
 import type { Chat } from '../engine/chat';
+import { ownContent } from '../engine/drafts';
 import type { Draft } from '../engine/state';
 import type { ComposerHandle, ConversationProps } from '../extension';
 
 /** What is being written. It lives outside React, so that a keystroke redraws only the field. */
 interface ComposerModel extends ComposerHandle {
-  draft: StoreApi<Draft>;
+  getDraft: () => Draft;
   focusWanted: Signal;
-  /** Like `setText`, and tells the others that I am typing. */
+  /** Sets the text, and tells the others that I am typing. */
   type: (text: string) => void;
   send: () => void;
-  /** Takes in a stored draft that turns up late, until the result is called. */
-  follow: () => Unsubscribe;
 }
 
 export interface ComposerProps extends ConversationProps {
@@ -25,34 +24,40 @@ export function measure(text: string): { length: number; sendable: boolean } {
   return { length, sendable: length > 0 && length <= limits.message.length };
 }
 
+export function useDraft<Part>(composer: ComposerModel, select: (draft: Draft) => Part): Part {
+  return useSyncExternalStore(composer.subscribe, () => select(composer.getDraft()));
+}
+
 export function createComposer(chat: Chat, conversationId: string): ComposerModel {
-  const draft = createStore<Draft>(
-    () => chat.view.getState().drafts[conversationId] ?? { text: '' }
-  );
+  const { drafts } = chat;
   const focusWanted = createSignal();
   const sent = createSignal();
-  draft.subscribe(latest => chat.saveDraft(conversationId, latest));
+  const getDraft = (): Draft => drafts.get(conversationId);
+  const change = (parts: Partial<Draft>): void =>
+    drafts.set(conversationId, { ...getDraft(), ...parts });
 
   return {
-    draft,
+    getDraft,
     focusWanted,
     sent,
-    subscribe: draft.subscribe,
+    subscribe: drafts.subscribe,
     focus: () => focusWanted.emit(),
-    getText: () => draft.getState().text,
-    setText: text => draft.setState({ text }),
-    getReplyTo: () => draft.getState().replyToSeq,
-    replyTo: replyToSeq => draft.setState({ replyToSeq }),
-    follow: () => chat.draftsReadLate.subscribe(all => draft.setState(all[conversationId] ?? {})),
+    getText: () => getDraft().text,
+    getReplyTo: () => getDraft().replyToSeq,
+    replyTo: replyToSeq => change({ replyToSeq }),
+    suggest: content =>
+      change({ ...content, suggestion: { ...content, replaced: ownContent(getDraft()) } }),
+    getSuggestion: () => getDraft().suggestion,
+    undoSuggestion: () => drafts.set(conversationId, ownContent(getDraft())),
     type(text) {
-      draft.setState({ text });
+      change({ text });
       if (text) chat.announceTyping(conversationId);
     },
     send() {
-      const { text, replyToSeq } = draft.getState();
+      const { text, replyToSeq } = getDraft();
       if (!measure(text).sendable) return;
       void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq });
-      draft.setState({ text: '' }, true);
+      drafts.clear(conversationId);
       sent.emit();
     },
   };

@@ -1,5 +1,5 @@
 import { Screen, spacing } from '@hereabouts/design';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../ChatContext';
 import { createComposer } from '../composer/composerModel';
@@ -22,7 +22,6 @@ const Layout = memo(function Layout({ conversation }: ConversationProps): ReactE
   const chat = useChat();
   const { Banner } = useKindExtension(conversation.kind);
   const [composer] = useState(() => createComposer(chat, conversation.id));
-  useEffect(() => composer.follow(), [composer]);
   const slot = { conversation, composer };
 
   const screen = (

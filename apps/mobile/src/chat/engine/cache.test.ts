@@ -14,7 +14,7 @@ async function phoneWithPulse() {
   const { server, phone, room, id } = scene;
   server.loses = event => event.type === 'message.send';
   room.say('Secret address');
-  phone.chat.saveDraft(id, { text: 'Secret draft', replyToSeq: 1 });
+  phone.chat.drafts.set(id, { text: 'Secret draft', replyToSeq: 1 });
   await phone.send(id, 'Secret reply');
   await pass(2 * SECOND_MS);
   return scene;
@@ -104,8 +104,7 @@ describe('the stored cache', () => {
     expect(phone.onOutboxNotStored).not.toHaveBeenCalled();
     await phone.send(id, 'Meanwhile');
     const composer = createComposer(phone.chat, id);
-    composer.follow();
-    composer.setText('Second thought');
+    composer.type('Second thought');
     await pass(3 * SECOND_MS);
     expect(phone.onOutboxNotStored).toHaveBeenCalledOnce();
 
@@ -123,7 +122,7 @@ describe('the stored cache', () => {
     const { phone, room, id } = await phoneWithPulse();
     room.say('One more');
     await pass(20);
-    phone.chat.saveDraft(id, { text: 'Unsaved' });
+    phone.chat.drafts.set(id, { text: 'Unsaved' });
     phone.kill();
     phone.disk.clear();
     await pass(MINUTE_MS);

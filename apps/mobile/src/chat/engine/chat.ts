@@ -2,15 +2,16 @@ import type { Message } from '@hereabouts/contracts';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../../api/client';
 import type { Clock } from '../../api/clock';
-import { createSignal, type Signal, type Unsubscribe } from '../../api/signal';
+import { createSignal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { Storage } from '../../core/storage/storage';
 import { createCache } from './cache';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
+import { createDrafts, type Drafts } from './drafts';
 import type { Histories } from './histories';
 import { createOutbox, type Outbox } from './outbox';
-import { emptyState, put, type ChatStore, type Draft, type Unsent } from './state';
+import { emptyState, type ChatStore } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createUnsentStore } from './unsentStore';
@@ -33,12 +34,10 @@ export interface Chat extends Omit<Conversations, 'update'> {
   watched: Set<string>;
   histories: Omit<Histories, 'receive' | 'isKept'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'remove'>;
+  drafts: Drafts;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;
   announceTyping: (id: string) => void;
-  saveDraft: (id: string, draft: Draft) => void;
-  /** Tells all drafts, once those that could not be read at the start are among them. */
-  draftsReadLate: Signal<Unsent['drafts']>;
   /** For when the app leaves or regains the screen, since it may be killed or have been frozen. */
   checkpoint: () => void;
   /** Restores what is stored and keeps in step with the server, until the result is called. */
@@ -52,18 +51,11 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const events: ChatSignals = {
     message: createSignal(),
     sent: createSignal(),
+    retracted: createSignal(),
     erased: createSignal(),
   };
-  const draftsReadLate: Chat['draftsReadLate'] = createSignal();
   const cache = createCache({ ...dependencies, store });
-  const unsent = createUnsentStore({
-    ...dependencies,
-    store,
-    onReadLate() {
-      draftsReadLate.emit(store.getState().drafts);
-      outbox.drain();
-    },
-  });
+  const unsent = createUnsentStore({ ...dependencies, store, onReadLate: () => outbox.drain() });
   const outbox = createOutbox({ store, clock, socket, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;
@@ -137,15 +129,11 @@ export function createChat(dependencies: ChatDependencies): Chat {
     outbox,
     start,
     watched,
-    draftsReadLate,
+    drafts: createDrafts(store),
     histories: sync.histories,
     receive: sync.receive,
     markRead: sync.markRead,
     announceTyping: typing.announce,
-    saveDraft(id, draft) {
-      const isBlank = draft.text === '' && draft.replyToSeq === undefined;
-      if (store.getState().conversations[id]) put(store, 'drafts', id, isBlank ? undefined : draft);
-    },
     checkpoint() {
       deadlines.check();
       saveNow();

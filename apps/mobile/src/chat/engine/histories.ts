@@ -24,6 +24,11 @@ export interface Histories {
   isKept: (id: string) => boolean;
 }
 
+/** Whether a history is brought up to date change by change, rather than fetched afresh. */
+export function canCatchUp(history: History | undefined, { rev }: Conversation): boolean {
+  return rev - (history?.syncedRev ?? -Infinity) <= FAR_BEHIND;
+}
+
 export function createHistories(
   store: ChatStore,
   api: Pick<Api, 'call'>,

@@ -4,7 +4,7 @@ import { ApiError, type ApiErrorCode } from '../../api/ApiError';
 import { backoffMs } from '../../api/backoff';
 import type { Cancel, Timers } from '../../api/clock';
 import type { Socket } from '../../api/socket';
-import type { ChatStore, Draft, Outgoing } from './state';
+import type { ChatStore, Content, Outgoing } from './state';
 
 const ACK_WAIT_MS = 10 * SECOND_MS;
 
@@ -15,7 +15,7 @@ const FAILURES: Partial<Record<ApiErrorCode, Outgoing['failure']>> = {
 
 export interface Outbox {
   /** Resolves once the message is stored, not once it is sent. */
-  send: (conversationId: string, draft: Draft) => Promise<void>;
+  send: (conversationId: string, content: Content) => Promise<void>;
   retry: (outgoing: Outgoing) => Promise<void>;
   /** The server has it, or its author gave up on it. */
   remove: (clientId: string) => void;
@@ -105,7 +105,7 @@ export function createOutbox({ store, clock, socket, persist }: OutboxOptions): 
 
   return {
     drain,
-    send: (conversationId, draft) => enqueue({ ...draft, conversationId, clientId: uuid() }),
+    send: (conversationId, content) => enqueue({ ...content, conversationId, clientId: uuid() }),
     retry: enqueue,
     remove(clientId) {
       const outbox = allBut(clientId);

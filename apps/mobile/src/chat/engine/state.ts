@@ -21,11 +21,18 @@ export const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
-export const draftSchema = z.object({ text: z.string(), replyToSeq: seqSchema.optional() });
+/** What a member writes into a message. */
+const contentSchema = z.object({ text: z.string(), replyToSeq: seqSchema.optional() });
+export type Content = z.infer<typeof contentSchema>;
+
+export const draftSchema = contentSchema.extend({
+  /** A suggestion as it entered the composer, and my own words that it took the place of. */
+  suggestion: contentSchema.extend({ replaced: contentSchema }).optional(),
+});
 export type Draft = z.infer<typeof draftSchema>;
 
 /** A message of mine that the server has not accepted. */
-export const outgoingSchema = draftSchema.extend({
+export const outgoingSchema = contentSchema.extend({
   clientId: idSchema,
   conversationId: idSchema,
   queuedAt: z.number(),

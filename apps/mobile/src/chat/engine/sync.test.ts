@@ -11,7 +11,7 @@ describe('history', () => {
     for (const text of ['Lost', 'Also lost']) room.say(text);
     await pass();
     phone.chat.markRead(id, 3);
-    phone.chat.saveDraft(id, { text: 'Mine' });
+    phone.chat.drafts.set(id, { text: 'Mine' });
     await pass(2 * SECOND_MS);
 
     server.setReachable(false);

@@ -13,6 +13,7 @@ import { throttle } from '../../core/timing/pacing';
 import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
 import type { Outbox } from './outbox';
+import { retractedUnseen } from './retractions';
 import { latestFirst, type ChatStore } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
 
@@ -26,6 +27,8 @@ export interface ChatEvents {
   message: { conversation: Conversation; message: Message };
   /** The server accepted a message sent from this phone. */
   sent: { conversationId: string; message: Message; gainedMs: number };
+  /** A message is deleted, so its copies must go. Without `seq`, any of them may be. */
+  retracted: { conversationId: string; seq?: number };
   /** Nothing of this conversation may stay on the phone. */
   erased: { conversationId: string };
 }
@@ -51,7 +54,7 @@ interface SyncOptions {
 
 /** The socket is a hint and the server's answers are the truth: any doubt leads to a fetch. */
 export function createSync({ store, api, socket, clock, outbox, events }: SyncOptions): Sync {
-  const histories = createHistories(store, api, settleOutbox);
+  const histories = createHistories(store, api, onArrived);
   const conversations = createConversations({
     store,
     api,
@@ -77,8 +80,12 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     else sendReadSoon(id);
   }
 
-  function settleOutbox(accepted: readonly Message[]): void {
-    for (const { clientId } of accepted) if (clientId) outbox.remove(clientId);
+  /** Hears each message, whether it came live or was fetched. */
+  function onArrived(messages: readonly Message[]): void {
+    for (const { conversationId, seq, clientId, deleted } of messages) {
+      if (clientId) outbox.remove(clientId);
+      if (deleted) events.retracted.emit({ conversationId, seq });
+    }
   }
 
   function onFetched(fetched: Conversation[]): void {
@@ -96,7 +103,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   function receive(message: Message, lifetime?: Lifetime): void {
     const id = message.conversationId;
     const before = conversationOf(id);
-    settleOutbox([message]);
+    onArrived([message]);
     if (!before) return refreshSoon(id);
     histories.receive(before, message);
     conversations.update(id, held => withLifetime(withMessage(held, message), lifetime));
@@ -129,6 +136,11 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   }
 
   const listen = (): Unsubscribe[] => [
+    store.subscribe((state, previous) => {
+      for (const { id } of retractedUnseen(state, previous)) {
+        events.retracted.emit({ conversationId: id });
+      }
+    }),
     refreshRegularly(),
     socket.onResync(() => void conversations.refreshAll()),
     socket.on('message.new', ({ message, lifetime }) => void receiveNew(message, lifetime)),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { StoredItem } from '../../core/storage/storage';
 import { createAutosave, type Autosave, type AutosaveOptions } from './autosave';
+import { joined } from './drafts';
 import { draftSchema, outgoingSchema, type ChatState, type Draft, type Unsent } from './state';
 
 const storedOutbox: StoredItem<Unsent['outbox']> = {
@@ -25,17 +26,10 @@ interface UnsentStoreOptions extends AutosaveOptions {
   onReadLate: () => void;
 }
 
-function joined(earlier: Draft, later: Draft | undefined): Draft {
-  return {
-    text: [earlier.text, later?.text].filter(Boolean).join('\n'),
-    replyToSeq: later?.replyToSeq ?? earlier.replyToSeq,
-  };
-}
-
 /** Puts what an earlier run left unsent ahead of what has been written since this one began. */
 function withLateUnsent({ outbox, drafts, gone }: ChatState, found: Unsent): Unsent {
   const foundDrafts = Object.entries(found.drafts).flatMap(([id, draft]): [string, Draft][] =>
-    draft && !gone[id] ? [[id, joined(draft, drafts[id])]] : []
+    draft && !gone[id] ? [[id, { ...draft, ...drafts[id], ...joined(draft, drafts[id]) }]] : []
   );
   return {
     outbox: [...found.outbox.filter(({ conversationId }) => !gone[conversationId]), ...outbox],

@@ -16,6 +16,7 @@ export const ai = {
     pickHint: 'Puts it in the message field. Nothing is sent.',
     stale: 'New message',
     update: 'Update',
+    retracted: 'The conversation changed. Ask for suggestions again.',
     failed: 'Suggestions unavailable',
     replaced: 'This replaced your text',
     undo: 'Undo',

@@ -1,0 +1,37 @@
+import type { Unsubscribe } from '../../api/signal';
+import { put, type ChatStore, type Content, type Draft } from './state';
+
+const BLANK: Draft = { text: '' };
+
+/** Each conversation's one draft. Unlike the view, this tells of every keystroke at once. */
+export interface Drafts {
+  get: (id: string) => Draft;
+  set: (id: string, draft: Draft) => void;
+  clear: (id: string) => void;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export function createDrafts(store: ChatStore): Drafts {
+  return {
+    subscribe: store.subscribe,
+    get: id => store.getState().drafts[id] ?? BLANK,
+    clear: id => put(store, 'drafts', id, undefined),
+    set(id, draft) {
+      const isBlank = !draft.text && !draft.replyToSeq && !draft.suggestion?.replaced.text;
+      put(store, 'drafts', id, isBlank ? undefined : draft);
+    },
+  };
+}
+
+export function joined(earlier: Content, later: Content | undefined): Content {
+  return {
+    text: [earlier.text, later?.text].filter(Boolean).join('\n'),
+    replyToSeq: later?.replyToSeq ?? earlier.replyToSeq,
+  };
+}
+
+/** All that I wrote myself: what a suggestion replaced, and the suggestion once I have edited it. */
+export function ownContent({ suggestion, ...shown }: Draft): Content {
+  if (!suggestion) return shown;
+  return shown.text === suggestion.text ? suggestion.replaced : joined(suggestion.replaced, shown);
+}

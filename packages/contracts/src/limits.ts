@@ -27,6 +27,8 @@ export const limits = {
   group: { titleLength: 60, minOthers: 2, maxOthers: 50 },
   conversation: {
     historyPage: 50,
+    /** The messages that come with joining: enough to fill a screen, and quick on a weak signal. */
+    joiningPage: 20,
     changesPage: 200,
     participantsPage: 50,
     /** Above this many participants, typing is a count and read state is not shared. */

@@ -77,19 +77,39 @@ export const messageSchema: z.ZodType<Message> = knownMessageSchema.meta({ id: '
 
 const messageParams = idParams.extend({ seq: numberParam(seqSchema) });
 
+const cursorSchema = z.string().regex(/^\d{1,9}$/);
+
+/** With none of these, the newest page. */
+const historyQuerySchema = z
+  .object({
+    /** A page's `nextCursor`, for the messages before it. */
+    cursor: cursorSchema.optional(),
+    /** A page's `newerCursor`, for the messages after it. */
+    newerCursor: cursorSchema.optional(),
+    /** The `seq` of a message, for it and its neighbours on both sides. */
+    around: numberParam(seqSchema).optional(),
+  })
+  .refine(query => Object.values(query).filter(value => value !== undefined).length <= 1, {
+    error: 'Give only one of cursor, newerCursor and around',
+  });
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+/** Newest first. A cursor is null where the page reaches that end of the history. */
+export const historyPageSchema = pageOf(messageSchema).extend({
+  newerCursor: z.string().nullable(),
+  rev: seqSchema,
+  epoch: seqSchema,
+});
+export type HistoryPage = z.infer<typeof historyPageSchema>;
+
 export const messageEndpoints = {
   history: {
     method: 'get',
     path: '/conversations/:id/messages',
     summary: 'A page of history, newest message first',
     params: idParams,
-    query: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,9}$/)
-        .optional(),
-    }),
-    response: pageOf(messageSchema).extend({ rev: seqSchema, epoch: seqSchema }),
+    query: historyQuerySchema,
+    response: historyPageSchema,
   },
   changes: {
     method: 'get',

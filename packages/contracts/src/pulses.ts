@@ -8,10 +8,12 @@ import {
   timeSchema,
   type ErrorTable,
 } from './common';
+import { conversationSchema } from './conversations';
 import type { EndpointTable } from './endpoint';
 import { lifetimeSchema } from './fading';
 import { positionSchema } from './geo';
 import { limits } from './limits';
+import { historyPageSchema } from './messages';
 import { lineSchema, textSchema } from './text';
 
 const radiusSchema = oneOfNumbers(limits.pulse.radiiM);
@@ -106,10 +108,10 @@ export const pulseEndpoints = {
   join: {
     method: 'post',
     path: '/pulses/:id/join',
-    summary: 'Join a pulse from inside its radius',
+    summary: 'Join a pulse from inside its radius, and get all that its screen first draws',
     params: idParams,
     body: positionSchema,
-    response: pulseSchema,
+    response: pulseSchema.extend({ conversation: conversationSchema, history: historyPageSchema }),
   },
   end: {
     method: 'post',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Conversation } from '@hereabouts/contracts';
+import { limits, type Conversation, type HistoryPage } from '@hereabouts/contracts';
 import { runWithin, type Tx } from '../db/transaction';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -17,6 +17,7 @@ import { Appender, type Sent } from './send/appender';
 import type { NewMessage } from './send/newMessage';
 import { SendQueue } from './send/sendQueue';
 import { Typing } from './typing';
+import { historyPage } from './view/history';
 import { ConversationLists, describeConversation } from './view/summaries';
 
 export type Post = Omit<NewMessage, 'clientId'> & { clientId?: string };
@@ -96,6 +97,20 @@ export class Conversations {
       await this.membershipOf(userId, conversationId),
       clock.now()
     );
+  }
+
+  /** All that a phone needs to draw a conversation which it has just joined. */
+  async firstScreen(
+    userId: string,
+    conversationId: string
+  ): Promise<{ conversation: Conversation; history: HistoryPage }> {
+    const { db, clock } = this.platform;
+    const membership = await this.membershipOf(userId, conversationId);
+    const [conversation, history] = await Promise.all([
+      describeConversation(db.manager, membership, clock.now()),
+      historyPage(db.manager, membership, {}, limits.conversation.joiningPage),
+    ]);
+    return { conversation, history };
   }
 
   /** Stores a poll, call entry or system line, and tells the participants once `tx` commits. */

@@ -60,7 +60,7 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   const { http, sockets, db } = platform;
 
   http.route(messageEndpoints.history, async ({ userId, params, query }) =>
-    historyPage(db.manager, await engine.membershipOf(userId, params.id), query.cursor)
+    historyPage(db.manager, await engine.membershipOf(userId, params.id), query)
   );
 
   http.route(messageEndpoints.changes, async ({ userId, params, query }) =>

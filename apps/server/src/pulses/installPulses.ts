@@ -36,9 +36,10 @@ export function installPulses(
   });
   http.route(pulseEndpoints.get, ({ params }) => pulses.get(params.id));
   http.route(pulseEndpoints.create, ({ userId, body }) => pulses.start(userId, body));
-  http.route(pulseEndpoints.join, ({ userId, params, body }) =>
-    pulses.join(userId, params.id, body)
-  );
+  http.route(pulseEndpoints.join, async ({ userId, params, body }) => {
+    const pulse = await pulses.join(userId, params.id, body);
+    return { ...pulse, ...(await conversations.firstScreen(userId, params.id)) };
+  });
   http.route(pulseEndpoints.end, ({ userId, params }) => pulses.end(userId, params.id));
   http.route(pulseEndpoints.sweep, ({ userId, params }) =>
     sweepMessages(conversations, userId, params)

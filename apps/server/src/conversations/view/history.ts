@@ -1,12 +1,13 @@
 import {
   limits,
   type EndpointResponse,
+  type HistoryPage,
+  type HistoryQuery,
   type Message,
   type messageEndpoints,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blocksAround } from '../../blocks/rules';
-import { paged } from '../../http/paged';
 import type { MessageRow } from '../entities';
 import type { Membership } from '../rows';
 import { loadFacts } from './facts';
@@ -33,39 +34,76 @@ async function present(
   return (await loadFacts(manager, rows)).map(facts => messageView(facts, viewer));
 }
 
+interface SeqRange {
+  from?: number;
+  to: number;
+  limit: number;
+}
+
+async function readRows(
+  manager: EntityManager,
+  conversationId: string,
+  viewer: Viewer,
+  { from = 1, to, limit }: SeqRange,
+  order: 'ASC' | 'DESC'
+): Promise<MessageRow[]> {
+  if (from > to) return [];
+  const [visible, values] = visibleWhere(conversationId, viewer);
+  return manager.query(
+    `SELECT * FROM messages FORCE INDEX (PRIMARY)
+     WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq ${order} LIMIT ?`,
+    [...values, from, to, limit]
+  );
+}
+
 /** The newest `limit` messages that the viewer may see in a range of `seq`, newest first. */
 export async function readMessages(
   manager: EntityManager,
   conversationId: string,
   viewer: Viewer,
-  { from = 1, to, limit }: { from?: number; to: number; limit: number }
+  range: SeqRange
 ): Promise<Message[]> {
-  const [visible, values] = visibleWhere(conversationId, viewer);
-  const rows = await manager.query<MessageRow[]>(
-    `SELECT * FROM messages FORCE INDEX (PRIMARY)
-     WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq DESC LIMIT ?`,
-    [...values, from, to, limit]
-  );
-  return present(manager, rows, viewer);
+  return present(manager, await readRows(manager, conversationId, viewer, range, 'DESC'), viewer);
+}
+
+/** A page grows both ways from one `seq`: `newer` messages from it on, and `older` ones before it. */
+function pagePlan(
+  { cursor, newerCursor, around }: HistoryQuery,
+  size: number
+): { seq: number; newer: number; older: number } {
+  if (around !== undefined) return { seq: around, newer: size / 2, older: size / 2 };
+  if (newerCursor) return { seq: Number(newerCursor) + 1, newer: size, older: 0 };
+  return { seq: Number(cursor ?? Infinity), newer: 0, older: size };
 }
 
 /** `rev` was read before the rows, so whatever changed in between comes again as a change. */
 export async function historyPage(
   manager: EntityManager,
   membership: Membership,
-  cursor?: string
-): Promise<EndpointResponse<typeof messageEndpoints.history>> {
-  const size = limits.conversation.historyPage;
-  const range = { to: cursor ? Number(cursor) - 1 : membership.lastSeq, limit: size + 1 };
-  const messages = await readMessages(
-    manager,
-    membership.id,
-    await viewerAt(manager, membership),
-    range
-  );
+  query: HistoryQuery,
+  size: number = limits.conversation.historyPage
+): Promise<HistoryPage> {
+  const { lastSeq, rev } = membership;
+  const plan = pagePlan(query, size);
+  const seq = Math.min(plan.seq, lastSeq + 1);
+  const viewer = await viewerAt(manager, membership);
+  // One more is read on each side, to tell whether the history goes on there.
+  const [newer, older] = await Promise.all([
+    readRows(
+      manager,
+      membership.id,
+      viewer,
+      { from: seq, to: lastSeq, limit: plan.newer + 1 },
+      'ASC'
+    ),
+    readRows(manager, membership.id, viewer, { to: seq - 1, limit: plan.older + 1 }, 'DESC'),
+  ]);
+  const rows = [...newer.slice(0, plan.newer).reverse(), ...older.slice(0, plan.older)];
   return {
-    ...paged(messages, size, ({ seq }) => seq),
-    rev: membership.rev,
+    items: await present(manager, rows, viewer),
+    nextCursor: older.length > plan.older ? String(rows.at(-1)?.seq ?? seq) : null,
+    newerCursor: newer.length > plan.newer ? String(rows[0]?.seq ?? 0) : null,
+    rev,
     epoch: epochOf(membership),
   };
 }

@@ -3,6 +3,7 @@ import {
   conversationEndpoints,
   errorCatalog,
   messageEndpoints,
+  tolerant,
   type ClientEvent,
   type ClientEventOf,
   type Conversation,
@@ -91,7 +92,8 @@ export class FakeServer {
   readonly call = (async (endpoint: Endpoint, request: Request = {}) => {
     if (!this.reachable) throw new ApiError('offline');
     this.requests.push(endpoint);
-    const answer = endpoint.response?.parse(this.answer(endpoint, request));
+    const answer =
+      endpoint.response && tolerant(endpoint.response).parse(this.answer(endpoint, request));
     await new Promise(resolve => setTimeout(resolve, this.answerDelayMs));
     return answer;
   }) as Api['call'];

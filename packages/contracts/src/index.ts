@@ -24,3 +24,4 @@ export * from './pulses';
 export * from './reports';
 export * from './service';
 export * from './text';
+export * from './tolerant';

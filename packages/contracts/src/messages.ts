@@ -19,7 +19,7 @@ import { textSchema } from './text';
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏', '🎉'] as const;
 
 /** What every message has, whatever its content. Fields that do not apply are left out. */
-const envelopeSchema = z.object({
+export const messageEnvelopeSchema = z.object({
   id: idSchema,
   conversationId: idSchema,
   /** Its place in the conversation. Messages hidden from the viewer leave gaps. */
@@ -47,14 +47,14 @@ const envelopeSchema = z.object({
 
 /** Deleting a message takes its content away. A new type needs its row in `contentTraits`. */
 const knownMessageSchema = z.discriminatedUnion('type', [
-  envelopeSchema.extend({ type: z.literal('text') }),
-  envelopeSchema.extend({
+  messageEnvelopeSchema.extend({ type: z.literal('text') }),
+  messageEnvelopeSchema.extend({
     type: z.literal('poll'),
     pollId: idSchema.optional(),
     poll: pollOutlineSchema.optional(),
   }),
-  envelopeSchema.extend({ type: z.literal('call'), call: callLogSchema.optional() }),
-  envelopeSchema.extend({
+  messageEnvelopeSchema.extend({ type: z.literal('call'), call: callLogSchema.optional() }),
+  messageEnvelopeSchema.extend({
     type: z.literal('system'),
     /** `event`, such as `group.added`, is put into words by the app. */
     system: z
@@ -65,7 +65,7 @@ const knownMessageSchema = z.discriminatedUnion('type', [
 type KnownMessage = z.infer<typeof knownMessageSchema>;
 
 /** What an app makes of a message that only a newer one can read. No server sends it. */
-type UnknownMessage = z.infer<typeof envelopeSchema> & { type: 'unknown' };
+type UnknownMessage = z.infer<typeof messageEnvelopeSchema> & { type: 'unknown' };
 
 /** A message as one viewer may see it. */
 export type Message = KnownMessage | UnknownMessage;

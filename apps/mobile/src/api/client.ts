@@ -2,6 +2,7 @@ import {
   refusalSchema,
   SECOND_MS,
   SERVER_TIME_HEADER,
+  tolerant,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
@@ -100,7 +101,7 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
       throw refusal;
     }
     if (!endpoint.response && response.status === 204) return undefined;
-    const answer = endpoint.response?.safeParse(response.data);
+    const answer = endpoint.response && tolerant(endpoint.response).safeParse(response.data);
     if (!answer?.success) throw new ApiError('bad_response');
     return answer.data;
   }

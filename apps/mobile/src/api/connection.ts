@@ -2,6 +2,7 @@ import {
   limits,
   SECOND_MS,
   serverEventSchema,
+  tolerant,
   type ClientEvent,
   type ServerEvent,
 } from '@hereabouts/contracts';
@@ -81,7 +82,7 @@ export function watchConnection(
   webSocket.onclose = ({ code }) => lose(code);
   webSocket.onmessage = ({ data }) => {
     // A newer server may send events that this app does not know yet.
-    const event = parseJson(String(data), serverEventSchema);
+    const event = parseJson(String(data), tolerant(serverEventSchema));
     if (!event) return;
     if (event.type === 'resync') unaskedReading(event.now);
     if (event.type === 'pong') {

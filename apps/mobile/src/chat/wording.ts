@@ -64,9 +64,16 @@ export function describeSystemLine(
   return described.find(Boolean) ?? describeGroupLine(message, myId) ?? '';
 }
 
+/** What stands in for a message that has nothing to show. */
+export function placeholderOf({ type, deleted }: Message): MessageSummary | undefined {
+  if (deleted) return { text: t(`chat:message.${deleted}`), icon: 'cancel' };
+  return type === 'unknown' ? { text: t('chat:unknown.title') } : undefined;
+}
+
 /** What somebody sent, in one line. */
 export function summarize(message: Message, extensions: readonly ChatExtension[]): MessageSummary {
-  if (message.deleted) return { text: t(`chat:message.${message.deleted}`), icon: 'cancel' };
+  const placeholder = placeholderOf(message);
+  if (placeholder) return placeholder;
   const extension = messageTypeExtension(extensions, message.type);
   if (extension) return extension.summarize(message);
   return { text: truncate(cleanLine(message.text ?? ''), limits.message.quoteLength) };
@@ -78,9 +85,10 @@ export function previewOf(
   message: Message,
   extensions: readonly ChatExtension[]
 ): MessageSummary {
+  if (kind === 'unknown') return { text: t('chat:unknown.title') };
   if (message.type === 'system') return { text: describeSystemLine(message, me.id, extensions) };
   const summary = summarize(message, extensions);
-  if (message.deleted || !hasManyVoices(kind)) return summary;
+  if (placeholderOf(message) || !hasManyVoices(kind)) return summary;
   const name = message.mine ? t('chat:you') : shortName(message.sender);
   return { ...summary, text: t('chat:list.said', { name, text: summary.text }) };
 }

@@ -19,7 +19,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
     return chat.histories.hold(id);
   }, [chat, id, restored]);
 
-  return conversation ? (
+  return conversation && conversation.kind !== 'unknown' ? (
     <OpenConversation key={id} conversation={conversation} />
   ) : (
     <AbsentConversation id={id} checked={checkedId === id} />

@@ -13,18 +13,27 @@ interface AbsentConversationProps {
   checked: boolean;
 }
 
-/** A conversation that this phone does not hold: not yet, or not any more. */
+/** A conversation that this phone cannot show: not yet, not any more, or not without an update. */
 export function AbsentConversation({ id, checked }: AbsentConversationProps): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const chat = useChat();
   const reason = useChatState(state => state.gone[id]);
+  const unknown = useChatState(state => state.conversations[id]?.kind === 'unknown');
   const error = useChatState(state => state.historyErrors[id]);
   const toChats = (): void => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
 
   return (
     <Screen header={<ScreenHeader title="" />}>
-      {reason && checked ? (
+      {unknown ? (
+        <EmptyState
+          tone="muted"
+          icon="refresh"
+          title={t('unknown.title')}
+          body={t('unknown.body')}
+          action={{ label: t('gone.action'), onPress: toChats }}
+        />
+      ) : reason && checked ? (
         <EmptyState
           tone="muted"
           icon="chat-remove-outline"

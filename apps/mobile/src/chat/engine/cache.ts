@@ -1,4 +1,4 @@
-import { conversationSchema } from '@hereabouts/contracts';
+import { conversationSchema, tolerant } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { StoredItem } from '../../core/storage/storage';
 import { createAutosave, type Autosave, type AutosaveOptions } from './autosave';
@@ -9,10 +9,17 @@ const STORED_CONVERSATIONS = 500;
 const STORED_HISTORIES = 30;
 
 const HISTORY_PREFIX = 'chat.history.';
-const storedList = { key: 'chat.conversations', schema: z.array(conversationSchema) };
+const storedList = { key: 'chat.conversations', schema: tolerant(z.array(conversationSchema)) };
+
+// The app may have been updated since, so what it could not read then is fetched again.
+const storedHistorySchema = tolerant(historySchema).transform(history =>
+  history.messages.some(({ type }) => type === 'unknown')
+    ? { ...history, syncedRev: null }
+    : history
+);
 
 function storedHistory(id: string): StoredItem<History> {
-  return { key: HISTORY_PREFIX + id, schema: historySchema };
+  return { key: HISTORY_PREFIX + id, schema: storedHistorySchema };
 }
 
 const tryNextTime = (): void => undefined;

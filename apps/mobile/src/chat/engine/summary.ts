@@ -54,7 +54,7 @@ export function reconciled(
   held: Conversation | undefined,
   history: History | undefined
 ): Conversation {
-  if (!held) return fetched;
+  if (held?.kind !== fetched.kind) return fetched;
   const othersReadSeq = Math.max(fetched.othersReadSeq, held.othersReadSeq);
   const timed = withLifetime(
     { ...fetched, othersReadSeq, lifetime: held.lifetime },

@@ -34,6 +34,7 @@ function usePreview(conversation: Conversation, now: number): Preview {
     alarming: status === 'failed',
   });
 
+  if (kind === 'unknown') return { text: t('unknown.title') };
   if (lifetime && lifetime.state !== 'active') {
     const duration = formatDuration(deletesAt(Date.parse(lifetime.fadesAt)) - now);
     return { text: t(`list.${lifetime.state}`, { duration }) };

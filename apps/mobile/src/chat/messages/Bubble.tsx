@@ -9,12 +9,11 @@ import {
   useTheme,
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatTime } from '../../core/text/time';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
-import { senderName } from '../wording';
+import { placeholderOf, senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
 import { LinkedText } from './LinkedText';
@@ -23,14 +22,14 @@ import type { PlacedMessage } from './rows';
 import { TimeAndStatus, TimeAndStatusSpacer } from './TimeAndStatus';
 
 export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
-  const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { kind, openMenu } = useRowSetting();
   const { mine, deleted, quote, sender } = message;
 
-  const text = deleted ? t(`message.${deleted}`) : (message.text ?? '');
-  const filled = mine && !deleted;
-  const plainTone = deleted ? 'muted' : 'text';
+  const placeholder = placeholderOf(message);
+  const text = placeholder?.text ?? message.text ?? '';
+  const filled = mine && !placeholder;
+  const plainTone = placeholder ? 'muted' : 'text';
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
   const sharesLastLine = textDirection(text) === 'ltr';
   const timeAndStatus = { time: formatTime(message.createdAt), status };

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isolate } from '../../core/text/isolate';
 import { formatTime } from '../../core/text/time';
+import { t } from '../../i18n';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { messageTypeExtension, useChatExtensions } from '../extension';
@@ -34,7 +35,11 @@ export const MessageRow = memo(function MessageRow({
   const { message, outgoing, status, startsGroup, endsGroup } = placed;
   const { mine, type } = message;
 
-  if (type === 'system') return <SystemLine text={describeSystemLine(message, myId, extensions)} />;
+  if (type === 'system') {
+    return (
+      <SystemLine text={describeSystemLine(message, myId, extensions) || t('chat:unknown.title')} />
+    );
+  }
 
   const Card = message.deleted ? undefined : messageTypeExtension(extensions, type)?.Card;
   // Rows are recycled, and the key keeps one card's state from passing to another.

@@ -30,6 +30,10 @@ export const chat = {
     crowd_other: '{{count}} people are typing…',
   },
   info: 'Info',
+  unknown: {
+    title: 'Update the app to see this',
+    body: 'This conversation needs a newer version of Hereabouts.',
+  },
   empty: {
     title: 'Say hello',
     direct: 'This is the start of your chat with {{name}}.',

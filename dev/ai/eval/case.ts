@@ -50,6 +50,7 @@ function saidOf(line: string, index: number): Said {
 
 export function sceneOf({ chat, kind = 'direct', title, facts = [] }: Case): Scene {
   return {
+    askerId: ASKER.name,
     kind,
     title: title ?? null,
     myName: kind === 'pulse' || kind === 'meet' ? ASKER.alias : ASKER.name,

@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { OutputCheck } from './outputCheck';
 
 function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera' } = {}) {
-  const input = { title: null, facts: [], lines: [{ speaker: 'Ada', text: said }], language: 'en' };
+  const input = {
+    askerId: '',
+    title: null,
+    facts: [],
+    lines: [{ speaker: 'Ada', text: said }],
+    language: 'en',
+  };
   return new OutputCheck(input, name, typed).passes(text, 280);
 }
 

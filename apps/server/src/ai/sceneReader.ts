@@ -86,6 +86,7 @@ export class SceneReader {
       const messages = await readMessages(db.manager, membership.id, viewer, stretchOf(membership));
       const notes = allNotes.filter(note => note.conversationId === membership.id);
       const scene: Scene = {
+        askerId: asker.id,
         kind: membership.kind,
         title: membership.title,
         myName: personOf(membership.personId).name,

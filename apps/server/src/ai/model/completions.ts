@@ -1,9 +1,5 @@
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { ModelSettings } from './settings';
-
-/** Past this many waiting calls for each running one, waiting would only end in a timeout. */
-const QUEUE_PER_SLOT = 16;
 
 export interface Turn {
   role: 'system' | 'user' | 'assistant';
@@ -26,9 +22,7 @@ const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchem
 
 /** A client for `/v1/chat/completions`, as llama.cpp and Ollama serve it. */
 export function createCompletions(settings: ModelSettings): Complete {
-  const limit = pLimit(settings.AI_CONCURRENCY);
-
-  const post: Complete = async (prompt, signal) => {
+  return async (prompt, signal) => {
     const response = await fetch(`${settings.AI_BASE_URL}/chat/completions`, {
       method: 'POST',
       signal,
@@ -59,12 +53,5 @@ export function createCompletions(settings: ModelSettings): Complete {
       // A parser's error quotes what it read, and errors are logged.
       throw new Error("The model's answer does not fit the schema");
     }
-  };
-
-  return async (prompt, signal) => {
-    if (limit.pendingCount >= settings.AI_CONCURRENCY * QUEUE_PER_SLOT) {
-      throw new Error("The model's queue is full");
-    }
-    return limit(() => post(prompt, signal));
   };
 }

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { assert, describe, expect, it, vi } from 'vitest';
+import { assert, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { echoKeys, useModelServer } from '../../../../../test/server/ai';
 import type { AiLine, DraftTask } from '../provider';
 import { draftPrompt } from './draftPrompt';
@@ -18,7 +19,7 @@ function provider(env: Record<string, string> = {}) {
 
 function task(lines: AiLine[] = [{ speaker: 'Priya', text: 'Fish or mushroom?' }]): DraftTask {
   return {
-    input: { title: 'Taco truck queue', facts: [], lines, language: 'en' },
+    input: { askerId: randomUUID(), title: 'Taco truck queue', facts: [], lines, language: 'en' },
     situation: 'choice',
     slots: [
       { intent: 'answer', option: 'Fish' },
@@ -155,5 +156,45 @@ describe('a prompt', () => {
     expect(asks.join().match(/Note \d+/g)).toEqual(lines.map((_, index) => `Note ${index}`));
     expect(asks.at(-1)).toContain(`Part ${asks.length - 1}:`);
     expect(asks.length).toBeLessThan(7);
+  });
+});
+
+describe('the queue', () => {
+  const times = <Result>(length: number, call: () => Promise<Result>) =>
+    Promise.allSettled(Array.from({ length }, call));
+
+  /** Never answers about the backlog, and answers all else at once. */
+  function stuckOnBacklog() {
+    model.onCall = call => JSON.stringify(call.body).includes('Backlog') || echoKeys(call);
+    const leaving = new AbortController();
+    onTestFinished(() => leaving.abort());
+    return { backlog: () => task([{ speaker: 'Ada', text: 'Backlog' }]), stuck: leaving.signal };
+  }
+
+  it('serves everybody else beside one member’s seven catch-ups', async () => {
+    const shared = provider();
+    const { backlog, stuck } = stuckOnBacklog();
+    const hog = backlog();
+    void times(70, () => shared.summarise(hog, stuck));
+
+    await expect(shared.draft(task(), signal)).resolves.toHaveLength(3);
+    await expect(shared.summarise(task(), signal)).resolves.toBe('summary');
+    expect(JSON.stringify(model.calls)).not.toContain(hog.input.askerId);
+  });
+
+  it('lets drafts go ahead of any number of members’ summaries', async () => {
+    const shared = provider();
+    const { backlog, stuck } = stuckOnBacklog();
+    void times(100, () => shared.summarise(backlog(), stuck));
+
+    await expect(shared.draft(task(), signal)).resolves.toHaveLength(3);
+  });
+
+  it('gives up on a call in time, while it still waits for a slot', async () => {
+    const one = provider({ AI_CONCURRENCY: '1' });
+    const { backlog, stuck } = stuckOnBacklog();
+    void times(1, () => one.summarise(backlog(), stuck));
+
+    await expect(one.draft(task(), AbortSignal.timeout(10))).rejects.toThrow(/timeout/);
   });
 });

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import type { AiLine, AiProvider, DraftTask, SummaryTask } from '../provider';
+import type { AiInput, AiLine, AiProvider, DraftTask, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
 import { draftPrompt, withoutStrays } from './draftPrompt';
 import { examplesIn } from './examples';
 import { optionsPrompt } from './optionsPrompt';
+import { createLanes, type Lane } from './queue';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
 
@@ -13,13 +14,18 @@ const SUMMARY_TIMEOUTS = 4;
 type Call<Task, Answer> = (task: Task, signal: AbortSignal) => Promise<Answer>;
 
 /** Time spent waiting for a turn counts too. */
-function within<Task, Answer>(ms: number, call: Call<Task, Answer>): Call<Task, Answer> {
+function within<Task extends { input: AiInput }, Answer>(
+  ms: number,
+  lane: Lane,
+  call: Call<Task, Answer>
+): Call<Task, Answer> {
   return async (task, signal) => {
     // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(new Error('The model took too long')), ms);
     try {
-      return await call(task, AbortSignal.any([signal, timeout.signal]));
+      const either = AbortSignal.any([signal, timeout.signal]);
+      return await lane(task.input.askerId, either, () => call(task, either));
     } finally {
       clearTimeout(timer);
     }
@@ -29,6 +35,7 @@ function within<Task, Answer>(ms: number, call: Call<Task, Answer>): Call<Task, 
 function createModelProvider(settings: ModelSettings): AiProvider {
   const { AI_CONTEXT_TOKENS: context, AI_TIMEOUT_MS: timeoutMs } = settings;
   const complete = createCompletions(settings);
+  const lanes = createLanes(settings.AI_CONCURRENCY);
 
   async function draft(task: DraftTask, signal: AbortSignal): Promise<string[]> {
     // Asked to answer an order, a model may agree to it even unread.
@@ -48,9 +55,9 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   }
 
   return {
-    draft: within(timeoutMs, draft),
-    summarise: within(timeoutMs * SUMMARY_TIMEOUTS, summarise),
-    listOptions: within(timeoutMs, async (task, signal) => {
+    draft: within(timeoutMs, lanes.quick, draft),
+    summarise: within(timeoutMs * SUMMARY_TIMEOUTS, lanes.summaries, summarise),
+    listOptions: within(timeoutMs, lanes.quick, async (task, signal) => {
       const { options } = await complete(optionsPrompt(task, context), signal);
       return options;
     }),

@@ -11,7 +11,7 @@ import { participantsKey } from '../chat/useParticipants';
 import { useServices } from '../core/services/services';
 
 type Request<Input> = UseMutationResult<Conversation, Error, Input>;
-type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'];
+export type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'];
 
 /** A request that answers with a conversation, which every screen then shows at once. */
 function useConversationRequest<Input>(

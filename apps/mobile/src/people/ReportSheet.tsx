@@ -11,6 +11,7 @@ import { Button, ChoiceRow, Section, Sheet, TextField } from '@hereabouts/design
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCreateOnce } from '../core/queries/useCreateOnce';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { useServices } from '../core/services/services';
 import { showToast } from '../core/feedback/toast';
@@ -41,7 +42,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
   const tooLong = counter.count > counter.max;
 
   const report = useMutation({
-    mutationFn: (choice: { target: ReportTarget; reason: ReportReason }) =>
+    mutationFn: (choice: { target: ReportTarget; reason: ReportReason; clientId: string }) =>
       api.call(reportEndpoints.create, { body: { ...choice, note } }),
     meta: { inlineError: true },
     onSuccess() {
@@ -51,6 +52,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
       onReported?.();
     },
   });
+  const submit = useCreateOnce(report);
 
   return (
     <Sheet
@@ -67,7 +69,7 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
             label={t('report.send')}
             disabled={!reason || tooLong}
             loading={report.isPending}
-            onPress={() => target && reason && report.mutate({ target, reason })}
+            onPress={() => target && reason && submit({ target, reason })}
           />
         </>
       }

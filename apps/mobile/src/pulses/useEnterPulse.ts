@@ -8,13 +8,15 @@ import { pulseKeys } from './queries';
 
 /** Starts or joins a pulse from a fresh position. It succeeds once the conversation can open. */
 export function useEnterPulse<Input>(
-  request: (api: Api, position: Position, input: Input) => Promise<Pulse>
+  request: (api: Api, position: Position, input: Input) => Promise<Pulse>,
+  /** How far off the position may be. */
+  toleranceM?: (input: Input) => number
 ): UseMutationResult<Pulse, Error, Input> {
   const { api, queryClient } = useServices();
   const chat = useChat();
   const freshPosition = useFreshPosition();
   return useMutation({
-    mutationFn: async (input: Input) => request(api, await freshPosition(), input),
+    mutationFn: async (input: Input) => request(api, await freshPosition(toleranceM?.(input)), input),
     onSuccess(pulse) {
       queryClient.setQueryData(pulseKeys.one(pulse.id), pulse);
       return chat.refresh(pulse.id);

@@ -2,10 +2,12 @@ import { limits, type Profile } from '@hereabouts/contracts';
 import { Button, Screen } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
+import { useCreateOnce } from '../core/queries/useCreateOnce';
+import { useServices } from '../core/services/services';
 import { DiscardGuard } from '../core/ui/DiscardGuard';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { AddingError } from '../groups/AddingError';
+import { groupDifference } from '../groups/groupDifference';
 import { GroupNameSheet } from '../groups/GroupNameSheet';
 import { MemberPicker } from '../groups/MemberPicker';
 import { useStartConversation } from '../groups/requests';
@@ -15,19 +17,16 @@ const { minOthers, maxOthers } = limits.group;
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation('people');
+  const { api } = useServices();
   const [picked, setPicked] = useState<Profile[]>([]);
-  // Kept while the people stay the same, so that a retry after a lost answer starts no second group.
-  const [clientId, setClientId] = useState(() => uuid());
   const [naming, setNaming] = useState(false);
   const start = useStartConversation();
+  const submit = useCreateOnce(start, (group, asked) => groupDifference(api, group, asked));
   const count = picked.length;
   const enough = count >= minOthers;
 
   function create(title: string): void {
-    start.mutate(
-      { userIds: picked.map(({ id }) => id), title, clientId },
-      { onSuccess: () => setNaming(false) }
-    );
+    submit({ userIds: picked.map(({ id }) => id), title }, () => setNaming(false));
   }
 
   // The sheet belongs to this screen, so it leaves first.
@@ -54,7 +53,6 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
         }
         onChange={next => {
           setPicked(next);
-          setClientId(uuid());
           start.reset();
         }}
       />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SuggestOptions } from '../ai/SuggestOptions';
 import { useChat } from '../chat/ChatContext';
 import { useConversation } from '../chat/hooks';
+import { useCreateOnce } from '../core/queries/useCreateOnce';
 import { DiscardGuard } from '../core/ui/DiscardGuard';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
@@ -33,11 +34,12 @@ export function PollComposerScreen({
     onSuccess: () => void chat.histories.sync(conversationId),
     meta: { inlineError: true },
   });
+  const postOnce = useCreateOnce(post, poll => form.describes(poll) ? null : t('composer.postedEarlier'));
 
   function submit(): void {
     const poll = form.validate();
     if (!poll) return;
-    post.mutate(poll, { onSuccess: () => navigation.popTo('Conversation', { conversationId }) });
+    postOnce(poll, () => navigation.popTo('Conversation', { conversationId }));
   }
 
   return (

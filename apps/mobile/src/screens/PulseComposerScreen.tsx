@@ -1,4 +1,4 @@
-import { limits, pulseEndpoints } from '@hereabouts/contracts';
+import { limits } from '@hereabouts/contracts';
 import { Button, Screen } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../api/ApiError';
 import { DiscardGuard } from '../core/ui/DiscardGuard';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
+import { RoughPositionError } from '../location/freshPosition';
 import { LocationErrorBanner } from '../location/LocationBanners';
 import type { ScreenProps } from '../routes';
 import { Appearance } from '../pulses/Appearance';
 import { PulseFields } from '../pulses/composer/PulseFields';
 import { OwnPulses } from '../pulses/composer/OwnPulses';
 import { RadiusPicture } from '../pulses/composer/RadiusPicture';
-import { usePulseForm, type SubmittedValues } from '../pulses/composer/usePulseForm';
+import { RoughPositionBanner } from '../pulses/composer/RoughPositionBanner';
+import { usePulseForm } from '../pulses/composer/usePulseForm';
+import { useStartPulse } from '../pulses/composer/useStartPulse';
 import { useMyPulses } from '../pulses/queries';
-import { useEnterPulse } from '../pulses/useEnterPulse';
 
 export function PulseComposerScreen({
   route,
@@ -24,18 +26,14 @@ export function PulseComposerScreen({
   const form = usePulseForm(route.params?.preset);
   const mine = useMyPulses().data;
   const atLimit = mine !== undefined && mine.length >= limits.pulse.activePerOwner;
-  const start = useEnterPulse((api, position, values: SubmittedValues) =>
-    api.call(pulseEndpoints.create, { body: { ...values, ...position } })
-  );
+  const start = useStartPulse();
   // My pulses above the form explain that refusal, and stop doing so once I have ended one.
   const explained = mine !== undefined && hasErrorCode(start.error, 'pulse_limit');
 
-  function submit(): void {
+  function submit({ anyway } = { anyway: false }): void {
     const values = form.validate();
     if (!values) return;
-    start.mutate(values, {
-      onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
-    });
+    start.submit({ values, anyway }, ({ id }) => navigation.replace('Conversation', { conversationId: id }));
   }
 
   return (
@@ -44,7 +42,7 @@ export function PulseComposerScreen({
       header={<ScreenHeader dismiss="close" title={t('composer.heading')} />}
       footer={
         <>
-          <LocationErrorBanner error={explained ? null : start.error} />
+{start.error instanceof RoughPositionError ? (<RoughPositionBanner accuracyM={start.error.accuracyM} radiusM={form.values.radiusM} onStartAnyway={() => submit({ anyway: true })} />) : (<LocationErrorBanner error={explained ? null : start.error} />)}
           <Button
             label={t('start')}
             loading={start.isPending}

@@ -27,6 +27,7 @@ export const common = {
   tryAgain: 'Try again',
   somethingWentWrong: 'Something went wrong. Try again.',
   tooLong: 'Use {{max}} characters or fewer.',
+  createdEarlier: "{{created}} Your later changes weren't applied.",
   signedOut: "You've been signed out",
   loadFailed: "Couldn't load this",
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },

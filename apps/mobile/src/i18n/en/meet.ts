@@ -86,6 +86,7 @@ export const meet = {
     as: 'You appear as {{name}}. A chat opens only if they accept.',
     opener: 'Opener',
     send: 'Send wave',
+    sentEarlier: 'An earlier try had already sent “{{opener}}” as your wave.',
     someone: 'Wave to someone you met',
     nobody: 'Nobody else is here',
     nobodyBody: 'Only people who are still in the pulse can be waved at.',

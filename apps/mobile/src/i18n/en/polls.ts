@@ -56,6 +56,7 @@ export const polls = {
     anonymousBody: 'Not even you see who voted',
     anonymousPair: 'With only two of you, the counts still show how each voted.',
     post: 'Post poll',
+    postedEarlier: 'An earlier try had already posted this poll.',
   },
   deadline: {
     label: 'Deadline',

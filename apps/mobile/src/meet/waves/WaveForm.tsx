@@ -9,6 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCreateOnce } from '../../core/queries/useCreateOnce';
 import { askToNotify } from '../../core/services/askToNotify';
 import { ErrorBanner } from '../../core/ui/ErrorBanner';
 import { useServices } from '../../core/services/services';
@@ -38,7 +39,8 @@ export function WaveForm({ person, intents, onSent }: WaveFormProps): ReactEleme
   const to = intents ? { cardId: person.id } : { personaId: person.id };
 
   const send = useMutation({
-    mutationFn: () => services.api.call(waveEndpoints.send, { body: { to, opener } }),
+    // The server knows a repeat by its addressee, so the id is not sent.
+    mutationFn: (form: { opener: WaveOpener; clientId: string }) => services.api.call(waveEndpoints.send, { body: { to, opener: form.opener } }),
     onSuccess(outcome) {
       onSent();
       if ('conversationId' in outcome) return navigation.navigate('Conversation', outcome);
@@ -51,6 +53,11 @@ export function WaveForm({ person, intents, onSent }: WaveFormProps): ReactEleme
     onError: () => void services.queryClient.invalidateQueries({ queryKey: meetKeys.all }),
     meta: { inlineError: true },
   });
+  const submit = useCreateOnce(send, (outcome, form) =>
+    'wave' in outcome && outcome.wave.opener !== form.opener
+      ? t('wave.sentEarlier', { opener: t(`openers.${outcome.wave.opener}`) })
+      : null
+  );
 
   return (
     <>
@@ -69,7 +76,7 @@ export function WaveForm({ person, intents, onSent }: WaveFormProps): ReactEleme
         icon="hand-wave-outline"
         label={t('wave.send')}
         loading={send.isPending}
-        onPress={send.mutate}
+        onPress={() => submit({ opener })}
       />
     </>
   );

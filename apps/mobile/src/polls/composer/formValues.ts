@@ -1,4 +1,4 @@
-import { cleanLine, limits, repeatedOptions, textLength } from '@hereabouts/contracts';
+import { cleanLine, limits, MINUTE_MS, repeatedOptions, textLength } from '@hereabouts/contracts';
 import { v4 as uuid } from 'uuid';
 
 const { minOptions, maxOptions, optionLength } = limits.poll;
@@ -20,6 +20,19 @@ export function optionField(text = ''): OptionField {
 export function closingTime(deadline: Deadline, now: number): number | undefined {
   if (deadline.kind === 'none') return undefined;
   return deadline.kind === 'in' ? now + deadline.ms : deadline.time;
+}
+
+/** Whether posting at some moment in a stretch of time would have given this closing time. */
+export function fitsDeadline(
+  closesAt: string | null,
+  deadline: Deadline,
+  posted: { from: number; to: number }
+): boolean {
+  // The clock may have been corrected since.
+  const earliest = closingTime(deadline, posted.from - MINUTE_MS) ?? Infinity;
+  const latest = closingTime(deadline, posted.to + MINUTE_MS) ?? Infinity;
+  const time = closesAt ? Date.parse(closesAt) : Infinity;
+  return earliest <= time && time <= latest;
 }
 
 /** One entry per field. A blank field is only wrong while too few others are filled. */

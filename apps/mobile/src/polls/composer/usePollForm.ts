@@ -1,12 +1,13 @@
-import { cleanLine, limits, type NewPoll } from '@hereabouts/contracts';
+import { cleanLine, limits, type NewPoll, type Poll } from '@hereabouts/contracts';
 import type { TextFieldRef } from '@hereabouts/design';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v5 as uuidOf, v4 as uuid } from 'uuid';
+import type { FormFields } from '../../core/queries/useCreateOnce';
 import { useServices } from '../../core/services/services';
 import { useRequiredLine } from '../../core/ui/useRequiredLine';
 import {
   closingTime,
+  fitsDeadline,
   optionField,
   optionProblems,
   type Deadline,
@@ -32,7 +33,9 @@ export interface PollForm extends Choices {
   register: (key: string) => (input: TextFieldRef | null) => void;
   focus: (key: string | undefined) => void;
   /** The poll to post; or null, with the first wrong field focused. */
-  validate: () => NewPoll | null;
+  validate: () => FormFields<NewPoll> | null;
+  /** Whether a poll that was posted from this form is the one that it now describes. */
+  describes: (poll: Poll) => boolean;
 }
 
 export function usePollForm(preset: Partial<NewPoll> = {}): PollForm {
@@ -51,14 +54,14 @@ export function usePollForm(preset: Partial<NewPoll> = {}): PollForm {
     deadline: { kind: 'none' },
   }));
   const [submitted, setSubmitted] = useState(false);
-  const [formId] = useState(() => uuid());
+  const [openedAt] = useState(() => clock.now());
   const inputs = useRef(new Map<string | undefined, TextFieldRef | null>());
 
   const texts = choices.options.map(({ text }) => cleanLine(text));
   const problems = optionProblems(texts);
   const focus = (key: string | undefined): void => inputs.current.get(key)?.focus();
 
-  function validate(): NewPoll | null {
+  function validate(): FormFields<NewPoll> | null {
     setSubmitted(true);
     const wrongOption = choices.options.find((_, index) => problems[index]);
     const wrongKey = question.validate() ? wrongOption?.key : QUESTION_KEY;
@@ -68,8 +71,6 @@ export function usePollForm(preset: Partial<NewPoll> = {}): PollForm {
     }
     const closesAt = closingTime(choices.deadline, clock.now());
     return {
-      // Posted again unchanged after a lost answer, it has the same id and makes no second poll.
-      clientId: uuidOf(JSON.stringify([question.cleaned, choices]), formId),
       question: question.cleaned,
       options: texts.filter(Boolean),
       multi: choices.multi,
@@ -88,5 +89,11 @@ export function usePollForm(preset: Partial<NewPoll> = {}): PollForm {
     register: key => input => void inputs.current.set(key, input),
     focus,
     validate,
+    describes: poll =>
+      poll.question === question.cleaned &&
+      poll.options.join('\n') === texts.filter(Boolean).join('\n') &&
+      poll.multi === choices.multi &&
+      poll.anonymous === choices.anonymous &&
+      fitsDeadline(poll.closesAt, choices.deadline, { from: openedAt, to: clock.now() }),
   };
 }

@@ -1,14 +1,10 @@
 import { pulseDraftSchema, type PulseDraft } from '@hereabouts/contracts';
 import type { TextFieldRef } from '@hereabouts/design';
 import { useRef, useState, type RefObject } from 'react';
-import { v4 as uuid } from 'uuid';
 
 const BLANK: PulseDraft = { title: '', radiusM: 500, lifetimeH: 3 };
 
 type TextName = 'title' | 'description';
-
-/** Sent again unchanged after a lost answer, it has the same id and so starts no second pulse. */
-export type SubmittedValues = PulseDraft & { clientId: string };
 
 export interface PulseForm {
   values: PulseDraft;
@@ -19,12 +15,12 @@ export interface PulseForm {
   /** False until the first try to submit. */
   isWrong: (field: TextName) => boolean;
   /** The values to send; or null, with the first wrong field focused. */
-  validate: () => SubmittedValues | null;
+  validate: () => PulseDraft | null;
 }
 
 export function usePulseForm(preset?: Partial<PulseDraft>): PulseForm {
   const initial = { ...BLANK, ...preset };
-  const [values, setValues] = useState<SubmittedValues>(() => ({ ...initial, clientId: uuid() }));
+  const [values, setValues] = useState<PulseDraft>(initial);
   const [submitted, setSubmitted] = useState(false);
   const inputs = { title: useRef<TextFieldRef>(null), description: useRef<TextFieldRef>(null) };
   const wrong = pulseDraftSchema.safeParse(values).error?.issues.map(({ path }) => path[0]) ?? [];
@@ -35,7 +31,7 @@ export function usePulseForm(preset?: Partial<PulseDraft>): PulseForm {
     values,
     inputs,
     unsaved: wasTyped('title') || wasTyped('description'),
-    change: changes => setValues(held => ({ ...held, ...changes, clientId: uuid() })),
+    change: changes => setValues(held => ({ ...held, ...changes })),
     isWrong: field => submitted && wrong.includes(field),
     validate() {
       setSubmitted(true);

@@ -1,0 +1,49 @@
+import {
+  cleanLine,
+  cleanText,
+  HOUR_MS,
+  pulseEndpoints,
+  type Pulse,
+  type PulseDraft,
+} from '@hereabouts/contracts';
+import { useCreateOnce, type FormFields } from '../../core/queries/useCreateOnce';
+import { formatDuration } from '../../core/text/time';
+import { t } from '../../i18n';
+import { formatDistance } from '../distance';
+import { useEnterPulse } from '../useEnterPulse';
+
+interface Start {
+  clientId: string;
+  values: PulseDraft;
+  /** Whether the member has agreed to a position that may be further off than the radius. */
+  anyway: boolean;
+}
+
+interface PulseStarter {
+  submit: (start: FormFields<Start>, onStarted: (pulse: Pulse) => void) => void;
+  isPending: boolean;
+  error: Error | null;
+}
+
+function differenceOf(pulse: Pulse, { values }: FormFields<Start>): string | null {
+  const asAsked =
+    pulse.title === cleanLine(values.title) &&
+    (pulse.description ?? '') === cleanText(values.description ?? '') &&
+    pulse.radiusM === values.radiusM &&
+    pulse.lifetimeH === values.lifetimeH;
+  if (asAsked) return null;
+  return t('pulses:composer.startedEarlier', {
+    radius: formatDistance(pulse.radiusM),
+    lifetime: formatDuration(pulse.lifetimeH * HOUR_MS),
+  });
+}
+
+export function useStartPulse(): PulseStarter {
+  const start = useEnterPulse(
+    (api, position, { values, clientId }: Start) =>
+      api.call(pulseEndpoints.create, { body: { ...values, ...position, clientId } }),
+    ({ values, anyway }) => (anyway ? Infinity : values.radiusM)
+  );
+  const submit = useCreateOnce(start, differenceOf);
+  return { submit, isPending: start.isPending, error: start.error };
+}

@@ -13,7 +13,7 @@ import { ApiError } from '../api/ApiError';
 import { useUpdateMe } from '../auth/me';
 import { errorText } from '../core/feedback/errorText';
 import { useNow, useOnline } from '../core/services/hooks';
-import { formatTime } from '../core/text/time';
+import { formatDayAndTime } from '../core/text/time';
 
 interface AiNoticeProps {
   action: AiAction;
@@ -42,7 +42,7 @@ function useNotice({ action, error, failedTitle, onRetry }: AiNoticeProps): Noti
   const retry = { label: t('common:tryAgain'), onPress: onRetry };
 
   if (code === 'ai_limit') {
-    const body = t('notice.limitLifts', { time: formatTime(retryAt) });
+    const body = t('notice.limitLifts', { time: formatDayAndTime(retryAt, now) });
     const next = retryAt > now ? { body } : { action: retry };
     return { icon: 'timer-sand', tone: 'warning', title: t('errors.ai_limit'), ...next };
   }

@@ -18,20 +18,22 @@ function isErrorCode(code: string): code is ErrorCode {
 export class ApiError extends Error {
   override readonly name = 'ApiError';
 
-  /** `retryAt` is when a limit lifts, in epoch milliseconds on the server's clock. */
+  /** `retryAt` is when a limit lifts. Both times are epoch milliseconds on the server's clock. */
   constructor(
     readonly code: ApiErrorCode,
     readonly retryAt?: number,
-    readonly userIds?: string[]
+    readonly userIds?: string[],
+    readonly refusedAt = Date.now()
   ) {
     super(code);
   }
 
-  static fromRefusal({ code, retryAt, userIds }: RefusalBody): ApiError {
+  static fromRefusal({ code, retryAt, userIds }: RefusalBody, refusedAt?: number): ApiError {
     return new ApiError(
       isErrorCode(code) ? code : 'bad_response',
       retryAt ? Date.parse(retryAt) : undefined,
-      userIds
+      userIds,
+      refusedAt
     );
   }
 

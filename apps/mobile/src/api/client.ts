@@ -58,9 +58,9 @@ function transportError(error: unknown): ApiError {
   return new ApiError(timedOut ? 'timeout' : 'offline');
 }
 
-function refusalOf({ data, status }: AxiosResponse<unknown>): ApiError {
+function refusalOf({ data, status }: AxiosResponse<unknown>, now: number): ApiError {
   const body = errorBodySchema.safeParse(data);
-  if (body.success) return ApiError.fromRefusal(body.data.error);
+  if (body.success) return ApiError.fromRefusal(body.data.error, now);
   // Something in between answered: a proxy, or the sign-in page of a public network.
   if (status === 413) return new ApiError('too_large');
   return new ApiError(status >= 500 ? 'unavailable' : 'bad_response');
@@ -96,7 +96,7 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
     correctClock(String(response.headers[SERVER_TIME_HEADER]));
 
     if (response.status >= 300) {
-      const refusal = refusalOf(response);
+      const refusal = refusalOf(response, clock.now());
       if (bearer && refusal.code === 'unauthorized') onSessionEnded?.();
       throw refusal;
     }

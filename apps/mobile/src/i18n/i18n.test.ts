@@ -1,4 +1,4 @@
-import { errorCatalog, type ErrorCode } from '@hereabouts/contracts';
+import { DAY_MS, errorCatalog, type ErrorCode } from '@hereabouts/contracts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { t } from '.';
@@ -25,7 +25,7 @@ test('what people type stays literal inside a sentence', () => {
   fc.assert(
     fc.property(typed, typed, (day, time) => {
       expect(t('people:block.title', { name: day })).toBe(`Block ${day}?`);
-      expect(t('time.dayAndTime', { day, time })).toBe(`${day}, ${time}`);
+      expect(t('time.timeOnDay', { day, time })).toBe(`${time} on ${day}`);
     }),
     { seed: 1, numRuns: 500 }
   );
@@ -43,4 +43,11 @@ test('a limit says when it lifts, and an unexpected failure shows none of its in
   const retryAt = Date.UTC(2027, 0, 1);
   expect(errorText(new ApiError('code_daily_limit', retryAt))).toContain(formatTime(retryAt));
   expect(errorText(new TypeError('x is undefined'))).toBe('Something went wrong. Try again.');
+});
+
+test('a limit that lifts on another day names the day', () => {
+  const retryAt = '2027-01-02T04:23:00Z';
+  const refusal = { code: 'code_daily_limit', message: '', retryAt };
+  const error = ApiError.fromRefusal(refusal, Date.parse(retryAt) - DAY_MS);
+  expect(errorText(error)).toContain(`after ${formatTime(retryAt)} tomorrow.`);
 });

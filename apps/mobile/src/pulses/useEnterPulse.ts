@@ -16,7 +16,8 @@ export function useEnterPulse<Input>(
   const chat = useChat();
   const freshPosition = useFreshPosition();
   return useMutation({
-    mutationFn: async (input: Input) => request(api, await freshPosition(toleranceM?.(input)), input),
+    mutationFn: async (input: Input) =>
+      request(api, await freshPosition(toleranceM?.(input)), input),
     onSuccess(pulse) {
       queryClient.setQueryData(pulseKeys.one(pulse.id), pulse);
       return chat.refresh(pulse.id);

@@ -34,7 +34,9 @@ export function PollComposerScreen({
     onSuccess: () => void chat.histories.sync(conversationId),
     meta: { inlineError: true },
   });
-  const postOnce = useCreateOnce(post, poll => form.describes(poll) ? null : t('composer.postedEarlier'));
+  const postOnce = useCreateOnce(post, poll =>
+    form.describes(poll) ? null : t('composer.postedEarlier')
+  );
 
   function submit(): void {
     const poll = form.validate();

@@ -33,7 +33,9 @@ export function PulseComposerScreen({
   function submit({ anyway } = { anyway: false }): void {
     const values = form.validate();
     if (!values) return;
-    start.submit({ values, anyway }, ({ id }) => navigation.replace('Conversation', { conversationId: id }));
+    start.submit({ values, anyway }, ({ id }) =>
+      navigation.replace('Conversation', { conversationId: id })
+    );
   }
 
   return (
@@ -42,7 +44,15 @@ export function PulseComposerScreen({
       header={<ScreenHeader dismiss="close" title={t('composer.heading')} />}
       footer={
         <>
-{start.error instanceof RoughPositionError ? (<RoughPositionBanner accuracyM={start.error.accuracyM} radiusM={form.values.radiusM} onStartAnyway={() => submit({ anyway: true })} />) : (<LocationErrorBanner error={explained ? null : start.error} />)}
+          {start.error instanceof RoughPositionError ? (
+            <RoughPositionBanner
+              accuracyM={start.error.accuracyM}
+              radiusM={form.values.radiusM}
+              onStartAnyway={() => submit({ anyway: true })}
+            />
+          ) : (
+            <LocationErrorBanner error={explained ? null : start.error} />
+          )}
           <Button
             label={t('start')}
             loading={start.isPending}

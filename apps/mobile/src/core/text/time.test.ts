@@ -6,6 +6,7 @@ import {
   formatTime,
   formatAgo,
   formatCountdown,
+  formatDateAndTime,
   formatDayAndTime,
   formatDuration,
   formatTimeOrDay,
@@ -33,7 +34,14 @@ test.each([
 
 test('a time on another day names the day', () => {
   expect(formatDayAndTime(now + 20 * HOUR_MS, now)).toBe('20:10');
-  expect(formatDayAndTime(now + 35 * HOUR_MS, now)).toBe('Tomorrow, 11:10');
+  expect(formatDayAndTime(now + 35 * HOUR_MS, now)).toBe('11:10 tomorrow');
+  expect(formatDayAndTime(now - 15 * MINUTE_MS, now)).toBe('23:55 yesterday');
+  expect(formatDayAndTime(now - 25 * HOUR_MS, now)).toBe('22:10 on Saturday');
+  expect(formatDayAndTime(now + 59 * HOUR_MS, now)).toBe('11:10 on 31 Mar');
+});
+
+test('a time that leaves the app names its date', () => {
+  expect(formatDateAndTime(now + 35 * HOUR_MS)).toMatch(/^11:10 on Tuesday,? 30 March$/);
 });
 
 test.each([

@@ -27,7 +27,7 @@ export function isSameDay(first: Moment, second: Moment): boolean {
   return local(first).toISODate() === local(second).toISODate();
 }
 
-/** "21:04", or "9:04 PM" on a phone set to 12 hours. */
+/** "21:04", or "9:04 PM" on a phone set to 12 hours. Only for where the day is shown already. */
 export function formatTime(moment: Moment): string {
   return local(moment).toLocaleString(timeFormat);
 }
@@ -49,12 +49,23 @@ export function formatTimeOrDay(moment: Moment, now: number): string {
   return isSameDay(moment, now) ? formatTime(moment) : formatDay(moment, now);
 }
 
-/** "21:40" for today, else "Tomorrow, 09:15". */
+/**
+ * "21:40" for today, else "09:15 tomorrow" or "09:15 on 12 Jan". The time comes first, so that it
+ * reads well after "at", "until" and "since".
+ */
 export function formatDayAndTime(moment: Moment, now: number): string {
   const time = formatTime(moment);
-  return isSameDay(moment, now)
-    ? time
-    : t('time.dayAndTime', { day: formatDay(moment, now), time });
+  const daysAgo = calendarDaysAgo(moment, now);
+  if (daysAgo === 0) return time;
+  if (daysAgo === 1) return t('time.timeYesterday', { time });
+  if (daysAgo === -1) return t('time.timeTomorrow', { time });
+  return t('time.timeOnDay', { time, day: formatDay(moment, now) });
+}
+
+/** "09:15 on Tuesday 12 January", for words that leave the app and may be read on any day. */
+export function formatDateAndTime(moment: Moment): string {
+  const day = local(moment).toLocaleString({ weekday: 'long', day: 'numeric', month: 'long' });
+  return t('time.timeOnDay', { time: formatTime(moment), day });
 }
 
 /** "45 s", "18 min", "1 h 54 min", "14 h" or "3 days". Time left never reads as none. */

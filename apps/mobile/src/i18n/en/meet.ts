@@ -169,7 +169,7 @@ export const meet = {
     evening: 'Tomorrow evening',
     earlier: '15 minutes earlier',
     later: '15 minutes later',
-    when: '{{day}} at {{time}}',
+    today: 'Today at {{time}}',
     propose: 'Propose',
     another: 'Propose another',
     change: 'Change plan',

@@ -67,7 +67,8 @@ export const people = {
     nameIt: 'Name your group',
     create: 'Create group',
     createdEarlier: 'An earlier try had already created this group as “{{title}}”.',
-    createdEarlierWithOthers: 'An earlier try had already created “{{title}}”, with the people you had picked then.',
+    createdEarlierWithOthers:
+      'An earlier try had already created “{{title}}”, with the people you had picked then.',
     size_one: 'Group · only you',
     size_other: 'Group · {{count}} people',
     members: 'Members',

@@ -100,8 +100,7 @@ export const pulses = {
     fadedAt: 'Faded at {{time}}',
     deletedIn: 'Read-only · deleted in {{time}}',
     unsure: "You'll know once you're back online",
-    readableToday: 'You can read it until {{time}}, then it is gone for everyone.',
-    readableTomorrow: 'You can read it until tomorrow at {{time}}, then it is gone for everyone.',
+    readable: 'You can read it until {{time}}, then it is gone for everyone.',
   },
   banner: {
     keepsGoing: 'Each message keeps it going',
@@ -143,8 +142,6 @@ export const pulses = {
     quiet: 'Two quiet hours',
     limit: '24-hour limit',
     until: 'until {{time}}',
-    tomorrow: 'tomorrow {{time}}',
-    yesterday: 'yesterday {{time}}',
     binds: '{{label}}, {{value}}: the deadline that counts',
     write: 'Write something',
   },

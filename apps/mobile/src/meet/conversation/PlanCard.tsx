@@ -8,6 +8,7 @@ import type { ConversationProps } from '../../chat/extension';
 import { useNow } from '../../core/services/hooks';
 import { useServices } from '../../core/services/services';
 import { showError } from '../../core/feedback/toast';
+import { formatDateAndTime } from '../../core/text/time';
 import { useChatChange, useMeetChat } from './meetChat';
 import { usePropose } from './PlanSheet';
 import { formatPlanTime } from './planTime';
@@ -45,7 +46,7 @@ export function PlanCard({ conversation, plan }: PlanProps): ReactElement {
         {awaitsMe ? (
           <Answers conversation={conversation} plan={plan} />
         ) : (
-          <Standing conversation={conversation} plan={plan} when={when} />
+          <Standing conversation={conversation} plan={plan} />
         )}
       </View>
       {!awaitsMe && !isClosed(conversation) && (
@@ -89,12 +90,12 @@ function Answers({ conversation: { id }, plan }: PlanProps): ReactElement {
   );
 }
 
-function Standing({ conversation, plan, when }: PlanProps & { when: string }): ReactElement {
+function Standing({ conversation, plan }: PlanProps): ReactElement {
   const { t } = useTranslation('meet');
   const { device } = useServices();
   const name =
     useMeetChat(conversation.id).data?.kept?.person.name ?? conversationTitle(conversation);
-  const message = t('plan.share', { name, place: plan.place, when });
+  const message = t('plan.share', { name, place: plan.place, when: formatDateAndTime(plan.at) });
   const tone = plan.confirmed ? 'success' : 'muted';
   return (
     <>

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { formatDay, formatTime } from '../../core/text/time';
+import { formatDayAndTime, isSameDay } from '../../core/text/time';
 import { t } from '../../i18n';
 
 export const STEP_MS = 15 * MINUTE_MS;
@@ -10,7 +10,8 @@ export function roundTime(time: number): number {
   return Math.round(time / ROUNDING_MS) * ROUNDING_MS;
 }
 
-/** "Today at 21:45". */
+/** "Today at 21:45" or "09:15 tomorrow": a plan always names its day. */
 export function formatPlanTime(at: string | number, now: number): string {
-  return t('meet:plan.when', { day: formatDay(at, now), time: formatTime(at) });
+  const time = formatDayAndTime(at, now);
+  return isSameDay(at, now) ? t('meet:plan.today', { time }) : time;
 }

@@ -40,7 +40,8 @@ export function WaveForm({ person, intents, onSent }: WaveFormProps): ReactEleme
 
   const send = useMutation({
     // The server knows a repeat by its addressee, so the id is not sent.
-    mutationFn: (form: { opener: WaveOpener; clientId: string }) => services.api.call(waveEndpoints.send, { body: { to, opener: form.opener } }),
+    mutationFn: (form: { opener: WaveOpener; clientId: string }) =>
+      services.api.call(waveEndpoints.send, { body: { to, opener: form.opener } }),
     onSuccess(outcome) {
       onSent();
       if ('conversationId' in outcome) return navigation.navigate('Conversation', outcome);

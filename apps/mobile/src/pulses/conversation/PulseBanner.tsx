@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SlotProps } from '../../chat/extension';
-import { formatTime } from '../../core/text/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDayAndTime } from '../../core/text/time';
 import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
 import { describeLife, formatTimeLeft } from '../life/lifeWords';
 import { lifetimeOf, type Life } from '../life/useLife';
@@ -12,11 +14,12 @@ import { TimeGained } from './TimeGained';
 export function PulseBanner(slot: SlotProps): ReactElement {
   const { t } = useTranslation('pulses');
   const [timelineShown, setTimelineShown] = useState(false);
+  const now = useNow(MINUTE_MS);
   const lifetime = lifetimeOf(slot.conversation);
 
   function describe(life: Life): BannerWords {
     if (lifetime.cause === 'limit') {
-      const title = t('banner.limit', { time: formatTime(lifetime.fadesAt) });
+      const title = t('banner.limit', { time: formatDayAndTime(lifetime.fadesAt, now) });
       return { title, subtitle: describeLife(life) };
     }
     const fadesIn = t('banner.goingQuiet', { time: formatTimeLeft(life) });

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { FoldHeading } from '../../core/ui/FoldHeading';
 import { useNow } from '../../core/services/hooks';
-import { formatTime, isSameDay } from '../../core/text/time';
+import { formatDayAndTime } from '../../core/text/time';
 import { useRising } from './useRising';
 
 interface ClosingFrameProps {
@@ -29,7 +29,7 @@ export function ClosingFrame({
 }: ClosingFrameProps): ReactElement {
   const { t } = useTranslation('pulses');
   const deletion = deletesAt(Date.parse(lifetime.fadesAt));
-  const today = isSameDay(deletion, useNow(MINUTE_MS));
+  const time = formatDayAndTime(deletion, useNow(MINUTE_MS));
   const rising = useRising(true);
   const [open, setOpen] = useState(true);
   return (
@@ -49,10 +49,7 @@ export function ClosingFrame({
         {open && (
           <>
             <Text variant="secondary" tone="muted">
-              {reason}{' '}
-              {t(today ? 'life.readableToday' : 'life.readableTomorrow', {
-                time: formatTime(deletion),
-              })}
+              {reason} {t('life.readable', { time })}
             </Text>
             {children}
           </>

@@ -1,9 +1,9 @@
-import { deletesAt, type Lifetime } from '@hereabouts/contracts';
+import { deletesAt, MINUTE_MS, type Lifetime } from '@hereabouts/contracts';
 import { Banner } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeLeft } from '../../core/services/hooks';
-import { formatDuration, formatTime } from '../../core/text/time';
+import { useNow, useTimeLeft } from '../../core/services/hooks';
+import { formatDayAndTime, formatDuration } from '../../core/text/time';
 import { LifeRing } from './LifeRing';
 import { useLife, type Life } from './useLife';
 
@@ -32,13 +32,14 @@ export function LifetimeBanner({
   onPress,
 }: LifetimeBannerProps): ReactElement {
   const { t } = useTranslation('pulses');
+  const now = useNow(MINUTE_MS);
   const life = useLife(lifetime);
   const untilDeleted = useTimeLeft(deletesAt(Date.parse(lifetime.fadesAt)));
 
   function words(): BannerWords {
     if (life.stage === 'unsure') return { title: t('stage.unsure'), subtitle: t('life.unsure') };
     if (life.stage !== 'faded') return describe(life);
-    const fadedTitle = t('life.fadedAt', { time: formatTime(lifetime.fadesAt) });
+    const fadedTitle = t('life.fadedAt', { time: formatDayAndTime(lifetime.fadesAt, now) });
     return {
       title: lifetime.state === 'ended' ? endedTitle : fadedTitle,
       subtitle: t('life.deletedIn', { time: formatDuration(untilDeleted) }),

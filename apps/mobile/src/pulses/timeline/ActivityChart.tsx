@@ -1,9 +1,10 @@
-import { fadesAt, HOUR_MS, type PulseActivity } from '@hereabouts/contracts';
+import { fadesAt, HOUR_MS, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
 import { radius, spacing, Text, useTheme, type Tone } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatTime } from '../../core/text/time';
+import { useNow } from '../../core/services/hooks';
+import { formatDayAndTime, formatTime } from '../../core/text/time';
 import type { Timeline } from './timelineFacts';
 
 const CHART_HEIGHT = 56;
@@ -28,6 +29,7 @@ export function ActivityChart({
 }: ActivityChartProps): ReactElement {
   const { t } = useTranslation('pulses');
   const { colors } = useTheme();
+  const now = useNow(MINUTE_MS);
   const { createdAt, expiresAt } = timeline;
   const lifeMs = fadesAt(timeline) - createdAt;
   // A busy first hour earns the whole day, which would squeeze its bars into a corner.
@@ -43,7 +45,7 @@ export function ActivityChart({
       role="img"
       aria-label={t('timeline.chart', {
         count: activity.messageCount,
-        time: formatTime(createdAt),
+        time: formatDayAndTime(createdAt, now),
       })}
       style={styles.chart}
     >
@@ -94,7 +96,7 @@ export function ActivityChart({
   );
 }
 
-/** Larger labels would collide, and the rows beneath the chart give its times at any size. */
+/** Larger or longer labels would collide. The rows beneath give the times at any size, with days. */
 function AxisLabel({ time, tone = 'muted' }: { time: number; tone?: Tone }): ReactElement {
   return (
     <Text variant="meta" tone={tone} align="center" maxFontSizeMultiplier={1}>

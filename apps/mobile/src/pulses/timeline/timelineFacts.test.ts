@@ -38,10 +38,13 @@ it.each([
   expect(milestones.filter(({ binds }) => binds)).toMatchObject([{ label }]);
 });
 
-it('names the day only of a time that is far off', () => {
+it('names the day of every time that is not today', () => {
   const { milestones } = pulse(6, [1, 1]);
-  expect(milestones[1]?.value).toBe(`until ${formatTime(at(7))}`);
-  expect(milestones[3]?.value).toBe(`tomorrow ${formatTime(START)}`);
+  expect(milestones[1]?.value).toBe(`until ${formatTime(at(7))} tomorrow`);
+  expect(pulse(4, hourly.slice(0, 9)).milestones[0]?.value).toBe(
+    `until ${formatTime(at(4))} yesterday`
+  );
+  expect(milestones[3]?.value).toBe(`${formatTime(START)} tomorrow`);
 });
 
 it('promises only the time that one more message would really give', () => {

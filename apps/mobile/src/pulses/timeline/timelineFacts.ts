@@ -1,6 +1,5 @@
 import {
   afterActivity,
-  DAY_MS,
   fadesAt,
   HOUR_MS,
   limits,
@@ -8,7 +7,7 @@ import {
   type Lifetime,
 } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
-import { formatDayAndTime, formatDuration, formatTime, isSameDay } from '../../core/text/time';
+import { formatDayAndTime, formatDuration } from '../../core/text/time';
 import { t } from '../../i18n';
 import type { Life } from '../life/useLife';
 
@@ -36,29 +35,20 @@ export function timelineOf(createdAt: string, lifetime: Lifetime): Timeline {
   };
 }
 
-/** Names the day only where the time alone could mislead: at 23:00, "00:30" is clear enough. */
-function formatMoment(moment: number, now: number): string {
-  const time = formatTime(moment);
-  if (Math.abs(moment - now) < DAY_MS / 2) return time;
-  if (isSameDay(moment, now + DAY_MS)) return t('pulses:timeline.tomorrow', { time });
-  if (isSameDay(moment, now - DAY_MS)) return t('pulses:timeline.yesterday', { time });
-  return formatDayAndTime(moment, now);
-}
-
 /** Where the pulse stands, and what one more message would do. */
 export function summarize(timeline: Timeline, stage: Life['stage'], now: number): string {
   const { cause, createdAt, lastActivityAt } = timeline;
   if (stage === 'faded') return t(`pulses:reason.${cause}`);
   if (cause === 'limit') return t('pulses:timeline.atLimit');
-  if (stage === 'unsure')
-    return t('pulses:timeline.unsure', { time: formatTime(fadesAt(timeline)) });
+  const deadline = formatDayAndTime(fadesAt(timeline), now);
+  if (stage === 'unsure') return t('pulses:timeline.unsure', { time: deadline });
 
   const lately = stage === 'lively' ? 'lastMessage' : 'quietSince';
   const activity = t(`pulses:timeline.${lastActivityAt === createdAt ? 'silent' : lately}`, {
-    time: formatTime(lastActivityAt),
+    time: formatDayAndTime(lastActivityAt, now),
   });
-  const withOneMore = formatTime(fadesAt(afterActivity(timeline, now)));
-  if (withOneMore === formatTime(fadesAt(timeline))) return activity;
+  const withOneMore = formatDayAndTime(fadesAt(afterActivity(timeline, now)), now);
+  if (withOneMore === deadline) return activity;
   return `${activity} ${t('pulses:timeline.oneMore', { time: withOneMore })}`;
 }
 
@@ -72,7 +62,7 @@ export function milestonesOf(
   // The deadline is live and the count is not, so the count may lag behind what was earned.
   const count = Math.max(messageCount, Math.ceil(earnedMs / limits.fading.extensionMs));
   const until = (moment: number): string =>
-    t('pulses:timeline.until', { time: formatMoment(moment, now) });
+    t('pulses:timeline.until', { time: formatDayAndTime(moment, now) });
 
   const milestones: Milestone[] = [
     {
@@ -90,18 +80,18 @@ export function milestonesOf(
     {
       icon: 'weather-night',
       label: t('pulses:timeline.quiet'),
-      value: formatMoment(lastActivityAt + limits.fading.quietMs, now),
+      value: formatDayAndTime(lastActivityAt + limits.fading.quietMs, now),
       binds: cause === 'quiet',
     },
     {
       icon: 'flag-checkered',
       label: t('pulses:timeline.limit'),
-      value: formatMoment(createdAt + limits.fading.maxAgeMs, now),
+      value: formatDayAndTime(createdAt + limits.fading.maxAgeMs, now),
       binds: cause === 'limit',
     },
   ];
   if (endedAt !== null) {
-    const [label, value] = [t('pulses:banner.ended'), formatMoment(endedAt, now)];
+    const [label, value] = [t('pulses:banner.ended'), formatDayAndTime(endedAt, now)];
     milestones.push({ icon: 'stop-circle-outline', label, value, binds: true });
   }
   return milestones;

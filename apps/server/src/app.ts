@@ -29,6 +29,7 @@ import { installPeople } from './people/installPeople';
 import type { Bus } from './bus/bus';
 import type { Clock } from './platform/clock';
 import { Deadlines } from './platform/deadlines';
+import { Images } from './platform/images';
 import type { Logger } from './platform/log';
 import type { Platform } from './service/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
@@ -78,7 +79,8 @@ export function createApp(dependencies: AppDependencies): App {
   const admission = new Admission(sessions.authenticate, clock, dependencies);
   const http = new Router(admission, clock, log);
   const quotas = new Quotas(db, clock, deadlines);
-  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas };
+  const images = new Images();
+  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas, images };
   const accountHooks = new AccountHooks();
 
   installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });

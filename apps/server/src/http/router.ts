@@ -15,10 +15,11 @@ import type { Caller } from '../platform/caller';
 import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
 import { asRefusal, type Logger } from '../platform/log';
-import { parseInput, parseJson, Refusal } from '../platform/refusal';
+import { found, parseInput, parseJson, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
+import { parseLargeJson } from './largeJson';
 import { openApiDocument } from './openApi';
-import { UploadBudget } from './uploadBudget';
+import { Uploads } from './uploads';
 
 interface Env {
   Bindings: HttpBindings;
@@ -40,7 +41,7 @@ export class Router {
   /** `route` is the endpoint's pattern: a real path or query could hold a number or a position. */
   readonly served = new Hook<{ route: string; status: number; ms: number }>();
   private readonly hono = new Hono<Env>();
-  private readonly uploads = new UploadBudget();
+  private readonly uploads = new Uploads();
 
   constructor(
     private readonly admission: Admission,
@@ -75,7 +76,7 @@ export class Router {
   }
 
   route<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
-    const { method, path, access = 'member' } = endpoint;
+    const { method, path, maxBodyBytes, access = 'member' } = endpoint;
     const route = `${method} ${path}`;
     this.endpoints.push(endpoint);
 
@@ -90,18 +91,26 @@ export class Router {
       }
       await next();
     });
-    if (endpoint.maxBodyBytes)
-      this.hono.on(method, path, this.uploads.guard(endpoint.maxBodyBytes));
-    if (endpoint.body) {
-      const maxSize = endpoint.maxBodyBytes ?? limits.transport.jsonBytes;
+    const answer = async (context: Context<Env>, json?: unknown): Promise<Response> => {
+      const result = await handler(readRequest(endpoint, context, json) as HandlerRequest<E>);
+      if (endpoint.mediaType) return result as Response;
+      return endpoint.response ? this.json(result) : this.respond(null, 204);
+    };
+    if (maxBodyBytes) {
+      this.hono.on(method, path, context => {
+        const { userId } = found(context.get('caller'));
+        const upload = { request: context.env.incoming, userId, maxBytes: maxBodyBytes };
+        return this.uploads.receive(upload, body => answer(context, parseLargeJson(body)));
+      });
+    } else if (endpoint.body) {
       const onError = (): Response => this.refuse(new Refusal('too_large'));
-      this.hono.on(method, path, bodyLimit({ maxSize, onError }));
+      this.hono.on(method, path, bodyLimit({ maxSize: limits.transport.jsonBytes, onError }));
+      this.hono.on(method, path, async context =>
+        answer(context, parseJson((await context.req.text()) || '{}'))
+      );
+    } else {
+      this.hono.on(method, path, context => answer(context));
     }
-    this.hono.on(method, path, async context => {
-      const answer = await handler((await readRequest(endpoint, context)) as HandlerRequest<E>);
-      if (endpoint.mediaType) return answer as Response;
-      return endpoint.response ? this.json(answer) : this.respond(null, 204);
-    });
   }
 
   private refuse(refusal: Refusal): Response {
@@ -135,13 +144,13 @@ function withoutBlanks(query: Record<string, string>): Record<string, string> {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
-async function readRequest(endpoint: Endpoint, context: Context<Env>): Promise<object> {
+function readRequest(endpoint: Endpoint, context: Context<Env>, json: unknown): object {
   const { params, query, body } = endpoint;
   return {
     ...context.get('caller'),
     params: params && parseInput(params, context.req.param()),
     query: query && parseInput(query, withoutBlanks(context.req.query())),
-    body: body && parseInput(body, parseJson((await context.req.text()) || '{}')),
+    body: body && parseInput(body, json),
     // Made only when asked for: it costs more than most handlers do.
     get signal() {
       return context.req.raw.signal;

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { crc32 } from 'node:zlib';
 import { limits, meEndpoints } from '@hereabouts/contracts';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { setPhoto } from '../../../../test/server/photos';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
@@ -72,7 +73,7 @@ test('what is no picture, or is huge, is refused and the old photo stays', async
   expect(await member.call(meEndpoints.get)).toMatchObject({ avatarUrl });
 });
 
-test('while huge uploads fill the server, a large one must wait and a small one passes', async () => {
+test('stalled uploads use up the share of their sender, and of nobody else', async () => {
   const member = await server.member();
   const headers = { authorization: `Bearer ${member.token}`, expect: '100-continue' };
   const stalled = [1, 2, 3, 4].map(() =>
@@ -83,6 +84,73 @@ test('while huge uploads fill the server, a large one must wait and a small one 
   const large = Buffer.alloc(5 * 1024 * 1024);
   await expectRefusal(setPhoto(member, large), 'unavailable');
   await setPhoto(member);
+  await expectRefusal(setPhoto(await server.member(), large), 'avatar_unreadable');
   await Promise.all(stalled.map(upload => once(upload.end(), 'response')));
   await expectRefusal(setPhoto(member, large), 'avatar_unreadable');
+});
+
+function upload({ token }, body) {
+  const headers = { authorization: `Bearer ${token}` };
+  return fetch(`${server.url}/me/avatar`, { method: 'PUT', headers, body, duplex: 'half' });
+}
+
+test.each([
+  ['nested lists', '['.repeat(1e6) + ']'.repeat(1e6)],
+  ['nested objects', `${'{"a":'.repeat(1e5)}0${'}'.repeat(1e5)}`],
+  ['a long list', `[${'0,'.repeat(1e5)}0]`],
+])('a large body of %s is refused without being parsed', async (_, value) => {
+  const member = await server.member();
+  const parse = vi.spyOn(JSON, 'parse');
+  onTestFinished(() => parse.mockRestore());
+  expect((await upload(member, `{"base64":${value}}`)).status).toBe(400);
+  expect(parse.mock.calls.some(([text]) => text.length > value.length)).toBe(false);
+});
+
+test('a photo may come in chunks, in spaced JSON with its base64 in lines', async () => {
+  const base64 = (await noisyJpeg(800, 600)).toString('base64').replace(/.{76}/g, '$&\n');
+  const json = JSON.stringify({ base64 }, null, 2).replaceAll('/', '\\/');
+  expect((await upload(await server.member(), new Blob([json]).stream())).status).toBe(200);
+});
+
+test('a body that states no length is cut off at the limit', async () => {
+  const endless = new Blob([Buffer.alloc(meEndpoints.setAvatar.maxBodyBytes + 1)]).stream();
+  expect((await upload(await server.member(), endless)).status).toBe(413);
+});
+
+test('a drawing or a TIFF reaches no parser', async () => {
+  const drawing = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  for (const file of [drawing, await plain(9, 9).tiff().toBuffer()]) {
+    await expect(sharp(file).metadata()).rejects.toThrow('unsupported image format');
+  }
+});
+
+/** A small interlaced 16-bit PNG whose header claims that it is `side` pixels each way. */
+async function pngClaiming(side: number) {
+  const deep = plain(8, 8).ensureAlpha().toColourspace('rgb16');
+  const png = await deep.png({ progressive: true }).toBuffer();
+  png.writeUInt32BE(side, 16);
+  png.writeUInt32BE(side, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+test('a picture that would take too much memory is refused by its header', async () => {
+  const member = await server.member();
+  await expectRefusal(setPhoto(member, await pngClaiming(7200)), 'too_large');
+  await expectRefusal(setPhoto(member, await plain(1, 60_000).png().toBuffer()), 'too_large');
+});
+
+test("neither one member's many pictures nor others' costly ones hold up a photo", async () => {
+  const { images } = server.app.platform;
+  const [ordinary, costly] = [await plain(9, 9).jpeg().toBuffer(), await pngClaiming(4000)];
+  let finish;
+  const slowly = new Promise(resolve => (finish = resolve));
+  const waiting = [1, 2, 3].flatMap(number => [
+    images.convert('eager', ordinary, () => slowly),
+    images.convert(`costly ${number}`, costly, () => slowly),
+  ]);
+
+  expect((await setPhoto(await server.member(), ordinary)).avatarUrl).toMatch(/^\/avatars\//);
+  finish();
+  await Promise.all(waiting);
 });

@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { meEndpoints, peopleEndpoints } from '@hereabouts/contracts';
-import pLimit from 'p-limit';
+import { limits, meEndpoints, peopleEndpoints } from '@hereabouts/contracts';
 import type { Platform } from '../service/platform';
 import { found } from '../platform/refusal';
 import type { Accounts } from './accounts';
-import { toAvatarJpeg } from './avatarImage';
 import { Avatar } from './entities';
 
-/** Bounds the memory, and leaves half of Node's thread pool to everything else. */
-const PHOTOS_AT_ONCE = 2;
-
-export function installAvatars({ http, db }: Platform, accounts: Accounts): void {
-  const inTurn = pLimit(PHOTOS_AT_ONCE);
-
+export function installAvatars({ http, db, images }: Platform, accounts: Accounts): void {
   http.route(meEndpoints.setAvatar, async ({ userId, body }) => {
-    const jpeg = await inTurn(() => toAvatarJpeg(Buffer.from(body.base64, 'base64')));
+    const side = limits.profile.avatarPixels;
+    const jpeg = await images.convert(userId, Buffer.from(body.base64, 'base64'), picture =>
+      picture.resize(side, side).flatten({ background: 'white' }).jpeg().toBuffer()
+    );
     return accounts.change(userId, async ({ avatarId }, { manager }) => {
       const id = randomUUID();
       if (avatarId) await manager.delete(Avatar, { userId });

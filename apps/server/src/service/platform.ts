@@ -4,6 +4,7 @@ import type { Sockets } from '../realtime/sockets';
 import type { Bus } from '../bus/bus';
 import type { Clock } from '../platform/clock';
 import type { Deadlines } from '../platform/deadlines';
+import type { Images } from '../platform/images';
 import type { Logger } from '../platform/log';
 import type { Quotas } from '../platform/quotas';
 
@@ -17,4 +18,5 @@ export interface Platform {
   sockets: Sockets;
   deadlines: Deadlines;
   quotas: Quotas;
+  images: Images;
 }

@@ -46,7 +46,7 @@ await runEntry(async () => {
       password: config.KANNEL_PASSWORD,
       from: config.SMS_FROM,
       timeoutMs: config.SMS_TIMEOUT_MS,
-    }),
+    }, log),
     smsPerDay: config.SMS_PER_DAY,
     smsCountries: config.SMS_COUNTRIES,
     secret: config.SECRET,

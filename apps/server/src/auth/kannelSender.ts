@@ -1,5 +1,9 @@
 import { limits, MINUTE_MS } from '@hereabouts/contracts';
+import type { Logger } from '../platform/log';
 import type { SmsSender } from './smsSender';
+
+/** How Kannel's answer begins when it keeps a text for later. Its status is 202 all the same. */
+const QUEUED = '3:';
 
 interface KannelSettings {
   /** The gateway's `/cgi-bin/sendsms` address. */
@@ -10,20 +14,23 @@ interface KannelSettings {
   timeoutMs: number;
 }
 
-export function kannelSender({ url, timeoutMs, ...account }: KannelSettings): SmsSender {
+export function kannelSender({ url, timeoutMs, ...account }: KannelSettings, log: Logger): SmsSender {
   return {
     async sendCode(phone, code) {
       const minutes = limits.code.validMs / MINUTE_MS;
       const text = `${code} is your Hereabouts code. It works for ${minutes} minutes. Don't share it.`;
       const request = new URL(url);
-      for (const [name, value] of Object.entries({ ...account, to: phone, text })) {
+      // With a validity, Kannel and the carrier drop a text whose code has run out.
+      const fields = { ...account, to: phone, text, validity: String(minutes) };
+      for (const [name, value] of Object.entries(fields)) {
         request.searchParams.set(name, value);
       }
       const signal = AbortSignal.timeout(timeoutMs);
       const response = await fetch(request, { signal, redirect: 'error' });
       // The body may quote the number, so it stays out of the error and the log.
-      await response.body?.cancel();
+      const answer = await response.text();
       if (response.status !== 202) throw new Error(`Kannel answered ${response.status}`);
+      if (answer.startsWith(QUEUED)) log.warn('Kannel queued a code: no carrier is connected');
     },
   };
 }

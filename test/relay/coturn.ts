@@ -12,7 +12,8 @@ export default async function startCoturn() {
   const flags = `-n --realm=hereabouts.test --use-auth-secret --static-auth-secret=${secret}
     --listening-ip=${LOOPBACK} --listening-port=${port} --relay-ip=${LOOPBACK} --relay-threads=1
     --allow-loopback-peers --denied-peer-ip=0.0.0.0-255.255.255.255 --allowed-peer-ip=${LOOPBACK}
-    --no-cli --no-tls --no-dtls --no-tcp-relay --log-file=stdout --pidfile=coturn.pid --db=coturn.db`;
+    --denied-peer-ip=::ffff:0.0.0.0-::ffff:255.255.255.255 --user-quota=24 --total-quota=4000
+    --max-bps=500000 --no-cli --no-tls --no-dtls --no-tcp-relay --log-file=stdout --pidfile=coturn.pid --db=coturn.db`;
   // Into a pipe, coturn would hold its output back.
   const command = ['stdbuf', '-oL', 'turnserver', ...flags.split(/\s+/)];
   const coturn = await new Program(command, /Total General servers/, { cwd }).start();

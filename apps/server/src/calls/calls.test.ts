@@ -217,10 +217,27 @@ describe('the route', () => {
     expect((await ben.socket.next('call.accepted')).ice.iceTransportPolicy).toBe(policy);
   });
 
+  test('it knows a member by one name for a day, so that more calls bring no more quota', async () => {
+    const [ana, ben] = await server.members(2);
+    async function nameInCall(caller, callee) {
+      const { callId, ice } = await connectedCall(caller, callee);
+      caller.socket.send({ type: 'call.end', callId });
+      await callee.socket.next('call.ended', event => event.callId === callId);
+      return ice.iceServers[1].username.split(':')[1];
+    }
+    const name = await nameInCall(ana, ben);
+    expect(await nameInCall(ana, await server.member())).toBe(name);
+    expect(await nameInCall(await server.member(), await server.member())).not.toBe(name);
+    server.clock.advance(DAY_MS);
+    expect(await nameInCall(ana, await server.member())).not.toBe(name);
+  });
+
   test('its credentials expire, and name no account', async () => {
     const [ana, ben] = await server.members(2);
-    const { callId, ice } = await connectedCall(ana, ben);
-    const username = `${Math.floor(server.clock.now() / 1000) + 6 * 3600}:${callId}`;
+    const { ice } = await connectedCall(ana, ben);
+    const { username } = ice.iceServers[1];
+    const expiry = Math.floor(server.clock.now() / 1000) + 6 * 3600;
+    expect(username).toMatch(new RegExp(`^${expiry}:[0-9a-f]{64}$`));
     const credential = createHmac('sha1', TURN_SECRET).update(username).digest('base64');
     expect(ice.iceServers).toEqual([
       { urls: ['stun:turn.invalid:3478'] },

@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
-import { HOUR_MS, SECOND_MS, type IceConfig } from '@hereabouts/contracts';
+import { DAY_MS, HOUR_MS, SECOND_MS, type IceConfig } from '@hereabouts/contracts';
 import { z } from 'zod';
+import { keyedHash } from '../auth/keyedHash';
 
 /** A phone that changes network signs in to the relay again, so this must outlast a long call. */
 const CREDENTIAL_MS = 6 * HOUR_MS;
@@ -9,7 +10,7 @@ const CREDENTIAL_MS = 6 * HOUR_MS;
 export interface IcePolicy {
   /** Keeps people who are not each other's contacts from learning each other's IP address. */
   relayStrangers: boolean;
-  servers(callId: string, now: number): IceConfig['iceServers'];
+  servers(userId: string, now: number): IceConfig['iceServers'];
 }
 
 const turnUrl = z
@@ -34,9 +35,11 @@ export function coturnPolicy(settings: z.infer<typeof turnSettingsSchema>): IceP
   const stunServers = [...hosts].map(host => ({ urls: [`stun:${host}`] }));
   return {
     relayStrangers: true,
-    servers(callId, now) {
-      // The relay logs this name beside IP addresses, so it holds nothing of the account.
-      const username = `${Math.floor((now + CREDENTIAL_MS) / SECOND_MS)}:${callId}`;
+    servers(userId, now) {
+      // coturn counts `user-quota` by this name, so all of a member's calls share it. It also logs
+      // the name beside IP addresses, so it is a pseudonym that changes each day.
+      const pseudonym = keyedHash(secret, `${Math.floor(now / DAY_MS)} ${userId}`);
+      const username = `${Math.floor((now + CREDENTIAL_MS) / SECOND_MS)}:${pseudonym}`;
       const credential = createHmac('sha1', secret).update(username).digest('base64');
       return [...stunServers, { urls, username, credential }];
     },

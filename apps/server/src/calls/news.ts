@@ -34,7 +34,7 @@ export class CallNews {
       const facts = { callId, conversationId, media, peer, outgoing };
       this.tell(tx, audience, { type: 'call.ringing', ...facts });
     } else if (state === 'connected') {
-      this.tell(tx, audience, { type: 'call.accepted', callId, ice: await this.route(tx, call) });
+      this.tell(tx, audience, { type: 'call.accepted', callId, ice: await this.route(tx, call, audience.userId) });
     } else {
       this.tellEnding(tx, callId, state, audience);
     }
@@ -49,13 +49,13 @@ export class CallNews {
     this.platform.sockets.sendOnCommit(tx, [userId], event, devices);
   }
 
-  private async route(tx: Tx, { id, callerId, calleeId }: Call): Promise<IceConfig> {
+  private async route(tx: Tx, { callerId, calleeId }: Call, userId: string): Promise<IceConfig> {
     const contacts = await tx.manager.findBy(Contact, [
       { ownerId: callerId, contactUserId: calleeId },
       { ownerId: calleeId, contactUserId: callerId },
     ]);
     return {
-      iceServers: this.ice.servers(id, this.platform.clock.now()),
+      iceServers: this.ice.servers(userId, this.platform.clock.now()),
       iceTransportPolicy: this.ice.relayStrangers && contacts.length < 2 ? 'relay' : 'all',
     };
   }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timeSchema, type ErrorTable } from './common';
+import { idSchema, timeSchema, type ErrorTable } from './common';
 import type { EndpointTable } from './endpoint';
 import { limits } from './limits';
 import { phoneSchema } from './phone';
@@ -20,7 +20,7 @@ export const authEndpoints = {
     path: '/auth/verify',
     summary: 'Exchange a code for a session token',
     access: 'public',
-    body: z.object({ phone: phoneSchema, code: codeSchema }),
+    body: z.object({ phone: phoneSchema, code: codeSchema, clientId: idSchema.optional() }),
     response: z.object({ token: z.string(), isNew: z.boolean() }),
   },
   signOut: {

@@ -1,4 +1,5 @@
-import { DAY_MS, hashPhone, limits, meEndpoints, MINUTE_MS } from '@hereabouts/contracts';
+import { BlockList } from 'node:net';
+import { authEndpoints, DAY_MS, hashPhone, limits, meEndpoints, MINUTE_MS } from '@hereabouts/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../../../dev/client/apiClient';
 import { requestCode, signIn, verify } from '../../../../test/server/signIn';
@@ -25,6 +26,42 @@ describe('codes', () => {
     expect(server.sms.codes.get(phone)).toMatch(/^\d{6}$/);
     const both = [verify(server, phone), verify(server, phone)];
     expect(await outcomes(both)).toEqual(['code_expired', 'ok']);
+  });
+
+  describe('when the answer to a right code is lost', () => {
+    async function attempt() {
+      await requestCode(server, phone);
+      const body = { phone, code: server.sms.codes.get(phone), clientId: crypto.randomUUID() };
+      return changes => server.visitor.call(authEndpoints.verify, { body: { ...body, ...changes } });
+    }
+
+    test('a repeat gives the one session, and only to its sender', async () => {
+      const send = await attempt();
+      const [first, second] = await Promise.all([send(), send()]);
+      expect(second).toEqual(first);
+      await expectRefusal(send({ clientId: crypto.randomUUID() }), 'code_expired');
+      await expectRefusal(send({ clientId: undefined }), 'code_expired');
+
+      await new ApiClient(server.url, first.token).call(authEndpoints.signOut);
+      await expectRefusal(send(), 'code_expired');
+    });
+
+    test('it can be repeated for ten minutes, across a restart', async () => {
+      const send = await attempt();
+      const first = await send();
+      await server.restart(10 * MINUTE_MS - 1);
+      expect(await send()).toEqual(first);
+      server.clock.advance(1);
+      await expectRefusal(send(), 'code_expired');
+    });
+  });
+
+  test('a number with two spellings has one wait and one lockout', async () => {
+    phone = '+5491155550001';
+    await requestCode(server, phone);
+    await expectRefusal(requestCode(server, '+541155550001'), 'code_too_soon');
+    for (let tries = 0; tries < 4; tries++) await expectRefusal(guess(), 'code_wrong');
+    await expectRefusal(guess('+541155550001'), 'code_locked');
   });
 
   test('a code lasts ten minutes', async () => {
@@ -175,5 +212,43 @@ describe('the SMS bill', () => {
 
   test.each(['+819012345678', '+881612345678'])('%s is outside the countries served', async to => {
     await expectRefusal(requestCode(server, to), 'country_not_served');
+  });
+});
+
+describe("the shares of a day's 60 texts", () => {
+  const trustedProxies = new BlockList();
+  trustedProxies.addAddress('127.0.0.1');
+  const server = useServer({ smsPerDay: 60, trustedProxies });
+  beforeEach(() => server.advance(DAY_MS));
+
+  async function textsSent(addresses: string[], number = newNumber) {
+    const answers = await Promise.all(
+      addresses.map(address =>
+        fetch(server.url + authEndpoints.requestCode.path, {
+          method: 'POST',
+          headers: { 'x-forwarded-for': address },
+          body: JSON.stringify({ phone: number() }),
+        })
+      )
+    );
+    return answers.filter(answer => answer.ok).length;
+  }
+  const twenty = address => Array.from({ length: 20 }, (_, index) => address(index + 1));
+
+  test('an address gets a quarter, however it is written, and is not stored', async () => {
+    expect(await textsSent(twenty(n => (n % 2 ? '192.0.2.1' : '::ffff:192.0.2.1')))).toBe(12);
+    expect(await textsSent(twenty(n => (n % 2 ? `2001:db8::${n}` : `2001:db8:0:${n}::1`)))).toBe(12);
+    expect(await textsSent(['192.0.2.2', '2001:db8:1::1'])).toBe(2);
+    expect(await server.tablesHolding('192.0.2')).toEqual([]);
+  });
+
+  test('new numbers leave a fifth to members, also to those at the same addresses', async () => {
+    const flood = [1, 2, 3, 4, 5].flatMap(host => twenty(() => `192.0.2.${host}`));
+    expect(await textsSent(flood)).toBe(48);
+
+    const members = await server.members(15);
+    const known = () => members.pop().user.phone;
+    expect(await textsSent(Array(11).fill('192.0.2.1'), known)).toBe(10);
+    expect(await textsSent(Array(4).fill('192.0.2.9'), known)).toBe(2);
   });
 });

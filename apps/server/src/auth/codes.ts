@@ -1,21 +1,20 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, limits, MINUTE_MS } from '@hereabouts/contracts';
+import { DAY_MS, limits, MINUTE_MS, phoneSpellings } from '@hereabouts/contracts';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
+import { phoneOwner } from '../people/phoneOwners';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
-import type { Quota } from '../platform/quotas';
 import { found, Refusal } from '../platform/refusal';
 import { SignIn } from './entities';
 import { keyedHash } from './keyedHash';
+import { SmsBudget } from './smsBudget';
 import type { SmsSender } from './smsSender';
-
-const DEFAULT_SMS_PER_DAY = 20_000;
 
 export interface CodeSettings {
   sms: SmsSender;
-  /** Keys the hashes of codes and numbers. */
+  /** Keys the hashes of codes, numbers and addresses. */
   secret: string;
   /** Bounds the SMS bill. */
   smsPerDay?: number;
@@ -25,8 +24,7 @@ export interface CodeSettings {
 
 /** One-time codes, which prove that somebody holds a number. */
 export class Codes {
-  private readonly perNumber: Quota;
-  private readonly overall: Quota;
+  private readonly budget: SmsBudget;
   private readonly inTurn = pLimit(2);
 
   constructor(
@@ -34,19 +32,16 @@ export class Codes {
     private readonly settings: CodeSettings
   ) {
     const { db, deadlines, quotas } = platform;
-    const { smsPerDay = DEFAULT_SMS_PER_DAY } = settings;
-    const daily = { windowMs: DAY_MS, refusal: 'code_daily_limit' } as const;
-    this.perNumber = quotas.define({ name: 'codes', limit: limits.code.perNumberPerDay, ...daily });
-    this.overall = quotas.define({ name: 'sms', limit: smsPerDay, ...daily });
+    this.budget = new SmsBudget(quotas, settings.smsPerDay);
     deadlines.add('sign-ins', deleteDue(db, SignIn, 'forgetAt'), MINUTE_MS);
   }
 
   /** Resolves to the time from which another code may be asked for. */
-  async send(phone: string): Promise<number> {
+  async send(phone: string, address: string): Promise<number> {
     const { clock, log } = this.platform;
     if (!this.serves(phone)) throw new Refusal('country_not_served');
     const code = String(randomInt(10 ** limits.code.digits)).padStart(limits.code.digits, '0');
-    const codeHash = this.hash(phone + code);
+    const codeHash = this.hash(phone, code);
     const now = clock.now();
 
     // Recorded before it is sent, so that requests made at once send one SMS between them.
@@ -56,8 +51,12 @@ export class Codes {
       const retryAt = (before.sentAt?.getTime() ?? 0) + limits.code.resendMs;
       if (now < retryAt) throw new Refusal('code_too_soon', { retryAt });
       await tx.manager.update(SignIn, before.phoneKey, { codeHash, sentAt: new Date(now) });
-      const own = await this.perNumber.take(tx, before.phoneKey);
-      return { before, uses: [own, await this.overall.take(tx, 'all')] };
+      const uses = await this.budget.take(tx, {
+        phoneKey: before.phoneKey,
+        addressKey: keyedHash(this.settings.secret, address),
+        hasAccount: async () => (await phoneOwner(tx.manager, phone)) !== undefined,
+      });
+      return { before, uses };
     });
 
     try {
@@ -87,7 +86,7 @@ export class Codes {
       if (!signIn?.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
         throw new Refusal('code_expired');
       }
-      if (signIn.codeHash !== this.hash(phone + code)) return this.countWrong(tx, signIn);
+      if (signIn.codeHash !== this.hash(phone, code)) return this.countWrong(tx, signIn);
       await tx.manager.delete(SignIn, signIn.phoneKey);
       return admit(tx);
     });
@@ -135,7 +134,9 @@ export class Codes {
     return !smsCountries || smsCountries.includes(parsePhoneNumberWithError(phone).country ?? '');
   }
 
-  private hash(text: string): string {
-    return keyedHash(this.settings.secret, text);
+  /** The same for each spelling of a number, so that they share one code, lockout and allowance. */
+  private hash(phone: string, code = ''): string {
+    const [mainSpelling] = phoneSpellings(phone);
+    return keyedHash(this.settings.secret, mainSpelling + code);
   }
 }

@@ -13,10 +13,13 @@ const CACHED_SESSIONS = 100_000;
 /** Bounds the harm of a commit whose answer was lost, so that nobody was told of it. */
 const CACHED_MS = 10 * MINUTE_MS;
 
-/** A new token, and the row that stands for it. */
-export function newSession(userId: string, now: number): { token: string; session: Session } {
-  const token = randomBytes(32).toString('base64url');
-  const tokenHash = hash('sha256', token);
+export function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+/** A token, and the row that stands for it. */
+export function newSession(userId: string, now: number, token = randomBytes(32).toString('hex')): { token: string; session: Session } {
+  const tokenHash = hashToken(token);
   return { token, session: { id: randomUUID(), tokenHash, userId, createdAt: new Date(now) } };
 }
 
@@ -42,7 +45,7 @@ export class Sessions {
   }
 
   readonly authenticate: Authenticate = async (token, access) => {
-    const tokenHash = hash('sha256', token);
+    const tokenHash = hashToken(token);
     const cached = this.callers.get(tokenHash);
     if (cached) return cached;
 

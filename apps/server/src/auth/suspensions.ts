@@ -1,3 +1,5 @@
+import { phoneSpellings } from '@hereabouts/contracts';
+import { In } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Accounts } from '../people/accounts';
 import { lockAccount } from '../people/locks';
@@ -17,7 +19,8 @@ export class Suspensions {
 
   /** The number outlasts a deleted account, and the account outlasts a change of secret. */
   async refuseSuspended({ manager }: Tx, phone: string, userId: string): Promise<void> {
-    const either = [{ phoneKey: keyedHash(this.secret, phone) }, { userId }];
+    const keys = phoneSpellings(phone).map(spelling => keyedHash(this.secret, spelling));
+    const either = [{ phoneKey: In(keys) }, { userId }];
     if (await manager.existsBy(Suspension, either)) throw new Refusal('account_suspended');
   }
 

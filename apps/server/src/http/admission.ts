@@ -23,8 +23,11 @@ export class Admission {
     this.limiter = new RateLimiter(clock, settings.rateLimits);
   }
 
-  admitVisitor(request: IncomingMessage, action?: string): void {
-    this.limiter.admit('address', this.addressOf(request), action);
+  /** Gives the address against which the call was counted. */
+  admitVisitor(request: IncomingMessage, action?: string): string {
+    const address = subscriberOf(this.addressOf(request));
+    this.limiter.admit('address', address, action);
+    return address;
   }
 
   async admitCaller(
@@ -54,4 +57,12 @@ export class Admission {
     }
     return address;
   }
+}
+
+/** One subscriber may hold a whole /48 of IPv6 addresses, so those count as one. */
+function subscriberOf(address: string): string {
+  const unmapped = address.replace(/^::ffff:(?=\d+\.)/i, '');
+  if (!isIPv6(unmapped)) return unmapped;
+  const [beforeZeros = ''] = unmapped.split('::');
+  return [...beforeZeros.split(':'), '0', '0'].slice(0, 3).join(':');
 }

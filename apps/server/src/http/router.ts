@@ -23,11 +23,11 @@ import { Uploads } from './uploads';
 
 interface Env {
   Bindings: HttpBindings;
-  Variables: { caller?: Caller; route?: string };
+  Variables: { caller?: Caller; address?: string; route?: string };
 }
 
 type HandlerRequest<E extends Endpoint> = EndpointRequest<E> &
-  (E extends { access: 'public' } ? unknown : Caller) & {
+  (E extends { access: 'public' } ? { address: string } : Caller) & {
     /** Aborted when the caller hangs up. */
     signal: AbortSignal;
   };
@@ -84,7 +84,7 @@ export class Router {
       const { incoming } = context.env;
       context.set('route', route);
       if (access === 'public') {
-        this.admission.admitVisitor(incoming, route);
+        context.set('address', this.admission.admitVisitor(incoming, route));
       } else {
         const token = /^Bearer +(\S+)$/i.exec(incoming.headers.authorization ?? '')?.[1];
         context.set('caller', await this.admission.admitCaller(incoming, route, token, access));
@@ -148,6 +148,7 @@ function readRequest(endpoint: Endpoint, context: Context<Env>, json: unknown): 
   const { params, query, body } = endpoint;
   return {
     ...context.get('caller'),
+    address: context.get('address'),
     params: params && parseInput(params, context.req.param()),
     query: query && parseInput(query, withoutBlanks(context.req.query())),
     body: body && parseInput(body, json),

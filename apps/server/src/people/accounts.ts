@@ -49,6 +49,7 @@ export class Accounts {
     await tx.manager.update(User, userId, {
       phone: null,
       phoneHash: null,
+      otherPhoneHash: null,
       displayName: null,
       avatarId: null,
       pulseAlias: '',

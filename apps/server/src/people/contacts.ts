@@ -5,6 +5,8 @@ import type { Quota } from '../platform/quotas';
 import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';
 import { Contact } from './entities';
+import { holdAccounts } from './locks';
+import { phoneOwners } from './phoneOwners';
 import { findProfiles } from './profiles';
 
 export function installContacts(
@@ -12,7 +14,12 @@ export function installContacts(
   hooks: AccountHooks,
   lookups: Quota
 ): void {
-  async function add({ manager }: Tx, ownerId: string, people: Profile[]): Promise<Profile[]> {
+  async function add(tx: Tx, ownerId: string, ids: string[]): Promise<Profile[]> {
+    const { manager } = tx;
+    // A deletion on either side comes first and is seen here, or comes after and finds the contact.
+    await holdAccounts(tx, [ownerId, ...ids]);
+    const people = await findProfiles(manager, ownerId, [ownerId, ...ids]);
+    found(people.find(person => person.id === ownerId));
     const others = people.filter(person => person.id !== ownerId);
     const addedAt = new Date(clock.now());
     const fresh = others.filter(person => !person.isContact);
@@ -28,22 +35,21 @@ export function installContacts(
   http.route(contactEndpoints.list, async ({ userId }) => {
     const contacts = await db.manager.findBy(Contact, { ownerId: userId });
     const ids = contacts.map(contact => contact.contactUserId);
-    return { items: await findProfiles(db.manager, userId, 'id', ids), nextCursor: null };
+    return { items: await findProfiles(db.manager, userId, ids), nextCursor: null };
   });
 
   http.route(contactEndpoints.match, ({ userId, body }) =>
     db.transact(async tx => {
       const hashes = [...new Set(body.hashes)];
       await lookups.take(tx, userId, hashes.length);
-      const members = await findProfiles(tx.manager, userId, 'phoneHash', hashes);
-      return { items: await add(tx, userId, members), nextCursor: null };
+      const ids = await phoneOwners(tx.manager, hashes);
+      return { items: await add(tx, userId, ids), nextCursor: null };
     })
   );
 
   http.route(contactEndpoints.add, ({ userId, params }) =>
     db.transact(async tx => {
-      const people = await findProfiles(tx.manager, userId, 'id', [params.id]);
-      const [added] = await add(tx, userId, people);
+      const [added] = await add(tx, userId, [params.id]);
       found(added);
     })
   );

@@ -4,12 +4,17 @@ import {
   hashPhone,
   limits,
   meEndpoints,
+  normalizePhone,
   peopleEndpoints,
 } from '@hereabouts/contracts';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { signIn } from '../../../../test/server/signIn';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { ApiClient } from '../../../../dev/client/apiClient';
+import { requestCode, signIn, verify } from '../../../../test/server/signIn';
 import type { Member } from '../../../../test/server/testServer';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
+import { PhoneSpellingsMigration } from '../db/migrations/12-phoneSpellings';
+import { User } from './entities';
+import { phoneColumns } from './phoneOwners';
 
 const server = useServer();
 
@@ -116,6 +121,31 @@ describe('contacts', () => {
     expect(await server.tablesHolding(hashPhone(addressBook[0]))).toEqual([]);
   });
 
+  test.each(['the contact', 'the owner'])('none is added while %s is being deleted', async who => {
+    const [ada, ben] = await server.members(2);
+    const leaver = who === 'the owner' ? ada : ben;
+    const waitsAt = (statement: string) =>
+      vi.waitFor(async () => {
+        const running = await server.db.manager.query(
+          'SELECT 1 FROM information_schema.PROCESSLIST WHERE DB = DATABASE() AND INFO REGEXP ?',
+          [statement]
+        );
+        expect(running).toHaveLength(1);
+      }, 10_000);
+
+    // Holding the session stops the deletion after it has erased the contacts, before its commit.
+    const calls = await server.db.transact(async ({ manager }) => {
+      await manager.query('SELECT * FROM sessions WHERE userId = ? FOR UPDATE', [leaver.id]);
+      const deleting = leaver.call(meEndpoints.remove);
+      await waitsAt('^DELETE FROM .sessions');
+      const adding = ada.request(contactEndpoints.add, { params: { id: ben.id } });
+      await waitsAt('^(SELECT deletedAt|INSERT IGNORE)');
+      return [adding, deleting];
+    });
+    expect((await Promise.all(calls))[0].status).toBe(404);
+    expect(await server.tablesHolding(leaver.id)).not.toContain('contacts');
+  });
+
   test('matching and number search share a daily budget', async () => {
     const [ada, ben] = await server.members(2, { displayName: 'Budgeted' });
     for (let round = 0; round < 4; round++) await match(ada, addressBook);
@@ -127,5 +157,57 @@ describe('contacts', () => {
     expect(await search(ada, 'budgeted')).toHaveLength(1);
     server.clock.advance(DAY_MS);
     expect(await match(ada, [ben.user.phone])).toHaveLength(1);
+  });
+});
+
+describe('the spellings of one phone', () => {
+  async function accountOf(typed: string) {
+    await requestCode(server, typed);
+    const { token } = await verify(server, typed, server.sms.codes.get(normalizePhone(typed)));
+    const body = { displayName: 'Sol' };
+    return (await new ApiClient(server.url, token).call(meEndpoints.update, { body })).id;
+  }
+  async function expectToLeadTo(typed: string, id: string) {
+    const seeker = await server.member();
+    expect(await search(seeker, typed)).toMatchObject([{ id }]);
+    expect(await match(seeker, [typed.replaceAll(' ', '')])).toMatchObject([{ id }]);
+    expect(await accountOf(typed)).toBe(id);
+  }
+
+  test.each([
+    ['+5491123456789', '+54 11 2345 6789'],
+    ['+543512345678', '+54 9 351 234 5678'],
+    ['+525512345678', '+52 1 55 1234 5678'],
+    ['+5215512345679', '+52 55 1234 5679'],
+    ['+5511987654321', '+55 11 8765 4321'],
+  ])('the account of %s is found, matched and opened by %s', async (first, second) => {
+    await expectToLeadTo(second, await accountOf(first));
+  });
+
+  test('two that have an account each keep their own, until one is deleted', async () => {
+    const numbers = ['+5491133334444', '+541133334444'];
+    const [one, other] = await Promise.all(numbers.map(phone => server.member(phoneColumns(phone))));
+    await expectToLeadTo(numbers[0], one.id);
+    await expectToLeadTo(numbers[1], other.id);
+
+    await other.call(meEndpoints.remove);
+    await expectToLeadTo(numbers[1], one.id);
+    await one.call(meEndpoints.remove);
+    for (const phone of numbers) expect(await server.tablesHolding(hashPhone(phone))).toEqual([]);
+  });
+
+  test('accounts from 1.0.0 end up as new ones do, also on a second try', async () => {
+    const numbers = ['+5491144445555', '+542614445555', '+523312345678', '+5521998765432', '+552188765432', '+552132654321'];
+    for (const phone of numbers) await server.member(phoneColumns(phone));
+    const readUsers = () => server.db.manager.find(User, { order: { id: 1 } });
+    const expected = await readUsers();
+    const runner = server.db.source.createQueryRunner();
+    onTestFinished(() => runner.release());
+
+    const migration = new PhoneSpellingsMigration();
+    await migration.down(runner);
+    await migration.up(runner);
+    await migration.up(runner);
+    expect(await readUsers()).toEqual(expected);
   });
 });

@@ -1,5 +1,4 @@
 import {
-  hashPhone,
   limits,
   normalizePhone,
   peopleEndpoints,
@@ -12,6 +11,7 @@ import { found } from '../platform/refusal';
 import type { AccountHooks } from './accountHooks';
 import { User } from './entities';
 import { idsByName, indexName } from './nameIndex';
+import { phoneOwner } from './phoneOwners';
 import { findProfiles } from './profiles';
 
 /** Finding members by name or number. Aliases are never indexed. */
@@ -32,11 +32,11 @@ export function installDirectory(
     const phone = await asPhone(userId, query);
     if (phone) {
       await db.transact(tx => lookups.take(tx, userId));
-      const [holder] = await findProfiles(db.manager, userId, 'phoneHash', [hashPhone(phone)]);
-      if (holder && holder.id !== userId) return [holder];
+      const ownerId = await phoneOwner(db.manager, phone);
+      if (ownerId && ownerId !== userId) return findProfiles(db.manager, userId, [ownerId]);
     }
     const ids = await idsByName(db.manager, userId, query, limits.search.results);
-    return findProfiles(db.manager, userId, 'id', ids);
+    return findProfiles(db.manager, userId, ids);
   }
 
   http.route(peopleEndpoints.search, async ({ userId, query }) => ({
@@ -44,7 +44,7 @@ export function installDirectory(
     nextCursor: null,
   }));
   http.route(peopleEndpoints.get, async ({ userId, params }) => {
-    const [profile] = await findProfiles(db.manager, userId, 'id', [params.id]);
+    const [profile] = await findProfiles(db.manager, userId, [params.id]);
     return found(profile);
   });
 

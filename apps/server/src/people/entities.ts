@@ -5,10 +5,13 @@ import { AsciiColumn, EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db
 /** A deleted account keeps an emptied row, so that its past messages still have a sender. */
 @Entity('users')
 @Index('users_phoneHash', ['phoneHash'], { unique: true })
+@Index('users_otherPhoneHash', ['otherPhoneHash'])
 export class User {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(20, { nullable: true }) phone!: string | null;
   @AsciiColumn(64, { nullable: true }) phoneHash!: string | null;
+  /** Of the number's other spelling, in the few countries that have two. */
+  @AsciiColumn(64, { nullable: true }) otherPhoneHash!: string | null;
   @Column({ type: 'varchar', length: 40, nullable: true }) displayName!: string | null;
   @IdColumn({ nullable: true }) avatarId!: string | null;
   @Column({ type: 'varchar', length: 40 }) pulseAlias!: string;

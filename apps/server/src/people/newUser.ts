@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { hashPhone, randomAlias } from '@hereabouts/contracts';
+import { randomAlias } from '@hereabouts/contracts';
 import type { User } from './entities';
+import { phoneColumns } from './phoneOwners';
 
 /** An account as it is right after its number is verified. */
 export function newUser(phone: string, now: number): User {
   return {
     id: randomUUID(),
-    phone,
-    phoneHash: hashPhone(phone),
+    ...phoneColumns(phone),
     displayName: null,
     avatarId: null,
     pulseAlias: randomAlias(),

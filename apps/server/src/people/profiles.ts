@@ -11,19 +11,18 @@ interface ProfileRow {
 
 const names = new Intl.Collator('en');
 
-/** The members whose `column` is among `values`: the viewer's contacts first, then by name. */
+/** The members among `ids`: the viewer's contacts first, then by name. */
 export async function findProfiles(
   manager: EntityManager,
   viewerId: string,
-  column: 'id' | 'phoneHash',
-  values: string[]
+  ids: string[]
 ): Promise<Profile[]> {
-  if (values.length === 0) return [];
+  if (ids.length === 0) return [];
   const rows = await manager.query<ProfileRow[]>(
     `SELECT u.id, u.displayName, u.avatarId, c.ownerId IS NOT NULL AS isContact
      FROM users u LEFT JOIN contacts c ON c.ownerId = ? AND c.contactUserId = u.id
-     WHERE u.${column} IN (?) AND u.displayName IS NOT NULL`,
-    [viewerId, values]
+     WHERE u.id IN (?) AND u.displayName IS NOT NULL`,
+    [viewerId, ids]
   );
   return rows
     .sort((a, b) => b.isContact - a.isContact || names.compare(a.displayName, b.displayName))

@@ -27,7 +27,7 @@ interface QuotaRule {
   refusal: ErrorCode;
 }
 
-interface QuotaUse {
+export interface QuotaUse {
   remaining: number;
   /** Gives the amount back, in a later transaction. */
   refund(tx: Tx): Promise<void>;

@@ -19,7 +19,9 @@ export type RateLimits = Record<string, Rate> & Record<'address' | 'member' | 's
 const RATE_LIMITS: RateLimits = {
   // Per address, for callers without a session. Loose, since a festival shares few addresses.
   address: { burst: 20_000, perSecond: 2000 },
-  'post /auth/code': { burst: 10_000, perSecond: 20 },
+  // Past its share of texts, an address could tell members' numbers by their getting through. So it
+  // may try about as many numbers in a day as a member may look up.
+  'post /auth/code': { burst: 10_000, perSecond: 0.25 },
   'post /auth/verify': { burst: 20_000, perSecond: 50 },
 
   // Per member.

@@ -9,6 +9,7 @@ import { ModerationMigration } from './08-moderation';
 import { WordCountsMigration } from './09-wordCounts';
 import { AiQuotaMigration } from './10-aiQuota';
 import { PollTurnoutMigration } from './11-pollTurnout';
+import { PhoneSpellingsMigration } from './12-phoneSpellings';
 
 export const migrations = [
   AccountsMigration,
@@ -22,4 +23,5 @@ export const migrations = [
   WordCountsMigration,
   AiQuotaMigration,
   PollTurnoutMigration,
+  PhoneSpellingsMigration,
 ];

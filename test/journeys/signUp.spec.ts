@@ -108,6 +108,44 @@ test('a returning member keeps their number through failures, and skips setup', 
   await expect(page.getByText('No conversations yet')).toBeVisible();
 });
 
+test('a missing digit, another spelling and a lost answer cost nobody their account', async ({
+  world,
+}) => {
+  const phone = await world.freshPhone({ region: 'GB' });
+  const { page } = phone;
+  const sendAnyway = page.getByRole('button', { name: 'Send anyway' });
+
+  await sendCode(page, '07700 90010');
+  await expect(page.getByRole('alert')).toContainText('Check the digits');
+  await expect(world.codeFor('+44770090010')).rejects.toMatchObject({ code: 'not_found' });
+  await phone.checkpoint('welcome-check-digits');
+  await sendAnyway.click();
+  await expect(codeField(page)).toBeEditable();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await test.step('a right code whose answer is lost works on a second try', async () => {
+    await numberField(page).fill('+54 9');
+    await expect(sendAnyway).toBeHidden();
+    await sendCode(page, '+5491123456789');
+    await expect(codeField(page)).toBeEditable();
+    await phone.loseAnswer(/^POST \/auth\/verify$/);
+    await codeField(page).fill(await world.codeFor('+5491123456789'));
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Sol');
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expect(page.getByText('No conversations yet')).toBeVisible();
+  });
+
+  await test.step('the number as it is written at home opens the same account', async () => {
+    const { page: second } = await world.freshPhone({ region: 'AR' });
+    await sendCode(second, '11 2345 6789');
+    await expect(codeField(second)).toBeEditable();
+    await codeField(second).fill(await world.codeFor('+541123456789'));
+    await second.getByRole('tab', { name: 'Settings' }).click();
+    await expect(second.getByRole('button', { name: 'Edit profile, Sol' })).toBeVisible();
+  });
+});
+
 test('a session that ends elsewhere returns the app to Welcome', async ({ world }) => {
   const ana = await world.phone('Ana');
   await expect(ana.page.getByText('No conversations yet')).toBeVisible();

@@ -40,13 +40,16 @@ await runEntry(async () => {
     bus: redisBus ?? new LocalBus(),
     ai: modelProviderFromEnv(process.env),
     ice: coturnPolicy(config),
-    sms: kannelSender({
-      url: config.KANNEL_URL,
-      username: config.KANNEL_USERNAME,
-      password: config.KANNEL_PASSWORD,
-      from: config.SMS_FROM,
-      timeoutMs: config.SMS_TIMEOUT_MS,
-    }, log),
+    sms: kannelSender(
+      {
+        url: config.KANNEL_URL,
+        username: config.KANNEL_USERNAME,
+        password: config.KANNEL_PASSWORD,
+        from: config.SMS_FROM,
+        timeoutMs: config.SMS_TIMEOUT_MS,
+      },
+      log
+    ),
     smsPerDay: config.SMS_PER_DAY,
     smsCountries: config.SMS_COUNTRIES,
     secret: config.SECRET,

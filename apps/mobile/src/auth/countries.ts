@@ -1,3 +1,4 @@
+import { phoneSpellings } from '@hereabouts/contracts';
 import { countries, getEmojiFlag } from 'countries-list';
 import {
   AsYouType,
@@ -8,6 +9,7 @@ import {
   type CountryCode,
 } from 'libphonenumber-js';
 import metadata from 'libphonenumber-js/min/metadata';
+import { isValidPhoneNumber as isValidMobile } from 'libphonenumber-js/mobile';
 import examples from 'libphonenumber-js/mobile/examples';
 import { foldText } from '../core/text/foldText';
 
@@ -67,6 +69,19 @@ export function readInternational(
 /** A mobile number as people there write it. */
 export function exampleNumber(country: CountryCode): string | undefined {
   return getExampleNumber(country, examples)?.formatNational();
+}
+
+/**
+ * Whether an E.164 number seems to lack a digit, or to have one too many, for a mobile. A number
+ * of the usual length passes even if its range is unknown, since new ranges open all the time.
+ */
+export function unusualLength(phone: string): 'short' | 'long' | undefined {
+  // Argentines leave their mobiles' 9 out by habit, not by mistake.
+  const number = phone.startsWith('+54') ? phoneSpellings(phone)[0] : phone;
+  const { country } = readInternational(number) ?? {};
+  const usual = country && getExampleNumber(country, examples)?.number.length;
+  if (!usual || number.length === usual || isValidMobile(number)) return undefined;
+  return number.length < usual ? 'short' : 'long';
 }
 
 /** An E.164 number, spaced for reading and kept on one line. */

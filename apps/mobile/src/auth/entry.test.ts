@@ -1,6 +1,7 @@
+import { normalizePhone } from '@hereabouts/contracts';
 import { getCountries } from 'libphonenumber-js';
 import { expect, test } from 'vitest';
-import { readInternational, searchCountries } from './countries';
+import { readInternational, searchCountries, unusualLength } from './countries';
 import { readCode } from './readCode';
 
 test.each([
@@ -45,4 +46,18 @@ test.each([
   ['＋８１ ９０ １２３４ ５６７８', { country: 'JP', national: '9012345678' }],
 ])('%j tells its own country, if it has one', (text, reading) => {
   expect(readInternational(text)).toEqual(reading);
+});
+
+test.each([
+  ['GB', '07700 90010', 'short'],
+  ['GB', '0770090', 'short'],
+  ['IE', '085 012 345', 'short'],
+  ['DE', '0151 234567890', 'long'],
+  ['GB', '07700 900123', undefined],
+  ['US', '555 555 0123', undefined],
+  ['DE', '0171 3920012', undefined],
+  ['AR', '11 2345 6789', undefined],
+  ['GB', '+881 6 1234 5678', undefined],
+] as const)('in %s, the length of %j is %s', (country, typed, verdict) => {
+  expect(unusualLength(normalizePhone(typed, country))).toBe(verdict);
 });

@@ -1,5 +1,7 @@
 import { authEndpoints, meEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import { ApiError } from '../api/ApiError';
 import { useServices } from '../core/services/services';
 import { retire } from '../native/mapping/retire';
@@ -30,10 +32,12 @@ export function useRequestCode(): UseMutationResult<Routes['CodeEntry'], Error, 
 
 export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
   const { api, session } = useServices();
+  // With it, a right code whose answer was lost can be tried again.
+  const [clientId] = useState(() => uuid());
   return useMutation({
     meta: { inlineError: true },
     async mutationFn(code: string) {
-      const { token } = await api.call(authEndpoints.verify, { body: { phone, code } });
+      const { token } = await api.call(authEndpoints.verify, { body: { phone, code, clientId } });
       await session.begin(token);
     },
   });

@@ -4,6 +4,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { unusualLength } from '../auth/countries';
 import { PhoneField, type PhoneEntry } from '../auth/PhoneField';
 import { useRequestCode } from '../auth/session';
 import { WelcomeArt } from '../auth/WelcomeArt';
@@ -23,17 +24,26 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     text: '',
   });
   const [problem, setProblem] = useState<string>();
+  const [doubtedPhone, setDoubtedPhone] = useState<string>();
   const request = useRequestCode();
 
   function edit(next: PhoneEntry): void {
     setEntry(next);
     setProblem(undefined);
+    setDoubtedPhone(undefined);
   }
 
-  function sendCode(): void {
-    if (request.isPending) return;
+  function submit(): void {
     const phone = normalizePhone(entry.text, entry.country);
     if (!phone) return setProblem(t(entry.text.trim() ? 'welcome.invalid' : 'welcome.missing'));
+    const doubt = unusualLength(phone);
+    if (!doubt) return sendCode(phone);
+    setProblem(t(`welcome.${doubt}`));
+    setDoubtedPhone(phone);
+  }
+
+  function sendCode(phone: string): void {
+    if (request.isPending) return;
     setProblem(undefined);
     request.mutate(phone, {
       onSuccess: params => navigation.navigate('CodeEntry', params),
@@ -48,8 +58,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       style={styles.body}
       footer={
         <View style={styles.form}>
-          <PhoneField value={entry} error={problem} onChange={edit} onSubmit={sendCode} />
-          <Button label={t('welcome.send')} loading={request.isPending} onPress={sendCode} />
+          <PhoneField value={entry} error={problem} onChange={edit} onSubmit={submit} />
+          {doubtedPhone && (
+            <Button
+              variant="secondary"
+              label={t('welcome.sendAnyway')}
+              onPress={() => sendCode(doubtedPhone)}
+            />
+          )}
+          <Button label={t('welcome.send')} loading={request.isPending} onPress={submit} />
           <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
             {t('welcome.promise')}
           </Text>

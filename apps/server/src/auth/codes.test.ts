@@ -1,5 +1,12 @@
 import { BlockList } from 'node:net';
-import { authEndpoints, DAY_MS, hashPhone, limits, meEndpoints, MINUTE_MS } from '@hereabouts/contracts';
+import {
+  authEndpoints,
+  DAY_MS,
+  hashPhone,
+  limits,
+  meEndpoints,
+  MINUTE_MS,
+} from '@hereabouts/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../../../dev/client/apiClient';
 import { requestCode, signIn, verify } from '../../../../test/server/signIn';
@@ -32,7 +39,8 @@ describe('codes', () => {
     async function attempt() {
       await requestCode(server, phone);
       const body = { phone, code: server.sms.codes.get(phone), clientId: crypto.randomUUID() };
-      return changes => server.visitor.call(authEndpoints.verify, { body: { ...body, ...changes } });
+      return changes =>
+        server.visitor.call(authEndpoints.verify, { body: { ...body, ...changes } });
     }
 
     test('a repeat gives the one session, and only to its sender', async () => {
@@ -237,7 +245,9 @@ describe("the shares of a day's 60 texts", () => {
 
   test('an address gets a quarter, however it is written, and is not stored', async () => {
     expect(await textsSent(twenty(n => (n % 2 ? '192.0.2.1' : '::ffff:192.0.2.1')))).toBe(12);
-    expect(await textsSent(twenty(n => (n % 2 ? `2001:db8::${n}` : `2001:db8:0:${n}::1`)))).toBe(12);
+    expect(await textsSent(twenty(n => (n % 2 ? `2001:db8::${n}` : `2001:db8:0:${n}::1`)))).toBe(
+      12
+    );
     expect(await textsSent(['192.0.2.2', '2001:db8:1::1'])).toBe(2);
     expect(await server.tablesHolding('192.0.2')).toEqual([]);
   });

@@ -14,7 +14,10 @@ interface KannelSettings {
   timeoutMs: number;
 }
 
-export function kannelSender({ url, timeoutMs, ...account }: KannelSettings, log: Logger): SmsSender {
+export function kannelSender(
+  { url, timeoutMs, ...account }: KannelSettings,
+  log: Logger
+): SmsSender {
   return {
     async sendCode(phone, code) {
       const minutes = limits.code.validMs / MINUTE_MS;

@@ -18,7 +18,11 @@ export function hashToken(token: string): string {
 }
 
 /** A token, and the row that stands for it. */
-export function newSession(userId: string, now: number, token = randomBytes(32).toString('hex')): { token: string; session: Session } {
+export function newSession(
+  userId: string,
+  now: number,
+  token = randomBytes(32).toString('hex')
+): { token: string; session: Session } {
   const tokenHash = hashToken(token);
   return { token, session: { id: randomUUID(), tokenHash, userId, createdAt: new Date(now) } };
 }

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { limits, type authEndpoints, type EndpointRequest, type EndpointResponse } from '@hereabouts/contracts';
+import {
+  limits,
+  type authEndpoints,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@hereabouts/contracts';
 import { IsNull, MoreThan } from 'typeorm';
 import type { Tx } from '../db/database';
 import { User } from '../people/entities';

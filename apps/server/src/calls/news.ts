@@ -34,7 +34,11 @@ export class CallNews {
       const facts = { callId, conversationId, media, peer, outgoing };
       this.tell(tx, audience, { type: 'call.ringing', ...facts });
     } else if (state === 'connected') {
-      this.tell(tx, audience, { type: 'call.accepted', callId, ice: await this.route(tx, call, audience.userId) });
+      this.tell(tx, audience, {
+        type: 'call.accepted',
+        callId,
+        ice: await this.route(tx, call, audience.userId),
+      });
     } else {
       this.tellEnding(tx, callId, state, audience);
     }

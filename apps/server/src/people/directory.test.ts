@@ -186,7 +186,9 @@ describe('the spellings of one phone', () => {
 
   test('two that have an account each keep their own, until one is deleted', async () => {
     const numbers = ['+5491133334444', '+541133334444'];
-    const [one, other] = await Promise.all(numbers.map(phone => server.member(phoneColumns(phone))));
+    const [one, other] = await Promise.all(
+      numbers.map(phone => server.member(phoneColumns(phone)))
+    );
     await expectToLeadTo(numbers[0], one.id);
     await expectToLeadTo(numbers[1], other.id);
 
@@ -197,7 +199,14 @@ describe('the spellings of one phone', () => {
   });
 
   test('accounts from 1.0.0 end up as new ones do, also on a second try', async () => {
-    const numbers = ['+5491144445555', '+542614445555', '+523312345678', '+5521998765432', '+552188765432', '+552132654321'];
+    const numbers = [
+      '+5491144445555',
+      '+542614445555',
+      '+523312345678',
+      '+5521998765432',
+      '+552188765432',
+      '+552132654321',
+    ];
     for (const phone of numbers) await server.member(phoneColumns(phone));
     const readUsers = () => server.db.manager.find(User, { order: { id: 1 } });
     const expected = await readUsers();

@@ -1,9 +1,4 @@
-import {
-  limits,
-  normalizePhone,
-  peopleEndpoints,
-  type Profile,
-} from '@hereabouts/contracts';
+import { limits, normalizePhone, peopleEndpoints, type Profile } from '@hereabouts/contracts';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Platform } from '../service/platform';
 import type { Quota } from '../platform/quotas';

@@ -28,5 +28,8 @@ export async function lockMembers<const Ids extends readonly string[]>(
 /** Keeps the accounts from changing until the commit. Others may hold them at the same time. */
 export async function holdAccounts({ manager }: Tx, ids: string[]): Promise<void> {
   // Selecting a column that no index holds makes MySQL lock the rows themselves.
-  await manager.query('SELECT deletedAt FROM users WHERE id IN (?) ORDER BY id LOCK IN SHARE MODE', [ids]);
+  await manager.query(
+    'SELECT deletedAt FROM users WHERE id IN (?) ORDER BY id LOCK IN SHARE MODE',
+    [ids]
+  );
 }

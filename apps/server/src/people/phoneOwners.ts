@@ -24,7 +24,10 @@ export async function phoneOwners(manager: EntityManager, hashes: string[]): Pro
   return rows.map(row => row.id);
 }
 
-export async function phoneOwner(manager: EntityManager, phone: string): Promise<string | undefined> {
+export async function phoneOwner(
+  manager: EntityManager,
+  phone: string
+): Promise<string | undefined> {
   const [id] = await phoneOwners(manager, [hashPhone(phone)]);
   return id;
 }

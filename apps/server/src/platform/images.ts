@@ -76,7 +76,14 @@ function isTooLarge(header: Metadata): boolean {
   );
 }
 
-function memoryToDecode({ format, width, height, channels, depth, isProgressive }: Metadata): number {
+function memoryToDecode({
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  isProgressive,
+}: Metadata): number {
   // Every other decoder is blocked, so the format is one of these.
   const { overhead, readsByRow } = FORMATS[format as keyof typeof FORMATS];
   const rows = readsByRow && !isProgressive ? Math.min(height, ROWS_HELD) : height;

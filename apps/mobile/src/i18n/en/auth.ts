@@ -8,7 +8,10 @@ export const auth = {
     phoneLabel: 'Your phone number',
     missing: 'Enter your phone number.',
     invalid: "That doesn't look like a phone number. Check the digits and the country.",
+    short: 'Check the digits. That looks too short for a mobile number.',
+    long: 'Check the digits. That looks too long for a mobile number.',
     send: 'Send code',
+    sendAnyway: 'Send anyway',
     promise: 'Nobody nearby ever sees your number.',
   },
   country: {

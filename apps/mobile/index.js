@@ -5,12 +5,13 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
 import { createDevice } from './src/native/adapters/createDevice';
+import { startApp } from './src/startApp';
 
 // Babel writes the address in here when it builds the bundle: see bundling/inlineServerUrl.js.
-const device = createDevice(process.env.HEREABOUTS_SERVER_URL);
+const app = startApp(createDevice(process.env.HEREABOUTS_SERVER_URL));
 
 function Root() {
-  return <App device={device} />;
+  return <App app={app} />;
 }
 
 AppRegistry.registerComponent(name, () => Root);

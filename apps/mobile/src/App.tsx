@@ -3,26 +3,28 @@ import { ThemeProvider } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { AppearanceProvider } from './core/ui/AppearanceProvider';
 import { ErrorBoundary } from './core/ui/ErrorBoundary';
 import { ServicesProvider } from './core/startup/ServicesProvider';
 import { Toasts } from './core/ui/Toasts';
-import type { Device } from './native/device';
 import { RootNavigator } from './navigation/RootNavigator';
+import type { RunningApp } from './startApp';
 
 interface AppProps {
-  device: Device;
+  app: RunningApp;
 }
 
-export function App({ device }: AppProps): ReactElement {
+export function App({ app }: AppProps): ReactElement {
+  const session = useStore(app.session);
   return (
     <SafeAreaProvider>
       <KeyboardProvider>
         <ThemeProvider scheme="system">
           <ErrorBoundary>
-            <ServicesProvider device={device}>
+            <ServicesProvider runtime={app}>
               <AppearanceProvider>
-                <RootNavigator />
+                <RootNavigator session={session} />
                 <Toasts />
               </AppearanceProvider>
             </ServicesProvider>

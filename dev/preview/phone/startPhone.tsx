@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { App } from '../../../apps/mobile/src/App';
+import { startApp } from '../../../apps/mobile/src/startApp';
 import { townEndpoints } from '../../town/endpoints';
 import { devApi } from '../devApi';
 import { createBrowserPhone, type BrowserPhone } from '../device/browserPhone';
@@ -31,7 +32,7 @@ export async function startPhone(name: string, signInAs: string | null): Promise
 
   return (
     <>
-      <App device={phone.device} />
+      <App app={startApp(phone.device)} />
       <Banners phone={phone} />
       <SystemDialogs phone={phone} />
     </>

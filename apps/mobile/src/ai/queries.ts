@@ -18,9 +18,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ChatEvents } from '../chat/engine/sync';
+import { conversationKey } from '../core/queries/conversationKey';
 import { useServices } from '../core/services/services';
 
-const SUGGESTIONS_KEY = ['ai', 'suggestions'];
+const suggestionsKey = (id: string): string[] => conversationKey(id, 'suggestions');
 const CATCH_UP_KEY = ['ai', 'catchUp'];
 const timeoutMs = limits.ai.waitMs;
 
@@ -50,7 +51,7 @@ export function useSuggestionsQuery(asked: SuggestionsAsked): UseQueryResult<Dra
   const { body } = asked;
   return useQuery({
     ...ON_TAP_ONLY,
-    queryKey: [...SUGGESTIONS_KEY, body.conversationId, asked],
+    queryKey: [...suggestionsKey(body.conversationId), asked],
     queryFn: ({ signal }) => api.call(aiEndpoints.drafts, { body }, { signal, timeoutMs }),
   });
 }
@@ -111,8 +112,7 @@ export function useQuota(): UseQueryResult<EndpointResponse<typeof aiEndpoints.q
   });
 }
 
-export function forgetConversation(client: QueryClient, conversationId: string): void {
-  client.removeQueries({ queryKey: [...SUGGESTIONS_KEY, conversationId] });
+export function forgetSummary(client: QueryClient, conversationId: string): void {
   replaceCard(client, conversationId, () => []);
 }
 
@@ -133,7 +133,7 @@ function withoutRetracted(card: CatchUpCard, { seq }: Retraction): CatchUpCard {
 
 export function forgetRetracted(client: QueryClient, retraction: Retraction): void {
   const { conversationId } = retraction;
-  client.removeQueries({ queryKey: [...SUGGESTIONS_KEY, conversationId] });
+  client.removeQueries({ queryKey: suggestionsKey(conversationId) });
   client.removeQueries({
     queryKey: CATCH_UP_KEY,
     type: 'inactive',

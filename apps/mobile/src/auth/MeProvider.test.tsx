@@ -5,7 +5,7 @@ import { myAccount } from '../../../../test/chat/builders';
 import { renderThemed } from '../../../../test/components/renderThemed';
 import { createSignal } from '../api/signal';
 import { ServicesContext } from '../core/services/services';
-import { useMe } from './me';
+import { followMe, useMe } from './me';
 import { MeProvider } from './MeProvider';
 
 const Visibility = () => <Text>{useMe().pulseVisibility}</Text>;
@@ -16,6 +16,7 @@ it('does not let a slow answer undo a change made on my other phone', async () =
   const updates = createSignal<object>();
   const socket = { on: (_, handler) => updates.subscribe(handler) };
   const queryClient = new QueryClient();
+  followMe({ api, socket, queryClient }, vi.fn());
   const screen = await renderThemed(
     <ServicesContext value={{ api, socket, queryClient }}>
       <QueryClientProvider client={queryClient}>

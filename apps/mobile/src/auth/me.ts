@@ -5,13 +5,14 @@ import {
   useQuery,
   type UseMutationOptions,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext, useMemo } from 'react';
 import type { Api } from '../api/client';
-import { useServerEvent } from '../core/services/hooks';
-import { replaceAnswer } from '../core/queries/queryClient';
-import { useServices } from '../core/services/services';
+import { together, type Unsubscribe } from '../api/signal';
+import { observeQuery, replaceAnswer } from '../core/queries/queryClient';
+import { useServices, type Services } from '../core/services/services';
 import { useProvided } from '../core/services/useProvided';
 
 const ME_KEY = ['me'];
@@ -26,15 +27,26 @@ export function useMe(): Me {
   return useProvided(MeContext);
 }
 
-export function useMeQuery(): UseQueryResult<Me> {
-  const { api, queryClient } = useServices();
-  useServerEvent('me.updated', ({ me }) => replaceAnswer(queryClient, ME_KEY, me));
-  return useQuery({
+function meQuery({ api }: Services): UseQueryOptions<Me> {
+  return {
     queryKey: ME_KEY,
     queryFn: ({ signal }) => api.call(meEndpoints.get, {}, { signal }),
     gcTime: Infinity,
     meta: { persist: 'me', live: true },
-  });
+  };
+}
+
+export function useMeQuery(): UseQueryResult<Me> {
+  return useQuery(meQuery(useServices()));
+}
+
+/** Keeps my account up to date, and tells it as soon as it is known and after each change. */
+export function followMe(services: Services, listener: (me: Me) => void): Unsubscribe {
+  const { socket, queryClient } = services;
+  return together([
+    socket.on('me.updated', ({ me }) => replaceAnswer(queryClient, ME_KEY, me)),
+    observeQuery(queryClient, meQuery(services), listener),
+  ]);
 }
 
 /** A switch moves at once this way, and moves back by itself if saving fails. */

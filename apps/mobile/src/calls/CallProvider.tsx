@@ -1,34 +1,16 @@
 import { touchTarget } from '@hereabouts/design';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { together, type Unsubscribe } from '../api/signal';
 import { CoveredContext } from '../core/ui/covered';
-import { useServices, type Services } from '../core/services/services';
-import { showError } from '../core/feedback/toast';
 import { Toasts } from '../core/ui/Toasts';
 import { CallBar } from './CallBar';
 import { CallContext, type Calls } from './CallContext';
-import { CallMachine } from './engine/machine';
-import { startNotices } from './engine/notices';
 import { SHOWN_MS } from './engine/patience';
-import { startSounds } from './engine/sounds';
 import { isActive, type CallState } from './engine/state';
 import { CallScreen } from './screen/CallScreen';
-
-function run(machine: CallMachine, { device, foreground, preferences }: Services): Unsubscribe {
-  return together([
-    machine.start(),
-    ...startSounds(machine, device.calls.audio),
-    ...startNotices(machine, {
-      foreground,
-      setNotice: notice => void device.calls.setNotice(notice).catch(showError),
-      onPress: listener => device.notifications.onPress(listener),
-      isSwitchedOn: () => preferences.getState().notifications,
-    }),
-  ]);
-}
+import type { CallServices } from './start';
 
 /** An ending that passes by itself is no reason to cover what the member is reading. */
 function fitsInBar(state: CallState): boolean {
@@ -36,18 +18,16 @@ function fitsInBar(state: CallState): boolean {
 }
 
 /** Shows a call over the whole app or, once minimised, as a bar above it. */
-export function CallProvider({ children }: PropsWithChildren): ReactElement {
-  const services = useServices();
+export function CallProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: CallServices }>): ReactElement {
+  const machine = services.callMachine;
   const insets = useSafeAreaInsets();
-  const [machine] = useState(
-    () => new CallMachine({ ...services, hardware: services.device.calls.media })
-  );
   const state = useStore(machine.store);
   const [minimisedId, setMinimisedId] = useState<string>();
   const inBar = state.phase !== 'idle' && state.call.callId === minimisedId && fitsInBar(state);
   const onScreen = inBar || state.phase === 'idle' ? undefined : state;
-
-  useEffect(() => run(machine, services), [machine, services]);
 
   const calls = useMemo<Calls>(
     () => ({

@@ -1,9 +1,10 @@
 import { conversationEndpoints, type Participant } from '@hereabouts/contracts';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { conversationKey } from '../core/queries/conversationKey';
 import { useServices } from '../core/services/services';
 
 export function participantsKey(conversationId: string): string[] {
-  return ['participants', conversationId];
+  return conversationKey(conversationId, 'participants');
 }
 
 export function useParticipants(id: string): UseInfiniteQueryResult<Participant[]> {

@@ -3,36 +3,45 @@ import {
   useMutation,
   useQuery,
   type MutationMeta,
+  type QueryClient,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '../core/services/services';
+import { conversationKey } from '../core/queries/conversationKey';
+import { useServices, type Services } from '../core/services/services';
 
 export const meetKeys = {
   all: ['meet'],
   status: ['meet', 'status'],
   people: ['meet', 'people'],
-  chats: ['meet', 'chat'],
-  chat: (conversationId: string) => ['meet', 'chat', conversationId],
+  chat: (conversationId: string) => conversationKey(conversationId, 'meet'),
 };
 
-export function useMeetStatus(): UseQueryResult<MeetStatus> {
-  const { api } = useServices();
-  return useQuery({
+export function statusQuery({ api }: Services): UseQueryOptions<MeetStatus> {
+  return {
     queryKey: meetKeys.status,
     queryFn: () => api.call(meetEndpoints.status),
     meta: { live: true },
-  });
+  };
 }
 
+export function useMeetStatus(): UseQueryResult<MeetStatus> {
+  return useQuery(statusQuery(useServices()));
+}
+
+type StatusChange = (status: MeetStatus) => Partial<MeetStatus>;
+
 /** Shows at once a change that the server has made, then fetches the whole status to be sure. */
-export function usePatchStatus(): (change: (status: MeetStatus) => Partial<MeetStatus>) => void {
+export function patchStatus(queryClient: QueryClient, change: StatusChange): void {
+  const queryKey = meetKeys.status;
+  queryClient.setQueryData<MeetStatus>(queryKey, held => held && { ...held, ...change(held) });
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+export function usePatchStatus(): (change: StatusChange) => void {
   const { queryClient } = useServices();
-  return change => {
-    const queryKey = meetKeys.status;
-    queryClient.setQueryData<MeetStatus>(queryKey, held => held && { ...held, ...change(held) });
-    void queryClient.invalidateQueries({ queryKey });
-  };
+  return change => patchStatus(queryClient, change);
 }
 
 export function useWavesWaiting(): number {

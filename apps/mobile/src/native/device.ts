@@ -1,6 +1,6 @@
 import type { DeviceCalls } from './calls';
 
-/** Everything the app needs from the phone. The entry point builds one and hands it to `<App>`. */
+/** Everything the app needs from the phone. The entry point builds one and hands it to `startApp`. */
 export interface Device {
   /** The server's HTTP address, with no trailing slash. */
   serverUrl: string;

@@ -1,41 +1,43 @@
-import { memo, useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { ChatContext } from '../chat/ChatContext';
 import { ChatExtensionsContext } from '../chat/extension';
-import { useServices } from '../core/services/services';
-import { SettingsRowsContext } from '../settings/FeatureRows';
-import { features } from '../wiring/features';
-import { NotificationLinks } from './NotificationLinks';
 import type { Routes } from '../routes';
+import { SettingsRowsContext } from '../settings/FeatureRows';
+import type { SessionServices } from '../wiring/AppFeature';
+import { features } from '../wiring/features';
 import { screenOptions, Stack, ThemedNavigation } from './Stack';
 import { Tabs } from './Tabs';
+import { useOpenLinks } from './useOpenLinks';
 
-const chatExtensions = features.flatMap(feature => feature.chat ?? []);
+interface MemberNavigatorProps {
+  session: SessionServices;
+}
+
 const settingsRows = features.flatMap(feature => feature.settingsRows ?? []);
 const screens = features.flatMap(feature => Object.entries(feature.screens ?? {}));
 
-function withinProviders(content: ReactNode): ReactNode {
+function withinProviders(session: SessionServices, content: ReactNode): ReactNode {
   return features.reduceRight<ReactNode>(
-    (inner, { Provider }) => (Provider ? <Provider>{inner}</Provider> : inner),
+    (inner, { Provider }) => (Provider ? <Provider services={session}>{inner}</Provider> : inner),
     content
   );
 }
 
 /** The app as a member sees it, assembled from the features. */
-export const MemberNavigator = memo(function MemberNavigator(): ReactElement {
-  const { socket, session } = useServices();
-
-  // A parent's effect runs after its children's, so every feature is listening by now.
-  useEffect(() => {
-    const token = session.token.getState();
-    if (token) socket.start(token);
-    return socket.stop;
-  }, [socket, session]);
+export const MemberNavigator = memo(function MemberNavigator({
+  session,
+}: MemberNavigatorProps): ReactElement {
+  const navigation = useNavigationContainerRef<Routes>();
+  useOpenLinks(navigation, session.pendingLink);
 
   return (
-    <ThemedNavigation>
-      <ChatExtensionsContext value={chatExtensions}>
-        <SettingsRowsContext value={settingsRows}>
-          {withinProviders(
-            <>
+    <ThemedNavigation ref={navigation}>
+      <ChatContext value={session.chat}>
+        <ChatExtensionsContext value={session.chatExtensions}>
+          <SettingsRowsContext value={settingsRows}>
+            {withinProviders(
+              session,
               <Stack.Navigator screenOptions={screenOptions}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 {screens.map(([name, { component, options }]) => (
@@ -47,12 +49,10 @@ export const MemberNavigator = memo(function MemberNavigator(): ReactElement {
                   />
                 ))}
               </Stack.Navigator>
-              <NotificationLinks />
-              {features.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
-            </>
-          )}
-        </SettingsRowsContext>
-      </ChatExtensionsContext>
+            )}
+          </SettingsRowsContext>
+        </ChatExtensionsContext>
+      </ChatContext>
     </ThemedNavigation>
   );
 });

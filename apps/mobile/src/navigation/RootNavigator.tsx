@@ -6,19 +6,25 @@ import { useServices } from '../core/services/services';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
+import type { SessionServices } from '../wiring/AppFeature';
 import { MemberNavigator } from './MemberNavigator';
 import { screenOptions, Stack, ThemedNavigation } from './Stack';
 
-function SignedIn(): ReactElement {
-  return useMe().displayName === null ? <ProfileSetupScreen /> : <MemberNavigator />;
+interface RootNavigatorProps {
+  session: SessionServices | null;
 }
 
-export function RootNavigator(): ReactElement {
+function SignedIn({ session }: RootNavigatorProps): ReactElement | null {
+  if (useMe().displayName === null) return <ProfileSetupScreen />;
+  return session && <MemberNavigator session={session} />;
+}
+
+export function RootNavigator({ session }: RootNavigatorProps): ReactElement {
   const token = useStore(useServices().session.token);
   if (token) {
     return (
       <MeProvider>
-        <SignedIn />
+        <SignedIn session={session} />
       </MeProvider>
     );
   }

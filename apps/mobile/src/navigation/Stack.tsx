@@ -1,7 +1,12 @@
 import { useTheme } from '@hereabouts/design';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { Routes } from '../routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
@@ -10,10 +15,11 @@ export const Stack = createNativeStackNavigator<Routes>();
 export const screenOptions = { headerShown: false };
 
 interface ThemedNavigationProps {
+  ref?: Ref<NavigationContainerRef<Routes>>;
   children: ReactNode;
 }
 
-export function ThemedNavigation({ children }: ThemedNavigationProps): ReactElement {
+export function ThemedNavigation({ ref, children }: ThemedNavigationProps): ReactElement {
   const { scheme, colors } = useTheme();
   const theme = useMemo<Theme>(
     () => ({
@@ -24,7 +30,7 @@ export function ThemedNavigation({ children }: ThemedNavigationProps): ReactElem
     [scheme, colors]
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={ref} theme={theme} documentTitle={{ enabled: false }}>
       {children}
     </NavigationContainer>
   );

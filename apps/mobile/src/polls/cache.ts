@@ -1,5 +1,6 @@
 import type { Poll, PollStanding, PollTally } from '@hereabouts/contracts';
 import type { QueryClient } from '@tanstack/react-query';
+import { conversationKey } from '../core/queries/conversationKey';
 import { withNews } from './news';
 
 const KEPT_STANDINGS = 100;
@@ -7,7 +8,7 @@ const KEPT_STANDINGS = 100;
 export type PollRef = Pick<Poll, 'id' | 'conversationId'>;
 
 export function pollsKey(conversationId: string): string[] {
-  return ['polls', conversationId];
+  return conversationKey(conversationId, 'polls');
 }
 
 /** Every query under this key holds a `PollStanding`. */
@@ -30,7 +31,7 @@ export function applyNews(
 export function forgetOldStandings(queryClient: QueryClient): void {
   const cache = queryClient.getQueryCache();
   cache
-    .findAll({ queryKey: ['polls'], type: 'inactive' })
+    .findAll({ predicate: query => query.meta?.persist === 'pollStanding' })
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(KEPT_STANDINGS)
     .forEach(query => cache.remove(query));

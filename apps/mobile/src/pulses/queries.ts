@@ -7,6 +7,7 @@ import {
 } from '@hereabouts/contracts';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isClosed } from '../chat/conversationFacts';
+import { conversationKey } from '../core/queries/conversationKey';
 import { useServices } from '../core/services/services';
 
 const ACTIVITY_REFRESH_MS = 5 * SECOND_MS;
@@ -16,7 +17,7 @@ export const pulseKeys = {
   /** The list itself is the search for nothing. */
   search: (words: string) => ['pulses', 'nearby', words],
   mine: ['pulses', 'mine'],
-  one: (id: string) => ['pulses', id],
+  one: (id: string) => conversationKey(id, 'pulse'),
 };
 
 export function usePulse(id: string): UseQueryResult<Pulse> {

@@ -3,13 +3,13 @@ import { CatchUpPrompt } from '../ai/catchUp/CatchUpPrompt';
 import { SuggestionsButton, SuggestionsMenuItem } from '../ai/suggestions/SuggestionsButtons';
 import { SuggestionsDock } from '../ai/suggestions/SuggestionsDock';
 import { SuggestionsProvider } from '../ai/suggestions/SuggestionsProvider';
-import { ForgetErased } from '../ai/ForgetErased';
+import { startAi } from '../ai/start';
 import { AiSettingsScreen } from '../screens/AiSettingsScreen';
 import type { AppFeature } from './AppFeature';
 
 export const aiFeature: AppFeature = {
+  start: startAi,
   screens: { AiSettings: { component: AiSettingsScreen } },
-  Overlay: ForgetErased,
   settingsRows: { app: AiSettingsRows },
   chat: {
     Provider: SuggestionsProvider,

@@ -5,7 +5,7 @@ import { MeetClosingCard } from '../meet/conversation/MeetClosingCard';
 import { MeetPanel, PlanMenuItem } from '../meet/conversation/MeetPanel';
 import { PlanProvider } from '../meet/conversation/PlanSheet';
 import { SafetyButton } from '../meet/conversation/SafetyButton';
-import { MeetUpkeep } from '../meet/MeetUpkeep';
+import { startMeet } from '../meet/start';
 import { useWavesWaiting } from '../meet/queries';
 import { WaveMenuItem, WaveToSomeone } from '../meet/waves/pulseSlots';
 import { WaveProvider } from '../meet/waves/WaveProvider';
@@ -15,13 +15,13 @@ import { WavesScreen } from '../screens/WavesScreen';
 import type { AppFeature } from './AppFeature';
 
 export const meetFeature: AppFeature = {
+  start: startMeet,
   screens: {
     MeetCard: { component: MeetCardScreen, options: { animation: 'slide_from_bottom' } },
     Waves: { component: WavesScreen },
   },
   tabBadges: { Nearby: useWavesWaiting },
   Provider: WaveProvider,
-  Overlay: MeetUpkeep,
   settingsRows: { privacy: WavesSetting },
   chat: {
     describeSystemLine: describeMeetLine,

@@ -1,18 +1,18 @@
 import { PollCard } from '../polls/card/PollCard';
 import { PollMenuItem } from '../polls/PollMenuItem';
 import { PollResults } from '../polls/PollResults';
-import { PollUpkeep } from '../polls/PollUpkeep';
+import { startPolls } from '../polls/start';
 import { describeResultLine, summarizePoll } from '../polls/wording';
 import { PollComposerScreen } from '../screens/PollComposerScreen';
 import { PollDetailScreen } from '../screens/PollDetailScreen';
 import type { AppFeature } from './AppFeature';
 
 export const pollsFeature: AppFeature = {
+  start: startPolls,
   screens: {
     PollComposer: { component: PollComposerScreen, options: { animation: 'slide_from_bottom' } },
     PollDetail: { component: PollDetailScreen },
   },
-  Overlay: PollUpkeep,
   chat: {
     messageTypes: { poll: { Card: PollCard, summarize: summarizePoll } },
     describeSystemLine: describeResultLine,

@@ -9,19 +9,19 @@ import {
   PulseRowPicture,
   PulseSubtitle,
 } from '../pulses/conversation/slots';
-import { PulseUpkeep } from '../pulses/PulseUpkeep';
+import { startPulses } from '../pulses/start';
 import { PulseAroundMeScreen } from '../screens/PulseAroundMeScreen';
 import { PulseComposerScreen } from '../screens/PulseComposerScreen';
 import { PulseInfoScreen } from '../screens/PulseInfoScreen';
 import type { AppFeature } from './AppFeature';
 
 export const pulsesFeature: AppFeature = {
+  start: startPulses,
   tabs: { Nearby: PulseAroundMeScreen },
   screens: {
     PulseComposer: { component: PulseComposerScreen, options: { animation: 'slide_from_bottom' } },
     PulseInfo: { component: PulseInfoScreen },
   },
-  Overlay: PulseUpkeep,
   chat: {
     HeaderActions: LeaveButton,
     kinds: {

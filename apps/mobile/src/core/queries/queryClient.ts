@@ -1,6 +1,13 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryClient,
+  QueryObserver,
+  type QueryKey,
+  type QueryObserverOptions,
+} from '@tanstack/react-query';
 import { ApiError } from '../../api/ApiError';
+import type { Unsubscribe } from '../../api/signal';
 import type { storedQueries } from './storedQueries';
 import { showError } from '../feedback/toast';
 
@@ -25,6 +32,18 @@ declare module '@tanstack/react-query' {
 export function replaceAnswer(queryClient: QueryClient, queryKey: QueryKey, data: unknown): void {
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, data);
+}
+
+/** `useQuery` without a component: keeps the answer fresh, and tells the held one and each new one. */
+export function observeQuery<Data>(
+  queryClient: QueryClient,
+  options: QueryObserverOptions<Data>,
+  listener: (data: Data) => void
+): Unsubscribe {
+  const observer = new QueryObserver(queryClient, { ...options, notifyOnChangeProps: ['data'] });
+  const tell = ({ data }: { data?: Data }): unknown => data !== undefined && listener(data);
+  tell(observer.getCurrentResult());
+  return observer.subscribe(tell);
 }
 
 export function createQueryClient(): QueryClient {

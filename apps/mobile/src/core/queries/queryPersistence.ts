@@ -1,4 +1,4 @@
-import type { DehydratedState, QueryClient } from '@tanstack/react-query';
+import { hashKey, type DehydratedState, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -7,11 +7,11 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 import type { Storage, StoredItem } from '../storage/storage';
+import { conversationKey } from './conversationKey';
 import { storedQueries } from './storedQueries';
 
 const storedQuerySchema = z.looseObject({
   queryKey: z.array(z.unknown()),
-  queryHash: z.string(),
   meta: z.looseObject({ persist: z.object(storedQueries).keyof() }),
   state: z.looseObject({ data: z.unknown(), dataUpdatedAt: z.number() }),
 });
@@ -23,7 +23,9 @@ function revive(stored: unknown): DehydratedState['queries'] {
   if (!data) return [];
   // A query saved in the middle of a refresh, or after a failed one, comes back as plain data.
   const state = { ...query.state, data, status: 'success', error: null, isInvalidated: true };
-  return [{ ...query, state }] as unknown as DehydratedState['queries'];
+  return [
+    { ...query, state, queryHash: hashKey(query.queryKey) },
+  ] as unknown as DehydratedState['queries'];
 }
 
 const storedClientSchema = z.object({
@@ -35,7 +37,24 @@ const storedClientSchema = z.object({
   }),
 });
 
-const storedClient: StoredItem<PersistedClient> = { key: 'queries', schema: storedClientSchema };
+/** Format 1 filed a conversation's polls and meet chat under their features. */
+function underConversation(key: string[]): string[] {
+  const [feature, second = '', third = ''] = key;
+  if (feature === 'polls') return conversationKey(second, 'polls', ...key.slice(2));
+  return feature === 'meet' ? conversationKey(third, 'meet') : key;
+}
+
+const fromFormat1 = z.looseObject({
+  clientState: z.looseObject({
+    queries: z.array(z.looseObject({ queryKey: z.array(z.string()).transform(underConversation) })),
+  }),
+});
+
+const storedClient: StoredItem<PersistedClient> = {
+  key: 'queries',
+  schema: storedClientSchema,
+  conversions: [fromFormat1],
+};
 
 /** Restores the queries marked `persist`, and saves them whenever one changes. */
 export async function persistQueries(queryClient: QueryClient, storage: Storage): Promise<void> {

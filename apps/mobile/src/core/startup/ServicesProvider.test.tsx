@@ -6,6 +6,7 @@ import { myAccount } from '../../../../../test/chat/builders';
 import { renderThemed } from '../../../../../test/components/renderThemed';
 import { memoryKeychain, memoryStorage } from '../../../../../test/device/memory';
 import { useServices } from '../services/services';
+import { startRuntime } from './runtime';
 import { ServicesProvider } from './ServicesProvider';
 import { startServices } from './startServices';
 
@@ -40,7 +41,7 @@ async function phoneWithUnsentMessage() {
   async function launch() {
     const screen = await renderThemed(
       <View style={{ height: 800 }}>
-        <ServicesProvider device={device}>
+        <ServicesProvider runtime={startRuntime(device, () => vi.fn())}>
           <Session />
         </ServicesProvider>
       </View>

@@ -7,7 +7,10 @@ import type { Services } from '../services/services';
 import { adoptTimeSettings } from '../text/time';
 
 /** Keeps the services in step with the phone's network, and with the app leaving and returning. */
-export function followPhone({ device, clock, socket, foreground, ticker }: Services): Unsubscribe {
+export function followPhone(services: Services): Unsubscribe {
+  const { device, clock, socket, foreground, ticker, queryClient } = services;
+  // Queries that waited for a network go on when it returns, even with no screen up.
+  queryClient.mount();
   const stopRevoking = revokeRetired(device, clock);
   const stopWatchingNetwork = device.network.subscribe(online => {
     onlineManager.setOnline(online);
@@ -22,5 +25,10 @@ export function followPhone({ device, clock, socket, foreground, ticker }: Servi
     socket.probe();
     ticker.tick();
   });
-  return together([stopRevoking, stopWatchingNetwork, () => appState.remove()]);
+  return together([
+    stopRevoking,
+    stopWatchingNetwork,
+    () => appState.remove(),
+    () => queryClient.unmount(),
+  ]);
 }

@@ -9,7 +9,7 @@ import { LifetimeBanner } from '../../pulses/life/LifetimeBanner';
 import { lifetimeOf } from '../../pulses/life/useLife';
 import { Points } from '../../settings/Points';
 import { MeetCardView } from '../card/MeetCardView';
-import { chatNotificationId } from '../useMeetNotifications';
+import { chatNotificationId } from '../notifications';
 import { useMeetChat } from './meetChat';
 
 export function MeetSubtitle({ conversation: { id, peer } }: ConversationProps): string | null {

@@ -31,7 +31,10 @@ export function useChatChange<Input = void>(
     mutationFn: input => request(api, input),
     onSuccess: chat => void queryClient.setQueryData(meetKeys.chat(chat.conversationId), chat),
     // The other's answer can overtake mine, and a refusal means that something had changed.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: meetKeys.chats }),
+    onSettled: () =>
+      void queryClient.invalidateQueries({
+        predicate: query => query.meta?.persist === 'meetChat',
+      }),
     meta,
   });
 }

@@ -1,0 +1,13 @@
+import { together, type Unsubscribe } from '../api/signal';
+import type { ChatServices } from '../chat/start';
+import { forgetRetracted, forgetSummary } from './queries';
+
+/** Suggestions and summaries go when their conversation does, or a message of it. */
+export function startAi({ chat, queryClient }: ChatServices): Unsubscribe {
+  return together([
+    chat.events.erased.subscribe(({ conversationId }) =>
+      forgetSummary(queryClient, conversationId)
+    ),
+    chat.events.retracted.subscribe(retraction => forgetRetracted(queryClient, retraction)),
+  ]);
+}

@@ -1,0 +1,23 @@
+import { closeOverlays } from '@hereabouts/design';
+import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { StoreApi } from 'zustand';
+import type { Routes } from '../routes';
+import type { Link } from '../routes/notificationLink';
+
+/** Opens each link of the session, beginning with one that came before any screen was up. */
+export function useOpenLinks(
+  navigation: NavigationContainerRef<Routes>,
+  pendingLink: StoreApi<Link | null>
+): void {
+  useEffect(() => {
+    function open(link: Link | null): void {
+      if (!link) return;
+      pendingLink.setState(null);
+      closeOverlays();
+      navigation.dispatch(CommonActions.navigate(link.name, link.params));
+    }
+    open(pendingLink.getState());
+    return pendingLink.subscribe(open);
+  }, [navigation, pendingLink]);
+}

@@ -77,6 +77,12 @@ const importZones = [
     message: 'Only index.js reaches the adapters. Use the Device that it hands in.',
   },
   {
+    target: [`${SERVER}/*.*`, `${SERVER}/!(conversations)/**`],
+    from: `${SERVER}/conversations`,
+    except: ['index.ts'],
+    message: 'Import the engine from conversations/index.ts.',
+  },
+  {
     target: ['apps', 'packages'],
     from: ['dev', 'test', 'bench'],
     message: 'The product must work with dev/, test/ and bench/ deleted.',
@@ -100,6 +106,11 @@ const bareSpace = {
   selector:
     ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
   message: 'On a phone, a string outside a Text is an error.',
+};
+
+const outsideTheTables = {
+  selector: 'BinaryExpression > Literal[value=/^(direct|group|pulse|meet|text|poll|call|system)$/]',
+  message: 'Ask kindPolicies or contentTraits instead of comparing kinds or types.',
 };
 
 const missingFromHermes = [
@@ -180,6 +191,11 @@ export default defineConfig(
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace] },
+  },
+  {
+    files: [`${SERVER}/{conversations,blocks}/**/*.ts`],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', outsideTheTables] },
   },
   {
     files: [`{${APP},packages}/**/*.{ts,tsx}`],

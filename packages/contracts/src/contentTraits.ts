@@ -57,3 +57,8 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     isEvidence: false,
   },
 };
+
+/** For a query, which cannot ask the table row by row. */
+export function contentTypesThat(trait: keyof ContentTraits): string[] {
+  return Object.entries(contentTraits).flatMap(([type, traits]) => (traits[trait] ? type : []));
+}

@@ -9,9 +9,7 @@ import {
   type Drafts,
   type PollOptionsRequest,
 } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
-import { isOpen } from '../conversations/life';
-import { SELECT_MEMBERSHIPS, type Membership } from '../conversations/rows';
+import { findMemberships, isOpen, type Conversations } from '../conversations';
 import { User } from '../people/entities';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -88,9 +86,12 @@ export class Assistant {
   /** Leaves out a conversation none of whose unread messages AI may read. */
   private async backlogs(asker: User, conversations: Conversation[]): Promise<Backlog[]> {
     const newest = new Map(conversations.map(({ id, lastMessage }) => [id, lastMessage?.seq]));
-    const memberships = await this.platform.db.manager.query<Membership[]>(
-      `${SELECT_MEMBERSHIPS} AND p.conversationId IN (?)`,
-      [asker.id, ['', ...newest.keys()]]
+    const { db, clock } = this.platform;
+    const memberships = await findMemberships(
+      db.manager,
+      asker.id,
+      [...newest.keys()],
+      clock.now()
     );
     const scenes = await this.parts.scenes.read(asker, memberships, ({ id, lastReadSeq }) => ({
       from: lastReadSeq + 1,

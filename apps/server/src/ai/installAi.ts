@@ -1,5 +1,5 @@
 import { aiEndpoints } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';

@@ -1,10 +1,12 @@
-import { MINUTE_MS, type Message } from '@hereabouts/contracts';
-import { blocksAround, otherSide } from '../blocks/rules';
-import type { ContextSource } from '../conversations/context';
-import { lifetimeOf } from '../conversations/life';
-import type { Membership } from '../conversations/rows';
-import { readMessages } from '../conversations/view/history';
-import { loadPeople } from '../conversations/view/people';
+import { kindPolicies, MINUTE_MS, type Message } from '@hereabouts/contracts';
+import {
+  lifetimeOf,
+  loadPeople,
+  readMessages,
+  Visibility,
+  type ContextSource,
+  type Membership,
+} from '../conversations';
 import type { User } from '../people/entities';
 import type { Platform } from '../service/platform';
 import type { Said, Scene } from './scene';
@@ -42,7 +44,7 @@ function saidOf(message: Message, { personId }: Membership): Said {
 
 function timeLeft(membership: Membership, now: number): string[] {
   const lifetime = lifetimeOf(membership, now);
-  if (membership.kind !== 'pulse' || lifetime?.state !== 'active') return [];
+  if (!kindPolicies[membership.kind].fadesWhenQuiet || lifetime?.state !== 'active') return [];
   const minutes = Math.ceil((Date.parse(lifetime.fadesAt) - now) / MINUTE_MS);
   return [`This chat closes in ${minutes} minutes`];
 }
@@ -73,17 +75,16 @@ export class SceneReader {
       kind: membership.kind,
       lifetime: lifetimeOf(membership, now),
     }));
-    const [blocks, personOf, ...contexts] = await Promise.all([
-      blocksAround(db.manager, asker.id),
+    const [visibility, personOf, ...contexts] = await Promise.all([
+      Visibility.of(db.manager, asker.id),
       loadPeople(db.manager, memberships),
       ...this.sources.map(source => source(asker.id, outlines)),
     ]);
-    const hidden = new Set(blocks.map(block => otherSide(block, asker.id)));
-    const allNotes = contexts.flat().filter(({ authorId }) => !authorId || !hidden.has(authorId));
+    const allNotes = contexts.flat().filter(note => !visibility.blocked.has(note.authorId ?? ''));
 
     const scenes = memberships.map(async (membership): Promise<[string, Scene]> => {
-      const viewer = { userId: asker.id, afterSeq: membership.afterSeq, hidden };
-      const messages = await readMessages(db.manager, membership.id, viewer, stretchOf(membership));
+      const viewer = visibility.viewerForAi(membership);
+      const messages = await readMessages(db.manager, viewer, stretchOf(membership));
       const notes = allNotes.filter(note => note.conversationId === membership.id);
       const scene: Scene = {
         askerId: asker.id,

@@ -18,13 +18,10 @@ export function otherSide(block: BlockEdge, userId: string): string {
   return block.blockerId === userId ? block.blockedId : block.blockerId;
 }
 
-/**
- * Whether a block hides its two people from each other. Blocking an alias hides nothing where
- * people go by name, since whoever vanished there would be unmasked. A direct chat keeps its
- * history, and refuses new messages instead.
- */
+/** Whether a block hides its two people from each other in a kind of conversation. */
 export function hidesIn(kind: ConversationKind, block: BlockEdge): boolean {
-  return kindPolicies[kind].usesPersonas || (kind === 'group' && block.kind === 'named');
+  const { blockEffect } = kindPolicies[kind];
+  return blockEffect === 'hide' || (blockEffect === 'hideNamed' && block.kind === 'named');
 }
 
 /** Why one member cannot message or call another. One's own block on an alias never shows here. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type ClientEventOf } from '@hereabouts/contracts';
 import { IsNull, LessThanOrEqual, type FindOptionsWhere } from 'typeorm';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Clock } from '../platform/clock';
 import { Refusal } from '../platform/refusal';

@@ -1,5 +1,5 @@
 import { DAY_MS, limits, type CallOutcome } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Clock } from '../platform/clock';
 import { found } from '../platform/refusal';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
 import type { Blocks } from '../blocks/blocks';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';

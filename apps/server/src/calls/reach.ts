@@ -1,6 +1,6 @@
+import { kindPolicies } from '@hereabouts/contracts';
 import { blockedReach, closedToStranger } from '../blocks/rules';
-import type { Conversations } from '../conversations/conversations';
-import { requireMembership } from '../conversations/rows';
+import { requireMembership, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
@@ -13,7 +13,7 @@ export async function reachCallee(
   now: number
 ): Promise<string> {
   const conversation = await requireMembership(tx.manager, callerId, conversationId, now);
-  if (conversation.kind !== 'direct') throw new Refusal('not_callable');
+  if (!kindPolicies[conversation.kind].allowsCalls) throw new Refusal('not_callable');
   const { userIds } = await engine.rosters.of(tx.manager, conversation);
   const calleeId = userIds.find(id => id !== callerId);
   if (!calleeId) throw new Refusal('not_delivered');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { kindPolicies } from '@hereabouts/contracts';
 import type { BlockChange } from '../blocks/blocks';
 import { hidesIn } from '../blocks/rules';
 import type { Tx } from '../db/database';
@@ -11,10 +12,7 @@ import type { Rosters } from './rosters';
 import { lockConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */
-interface Place {
-  conversation: ConversationRow;
-  participant: Pick<ParticipantRow, 'conversationId' | 'personId' | 'leftAt'>;
-}
+type Joined = ConversationRow & Pick<ParticipantRow, 'personId' | 'leftAt'>;
 
 /** What a new name or alias, a block and a deleted account mean for conversations. */
 export class AccountChanges {
@@ -29,40 +27,37 @@ export class AccountChanges {
     const aliasChanged = pulseAppearance(before).alias !== pulseAppearance(after).alias;
     if (!renamed && !aliasChanged) return;
 
-    const places = await lockPlaces(tx, after.id);
+    const joined = await lockAllJoined(tx, after.id);
     const named = await tx.manager.findBy(Persona, { userId: after.id, kind: 'named' });
     const namedIn = new Set(named.map(persona => persona.conversationId));
     // Where only an alias is known nothing may stir, or the timing would link it to the account.
-    const outdated = places.filter(({ conversation: { id, kind }, participant }) => {
-      if (participant.personId === after.id) return renamed;
-      return namedIn.has(id) && (renamed || kind === 'pulse');
+    const outdated = joined.filter(({ id, kind, personId }) => {
+      if (personId === after.id) return renamed;
+      return namedIn.has(id) && (renamed || kindPolicies[kind].followsVisibilitySetting);
     });
     if (aliasChanged) {
-      await startPersonas(
-        tx,
-        after,
-        places.filter(({ conversation }) => conversation.kind === 'pulse')
-      );
+      const pulses = joined.filter(({ kind }) => kindPolicies[kind].followsVisibilitySetting);
+      await startPersonas(tx, after, pulses);
     }
-    await this.refresh(tx, after.id, places, outdated);
+    await this.refresh(tx, after.id, joined, outdated);
   }
 
   async accountDeleted(tx: Tx, userId: string): Promise<void> {
-    const places = await lockPlaces(tx, userId);
+    const joined = await lockAllJoined(tx, userId);
     await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
-    await this.refresh(tx, userId, places, places);
-    const current = places.flatMap(place => (place.participant.leftAt ? [] : place.conversation));
+    await this.refresh(tx, userId, joined, joined);
+    const current = joined.filter(({ leftAt }) => !leftAt);
     await this.participants.remove(tx, current, userId);
   }
 
   async blockChanged({ tx, block }: BlockChange): Promise<void> {
     const { blockerId, blockedId } = block;
-    const places = await lockPlaces(tx, blockerId);
-    await this.refresh(tx, blockerId, places, []);
+    const joined = await lockAllJoined(tx, blockerId);
+    await this.refresh(tx, blockerId, joined, []);
     // All of the blocker's, or they would learn which conversations they share with an alias.
     await tx.manager.increment(ParticipantRow, { userId: blockerId }, 'ownEpoch', 1);
 
-    const hiding = places.filter(({ conversation }) => hidesIn(conversation.kind, block));
+    const hiding = joined.filter(({ kind }) => hidesIn(kind, block));
     // The blocked person is told to reload only where they would see messages vanish anyway.
     const { affectedRows } = await tx.manager.query<{ affectedRows: number }>(
       `UPDATE participants SET ownEpoch = ownEpoch + 1 WHERE userId = ? AND conversationId IN (?)
@@ -72,22 +67,23 @@ export class AccountChanges {
     if (affectedRows > 0) this.resync(tx, blockedId);
   }
 
-  /** Drops the cached rosters of `places`, and everyone's cached history of `outdated`. */
-  private async refresh(tx: Tx, userId: string, places: Place[], outdated: Place[]): Promise<void> {
-    const conversations = places.map(({ conversation }) => conversation);
-    const version = this.rosters.newVersion(conversations, [userId]);
+  /** Drops the cached rosters of `joined`, and everyone's cached history of `outdated`. */
+  private async refresh(
+    tx: Tx,
+    userId: string,
+    joined: Joined[],
+    outdated: Joined[]
+  ): Promise<void> {
+    const version = this.rosters.newVersion(joined, [userId]);
     await tx.manager.query(
       `UPDATE conversations FORCE INDEX (PRIMARY) SET rosterStamp = ?, epoch = epoch + (id IN (?))
        WHERE id IN (?)`,
-      [version, idsOf(outdated), idsOf(places)]
+      [version, idsOf(outdated), idsOf(joined)]
     );
     const events = outdated
       // The other side of an empty direct chat may not know that it was opened.
-      .filter(({ conversation }) => conversation.kind !== 'direct' || conversation.lastSeq > 0)
-      .map(({ conversation }) => ({
-        type: 'conversation.changed' as const,
-        conversationId: conversation.id,
-      }));
+      .filter(({ kind, lastSeq }) => kindPolicies[kind].announcesArrivals || lastSeq > 0)
+      .map(({ id }) => ({ type: 'conversation.changed' as const, conversationId: id }));
     await announce(tx, this.sockets, events, userId);
     this.resync(tx, userId);
   }
@@ -100,12 +96,12 @@ export class AccountChanges {
 }
 
 /** The empty id keeps the list valid SQL. */
-function idsOf(places: Place[]): string[] {
-  return ['', ...places.map(({ conversation }) => conversation.id)];
+function idsOf(joined: Joined[]): string[] {
+  return ['', ...joined.map(({ id }) => id)];
 }
 
-async function lockPlaces(tx: Tx, userId: string): Promise<Place[]> {
-  const read = (): Promise<Place['participant'][]> =>
+async function lockAllJoined(tx: Tx, userId: string): Promise<Joined[]> {
+  const read = (): Promise<Pick<ParticipantRow, 'conversationId' | 'personId' | 'leftAt'>[]> =>
     tx.manager.query('SELECT conversationId, personId, leftAt FROM participants WHERE userId = ?', [
       userId,
     ]);
@@ -119,19 +115,19 @@ async function lockPlaces(tx: Tx, userId: string): Promise<Place[]> {
   const participants = await read();
   return participants.flatMap(participant => {
     const conversation = conversations.get(participant.conversationId);
-    return conversation ? [{ conversation, participant }] : [];
+    return conversation ? { ...conversation, ...participant } : [];
   });
 }
 
 /** Old alias messages keep their alias; old named ones lose the name. */
-async function startPersonas(tx: Tx, user: User, pulses: Place[]): Promise<void> {
+async function startPersonas(tx: Tx, user: User, pulses: Joined[]): Promise<void> {
   await tx.manager.query(
     `UPDATE personas SET kind = 'earlier' WHERE userId = ? AND kind = 'named' AND conversationId IN (?)`,
     [user.id, idsOf(pulses)]
   );
   const personas = pulses
-    .filter(({ participant }) => !participant.leftAt)
-    .map(({ conversation }) => ({
+    .filter(({ leftAt }) => !leftAt)
+    .map(conversation => ({
       id: randomUUID(),
       conversationId: conversation.id,
       userId: user.id,

@@ -4,6 +4,7 @@ import { runWithin, type Tx } from '../db/transaction';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
+import type { Content } from './content';
 import { Edits } from './edits';
 import type { ConversationRow } from './entities';
 import { ConversationHooks } from './hooks';
@@ -14,13 +15,13 @@ import { Reading } from './reading';
 import { Rosters } from './rosters';
 import { lockConversations, requireMembership, type Membership } from './rows';
 import { Appender, type Sent } from './send/appender';
-import type { NewMessage } from './send/newMessage';
+import type { Envelope } from './send/newMessage';
 import { SendQueue } from './send/sendQueue';
 import { Typing } from './typing';
 import { historyPage } from './view/history';
 import { ConversationLists, describeConversation } from './view/summaries';
 
-export type Post = Omit<NewMessage, 'clientId'> & { clientId?: string };
+export type Post = Content & Omit<Envelope, 'clientId'> & { clientId?: string };
 
 /** The engine under direct chats, groups, pulses and meet chats. */
 export class Conversations {

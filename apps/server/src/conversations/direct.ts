@@ -44,7 +44,7 @@ export async function openDirect(
   if (!mutual && (await closedToStranger(tx.manager, userId, peers)).length > 0) {
     throw new Refusal('contacts_only');
   }
-  const entrants = users.map(user => ({ user, listed: mutual || user.id === userId }));
-  const { id } = await participants.create(tx, { kind: 'direct', createdBy: userId }, entrants);
+  const joiners = users.map(user => ({ user, listed: mutual || user.id === userId }));
+  const { id } = await participants.create(tx, { kind: 'direct', createdBy: userId }, joiners);
   return id;
 }

@@ -1,4 +1,4 @@
-import type { Message } from '@hereabouts/contracts';
+import { contentTraits, kindPolicies, type Message } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -9,10 +9,16 @@ import type { Membership } from './rows';
 import { writeRefusal } from './send/newMessage';
 import { fanOut } from './send/fanOut';
 import { loadFacts } from './view/facts';
-import { canSee, messageView, type MessageFacts } from './view/messageView';
+import { messageView, type MessageFacts } from './view/messageView';
+import { canSee } from './view/visibility';
 
 async function factsOf({ manager }: Tx, row: MessageRow): Promise<MessageFacts> {
   return found((await loadFacts(manager, [row]))[0]);
+}
+
+/** Whether they may remove what others wrote. */
+export function moderatesMessages({ kind, role }: Membership): boolean {
+  return role === 'admin' && kindPolicies[kind].adminRemovesMessages;
 }
 
 /** Changes to stored messages. The caller holds the conversation's lock. */
@@ -27,9 +33,7 @@ export class Edits {
   async remove(tx: Tx, membership: Membership, seq: number): Promise<Message> {
     return this.edit(tx, membership, seq, row => {
       const isMine = row.senderId === membership.userId;
-      if (!isMine && !(membership.kind === 'pulse' && membership.role === 'admin')) {
-        throw new Refusal('forbidden');
-      }
+      if (!isMine && !moderatesMessages(membership)) throw new Refusal('forbidden');
       return this.tombstone(tx, membership, row, isMine ? 'withdrawn' : 'removed');
     });
   }
@@ -79,7 +83,7 @@ export class Edits {
     const viewer = (await this.rosters.of(tx.manager, membership)).viewer(membership.userId);
     const row = await tx.manager.findOneBy(MessageRow, { conversationId: membership.id, seq });
     if (!row || !canSee(viewer, row)) throw new Refusal('not_found');
-    if (row.type === 'system' || row.type === 'call') throw new Refusal('forbidden');
+    if (!contentTraits[row.type].canBeChanged) throw new Refusal('forbidden');
     return messageView(await change(row), viewer);
   }
 

@@ -1,11 +1,4 @@
-import type {
-  CallLog,
-  ContentType,
-  Conversation,
-  ConversationKind,
-  Message,
-  PollOutline,
-} from '@hereabouts/contracts';
+import type { ContentType, Conversation, ConversationKind, Message } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { APPEARANCE_KINDS, type Appearance } from '../blocks/appearance';
 import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
@@ -84,7 +77,7 @@ export class MessageRow {
   @IdColumn() clientId!: string;
   @EnumColumn(['text', 'poll', 'call', 'system']) type!: ContentType;
   @Column({ type: 'text', nullable: true }) text!: string | null;
-  /** `MessageDetails`, as JSON. */
+  /** JSON, whose shape depends on `type`. See `content.ts`. */
   @Column({ type: 'text', nullable: true }) details!: string | null;
   @Column({ type: 'int', nullable: true }) replyToSeq!: number | null;
   @Column({ type: 'tinyint' }) silent!: Bit;
@@ -92,20 +85,6 @@ export class MessageRow {
   @EnumColumn(['withdrawn', 'removed'], { nullable: true })
   deleted!: NonNullable<Message['deleted']> | null;
   @TimeColumn() createdAt!: Date;
-}
-
-export interface MessageDetails {
-  pollId?: string;
-  poll?: PollOutline;
-  call?: CallLog;
-  system?: {
-    event: string;
-    /** People are kept as ids, so that a line follows their renaming or deletion. */
-    userIds?: string[];
-    values?: string[];
-    /** The earlier message that `values` quote. Whoever was added after it gets none. */
-    aboutSeq?: number;
-  };
 }
 
 /** Purged in batches, as messages are. */

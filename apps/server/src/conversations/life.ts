@@ -2,6 +2,7 @@ import {
   deletesAt,
   fadesAt,
   isAlive,
+  kindPolicies,
   lifetimeAt,
   type LifeFacts,
   type Lifetime,
@@ -16,7 +17,7 @@ export function lifeOf(row: ConversationRow): LifeFacts | null {
     expiresAt: row.expiresAt.getTime(),
     lastActivityAt: row.lastActivityAt.getTime(),
     endedAt: row.endedAt?.getTime() ?? null,
-    fadesWhenQuiet: row.kind === 'pulse',
+    fadesWhenQuiet: kindPolicies[row.kind].fadesWhenQuiet,
   };
 }
 

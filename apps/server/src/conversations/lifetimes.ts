@@ -1,4 +1,4 @@
-import { closedFrom, deletesAt, fadesAt, lifetimeAt } from '@hereabouts/contracts';
+import { closedFrom, deletesAt, fadesAt, kindPolicies, lifetimeAt } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import { claimDue } from '../platform/claimDue';
 import type { Platform } from '../service/platform';
@@ -32,13 +32,9 @@ export class Lifetimes {
     );
     // A pulse can be joined again, but nobody returns to an empty group or direct chat.
     hooks.left.add(({ tx, conversations }) => {
-      const deserted = conversations.filter(
-        row => row.participantCount === 0 && row.kind !== 'pulse'
-      );
-      return this.erase(
-        tx,
-        deserted.map(({ id }) => id)
-      );
+      const empty = conversations.filter(row => row.participantCount === 0);
+      const ids = empty.flatMap(({ id, kind }) => (kindPolicies[kind].openToJoin ? [] : id));
+      return this.erase(tx, ids);
     });
   }
 
@@ -77,7 +73,7 @@ export class Lifetimes {
       this.platform.sockets,
       conversations.map(row => ({
         type: 'pulse.faded',
-        pulseId: row.kind === 'pulse' ? row.id : undefined,
+        pulseId: kindPolicies[row.kind].openToJoin ? row.id : undefined,
         conversationId: row.id,
         lifetime: lifetimeAt(found(lifeOf(row)), now),
       }))

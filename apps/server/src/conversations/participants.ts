@@ -87,7 +87,8 @@ export class Participants {
     const rows: ParticipantRow[] = [];
     for (const joiner of joiners) {
       const former = earlier.find(row => row.userId === joiner.user.id);
-      if (former?.removed && conversation.kind === 'pulse') throw new Refusal('removed');
+      if (former?.removed && kindPolicies[conversation.kind].openToJoin)
+        throw new Refusal('removed');
       if (former?.leftAt !== null) rows.push(await this.rowFor(tx, conversation, joiner, former));
     }
     if (rows.length === 0) return [];
@@ -134,21 +135,20 @@ export class Participants {
     former: ParticipantRow | undefined
   ): Promise<ParticipantRow> {
     const { id: conversationId, kind, createdBy, lastSeq } = conversation;
-    const ownsPulse = kind === 'pulse' && createdBy === user.id;
+    const policy = kindPolicies[kind];
     const key = { conversationId, userId: user.id };
     return {
       ...key,
-      personId: kindPolicies[kind].usesPersonas
+      personId: policy.usesPersonas
         ? await personaFor(tx, { ...key, kind: appearance.kind, alias: appearance.alias }, former)
         : user.id,
-      role: role ?? (ownsPulse ? 'admin' : 'member'),
+      role: role ?? (policy.openToJoin && createdBy === user.id ? 'admin' : 'member'),
       joinedAt: new Date(this.platform.clock.now()),
       leftAt: null,
       removed: 0,
       listed: listed ? 1 : 0,
       muted: 0,
-      // A pulse shows its whole history, and none of it counts as unread.
-      afterSeq: kind === 'group' ? lastSeq : 0,
+      afterSeq: policy.showsEarlierMessages ? 0 : lastSeq,
       lastReadSeq: lastSeq,
       ownEpoch: former ? former.ownEpoch + 1 : 0,
     };
@@ -174,7 +174,7 @@ export class Participants {
 
 /** A crowd learns its size from the periodic refresh, not from a fetch per person per arrival. */
 function hearsOfArrivals({ kind, participantCount }: ConversationRow): boolean {
-  return kind !== 'direct' && participantCount <= limits.conversation.crowd;
+  return kindPolicies[kind].announcesArrivals && participantCount <= limits.conversation.crowd;
 }
 
 function changedEvent({ id }: ConversationRow): ServerEventOf<'conversation.changed'> {

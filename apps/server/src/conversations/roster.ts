@@ -1,14 +1,12 @@
 import type { Person } from '@hereabouts/contracts';
 import { hidesIn, otherSide, type BlockEdge } from '../blocks/rules';
 import type { ConversationRow } from './entities';
-import type { Viewer } from './view/messageView';
+import { NOBODY, type Viewer } from './view/visibility';
 
 interface Member {
   person: Person;
   afterSeq: number;
 }
-
-export const NOBODY: ReadonlySet<string> = new Set();
 
 /** Who is in a conversation, how each appears, and who is hidden from whom. */
 export class Roster {
@@ -19,7 +17,7 @@ export class Roster {
   readonly blocks: BlockEdge[] = [];
   private readonly hidden = new Map<string, Set<string>>();
 
-  constructor(readonly conversation: Pick<ConversationRow, 'kind' | 'rosterStamp'>) {}
+  constructor(readonly conversation: Pick<ConversationRow, 'id' | 'kind' | 'rosterStamp'>) {}
 
   /** Hiding goes both ways, so these are also the accounts that cannot see `userId`. */
   hiddenFrom(userId: string): ReadonlySet<string> {
@@ -35,7 +33,12 @@ export class Roster {
   /** Someone who is not, or no longer, a participant may see nothing. */
   viewer(userId: string): Viewer {
     const afterSeq = this.members.get(userId)?.afterSeq ?? Infinity;
-    return { userId, afterSeq, hidden: this.hiddenFrom(userId) };
+    return {
+      conversationId: this.conversation.id,
+      userId,
+      afterSeq,
+      hidden: this.hiddenFrom(userId),
+    };
   }
 
   addMember(userId: string, member: Member): void {

@@ -65,7 +65,7 @@ export class Rosters {
         rosters.set(id, cached);
         continue;
       }
-      const roster = new Roster({ kind, rosterStamp });
+      const roster = new Roster({ id, kind, rosterStamp });
       rosters.set(id, roster);
       const trail = cached && this.trails.get(cached);
       if (cached && trail?.to === rosterStamp) {

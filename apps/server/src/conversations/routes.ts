@@ -1,4 +1,4 @@
-import { conversationEndpoints, messageEndpoints } from '@hereabouts/contracts';
+import { conversationEndpoints, kindPolicies, messageEndpoints } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -36,8 +36,7 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
 
   http.route(conversationEndpoints.leave, ({ userId, params }) =>
     engine.withMembership(userId, params.id, async (tx, membership) => {
-      if (membership.kind !== 'group' && membership.kind !== 'pulse')
-        throw new Refusal('forbidden');
+      if (!kindPolicies[membership.kind].canLeave) throw new Refusal('forbidden');
       await engine.participants.remove(tx, [membership], userId);
     })
   );
@@ -99,9 +98,8 @@ async function participantBehind(
   personId: string
 ): Promise<ParticipantRow> {
   const conversationId = membership.id;
-  const { userId } =
-    membership.kind === 'pulse'
-      ? found(await tx.manager.findOneBy(Persona, { id: personId, conversationId }))
-      : { userId: personId };
+  const { userId } = kindPolicies[membership.kind].usesPersonas
+    ? found(await tx.manager.findOneBy(Persona, { id: personId, conversationId }))
+    : { userId: personId };
   return found(await tx.manager.findOneBy(ParticipantRow, { conversationId, userId }));
 }

@@ -13,24 +13,27 @@ export const SELECT_ALL_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
 
 export const SELECT_MEMBERSHIPS = `${SELECT_ALL_MEMBERSHIPS} AND p.userId = ?`;
 
+/** In those of the conversations that the member is in. */
+export async function findMemberships(
+  manager: EntityManager,
+  userId: string,
+  conversationIds: string[],
+  now: number
+): Promise<Membership[]> {
+  if (conversationIds.length === 0) return [];
+  const sql = `${SELECT_MEMBERSHIPS} AND p.conversationId IN (?)`;
+  const memberships = await manager.query<Membership[]>(sql, [userId, conversationIds]);
+  return memberships.filter(membership => !isGone(membership, now));
+}
+
 /** To an outsider a conversation does not exist. */
-export async function findMembership(
+export async function requireMembership(
   manager: EntityManager,
   userId: string,
   conversationId: string,
   now: number
-): Promise<Membership | undefined> {
-  const [membership] = await manager.query<Membership[]>(
-    `${SELECT_MEMBERSHIPS} AND p.conversationId = ?`,
-    [userId, conversationId]
-  );
-  return membership && !isGone(membership, now) ? membership : undefined;
-}
-
-export async function requireMembership(
-  ...which: Parameters<typeof findMembership>
 ): Promise<Membership> {
-  return found(await findMembership(...which));
+  return found((await findMemberships(manager, userId, [conversationId], now))[0]);
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { In, IsNull } from 'typeorm';
-import { announce } from '../conversations/announce';
-import type { Conversations, Post } from '../conversations/conversations';
-import { ConversationRow, ParticipantRow } from '../conversations/entities';
-import type { Membership } from '../conversations/rows';
+import {
+  announce,
+  ConversationRow,
+  ParticipantRow,
+  type Conversations,
+  type Membership,
+  type Post,
+} from '../conversations';
 import type { Tx } from '../db/database';
 import { repeatableId } from '../db/repeatableId';
 import { lockMembers } from '../people/locks';

@@ -1,6 +1,5 @@
 import { conversationEndpoints, groupEndpoints, limits } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
-import { openDirect } from '../conversations/direct';
+import { openDirect, type Conversations } from '../conversations';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Groups } from './groups';

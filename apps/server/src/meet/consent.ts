@@ -1,9 +1,7 @@
 import { In, IsNull, type FindOptionsWhere } from 'typeorm';
 import { Suspension } from '../auth/entities';
 import type { BlockRow } from '../blocks/entities';
-import type { Conversations } from '../conversations/conversations';
-import { isOpen } from '../conversations/life';
-import { lockConversations } from '../conversations/rows';
+import { isOpen, lockConversations, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import { Contact, type User } from '../people/entities';
 import { lockMembers } from '../people/locks';

@@ -1,7 +1,7 @@
 import { waveOpeners } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { BlockSubject } from '../blocks/blocks';
-import { knownPersona } from '../conversations/personas';
+import { knownPersona } from '../conversations';
 import { listedCard } from './cards/people';
 import { WaveRow } from './entities';
 import { cardAppearance } from './identity';

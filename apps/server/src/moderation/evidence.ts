@@ -1,13 +1,17 @@
 import type { Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { directChatOf } from '../conversations/direct';
-import { ConversationRow, MessageRow } from '../conversations/entities';
-import { isGone } from '../conversations/life';
-import { knownPersona } from '../conversations/personas';
-import { NOBODY } from '../conversations/roster';
-import { findMembership, requireMembership, type Membership } from '../conversations/rows';
-import { readMessages } from '../conversations/view/history';
-import { loadPeople } from '../conversations/view/people';
+import {
+  ConversationRow,
+  directChatOf,
+  findMemberships,
+  isGone,
+  knownPersona,
+  loadPeople,
+  MessageRow,
+  readMessages,
+  requireMembership,
+  viewerForReport,
+} from '../conversations';
 import { User } from '../people/entities';
 import type { Clock } from '../platform/clock';
 import { found, Refusal } from '../platform/refusal';
@@ -18,16 +22,6 @@ import type { Collectors } from './reports';
 const COPIED_MESSAGES = 10;
 /** A reported person's words are looked for among this many of the newest messages. */
 const SEARCHED_MESSAGES = 500;
-
-/** Blocks hide nothing here, or blocking first, by either side, would destroy the evidence. */
-function seenFrom(
-  manager: EntityManager,
-  membership: Membership,
-  range: { to: number; limit: number }
-): Promise<Message[]> {
-  const { id, userId, afterSeq } = membership;
-  return readMessages(manager, id, { userId, afterSeq, hidden: NOBODY }, range);
-}
 
 function transcript(newestFirst: Message[]): object[] {
   return newestFirst.toReversed().map(message => ({
@@ -45,12 +39,11 @@ export function evidenceCollectors(clock: Clock): Collectors {
     manager: EntityManager,
     reporterId: string,
     personId: string,
-    conversationId?: string
+    conversationId = ''
   ): Promise<object> {
-    const membership =
-      conversationId && (await findMembership(manager, reporterId, conversationId, clock.now()));
+    const [membership] = await findMemberships(manager, reporterId, [conversationId], clock.now());
     if (!membership) return {};
-    const newest = await seenFrom(manager, membership, {
+    const newest = await readMessages(manager, viewerForReport(membership), {
       to: membership.lastSeq,
       limit: SEARCHED_MESSAGES,
     });
@@ -66,7 +59,8 @@ export function evidenceCollectors(clock: Clock): Collectors {
 
     async message(manager, reporterId, { conversationId, seq }) {
       const membership = await requireMembership(manager, reporterId, conversationId, clock.now());
-      const messages = await seenFrom(manager, membership, { to: seq, limit: COPIED_MESSAGES });
+      const range = { to: seq, limit: COPIED_MESSAGES };
+      const messages = await readMessages(manager, viewerForReport(membership), range);
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
       const seen = {

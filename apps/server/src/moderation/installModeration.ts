@@ -1,6 +1,6 @@
+import { contentTraits } from '@hereabouts/contracts';
 import type { Suspensions } from '../auth/suspensions';
-import type { Conversations } from '../conversations/conversations';
-import { MessageRow } from '../conversations/entities';
+import { MessageRow, type Conversations } from '../conversations';
 import type { Accounts } from '../people/accounts';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -22,7 +22,7 @@ export function installModeration(
         const { conversationId, seq } = action;
         const conversation = await conversations.lock(tx, conversationId);
         const message = found(await tx.manager.findOneBy(MessageRow, { conversationId, seq }));
-        if (message.type === 'system' || message.type === 'call') throw new Refusal('forbidden');
+        if (!contentTraits[message.type].isEvidence) throw new Refusal('forbidden');
         await conversations.edits.tombstone(tx, conversation, message, 'removed');
         return;
       }

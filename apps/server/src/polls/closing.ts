@@ -1,9 +1,6 @@
-import { leadersOf, POLL_RESULT_EVENT } from '@hereabouts/contracts';
+import { kindPolicies, leadersOf, POLL_RESULT_EVENT } from '@hereabouts/contracts';
 import { In, LessThanOrEqual } from 'typeorm';
-import type { Conversations } from '../conversations/conversations';
-import type { ConversationRow } from '../conversations/entities';
-import { isOpen } from '../conversations/life';
-import { writeRefusal } from '../conversations/send/newMessage';
+import { isOpen, writeRefusal, type ConversationRow, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
@@ -56,9 +53,8 @@ export class PollClosing {
     const { conversation, roster, senderId, question, outline, counts } = poll;
     const now = this.platform.clock.now();
     if (!isOpen(conversation, now)) return null;
-    if (conversation.kind === 'direct' && writeRefusal(conversation, roster, senderId, now)) {
-      return null;
-    }
+    const blocksRefuse = kindPolicies[conversation.kind].blockEffect === 'refuse';
+    if (blocksRefuse && writeRefusal(conversation, roster, senderId, now)) return null;
     const values = [question, ...leadersOf({ ...outline, counts })];
     const { message } = await this.engine.post(tx, {
       conversationId: conversation.id,

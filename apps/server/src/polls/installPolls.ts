@@ -1,5 +1,5 @@
 import { pollEndpoints } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { PollClosing } from './closing';

@@ -1,4 +1,4 @@
-import type { ContextNote, ContextSource } from '../conversations/context';
+import { Visibility, visibleWhere, type ContextNote, type ContextSource } from '../conversations';
 import type { Platform } from '../service/platform';
 import { isRunning, readPolls, type StoredPoll } from './storedPoll';
 
@@ -20,14 +20,17 @@ function noteOn(poll: StoredPoll, open: boolean): ContextNote {
 /** What the AI helpers are told of each conversation's polls: open ones first, then the newest. */
 export function pollContext({ db, clock }: Platform): ContextSource {
   return async (viewerId, conversations) => {
+    const ids = conversations.map(({ id }) => id);
+    const visibility = await Visibility.of(db.manager, viewerId);
+    const [visible, values] = visibleWhere(await visibility.viewersOf(ids, clock.now()));
     const polls = await readPolls(
       db.manager,
       `JOIN (
-         SELECT id, ROW_NUMBER() OVER (PARTITION BY conversationId ORDER BY state, seq DESC) AS place
-         FROM participants JOIN polls USING (conversationId)
-         WHERE userId = ? AND conversationId IN (?) AND seq > afterSeq
+         SELECT q.id, ROW_NUMBER() OVER (PARTITION BY q.conversationId ORDER BY state, q.seq DESC) AS place
+         FROM polls q STRAIGHT_JOIN messages m ON m.conversationId = q.conversationId AND m.seq = q.seq
+         WHERE q.conversationId IN (?) AND ${visible}
        ) ranked ON ranked.id = p.id WHERE place <= ? ORDER BY place`,
-      [viewerId, ['', ...conversations.map(({ id }) => id)], POLLS_PER_CONVERSATION],
+      [['', ...ids], ...values, POLLS_PER_CONVERSATION],
       viewerId
     );
     const faded = conversations.filter(({ lifetime }) => lifetime && lifetime.state !== 'active');

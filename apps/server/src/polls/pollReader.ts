@@ -1,9 +1,13 @@
 import { limits, type Page, type Poll, type Voter, type VotersQuery } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
-import type { Membership } from '../conversations/rows';
-import { viewerAt } from '../conversations/view/history';
-import { canSee, type Viewer } from '../conversations/view/messageView';
-import { loadPeople } from '../conversations/view/people';
+import {
+  canSee,
+  loadPeople,
+  viewerOf,
+  visibleWhere,
+  type Conversations,
+  type Membership,
+  type Viewer,
+} from '../conversations';
 import { paged } from '../http/paged';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -25,18 +29,11 @@ export class PollReader {
   async list(userId: string, conversationId: string, beforeSeq?: number): Promise<Page<Poll>> {
     const { db, clock } = this.platform;
     const membership = await this.engine.membershipOf(userId, conversationId);
-    const { afterSeq, hidden } = await viewerAt(db.manager, membership);
+    const [visible, values] = visibleWhere([await viewerOf(db.manager, membership)]);
     const polls = await readPolls(
       db.manager,
-      `WHERE p.conversationId = ? AND p.seq > ? AND p.seq < ? AND m.senderId NOT IN (?)
-       ORDER BY p.seq DESC LIMIT ?`,
-      [
-        membership.id,
-        afterSeq,
-        beforeSeq ?? membership.lastSeq + 1,
-        ['', ...hidden],
-        limits.poll.page + 1,
-      ],
+      `WHERE p.conversationId = ? AND ${visible} AND p.seq < ? ORDER BY p.seq DESC LIMIT ?`,
+      [conversationId, ...values, beforeSeq ?? membership.lastSeq + 1, limits.poll.page + 1],
       userId
     );
     const views = polls.map(poll => pollView(poll, membership, clock.now()));
@@ -72,7 +69,7 @@ export class PollReader {
     const { manager } = this.platform.db;
     const poll = found((await readPolls(manager, 'WHERE p.id = ?', [pollId], userId))[0]);
     const membership = await this.engine.membershipOf(userId, poll.conversationId);
-    const viewer = await viewerAt(manager, membership);
+    const viewer = await viewerOf(manager, membership);
     if (!canSee(viewer, poll)) throw new Refusal('not_found');
     return { poll, membership, viewer };
   }

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { leadersOf, limits, type NewPoll } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
-import { MessageRow, type ConversationRow } from '../conversations/entities';
-import { canSee } from '../conversations/view/messageView';
+import { canSee, MessageRow, type ConversationRow, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Clock } from '../platform/clock';
 import { found, Refusal } from '../platform/refusal';

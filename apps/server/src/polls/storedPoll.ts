@@ -1,11 +1,15 @@
 import type { Poll, PollOutline, PollTally } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import type { ConversationRow, MessageRow } from '../conversations/entities';
-import { isOpen } from '../conversations/life';
-import type { Roster } from '../conversations/roster';
-import type { Rosters } from '../conversations/rosters';
-import { lockConversations, type Membership } from '../conversations/rows';
-import { detailsOf } from '../conversations/view/messageView';
+import {
+  detailsOf,
+  isOpen,
+  lockConversations,
+  type ConversationRow,
+  type Membership,
+  type MessageRow,
+  type Roster,
+  type Rosters,
+} from '../conversations';
 import type { Tx } from '../db/database';
 import { found } from '../platform/refusal';
 import { unpackChoice, type PollRow } from './entities';
@@ -27,7 +31,7 @@ export interface LockedPoll extends StoredPoll {
 }
 
 type PollColumns = Omit<StoredPoll, 'counts' | 'outline' | 'myVote' | 'creatorLeft'> &
-  Pick<MessageRow, 'details'> & {
+  Pick<MessageRow, 'type' | 'details'> & {
     counts: string;
     choice: number | null;
     presentCreatorId: string | null;
@@ -41,7 +45,7 @@ export async function readPolls(
   voterId = ''
 ): Promise<StoredPoll[]> {
   const rows = await manager.query<PollColumns[]>(
-    `SELECT p.*, m.senderId, m.personId, m.text AS question, m.details, v.choice,
+    `SELECT p.*, m.senderId, m.personId, m.text AS question, m.type, m.details, v.choice,
        c.userId AS presentCreatorId
      FROM polls p
      STRAIGHT_JOIN messages m ON m.conversationId = p.conversationId AND m.seq = p.seq
@@ -50,10 +54,10 @@ export async function readPolls(
      LEFT JOIN votes v ON v.pollId = p.id AND v.userId = ? ${clauses}`,
     [voterId, ...values]
   );
-  return rows.map(({ counts, details, choice, presentCreatorId, ...row }) => ({
+  return rows.map(({ counts, type, details, choice, presentCreatorId, ...row }) => ({
     ...row,
     counts: JSON.parse(counts) as number[],
-    outline: found(detailsOf({ details }).poll),
+    outline: found(detailsOf({ type, details }, 'poll')?.poll),
     myVote: unpackChoice(choice ?? 0),
     creatorLeft: presentCreatorId === null,
   }));

@@ -1,5 +1,5 @@
 import { limits } from '@hereabouts/contracts';
-import { canSee } from '../conversations/view/messageView';
+import { canSee } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';

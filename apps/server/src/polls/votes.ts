@@ -4,10 +4,7 @@ import {
   type ErrorCode,
   type ServerEventOf,
 } from '@hereabouts/contracts';
-import { isGone } from '../conversations/life';
-import type { Rosters } from '../conversations/rosters';
-import { writeRefusal } from '../conversations/send/newMessage';
-import { canSee } from '../conversations/view/messageView';
+import { canSee, isGone, writeRefusal, type Rosters } from '../conversations';
 import type { Tx } from '../db/database';
 import { asRefusal } from '../platform/log';
 import { Lane } from '../platform/lane';

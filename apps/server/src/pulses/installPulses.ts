@@ -1,5 +1,5 @@
 import { pulseEndpoints, SECOND_MS } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
+import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { requireLocationSharingOf } from '../people/locationSharing';
 import type { Platform } from '../service/platform';

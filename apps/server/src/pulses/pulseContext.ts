@@ -1,5 +1,5 @@
 import { In, IsNull, Not } from 'typeorm';
-import type { ContextSource } from '../conversations/context';
+import type { ContextSource } from '../conversations';
 import type { Database } from '../db/database';
 import { PulseRow } from './entities';
 

@@ -1,6 +1,5 @@
 import { lifetimeAt, type LifeFacts, type Pulse } from '@hereabouts/contracts';
-import type { ConversationRow } from '../conversations/entities';
-import { lifeOf } from '../conversations/life';
+import { lifeOf, type ConversationRow } from '../conversations';
 import { found } from '../platform/refusal';
 import type { PulseRow } from './entities';
 

@@ -7,10 +7,13 @@ import {
   type Pulse,
   type PulseDraft,
 } from '@hereabouts/contracts';
-import type { Conversations } from '../conversations/conversations';
-import { ConversationRow } from '../conversations/entities';
-import { isGone, isOpen } from '../conversations/life';
-import { lockConversations } from '../conversations/rows';
+import {
+  ConversationRow,
+  isGone,
+  isOpen,
+  lockConversations,
+  type Conversations,
+} from '../conversations';
 import type { Tx } from '../db/database';
 import { requireLocationSharing } from '../people/locationSharing';
 import { lockAccount } from '../people/locks';

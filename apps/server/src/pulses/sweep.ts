@@ -1,6 +1,6 @@
+import { contentTypesThat } from '@hereabouts/contracts';
 import { In, IsNull, LessThan } from 'typeorm';
-import type { Conversations } from '../conversations/conversations';
-import { MessageRow } from '../conversations/entities';
+import { MessageRow, moderatesMessages, type Conversations } from '../conversations';
 import { Refusal } from '../platform/refusal';
 
 /** Nobody can write in the pulse while a batch holds its lock. */
@@ -20,14 +20,13 @@ export async function sweepMessages(
     // Each batch goes on where the last one stopped, so the history is read only once.
     const reached = swept.at(-1)?.seq;
     swept = await engine.withMembership(userId, id, async (tx, membership) => {
-      if (membership.kind !== 'pulse' || membership.role !== 'admin')
-        throw new Refusal('forbidden');
+      if (!moderatesMessages(membership)) throw new Refusal('forbidden');
       const rows = await tx.manager.find(MessageRow, {
         where: {
           conversationId: id,
           seq: LessThan(reached ?? Number.MAX_SAFE_INTEGER),
           personId,
-          type: In(['text', 'poll']),
+          type: In(contentTypesThat('canBeChanged')),
           deleted: IsNull(),
         },
         order: { seq: 'DESC' },

@@ -1,7 +1,6 @@
-import { fadesAt, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
+import { contentTypesThat, fadesAt, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import type { ConversationRow } from '../conversations/entities';
-import { lifeOf } from '../conversations/life';
+import { lifeOf, type ConversationRow } from '../conversations';
 import type { Database } from '../db/database';
 import { found } from '../platform/refusal';
 
@@ -51,8 +50,8 @@ export class Timelines {
 
     const rows = await this.db.manager.query<{ age: number; messages: number }[]>(
       `SELECT TIMESTAMPDIFF(MINUTE, ?, createdAt) AS age, COUNT(*) AS messages FROM messages
-       WHERE conversationId = ? AND seq > ? AND seq <= ? AND type IN ('text', 'poll') GROUP BY age`,
-      [pulse.createdAt, pulse.id, counted.seq, pulse.lastSeq]
+       WHERE conversationId = ? AND seq > ? AND seq <= ? AND type IN (?) GROUP BY age`,
+      [pulse.createdAt, pulse.id, counted.seq, pulse.lastSeq, contentTypesThat('addsTime')]
     );
     const byMinute = counted.byMinute.slice();
     for (const { age, messages } of rows) byMinute[age] = (byMinute[age] ?? 0) + messages;

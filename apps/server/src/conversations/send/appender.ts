@@ -137,7 +137,7 @@ async function gatherFacts(tx: Tx, accepted: Accepted[]): Promise<FactsOf> {
   const unknown: MessageRow[] = [];
   for (const { row, roster, isNew } of accepted) {
     const sender = roster.members.get(row.senderId)?.person;
-    if (sender && isNew && row.type === 'text' && !row.replyToSeq) known.set(row, { row, sender });
+    if (sender && isNew && !row.details && !row.replyToSeq) known.set(row, { row, sender });
     else unknown.push(row);
   }
   for (const facts of await loadFacts(tx.manager, unknown)) known.set(facts.row, facts);

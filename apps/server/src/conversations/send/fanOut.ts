@@ -1,9 +1,10 @@
 import type { Message, ServerEvent } from '@hereabouts/contracts';
 import type { Delivery, Variant } from '../../realtime/delivery';
-import { NOBODY, type Roster } from '../roster';
-import { canSee, messageView, type MessageFacts, type Viewer } from '../view/messageView';
+import type { Roster } from '../roster';
+import { messageView, type MessageFacts } from '../view/messageView';
+import { canSee, NOBODY, type Viewer } from '../view/visibility';
 
-const BYSTANDER: Viewer = { userId: '', afterSeq: 0, hidden: NOBODY };
+const BYSTANDER: Viewer = { conversationId: '', userId: '', afterSeq: 0, hidden: NOBODY };
 
 export interface Broadcast {
   facts: MessageFacts;

@@ -1,28 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import {
   afterActivity,
+  contentTraits,
   fadesAt,
+  kindPolicies,
   lifetimeAt,
-  type ContentType,
   type ErrorCode,
   type Lifetime,
 } from '@hereabouts/contracts';
 import { blockedReach } from '../../blocks/rules';
-import type { ConversationRow, MessageDetails, MessageRow } from '../entities';
+import type { Content } from '../content';
+import type { ConversationRow, MessageRow } from '../entities';
 import { isOpen, lifeOf } from '../life';
 import type { Roster } from '../roster';
 
 /** A message that is yet to be stored. */
-export interface NewMessage {
+export type NewMessage = Envelope & Content;
+
+export interface Envelope {
   conversationId: string;
   senderId: string;
   /** Storing the same one again gives back the first message. */
   clientId: string;
-  type: ContentType;
-  text?: string;
-  details?: MessageDetails;
   replyToSeq?: number;
-  /** Counts as unread for nobody. System lines always are. */
+  /** Counts as unread for nobody. */
   silent?: boolean;
   /** The persona to write under, where it is not the sender's current one. */
   personId?: string;
@@ -36,12 +37,7 @@ export interface Placed {
   gainedMs?: number;
 }
 
-/** Texts and polls are people speaking. Call entries and system lines only record what happened. */
-function isActivity(newMessage: NewMessage): boolean {
-  return newMessage.type === 'text' || newMessage.type === 'poll';
-}
-
-/** Why a member may not speak in a conversation right now. */
+/** Why a member may not write in a conversation right now. */
 export function writeRefusal(
   conversation: ConversationRow,
   roster: Roster,
@@ -50,7 +46,7 @@ export function writeRefusal(
 ): ErrorCode | undefined {
   if (!roster.members.has(userId)) return 'not_found';
   if (!isOpen(conversation, now)) return 'faded';
-  if (conversation.kind !== 'direct') return undefined;
+  if (kindPolicies[conversation.kind].blockEffect !== 'refuse') return undefined;
   const peerId = roster.userIds.find(id => id !== userId);
   return peerId ? blockedReach(roster.blocks, userId, peerId) : 'not_delivered';
 }
@@ -71,32 +67,32 @@ export function place(
   roster: Roster,
   now: number
 ): Placed | ErrorCode {
-  const refusal =
-    isActivity(newMessage) && writeRefusal(conversation, roster, newMessage.senderId, now);
+  const { type, senderId, replyToSeq = null } = newMessage;
+  const traits = contentTraits[type];
+  const refusal = traits.needsPermission && writeRefusal(conversation, roster, senderId, now);
   if (refusal) return refusal;
-  const personId = newMessage.personId ?? roster.members.get(newMessage.senderId)?.person.id;
+  const personId = newMessage.personId ?? roster.members.get(senderId)?.person.id;
   if (!personId) return 'not_found';
-  if (newMessage.replyToSeq && newMessage.replyToSeq > conversation.lastSeq)
-    return 'invalid_request';
+  if (replyToSeq && replyToSeq > conversation.lastSeq) return 'invalid_request';
 
   const row: MessageRow = {
     conversationId: conversation.id,
     seq: ++conversation.lastSeq,
     id: randomUUID(),
     rev: ++conversation.rev,
-    senderId: newMessage.senderId,
+    senderId,
     personId,
     clientId: newMessage.clientId,
-    type: newMessage.type,
+    type,
     text: newMessage.text ?? null,
     details: newMessage.details ? JSON.stringify(newMessage.details) : null,
-    replyToSeq: newMessage.replyToSeq ?? null,
-    silent: newMessage.silent || newMessage.type === 'system' ? 1 : 0,
+    replyToSeq,
+    silent: newMessage.silent || !traits.countsAsUnread ? 1 : 0,
     hasReactions: 0,
     deleted: null,
     createdAt: new Date(now),
   };
-  return isActivity(newMessage) ? { row, ...countActivity(conversation, now) } : { row };
+  return traits.addsTime ? { row, ...countActivity(conversation, now) } : { row };
 }
 
 function countActivity(conversation: ConversationRow, now: number): Omit<Placed, 'row'> {

@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
+import { detailsOf } from '../content';
 import type { MessageRow, Reaction } from '../entities';
-import { detailsOf, type MessageFacts } from './messageView';
+import type { MessageFacts } from './messageView';
 import { loadPeople, type PersonRef } from './people';
 
 type Address = [conversationId: string, seq: number];
@@ -26,7 +27,7 @@ function addressKey(conversationId: string, seq: number | null): string {
 }
 
 function subjectsOf(row: MessageRow): string[] {
-  return row.type === 'system' ? (detailsOf(row).system?.userIds ?? []) : [];
+  return detailsOf(row, 'system')?.system.userIds ?? [];
 }
 
 /** Everyone whom a message names. */

@@ -1,8 +1,9 @@
-import { limits, messageEndpoints } from '@hereabouts/contracts';
+import { conversationEndpoints, limits, messageEndpoints } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { block, chatOf, groupChat } from '../../../../../test/server/conversations';
-import { joinPulse, pulseWith } from '../../../../../test/server/pulses';
+import { endPulse, joinPulse, pulseWith } from '../../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
+import { MessageRow, viewMessages, Visibility, visibleWhere } from '..';
 
 const server = useServer();
 const { historyPage, joiningPage } = limits.conversation;
@@ -57,4 +58,34 @@ test('joining a pulse answers with its conversation and a screenful of history',
     items: newest.items.slice(0, joiningPage),
     nextCursor: '11',
   });
+});
+
+test('without joining, one may read an open pulse, but not across a block or after removal', async () => {
+  const [ana, ben, cam, dev] = await server.members(4);
+  const open = await pulseWith(ana, [cam]);
+  const left = await pulseWith(ana, [ben]);
+  const ended = await pulseWith(ana, []);
+  const barred = await pulseWith(dev, [ana, ben]);
+  const endedWithBen = await pulseWith(dev, [ana, ben]);
+  const group = await groupChat(ana, [cam, dev]);
+  const ids = { open, left, ended, barred, endedWithBen, group };
+  for (const [name, id] of Object.entries(ids)) await ana.socket.say(id, name);
+  await cam.socket.say(open, 'blocked');
+  await block(cam, { userId: ben.id });
+  const params = { id: barred, personId: (await chatOf(ben, barred)).me.id };
+  await dev.call(conversationEndpoints.removeParticipant, { params });
+  await endPulse(ana, ended);
+  await endPulse(dev, endedWithBen);
+
+  const { manager } = server.db;
+  const visibility = await Visibility.of(manager, ben.id);
+  const viewers = await visibility.viewersOf(Object.values(ids), server.clock.now());
+  const [visible, values] = visibleWhere(viewers);
+
+  for (const messages of [
+    await viewMessages(manager, viewers, await manager.find(MessageRow)),
+    await manager.query(`SELECT text FROM messages m WHERE ${visible}`, values),
+  ]) {
+    expect(messages.map(({ text }) => text).sort()).toEqual(['endedWithBen', 'left', 'open']);
+  }
 });

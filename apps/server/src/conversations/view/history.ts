@@ -7,31 +7,27 @@ import {
   type messageEndpoints,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { blocksAround } from '../../blocks/rules';
 import type { MessageRow } from '../entities';
 import type { Membership } from '../rows';
 import { loadFacts } from './facts';
-import { hiddenFrom, messageView, visibleWhere, type Viewer } from './messageView';
+import { messageView } from './messageView';
+import { canSee, viewerOf, visibleWhere, type Viewer } from './visibility';
 
 export function epochOf(membership: Membership): number {
   return membership.epoch + membership.ownEpoch;
 }
 
-export async function viewerAt(manager: EntityManager, membership: Membership): Promise<Viewer> {
-  const { userId, afterSeq, kind } = membership;
-  return {
-    userId,
-    afterSeq,
-    hidden: hiddenFrom(userId, kind, await blocksAround(manager, userId)),
-  };
-}
-
-async function present(
+/** Stored messages as the viewer of each one's conversation may see them. The rest are left out. */
+export async function viewMessages(
   manager: EntityManager,
-  rows: MessageRow[],
-  viewer: Viewer
+  viewers: Viewer[],
+  rows: MessageRow[]
 ): Promise<Message[]> {
-  return (await loadFacts(manager, rows)).map(facts => messageView(facts, viewer));
+  const viewerIn = new Map(viewers.map(viewer => [viewer.conversationId, viewer]));
+  return (await loadFacts(manager, rows)).flatMap(facts => {
+    const viewer = viewerIn.get(facts.row.conversationId);
+    return viewer && canSee(viewer, facts.row) ? messageView(facts, viewer) : [];
+  });
 }
 
 interface SeqRange {
@@ -42,15 +38,14 @@ interface SeqRange {
 
 async function readRows(
   manager: EntityManager,
-  conversationId: string,
   viewer: Viewer,
   { from = 1, to, limit }: SeqRange,
   order: 'ASC' | 'DESC'
 ): Promise<MessageRow[]> {
   if (from > to) return [];
-  const [visible, values] = visibleWhere(conversationId, viewer);
+  const [visible, values] = visibleWhere([viewer]);
   return manager.query(
-    `SELECT * FROM messages FORCE INDEX (PRIMARY)
+    `SELECT * FROM messages m FORCE INDEX (PRIMARY)
      WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq ${order} LIMIT ?`,
     [...values, from, to, limit]
   );
@@ -59,11 +54,10 @@ async function readRows(
 /** The newest `limit` messages that the viewer may see in a range of `seq`, newest first. */
 export async function readMessages(
   manager: EntityManager,
-  conversationId: string,
   viewer: Viewer,
   range: SeqRange
 ): Promise<Message[]> {
-  return present(manager, await readRows(manager, conversationId, viewer, range, 'DESC'), viewer);
+  return viewMessages(manager, [viewer], await readRows(manager, viewer, range, 'DESC'));
 }
 
 /** A page grows both ways from one `seq`: `newer` messages from it on, and `older` ones before it. */
@@ -86,21 +80,15 @@ export async function historyPage(
   const { lastSeq, rev } = membership;
   const plan = pagePlan(query, size);
   const seq = Math.min(plan.seq, lastSeq + 1);
-  const viewer = await viewerAt(manager, membership);
+  const viewer = await viewerOf(manager, membership);
   // One more is read on each side, to tell whether the history goes on there.
   const [newer, older] = await Promise.all([
-    readRows(
-      manager,
-      membership.id,
-      viewer,
-      { from: seq, to: lastSeq, limit: plan.newer + 1 },
-      'ASC'
-    ),
-    readRows(manager, membership.id, viewer, { to: seq - 1, limit: plan.older + 1 }, 'DESC'),
+    readRows(manager, viewer, { from: seq, to: lastSeq, limit: plan.newer + 1 }, 'ASC'),
+    readRows(manager, viewer, { to: seq - 1, limit: plan.older + 1 }, 'DESC'),
   ]);
   const rows = [...newer.slice(0, plan.newer).reverse(), ...older.slice(0, plan.older)];
   return {
-    items: await present(manager, rows, viewer),
+    items: await viewMessages(manager, [viewer], rows),
     nextCursor: older.length > plan.older ? String(rows.at(-1)?.seq ?? seq) : null,
     newerCursor: newer.length > plan.newer ? String(rows[0]?.seq ?? 0) : null,
     rev,
@@ -114,14 +102,14 @@ export async function changesAfter(
   after: number
 ): Promise<EndpointResponse<typeof messageEndpoints.changes>> {
   const size = limits.conversation.changesPage;
-  const viewer = await viewerAt(manager, membership);
-  const [visible, values] = visibleWhere(membership.id, viewer);
+  const viewer = await viewerOf(manager, membership);
+  const [visible, values] = visibleWhere([viewer]);
   const rows = await manager.query<MessageRow[]>(
-    `SELECT * FROM messages FORCE INDEX (messages_rev)
+    `SELECT * FROM messages m FORCE INDEX (messages_rev)
      WHERE ${visible} AND rev > ? AND rev <= ? ORDER BY rev LIMIT ?`,
     [...values, after, membership.rev, size]
   );
   const rev = rows[size - 1]?.rev ?? membership.rev;
-  const items = await present(manager, rows, viewer);
+  const items = await viewMessages(manager, [viewer], rows);
   return { items, rev, epoch: epochOf(membership), hasMore: rev < membership.rev };
 }

@@ -1,23 +1,16 @@
 import {
+  contentTraits,
   limits,
   REACTIONS,
   truncate,
-  type ConversationKind,
+  type ContentType,
   type Message,
   type MessageOf,
   type Person,
 } from '@hereabouts/contracts';
-import { hidesIn, otherSide, type BlockEdge } from '../../blocks/rules';
-import type { MessageDetails, MessageRow, Reaction } from '../entities';
-
-// Who sees what. History, live events, previews, unread counts and AI input all come through here.
-
-export interface Viewer {
-  userId: string;
-  afterSeq: number;
-  /** Accounts that a block hides from them in this conversation. */
-  hidden: ReadonlySet<string>;
-}
+import { detailsOf, type SystemLine } from '../content';
+import type { MessageRow, Reaction } from '../entities';
+import { canSee, type Viewer } from './visibility';
 
 /** A stored message with all that any viewer's version of it is made from. */
 export interface MessageFacts {
@@ -29,42 +22,15 @@ export interface MessageFacts {
   reactions?: Pick<Reaction, 'userId' | 'emoji'>[];
 }
 
-export function hiddenFrom(
-  userId: string,
-  kind: ConversationKind,
-  blocks: BlockEdge[]
-): Set<string> {
-  return new Set(
-    blocks.filter(block => hidesIn(kind, block)).map(block => otherSide(block, userId))
-  );
-}
-
-export function canSee(viewer: Viewer, row: Pick<MessageRow, 'seq' | 'senderId'>): boolean {
-  return row.seq > viewer.afterSeq && !viewer.hidden.has(row.senderId);
-}
-
-/** `canSee` for MySQL, so that a page is full however many messages are hidden. */
-export function visibleWhere(conversationId: string, viewer: Viewer): [string, unknown[]] {
-  return [
-    'conversationId = ? AND seq > ? AND senderId NOT IN (?)',
-    [conversationId, viewer.afterSeq, ['', ...viewer.hidden]],
-  ];
-}
-
-export function detailsOf(row: Pick<MessageRow, 'details'>): MessageDetails {
-  return row.details ? (JSON.parse(row.details) as MessageDetails) : {};
-}
-
+/** A message that the viewer may see, less the quote and reactions that they may not. */
 export function messageView(facts: MessageFacts, viewer: Viewer): Message {
   const { row, sender } = facts;
-  const { pollId, poll, call, system } = detailsOf(row);
   const mine = row.senderId === viewer.userId;
   return {
     id: row.id,
     conversationId: row.conversationId,
     seq: row.seq,
     rev: row.rev,
-    type: row.type,
     text: row.text,
     sender,
     mine,
@@ -74,15 +40,31 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
     silent: row.silent ? true : undefined,
     quote: quoteView(facts, viewer),
     reactions: reactionsView(facts, viewer),
-    pollId,
-    poll,
-    call,
-    system: system && systemView(system, facts, viewer),
+    ...contentView(facts, viewer),
   };
 }
 
+type ContentView = {
+  [Type in ContentType]: { type: Type } & Partial<MessageOf<Type>>;
+}[ContentType];
+
+function contentView(facts: MessageFacts, viewer: Viewer): ContentView {
+  const { type } = facts.row;
+  switch (type) {
+    case 'text':
+      return { type };
+    case 'poll':
+    case 'call':
+      return { type, ...detailsOf(facts.row, type) };
+    case 'system': {
+      const line = detailsOf(facts.row, type)?.system;
+      return { type, system: line && systemView(line, facts, viewer) };
+    }
+  }
+}
+
 function systemView(
-  { event, values = [], aboutSeq }: NonNullable<MessageDetails['system']>,
+  { event, values = [], aboutSeq }: SystemLine,
   { row, people = [] }: MessageFacts,
   viewer: Viewer
 ): MessageOf<'system'>['system'] {
@@ -92,7 +74,8 @@ function systemView(
 function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
   if (!quoted) return undefined;
   const { row, sender } = quoted;
-  if (row.text === null || !canSee(viewer, row)) return { seq: row.seq };
+  const isShown = contentTraits[row.type].canBeQuoted && canSee(viewer, row);
+  if (row.text === null || !isShown) return { seq: row.seq };
   return { seq: row.seq, sender, text: truncate(row.text, limits.message.quoteLength) };
 }
 

@@ -1,4 +1,4 @@
-import { limits, type Page, type Participant } from '@hereabouts/contracts';
+import { kindPolicies, limits, type Page, type Participant } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { paged } from '../../http/paged';
 import type { ConversationRow, ParticipantRow } from '../entities';
@@ -27,7 +27,7 @@ export async function participantsPage(
   );
   const participants = rows.map(row => ({
     ...toPerson(row),
-    role: conversation.kind === 'group' ? row.role : undefined,
+    role: kindPolicies[conversation.kind].showsRoles ? row.role : undefined,
   }));
   return paged(participants, size, ({ id }) => id);
 }

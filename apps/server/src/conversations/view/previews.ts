@@ -1,12 +1,13 @@
-import { limits, truncate, type Conversation, type ConversationKind } from '@hereabouts/contracts';
+import { limits, truncate, type Conversation } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { blockedReach, blocksAround } from '../../blocks/rules';
+import { blockedReach } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
 import type { Membership } from '../rows';
 import { peopleIn, plainFacts } from './facts';
-import { hiddenFrom, messageView } from './messageView';
+import { messageView } from './messageView';
 import { loadPeople } from './people';
-import { SummaryQueries, type ViewedMembership } from './summaryQueries';
+import { SummaryQueries } from './summaryQueries';
+import { Visibility } from './visibility';
 
 /** What a member's list shows of a conversation, beyond the columns of their membership. */
 interface Preview extends Pick<
@@ -24,10 +25,8 @@ function versionOf({ rev, rosterStamp, lastReadSeq }: Membership): string {
   return `${rev} ${rosterStamp} ${lastReadSeq}`;
 }
 
-function awaitsReaders(membership: Membership, othersReadSeq = 0): boolean {
-  return (
-    membership.participantCount <= limits.conversation.crowd && othersReadSeq < membership.lastSeq
-  );
+function awaitsReaders({ participantCount, lastSeq }: Membership, othersReadSeq = 0): boolean {
+  return participantCount <= limits.conversation.crowd && othersReadSeq < lastSeq;
 }
 
 /** One for each of a member's memberships. Those of `earlier` that still hold are not read again. */
@@ -48,19 +47,14 @@ export async function readPreviews(
   );
   if (changed.length + awaiting.length === 0) return previews;
 
-  const blocks = await blocksAround(manager, userId);
-  const hiddenByKind: Partial<Record<ConversationKind, Set<string>>> = {};
-  const view = (membership: Membership): ViewedMembership => {
-    const hidden = (hiddenByKind[membership.kind] ??= hiddenFrom(userId, membership.kind, blocks));
-    return { membership, viewer: { userId, afterSeq: membership.afterSeq, hidden } };
-  };
-  const viewed = changed.map(view);
-  const queries = new SummaryQueries(manager, userId, viewed);
+  const visibility = await Visibility.of(manager, userId);
+  const viewers = changed.map(membership => visibility.viewer(membership));
+  const queries = new SummaryQueries(manager, userId);
   const [lastMessages, unreadCounts, peers, othersReadSeqs] = await Promise.all([
-    queries.lastMessages(),
-    queries.unreadCounts(),
-    queries.peers(),
-    new SummaryQueries(manager, userId, awaiting.map(view)).othersReadSeqs(),
+    queries.lastMessages(viewers),
+    queries.unreadCounts(viewers),
+    queries.peers(viewers),
+    queries.othersReadSeqs(awaiting.map(membership => visibility.viewer(membership))),
   ]);
   const personOf = await loadPeople(manager, [
     ...changed,
@@ -68,20 +62,20 @@ export async function readPreviews(
     ...[...lastMessages.values()].flatMap(peopleIn),
   ]);
 
-  for (const { membership, viewer } of viewed) {
-    const peer = peers.get(membership.id);
+  for (const viewer of viewers) {
+    const peer = peers.get(viewer.id);
     // A direct chat keeps its history across my block, but no longer calls for attention.
-    const isShunned = peer && blockedReach(blocks, userId, peer.userId) === 'blocked_by_you';
-    const last = lastMessages.get(membership.id);
+    const reach = peer && blockedReach(visibility.blocks, userId, peer.userId);
+    const last = lastMessages.get(viewer.id);
     const lastMessage = last ? messageView(plainFacts(last, personOf), viewer) : null;
     if (lastMessage?.text)
       lastMessage.text = truncate(lastMessage.text, limits.message.quoteLength);
-    previews.set(membership.id, {
-      version: versionOf(membership),
-      me: personOf(membership.personId),
+    previews.set(viewer.id, {
+      version: versionOf(viewer),
+      me: personOf(viewer.personId),
       peer: peer ? personOf(peer.personId) : null,
       lastMessage,
-      unreadCount: isShunned ? 0 : (unreadCounts.get(membership.id) ?? 0),
+      unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id) ?? 0),
       othersReadSeq: 0,
     });
   }

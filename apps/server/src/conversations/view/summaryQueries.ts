@@ -1,20 +1,12 @@
-import { limits } from '@hereabouts/contracts';
+import { kindPolicies, limits } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { Statement } from '../../db/transaction';
 import type { MessageRow, ParticipantRow } from '../entities';
 import type { Membership } from '../rows';
-import { canSee, visibleWhere, type Viewer } from './messageView';
+import { canSee, visibleWhere, type Viewer } from './visibility';
 
-export interface ViewedMembership {
-  membership: Membership;
-  viewer: Viewer;
-}
-
+type Entry = Membership & Viewer;
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
-
-function isPair({ membership }: ViewedMembership): boolean {
-  return membership.kind === 'direct' || membership.kind === 'meet';
-}
 
 function byConversation<Row extends { conversationId: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.conversationId, row]));
@@ -24,33 +16,30 @@ function byConversation<Row extends { conversationId: string }>(rows: Row[]): Ma
 export class SummaryQueries {
   constructor(
     private readonly manager: EntityManager,
-    private readonly userId: string,
-    private readonly memberships: ViewedMembership[]
+    private readonly userId: string
   ) {}
 
-  async lastMessages(): Promise<Map<string, MessageRow>> {
-    const active = this.memberships.filter(
-      ({ membership }) => membership.lastSeq > membership.afterSeq
-    );
+  async lastMessages(entries: Entry[]): Promise<Map<string, MessageRow>> {
+    const active = entries.filter(entry => entry.lastSeq > entry.afterSeq);
     const newest = byConversation(
       await this.select<MessageRow>(
         active,
         'SELECT * FROM messages WHERE (conversationId, seq) IN (?)',
-        [active.map(({ membership }) => [membership.id, membership.lastSeq])]
+        [active.map(entry => [entry.id, entry.lastSeq])]
       )
     );
-    const behindHidden = active.flatMap(({ membership, viewer }) => {
-      const row = newest.get(membership.id);
-      if (!row || canSee(viewer, row)) return [];
-      newest.delete(membership.id);
-      return [visibleWhere(membership.id, viewer)];
+    const behindHidden = active.flatMap(entry => {
+      const row = newest.get(entry.id);
+      if (!row || canSee(entry, row)) return [];
+      newest.delete(entry.id);
+      return [visibleWhere([entry])];
     });
     const earlier = await this.select<MessageRow>(
       behindHidden,
       behindHidden
         .map(
           ([visible]) =>
-            `(SELECT * FROM messages FORCE INDEX (PRIMARY) WHERE ${visible} ORDER BY seq DESC LIMIT 1)`
+            `(SELECT * FROM messages m FORCE INDEX (PRIMARY) WHERE ${visible} ORDER BY seq DESC LIMIT 1)`
         )
         .join(' UNION ALL '),
       behindHidden.flatMap(([, values]) => values)
@@ -59,15 +48,11 @@ export class SummaryQueries {
     return newest;
   }
 
-  unreadCounts(): Promise<Map<string, number>> {
-    const unread = this.memberships.filter(
-      ({ membership }) => membership.lastSeq > membership.lastReadSeq
-    );
-    return this.tally(unread, (memberships, ignored) => {
-      const ranges = memberships
-        .map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)')
-        .join(' OR ');
-      const bounds = memberships.flatMap(({ id, lastReadSeq, lastSeq }) => [
+  unreadCounts(entries: Entry[]): Promise<Map<string, number>> {
+    const unread = entries.filter(entry => entry.lastSeq > entry.lastReadSeq);
+    return this.tally(unread, (alike, ignored) => {
+      const ranges = alike.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
+      const bounds = alike.flatMap(({ id, lastReadSeq, lastSeq }) => [
         id,
         Math.max(lastReadSeq, lastSeq - limits.conversation.unreadCount) + 1,
         lastSeq,
@@ -80,37 +65,35 @@ export class SummaryQueries {
     });
   }
 
-  async peers(): Promise<Map<string, Peer>> {
-    const pairs = this.memberships.filter(isPair);
+  async peers(entries: Entry[]): Promise<Map<string, Peer>> {
+    const pairs = entries.filter(({ kind }) => kindPolicies[kind].hasPeer);
     return byConversation(
       await this.select<Peer>(
         pairs,
         `SELECT conversationId, userId, personId FROM participants FORCE INDEX (PRIMARY)
          WHERE conversationId IN (?) AND userId <> ?`,
-        [pairs.map(({ membership }) => membership.id), this.userId]
+        [pairs.map(entry => entry.id), this.userId]
       )
     );
   }
 
-  othersReadSeqs(): Promise<Map<string, number>> {
-    return this.tally(this.memberships, (memberships, ignored) => [
+  othersReadSeqs(entries: Entry[]): Promise<Map<string, number>> {
+    return this.tally(entries, (alike, ignored) => [
       `SELECT conversationId, MAX(IF(userId IN (?), 0, lastReadSeq)) AS figure
        FROM participants FORCE INDEX (PRIMARY)
        WHERE conversationId IN (?) AND lastReadSeq > afterSeq GROUP BY conversationId`,
-      [ignored, memberships.map(({ id }) => id)],
+      [ignored, alike.map(({ id }) => id)],
     ]);
   }
 
   /** A figure for each conversation, which ignores the member and those hidden from them there. */
   private async tally(
-    subjects: ViewedMembership[],
-    statementFor: (memberships: Membership[], ignoredIds: string[]) => Statement
+    subjects: Entry[],
+    statementFor: (alike: Membership[], ignoredIds: string[]) => Statement
   ): Promise<Map<string, number>> {
-    const parts = [...new Set(subjects.map(({ viewer }) => viewer.hidden))].map(hidden =>
+    const parts = [...new Set(subjects.map(entry => entry.hidden))].map(hidden =>
       statementFor(
-        subjects
-          .filter(({ viewer }) => viewer.hidden === hidden)
-          .map(({ membership }) => membership),
+        subjects.filter(entry => entry.hidden === hidden),
         [this.userId, ...hidden]
       )
     );

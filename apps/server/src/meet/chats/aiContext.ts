@@ -1,6 +1,6 @@
 import type { CardDetails, Plan } from '@hereabouts/contracts';
 import { In } from 'typeorm';
-import type { ContextNote, ContextSource } from '../../conversations/context';
+import type { ContextNote, ContextSource } from '../../conversations';
 import type { Platform } from '../../service/platform';
 import { Side } from '../entities';
 

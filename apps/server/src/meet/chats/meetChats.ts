@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type MeetChat, type Proposal } from '@hereabouts/contracts';
-import type { Conversations } from '../../conversations/conversations';
-import { openDirect } from '../../conversations/direct';
-import { isOpen } from '../../conversations/life';
-import type { Membership } from '../../conversations/rows';
+import { isOpen, openDirect, type Conversations, type Membership } from '../../conversations';
 import type { Tx } from '../../db/database';
 import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../service/platform';

@@ -1,6 +1,6 @@
 import { limits, waveOpeners } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import type { Conversations } from '../../conversations/conversations';
+import type { Conversations } from '../../conversations';
 import type { Tx } from '../../db/database';
 import type { User } from '../../people/entities';
 import { Side, type WaveRow } from '../entities';

@@ -1,7 +1,6 @@
 import type { WaveTarget } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import { ParticipantRow, Persona } from '../../conversations/entities';
-import { requireMembership } from '../../conversations/rows';
+import { ParticipantRow, Persona, requireMembership } from '../../conversations';
 import { found, Refusal } from '../../platform/refusal';
 import { cellsAround } from '../cards/grid';
 import { listedCard, requireOpenCard } from '../cards/people';

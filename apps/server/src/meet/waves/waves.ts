@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, limits, type Wave, type WaveOpener, type WaveTarget } from '@hereabouts/contracts';
 import { MoreThan } from 'typeorm';
-import type { Conversations } from '../../conversations/conversations';
+import type { Conversations } from '../../conversations';
 import type { Tx } from '../../db/database';
 import type { User } from '../../people/entities';
 import { lockMembers } from '../../people/locks';

@@ -1,0 +1,30 @@
+import type { CallLog, ContentType, PollOutline } from '@hereabouts/contracts';
+import type { MessageRow } from './entities';
+
+export interface SystemLine {
+  event: string;
+  /** People are kept as ids, so that a line follows their renaming or deletion. */
+  userIds?: string[];
+  values?: string[];
+  /** The earlier message that `values` quote. Whoever was added after it gets none. */
+  aboutSeq?: number;
+}
+
+/** What each type of message keeps in its row's `text` and `details`. */
+interface StoredFields {
+  text: { text: string; details?: undefined };
+  poll: { text: string; details: { pollId: string; poll: PollOutline } };
+  call: { text?: undefined; details: { call: CallLog } };
+  system: { text?: string; details: { system: SystemLine } };
+}
+
+export type Content = { [Type in ContentType]: { type: Type } & StoredFields[Type] }[ContentType];
+
+/** Undefined for a message of another type, and for a deleted one. */
+export function detailsOf<Type extends ContentType>(
+  row: Pick<MessageRow, 'type' | 'details'>,
+  type: Type
+): StoredFields[Type]['details'] | undefined {
+  if (row.type !== type || !row.details) return undefined;
+  return JSON.parse(row.details) as StoredFields[Type]['details'];
+}

@@ -1,0 +1,25 @@
+// All that other folders may use of the conversation engine.
+
+export type { Conversations, Post } from './conversations';
+export * from './entities';
+export { installConversations } from './installConversations';
+export type { ContextNote, ContextSource } from './context';
+
+// Who is in a conversation, and whether it is still open.
+export { directChatOf, openDirect } from './direct';
+export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
+export { knownPersona } from './personas';
+export type { Roster } from './roster';
+export type { Rosters } from './rosters';
+export { findMemberships, lockConversations, requireMembership, type Membership } from './rows';
+
+// Writing.
+export { announce } from './announce';
+export { moderatesMessages } from './edits';
+export { writeRefusal } from './send/newMessage';
+
+// Reading, as one viewer may.
+export { detailsOf } from './content';
+export { readMessages, viewMessages } from './view/history';
+export { loadPeople } from './view/people';
+export * from './view/visibility';

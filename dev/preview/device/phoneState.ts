@@ -21,6 +21,8 @@ export interface PhoneState {
   contacts: string[];
   /** Whether notifications and texted codes are drawn over the app. */
   banners: boolean;
+  /** False runs the app with no screen, as Android does for a service or a notification's button. */
+  appMounted: boolean;
   token: string | null;
   retiredTokens: string[];
   notifications: LocalNotification[];
@@ -53,6 +55,7 @@ function newPhone(): PhoneState {
     },
     contacts: ADDRESS_BOOK,
     banners: true,
+    appMounted: true,
     token: null,
     retiredTokens: [],
     notifications: [],

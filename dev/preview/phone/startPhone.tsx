@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { App } from '../../../apps/mobile/src/App';
 import { startApp } from '../../../apps/mobile/src/startApp';
 import { townEndpoints } from '../../town/endpoints';
@@ -30,9 +31,14 @@ export async function startPhone(name: string, signInAs: string | null): Promise
   document.documentElement.classList.toggle('framed', window.frameElement !== null);
   window.frameElement?.dispatchEvent(new Event('phonestart'));
 
+  const app = startApp(phone.device);
+  function MountedApp(): ReactElement | null {
+    return useStore(phone.store, state => state.appMounted) ? <App app={app} /> : null;
+  }
+
   return (
     <>
-      <App app={startApp(phone.device)} />
+      <MountedApp />
       <Banners phone={phone} />
       <SystemDialogs phone={phone} />
     </>

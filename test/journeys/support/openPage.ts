@@ -1,7 +1,7 @@
 import type { Browser } from '@playwright/test';
 import { phoneStateKey, type PhoneState } from '../../../dev/preview/device/phoneState';
 
-type Circumstances = Pick<PhoneState, 'position' | 'locationSignal' | 'contacts' | 'region'>;
+type Circumstances = Pick<PhoneState, 'position' | 'locationSignal' | 'contacts' | 'region' | 'appMounted' | 'online'>;
 
 export interface PhoneOptions extends Partial<Circumstances> {
   /** All are granted unless named here. `undetermined` makes a request show the prompt. */
@@ -12,13 +12,15 @@ export interface PhoneOptions extends Partial<Circumstances> {
   size?: { width: number; height: number };
   /** How far ahead the phone's own clock is. Give it, even as 0, to use `advanceClock`. */
   clockSkewMs?: number;
+  /** What an earlier run of the app stored, by key. */
+  storage?: Record<string, unknown>;
 }
 
 export type PageOptions = PhoneOptions & { token?: string };
 
 /** A blank page, in a browser profile of its own that holds a pretend phone. */
 export async function openPage(browser: Browser, origin: string, options: PageOptions) {
-  const { colorScheme = 'dark', size, clockSkewMs, permissions, ...circumstances } = options;
+  const { colorScheme = 'dark', size, clockSkewMs, permissions, storage = {}, ...circumstances } = options;
   const state: Partial<PhoneState> = {
     banners: false,
     contacts: [],
@@ -42,9 +44,13 @@ export async function openPage(browser: Browser, origin: string, options: PageOp
   });
   await context.addInitScript(
     first => {
-      if (location.origin === first.origin) localStorage[first.key] ??= first.value;
+      if (location.origin !== first.origin || first.key in localStorage) return;
+      localStorage[first.key] = JSON.stringify(first.state);
+      for (const [key, value] of Object.entries(first.storage)) {
+        localStorage[`${first.key}/${key}`] = JSON.stringify(value);
+      }
     },
-    { origin, key: phoneStateKey('1'), value: JSON.stringify(state) }
+    { origin, key: phoneStateKey('1'), state, storage }
   );
   if (clockSkewMs !== undefined) await context.clock.install({ time: Date.now() + clockSkewMs });
   return context.newPage();

@@ -36,6 +36,11 @@ export class Phone {
     await this.page.goto('about:blank');
   }
 
+  /** For a phone that was started with `appMounted: false`. */
+  mountApp() {
+    return this.change({ appMounted: true });
+  }
+
   /** With `false`, the app goes to the background, as when the phone is pocketed. */
   setInFront(inFront: boolean) {
     return this.page.evaluate(

@@ -8,9 +8,10 @@ import { openDatabase } from '../../../dev/server/lifecycle';
 import { MovableClock } from '../../../dev/server/movableClock';
 import { readSettings } from '../../../dev/server/settings';
 import { installTownRoutes } from '../../../dev/town/town';
+import { oldPhone, restoreOldDatabase } from '../../upgrade/firstRelease';
 
 const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
-const db = await openDatabase(databaseUrl);
+let db = await openDatabase(databaseUrl);
 const { TURN_URLS, TURN_SECRET } = process.env;
 const settings = readSettings({ PORT: '0', TURN_URLS, TURN_SECRET });
 const errors: string[] = [];
@@ -40,6 +41,16 @@ const commands = {
     });
     clock.offsetMs = 0;
     errors.length = 0;
+    await commands.start();
+  },
+  /** Starts again on the database that 1.0.0 left, at the time when it was left. */
+  async restoreFirstRelease() {
+    await commands.stop();
+    await db.close();
+    await dropDatabase(databaseUrl);
+    await restoreOldDatabase(databaseUrl);
+    db = await openDatabase(databaseUrl);
+    clock.offsetMs = Date.parse(oldPhone.writtenAt) - Date.now();
     await commands.start();
   },
   takeErrors: async () => errors.splice(0),

@@ -1,0 +1,53 @@
+import { DAY_MS, HOUR_MS } from '@hereabouts/contracts';
+import { beforeAll, expect, test } from 'vitest';
+import { ApiClient } from '../../../../dev/client/apiClient';
+import { SocketClient } from '../../../../dev/client/socketClient';
+import { vote } from '../../../../dev/client/vote';
+import { TOWN_CENTRE } from '../../../../dev/town/places';
+import { chatsOf, textsOf } from '../../../../test/server/conversations';
+import { moderate } from '../../../../test/server/moderation';
+import { pollOf, pollsIn } from '../../../../test/server/polls';
+import { joinPulse } from '../../../../test/server/pulses';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
+import { oldAnswers, oldPhone, restoreOldDatabase } from '../../../../test/upgrade/firstRelease';
+
+// Before the server's own start, which runs every migration that 1.0.0 lacks.
+beforeAll(async () => {
+  await restoreOldDatabase(server.databaseUrl);
+  server.clock.advance(Date.parse(oldPhone.writtenAt) - server.clock.now());
+});
+const server = useServer();
+
+test('a database of 1.0.0 gives every answer that it gave then, to the same token', async () => {
+  const headers = { authorization: `Bearer ${oldPhone.token}` };
+  for (const [path, answer] of Object.entries(oldAnswers)) {
+    const response = await fetch(server.url + path, { headers });
+    expect.soft(await response.json(), path).toMatchObject(answer);
+  }
+});
+
+test('its poll, block, report and pulse go on working, up to the purge', async () => {
+  const socket = await SocketClient.open(server.url, oldPhone.token);
+  const sam = Object.assign(new ApiClient(server.url, oldPhone.token), { socket });
+  const chats = await chatsOf(sam);
+  const chat = (name: string) => chats.find(({ title, peer }) => (title ?? peer?.name) === name)!;
+
+  expect((await fetch(server.url + chat('Noor Haddad').peer!.avatarUrl)).status).toBe(200);
+
+  const [poll] = await pollsIn(sam, chat('Friday dinner').id);
+  await vote(sam, poll!.id, [0]);
+  expect(await pollOf(sam, poll!.id)).toMatchObject({ counts: [2, 0, 1], voterCount: 3 });
+
+  await expectRefusal(socket.say(chat('Rex Dalton').id, 'Hello?'), 'blocked_by_you');
+  const [reportId] = /[\da-f-]{36}/.exec(await moderate(server, 'list'))!;
+  expect(await moderate(server, 'show', reportId)).toContain('Answer me right now');
+
+  const { id } = chat('Taco truck queue');
+  const newcomer = await server.member();
+  await joinPulse(newcomer, id, TOWN_CENTRE);
+  await socket.say(id, 'Nearly at the front');
+  expect((await textsOf(newcomer, id)).slice(-2)).toEqual(['Is it cash only?', 'Nearly at the front']);
+  await server.advance(3 * HOUR_MS);
+  await server.advance(DAY_MS);
+  expect(await server.tablesHolding(id)).toEqual([]);
+});

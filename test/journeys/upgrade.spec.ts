@@ -1,0 +1,46 @@
+import { Member } from '../../dev/town/member';
+import { chatsOf, textsOf } from '../server/conversations';
+import { oldPhone } from '../upgrade/firstRelease';
+import { chatRow, composer, expectMessages, expectStatus, openChat } from './steps/chat';
+import { callEntries } from './steps/calls';
+import { expectText, openNearby, press, pulseButton } from './steps/pulses';
+import { expect, test } from './support';
+
+test('a phone that 1.0.0 left offline opens whole, and then sends what was queued', async ({
+  world,
+  backend,
+}) => {
+  const { token, storage, writtenAt } = oldPhone;
+  await backend.command('restoreFirstRelease');
+  const clockSkewMs = Date.parse(writtenAt) - Date.now();
+  const sam = await Member.connect(backend.serverUrl, token);
+  const phone = await world.phone(sam, { storage, clockSkewMs, online: false });
+  const { page } = phone;
+
+  await expect(chatRow(page, 'Friday dinner')).toContainText('Table for three at eight');
+  await openChat(page, 'Friday dinner');
+  await expect(page.getByLabel(/^Ramen, 2 votes/)).toBeChecked();
+  await press(phone, 'Back');
+  await openChat(page, 'Plucky Koala');
+  await expectText(phone, 'I will wear a red scarf');
+  await expectText(phone, 'You both confirmed');
+  await press(phone, 'Back');
+  await openNearby(phone);
+  await pulseButton(phone).click();
+  await expectMessages(page, ['About twenty minutes', 'There is free water', 'Is it cash only?']);
+  await phone.expectState('scheduled').toMatchObject([{ title: 'Taco truck queue' }]);
+  await press(phone, 'Back');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('button', { name: 'Appearance' })).toContainText('Light');
+
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await openChat(page, 'Noor Haddad');
+  await expect(callEntries(phone)).toContainText('Video call');
+  await expect(composer(page)).toHaveValue('And bring a coat');
+  await expectText(phone, 'On my way');
+
+  await phone.goOnline();
+  await expectStatus(page, 'On my way', 'Sent');
+  const direct = (await chatsOf(sam)).find(({ peer }) => peer?.name === 'Noor Haddad')!;
+  expect((await textsOf(sam, direct.id)).slice(1)).toEqual(['Two, for the café stage 🎟️', 'On my way']);
+});

@@ -42,5 +42,8 @@ test('a phone that 1.0.0 left offline opens whole, and then sends what was queue
   await phone.goOnline();
   await expectStatus(page, 'On my way', 'Sent');
   const direct = (await chatsOf(sam)).find(({ peer }) => peer?.name === 'Noor Haddad')!;
-  expect((await textsOf(sam, direct.id)).slice(1)).toEqual(['Two, for the café stage 🎟️', 'On my way']);
+  expect((await textsOf(sam, direct.id)).slice(1)).toEqual([
+    'Two, for the café stage 🎟️',
+    'On my way',
+  ]);
 });

@@ -17,16 +17,18 @@ test('with no component mounted, the session receives a message, notifies and ri
   await stored().toContain('Ring me when you get here');
 
   await noor.socket.say(conversationId, 'At the gate');
-  await phone.expectState('notifications').toMatchObject([{ title: 'Noor Haddad', body: 'At the gate' }]);
+  await phone
+    .expectState('notifications')
+    .toMatchObject([{ title: 'Noor Haddad', body: 'At the gate' }]);
   await stored().toContain('At the gate');
 
   await tell(noor.socket, { type: 'call.invite', conversationId, media: 'audio' });
   await expectHardware(phone).toMatchObject({ ringing: true, notice: 'incoming' });
   const { callId } = await noor.socket.next('call.ringing');
-  await phone.page.evaluate(
-    data => window.phone.device.notifications.press({ id: 'call', data }),
-    { callId, action: 'decline' }
-  );
+  await phone.page.evaluate(data => window.phone.device.notifications.press({ id: 'call', data }), {
+    callId,
+    action: 'decline',
+  });
   await noor.socket.next('call.ended', ({ reason }) => reason === 'declined');
   await expectAllReleased(phone);
 

@@ -1,7 +1,10 @@
 import type { Browser } from '@playwright/test';
 import { phoneStateKey, type PhoneState } from '../../../dev/preview/device/phoneState';
 
-type Circumstances = Pick<PhoneState, 'position' | 'locationSignal' | 'contacts' | 'region' | 'appMounted' | 'online'>;
+type Circumstances = Pick<
+  PhoneState,
+  'position' | 'locationSignal' | 'contacts' | 'region' | 'appMounted' | 'online'
+>;
 
 export interface PhoneOptions extends Partial<Circumstances> {
   /** All are granted unless named here. `undetermined` makes a request show the prompt. */
@@ -20,7 +23,14 @@ export type PageOptions = PhoneOptions & { token?: string };
 
 /** A blank page, in a browser profile of its own that holds a pretend phone. */
 export async function openPage(browser: Browser, origin: string, options: PageOptions) {
-  const { colorScheme = 'dark', size, clockSkewMs, permissions, storage = {}, ...circumstances } = options;
+  const {
+    colorScheme = 'dark',
+    size,
+    clockSkewMs,
+    permissions,
+    storage = {},
+    ...circumstances
+  } = options;
   const state: Partial<PhoneState> = {
     banners: false,
     contacts: [],

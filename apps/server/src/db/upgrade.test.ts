@@ -46,7 +46,10 @@ test('its poll, block, report and pulse go on working, up to the purge', async (
   const newcomer = await server.member();
   await joinPulse(newcomer, id, TOWN_CENTRE);
   await socket.say(id, 'Nearly at the front');
-  expect((await textsOf(newcomer, id)).slice(-2)).toEqual(['Is it cash only?', 'Nearly at the front']);
+  expect((await textsOf(newcomer, id)).slice(-2)).toEqual([
+    'Is it cash only?',
+    'Nearly at the front',
+  ]);
   await server.advance(3 * HOUR_MS);
   await server.advance(DAY_MS);
   expect(await server.tablesHolding(id)).toEqual([]);

@@ -1,6 +1,5 @@
 import { Dialog, EmptyState, Screen } from '@hereabouts/design';
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import type { Device } from '../../native/device';
 import { wipePhone } from './wipePhone';
@@ -13,12 +12,6 @@ interface StartFailedProps {
 /** For a keychain that is locked or has lost the session. Only the member may give their data up. */
 export function StartFailed({ device, onRetry }: StartFailedProps): ReactElement {
   const [wipe, setWipe] = useState<'asking' | 'running' | 'failed'>();
-
-  // The system may start the app before the phone is unlocked.
-  useEffect(() => {
-    const appState = AppState.addEventListener('change', state => state === 'active' && onRetry());
-    return () => appState.remove();
-  }, [onRetry]);
 
   function startOver(): void {
     setWipe('running');

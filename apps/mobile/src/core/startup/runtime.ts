@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { together } from '../../api/signal';
 import type { Device, Unsubscribe } from '../../native/device';
@@ -39,11 +40,17 @@ export function startRuntime(device: Device, run: (services: Services) => Unsubs
     enter(services ? { phase: 'running', services, afterSignOut } : { phase: 'failed' });
   }
 
+  function retry(): void {
+    if (state.getState().phase === 'failed') void start(false);
+  }
+
+  function stop(): void {
+    appState.remove();
+    enter({ phase: 'stopped' });
+  }
+
+  // The system may start the app before the phone is unlocked.
+  const appState = AppState.addEventListener('change', next => next === 'active' && retry());
   void start(false);
-  return {
-    device,
-    state,
-    retry: () => void (state.getState().phase === 'failed' && start(false)),
-    stop: () => enter({ phase: 'stopped' }),
-  };
+  return { device, state, retry, stop };
 }

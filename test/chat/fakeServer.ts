@@ -22,7 +22,7 @@ const LATENCY_MS = 10;
 type Send = ClientEventOf<'message.send'>;
 
 interface Request {
-  params?: { id: string };
+  params?: { id: string; clientId?: string };
   query?: { cursor?: string; after?: number };
 }
 
@@ -105,6 +105,11 @@ export class FakeServer {
     const conversation = this.conversations.get(params?.id ?? '');
     if (!conversation) throw new ApiError('not_found');
     if (endpoint === conversationEndpoints.get) return conversation.summary();
+    if (endpoint === messageEndpoints.withdraw) {
+      const sent = conversation.messages.find(({ clientId }) => clientId === params?.clientId);
+      if (!sent) throw new ApiError('not_found');
+      return conversation.change(sent, { text: null, deleted: 'withdrawn' });
+    }
     if (endpoint === messageEndpoints.changes) return conversation.changes(query?.after ?? 0);
     return conversation.history(query?.cursor ? Number(query.cursor) : undefined);
   }

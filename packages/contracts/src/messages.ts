@@ -132,6 +132,13 @@ export const messageEndpoints = {
     params: messageParams,
     response: messageSchema,
   },
+  withdraw: {
+    method: 'delete',
+    path: '/conversations/:id/sent/:clientId',
+    summary: 'Delete my message by its client id, which needs no ack',
+    params: idParams.extend({ clientId: idSchema }),
+    response: messageSchema,
+  },
   react: {
     method: 'put',
     path: '/conversations/:id/messages/:seq/reaction',

@@ -22,6 +22,17 @@ test('a reply quotes the start of its message', async () => {
   await expectRefusal(ana.socket.say(id, 'To what?', { replyToSeq: 99 }), 'invalid_request');
 });
 
+test('only its author withdraws a message by its client id, and may ask twice', async () => {
+  const { ana, ben, id } = await groupWithMessage();
+  const { clientId, seq } = await ben.socket.say(id, 'Wrong chat');
+  const withdraw = member => member.call(messageEndpoints.withdraw, { params: { id, clientId } });
+
+  await expectRefusal(withdraw(ana), 'not_found');
+  const tombstone = await withdraw(ben);
+  expect(await withdraw(ben)).toEqual(tombstone);
+  expect((await historyOf(ana, id)).at(-1)).toMatchObject({ seq, text: null, deleted: 'withdrawn' });
+});
+
 test('each person has one reaction, which can be changed and taken back', async () => {
   const { ana, ben, cy, id, rev, params } = await groupWithMessage();
   const react = (member, emoji) => member.call(messageEndpoints.react, { params, body: { emoji } });

@@ -3,7 +3,7 @@ import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Conversations } from './conversations';
-import { ParticipantRow, Persona } from './entities';
+import { MessageRow, ParticipantRow, Persona } from './entities';
 import type { Membership } from './rows';
 import { changesAfter, historyPage } from './view/history';
 import { participantsPage } from './view/participantList';
@@ -70,6 +70,14 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
     engine.withMembership(userId, params.id, (tx, membership) =>
       engine.edits.remove(tx, membership, params.seq)
     )
+  );
+
+  http.route(messageEndpoints.withdraw, ({ userId, params: { id, clientId } }) =>
+    engine.withMembership(userId, id, async (tx, membership) => {
+      const mine = { conversationId: id, senderId: userId, clientId };
+      const { seq } = found(await tx.manager.findOneBy(MessageRow, mine));
+      return engine.edits.remove(tx, membership, seq);
+    })
   );
 
   http.route(messageEndpoints.react, ({ userId, params, body }) =>

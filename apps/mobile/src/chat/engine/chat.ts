@@ -16,6 +16,7 @@ import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createUnsentStore } from './unsentStore';
 import { createView } from './view';
+import { createWithdrawals } from './withdrawals';
 
 interface ChatDependencies {
   api: Pick<Api, 'call'>;
@@ -33,7 +34,7 @@ export interface Chat extends Omit<Conversations, 'update'> {
   /** The conversations that the member is looking at right now. */
   watched: Set<string>;
   histories: Omit<Histories, 'receive' | 'isKept'>;
-  outbox: Pick<Outbox, 'send' | 'retry' | 'remove'>;
+  outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;
@@ -55,8 +56,9 @@ export function createChat(dependencies: ChatDependencies): Chat {
     erased: createSignal(),
   };
   const cache = createCache({ ...dependencies, store });
-  const unsent = createUnsentStore({ ...dependencies, store, onReadLate: () => outbox.drain() });
-  const outbox = createOutbox({ store, clock, socket, persist: unsent.flush });
+  const unsent = createUnsentStore({ ...dependencies, store, onReadLate: () => outbox.resume() });
+  const withdrawals = createWithdrawals({ ...dependencies, store, onWithdrawn: tombstone => sync.receive(tombstone) });
+  const outbox = createOutbox({ store, clock, socket, withdrawals, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;
   const deadlines = createDeadlines({ store, clock, conversations, outbox });
@@ -112,7 +114,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
       });
       saveNow();
       subscriptions.push(...listen());
-      outbox.drain();
+      outbox.resume();
     }
 
     void restoreList();

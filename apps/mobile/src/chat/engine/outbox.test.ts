@@ -140,6 +140,45 @@ describe('the outbox', () => {
     expect(server.sends).toHaveLength(1);
   });
 
+  it('withdraws a message that was deleted on its way, once it has arrived', async () => {
+    const { server, phone, room, id } = await connectedPhone();
+    server.loses = event => event.type === 'message.send';
+    await phone.send(id, 'Wrong chat');
+    await pass();
+    const [outgoing] = phone.state.outbox;
+    assert(outgoing);
+    phone.chat.outbox.discard(outgoing);
+    await pass(5 * SECOND_MS);
+    expect(phone.bubbles(id)).toEqual([]);
+
+    const { clientId } = outgoing;
+    const message = room.store('Wrong chat', { mine: true, clientId });
+    server.emit({ type: 'message.status', status: 'sent', clientId, id: message.id, message });
+    await pass();
+    expect(room.texts).toEqual([null]);
+    expect(phone.bubbles(id)).toEqual([null]);
+  });
+
+  it.each([
+    ['message.status', [null]],
+    ['message.send', []],
+  ])('delivers nothing that was deleted offline after a lost %s', async (lost, texts) => {
+    const { server, phone, room, id } = await connectedPhone();
+    server.loses = event => event.type === lost;
+    await phone.send(id, 'Wrong chat');
+    await pass();
+    server.setReachable(false);
+    phone.state.outbox.forEach(phone.chat.outbox.discard);
+    await pass(0);
+    await phone.restart();
+    await pass(20 * MINUTE_MS);
+    server.loses = () => false;
+    server.setReachable(true);
+    await pass(MINUTE_MS);
+    expect(room.texts).toEqual(texts);
+    expect(phone.state.withdrawals).toEqual([]);
+  });
+
   it('tells how much time an accepted message gained', async () => {
     const { server, phone, room, id } = await connectedPhone();
     const onSent = vi.fn();

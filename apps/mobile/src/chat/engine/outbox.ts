@@ -5,6 +5,7 @@ import { backoffMs } from '../../api/backoff';
 import type { Cancel, Timers } from '../../api/clock';
 import type { Socket } from '../../api/socket';
 import type { ChatStore, Content, Outgoing } from './state';
+import type { Withdrawals } from './withdrawals';
 
 const ACK_WAIT_MS = 10 * SECOND_MS;
 
@@ -17,8 +18,10 @@ export interface Outbox {
   /** Resolves once the message is stored, not once it is sent. */
   send: (conversationId: string, content: Content) => Promise<void>;
   retry: (outgoing: Outgoing) => Promise<void>;
-  /** The server has it, or its author gave up on it. */
-  remove: (clientId: string) => void;
+  /** Its author no longer wants it delivered. */
+  discard: (outgoing: Outgoing) => void;
+  /** The server has it. */
+  settle: (clientId: string) => void;
   refuse: (clientId: string, refusal: RefusalBody) => void;
   /** Fails what has waited too long, and sends whatever is next in line. */
   drain: () => void;
@@ -31,6 +34,7 @@ interface OutboxOptions {
   store: ChatStore;
   clock: Timers;
   socket: Pick<Socket, 'send' | 'probe'>;
+  withdrawals: Withdrawals;
   persist: () => Promise<void>;
 }
 
@@ -45,7 +49,8 @@ export function expiryOf({ queuedAt }: Outgoing): number {
   return queuedAt + limits.message.queuedMs;
 }
 
-export function createOutbox({ store, clock, socket, persist }: OutboxOptions): Outbox {
+export function createOutbox(options: OutboxOptions): Outbox {
+  const { store, clock, socket, withdrawals, persist } = options;
   const attempts = new Map<string, Attempt>();
   const beingStored = new Set<string>();
 
@@ -103,16 +108,26 @@ export function createOutbox({ store, clock, socket, persist }: OutboxOptions): 
     drain();
   }
 
+  function remove(clientId: string): void {
+    const outbox = allBut(clientId);
+    if (outbox.length === store.getState().outbox.length) return;
+    forget(clientId);
+    store.setState({ outbox });
+    drain();
+  }
+
   return {
     drain,
     send: (conversationId, content) => enqueue({ ...content, conversationId, clientId: uuid() }),
     retry: enqueue,
-    remove(clientId) {
-      const outbox = allBut(clientId);
-      if (outbox.length === store.getState().outbox.length) return;
-      forget(clientId);
-      store.setState({ outbox });
-      drain();
+    discard(outgoing) {
+      withdrawals.add(outgoing);
+      remove(outgoing.clientId);
+      void persist();
+    },
+    settle(clientId) {
+      remove(clientId);
+      withdrawals.hear(clientId);
     },
     refuse(clientId, refusal) {
       if (!attempts.has(clientId)) return;
@@ -126,7 +141,11 @@ export function createOutbox({ store, clock, socket, persist }: OutboxOptions): 
         if (attempt.waitingFor === 'ack') attempt.waitingFor = 'nothing';
       }
       drain();
+      withdrawals.resume();
     },
-    stop: () => [...attempts.keys()].forEach(forget),
+    stop() {
+      [...attempts.keys()].forEach(forget);
+      withdrawals.stop();
+    },
   };
 }

@@ -40,6 +40,14 @@ export const outgoingSchema = contentSchema.extend({
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;
 
+/** A message that I deleted before its ack, and that the server may have all the same. */
+export const withdrawalSchema = z.object({
+  clientId: idSchema,
+  conversationId: idSchema,
+  discardedAt: z.number(),
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
 /** In a crowd there is only a count. */
 export interface Typists {
   people: Person[];
@@ -60,6 +68,7 @@ export interface ChatState {
   histories: ByConversation<History>;
   historyErrors: ByConversation<unknown>;
   outbox: readonly Outgoing[];
+  withdrawals: readonly Withdrawal[];
   drafts: ByConversation<Draft>;
   typing: ByConversation<Typists>;
   gone: ByConversation<GoneReason>;
@@ -75,13 +84,14 @@ export const emptyState: ChatState = {
   histories: {},
   historyErrors: {},
   outbox: [],
+  withdrawals: [],
   drafts: {},
   typing: {},
   gone: {},
 };
 
 /** What exists only on this phone. */
-export type Unsent = Pick<ChatState, 'outbox' | 'drafts'>;
+export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'drafts'>;
 
 type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'gone';
 

@@ -29,7 +29,7 @@ export interface ChatEvents {
   sent: { conversationId: string; message: Message; gainedMs: number };
   /** A message is deleted, so its copies must go. Without `seq`, any of them may be. */
   retracted: { conversationId: string; seq?: number };
-  /** Nothing of this conversation may stay on the phone. */
+  /** Nothing of this conversation may stay on the phone, but for my own unsent text. */
   erased: { conversationId: string };
 }
 
@@ -83,7 +83,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   /** Hears each message, whether it came live or was fetched. */
   function onArrived(messages: readonly Message[]): void {
     for (const { conversationId, seq, clientId, deleted } of messages) {
-      if (clientId) outbox.remove(clientId);
+      if (clientId) outbox.settle(clientId);
       if (deleted) events.retracted.emit({ conversationId, seq });
     }
   }

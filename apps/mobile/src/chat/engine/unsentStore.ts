@@ -2,11 +2,16 @@ import { z } from 'zod';
 import type { StoredItem } from '../../core/storage/storage';
 import { createAutosave, type Autosave, type AutosaveOptions } from './autosave';
 import { joined } from './drafts';
-import { draftSchema, outgoingSchema, type ChatState, type Draft, type Unsent } from './state';
+import { draftSchema, outgoingSchema, withdrawalSchema, type Draft, type Unsent } from './state';
 
 const storedOutbox: StoredItem<Unsent['outbox']> = {
   key: 'chat.outbox',
   schema: z.array(outgoingSchema),
+};
+
+const storedWithdrawals: StoredItem<Unsent['withdrawals']> = {
+  key: 'chat.withdrawals',
+  schema: z.array(withdrawalSchema),
 };
 
 const storedDrafts: StoredItem<Unsent['drafts']> = {
@@ -14,7 +19,7 @@ const storedDrafts: StoredItem<Unsent['drafts']> = {
   schema: z.record(z.string(), draftSchema),
 };
 
-/** The outbox and drafts. The server has no copy, so neither is written over before it is read. */
+/** The server has no copy of these, so none is written over before it is read. */
 interface UnsentStore extends Autosave {
   /** Leaves out what cannot be read now. That is tried again with every save. */
   read: () => Promise<Unsent>;
@@ -27,36 +32,43 @@ interface UnsentStoreOptions extends AutosaveOptions {
 }
 
 /** Puts what an earlier run left unsent ahead of what has been written since this one began. */
-function withLateUnsent({ outbox, drafts, gone }: ChatState, found: Unsent): Unsent {
-  const foundDrafts = Object.entries(found.drafts).flatMap(([id, draft]): [string, Draft][] =>
-    draft && !gone[id] ? [[id, { ...draft, ...drafts[id], ...joined(draft, drafts[id]) }]] : []
-  );
+function withLateUnsent({ outbox, withdrawals, drafts }: Unsent, found: Unsent): Unsent {
+  const foundDrafts = Object.entries(found.drafts).map(([id, draft]): [string, Draft] => [
+    id,
+    { ...draft, ...drafts[id], ...joined(draft, drafts[id]) },
+  ]);
   return {
-    outbox: [...found.outbox.filter(({ conversationId }) => !gone[conversationId]), ...outbox],
+    outbox: [...found.outbox, ...outbox],
+    withdrawals: [...found.withdrawals, ...withdrawals],
     drafts: { ...drafts, ...Object.fromEntries(foundDrafts) },
   };
 }
 
 export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
   const { store, storage, onOutboxNotStored } = options;
-  const unread = new Set<StoredItem<unknown>>([storedOutbox, storedDrafts]);
+  const unread = new Set<StoredItem<unknown>>([storedOutbox, storedWithdrawals, storedDrafts]);
   const written = new Map<StoredItem<unknown>, unknown>();
   let warnedOf: Unsent['outbox'] | undefined;
 
-  async function readOnce<Value>(item: StoredItem<Value>): Promise<Value | undefined> {
-    if (!unread.has(item)) return undefined;
-    const value = await storage.read(item);
-    unread.delete(item);
-    written.set(item, value);
-    return value;
+  async function readOnce<Value>(item: StoredItem<Value>, empty: Value): Promise<Value> {
+    if (!unread.has(item)) return empty;
+    try {
+      const value = (await storage.read(item)) ?? empty;
+      unread.delete(item);
+      written.set(item, value);
+      return value;
+    } catch {
+      return empty;
+    }
   }
 
   async function read(): Promise<Unsent> {
-    const [outbox = [], drafts = {}] = await Promise.all([
-      readOnce(storedOutbox).catch(() => undefined),
-      readOnce(storedDrafts).catch(() => undefined),
+    const [outbox, withdrawals, drafts] = await Promise.all([
+      readOnce(storedOutbox, []),
+      readOnce(storedWithdrawals, []),
+      readOnce(storedDrafts, {}),
     ]);
-    return { outbox, drafts };
+    return { outbox, withdrawals, drafts };
   }
 
   async function readAgain(): Promise<void> {
@@ -81,8 +93,9 @@ export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
 
   const autosave = createAutosave(options, async () => {
     if (autosave.isFollowing() && unread.size > 0) await readAgain();
-    const { outbox, drafts } = store.getState();
-    // The outbox goes first: a draft must not be cleared before its text is safe there.
+    const { outbox, withdrawals, drafts } = store.getState();
+    // A message moves from draft to outbox to withdrawal, and is safe in the next before it leaves.
+    await write(storedWithdrawals, withdrawals).catch(() => undefined);
     await write(storedOutbox, outbox).catch(onOutboxNotStored);
     await write(storedDrafts, drafts).catch(() => undefined);
   });

@@ -16,14 +16,14 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   const { outbox } = useChat();
   const { closed } = useRowSetting();
   const copy = useCopy();
-  const { failure, text, clientId } = outgoing;
+  const { failure, text } = outgoing;
   if (!failure) return null;
 
   const remedies = [
     failure === 'expired' && !closed
       ? { label: t('failure.retry'), onPress: () => void outbox.retry(outgoing) }
       : { label: t('copy'), onPress: () => copy(text) },
-    { label: t('menu.delete'), onPress: () => outbox.remove(clientId) },
+    { label: t('menu.delete'), onPress: () => outbox.discard(outgoing) },
   ];
   return (
     <View style={styles.note}>

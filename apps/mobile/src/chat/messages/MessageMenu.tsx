@@ -95,7 +95,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             icon="trash-can-outline"
             label={t(mine ? 'menu.delete' : 'menu.remove')}
             onPress={() =>
-              outgoing ? chat.outbox.remove(outgoing.clientId) : setDeleting(message)
+              outgoing ? chat.outbox.discard(outgoing) : setDeleting(message)
             }
           />
         )}

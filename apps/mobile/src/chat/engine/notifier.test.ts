@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type Conversation } from '@hereabouts/contracts';
 import { describe, expect, it, vi } from 'vitest';
+import { me, peer } from '../../../../../test/chat/builders';
 import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
 import { systemTimers } from '../../api/clock';
 import type { LocalNotification } from '../../native/device';
@@ -20,6 +21,7 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
       describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
       notifications: {
         show,
+        cancel: id => Promise.resolve(void tray.delete(id)),
         cancelGroup(group) {
           for (const shown of tray.values()) if (shown.group === group) tray.delete(shown.id);
           return Promise.resolve();
@@ -98,6 +100,49 @@ describe('message notifications', () => {
     server.setReachable(true);
     await pass(3 * MINUTE_MS);
     expect(show.mock.calls.map(([{ body }]) => body)).toEqual(bodies);
+  });
+
+  it.each(['withdrawn', 'removed'] as const)('lose only the one of two that was %s', async how => {
+    const { room, tray } = await notifyingPhone();
+    const first = room.say('First');
+    room.say('Second');
+    await pass(3 * SECOND_MS);
+    room.change(first, { text: null, deleted: how });
+    await pass(5 * SECOND_MS);
+    expect(tray()).toMatchObject([{ body: 'Second' }]);
+  });
+
+  it.each([0, 500])('follow a deletion and a message missed among %i changes', async hidden => {
+    const { server, room, tray } = await notifyingPhone();
+    const regretted = room.say('Regretted');
+    await pass();
+    server.setReachable(false);
+    room.change(regretted, { text: null, deleted: 'withdrawn' });
+    for (let n = 0; n < hidden; n += 1) room.store('Filler', { silent: true });
+    room.say('Meant');
+    room.say('A silent line', { silent: true });
+    server.setReachable(true);
+    await pass(MINUTE_MS);
+    expect(tray()).toMatchObject([{ body: 'Meant' }]);
+  });
+
+  it.each([
+    ['group.created', [], 1],
+    ['group.added', [me], 1],
+    ['group.added', [peer], 0],
+  ])('tell that I am in a new group, until I open it (%s, %#)', async (event, people, count) => {
+    const { server, phone, show, tray } = await notifyingPhone();
+    const group = server.add({ kind: 'group' });
+    const { seq } = group.say('', {
+      type: 'system',
+      silent: true,
+      system: { event, people, values: [] },
+    });
+    await pass(5 * SECOND_MS);
+    expect(show).toHaveBeenCalledTimes(count);
+    phone.chat.markRead(group.id, seq);
+    await pass();
+    expect(tray()).toEqual([]);
   });
 
   it('do not flood the phone from a busy pulse', async () => {

@@ -70,7 +70,7 @@ export class FakeConversation {
     const older = this.messages.filter(({ seq }) => seq < before);
     const items = older.slice(-historyPage).reverse();
     const nextCursor = older.length > historyPage ? String(items.at(-1)?.seq) : null;
-    return { items, nextCursor, rev: this.facts.rev, epoch: this.facts.epoch };
+    return { items, nextCursor, newerCursor: null, rev: this.facts.rev, epoch: this.facts.epoch };
   }
 
   changes(after: number): EndpointResponse<typeof messageEndpoints.changes> {

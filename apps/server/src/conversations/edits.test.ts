@@ -30,7 +30,11 @@ test('only its author withdraws a message by its client id, and may ask twice', 
   await expectRefusal(withdraw(ana), 'not_found');
   const tombstone = await withdraw(ben);
   expect(await withdraw(ben)).toEqual(tombstone);
-  expect((await historyOf(ana, id)).at(-1)).toMatchObject({ seq, text: null, deleted: 'withdrawn' });
+  expect((await historyOf(ana, id)).at(-1)).toMatchObject({
+    seq,
+    text: null,
+    deleted: 'withdrawn',
+  });
 });
 
 test('each person has one reaction, which can be changed and taken back', async () => {

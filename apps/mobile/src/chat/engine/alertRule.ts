@@ -5,7 +5,9 @@ import { isUnread } from './summary';
 function addsMe({ me, lastReadSeq }: Conversation, message: Message): boolean {
   if (message.type !== 'system' || message.mine || message.seq <= lastReadSeq) return false;
   const { event, people = [] } = message.system ?? {};
-  return event === 'group.created' || (event === 'group.added' && people.some(({ id }) => id === me.id));
+  return (
+    event === 'group.created' || (event === 'group.added' && people.some(({ id }) => id === me.id))
+  );
 }
 
 /** Whether a message is worth a notification, wherever the member is looking. */

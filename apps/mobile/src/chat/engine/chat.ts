@@ -57,7 +57,11 @@ export function createChat(dependencies: ChatDependencies): Chat {
   };
   const cache = createCache({ ...dependencies, store });
   const unsent = createUnsentStore({ ...dependencies, store, onReadLate: () => outbox.resume() });
-  const withdrawals = createWithdrawals({ ...dependencies, store, onWithdrawn: tombstone => sync.receive(tombstone) });
+  const withdrawals = createWithdrawals({
+    ...dependencies,
+    store,
+    onWithdrawn: tombstone => sync.receive(tombstone),
+  });
   const outbox = createOutbox({ store, clock, socket, withdrawals, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations } = sync;

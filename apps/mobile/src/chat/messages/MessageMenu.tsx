@@ -94,9 +94,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             destructive
             icon="trash-can-outline"
             label={t(mine ? 'menu.delete' : 'menu.remove')}
-            onPress={() =>
-              outgoing ? chat.outbox.discard(outgoing) : setDeleting(message)
-            }
+            onPress={() => (outgoing ? chat.outbox.discard(outgoing) : setDeleting(message))}
           />
         )}
         {moderates && removal && !mine && sender.kind !== 'deleted' && !isClosed(conversation) && (

@@ -2,7 +2,7 @@
 const SILENT_BEATS = 5;
 
 /** Every batch that a process publishes is numbered, its heartbeats too. */
-export interface Stamp {
+export interface BatchHeader {
   from: string;
   seq: number;
   last: boolean;
@@ -23,7 +23,7 @@ export class GapWatch {
     this.processes.set(ownId, { seq: 0, heardAtBeat: 0 });
   }
 
-  hear({ from, seq, last }: Stamp): void {
+  hear({ from, seq, last }: BatchHeader): void {
     const known = this.processes.get(from);
     // What the others published before we started is no loss of ours.
     const isIntroduction = !known && this.beats < 2;

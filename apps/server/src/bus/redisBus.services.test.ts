@@ -1,6 +1,8 @@
 import { once } from 'node:events';
+import { createServer } from 'node:tls';
 import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { Redis } from 'ioredis';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
 import { OFFER, ringingCall } from '../../../../test/server/calls';
 import {
@@ -21,7 +23,7 @@ import {
 } from '../../../../test/server/pulses';
 import { Member, TestServer } from '../../../../test/server/testServer';
 import { expectRefusal } from '../../../../test/server/useServer';
-import { usePrograms } from '../../../../test/services/programs';
+import { freePort, LOOPBACK, usePrograms } from '../../../../test/services/programs';
 import { startMariaDb, startRedis } from '../../../../test/services/stores';
 import { createLogger } from '../platform/log';
 import { RedisBus } from './redisBus';
@@ -68,6 +70,21 @@ async function oneAtEach() {
 test('a login that Redis refuses is named as the reason', async () => {
   const url = redis.url.replace('//', '//nobody:wrong@');
   await expect(RedisBus.connect({ url, channel: 'hereabouts' }, log)).rejects.toThrow('WRONGPASS');
+});
+
+test('over TLS, the greeting names the host', async () => {
+  const names = [];
+  const proxy = createServer({
+    SNICallback(name, refuse) {
+      names.push(name);
+      refuse(new Error('No certificate'));
+    },
+  });
+  await once(proxy.listen(0, LOOPBACK), 'listening');
+  onTestFinished(() => void proxy.close());
+  const url = `rediss://localhost:${proxy.address().port}`;
+  await expect(RedisBus.connect({ url, channel: 'hereabouts' }, log)).rejects.toThrow();
+  expect(names).toContain('localhost');
 });
 
 test('publishes arrive once, in order, and only on their channel', async () => {
@@ -174,14 +191,29 @@ test('a pulse fades once, for everyone', async () => {
   }
 });
 
-test.each(['a restart', 'a hang'])('after %s of Redis, events cross live again', async fault => {
+async function replicaOf(host: string, port: string | number) {
+  const admin = new Redis(redis.url);
+  await admin.replicaof(host, port);
+  admin.disconnect();
+}
+
+async function demote() {
+  await replicaOf(LOOPBACK, await freePort());
+  await expect(connect()).rejects.toThrow('replica');
+}
+
+test.each([
+  ['a restart', () => redis.stop(), () => redis.start()],
+  ['a hang', () => redis.signal('SIGSTOP'), () => redis.signal('SIGCONT')],
+  ['a failover', demote, () => replicaOf('NO', 'ONE')],
+])('after %s of Redis, events cross live again', async (_, fail, recover) => {
   const [ada, ben] = await oneAtEach();
   const chat = await directChat(ada, ben);
   logLines.length = 0;
-  await (fault === 'a hang' ? redis.signal('SIGSTOP') : redis.stop());
+  await fail();
   await expect.poll(() => logLines.join()).toContain('cut off');
   await ben.socket.next('resync');
-  await (fault === 'a hang' ? redis.signal('SIGCONT') : redis.start());
+  await recover();
 
   const sayAndListen = () => ada.socket.say(chat, 'Back?').then(() => liveTexts(ben));
   await expect.poll(sayAndListen, { interval: 200 }).toContain('Back?');

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { isIP } from 'node:net';
+import { urlToHttpOptions } from 'node:url';
 import { SECOND_MS } from '@hereabouts/contracts';
 import { Redis, type RedisOptions } from 'ioredis';
-import { LocalBus, type Topic } from './bus';
-import { GapWatch, type Stamp } from './gapWatch';
 import { logFailure, type Logger } from '../platform/log';
+import { LocalBus, type Topic } from './bus';
+import { GapWatch, type BatchHeader } from './gapWatch';
 
 interface RedisBusSettings {
   url: string;
@@ -12,7 +14,7 @@ interface RedisBusSettings {
   channel: string;
 }
 
-type Batch = [Stamp, ...[topic: string, payload: unknown][]];
+type Batch = [BatchHeader, ...[topic: string, payload: unknown][]];
 
 /** What Redis can't take now is dropped and reported as a gap. Sent late, it would mislead. */
 const CONNECTION_OPTIONS = {
@@ -23,6 +25,12 @@ const CONNECTION_OPTIONS = {
   retryStrategy: () => SECOND_MS / 2,
 } satisfies RedisOptions;
 
+/** ioredis names no server in its TLS greeting (SNI), and a proxy in front of Redis routes by that. */
+function tlsOptions(url: string): RedisOptions['tls'] {
+  const { protocol, hostname } = urlToHttpOptions(new URL(url));
+  return protocol === 'rediss:' && hostname && !isIP(hostname) ? { servername: hostname } : undefined;
+}
+
 /** The bus of several processes, over Redis or Valkey. */
 export class RedisBus extends LocalBus {
   private readonly id = randomUUID();
@@ -32,6 +40,7 @@ export class RedisBus extends LocalBus {
   private heart?: NodeJS.Timeout;
   private waiting: string[] = [];
   private seq = 0;
+  private isOnReplica = false;
 
   private constructor(
     private readonly settings: RedisBusSettings,
@@ -50,6 +59,8 @@ export class RedisBus extends LocalBus {
       const ready = once(bus.publisher, 'ready');
       await Promise.allSettled([ready, bus.publisher.connect(), bus.subscriber.connect()]);
       await ready;
+      await bus.askRole();
+      if (bus.isOnReplica) throw new Error('This is a replica. Give the address of the primary');
       await bus.subscriber.subscribe(settings.channel);
     } catch (error) {
       bus.disconnect();
@@ -84,8 +95,15 @@ export class RedisBus extends LocalBus {
   }
 
   private connection(): Redis {
-    const redis = new Redis(this.settings.url, CONNECTION_OPTIONS);
+    const { url } = this.settings;
+    const redis = new Redis(url, { ...CONNECTION_OPTIONS, tls: tlsOptions(url) });
     return redis.on('error', error => this.log.debug({ err: error }, 'Redis connection failed'));
+  }
+
+  /** Any login may send HELLO, while ROLE and INFO need an administrator's rights. */
+  private async askRole(): Promise<void> {
+    const about = await this.publisher.hello();
+    this.isOnReplica = about[about.indexOf('role') + 1] === 'replica';
   }
 
   private disconnect(reconnect = false): void {
@@ -94,19 +112,22 @@ export class RedisBus extends LocalBus {
   }
 
   private flush(last = false): void {
-    const stamp: Stamp = { from: this.id, seq: ++this.seq, last };
-    const batch = `[${[JSON.stringify(stamp), ...this.waiting].join()}]`;
+    const header: BatchHeader = { from: this.id, seq: ++this.seq, last };
+    const batch = `[${[JSON.stringify(header), ...this.waiting].join()}]`;
     this.waiting = [];
+    // A replica would echo the batch to us and pass it on to nobody. Without the echo, we find
+    // ourselves cut off and connect again, to wherever the address leads after the failover.
+    if (this.isOnReplica) return;
     // A failure needs no handling here: everyone notices the missing number.
     this.publisher.publish(this.settings.channel, batch).catch(() => undefined);
   }
 
   private receive(text: string): void {
     try {
-      // Of our own batches only the stamp is news, and the rest isn't worth parsing.
-      const stamp = JSON.parse(text.slice(1, text.indexOf('}') + 1)) as Stamp;
-      this.watch.hear(stamp);
-      if (stamp.from === this.id) return;
+      // Of our own batches only the header is news, and the rest isn't worth parsing.
+      const header = JSON.parse(text.slice(1, text.indexOf('}') + 1)) as BatchHeader;
+      this.watch.hear(header);
+      if (header.from === this.id) return;
       const [, ...publishes] = JSON.parse(text) as Batch;
       for (const [name, payload] of publishes) super.topic(name).publish(payload);
     } catch (error) {
@@ -116,9 +137,10 @@ export class RedisBus extends LocalBus {
 
   private beat(): void {
     this.flush();
+    this.askRole().catch(() => undefined);
     const trouble = this.watch.beat();
     if (!trouble) return;
-    this.log.warn({ trouble }, 'bus gap');
+    this.log.warn({ trouble, isOnReplica: this.isOnReplica }, 'bus gap');
     // A connection can be dead without having closed.
     if (trouble === 'cut off') this.disconnect(true);
     this.reportGap();

@@ -6,7 +6,7 @@ import type { Caller } from '../platform/caller';
 import { encodeFrame } from './frames';
 import { corkUntilFlush } from './outflow';
 
-/** A reader this far behind is dropped. It catches up from the database when it reconnects. */
+/** How much may wait for one member to read it. Their sockets get equal parts. */
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
 
 /** One device's open socket. */
@@ -20,7 +20,8 @@ export class Connection {
   constructor(
     caller: Caller,
     private readonly socket: WebSocket,
-    private readonly stream: Duplex
+    private readonly stream: Duplex,
+    private readonly countMemberSockets: () => number
   ) {
     this.userId = caller.userId;
     this.sessionId = caller.sessionId;
@@ -31,15 +32,18 @@ export class Connection {
   }
 
   write(frames: Buffer): void {
+    this.dropIfBehind();
     if (this.socket.readyState !== WebSocket.OPEN) return;
-    if (this.stream.writableCorked === 0) {
-      if (this.stream.writableLength > MAX_UNREAD_BYTES) {
-        this.socket.terminate();
-        return;
-      }
-      corkUntilFlush(this.stream);
-    }
+    if (this.stream.writableCorked === 0) corkUntilFlush(this.stream);
     this.stream.write(frames);
+  }
+
+  /** A device that is dropped catches up from the database when it reconnects. */
+  dropIfBehind(): void {
+    const { writableCorked, writableLength } = this.stream;
+    // What waits for the next flush, the device has had no chance to read.
+    if (writableCorked > 0 || writableLength === 0) return;
+    if (writableLength > MAX_UNREAD_BYTES / this.countMemberSockets()) this.socket.terminate();
   }
 
   close(code: number, reason: string): void {

@@ -33,39 +33,36 @@ function variantsByUser(variants: Variant[]): Map<string, Variant[]> {
   return byUser;
 }
 
-/** Gives each connection its share of a delivery in one write. */
+/** Gives each connection its share of a delivery. No connection gets a copy of its own. */
 export function writeDelivery(
   { events, userIds, variants = [], only, except }: Delivery,
   connectionsByUser: ReadonlyMap<string, Connection[]>
 ): void {
   const frames = new Map<string, Buffer>();
-  const join = (texts: (string | null)[]): Buffer =>
-    Buffer.concat(
-      texts.flatMap(text => {
-        if (text === null) return [];
-        const frame = frames.get(text) ?? encodeFrame(text);
-        frames.set(text, frame);
-        return [frame];
-      })
-    );
+  function frameOf(event: string): Buffer {
+    let frame = frames.get(event);
+    if (!frame) frames.set(event, (frame = encodeFrame(event)));
+    return frame;
+  }
+
+  function writeOwn(connection: Connection, own: Variant[]): void {
+    events.forEach((common, index) => {
+      const variant = own[index];
+      const event = variant ? variant.event : common;
+      if (event !== null && variant?.except !== connection.id) connection.write(frameOf(event));
+    });
+  }
 
   const ownVersions = variantsByUser(variants);
-  let common: Buffer | undefined;
+  let forCrowd: Buffer | undefined;
   for (const userId of userIds) {
     const connections = connectionsByUser.get(userId);
     if (!connections) continue;
     const own = ownVersions.get(userId);
     for (const connection of connections) {
       if (connection.id === except || (only && connection.id !== only)) continue;
-      connection.write(own ? join(substitute(events, own, connection)) : (common ??= join(events)));
+      if (own) writeOwn(connection, own);
+      else connection.write((forCrowd ??= Buffer.concat(events.map(frameOf))));
     }
   }
-}
-
-function substitute(events: string[], own: Variant[], connection: Connection): (string | null)[] {
-  return events.map((event, index) => {
-    const variant = own[index];
-    if (!variant) return event;
-    return variant.except === connection.id ? null : variant.event;
-  });
 }

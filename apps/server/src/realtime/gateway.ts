@@ -43,11 +43,11 @@ export class Gateway {
       if (request.url !== '/ws') throw new Refusal('not_found');
       const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
       const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
-      const { burst } = this.admission.limiter.limits.socket;
-      if ((this.openCounts.get(caller.userId) ?? 0) >= burst) throw new Refusal('rate_limited');
+      const countOpen = this.counterOf(caller.userId);
+      if (countOpen() >= this.admission.limiter.limits.socket.burst) throw new Refusal('rate_limited');
       stream.off('error', ignore);
       this.server.handleUpgrade(request, stream, head, socket => {
-        this.serve(socket, new Connection(caller, socket, stream));
+        this.serve(socket, new Connection(caller, socket, stream, countOpen));
       });
     } catch (error) {
       refuseUpgrade(stream, asRefusal(error, this.log, 'upgrade'));
@@ -84,6 +84,15 @@ export class Gateway {
         if (--waiting === 0 && socket.isPaused) socket.resume();
       });
     });
+    // ws answers the protocol's own pings by itself, so their pongs can pile up too.
+    socket.on('ping', () => {
+      connection.dropIfBehind();
+      try {
+        admission.limiter.admit('member', connection.userId, 'ping');
+      } catch {
+        socket.terminate();
+      }
+    });
     socket.on('pong', () => this.unanswered.delete(socket));
     socket.on('error', ignore);
     socket.on('close', () => {
@@ -95,6 +104,10 @@ export class Gateway {
       this.leaving.add(left);
       void left.then(() => this.leaving.delete(left));
     });
+  }
+
+  private counterOf(userId: string): () => number {
+    return () => this.openCounts.get(userId) ?? 0;
   }
 
   private count(userId: string, change: number): void {

@@ -1,5 +1,5 @@
 import { limits } from '@hereabouts/contracts';
-import { Lane } from '../platform/lane';
+import { Lane, RowsBusy, type LockClause } from '../platform/lane';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { isGone } from './life';
@@ -22,7 +22,9 @@ interface Pending extends ReadReport {
   reject: (error: unknown) => void;
 }
 
-function membershipKey({ conversationId, userId }: ReadReport | Membership): string {
+type MembershipId = Pick<Membership, 'conversationId' | 'userId'>;
+
+function membershipKey({ conversationId, userId }: MembershipId): string {
   return conversationId + userId;
 }
 
@@ -35,7 +37,12 @@ function whereMemberships(reports: ReadReport[]): [string, string[]] {
 
 /** How far people have read. Every reader reports every message, so reports share their commits. */
 export class Reading {
-  private readonly lane = new Lane<Pending>(MAX_BATCH, batch => this.settle(batch));
+  private readonly lane = new Lane<Pending>({
+    maxBatch: MAX_BATCH,
+    keyOf: membershipKey,
+    commit: (batch, lock) => this.settle(batch, lock),
+    fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
+  });
   /** The furthest that each participant has been told that anyone else has read. */
   private told = new WeakMap<Roster, Map<string, number>>();
 
@@ -53,16 +60,12 @@ export class Reading {
     return new Promise((resolve, reject) => this.lane.push({ ...report, resolve, reject }));
   }
 
-  private async settle(batch: Pending[]): Promise<void> {
-    try {
-      const memberships = await this.membershipsOf(batch);
-      await this.advance(batch, memberships);
-      for (const pending of batch) {
-        if (memberships.has(membershipKey(pending))) pending.resolve();
-        else pending.reject(new Refusal('not_found'));
-      }
-    } catch (error) {
-      for (const { reject } of batch) reject(error);
+  private async settle(batch: Pending[], lock: LockClause): Promise<void> {
+    const memberships = await this.membershipsOf(batch);
+    await this.advance(batch, memberships, lock);
+    for (const pending of batch) {
+      if (memberships.has(membershipKey(pending))) pending.resolve();
+      else pending.reject(new Refusal('not_found'));
     }
   }
 
@@ -79,7 +82,8 @@ export class Reading {
 
   private async advance(
     reports: ReadReport[],
-    memberships: Map<string, Membership>
+    memberships: Map<string, Membership>,
+    lock: LockClause
   ): Promise<void> {
     const moves: ReadReport[] = [];
     const shared = new Map<string, Membership>();
@@ -94,19 +98,27 @@ export class Reading {
     }
     if (moves.length === 0) return;
     const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
-    await this.store(moves);
+    await this.store(moves, lock);
     for (const move of moves) this.announce(move, rosters.get(move.conversationId));
   }
 
-  private async store(moves: ReadReport[]): Promise<void> {
-    const furthest = [...new Map(moves.map(move => [membershipKey(move), move.seq]))];
+  private async store(moves: ReadReport[], lock: LockClause): Promise<void> {
+    const furthest = new Map(moves.map(move => [membershipKey(move), move.seq]));
     const [where, values] = whereMemberships(moves);
-    await this.platform.db.writeExpress([
-      `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,
-           CASE CONCAT(conversationId, userId) ${'WHEN ? THEN ? '.repeat(furthest.length)} END)
-         WHERE ${where}`,
-      [...furthest.flat(), ...values],
-    ]);
+    const select = `SELECT conversationId, userId FROM participants p FORCE INDEX (PRIMARY)
+      WHERE ${where} ${lock}`;
+    const update = `UPDATE participants p FORCE INDEX (PRIMARY) SET lastReadSeq = GREATEST(lastReadSeq,
+        CASE CONCAT(conversationId, userId) ${'WHEN ? THEN ? '.repeat(furthest.size)} END)
+      WHERE ${where}`;
+    await this.platform.db.transactExpress<[MembershipId[]], void>({
+      reads: [[select, values]],
+      async decide(_, [locked]) {
+        const skipped = new Set(furthest.keys());
+        for (const row of locked) skipped.delete(membershipKey(row));
+        if (skipped.size > 0) throw new RowsBusy([...skipped]);
+        return { writes: [[update, [...[...furthest].flat(), ...values]]], result: undefined };
+      },
+    });
   }
 
   private announce(

@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Statement } from '../db/transaction';
+import { RowsBusy, type LockClause } from '../platform/lane';
 import { found } from '../platform/refusal';
 import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
@@ -37,15 +38,35 @@ export async function requireMembership(
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */
-export function lockStatement(ids: string[]): Statement {
+export function lockStatement(ids: string[], lock: LockClause = 'FOR UPDATE'): Statement {
   return [
-    'SELECT * FROM conversations FORCE INDEX (PRIMARY) WHERE id IN (?) ORDER BY id FOR UPDATE',
+    `SELECT * FROM conversations FORCE INDEX (PRIMARY) WHERE id IN (?) ORDER BY id ${lock}`,
     [ids],
   ];
 }
 
-export async function lockConversations(tx: Tx, ids: string[]): Promise<ConversationRow[]> {
-  return ids.length === 0 ? [] : tx.manager.query(...lockStatement(ids));
+export async function lockConversations(
+  tx: Tx,
+  ids: string[],
+  lock?: LockClause
+): Promise<ConversationRow[]> {
+  return ids.length === 0 ? [] : tx.manager.query(...lockStatement(ids, lock));
+}
+
+/** For a lane: tells the conversations that were skipped from those that do not exist. */
+export async function throwIfSkipped(
+  tx: Tx,
+  ids: string[],
+  locked: ConversationRow[]
+): Promise<void> {
+  const missing = new Set(ids);
+  for (const { id } of locked) missing.delete(id);
+  if (missing.size === 0) return;
+  const skipped = await tx.manager.query<Pick<ConversationRow, 'id'>[]>(
+    'SELECT id FROM conversations WHERE id IN (?)',
+    [[...missing]]
+  );
+  if (skipped.length > 0) throw new RowsBusy(skipped.map(({ id }) => id));
 }
 
 /** An upsert must name these, though it only ever updates here. */

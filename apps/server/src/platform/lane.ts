@@ -1,16 +1,41 @@
-/** Hands over what has gathered, one batch at a time. With no timer, a lone item waits for nothing. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export type LockClause = 'FOR UPDATE' | 'FOR UPDATE SKIP LOCKED';
+
+/** Thrown by a lane's `commit`, before it has changed anything, for the keys that it could not lock. */
+export class RowsBusy extends Error {
+  constructor(readonly keys: string[]) {
+    super('Another transaction holds these rows');
+  }
+}
+
+interface LaneWork<Item> {
+  maxBatch: number;
+  /** Names the row that an item needs locked. Items with the same key keep their order. */
+  keyOf(item: Item): string;
+  /** Locks the batch's rows with `lock`, stores it and answers its items. */
+  commit(batch: Item[], lock: LockClause): Promise<void>;
+  fail(batch: Item[], error: unknown): void;
+}
+
+const RETRY_MS = 10;
+
+/**
+ * Commits what has gathered, one batch at a time. With no timer, a lone item waits for nothing.
+ * A batch never waits for a lock either: items whose row is busy are set aside, and the rest go on.
+ */
 export class Lane<Item> {
-  private readonly queue: Item[] = [];
+  private queue: Item[] = [];
+  private readonly aside = new Map<string, Item[]>();
+  private readonly detours = new Set<Promise<void>>();
   private draining: Promise<void> | undefined;
+  private isWaitingForLock = false;
 
-  /** `handle` must not reject. */
-  constructor(
-    private readonly maxBatch: number,
-    private readonly handle: (batch: Item[]) => Promise<void>
-  ) {}
+  constructor(private readonly work: LaneWork<Item>) {}
 
-  get waiting(): number {
-    return this.queue.length;
+  /** How many items would go before a new one with this key. */
+  countAhead(key: string): number {
+    return this.queue.length + (this.aside.get(key)?.length ?? 0);
   }
 
   push(item: Item): void {
@@ -19,13 +44,61 @@ export class Lane<Item> {
   }
 
   async idle(): Promise<void> {
-    await this.draining;
+    while (this.draining || this.detours.size > 0)
+      await Promise.all([this.draining, ...this.detours]);
   }
 
   private async drain(): Promise<void> {
     // Frames that arrived together are all read before this resumes.
     await new Promise(setImmediate);
-    while (this.queue.length > 0) await this.handle(this.queue.splice(0, this.maxBatch));
+    while (this.queue.length > 0) {
+      const batch = this.setAside(this.queue.splice(0, this.work.maxBatch));
+      const busyKeys = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
+      if (!busyKeys) continue;
+      const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));
+      for (const [key, items] of busy) this.aside.set(key, items);
+      this.queue = this.setAside(batch).concat(this.queue);
+      for (const [key, items] of busy) {
+        const detour = this.detour(key, items).finally(() => this.detours.delete(detour));
+        this.detours.add(detour);
+      }
+    }
     this.draining = undefined;
+  }
+
+  /** Moves items behind the earlier ones of their key that are aside, and returns the others. */
+  private setAside(items: Item[]): Item[] {
+    const others: Item[] = [];
+    for (const item of items) (this.aside.get(this.work.keyOf(item)) ?? others).push(item);
+    return others;
+  }
+
+  /**
+   * A row in great demand is never free, so it has to be waited for. Waiting takes a connection, so
+   * only one key does it at a time, and the others try again shortly.
+   */
+  private async detour(key: string, items: Item[]): Promise<void> {
+    if (this.isWaitingForLock) {
+      await sleep(RETRY_MS);
+    } else {
+      this.isWaitingForLock = true;
+      const batch = items.splice(0, this.work.maxBatch);
+      if (await this.attempt(batch, 'FOR UPDATE')) items.unshift(...batch);
+      this.isWaitingForLock = false;
+    }
+    this.aside.delete(key);
+    this.queue = items.concat(this.queue);
+    this.draining ??= this.drain();
+  }
+
+  /** Either answers the whole batch, or none of it, and then resolves to the keys that were busy. */
+  private async attempt(batch: Item[], lock: LockClause): Promise<string[] | undefined> {
+    try {
+      if (batch.length > 0) await this.work.commit(batch, lock);
+    } catch (error) {
+      if (error instanceof RowsBusy) return error.keys;
+      this.work.fail(batch, error);
+    }
+    return undefined;
   }
 }

@@ -11,6 +11,7 @@ import {
   type Rosters,
 } from '../conversations';
 import type { Tx } from '../db/database';
+import { RowsBusy, type LockClause } from '../platform/lane';
 import { found } from '../platform/refusal';
 import { unpackChoice, type PollRow } from './entities';
 
@@ -64,18 +65,27 @@ export async function readPolls(
 }
 
 /** Those of the polls that exist, read once their conversations are locked. */
-export async function lockPolls(tx: Tx, rosters: Rosters, ids: string[]): Promise<LockedPoll[]> {
+export async function lockPolls(
+  tx: Tx,
+  rosters: Rosters,
+  ids: string[],
+  lock?: LockClause
+): Promise<LockedPoll[]> {
   const homes = await tx.manager.query<Pick<PollRow, 'conversationId'>[]>(
     'SELECT DISTINCT conversationId FROM polls WHERE id IN (?)',
     [ids]
   );
   const locked = await lockConversations(
     tx,
-    homes.map(home => home.conversationId)
+    homes.map(home => home.conversationId),
+    lock
   );
   const conversations = new Map(locked.map(row => [row.id, row]));
   const rosterOf = await rosters.ofAll(tx.manager, locked);
-  return (await readPolls(tx.manager, 'WHERE p.id IN (?)', [ids])).map(poll => ({
+  const polls = await readPolls(tx.manager, 'WHERE p.id IN (?)', [ids]);
+  const skipped = polls.filter(poll => !conversations.has(poll.conversationId));
+  if (skipped.length > 0) throw new RowsBusy(skipped.map(poll => poll.id));
+  return polls.map(poll => ({
     ...poll,
     conversation: found(conversations.get(poll.conversationId)),
     roster: found(rosterOf.get(poll.conversationId)),

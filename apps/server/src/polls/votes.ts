@@ -7,7 +7,7 @@ import {
 import { canSee, isGone, writeRefusal, type Rosters } from '../conversations';
 import type { Tx } from '../db/database';
 import { asRefusal } from '../platform/log';
-import { Lane } from '../platform/lane';
+import { Lane, type LockClause } from '../platform/lane';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Delivery } from '../realtime/delivery';
@@ -29,7 +29,18 @@ interface Accepted extends Vote {
 
 /** Votes that arrive while a commit is running share the next one, as sends do. */
 export class Votes {
-  private readonly lane = new Lane<Waiting>(MAX_BATCH, batch => this.commit(batch));
+  private readonly lane = new Lane<Waiting>({
+    maxBatch: MAX_BATCH,
+    keyOf: vote => vote.pollId,
+    commit: async (batch, lock) => {
+      const refusals = await this.platform.db.transact(tx => this.count(tx, batch, lock));
+      for (const vote of batch) vote.answer(refusals.get(vote));
+    },
+    fail: (batch, error) => {
+      const { code } = asRefusal(error, this.platform.log, 'poll.vote');
+      for (const vote of batch) vote.answer(code);
+    },
+  });
 
   constructor(
     private readonly platform: Platform,
@@ -49,19 +60,14 @@ export class Votes {
     return this.lane.idle();
   }
 
-  private async commit(batch: Waiting[]): Promise<void> {
-    try {
-      const refusals = await this.platform.db.transact(tx => this.count(tx, batch));
-      for (const vote of batch) vote.answer(refusals.get(vote));
-    } catch (error) {
-      const { code } = asRefusal(error, this.platform.log, 'poll.vote');
-      for (const vote of batch) vote.answer(code);
-    }
-  }
-
   /** Returns the refusals: a bad vote fails alone. */
-  private async count(tx: Tx, votes: Vote[]): Promise<Map<Vote, ErrorCode>> {
-    const locked = await lockPolls(tx, this.rosters, [...new Set(votes.map(vote => vote.pollId))]);
+  private async count(tx: Tx, votes: Vote[], lock: LockClause): Promise<Map<Vote, ErrorCode>> {
+    const locked = await lockPolls(
+      tx,
+      this.rosters,
+      [...new Set(votes.map(vote => vote.pollId))],
+      lock
+    );
     const polls = new Map(locked.map(poll => [poll.id, poll]));
     const now = this.platform.clock.now();
     const refusals = new Map<Vote, ErrorCode>();

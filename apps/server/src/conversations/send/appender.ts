@@ -1,6 +1,7 @@
 import type { ErrorCode, Lifetime, Message } from '@hereabouts/contracts';
 import type { ReadThenWrite, Statement, Tx } from '../../db/transaction';
 import type { Platform } from '../../service/platform';
+import type { LockClause } from '../../platform/lane';
 import { found } from '../../platform/refusal';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
@@ -45,10 +46,10 @@ export class Appender {
   ) {}
 
   /** One outcome per message, so that a bad one fails alone. Others hear after the commit. */
-  append(newMessages: NewMessage[]): ReadThenWrite<Reads, (Sent | ErrorCode)[]> {
+  append(newMessages: NewMessage[], lock?: LockClause): ReadThenWrite<Reads, (Sent | ErrorCode)[]> {
     return {
       reads: [
-        lockStatement([...new Set(newMessages.map(({ conversationId }) => conversationId))]),
+        lockStatement([...new Set(newMessages.map(({ conversationId }) => conversationId))], lock),
         [
           'SELECT * FROM messages FORCE INDEX (messages_clientId) WHERE (senderId, clientId) IN (?)',
           [newMessages.map(({ senderId, clientId }) => [senderId, clientId])],

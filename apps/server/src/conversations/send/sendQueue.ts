@@ -1,10 +1,11 @@
 import type { ClientEventOf, ErrorCode, ServerEventOf } from '@hereabouts/contracts';
 import { isDuplicateKey } from '../../db/database';
-import { Lane } from '../../platform/lane';
+import { Lane, type LockClause } from '../../platform/lane';
 import { asRefusal } from '../../platform/log';
 import type { Platform } from '../../service/platform';
 import { found, Refusal } from '../../platform/refusal';
 import type { Connection } from '../../realtime/connection';
+import { throwIfSkipped } from '../rows';
 import type { Appender, Sent } from './appender';
 import type { NewMessage } from './newMessage';
 
@@ -34,6 +35,12 @@ function statusOf(clientId: string, outcome: Sent | ErrorCode): ServerEventOf<'m
   };
 }
 
+function answer(batch: Pending[], outcomes: (Sent | ErrorCode)[]): void {
+  batch.forEach(({ newMessage, connection }, index) => {
+    connection.send(statusOf(newMessage.clientId, found(outcomes[index])));
+  });
+}
+
 /**
  * Sends that arrive while a commit is running share the next one, and are acked after it. A
  * conversation always uses the same lane, which keeps its order.
@@ -41,7 +48,19 @@ function statusOf(clientId: string, outcome: Sent | ErrorCode): ServerEventOf<'m
 export class SendQueue {
   private readonly lanes = Array.from(
     { length: LANES },
-    () => new Lane<Pending>(MAX_BATCH, batch => this.commit(batch))
+    () =>
+      new Lane<Pending>({
+        maxBatch: MAX_BATCH,
+        keyOf: ({ newMessage }) => newMessage.conversationId,
+        commit: async (batch, lock) => answer(batch, await this.store(batch, lock)),
+        fail: (batch, error) => {
+          const { code } = asRefusal(error, this.platform.log, 'message.send');
+          answer(
+            batch,
+            batch.map(() => code)
+          );
+        },
+      })
   );
 
   constructor(
@@ -52,7 +71,7 @@ export class SendQueue {
   push(event: ClientEventOf<'message.send'>, connection: Connection): void {
     const { conversationId, clientId, text, replyToSeq } = event;
     const lane = found(this.lanes[parseInt(conversationId.slice(-2), 16) % LANES]);
-    if (lane.waiting >= MAX_WAITING) throw new Refusal('unavailable');
+    if (lane.countAhead(conversationId) >= MAX_WAITING) throw new Refusal('unavailable');
     const { userId: senderId, id: connectionId } = connection;
     lane.push({
       connection,
@@ -72,21 +91,20 @@ export class SendQueue {
     for (const lane of this.lanes) await lane.idle();
   }
 
-  private async commit(batch: Pending[]): Promise<void> {
-    const outcomes = await this.store(batch.map(({ newMessage }) => newMessage));
-    batch.forEach(({ newMessage, connection }, index) => {
-      connection.send(statusOf(newMessage.clientId, found(outcomes[index])));
-    });
-  }
-
-  private async store(newMessages: NewMessage[]): Promise<(Sent | ErrorCode)[]> {
+  private async store(batch: Pending[], lock: LockClause): Promise<(Sent | ErrorCode)[]> {
+    const newMessages = batch.map(({ newMessage }) => newMessage);
+    const ids = newMessages.map(({ conversationId }) => conversationId);
+    const append = this.appender.append(newMessages, lock);
+    const decide: typeof append.decide = async (tx, rows) => {
+      await throwIfSkipped(tx, ids, rows[0]);
+      return append.decide(tx, rows);
+    };
     try {
-      return await this.platform.db.transactExpress(this.appender.append(newMessages));
+      return await this.platform.db.transactExpress({ ...append, decide });
     } catch (error) {
       // One clientId was sent to two conversations at once. The next try sees the row.
-      if (isDuplicateKey(error, 'messages_clientId')) return this.store(newMessages);
-      const { code } = asRefusal(error, this.platform.log, 'message.send');
-      return newMessages.map(() => code);
+      if (isDuplicateKey(error, 'messages_clientId')) return this.store(batch, lock);
+      throw error;
     }
   }
 }

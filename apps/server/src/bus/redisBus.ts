@@ -28,7 +28,9 @@ const CONNECTION_OPTIONS = {
 /** ioredis names no server in its TLS greeting (SNI), and a proxy in front of Redis routes by that. */
 function tlsOptions(url: string): RedisOptions['tls'] {
   const { protocol, hostname } = urlToHttpOptions(new URL(url));
-  return protocol === 'rediss:' && hostname && !isIP(hostname) ? { servername: hostname } : undefined;
+  return protocol === 'rediss:' && hostname && !isIP(hostname)
+    ? { servername: hostname }
+    : undefined;
 }
 
 /** The bus of several processes, over Redis or Valkey. */

@@ -1,51 +1,31 @@
-import {
-  DataSource,
-  QueryFailedError,
-  type EntityManager,
-  type ObjectLiteral,
-  type ObjectType,
-} from 'typeorm';
+import pLimit from 'p-limit';
+import { DataSource, type EntityManager, type ObjectLiteral, type ObjectType } from 'typeorm';
 import { connectionOptions } from './address';
+import { isDeadlock, isReadOnly, isUnansweredCommit } from './errors';
 import { Lifeline } from './lifeline';
 import { migrations } from './migrations';
-import { runInTwoTrips, type ReadThenWrite, type Statement, type Tx } from './transaction';
+import { driver, SILENCE_LIMIT_SECONDS } from './pool';
+import { runInTwoTrips, type ReadThenWrite, type Tx } from './transaction';
 
+export { isDuplicateKey } from './errors';
 export type { Tx };
 
-const POOL_SIZE = 20;
-const EXPRESS_POOL_SIZE = 4;
+// With the lifeline's, 18 connections. So eight processes fit into MySQL's default of 151.
+const POOL_SIZE = 11;
+/** Two for each lane of sends and of read positions: one commits while the other waits for a lock. */
+const EXPRESS_POOL_SIZE = 6;
+/** The rest of the pool is left for reads, which never wait for a lock. */
+const TRANSACTIONS_AT_ONCE = 9;
 const DEADLOCK_TRIES = 5;
 /** A lock's name holds for the whole server, and may be no longer than a database's. */
 const MIGRATION_LOCK = "CONCAT('migrate ', CRC32(DATABASE()))";
 const MIGRATION_WAIT_SECONDS = 24 * 60 * 60;
 
-function hasSqlCode(error: unknown, code: string): boolean {
-  return (
-    error instanceof QueryFailedError && (error.driverError as { code?: string }).code === code
-  );
-}
-
-/** With `index`, only a clash on the index of that name. */
-export function isDuplicateKey(error: unknown, index = ''): boolean {
-  return hasSqlCode(error, 'ER_DUP_ENTRY') && (error as Error).message.endsWith(`${index}'`);
-}
-
-async function untilCommitted<Result>(
-  attempt: (afterCommit: Tx['afterCommit']) => Promise<Result>
-): Promise<Result> {
-  for (let tries = 1; ; tries++) {
-    const effects: (() => void)[] = [];
-    try {
-      const result = await attempt(effect => void effects.push(effect));
-      for (const effect of effects) effect();
-      return result;
-    } catch (error) {
-      if (tries === DEADLOCK_TRIES || !hasSqlCode(error, 'ER_LOCK_DEADLOCK')) throw error;
-    }
-  }
-}
-
 export class Database {
+  /** How many transactions so far may or may not have taken effect. */
+  unansweredCommits = 0;
+  private readonly inTurn = pLimit(TRANSACTIONS_AT_ONCE);
+
   private constructor(
     readonly source: DataSource,
     /** A pool of its own: a rush of requests cannot starve it, and only it takes joined statements. */
@@ -58,6 +38,7 @@ export class Database {
     const lifeline = new Lifeline(address);
     const options = {
       type: 'mysql',
+      driver,
       charset: 'utf8mb4_bin',
       timezone: 'Z',
       bigNumberStrings: false,
@@ -86,8 +67,8 @@ export class Database {
 
   /** `work` runs again after a deadlock, so it must leave its effects to `afterCommit`. */
   transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    return untilCommitted(afterCommit =>
-      this.source.transaction('READ COMMITTED', manager => work({ manager, afterCommit }))
+    return this.untilCommitted(afterCommit =>
+      this.inTurn(() => this.source.transaction(manager => work({ manager, afterCommit })))
     );
   }
 
@@ -95,22 +76,30 @@ export class Database {
   transactExpress<Rows extends unknown[], Result>(
     work: ReadThenWrite<Rows, Result>
   ): Promise<Result> {
-    return untilCommitted(afterCommit => runInTwoTrips(this.express, afterCommit, work));
+    return this.untilCommitted(afterCommit => runInTwoTrips(this.express, afterCommit, work));
   }
 
-  /** One statement that commits by itself, on the express pool. */
-  async writeExpress(statement: Statement): Promise<void> {
-    await untilCommitted(() => this.express.query(...statement));
+  /** Rejects unless the database answers and takes writes. */
+  async checkWritable(): Promise<void> {
+    const [{ readOnly }] = await this.manager.query<[{ readOnly: number }]>(
+      'SELECT @@read_only OR @@innodb_read_only AS readOnly'
+    );
+    if (readOnly) throw this.lifeline.cutOff('DATABASE_READ_ONLY');
   }
 
   /** Processes that start together take turns, and the later ones find nothing left to do. */
   async migrate(): Promise<void> {
     const holder = this.source.createQueryRunner();
     try {
+      // The holder is silent for as long as the migrations take.
+      await holder.query(`SET SESSION wait_timeout = ${MIGRATION_WAIT_SECONDS}`);
       await holder.query(`DO GET_LOCK(${MIGRATION_LOCK}, ${MIGRATION_WAIT_SECONDS})`);
       await this.source.runMigrations();
     } finally {
-      await holder.query(`DO RELEASE_LOCK(${MIGRATION_LOCK})`).finally(() => holder.release());
+      await holder
+        .query(`DO RELEASE_LOCK(${MIGRATION_LOCK})`)
+        .then(() => holder.query(`SET SESSION wait_timeout = ${SILENCE_LIMIT_SECONDS}`))
+        .finally(() => holder.release());
     }
   }
 
@@ -118,5 +107,22 @@ export class Database {
     // A pool fails to close only if it has lost its connections anyway.
     await Promise.allSettled([this.source.destroy(), this.express.destroy()]);
     await this.lifeline.close();
+  }
+
+  private async untilCommitted<Result>(
+    attempt: (afterCommit: Tx['afterCommit']) => Promise<Result>
+  ): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      const effects: (() => void)[] = [];
+      try {
+        const result = await attempt(effect => void effects.push(effect));
+        for (const effect of effects) effect();
+        return result;
+      } catch (error) {
+        if (isUnansweredCommit(error)) this.unansweredCommits++;
+        if (isReadOnly(error)) this.lifeline.cutOff('DATABASE_READ_ONLY');
+        if (tries === DEADLOCK_TRIES || !isDeadlock(error)) throw error;
+      }
+    }
   }
 }

@@ -8,6 +8,8 @@ const SILENT_BEATS = 3;
 /** A beat apart, so that commits which waited inside the database land before anyone catches up. */
 const ANSWERS_TO_RECOVER = 2;
 
+type Trouble = 'DATABASE_HANGS' | 'DATABASE_READ_ONLY';
+
 /**
  * Turns a database that hangs into one that is down, which the rest of the server can cope with.
  * It pings on a connection of its own, since a limit on each query would also cut off slow ones.
@@ -18,17 +20,29 @@ export class Lifeline {
   private timer?: NodeJS.Timeout;
   /** Undefined while no ping is waiting for its answer. */
   private silentBeats?: number;
-  private answersOwed = 0;
+  private outage?: { error: Error; answersOwed: number };
 
   constructor(private readonly address: ConnectionOptions) {
     this.pings = createPool({ ...address, connectionLimit: 1, stream: () => this.dial() });
   }
 
-  /** For mysql2's `stream` option. While the database hangs, each new socket fails at once. */
-  readonly stream = (): Socket => (this.answersOwed > 0 ? cut(new Socket()) : this.dial());
+  /** For mysql2's `stream` option. While it is cut off, each new socket fails at once. */
+  readonly stream = (): Socket =>
+    this.outage ? new Socket().destroy(this.outage.error) : this.dial();
 
   watch(): void {
     this.timer ??= setInterval(() => this.beat(), BEAT_MS).unref();
+  }
+
+  /**
+   * Fails every connection with the error that it returns. Once the database answers, new ones look
+   * its name up again, and so follow a failover.
+   */
+  cutOff(code: Trouble): Error {
+    const error = Object.assign(new Error('The database was cut off'), { code, fatal: true });
+    this.outage = { error, answersOwed: ANSWERS_TO_RECOVER };
+    for (const socket of this.sockets) socket.destroy(error);
+    return error;
   }
 
   async close(): Promise<void> {
@@ -42,15 +56,16 @@ export class Lifeline {
   private dial(): Socket {
     const { socketPath, host, port = 0 } = this.address;
     const socket = new Socket().setNoDelay().setKeepAlive(true);
+    // mysql2 tells TLS of no host that is an IP address. Node then checks the certificate against
+    // this field, which it fills only for names, or else against "localhost".
+    Object.assign(socket, { _host: host });
     this.sockets.add(socket.once('close', () => this.sockets.delete(socket)));
     return socket.connect(socketPath ? { path: socketPath } : { host, port });
   }
 
   private beat(): void {
     if (this.silentBeats === undefined) return void this.ping();
-    if (++this.silentBeats < SILENT_BEATS) return;
-    this.answersOwed = ANSWERS_TO_RECOVER;
-    this.sockets.forEach(cut);
+    if (++this.silentBeats >= SILENT_BEATS) this.cutOff('DATABASE_HANGS');
   }
 
   private async ping(): Promise<void> {
@@ -58,16 +73,11 @@ export class Lifeline {
     try {
       const connection = await this.pings.getConnection();
       await connection.ping().finally(() => connection.release());
-      this.answersOwed = Math.max(this.answersOwed - 1, 0);
+      if (this.outage && --this.outage.answersOwed === 0) this.outage = undefined;
     } catch {
       // A refusal is no hang: queries meet it too, and report it.
     } finally {
       this.silentBeats = undefined;
     }
   }
-}
-
-function cut(socket: Socket): Socket {
-  const error = Object.assign(new Error('The database does not answer'), { code: 'ETIMEDOUT' });
-  return socket.destroy(error);
 }

@@ -35,11 +35,6 @@ export async function runWithin<Rows extends unknown[], Result>(
   return result;
 }
 
-const START: Statement[] = [
-  ['SET TRANSACTION ISOLATION LEVEL READ COMMITTED', []],
-  ['START TRANSACTION', []],
-];
-
 /** Does `work` as a transaction of its own. */
 export async function runInTwoTrips<Rows extends unknown[], Result>(
   source: DataSource,
@@ -55,12 +50,13 @@ export async function runInTwoTrips<Rows extends unknown[], Result>(
     );
 
   try {
-    const rows = (await trip([...START, ...work.reads])).slice(START.length);
+    const [, ...rows] = await trip([['START TRANSACTION', []], ...work.reads]);
     const { writes, result } = await work.decide({ manager, afterCommit }, rows as Rows);
     await trip([...writes, ['COMMIT', []]]);
     return result;
   } catch (error) {
-    await runner.query('ROLLBACK');
+    // It fails only with its connection, which rolls back too. The first error is the one to tell.
+    await runner.query('ROLLBACK').catch(() => undefined);
     throw error;
   } finally {
     await runner.release();

@@ -44,7 +44,8 @@ export class Gateway {
       const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
       const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
       const countOpen = this.counterOf(caller.userId);
-      if (countOpen() >= this.admission.limiter.limits.socket.burst) throw new Refusal('rate_limited');
+      if (countOpen() >= this.admission.limiter.limits.socket.burst)
+        throw new Refusal('rate_limited');
       stream.off('error', ignore);
       this.server.handleUpgrade(request, stream, head, socket => {
         this.serve(socket, new Connection(caller, socket, stream, countOpen));

@@ -9,7 +9,7 @@ export function installServiceRoutes(
   http.route(serviceEndpoints.health, () => ({ status: 'ok' as const }));
   http.route(serviceEndpoints.about, () => about);
   http.route(serviceEndpoints.ready, async () => {
-    await db.manager.query('SELECT 1').catch(() => Promise.reject(new Refusal('unavailable')));
+    await db.checkWritable().catch(() => Promise.reject(new Refusal('unavailable')));
     return { status: 'ok' as const };
   });
 }

@@ -2,6 +2,8 @@ import {
   limits,
   type Conversation,
   type EndpointResponse,
+  type HistoryPage,
+  type HistoryQuery,
   type Message,
   type messageEndpoints,
   type ServerEvent,
@@ -66,11 +68,19 @@ export class FakeConversation {
     return { ...this.facts, lastMessage, unreadCount: unread.length };
   }
 
-  history(before = Infinity): EndpointResponse<typeof messageEndpoints.history> {
-    const older = this.messages.filter(({ seq }) => seq < before);
-    const items = older.slice(-historyPage).reverse();
-    const nextCursor = older.length > historyPage ? String(items.at(-1)?.seq) : null;
-    return { items, nextCursor, newerCursor: null, rev: this.facts.rev, epoch: this.facts.epoch };
+  history({ cursor, newerCursor, around }: HistoryQuery = {}): HistoryPage {
+    const from = around ?? (newerCursor ? Number(newerCursor) + 1 : Number(cursor ?? Infinity));
+    const place = this.messages.filter(({ seq }) => seq < from).length;
+    const end = place + historyPage * (around ? 0.5 : Number(!!newerCursor));
+    const start = Math.max(0, end - historyPage);
+    const items = this.messages.slice(start, end).reverse();
+    return {
+      items,
+      nextCursor: start > 0 ? String(items.at(-1)?.seq) : null,
+      newerCursor: end < this.messages.length ? String(items[0]?.seq) : null,
+      rev: this.facts.rev,
+      epoch: this.facts.epoch,
+    };
   }
 
   changes(after: number): EndpointResponse<typeof messageEndpoints.changes> {

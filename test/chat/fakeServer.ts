@@ -9,6 +9,7 @@ import {
   type Conversation,
   type Endpoint,
   type ErrorCode,
+  type HistoryQuery,
   type ServerEvent,
 } from '@hereabouts/contracts';
 import { ApiError } from '../../apps/mobile/src/api/ApiError';
@@ -23,7 +24,7 @@ type Send = ClientEventOf<'message.send'>;
 
 interface Request {
   params?: { id: string; clientId?: string };
-  query?: { cursor?: string; after?: number };
+  query?: HistoryQuery & { after?: number };
 }
 
 /** An in-process server for one member: the chat protocol, and every way of losing its frames. */
@@ -111,7 +112,7 @@ export class FakeServer {
       return conversation.change(sent, { text: null, deleted: 'withdrawn' });
     }
     if (endpoint === messageEndpoints.changes) return conversation.changes(query?.after ?? 0);
-    return conversation.history(query?.cursor ? Number(query.cursor) : undefined);
+    return conversation.history(query);
   }
 
   private handle(event: ClientEvent, socket: WebSocketLike): void {

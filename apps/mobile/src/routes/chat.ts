@@ -1,3 +1,4 @@
 export type ChatRoutes = {
-  Conversation: { conversationId: string };
+  /** With `seq`, it goes to that message and highlights it, also if the screen is open already. */
+  Conversation: { conversationId: string; seq?: number };
 };

@@ -14,13 +14,13 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 
   useEffect(() => {
     if (!restored) return undefined;
-    void chat.refresh(id).then(() => setCheckedId(id));
+    void chat.refreshOnOpening(id).then(() => setCheckedId(id));
     void chat.histories.sync(id);
     return chat.histories.hold(id);
   }, [chat, id, restored]);
 
   return conversation && conversation.kind !== 'unknown' ? (
-    <OpenConversation key={id} conversation={conversation} />
+    <OpenConversation key={id} conversation={conversation} destination={route.params} />
   ) : (
     <AbsentConversation id={id} checked={checkedId === id} />
   );

@@ -6,19 +6,24 @@ import { createComposer } from '../composer/composerModel';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { useChatExtensions, useKindExtension, type ConversationProps } from '../extension';
 import { Messages } from '../messages/Messages';
+import type { Destination } from '../messages/useJumps';
 import { PersonSheets } from '../PersonSheets';
 import { usePaced } from '../usePaced';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
 import { useReading } from './useReading';
 
-export function OpenConversation({ conversation }: ConversationProps): ReactElement {
-  useReading(conversation);
-  // Every message changes the conversation. The rows follow at full speed, the rest need not.
-  return <Layout conversation={usePaced(conversation)} />;
+interface OpenConversationProps extends ConversationProps {
+  destination: Destination;
 }
 
-const Layout = memo(function Layout({ conversation }: ConversationProps): ReactElement {
+export function OpenConversation({ conversation, destination }: OpenConversationProps): ReactElement {
+  useReading(conversation);
+  // Every message changes the conversation. The rows follow at full speed, the rest need not.
+  return <Layout conversation={usePaced(conversation)} destination={destination} />;
+}
+
+const Layout = memo(function Layout({ conversation, destination }: OpenConversationProps): ReactElement {
   const chat = useChat();
   const { Banner } = useKindExtension(conversation.kind);
   const [composer] = useState(() => createComposer(chat, conversation.id));
@@ -34,7 +39,7 @@ const Layout = memo(function Layout({ conversation }: ConversationProps): ReactE
           </View>
         )}
         <View style={styles.messages}>
-          <Messages {...slot} />
+          <Messages {...slot} destination={destination} />
         </View>
         <ConversationFooter {...slot} />
       </Screen>

@@ -1,15 +1,22 @@
-import { conversationSchema, tolerant } from '@hereabouts/contracts';
+import { conversationSchema, messageSchema, seqSchema, tolerant } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { StoredItem } from '../../core/storage/storage';
 import { createAutosave, type Autosave, type AutosaveOptions } from './autosave';
 import { recentPart } from './merge';
-import { historySchema, latestFirst, type ChatState, type History } from './state';
+import { latestFirst, type ChatState, type History } from './state';
 
 const STORED_CONVERSATIONS = 500;
 const STORED_HISTORIES = 30;
 
 const HISTORY_PREFIX = 'chat.history.';
 const storedList = { key: 'chat.conversations', schema: tolerant(z.array(conversationSchema)) };
+
+const historySchema: z.ZodType<History> = z.object({
+  messages: z.array(messageSchema),
+  fromSeq: seqSchema,
+  syncedRev: seqSchema.nullable(),
+  epoch: seqSchema,
+});
 
 // The app may have been updated since, so what it could not read then is fetched again.
 const storedHistorySchema = tolerant(historySchema).transform(history =>

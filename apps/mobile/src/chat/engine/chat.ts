@@ -10,6 +10,7 @@ import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
 import { createDrafts, type Drafts } from './drafts';
 import type { Histories } from './histories';
+import type { Joining } from './joining';
 import { createOutbox, type Outbox } from './outbox';
 import { emptyState, type ChatStore } from './state';
 import { createSync, type ChatSignals } from './sync';
@@ -27,13 +28,13 @@ interface ChatDependencies {
   onOutboxNotStored: () => void;
 }
 
-export interface Chat extends Omit<Conversations, 'update'> {
+export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refreshOnChange'> {
   /** The state that screens draw. */
   view: ChatStore;
   events: ChatSignals;
   /** The conversations that the member is looking at right now. */
   watched: Set<string>;
-  histories: Omit<Histories, 'receive' | 'isKept'>;
+  histories: Omit<Histories, 'receive' | 'isKept' | 'adopt'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
   receive: (message: Message) => void;
@@ -130,6 +131,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
 
   return {
     ...conversations,
+    ...sync.joining,
     view,
     events,
     outbox,

@@ -1,5 +1,6 @@
 import type { Message } from '@hereabouts/contracts';
-import type { History } from './state';
+import type { History, MessageWindow } from './state';
+import { covers, isInside, windowAt } from './windows';
 
 /** Where the message with this `seq` is, or belongs. */
 function placeOf(messages: readonly Message[], seq: number): number {
@@ -15,8 +16,15 @@ function placeOf(messages: readonly Message[], seq: number): number {
 
 export function messageAt(history: History | undefined, seq?: number): Message | undefined {
   if (!history || seq === undefined) return undefined;
-  const message = history.messages[placeOf(history.messages, seq)];
+  const { messages } = windowAt(history, seq);
+  const message = messages[placeOf(messages, seq)];
   return message?.seq === seq ? message : undefined;
+}
+
+/** Whether a reader can be taken to a message with no more fetched. */
+export function canShow(history: History | undefined, seq: number): boolean {
+  const message = messageAt(history, seq);
+  return !!message && !message.deleted && isInside(history, seq);
 }
 
 // Deleting a message does not revise its replies, so their copies of its text are dropped here.
@@ -31,16 +39,21 @@ function withoutDeletedQuotes(messages: Message[], arrived: readonly Message[]):
 }
 
 /** The higher revision of a message wins, so the order of arrival never matters. */
-export function mergeMessages(history: History, arrived: readonly Message[]): History {
-  const messages = history.messages.slice();
+function mergeInto(window: MessageWindow, arrived: readonly Message[]): MessageWindow {
+  const messages = window.messages.slice();
   for (const message of arrived) {
-    if (message.seq < history.fromSeq) continue;
+    if (!covers(window, message.seq)) continue;
     const place = placeOf(messages, message.seq);
     const held = messages[place];
     if (held?.id !== message.id) messages.splice(place, 0, message);
     else if (message.rev > held.rev) messages[place] = message;
   }
-  return { ...history, messages: withoutDeletedQuotes(messages, arrived) };
+  return { ...window, messages: withoutDeletedQuotes(messages, arrived) };
+}
+
+export function mergeMessages(history: History, arrived: readonly Message[]): History {
+  const older = history.older?.map(window => mergeInto(window, arrived));
+  return { ...history, ...mergeInto(history, arrived), older };
 }
 
 /** Records that all is held up to `rev`, and on through the revisions that arrived meanwhile. */
@@ -52,13 +65,14 @@ export function syncedTo(history: History, rev: number): History {
 }
 
 export function changedSince(history: History | undefined, rev: number): Message[] {
-  return history?.messages.filter(message => message.rev > rev) ?? [];
+  const windows = history ? [history, ...(history.older ?? [])] : [];
+  return windows.flatMap(({ messages }) => messages.filter(message => message.rev > rev));
 }
 
 const KEPT_MESSAGES = 100;
 
 /** What is kept of a conversation that is not on screen. */
-export function recentPart(history: History): History {
+export function recentPart({ older, ...history }: History): History {
   const first = history.messages.at(-KEPT_MESSAGES);
   if (!first || history.messages.length === KEPT_MESSAGES) return history;
   return { ...history, messages: history.messages.slice(-KEPT_MESSAGES), fromSeq: first.seq };

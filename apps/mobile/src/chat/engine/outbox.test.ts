@@ -229,7 +229,9 @@ describe('the outbox', () => {
     expect(rooms.map(({ texts }) => texts)).toEqual(expected);
     for (const { id } of rooms) {
       phone.chat.histories.hold(id);
-      await Promise.all([phone.chat.histories.reach(id, 1), pass()]);
+      while (phone.state.histories[id]?.fromSeq) {
+await Promise.all([phone.chat.histories.loadOlder(id), pass()]);
+}
     }
     expect(phone.state.outbox).toEqual([]);
     expect(rooms.map(({ id }) => phone.bubbles(id))).toEqual(expected);

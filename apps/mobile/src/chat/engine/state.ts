@@ -1,25 +1,32 @@
 import {
   idSchema,
-  messageSchema,
   seqSchema,
   type Conversation,
+  type Message,
   type Person,
   type ServerEventOf,
 } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-/** The newest stretch of a conversation. */
-export const historySchema = z.object({
+/** A run of a conversation's messages, with none missing between its ends. */
+export interface MessageWindow {
   /** Oldest first. */
-  messages: z.array(messageSchema),
-  /** Every change up to this revision is held. Null until a page has been fetched. */
-  syncedRev: seqSchema.nullable(),
-  epoch: seqSchema,
-  /** Messages before this one are not held. Zero when the stretch reaches the beginning. */
-  fromSeq: seqSchema,
-});
-export type History = z.infer<typeof historySchema>;
+  messages: Message[];
+  /** Zero when it reaches the beginning. */
+  fromSeq: number;
+  /** Left out when it reaches the newest message. */
+  toSeq?: number;
+}
+
+/** The newest window of a conversation, and those that were opened further back. */
+export interface History extends MessageWindow {
+  /** Every change up to this revision is held, in every window. Null until a page is fetched. */
+  syncedRev: number | null;
+  epoch: number;
+  /** None touches another. The one used last comes last. */
+  older?: MessageWindow[];
+}
 
 /** What a member writes into a message. */
 const contentSchema = z.object({ text: z.string(), replyToSeq: seqSchema.optional() });

@@ -12,6 +12,7 @@ import type { Socket } from '../../api/socket';
 import { throttle } from '../../core/timing/pacing';
 import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
+import { createJoining, type Joining } from './joining';
 import type { Outbox } from './outbox';
 import { retractedUnseen } from './retractions';
 import { latestFirst, type ChatStore } from './state';
@@ -39,6 +40,7 @@ export interface Sync {
   conversations: Conversations;
   histories: Histories;
   receive: (message: Message, lifetime?: Lifetime) => void;
+  joining: Joining;
   markRead: (id: string, seq: number) => void;
   listen: () => Unsubscribe[];
 }
@@ -61,6 +63,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     onFetched,
     onErased: conversationId => events.erased.emit({ conversationId }),
   });
+  const joining = createJoining(conversations, histories);
 
   const conversationOf = (id: string): Conversation | undefined =>
     store.getState().conversations[id];
@@ -162,7 +165,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
         seq > held.othersReadSeq ? { ...held, othersReadSeq: seq } : held
       );
     }),
-    socket.on('conversation.changed', event => void conversations.refresh(event.conversationId)),
+    socket.on('conversation.changed', event => joining.refreshOnChange(event.conversationId)),
     socket.on('conversation.gone', event =>
       conversations.erase(event.conversationId, event.reason)
     ),
@@ -175,6 +178,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     conversations,
     histories,
     receive,
+    joining,
     listen,
     markRead(id, seq) {
       if (seq <= (conversationOf(id)?.lastReadSeq ?? seq)) return;

@@ -2,12 +2,14 @@ import { spacing } from '@hereabouts/design';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import type { StoreApi } from 'zustand';
 import { List } from '../../core/ui/List';
 import { useChat } from '../ChatContext';
-import { EarlierMessages } from './EarlierMessages';
+import type { MessageWindow } from '../engine/state';
 import { JumpToLatest } from './JumpToLatest';
 import { DaySeparator, RemovedRun, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
+import { MoreMessages } from './MoreMessages';
 import { indexOfMessage, type Row } from './rows';
 import type { Leap } from './useJumps';
 import { useScrollPosition } from './useScrollPosition';
@@ -18,13 +20,15 @@ const MOST_ROWS_FOLLOWED = 800;
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => (row.kind === 'message' ? row.message.type : row.kind);
 
-interface MessageListProps {
+interface MessageListProps extends Omit<MessageWindow, 'messages'> {
   ref: RefObject<FlashListRef<Row> | null>;
   conversationId: string;
   rows: Row[];
   /** Without one, the list starts at the unread divider or else at its end. */
   leap: Leap | undefined;
   highlightedSeq: number | undefined;
+  /** The newest message that has been on screen. */
+  seen: StoreApi<number>;
   onJumpToLatest: () => void;
 }
 
@@ -32,8 +36,11 @@ export const MessageList = memo(function MessageList({
   ref,
   conversationId,
   rows,
+  fromSeq,
+  toSeq,
   leap,
   highlightedSeq,
+  seen,
   onJumpToLatest,
 }: MessageListProps): ReactElement {
   const { histories } = useChat();
@@ -41,11 +48,12 @@ export const MessageList = memo(function MessageList({
     if (!leap) return rows.findIndex(row => row.kind === 'unread');
     return leap.seq ? indexOfMessage(rows, leap.seq) : -1;
   });
-  const { atTop, following, seenSeq, data, listProps } = useScrollPosition(
-    ref,
-    rows,
-    startIndex < 0
-  );
+  const onSeen = useCallback((seq: number) => seen.setState(last => Math.max(last, seq)), [seen]);
+  const { atTop, atBottom, following, data, listProps } = useScrollPosition(ref, rows, {
+    reachesNewest: toSeq === undefined,
+    startsAtEnd: startIndex < 0,
+    onSeen,
+  });
 
   const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;
   useEffect(() => {
@@ -74,13 +82,16 @@ export const MessageList = memo(function MessageList({
         getItemType={typeOf}
         renderItem={renderRow}
         initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
-        onStartReached={() => void histories.loadOlder(conversationId)}
+        onStartReached={following ? undefined : () => void histories.loadOlder(conversationId, fromSeq)}
         onStartReachedThreshold={1}
+        onEndReached={() => void histories.loadNewer(conversationId, fromSeq)}
+        onEndReachedThreshold={1}
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
-      {atTop && <EarlierMessages conversationId={conversationId} />}
-      {!following && <JumpToLatest rows={rows} seenSeq={seenSeq} onPress={onJumpToLatest} />}
+      {atTop && fromSeq > 0 && <MoreMessages conversationId={conversationId} side="earlier" seq={fromSeq} />}
+      {atBottom && toSeq !== undefined && <MoreMessages conversationId={conversationId} side="later" seq={toSeq} />}
+      {!following && <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />}
     </>
   );
 });

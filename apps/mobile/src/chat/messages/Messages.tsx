@@ -1,8 +1,9 @@
-import { EmptyState, ThemeProvider } from '@hereabouts/design';
+import { EmptyState, SkeletonRows, ThemeProvider } from '@hereabouts/design';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { createStore } from 'zustand/vanilla';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import { conversationTitle, hasManyVoices, isClosed } from '../conversationFacts';
@@ -11,9 +12,10 @@ import { useChatState } from '../hooks';
 import { NotLoaded } from '../NotLoaded';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
+import { LoadingMessages } from './MoreMessages';
 import { RowContext, type RowSetting } from './RowContext';
 import { buildRows, rowKey, type Row } from './rows';
-import { useJumps } from './useJumps';
+import { useJumps, type Destination } from './useJumps';
 import { useWithPendingReactions } from './useReact';
 import { useUnreadMark } from './useUnreadMark';
 
@@ -25,24 +27,30 @@ function useCutCount(fromSeq = 0): number {
   return last.cuts;
 }
 
+interface MessagesProps extends ComposerProps {
+  destination: Destination;
+}
+
 /** The body of a conversation, in whichever state it is. */
-export function Messages({ conversation, composer }: ComposerProps): ReactElement {
+export function Messages({ conversation, composer, destination }: MessagesProps): ReactElement {
+  const { t } = useTranslation();
   const { id, kind, me, othersReadSeq } = conversation;
   const closed = isClosed(conversation);
-  const stored = useChatState(state => state.histories[id]);
-  const history = useWithPendingReactions(id, stored);
+  const history = useChatState(state => state.histories[id]);
   const unsent = useChatState(
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
   const unread = useUnreadMark({ conversation, composer }, history);
-  const cuts = useCutCount(history?.fromSeq);
-  const rows = useMemo(
-    () => buildRows({ history, unsent, unread, me, othersReadSeq }),
-    [history, unsent, unread, me, othersReadSeq]
-  );
-
+  const [seen] = useState(() => createStore(() => conversation.lastReadSeq));
   const list = useRef<FlashListRef<Row>>(null);
-  const { leap, highlightedSeq, goTo, goToEnd } = useJumps(id, rows, list);
+  const jumps = useJumps({ conversationId: id, listRef: list, destination, startSeq: unread?.seq });
+  const { leap, highlightedSeq, awaited, goTo, goToEnd } = jumps;
+  const shown = useWithPendingReactions(id, jumps.shown);
+  const cuts = useCutCount(shown?.fromSeq);
+  const rows = useMemo(
+    () => buildRows({ history, shown, unsent, unread, me, othersReadSeq }),
+    [history, shown, unsent, unread, me, othersReadSeq]
+  );
   useEffect(() => composer.sent.subscribe(goToEnd), [composer, goToEnd]);
 
   // Held by key, so that the menu follows its message from queued to sent to deleted.
@@ -53,6 +61,8 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
     [kind, closed, goTo, me.id]
   );
 
+  // Rows that are about to give way to the destination's would only mislead.
+  if (awaited.seq && awaited === destination) return <SkeletonRows label={t('loading')} variant="bubble" />;
   if (rows.length === 0) return <NoMessages conversation={conversation} composer={composer} />;
   return (
     <RowContext value={setting}>
@@ -65,9 +75,11 @@ export function Messages({ conversation, composer }: ComposerProps): ReactElemen
           ref={list}
           conversationId={id}
           rows={rows}
+ fromSeq={shown?.fromSeq ?? 0} toSeq={shown?.toSeq} seen={seen}
           highlightedSeq={highlightedSeq}
         />
       </ThemeProvider>
+{!!awaited.seq && <LoadingMessages side="earlier" />}
       <MessageMenu
         conversation={conversation}
         composer={composer}

@@ -1,6 +1,6 @@
 import { limits, MINUTE_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import { messageAt } from '../engine/merge';
-import type { History, Outgoing } from '../engine/state';
+import type { History, MessageWindow, Outgoing } from '../engine/state';
 import { statusOfSent, statusOfUnsent, type Status } from './status';
 
 const GROUPED_WITHIN_MS = 5 * MINUTE_MS;
@@ -31,6 +31,8 @@ export interface UnreadMark {
 
 interface RowSources extends Pick<Conversation, 'me' | 'othersReadSeq'> {
   history: History | undefined;
+  /** The newest window, unless another is given. */
+  shown?: MessageWindow;
   unsent: readonly Outgoing[];
   unread?: UnreadMark;
 }
@@ -84,7 +86,9 @@ function asItem(outgoing: Outgoing, { me, history }: RowSources): MessageItem {
 
 /** Queued messages go last, where they will end up. Failed ones stay where they were written. */
 function itemsOf(sources: RowSources): MessageItem[] {
-  const items: MessageItem[] = (sources.history?.messages ?? []).map(message => ({ message }));
+  const { history, shown = history } = sources;
+  const items: MessageItem[] = (shown?.messages ?? []).map(message => ({ message }));
+  if (shown?.toSeq !== undefined) return items;
   for (const outgoing of sources.unsent) {
     const after = outgoing.failure
       ? items.findLastIndex(({ message }) => timeOf(message).at <= outgoing.queuedAt)
@@ -113,11 +117,11 @@ function removedIn(row?: Row): number {
 }
 
 export function buildRows(sources: RowSources): Row[] {
-  const { history, unread, othersReadSeq } = sources;
+  const { history, shown = history, unread, othersReadSeq } = sources;
   const items = itemsOf(sources);
   // A row's height depends on the message before it. Until that one is loaded the oldest is left
   // out, so that no row changes under the reader when an earlier page arrives.
-  const oldestWaits = !!history?.fromSeq && items.length >= limits.conversation.historyPage;
+  const oldestWaits = !!shown?.fromSeq && items.length >= limits.conversation.joiningPage;
   const rows: Row[] = [];
   let latestDay = -Infinity;
 

@@ -2,28 +2,47 @@ import { SECOND_MS } from '@hereabouts/contracts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useServices } from '../../core/services/services';
 import { showToast } from '../../core/feedback/toast';
+import { useServices } from '../../core/services/services';
 import { t } from '../../i18n';
 import { useChat } from '../ChatContext';
+import { canShow } from '../engine/merge';
+import type { MessageWindow } from '../engine/state';
+import { windowAt } from '../engine/windows';
+import { useChatState } from '../hooks';
 import { indexOfMessage, type Row } from './rows';
 
 const HIGHLIGHT_MS = 2 * SECOND_MS;
 const NEARBY_ROWS = 4;
 
+/** A message to go to. Each new object goes there again. */
+export interface Destination {
+  seq?: number;
+}
+
 /**
  * Scrolling across rows that were never measured misses its target, so for a far one the list
  * starts afresh there: at `seq`, or at the end.
  */
-export interface Leap {
+export interface Leap extends Destination {
   count: number;
-  seq?: number;
+}
+
+interface JumpOptions {
+  conversationId: string;
+  listRef: RefObject<FlashListRef<Row> | null>;
+  destination: Destination;
+  /** Where the reader is before any leap, if not at the end. */
+  startSeq: number | undefined;
 }
 
 interface Jumps {
+  /** The window that the reader is in. */
+  shown: MessageWindow | undefined;
   leap: Leap | undefined;
   highlightedSeq: number | undefined;
-  /** Loads earlier pages if it must. */
+  /** The message that is being fetched, to go to. */
+  awaited: Destination;
   goTo: (seq: number) => void;
   goToEnd: () => void;
 }
@@ -33,26 +52,53 @@ function isNearby(list: FlashListRef<Row>, index: number): boolean {
   return index >= Math.max(0, startIndex - NEARBY_ROWS) && index <= endIndex + NEARBY_ROWS;
 }
 
-export function useJumps(
-  conversationId: string,
-  rows: Row[],
-  listRef: RefObject<FlashListRef<Row> | null>
-): Jumps {
-  const { clock } = useServices();
+/** Has the window around a destination fetched, and lets go of it if that comes to nothing. */
+function useAwaited(id: string, asked: Destination): [Destination, (next: Destination) => void] {
   const { histories } = useChat();
+  const restored = useChatState(state => state.restored);
+  const [awaited, setAwaited] = useState(asked);
+  const [lastAsked, setLastAsked] = useState(asked);
+  if (asked !== lastAsked) {
+    setLastAsked(asked);
+    setAwaited(asked);
+  }
+
+  useEffect(() => {
+    if (!awaited.seq || !restored) return undefined;
+    let wanted = true;
+    function giveUp(reason: 'gone' | 'outOfReach'): void {
+      if (!wanted) return;
+      setAwaited({});
+      showToast(t(`chat:message.${reason}`), 'info');
+    }
+    histories.open(id, awaited.seq).then(
+      found => found || giveUp('gone'),
+      () => giveUp('outOfReach')
+    );
+    return () => void (wanted = false);
+  }, [awaited, histories, id, restored]);
+
+  return [awaited, setAwaited];
+}
+
+export function useJumps({ conversationId, listRef, destination, startSeq }: JumpOptions): Jumps {
+  const { clock } = useServices();
+  const history = useChatState(state => state.histories[conversationId]);
   const animated = !useReducedMotion();
   const [leap, setLeap] = useState<Leap>();
-  const [awaitedSeq, setAwaitedSeq] = useState<number>();
+  const [awaited, setAwaited] = useAwaited(conversationId, destination);
   const [highlightedSeq, setHighlightedSeq] = useState<number>();
   const leapTo = useCallback(
     (seq?: number) => setLeap(last => ({ count: (last?.count ?? 0) + 1, seq })),
     []
   );
+  const shown = history && windowAt(history, leap ? leap.seq : startSeq);
+  const inNewest = shown === history;
 
-  if (awaitedSeq && indexOfMessage(rows, awaitedSeq) >= 0) {
-    setAwaitedSeq(undefined);
-    setHighlightedSeq(awaitedSeq);
-    leapTo(awaitedSeq);
+  if (awaited.seq && canShow(history, awaited.seq)) {
+    setAwaited({});
+    setHighlightedSeq(awaited.seq);
+    leapTo(awaited.seq);
   }
 
   useEffect(() => {
@@ -64,27 +110,21 @@ export function useJumps(
     (seq: number) => {
       const list = listRef.current;
       const index = indexOfMessage(list?.props.data ?? [], seq);
-      if (list && isNearby(list, index)) {
-        setHighlightedSeq(seq);
-        void list.scrollToIndex({ index, viewPosition: 0.5, animated });
-        return;
-      }
-      setAwaitedSeq(seq);
-      void histories.reach(conversationId, seq - 1).then(fromSeq => {
-        if (fromSeq < seq) return;
-        setAwaitedSeq(undefined);
-        showToast(t('chat:message.quoteOutOfReach'), 'info');
-      });
+      if (!list || !isNearby(list, index)) return setAwaited({ seq });
+      setAwaited({});
+      setHighlightedSeq(seq);
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated });
     },
-    [animated, conversationId, histories, listRef]
+    [animated, listRef, setAwaited]
   );
 
   const goToEnd = useCallback(() => {
     const list = listRef.current;
-    if (!list?.props.data) return;
-    if (isNearby(list, list.props.data.length - 1)) list.scrollToEnd();
+    const lastIndex = (list?.props.data?.length ?? 0) - 1;
+    setAwaited({});
+    if (list && inNewest && isNearby(list, lastIndex)) list.scrollToEnd();
     else leapTo();
-  }, [leapTo, listRef]);
+  }, [inNewest, leapTo, listRef, setAwaited]);
 
-  return { leap, highlightedSeq, goTo, goToEnd };
+  return { shown, leap, highlightedSeq, awaited, goTo, goToEnd };
 }

@@ -3,7 +3,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../../core/services/services';
 import { useChat } from '../ChatContext';
-import type { History } from '../engine/state';
+import type { MessageWindow } from '../engine/state';
 import { myReaction, withMyReaction } from './myReaction';
 
 interface Choice {
@@ -34,18 +34,18 @@ export function useReact(message: Message): (emoji: string) => void {
 /** A reaction shows at once this way, and goes by itself if saving fails. */
 export function useWithPendingReactions(
   id: string,
-  history: History | undefined
-): History | undefined {
+  shown: MessageWindow | undefined
+): MessageWindow | undefined {
   const pending = useMutationState({
     filters: { mutationKey: keyOf(id), status: 'pending' },
     select: mutation => mutation.state.variables as Choice,
   });
   return useMemo(() => {
-    if (!history || pending.length === 0) return history;
-    const messages = history.messages.map(message => {
+    if (!shown || pending.length === 0) return shown;
+    const messages = shown.messages.map(message => {
       const choice = pending.findLast(({ seq }) => seq === message.seq);
       return choice && !message.deleted ? withMyReaction(message, choice.emoji) : message;
     });
-    return { ...history, messages };
-  }, [history, pending]);
+    return { ...shown, messages };
+  }, [shown, pending]);
 }

@@ -7,12 +7,19 @@ const NEAR_END = 0.25;
 
 interface ScrollPosition {
   atTop: boolean;
+  atBottom: boolean;
   following: boolean;
-  /** The newest message that has been on screen, or 0 before that is known. */
-  seenSeq: number;
   /** The rows, as the list is to be given them. */
   data: Row[];
   listProps: Partial<FlashListProps<Row>>;
+}
+
+interface ScrollOptions {
+  /** Whether the rows end with the newest message, so that there is something to follow. */
+  reachesNewest: boolean;
+  startsAtEnd: boolean;
+  /** Is told of messages that have been on screen. */
+  onSeen: (seq: number) => void;
 }
 
 const seqOf = (row?: Row): number => (row?.kind === 'message' ? row.message.seq : 0);
@@ -28,12 +35,11 @@ function isNearEnd(list: FlashListRef<Row> | null): boolean {
 export function useScrollPosition(
   list: RefObject<FlashListRef<Row> | null>,
   rows: Row[],
-  startsAtEnd: boolean
+  { reachesNewest, startsAtEnd, onSeen }: ScrollOptions
 ): ScrollPosition {
-  const [following, setFollowing] = useState(startsAtEnd);
+  const [following, setFollowing] = useState(startsAtEnd && reachesNewest);
   const [topKey, setTopKey] = useState<string>();
-  // The list reports no row that was on screen only briefly, as the end is for a quick reader.
-  const [seenSeq, setSeenSeq] = useState(() => (startsAtEnd ? Math.max(0, ...rows.map(seqOf)) : 0));
+  const [bottomKey, setBottomKey] = useState<string>();
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
   const [placed, setPlaced] = useState(false);
@@ -47,11 +53,16 @@ export function useScrollPosition(
     if (following && hasGrown) list.current?.scrollToEnd({ animated: false });
   }, [following, list, rows]);
 
+  // The list reports no row that was on screen only briefly, as the end is for a quick reader.
+  useEffect(() => {
+    if (following) onSeen(seqOf(rows.findLast(seqOf)));
+  }, [following, onSeen, rows]);
+
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: NEAR_END,
+        autoscrollToBottomThreshold: reachesNewest ? NEAR_END : undefined,
         // An animation falls behind a busy chat, which would count as having scrolled away.
         animateAutoScrollToBottom: false,
       },
@@ -61,22 +72,23 @@ export function useScrollPosition(
       },
       // More rows may have come before a scroll is reported, so only going back counts as leaving.
       onScroll({ nativeEvent: { contentOffset } }) {
-        if (isNearEnd(list.current)) setFollowing(true);
+        if (reachesNewest && isNearEnd(list.current)) setFollowing(true);
         else if (contentOffset.y < lastOffset.current) setFollowing(false);
         lastOffset.current = contentOffset.y;
       },
       // The end can come into view without a scroll, when the list or its rows change size.
       onCommitLayoutEffect() {
         setPlaced(true);
-        if (isNearEnd(list.current)) setFollowing(true);
+        if (reachesNewest && isNearEnd(list.current)) setFollowing(true);
       },
       onViewableItemsChanged({ viewableItems }) {
         setTopKey(viewableItems.find(({ index }) => index === 0)?.item.key);
-        setSeenSeq(seen => Math.max(seen, ...viewableItems.map(({ item }) => seqOf(item))));
+        setBottomKey(viewableItems.at(-1)?.item.key);
+        onSeen(Math.max(0, ...viewableItems.map(({ item }) => seqOf(item))));
       },
     }),
-    [following, list]
+    [following, list, onSeen, reachesNewest]
   );
 
-  return { atTop: topKey === rows[0]?.key, following, seenSeq, data, listProps };
+  return { atTop: topKey === rows[0]?.key, atBottom: bottomKey === rows.at(-1)?.key, following, data, listProps };
 }

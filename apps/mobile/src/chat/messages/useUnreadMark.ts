@@ -3,6 +3,7 @@ import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import type { History } from '../engine/state';
 import { isUnread } from '../engine/summary';
+import { windowAt } from '../engine/windows';
 import type { UnreadMark } from './rows';
 
 /** Where the unread messages began when the conversation was opened. It stays until I write. */
@@ -12,19 +13,19 @@ export function useUnreadMark(
 ): UnreadMark | undefined {
   const { histories } = useChat();
   const [{ id, lastReadSeq, unreadCount }] = useState(conversation);
-  const [furthestBack, setFurthestBack] = useState(lastReadSeq);
+  const [outOfReach, setOutOfReach] = useState(false);
   const [mark, setMark] = useState<UnreadMark>();
   const [answered, setAnswered] = useState(false);
 
   useEffect(() => composer.sent.subscribe(() => setAnswered(true)), [composer]);
   useEffect(() => {
-    if (unreadCount === 0) return;
-    void histories.reach(id, lastReadSeq).then(seq => setFurthestBack(Math.max(seq, lastReadSeq)));
+    if (unreadCount > 0) histories.open(id, lastReadSeq + 1).catch(() => setOutOfReach(true));
   }, [histories, id, lastReadSeq, unreadCount]);
 
-  if (!mark && unreadCount > 0 && history && history.fromSeq <= furthestBack) {
-    const first = history.messages.find(message => isUnread(message, furthestBack));
-    if (first) setMark({ seq: first.seq, count: unreadCount });
+  if (!mark && unreadCount > 0 && history) {
+    const { messages, fromSeq } = windowAt(history, lastReadSeq + 1);
+    const first = messages.find(message => isUnread(message, Math.max(fromSeq, lastReadSeq)));
+    if (first && (fromSeq <= lastReadSeq || outOfReach)) setMark({ seq: first.seq, count: unreadCount });
   }
   return answered ? undefined : mark;
 }

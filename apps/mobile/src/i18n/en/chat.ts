@@ -51,6 +51,7 @@ export const chat = {
   unread_other: '{{count}} unread messages',
   jumpToLatest: 'Jump to latest',
   earlier: { loading: 'Loading earlier messages', retry: 'Load earlier messages' },
+  later: { loading: 'Loading later messages', retry: 'Load later messages' },
   message: {
     options: '{{details}}. Show options',
     sender: 'Sender: {{sender}}',
@@ -63,7 +64,8 @@ export const chat = {
     removedRun: '{{count}} messages were removed',
     quote: 'Go to the original from {{name}}: {{text}}',
     quoteGone: 'The original is no longer available',
-    quoteOutOfReach: "Couldn't go back to that message",
+    gone: 'That message is no longer available',
+    outOfReach: "Couldn't load that message. Try again.",
     reaction: '{{emoji}} {{count}}',
     react: 'React with {{emoji}}',
     unreact: 'Take back {{emoji}}',

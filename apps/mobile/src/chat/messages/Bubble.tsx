@@ -16,6 +16,8 @@ import { hasManyVoices } from '../conversationFacts';
 import { placeholderOf, senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
+import { FoldedText } from './FoldedText';
+import { withoutPiledMarks } from './folding';
 import { LinkedText } from './LinkedText';
 import { useRowSetting } from './RowContext';
 import type { PlacedMessage } from './rows';
@@ -27,9 +29,10 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   const { mine, deleted, quote, sender } = message;
 
   const placeholder = placeholderOf(message);
-  const text = placeholder?.text ?? message.text ?? '';
+  const text = placeholder?.text ?? withoutPiledMarks(message.text ?? '');
   const filled = mine && !placeholder;
   const plainTone = placeholder ? 'muted' : 'text';
+  const linkTone = filled ? 'onAccent' : 'accent';
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
   const sharesLastLine = textDirection(text) === 'ltr';
   const timeAndStatus = { time: formatTime(message.createdAt), status };
@@ -52,18 +55,18 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
     >
       {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
       {quote && !deleted && <BubbleQuote {...quote} />}
-      <Text
+      <FoldedText
         userText={text}
         variant={isJustEmoji(text) ? 'display' : 'body'}
         tone={filled ? 'onAccent' : plainTone}
+ buttonTone={linkTone} ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       >
         {kindPolicies[kind].opensLinks ? (
-          <LinkedText text={text} linkTone={filled ? 'onAccent' : 'accent'} />
+          <LinkedText text={text} linkTone={linkTone} />
         ) : (
           text
         )}
-        {sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
-      </Text>
+        </FoldedText>
       <TimeAndStatus
         {...timeAndStatus}
         sender={senderName(message)}
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 0,
     gap: 2,
+    overflow: 'hidden',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.bubble,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isJustEmoji } from './emoji';
+import { withoutPiledMarks } from './folding';
 import { splitAtLinks } from './links';
 
 describe('links', () => {
@@ -29,4 +30,10 @@ describe('links', () => {
 it('draws up to three emoji large, and nothing else', () => {
   const large = ['🎉', '❤️ 👍🏽 🇵🇹', '👩‍👩‍👧‍👦'];
   expect([...large, '🎉🎉🎉🎉', 'ok 👍', '12', '#'].filter(isJustEmoji)).toEqual(large);
+});
+
+it('cuts a pile of combining marks short, and leaves real writing alone', () => {
+  expect(withoutPiledMarks(`a${'\u0E4E'.repeat(100)}b`)).toBe(`a${'\u0E4E'.repeat(8)}b`);
+  const real = ['น้ำที่นี่', 'हिंदी में स्त्रियाँ', 'Tiếng Việt'.normalize('NFD'), 'ကျွန်ုပ် မြှော့်', 'བསྒྲུབས', '1️⃣'];
+  expect(real.map(withoutPiledMarks)).toEqual(real);
 });

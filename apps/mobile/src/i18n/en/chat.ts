@@ -66,6 +66,7 @@ export const chat = {
     quoteGone: 'The original is no longer available',
     gone: 'That message is no longer available',
     outOfReach: "Couldn't load that message. Try again.",
+    readMore: 'Read more',
     reaction: '{{emoji}} {{count}}',
     react: 'React with {{emoji}}',
     unreact: 'Take back {{emoji}}',

@@ -1,9 +1,11 @@
-import { conversationEndpoints } from '@hereabouts/contracts';
-import type { Page } from '@playwright/test';
+import { conversationEndpoints, messageEndpoints } from '@hereabouts/contracts';
+import type { Locator, Page } from '@playwright/test';
 import { groupChat } from '../server/conversations';
-import { messageRow, openChat, send } from './steps/chat';
+import { joinPulse } from '../server/pulses';
+import { chooseFromMenu, messageRow, openChat, send } from './steps/chat';
 import { press } from './steps/controls';
-import { expect, test, type World } from './support';
+import { joinFromNearby, openNearby, startInTown } from './steps/pulses';
+import { expect, test, TOWN_CENTRE, type World } from './support';
 
 /** The browser rounds each of the list's corrections to a pixel. A real jump is a line or more. */
 const ROUNDING_PX = 3;
@@ -34,18 +36,31 @@ async function restingTop(page: Page, text: string) {
   return (await row?.boundingBox())?.y ?? NaN;
 }
 
+async function scrollUntil(page: Page, step: number, sought: Locator) {
+  await page.getByTestId('messages').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, step);
+    await expect(sought).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+/** Gathers, from now on, the requests whose address holds `part`. */
+function requestsOf(page: Page, part: string) {
+  const requests: string[] = [];
+  page.on('request', request => {
+    const path = /\/(conversations|pulses)\/.*/.exec(request.url())?.[0] ?? request.url();
+    if (path.includes(part)) requests.push(`${request.method()} ${path}`);
+  });
+  return requests;
+}
+
 test('the row being read stays put as older pages load and messages arrive', async ({ world }) => {
   const { ana, page, noor, id } = await longGroup(world, 130);
   await openChat(page, 'Festival crew');
   await expect(messageRow(page, line(130))).toBeInViewport({ ratio: 0.9 });
 
   const olderPage = await ana.holdRequest(/cursor=/);
-  const list = page.getByTestId('messages');
-  await list.hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(page.getByLabel('Loading earlier messages')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollUntil(page, -1500, page.getByLabel('Loading earlier messages'));
   const top = await restingTop(page, line(84));
   const drift = async () => Math.abs((await restingTop(page, line(84))) - top);
 
@@ -86,6 +101,65 @@ test('a chat opens at its first unread, and a quote leads back to its original',
   await press(page, 'Go to Chats');
   await expect(page.getByText('No conversations yet')).toBeVisible();
   expect(JSON.stringify(await ana.storage())).not.toMatch(/Festival crew|Line/);
+});
+
+test('an old message opens with one request, stays live, and leads back to the newest', async ({
+  world,
+}) => {
+  const { ana, page, noor, id, seqs } = await longGroup(world, 130);
+  await openChat(page, 'Festival crew');
+  await noor.socket.say(id, 'About that', { replyToSeq: seqs[9] });
+  await expect(messageRow(page, 'About that')).toBeInViewport();
+  const asked = requestsOf(page, `${id}/messages`);
+  await press(page, 'Go to the original');
+  await expect(messageRow(page, line(9))).toBeInViewport({ ratio: 0.9 });
+  await ana.checkpoint('conversation-old-message');
+  expect(asked).toEqual([`GET /conversations/${id}/messages?around=${seqs[9]}`]);
+
+  await noor.call(messageEndpoints.remove, { params: { id, seq: seqs[10] ?? 0 } });
+  await expect(page.getByText('This message was deleted')).toBeInViewport();
+  await noor.socket.say(id, `top${'\n'.repeat(3900)}bottom`);
+  await noor.socket.say(id, `a${'\u0E4E'.repeat(100)} น้ำที่นี่ हिंदी Tiếng Việt`);
+  await expect(page.getByLabel('2 unread messages')).toBeVisible();
+
+  await chooseFromMenu(page, line(12), 'Reply');
+  await send(page, 'Better late');
+  await expect(messageRow(page, 'Better late')).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('button', { name: 'Read more' })).toBeInViewport();
+  await ana.checkpoint('conversation-folded');
+
+  await press(page, `: ${line(12)}`);
+  await expect(messageRow(page, line(13))).toBeInViewport();
+  const newerPage = await ana.holdRequest(/newerCursor=/);
+  await scrollUntil(page, 1500, page.getByLabel('Loading later messages'));
+  const top = await restingTop(page, line(32));
+  await newerPage.letThrough();
+  await expect(page.getByLabel('Loading later messages')).toBeHidden();
+  expect(Math.abs((await restingTop(page, line(32))) - top)).toBeLessThanOrEqual(ROUNDING_PX);
+
+  await scrollUntil(page, 1500, messageRow(page, 'Better late'));
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
+  await noor.socket.say(id, 'Welcome back');
+  await expect(messageRow(page, 'Welcome back')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a pulse is drawn from the one answer to joining it', async ({ world }) => {
+  const noor = await world.member('Noor Haddad');
+  const { id } = await startInTown(noor);
+  const ben = await world.member('Ben Okafor');
+  await joinPulse(ben, id, TOWN_CENTRE);
+  for (let n = 1; n <= 24; n += 1) await (n % 2 ? noor : ben).socket.say(id, `Taco ${n}`);
+  const ana = await world.phone('Ana Silva');
+  await openNearby(ana);
+  const asked = requestsOf(ana.page, id);
+
+  await joinFromNearby(ana);
+  await expect(messageRow(ana.page, 'Taco 24')).toBeInViewport();
+  await noor.socket.say(id, 'Welcome');
+  await expect(messageRow(ana.page, 'Welcome')).toBeInViewport();
+  expect(asked).toEqual([`POST /pulses/${id}/join`]);
+
+  await scrollUntil(ana.page, -1500, messageRow(ana.page, 'Taco 1'));
 });
 
 test('Chats keeps its place while a conversation is read', async ({ world }) => {

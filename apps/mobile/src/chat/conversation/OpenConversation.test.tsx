@@ -1,6 +1,6 @@
 import type { ConversationKind } from '@hereabouts/contracts';
 import { Text } from '@hereabouts/design';
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { View } from 'react-native';
@@ -23,7 +23,14 @@ import { ChatExtensionsContext, type ChatExtension } from '../extension';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-async function show(server: FakeServer, room: FakeConversation, extension: ChatExtension = {}) {
+const navigation = createNavigationContainerRef<Routes>();
+
+async function show(
+  server: FakeServer,
+  room: FakeConversation,
+  extension: ChatExtension = {},
+  seq?: number
+) {
   const phone = new TestPhone(server);
   onTestFinished(phone.kill);
   const { clock, socket } = phone;
@@ -36,12 +43,12 @@ async function show(server: FakeServer, room: FakeConversation, extension: ChatE
         <ChatExtensionsContext value={[extension]}>
           <ChatContext value={phone.chat}>
             <View style={{ height: 800 }}>
-              <NavigationContainer>
+              <NavigationContainer ref={navigation}>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen
                     name="Conversation"
                     component={ConversationScreen}
-                    initialParams={{ conversationId: room.id }}
+                    initialParams={{ conversationId: room.id, seq }}
                   />
                 </Stack.Navigator>
               </NavigationContainer>
@@ -78,6 +85,38 @@ it('opens with a whole screenful, never with its last message alone', async () =
   await show(server, room);
 
   expect(await firstCount).toBeGreaterThan(10);
+});
+
+it('opens at the message in its route, and goes to each one asked for while open', async () => {
+  const server = new FakeServer();
+  const room = server.add({ lastReadSeq: 5100 });
+  for (let n = 1; n <= 5100; n += 1) room.store(`Line ${n}.`);
+  const { screen } = await show(server, room, {}, 100);
+  await expect.element(screen.getByText('Line 100.')).toBeInViewport();
+
+  for (const seq of [2000, 2000, 1]) {
+    await screen.getByRole('button', { name: 'Jump to latest' }).click();
+    await expect.element(screen.getByText('Line 5100.')).toBeInViewport();
+    navigation.navigate('Conversation', { conversationId: room.id, seq });
+    await expect.element(screen.getByText(`Line ${seq}.`)).toBeInViewport();
+  }
+});
+
+it.each([
+  ['line breaks', `top${'\n'.repeat(3900)}bottom`],
+  ['wrapping', 'and so on '.repeat(390)],
+])('folds a text made tall by %s, and no other', async (_, text) => {
+  const { screen, room } = await openConversation('direct');
+  room.say(`${'Twelve lines\n'.repeat(11)}are shown whole`);
+  room.say(text);
+  const row = screen.getByTestId('message').filter({ hasNotText: 'Twelve' });
+  const height = () => row.element().getBoundingClientRect().height;
+  const readMore = screen.getByRole('button', { name: 'Read more' });
+  await expect.element(readMore).toBeVisible();
+  expect(height()).toBeLessThan(330);
+
+  await readMore.click();
+  await expect.poll(height).toBeGreaterThan(1000);
 });
 
 it('redraws no row for typing, a countdown, a refresh or a newer message', async () => {

@@ -17,13 +17,19 @@ interface OpenConversationProps extends ConversationProps {
   destination: Destination;
 }
 
-export function OpenConversation({ conversation, destination }: OpenConversationProps): ReactElement {
+export function OpenConversation({
+  conversation,
+  destination,
+}: OpenConversationProps): ReactElement {
   useReading(conversation);
   // Every message changes the conversation. The rows follow at full speed, the rest need not.
   return <Layout conversation={usePaced(conversation)} destination={destination} />;
 }
 
-const Layout = memo(function Layout({ conversation, destination }: OpenConversationProps): ReactElement {
+const Layout = memo(function Layout({
+  conversation,
+  destination,
+}: OpenConversationProps): ReactElement {
   const chat = useChat();
   const { Banner } = useKindExtension(conversation.kind);
   const [composer] = useState(() => createComposer(chat, conversation.id));

@@ -1,4 +1,11 @@
-import { limits, messageEndpoints, type Conversation, type HistoryPage, type HistoryQuery, type Message } from '@hereabouts/contracts';
+import {
+  limits,
+  messageEndpoints,
+  type Conversation,
+  type HistoryPage,
+  type HistoryQuery,
+  type Message,
+} from '@hereabouts/contracts';
 import type { Api } from '../../api/client';
 import { coalesce } from '../../core/timing/pacing';
 import { canShow, changedSince, mergeMessages, recentPart, syncedTo } from './merge';

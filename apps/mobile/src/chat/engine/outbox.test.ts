@@ -230,8 +230,8 @@ describe('the outbox', () => {
     for (const { id } of rooms) {
       phone.chat.histories.hold(id);
       while (phone.state.histories[id]?.fromSeq) {
-await Promise.all([phone.chat.histories.loadOlder(id), pass()]);
-}
+        await Promise.all([phone.chat.histories.loadOlder(id), pass()]);
+      }
     }
     expect(phone.state.outbox).toEqual([]);
     expect(rooms.map(({ id }) => phone.bubbles(id))).toEqual(expected);

@@ -59,14 +59,11 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         userText={text}
         variant={isJustEmoji(text) ? 'display' : 'body'}
         tone={filled ? 'onAccent' : plainTone}
- buttonTone={linkTone} ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
+        buttonTone={linkTone}
+        ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       >
-        {kindPolicies[kind].opensLinks ? (
-          <LinkedText text={text} linkTone={linkTone} />
-        ) : (
-          text
-        )}
-        </FoldedText>
+        {kindPolicies[kind].opensLinks ? <LinkedText text={text} linkTone={linkTone} /> : text}
+      </FoldedText>
       <TimeAndStatus
         {...timeAndStatus}
         sender={senderName(message)}

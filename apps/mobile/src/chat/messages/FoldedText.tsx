@@ -22,7 +22,12 @@ export function FoldedText(props: FoldedTextProps): ReactElement {
   const { ending, buttonTone, children, ...text } = props;
   // Rows are recycled, and the key keeps one text's state from passing to another.
   if (needsFolding(props.userText) !== 'no') return <LongText key={props.userText} {...props} />;
-  return <Text {...text}>{children}{ending}</Text>;
+  return (
+    <Text {...text}>
+      {children}
+      {ending}
+    </Text>
+  );
 }
 
 function LongText({ ending, buttonTone, children, ...text }: FoldedTextProps): ReactElement {

@@ -16,6 +16,8 @@ import { useScrollPosition } from './useScrollPosition';
 
 /** A reader who follows a busy chat for long would otherwise gather rows without end. */
 const MOST_ROWS_FOLLOWED = 800;
+/** Shows a little of what led up to a message that was jumped to. */
+const ROOM_ABOVE_DESTINATION = 96;
 
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => (row.kind === 'message' ? row.message.type : row.kind);
@@ -82,16 +84,25 @@ export const MessageList = memo(function MessageList({
         getItemType={typeOf}
         renderItem={renderRow}
         initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
-        onStartReached={following ? undefined : () => void histories.loadOlder(conversationId, fromSeq)}
+        initialScrollIndexParams={leap && { viewOffset: -ROOM_ABOVE_DESTINATION }}
+        onStartReached={
+          following ? undefined : () => void histories.loadOlder(conversationId, fromSeq)
+        }
         onStartReachedThreshold={1}
         onEndReached={() => void histories.loadNewer(conversationId, fromSeq)}
         onEndReachedThreshold={1}
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
-      {atTop && fromSeq > 0 && <MoreMessages conversationId={conversationId} side="earlier" seq={fromSeq} />}
-      {atBottom && toSeq !== undefined && <MoreMessages conversationId={conversationId} side="later" seq={toSeq} />}
-      {!following && <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />}
+      {atTop && fromSeq > 0 && (
+        <MoreMessages conversationId={conversationId} side="earlier" seq={fromSeq} />
+      )}
+      {atBottom && toSeq !== undefined && (
+        <MoreMessages conversationId={conversationId} side="later" seq={toSeq} />
+      )}
+      {!following && (
+        <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />
+      )}
     </>
   );
 });

@@ -62,7 +62,8 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   );
 
   // Rows that are about to give way to the destination's would only mislead.
-  if (awaited.seq && awaited === destination) return <SkeletonRows label={t('loading')} variant="bubble" />;
+  if (awaited.seq && awaited === destination)
+    return <SkeletonRows label={t('loading')} variant="bubble" />;
   if (rows.length === 0) return <NoMessages conversation={conversation} composer={composer} />;
   return (
     <RowContext value={setting}>
@@ -75,11 +76,13 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
           ref={list}
           conversationId={id}
           rows={rows}
- fromSeq={shown?.fromSeq ?? 0} toSeq={shown?.toSeq} seen={seen}
+          fromSeq={shown?.fromSeq ?? 0}
+          toSeq={shown?.toSeq}
+          seen={seen}
           highlightedSeq={highlightedSeq}
         />
       </ThemeProvider>
-{!!awaited.seq && <LoadingMessages side="earlier" />}
+      {!!awaited.seq && <LoadingMessages side="earlier" />}
       <MessageMenu
         conversation={conversation}
         composer={composer}

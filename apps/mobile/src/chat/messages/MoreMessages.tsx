@@ -35,7 +35,7 @@ export function MoreMessages({ conversationId: id, side, seq }: MoreMessagesProp
       style={styles[side]}
     />
   ) : (
-<LoadingMessages side={side} />
+    <LoadingMessages side={side} />
   );
 }
 

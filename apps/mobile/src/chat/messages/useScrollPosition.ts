@@ -90,5 +90,11 @@ export function useScrollPosition(
     [following, list, onSeen, reachesNewest]
   );
 
-  return { atTop: topKey === rows[0]?.key, atBottom: bottomKey === rows.at(-1)?.key, following, data, listProps };
+  return {
+    atTop: topKey === rows[0]?.key,
+    atBottom: bottomKey === rows.at(-1)?.key,
+    following,
+    data,
+    listProps,
+  };
 }

@@ -6,6 +6,7 @@ import {
   type Pulse,
   type PulseDraft,
 } from '@hereabouts/contracts';
+import { useChat } from '../../chat/ChatContext';
 import { useCreateOnce, type FormFields } from '../../core/queries/useCreateOnce';
 import { formatDuration } from '../../core/text/time';
 import { t } from '../../i18n';
@@ -39,9 +40,15 @@ function differenceOf(pulse: Pulse, { values }: FormFields<Start>): string | nul
 }
 
 export function useStartPulse(): PulseStarter {
+  const chat = useChat();
   const start = useEnterPulse(
-    (api, position, { values, clientId }: Start) =>
-      api.call(pulseEndpoints.create, { body: { ...values, ...position, clientId } }),
+    async (api, position, { values, clientId }: Start) => {
+      const pulse = await api.call(pulseEndpoints.create, {
+        body: { ...values, ...position, clientId },
+      });
+      await chat.refresh(pulse.id);
+      return pulse;
+    },
     ({ values, anyway }) => (anyway ? Infinity : values.radiusM)
   );
   const submit = useCreateOnce(start, differenceOf);

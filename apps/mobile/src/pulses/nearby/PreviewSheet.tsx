@@ -1,4 +1,4 @@
-import { pulseEndpoints, type NearbyPulse, type ReportTarget } from '@hereabouts/contracts';
+import { type NearbyPulse, type ReportTarget } from '@hereabouts/contracts';
 import { Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { Appearance } from '../Appearance';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { describeLife } from '../life/lifeWords';
 import { useLife } from '../life/useLife';
-import { useEnterPulse } from '../useEnterPulse';
+import { useJoinPulse } from '../useJoinPulse';
 import { PulseFacts } from './PulseFacts';
 
 interface PreviewSheetProps {
@@ -26,9 +26,7 @@ export function PreviewSheet({ pulse, onClose }: PreviewSheetProps): ReactElemen
   const navigation = useNavigation();
   const { pulseVisibility } = useMe();
   const [reporting, setReporting] = useState<ReportTarget | null>(null);
-  const join = useEnterPulse((api, body, id: string) =>
-    api.call(pulseEndpoints.join, { params: { id }, body })
-  );
+  const join = useJoinPulse();
 
   function enter({ id }: { id: string }): void {
     onClose();

@@ -11,6 +11,7 @@ import { ConversationHooks } from './hooks';
 import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
 import { Participants } from './participants';
+import { Reactions } from './reactions';
 import { Reading } from './reading';
 import { Rosters } from './rosters';
 import { lockConversations, requireMembership, type Membership } from './rows';
@@ -30,6 +31,7 @@ export class Conversations {
   readonly participants: Participants;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
+  readonly reactions: Reactions;
   readonly typing: Typing;
   readonly reading: Reading;
   readonly sends: SendQueue;
@@ -42,6 +44,7 @@ export class Conversations {
     this.participants = new Participants(platform, this.rosters, this.hooks);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
+    this.reactions = new Reactions(platform, this);
     this.typing = new Typing(platform, this.rosters);
     this.reading = new Reading(platform, this.rosters);
     this.appender = new Appender(platform, this.rosters, this.hooks);

@@ -1,4 +1,4 @@
-import { contentTraits, kindPolicies, type Message } from '@hereabouts/contracts';
+import { contentTraits, kindPolicies, type ErrorCode, type Message } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -6,19 +6,20 @@ import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';
 import type { Rosters } from './rosters';
 import type { Membership } from './rows';
-import { writeRefusal } from './send/newMessage';
 import { fanOut } from './send/fanOut';
 import { loadFacts } from './view/facts';
 import { messageView, type MessageFacts } from './view/messageView';
-import { canSee } from './view/visibility';
-
-async function factsOf({ manager }: Tx, row: MessageRow): Promise<MessageFacts> {
-  return found((await loadFacts(manager, [row]))[0]);
-}
+import { canSee, type Viewer } from './view/visibility';
 
 /** Whether they may remove what others wrote. */
 export function moderatesMessages({ kind, role }: Membership): boolean {
   return role === 'admin' && kindPolicies[kind].adminRemovesMessages;
+}
+
+/** Why this viewer can neither delete a message nor react to it, if so. */
+export function changeRefusal(viewer: Viewer, row: MessageRow): ErrorCode | undefined {
+  if (!canSee(viewer, row)) return 'not_found';
+  return contentTraits[row.type].canBeChanged ? undefined : 'forbidden';
 }
 
 /** Changes to stored messages. The caller holds the conversation's lock. */
@@ -31,28 +32,16 @@ export class Edits {
 
   /** Deleting stays possible after fading: it only ever leaves less behind. */
   async remove(tx: Tx, membership: Membership, seq: number): Promise<Message> {
-    return this.edit(tx, membership, seq, row => {
-      const isMine = row.senderId === membership.userId;
-      if (!isMine && !moderatesMessages(membership)) throw new Refusal('forbidden');
-      return this.tombstone(tx, membership, row, isMine ? 'withdrawn' : 'removed');
-    });
-  }
-
-  async react(tx: Tx, membership: Membership, seq: number, emoji: string | null): Promise<Message> {
-    const roster = await this.rosters.of(tx.manager, membership);
-    const refusal = writeRefusal(membership, roster, membership.userId, this.platform.clock.now());
+    const viewer = (await this.rosters.of(tx.manager, membership)).viewer(membership.userId);
+    const row = found(
+      await tx.manager.findOneBy(MessageRow, { conversationId: membership.id, seq })
+    );
+    const refusal = changeRefusal(viewer, row);
     if (refusal) throw new Refusal(refusal);
-
-    return this.edit(tx, membership, seq, async row => {
-      if (row.deleted) throw new Refusal('not_found');
-      const key = { conversationId: membership.id, seq, userId: membership.userId };
-      const earlier = await tx.manager.findOneBy(Reaction, key);
-      if (emoji === (earlier?.emoji ?? null)) return factsOf(tx, row);
-
-      await tx.manager.delete(Reaction, key);
-      if (emoji) await tx.manager.insert(Reaction, { ...key, emoji });
-      return this.revise(tx, membership, row, { hasReactions: 1 });
-    });
+    const isMine = row.senderId === membership.userId;
+    if (!isMine && !moderatesMessages(membership)) throw new Refusal('forbidden');
+    const facts = await this.tombstone(tx, membership, row, isMine ? 'withdrawn' : 'removed');
+    return messageView(facts, viewer);
   }
 
   /** Empties a message, on whoever's authority. */
@@ -62,49 +51,42 @@ export class Edits {
     row: MessageRow,
     how: NonNullable<MessageRow['deleted']>
   ): Promise<MessageFacts> {
-    if (row.deleted) return factsOf(tx, row);
+    if (row.deleted) return found((await loadFacts(tx.manager, [row]))[0]);
     await tx.manager.delete(Reaction, { conversationId: row.conversationId, seq: row.seq });
     await this.hooks.messageDeleted.run({ tx, conversation, message: row });
-    return this.revise(tx, conversation, row, {
-      deleted: row.deleted ?? how,
+    const [facts] = await this.revise(tx, conversation, [row], {
+      deleted: how,
       text: null,
       details: null,
       replyToSeq: null,
       hasReactions: 0,
     });
+    return found(facts);
   }
 
-  private async edit(
-    tx: Tx,
-    membership: Membership,
-    seq: number,
-    change: (row: MessageRow) => Promise<MessageFacts>
-  ): Promise<Message> {
-    const viewer = (await this.rosters.of(tx.manager, membership)).viewer(membership.userId);
-    const row = await tx.manager.findOneBy(MessageRow, { conversationId: membership.id, seq });
-    if (!row || !canSee(viewer, row)) throw new Refusal('not_found');
-    if (!contentTraits[row.type].canBeChanged) throw new Refusal('forbidden');
-    return messageView(await change(row), viewer);
-  }
-
-  private async revise(
+  /** Saves `changes` to each row under a new revision, also in memory, and tells the participants. */
+  async revise(
     tx: Tx,
     conversation: ConversationRow,
-    row: MessageRow,
+    rows: MessageRow[],
     changes: Partial<MessageRow>
-  ): Promise<MessageFacts> {
-    const rev = ++conversation.rev;
-    const { conversationId, seq } = row;
-    await tx.manager.update(ConversationRow, conversationId, { rev });
-    await tx.manager.update(MessageRow, { conversationId, seq }, { ...changes, rev });
+  ): Promise<MessageFacts[]> {
+    const conversationId = conversation.id;
+    for (const row of rows) {
+      const revised = { ...changes, rev: ++conversation.rev };
+      await tx.manager.update(MessageRow, { conversationId, seq: row.seq }, revised);
+      Object.assign(row, revised);
+    }
+    await tx.manager.update(ConversationRow, conversationId, { rev: conversation.rev });
 
-    const facts = await factsOf(tx, { ...row, ...changes, rev });
-    const delivery = fanOut(await this.rosters.of(tx.manager, conversation), [
-      { facts, toEvent: message => ({ type: 'message.updated', message }) },
-    ]);
+    const allFacts = await loadFacts(tx.manager, rows);
+    const delivery = fanOut(
+      await this.rosters.of(tx.manager, conversation),
+      allFacts.map(facts => ({ facts, toEvent: message => ({ type: 'message.updated', message }) }))
+    );
     tx.afterCommit(() => {
       this.platform.sockets.deliver([delivery]);
     });
-    return facts;
+    return allFacts;
   }
 }

@@ -96,10 +96,19 @@ export class Reaction {
   @Column({ type: 'varchar', length: 8 }) emoji!: string;
 }
 
+/** A message whose reactions have changed since its revision `rev`, which phones have yet to hear. */
+@Entity('pending_revisions')
+export class PendingRevision {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  @Column({ type: 'int' }) rev!: number;
+}
+
 export const conversationEntities = [
   ConversationRow,
   ParticipantRow,
   Persona,
   MessageRow,
   Reaction,
+  PendingRevision,
 ];

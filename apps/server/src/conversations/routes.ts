@@ -81,9 +81,7 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   );
 
   http.route(messageEndpoints.react, ({ userId, params, body }) =>
-    engine.withMembership(userId, params.id, (tx, membership) =>
-      engine.edits.react(tx, membership, params.seq, body.emoji)
-    )
+    engine.reactions.set(params.id, { userId, seq: params.seq, emoji: body.emoji })
   );
 
   sockets.on('message.send', (event, connection) => {

@@ -27,8 +27,8 @@ function serialise(broadcast: Broadcast, viewer: Viewer): string {
 }
 
 /** The few who may not see a message as a bystander does. */
-function involvedIn(roster: Roster, { row, quoted, reactions = [] }: MessageFacts): Set<string> {
-  const authors = [row.senderId, ...reactions.map(reaction => reaction.userId)];
+function involvedIn(roster: Roster, { row, quoted, reactions }: MessageFacts): Set<string> {
+  const authors = [row.senderId, ...(reactions?.emojiOf.keys() ?? [])];
   const involved = new Set([...authors, ...roster.latecomers]);
   for (const author of quoted ? [...authors, quoted.row.senderId] : authors) {
     for (const userId of roster.hiddenFrom(author)) involved.add(userId);
@@ -38,14 +38,13 @@ function involvedIn(roster: Roster, { row, quoted, reactions = [] }: MessageFact
 
 function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Variant[] {
   const { row, reactions } = broadcast.facts;
-  const emojiOf = reactions && new Map(reactions.map(({ userId, emoji }) => [userId, emoji]));
   const variants = new Map<string, Variant>();
 
   for (const userId of involvedIn(roster, broadcast.facts)) {
     const viewer = roster.viewer(userId);
     const isSender = userId === row.senderId;
     const isUnique = isSender || viewer.hidden.size > 0;
-    const view = isUnique ? userId : `${viewer.afterSeq} ${emojiOf?.get(userId) ?? ''}`;
+    const view = isUnique ? userId : `${viewer.afterSeq} ${reactions?.emojiOf.get(userId) ?? ''}`;
     const variant = variants.get(view) ?? {
       userIds: [],
       index,

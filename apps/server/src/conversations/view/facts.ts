@@ -1,25 +1,49 @@
 import type { EntityManager } from 'typeorm';
 import { detailsOf } from '../content';
 import type { MessageRow, Reaction } from '../entities';
-import type { MessageFacts } from './messageView';
+import type { MessageFacts, ReactionTally } from './messageView';
 import { loadPeople, type PersonRef } from './people';
+import type { Viewer } from './visibility';
 
 type Address = [conversationId: string, seq: number];
 
-/** Rows of a table that is keyed by message, grouped by `addressKey`. */
-async function readByMessage<Row extends Pick<MessageRow, 'conversationId' | 'seq'>>(
+async function readMessages(
   manager: EntityManager,
-  table: 'messages' | 'reactions',
   addresses: Address[]
-): Promise<Map<string, Row[]>> {
-  const groups = new Map(addresses.map(address => [addressKey(...address), [] as Row[]]));
-  if (addresses.length === 0) return groups;
-  const rows = await manager.query<Row[]>('SELECT * FROM ?? WHERE (conversationId, seq) IN (?)', [
-    table,
-    addresses,
-  ]);
-  for (const row of rows) groups.get(addressKey(row.conversationId, row.seq))?.push(row);
-  return groups;
+): Promise<Map<string, MessageRow>> {
+  if (addresses.length === 0) return new Map();
+  const rows = await manager.query<MessageRow[]>(
+    'SELECT * FROM messages WHERE (conversationId, seq) IN (?)',
+    [addresses]
+  );
+  return new Map(rows.map(row => [addressKey(row.conversationId, row.seq), row]));
+}
+
+/** MySQL counts a crowd's reactions, and names only the viewers and those hidden from them. */
+async function readTallies(
+  manager: EntityManager,
+  addresses: Address[],
+  viewers?: Viewer[]
+): Promise<Map<string, ReactionTally>> {
+  const tallies = new Map<string, ReactionTally>(
+    addresses.map(address => [addressKey(...address), { counts: new Map(), emojiOf: new Map() }])
+  );
+  if (addresses.length === 0) return tallies;
+  const named = viewers?.flatMap(({ userId, hidden }) => [userId, ...hidden]) ?? [];
+  const groups = await manager.query<
+    (Omit<Reaction, 'userId'> & { namedId: string | null; count: number })[]
+  >(
+    `SELECT conversationId, seq, emoji, IF(? OR userId IN (?), userId, NULL) AS namedId,
+       COUNT(*) AS count
+     FROM reactions WHERE (conversationId, seq) IN (?) GROUP BY conversationId, seq, emoji, namedId`,
+    [!viewers, ['', ...named], addresses]
+  );
+  for (const { conversationId, seq, emoji, namedId, count } of groups) {
+    const tally = tallies.get(addressKey(conversationId, seq));
+    tally?.counts.set(emoji, (tally.counts.get(emoji) ?? 0) + count);
+    if (namedId) tally?.emojiOf.set(namedId, emoji);
+  }
+  return tallies;
 }
 
 function addressKey(conversationId: string, seq: number | null): string {
@@ -44,25 +68,25 @@ export function plainFacts(
   return { row, sender: personOf(row.personId), people: subjectsOf(row).map(personOf) };
 }
 
-/** At most three queries, however many rows. */
+/** At most three queries, however many rows. With `viewers`, the facts serve only them. */
 export async function loadFacts(
   manager: EntityManager,
-  rows: MessageRow[]
+  rows: MessageRow[],
+  viewers?: Viewer[]
 ): Promise<MessageFacts[]> {
-  const quotes = await readByMessage<MessageRow>(
+  const quotes = await readMessages(
     manager,
-    'messages',
     rows.flatMap((row): Address[] => (row.replyToSeq ? [[row.conversationId, row.replyToSeq]] : []))
   );
-  const reactions = await readByMessage<Reaction>(
+  const reactions = await readTallies(
     manager,
-    'reactions',
-    rows.filter(row => row.hasReactions).map(row => [row.conversationId, row.seq])
+    rows.filter(row => row.hasReactions).map(row => [row.conversationId, row.seq]),
+    viewers
   );
   const personOf = await loadPeople(manager, rows.concat(...quotes.values()).flatMap(peopleIn));
 
   return rows.map(row => {
-    const quoted = quotes.get(addressKey(row.conversationId, row.replyToSeq))?.[0];
+    const quoted = quotes.get(addressKey(row.conversationId, row.replyToSeq));
     return {
       ...plainFacts(row, personOf),
       quoted: quoted && plainFacts(quoted, personOf),

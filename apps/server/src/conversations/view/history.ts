@@ -24,7 +24,7 @@ export async function viewMessages(
   rows: MessageRow[]
 ): Promise<Message[]> {
   const viewerIn = new Map(viewers.map(viewer => [viewer.conversationId, viewer]));
-  return (await loadFacts(manager, rows)).flatMap(facts => {
+  return (await loadFacts(manager, rows, viewers)).flatMap(facts => {
     const viewer = viewerIn.get(facts.row.conversationId);
     return viewer && canSee(viewer, facts.row) ? messageView(facts, viewer) : [];
   });

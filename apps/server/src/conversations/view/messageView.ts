@@ -9,8 +9,14 @@ import {
   type Person,
 } from '@hereabouts/contracts';
 import { detailsOf, type SystemLine } from '../content';
-import type { MessageRow, Reaction } from '../entities';
+import type { MessageRow } from '../entities';
 import { canSee, type Viewer } from './visibility';
+
+export interface ReactionTally {
+  counts: Map<string, number>;
+  /** By account. It may hold only those who matter to the viewers at hand. */
+  emojiOf: Map<string, string>;
+}
 
 /** A stored message with all that any viewer's version of it is made from. */
 export interface MessageFacts {
@@ -19,7 +25,7 @@ export interface MessageFacts {
   /** Those whom a system line is about. */
   people?: Person[];
   quoted?: { row: MessageRow; sender: Person };
-  reactions?: Pick<Reaction, 'userId' | 'emoji'>[];
+  reactions?: ReactionTally;
 }
 
 /** A message that the viewer may see, less the quote and reactions that they may not. */
@@ -80,11 +86,12 @@ function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
 }
 
 function reactionsView({ reactions }: MessageFacts, viewer: Viewer): Message['reactions'] {
-  const visible = reactions?.filter(reaction => !viewer.hidden.has(reaction.userId));
-  if (!visible?.length) return undefined;
-  return REACTIONS.flatMap(emoji => {
-    const same = visible.filter(reaction => reaction.emoji === emoji);
-    const mine = same.some(reaction => reaction.userId === viewer.userId);
-    return same.length > 0 ? [{ emoji, count: same.length, mine }] : [];
+  if (!reactions) return undefined;
+  const { counts, emojiOf } = reactions;
+  const hidden = [...viewer.hidden].map(userId => emojiOf.get(userId));
+  const visible = REACTIONS.flatMap(emoji => {
+    const count = (counts.get(emoji) ?? 0) - hidden.filter(other => other === emoji).length;
+    return count > 0 ? [{ emoji, count, mine: emojiOf.get(viewer.userId) === emoji }] : [];
   });
+  return visible.length > 0 ? visible : undefined;
 }

@@ -10,6 +10,7 @@ import { WordCountsMigration } from './09-wordCounts';
 import { AiQuotaMigration } from './10-aiQuota';
 import { PollTurnoutMigration } from './11-pollTurnout';
 import { PhoneSpellingsMigration } from './12-phoneSpellings';
+import { PendingRevisionsMigration } from './13-pendingRevisions';
 
 export const migrations = [
   AccountsMigration,
@@ -24,4 +25,5 @@ export const migrations = [
   AiQuotaMigration,
   PollTurnoutMigration,
   PhoneSpellingsMigration,
+  PendingRevisionsMigration,
 ];

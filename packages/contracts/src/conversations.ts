@@ -164,6 +164,15 @@ export const conversationServerEvents = [
   }),
   // It is new to me, or its details changed: fetch it again.
   z.object({ type: z.literal('conversation.changed'), conversationId: idSchema }),
+  // These people look different from revision `rev` on. A history of the epoch just before `epoch`
+  // is brought up to date by putting them in.
+  z.object({
+    type: z.literal('people.updated'),
+    conversationId: idSchema,
+    people: z.array(personSchema),
+    rev: seqSchema,
+    epoch: z.int(),
+  }),
   // I left, was removed, or it was deleted: erase it.
   z.object({
     type: z.literal('conversation.gone'),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { kindPolicies } from '@hereabouts/contracts';
+import { kindPolicies, limits } from '@hereabouts/contracts';
 import type { BlockChange } from '../blocks/blocks';
 import { hidesIn } from '../blocks/rules';
 import type { Tx } from '../db/database';
@@ -8,8 +8,9 @@ import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
 import { pulseAppearance, type Participants } from './participants';
+import { peopleUpdates, type ShownIn } from './peopleUpdates';
 import type { Rosters } from './rosters';
-import { lockConversations } from './rows';
+import { lockConversations, saveConversations } from './rows';
 
 /** A locked conversation that the account is, or was, in. */
 type Joined = ConversationRow & Pick<ParticipantRow, 'personId' | 'leftAt'>;
@@ -31,7 +32,7 @@ export class AccountChanges {
     const named = await tx.manager.findBy(Persona, { userId: after.id, kind: 'named' });
     const namedIn = new Set(named.map(persona => persona.conversationId));
     // Where only an alias is known nothing may stir, or the timing would link it to the account.
-    const outdated = joined.filter(({ id, kind, personId }) => {
+    const changed = joined.filter(({ id, kind, personId }) => {
       if (personId === after.id) return renamed;
       return namedIn.has(id) && (renamed || kindPolicies[kind].followsVisibilitySetting);
     });
@@ -39,13 +40,15 @@ export class AccountChanges {
       const pulses = joined.filter(({ kind }) => kindPolicies[kind].followsVisibilitySetting);
       await startPersonas(tx, after, pulses);
     }
-    await this.refresh(tx, after.id, joined, outdated);
+    await this.dropRosters(tx, after.id, joined);
+    await this.showChange(tx, after.id, changed, named);
   }
 
   async accountDeleted(tx: Tx, userId: string): Promise<void> {
     const joined = await lockAllJoined(tx, userId);
     await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
-    await this.refresh(tx, userId, joined, joined);
+    await this.dropRosters(tx, userId, joined);
+    await this.showChange(tx, userId, joined, await tx.manager.findBy(Persona, { userId }));
     const current = joined.filter(({ leftAt }) => !leftAt);
     await this.participants.remove(tx, current, userId);
   }
@@ -53,7 +56,8 @@ export class AccountChanges {
   async blockChanged({ tx, block }: BlockChange): Promise<void> {
     const { blockerId, blockedId } = block;
     const joined = await lockAllJoined(tx, blockerId);
-    await this.refresh(tx, blockerId, joined, []);
+    await this.dropRosters(tx, blockerId, joined);
+    this.resync(tx, blockerId);
     // All of the blocker's, or they would learn which conversations they share with an alias.
     await tx.manager.increment(ParticipantRow, { userId: blockerId }, 'ownEpoch', 1);
 
@@ -67,22 +71,34 @@ export class AccountChanges {
     if (affectedRows > 0) this.resync(tx, blockedId);
   }
 
-  /** Drops the cached rosters of `joined`, and everyone's cached history of `outdated`. */
-  private async refresh(
+  private async dropRosters(tx: Tx, userId: string, joined: Joined[]): Promise<void> {
+    await tx.manager.query(
+      'UPDATE conversations FORCE INDEX (PRIMARY) SET rosterStamp = ? WHERE id IN (?)',
+      [this.rosters.newVersion(joined, [userId]), idsOf(joined)]
+    );
+  }
+
+  /** Tells phones that the account, or these personas of it, now look different in `changed`. */
+  private async showChange(
     tx: Tx,
     userId: string,
-    joined: Joined[],
-    outdated: Joined[]
+    changed: Joined[],
+    personas: Persona[]
   ): Promise<void> {
-    const version = this.rosters.newVersion(joined, [userId]);
-    await tx.manager.query(
-      `UPDATE conversations FORCE INDEX (PRIMARY) SET rosterStamp = ?, epoch = epoch + (id IN (?))
-       WHERE id IN (?)`,
-      [version, idsOf(outdated), idsOf(joined)]
-    );
-    const events = outdated
-      // The other side of an empty direct chat may not know that it was opened.
-      .filter(({ kind, lastSeq }) => kindPolicies[kind].announcesArrivals || lastSeq > 0)
+    // A phone that misses the update finds the new epoch, and fetches the history again.
+    const shownIn = await whereShown(tx, userId, changed, personas);
+    for (const conversation of shownIn) conversation.epoch++;
+    await saveConversations(tx, shownIn, ['epoch']);
+    const updates = await peopleUpdates(tx, this.rosters, userId, shownIn.filter(isKnownToAll));
+    tx.afterCommit(() => {
+      this.sockets.deliver(updates);
+    });
+
+    // For lists of participants. A crowd is never told to fetch, as all of it would at once.
+    const shownIds = new Set(idsOf(shownIn));
+    const events = changed
+      .filter(({ id, leftAt }) => !leftAt || shownIds.has(id))
+      .filter(row => isKnownToAll(row) && row.participantCount <= limits.conversation.crowd)
       .map(({ id }) => ({ type: 'conversation.changed' as const, conversationId: id }));
     await announce(tx, this.sockets, events, userId);
     this.resync(tx, userId);
@@ -96,8 +112,36 @@ export class AccountChanges {
 }
 
 /** The empty id keeps the list valid SQL. */
-function idsOf(joined: Joined[]): string[] {
+function idsOf(joined: ConversationRow[]): string[] {
   return ['', ...joined.map(({ id }) => id)];
+}
+
+/** A pulse's history shows only the personas that have written in it. */
+async function whereShown(
+  tx: Tx,
+  userId: string,
+  changed: Joined[],
+  personas: Persona[]
+): Promise<ShownIn[]> {
+  const writers = await tx.manager.query<{ personId: string }[]>(
+    'SELECT DISTINCT personId FROM messages WHERE senderId = ? AND conversationId IN (?)',
+    [userId, ['', ...personas.map(persona => persona.conversationId)]]
+  );
+  const writerIds = new Set(writers.map(writer => writer.personId));
+  return changed.flatMap(conversation => {
+    const { usesPersonas, hasPeer } = kindPolicies[conversation.kind];
+    const shown = personas.filter(
+      ({ id, conversationId }) =>
+        conversationId === conversation.id && (hasPeer || writerIds.has(id))
+    );
+    const personIds = usesPersonas ? shown.map(persona => persona.id) : [userId];
+    return personIds.length > 0 ? { ...conversation, personIds } : [];
+  });
+}
+
+/** The other side of an empty direct chat may not know that it was opened. */
+function isKnownToAll({ kind, lastSeq }: ConversationRow): boolean {
+  return kindPolicies[kind].announcesArrivals || lastSeq > 0;
 }
 
 async function lockAllJoined(tx: Tx, userId: string): Promise<Joined[]> {

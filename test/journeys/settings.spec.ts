@@ -8,7 +8,7 @@ const saved = ({ member }: MemberPhone) => expect.poll(() => member.call(meEndpo
 
 async function choosePhoto(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Add photo');
+  await press(page, /(Add|Change) photo/);
   await (await chooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
 }
 
@@ -34,7 +34,7 @@ async function expectWiped(phone: MemberPhone) {
   await expect(phone.member.call(meEndpoints.get)).rejects.toThrow(/unauthorized/);
 }
 
-test('a profile gets a new name and a photo, and a file that is no picture is refused', async ({
+test('a profile gets a new name and a photo only on Save, and a file that is no picture is refused', async ({
   world,
 }) => {
   const ana = await world.phone('Ana');
@@ -43,13 +43,10 @@ test('a profile gets a new name and a photo, and a file that is no picture is re
   await press(page, 'Edit profile, Ana');
 
   await choosePhoto(page, Buffer.from('A shopping list'));
+  await press(page, 'Save');
   await expect(page.getByRole('alert')).toContainText("That file isn't a picture");
   await choosePhoto(page, await page.screenshot());
-  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
-  await expect(page.locator('img[src*="/avatars/"]').last()).not.toHaveJSProperty(
-    'naturalWidth',
-    0
-  );
+  await expect(page.getByRole('alert')).toBeHidden();
 
   const name = page.getByRole('textbox', { name: 'Your name' });
   await name.fill('a'.repeat(41));
@@ -60,8 +57,19 @@ test('a profile gets a new name and a photo, and a file that is no picture is re
   await ana.checkpoint('edit-profile');
   await press(page, 'Save');
   await press(page, 'Edit profile, Ana {{name}} $t(save) <b>');
+  await expect(page.locator('img[src*="/avatars/"]').last()).not.toHaveJSProperty(
+    'naturalWidth',
+    0
+  );
 
   await press(page, 'Remove photo');
+  await press(page, 'Back');
+  await answer(page, 'Discard');
+  await saved(ana).toMatchObject({ avatarUrl: expect.any(String) });
+
+  await press(page, 'Edit profile');
+  await press(page, 'Remove photo');
+  await press(page, /^Save$/);
   await saved(ana).toMatchObject({ displayName: 'Ana {{name}} $t(save) <b>', avatarUrl: null });
 });
 

@@ -1,4 +1,3 @@
-import { limits } from '@hereabouts/contracts';
 import {
   Button,
   FieldLabel,
@@ -13,23 +12,21 @@ import {
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUpdateMe } from '../auth/me';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
-import { useRequiredLine } from '../core/ui/useRequiredLine';
 import { CommunityRules } from '../settings/CommunityRules';
 import { PhotoPicker } from '../settings/PhotoPicker';
+import { useProfileForm } from '../settings/useProfileForm';
 import { SignOutDialog } from '../settings/SignOutDialog';
 import { VisibilityChoice } from '../settings/VisibilityChoice';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
-  const name = useRequiredLine('', limits.profile.nameLength, t('profile.nameMissing'));
+  const form = useProfileForm();
   const nameField = useRef<TextFieldRef>(null);
   const [leaving, setLeaving] = useState(false);
-  const update = useUpdateMe({ meta: { inlineError: true } });
 
   function finish(): void {
-    if (name.validate()) update.mutate({ displayName: name.cleaned });
+    if (form.name.validate()) form.save();
     else nameField.current?.focus();
   }
 
@@ -44,24 +41,24 @@ export function ProfileSetupScreen(): ReactElement {
       }
       footer={
         <>
-          <ErrorBanner error={update.error} />
+          <ErrorBanner error={form.error} />
           <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
             {t('auth:setup.agreement')}
           </Text>
-          <Button label={t('auth:setup.finish')} loading={update.isPending} onPress={finish} />
+          <Button label={t('auth:setup.finish')} loading={form.saving} onPress={finish} />
         </>
       }
     >
-      <PhotoPicker compact name={name.cleaned} />
+      <PhotoPicker compact form={form} />
       <TextField
-        {...name.field}
+        {...form.name.field}
         ref={nameField}
         label={t('profile.nameLabel')}
         hint={t('profile.nameHint')}
         autoComplete="name"
         autoCapitalize="words"
       />
-      <VisibilityChoice name={name.cleaned} label={t('visibility.label')} />
+      <VisibilityChoice name={form.name.cleaned} label={t('visibility.label')} />
       <View style={styles.rules}>
         <FieldLabel label={t('rules.title')} />
         <CommunityRules brief />

@@ -1,38 +1,36 @@
-import { limits, meEndpoints, MINUTE_MS } from '@hereabouts/contracts';
-import { Button, spacing, Text, useAnnouncement } from '@hereabouts/design';
+import { limits } from '@hereabouts/contracts';
+import { Avatar, Button, spacing, Text, useAnnouncement } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMe, useMeChange } from '../auth/me';
-import { errorText } from '../core/feedback/errorText';
+import { useMe } from '../auth/me';
 import { useServices } from '../core/services/services';
-import { namedPerson } from '../people/person';
-import { PersonAvatar } from '../people/PersonAvatar';
+import { namedPerson, personSeed } from '../people/person';
+import type { ProfileForm } from './useProfileForm';
 
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 const { avatarBytes } = limits.profile;
 
 interface PhotoPickerProps {
-  /** The name being typed, whose initials stand in for a missing photo. */
-  name: string;
+  form: ProfileForm;
   /** Puts the buttons beside a smaller photo, on a screen with much else to show. */
   compact?: boolean;
 }
 
-/** My photo. Choosing or removing it takes effect at once. */
-export function PhotoPicker({ name, compact = false }: PhotoPickerProps): ReactElement {
+/** My photo as it will be once the form is saved, or else the initials of the name being typed. */
+export function PhotoPicker({ form, compact = false }: PhotoPickerProps): ReactElement {
   const { t } = useTranslation('settings');
-  const { device } = useServices();
+  const { api, device } = useServices();
   const me = useMe();
   const [problem, setProblem] = useState<string>();
   useAnnouncement(problem);
-  const remove = useMeChange(api => api.call(meEndpoints.removeAvatar));
-  const upload = useMeChange(
-    (api, base64: string) =>
-      api.call(meEndpoints.setAvatar, { body: { base64 } }, { timeoutMs: UPLOAD_TIMEOUT_MS }),
-    { meta: { inlineError: true } }
-  );
+
+  function shownPhoto(): string | null {
+    if (!form.photo) return me.avatarUrl && api.url(me.avatarUrl);
+    if (form.photo.kind === 'removed') return null;
+    return `data:${form.photo.mimeType};base64,${form.photo.base64}`;
+  }
+  const uri = shownPhoto();
 
   async function choose(): Promise<void> {
     setProblem(undefined);
@@ -41,28 +39,33 @@ export function PhotoPicker({ name, compact = false }: PhotoPickerProps): ReactE
     if (photo.base64.length * BYTES_PER_BASE64_CHARACTER > avatarBytes) {
       return setProblem(t('photo.tooLarge', { megabytes: avatarBytes / 2 ** 20 }));
     }
-    upload.mutate(photo.base64, { onError: error => setProblem(errorText(error)) });
+    form.changePhoto(photo);
   }
 
   return (
     <View style={[styles.picker, compact && styles.compact]}>
-      <PersonAvatar person={{ ...namedPerson(me), name }} size={compact ? 64 : 88} />
+      <Avatar
+        seed={personSeed(namedPerson(me))}
+        name={form.name.cleaned}
+        uri={uri}
+        size={compact ? 64 : 88}
+      />
       <View style={styles.actions}>
         <Button
           variant="ghost"
           size="small"
           icon="camera-outline"
-          label={t(me.avatarUrl ? 'photo.change' : 'photo.add')}
-          loading={upload.isPending}
+          label={t(uri ? 'photo.change' : 'photo.add')}
+          disabled={form.saving}
           onPress={() => void choose()}
         />
-        {me.avatarUrl !== null && (
+        {uri !== null && (
           <Button
             variant="ghost"
             size="small"
             label={t('photo.remove')}
-            loading={remove.isPending}
-            onPress={() => remove.mutate()}
+            disabled={form.saving}
+            onPress={() => form.changePhoto(me.avatarUrl ? { kind: 'removed' } : null)}
           />
         )}
       </View>

@@ -141,7 +141,7 @@ test('the switches in Settings take the AI buttons away', async ({ world }) => {
 
   await tab('Settings');
   await phone.checkpoint('ai-settings-rows');
-  await page.getByRole('button', { name: 'AI actions' }).click();
+  await page.getByRole('button', { name: 'AI features' }).click();
   await expect(page.getByText('29 of 30 requests left')).toBeVisible();
   await page.getByRole('switch', { name: 'Catch-up' }).click();
   await phone.checkpoint('ai-settings');
@@ -151,7 +151,10 @@ test('the switches in Settings take the AI buttons away', async ({ world }) => {
   await expect(catchUp).toBeHidden();
 
   await tab('Settings');
+  await page.getByRole('button', { name: 'AI features' }).click();
   await page.getByRole('switch', { name: 'AI features' }).click();
+  await expect(page.getByText('Others in a conversation can still use AI')).toBeVisible();
+  await back();
   await tab('Chats');
   await openChat(page, 'Priya Nair');
   await expect(composer(page)).toBeVisible();

@@ -134,7 +134,7 @@ test('offline past the deadline it may have faded, and only the server can tell'
   await ben.goOnline();
   await expectText(ben, 'Faded before this sent');
   await expect(ben.page.getByRole('group', { name: 'This pulse has faded' })).toContainText(
-    '2 hlasted2people2messages'
+    '2 hlong2people2messages'
   );
   await ben.checkpoint('pulse-faded');
 });

@@ -26,20 +26,32 @@ export function AiSettingsScreen(): ReactElement {
   return (
     <Screen scroll header={<ScreenHeader title={t('settings.title')} />}>
       <Section footnote={t('settings.scope')}>
-        {AI_ACTIONS.map(action => (
-          <SwitchRow
-            key={action}
-            icon={ACTION_ICONS[action]}
-            title={t(`settings.actions.${action}.title`)}
-            subtitle={t(`settings.actions.${action}.body`)}
-            value={me[AI_SWITCHES[action]]}
-            onValueChange={on => updateMe.mutate({ [AI_SWITCHES[action]]: on })}
-          />
-        ))}
+        <SwitchRow
+          icon="creation"
+          title={t('settings.title')}
+          value={me.aiEnabled}
+          onValueChange={aiEnabled => updateMe.mutate({ aiEnabled })}
+        />
       </Section>
-      <Section label={t('settings.allowance')}>
-        <QuotaMeter />
-      </Section>
+      {me.aiEnabled && (
+        <>
+          <Section>
+            {AI_ACTIONS.map(action => (
+              <SwitchRow
+                key={action}
+                icon={ACTION_ICONS[action]}
+                title={t(`settings.actions.${action}.title`)}
+                subtitle={t(`settings.actions.${action}.body`)}
+                value={me[AI_SWITCHES[action]]}
+                onValueChange={on => updateMe.mutate({ [AI_SWITCHES[action]]: on })}
+              />
+            ))}
+          </Section>
+          <Section label={t('settings.allowance')}>
+            <QuotaMeter />
+          </Section>
+        </>
+      )}
       <Section label={t('settings.promises')}>
         {PROMISES.map(([promise, icon]) => (
           <ListRow

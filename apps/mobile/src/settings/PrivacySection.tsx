@@ -52,7 +52,7 @@ export function PrivacySection(): ReactElement {
       <SwitchRow
         icon="map-marker-outline"
         title={t('location.title')}
-        subtitle={me.locationSharing ? undefined : t('location.whileOff')}
+        subtitle={t(me.locationSharing ? 'location.whileOn' : 'location.whileOff')}
         value={me.locationSharing}
         onValueChange={locationSharing => update.mutate({ locationSharing })}
       />

@@ -1,4 +1,4 @@
-import { AiSettingsRows } from '../ai/AiSettingsRows';
+import { AiSettingsRow } from '../ai/AiSettingsRow';
 import { CatchUpPrompt } from '../ai/catchUp/CatchUpPrompt';
 import { SuggestionsButton, SuggestionsMenuItem } from '../ai/suggestions/SuggestionsButtons';
 import { SuggestionsDock } from '../ai/suggestions/SuggestionsDock';
@@ -10,7 +10,7 @@ import type { AppFeature } from './AppFeature';
 export const aiFeature: AppFeature = {
   start: startAi,
   screens: { AiSettings: { component: AiSettingsScreen } },
-  settingsRows: { app: AiSettingsRows },
+  settingsRows: { app: AiSettingsRow },
   chat: {
     Provider: SuggestionsProvider,
     ComposerButton: SuggestionsButton,

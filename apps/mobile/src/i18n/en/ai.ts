@@ -88,8 +88,7 @@ export const ai = {
     turnOn: 'Turn on',
   },
   settings: {
-    master: 'AI features',
-    title: 'AI actions',
+    title: 'AI features',
     onCount: '{{on}} of {{all}} on',
     actions: {
       draft: { title: 'Suggested replies', body: 'Three drafts to choose from and edit' },
@@ -97,7 +96,7 @@ export const ai = {
       pollOptions: { title: 'Poll options', body: 'Options from what people proposed' },
     },
     scope:
-      'These switches apply only to you. Others in a conversation can still use AI on ' +
+      'Your choices here apply only to your own requests. Others in a conversation can still use AI on ' +
       'the messages they can see, including yours.',
     allowance: 'This hour',
     left: '{{remaining}} of {{limit}} requests left',
@@ -106,7 +105,7 @@ export const ai = {
     onTap: { title: 'Only when you tap', body: 'A draft is never sent until you tap Send.' },
     sees: {
       title: 'Only what you can see',
-      body: 'Aliases stay aliases, and blocked people are left out.',
+      body: 'Aliases stay aliases, and messages from people you have blocked are left out.',
     },
     hosted: {
       title: 'No outside AI service',

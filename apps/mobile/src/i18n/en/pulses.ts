@@ -148,7 +148,7 @@ export const pulses = {
   closing: {
     faded: 'This pulse has faded',
     ended: 'This pulse has ended',
-    lasted: 'lasted',
+    lasted: 'long',
     hoursAndMinutes: '{{hours}} h {{minutes}}',
     people_one: 'person',
     people_other: 'people',

@@ -37,6 +37,7 @@ export const settings = {
   },
   location: {
     title: 'Location sharing',
+    whileOn: 'Finds what is nearby. Nobody sees your position.',
     whileOff: 'Nothing nearby is shown. You stay in the pulses you joined.',
   },
   policy: {

@@ -1,5 +1,6 @@
+import type { Participant } from '@hereabouts/contracts';
 import { spacing, Tag } from '@hereabouts/design';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerEvent } from '../core/services/hooks';
@@ -12,17 +13,27 @@ import { PersonSheets } from './PersonSheets';
 import { useParticipants } from './useParticipants';
 
 interface ParticipantListProps extends ConversationProps {
+  /** Sorts or filters the people. All of them are then fetched, so it doesn't suit a crowd. */
+  arrange?: (participants: Participant[]) => Participant[];
+  /** Shown when `arrange` leaves nobody. */
+  empty?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
 export function ParticipantList({
   conversation,
+  arrange,
+  empty,
   header,
   footer,
 }: ParticipantListProps): ReactElement {
   const { t } = useTranslation('chat');
   const query = useParticipants(conversation.id);
+  const people = arrange && query.data ? arrange(query.data) : query.data;
+
+  const fetchRest = arrange && loadMoreOf(query);
+  useEffect(() => fetchRest?.(), [fetchRest]);
 
   useServerEvent('conversation.changed', ({ conversationId }) => {
     if (conversationId === conversation.id) void query.refetch();
@@ -31,7 +42,7 @@ export function ParticipantList({
   return (
     <PersonSheets conversation={conversation}>
       <List
-        data={query.data}
+        data={people}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ParticipantRow
@@ -47,6 +58,7 @@ export function ParticipantList({
         ListHeaderComponent={<>{header}</>}
         ListFooterComponent={
           <>
+            {people?.length === 0 && empty}
             <QueryState compact query={query}>
               {() => <ShowMore query={query} label={t('participant.more')} />}
             </QueryState>

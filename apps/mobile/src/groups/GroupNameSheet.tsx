@@ -1,6 +1,6 @@
 import { limits } from '@hereabouts/contracts';
 import { Button, Sheet, TextField } from '@hereabouts/design';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequiredLine } from '../core/ui/useRequiredLine';
 
@@ -26,10 +26,6 @@ export function GroupNameSheet({
 }: GroupNameSheetProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const name = useRequiredLine(currentName, limits.group.titleLength, t('group.nameMissing'));
-
-  const { onChangeText } = name.field;
-  // The sheet stays mounted, and the group may be renamed from another device.
-  useEffect(() => onChangeText(currentName), [onChangeText, currentName]);
 
   function submit(): void {
     if (!busy && name.validate()) onSubmit(name.cleaned);

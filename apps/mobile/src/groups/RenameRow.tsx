@@ -14,7 +14,14 @@ interface RenameRowProps {
 export function RenameRow({ group }: RenameRowProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const [open, setOpen] = useState(false);
+  // As the sheet's key, it makes each opening start from the group's name.
+  const [openings, setOpenings] = useState(0);
   const rename = useRenameGroup(group.id);
+
+  function show(): void {
+    setOpenings(openings + 1);
+    setOpen(true);
+  }
 
   function close(): void {
     setOpen(false);
@@ -28,13 +35,9 @@ export function RenameRow({ group }: RenameRowProps): ReactElement {
 
   return (
     <>
-      <ListRow
-        chevron
-        icon="pencil-outline"
-        title={t('group.rename')}
-        onPress={() => setOpen(true)}
-      />
+      <ListRow chevron icon="pencil-outline" title={t('group.rename')} onPress={show} />
       <GroupNameSheet
+        key={openings}
         visible={open}
         title={t('group.rename')}
         currentName={conversationTitle(group)}

@@ -2,10 +2,8 @@ import { EmptyState, Screen } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversation } from '../chat/hooks';
-import { ParticipantList } from '../chat/ParticipantList';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
-import { GroupDetails } from '../groups/GroupDetails';
-import { LeaveGroup } from '../groups/LeaveGroup';
+import { GroupMembers } from '../groups/GroupMembers';
 import type { ScreenProps } from '../routes';
 
 export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactElement {
@@ -14,11 +12,7 @@ export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactEleme
   return (
     <Screen header={<ScreenHeader title={t('group.info')} />}>
       {group ? (
-        <ParticipantList
-          conversation={group}
-          header={<GroupDetails group={group} />}
-          footer={<LeaveGroup group={group} />}
-        />
+        <GroupMembers group={group} />
       ) : (
         <EmptyState icon="account-group-outline" tone="muted" title={t('group.gone')} />
       )}

@@ -1,5 +1,5 @@
 import { knownAs } from '@hereabouts/contracts';
-import { spacing, Text } from '@hereabouts/design';
+import { Name, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +36,9 @@ export function ParticipantMenu({
   const identity = (
     <View style={styles.identity}>
       <PersonAvatar person={person} size={72} style={styles.avatar} />
-      <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.name}>
+      <Name role="heading" aria-level={2} variant="heading" align="center" style={styles.name}>
         {personName(person)}
-      </Text>
+      </Name>
       {person.kind === 'alias' && (
         <Text variant="secondary" tone="muted">
           {t('participant.alias')}

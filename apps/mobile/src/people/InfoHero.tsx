@@ -1,4 +1,4 @@
-import { Skeleton, spacing, Text } from '@hereabouts/design';
+import { Skeleton, Name, spacing, Text } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,9 +16,9 @@ export function InfoHero({ picture, name, caption }: InfoHeroProps): ReactElemen
   return (
     <View style={styles.hero}>
       {picture}
-      <Text role="heading" variant="heading" align="center" userText style={styles.name}>
+      <Name role="heading" variant="heading" align="center" userText style={styles.name}>
         {name}
-      </Text>
+      </Name>
       <Text variant="secondary" tone="muted" align="center">
         {caption ?? ' '}
       </Text>

@@ -1,7 +1,14 @@
 import { pollEndpoints, type NewPoll } from '@hereabouts/contracts';
-import { Button, Screen, Section, SwitchRow, TextField } from '@hereabouts/design';
+import {
+  Button,
+  Screen,
+  Section,
+  SwitchRow,
+  TextField,
+  type ScreenScroller,
+} from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SuggestOptions } from '../ai/SuggestOptions';
 import { useChat } from '../chat/ChatContext';
@@ -27,6 +34,7 @@ export function PollComposerScreen({
   const { conversationId, runoff } = route.params;
   const conversation = useConversation(conversationId);
   const form = usePollForm(runoff);
+  const scroller = useRef<ScreenScroller>(null);
   const post = useMutation({
     mutationFn: (body: NewPoll) =>
       api.call(pollEndpoints.create, { params: { id: conversationId }, body }),
@@ -97,6 +105,7 @@ export function PollComposerScreen({
       <DeadlineField
         deadline={form.deadline}
         onChange={deadline => form.change({ deadline })}
+        onPickerShown={() => scroller.current?.scrollToEnd()}
         fades={!!conversation?.lifetime}
       />
       <DiscardGuard unsaved={form.unsaved} />

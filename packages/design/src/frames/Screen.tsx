@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -12,12 +13,15 @@ import { spacing } from '../tokens/layout';
 /** Kept in view beneath the caret: the rest of its field, and that field's error. */
 const CARET_CLEARANCE = 56;
 
+export type ScreenScroller = KeyboardAwareScrollViewRef;
+
 interface ScreenProps {
   header?: ReactNode;
   children?: ReactNode;
   /** Pinned beneath the body, and above the keyboard while that is open. */
   footer?: ReactNode;
   scroll?: boolean;
+  scrollRef?: Ref<ScreenScroller>;
   /** Gives the body and the footer the standard gutter and gap. */
   padded?: boolean;
   /** The safe areas to keep clear. A tab bar already covers the bottom one. */
@@ -32,6 +36,7 @@ export function Screen({
   children,
   footer,
   scroll = false,
+  scrollRef,
   padded = scroll,
   edges = ['top', 'bottom'],
   style,
@@ -58,6 +63,7 @@ export function Screen({
       {scroll ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             tabIndex={0}
             bottomOffset={footerHeight + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../text/Icon';
+import { Name } from '../text/Name';
 import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { useRoom } from '../theme/useRoom';
@@ -30,19 +31,20 @@ export function RowContent({
   danger = false,
 }: RowContentProps): ReactElement {
   const { cramped } = useRoom();
+  const Title = strong ? Name : Text;
   return (
     <>
       {leading}
       {icon && !cramped && <Icon name={icon} size={20} tone={danger ? 'danger' : iconTone} />}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text
+          <Title
             variant={strong ? 'rowTitle' : 'label'}
             tone={danger ? 'danger' : 'text'}
             style={styles.fitted}
           >
             {title}
-          </Text>
+          </Title>
           {value ? (
             <Text variant="secondary" tone="muted" style={styles.fitted}>
               {value}

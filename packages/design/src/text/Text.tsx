@@ -5,7 +5,7 @@ import type { TextTone } from '../tokens/colors';
 import { fonts, largestScale, typography, type TextVariant } from '../tokens/typography';
 import { textDirection } from './direction';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
   /** For a token that is not a tone, such as a sender's colour. */

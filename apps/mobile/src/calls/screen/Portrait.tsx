@@ -1,4 +1,4 @@
-import { Reach, spacing, Text, touchTarget } from '@hereabouts/design';
+import { Reach, Name, spacing, Text, touchTarget } from '@hereabouts/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { personName } from '../../people/person';
@@ -23,9 +23,9 @@ export function Portrait({ state, overVideo = false, children }: PortraitProps):
   return (
     <ScrollView tabIndex={0} style={styles.frame} contentContainerStyle={styles.portrait}>
       <Picture state={state} />
-      <Text role="heading" variant="title" align="center" numberOfLines={2}>
+      <Name role="heading" variant="title" align="center" numberOfLines={2}>
         {personName(call.peer)}
-      </Text>
+      </Name>
       <CallStatus
         state={state}
         variant={isOver ? 'rowTitle' : 'body'}

@@ -1,5 +1,5 @@
 import type { CardDetails, MeetInterest, Person } from '@hereabouts/contracts';
-import { Card, spacing, Text, useRoom } from '@hereabouts/design';
+import { Card, Name, spacing, Text, useRoom } from '@hereabouts/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../people/PersonAvatar';
@@ -35,9 +35,9 @@ export function MeetCardView(props: MeetCardViewProps): ReactElement {
       <View style={styles.head}>
         <PersonAvatar person={person} size={48} />
         <View style={styles.identity}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Name variant="rowTitle" numberOfLines={2}>
             {person.name}
-          </Text>
+          </Name>
           {subtitle ? (
             <Text variant="meta" tone="muted">
               {subtitle}

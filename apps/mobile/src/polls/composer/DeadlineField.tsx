@@ -16,9 +16,16 @@ interface DeadlineFieldProps {
   onChange: (deadline: Deadline) => void;
   /** Whether the conversation will fade. */
   fades: boolean;
+  /** Called once the time picker has taken its room, which may be out of view. */
+  onPickerShown: () => void;
 }
 
-export function DeadlineField({ deadline, onChange, fades }: DeadlineFieldProps): ReactElement {
+export function DeadlineField({
+  deadline,
+  onChange,
+  fades,
+  onPickerShown,
+}: DeadlineFieldProps): ReactElement {
   const { t } = useTranslation('polls');
   const now = useNow(MINUTE_MS);
   const closesAt = closingTime(deadline, now);
@@ -44,11 +51,13 @@ export function DeadlineField({ deadline, onChange, fades }: DeadlineFieldProps)
         ))}
       </ChipGroup>
       {deadline.kind === 'at' && (
-        <DeadlineStepper
-          time={deadline.time}
-          now={now}
-          onChange={time => onChange({ kind: 'at', time })}
-        />
+        <View onLayout={onPickerShown}>
+          <DeadlineStepper
+            time={deadline.time}
+            now={now}
+            onChange={time => onChange({ kind: 'at', time })}
+          />
+        </View>
       )}
       <Text aria-live="polite" variant="meta" tone="muted">
         {closesAt

@@ -1,4 +1,4 @@
-import { truncate, type Poll, type Voter } from '@hereabouts/contracts';
+import type { Poll, Voter } from '@hereabouts/contracts';
 import { Chip, ChipGroup, EmptyState, FieldLabel, spacing } from '@hereabouts/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,7 @@ import { List } from '../../core/ui/List';
 import { QueryState } from '../../core/ui/QueryState';
 import { ShowMore } from '../../core/ui/ShowMore';
 import { useVoters } from '../queries';
-
-const CHIP_LENGTH = 22;
+import { chipLabels } from './chipLabels';
 
 interface VoterListProps {
   poll: Poll;
@@ -23,7 +22,7 @@ export function VoterList({ poll, header }: VoterListProps): ReactElement {
   const voters = useVoters(poll, option);
   const filters = [
     { label: t('detail.everyone'), index: undefined },
-    ...poll.options.map((label, index) => ({ label: truncate(label, CHIP_LENGTH), index })),
+    ...chipLabels(poll.options).map((label, index) => ({ label, index })),
   ];
 
   function choicesOf({ optionIndexes }: Voter): string {

@@ -176,6 +176,7 @@ test('deleting an account wipes the phone and leaves "Deleted user" behind', asy
   await ana.checkpoint('delete-account');
   await press(ana.page, 'Delete my account');
   await answer(ana.page, 'Delete');
+  await expect(ana.page.getByText('Your account has been deleted')).toBeVisible();
   await expectWiped(ana);
 
   const { page } = await world.phone(ben);

@@ -62,6 +62,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     meta: { inlineError: true },
     async mutationFn() {
       await api.call(meEndpoints.remove);
+      session.endReason.setState('accountDeleted');
       await session.end();
     },
   });

@@ -10,11 +10,15 @@ import type { Storage } from '../storage/storage';
 import type { Ticker } from '../timing/ticker';
 import { useProvided } from './useProvided';
 
+export type EndReason = 'signedOut' | 'accountDeleted';
+
 interface Session {
   token: StoreApi<string | null>;
   begin: (token: string) => Promise<void>;
   /** Wipes the phone. These services are spent afterwards, and the app starts again on new ones. */
   end: () => Promise<void>;
+  /** What the member is told. It can be set after the end, which the socket may hear of first. */
+  endReason: StoreApi<EndReason>;
 }
 
 export interface Services {

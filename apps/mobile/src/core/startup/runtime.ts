@@ -2,13 +2,13 @@ import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { together } from '../../api/signal';
 import type { Device, Unsubscribe } from '../../native/device';
-import type { Services } from '../services/services';
+import type { EndReason, Services } from '../services/services';
 import { followPhone } from './followPhone';
 import { startServices } from './startServices';
 
 type RuntimeState =
   | { phase: 'starting' | 'failed' | 'stopped' }
-  | { phase: 'running'; services: Services; afterSignOut: boolean };
+  | { phase: 'running'; services: Services; lastEndReason?: StoreApi<EndReason> };
 
 /** Keeps one set of services running, with or without a screen. Signing out replaces them. */
 export interface Runtime {
@@ -33,15 +33,17 @@ export function startRuntime(device: Device, run: (services: Services) => Unsubs
     state.setState(next, true);
   }
 
-  async function start(afterSignOut: boolean): Promise<void> {
+  async function start(lastEndReason?: StoreApi<EndReason>): Promise<void> {
     enter({ phase: 'starting' });
-    const services = await startServices(device, () => void start(true)).catch(() => undefined);
+    const services = await startServices(device, reason => void start(reason)).catch(
+      () => undefined
+    );
     if (state.getState().phase === 'stopped') return;
-    enter(services ? { phase: 'running', services, afterSignOut } : { phase: 'failed' });
+    enter(services ? { phase: 'running', services, lastEndReason } : { phase: 'failed' });
   }
 
   function retry(): void {
-    if (state.getState().phase === 'failed') void start(false);
+    if (state.getState().phase === 'failed') void start();
   }
 
   function stop(): void {
@@ -51,6 +53,6 @@ export function startRuntime(device: Device, run: (services: Services) => Unsubs
 
   // The system may start the app before the phone is unlocked.
   const appState = AppState.addEventListener('change', next => next === 'active' && retry());
-  void start(false);
+  void start();
   return { device, state, retry, stop };
 }

@@ -1,7 +1,7 @@
 import { meEndpoints } from '@hereabouts/contracts';
 import { AppState } from 'react-native';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi } from '../../api/client';
 import { createClock, systemTimers, type Clock } from '../../api/clock';
 import type { WebSocketLike } from '../../api/connection';
@@ -10,7 +10,7 @@ import type { Device } from '../../native/device';
 import { loadPreferences } from '../services/preferences';
 import { createQueryClient } from '../queries/queryClient';
 import { persistQueries } from '../queries/queryPersistence';
-import type { Services } from '../services/services';
+import type { EndReason, Services } from '../services/services';
 import { createStorage, type Storage } from '../storage/storage';
 import { createTicker } from '../timing/ticker';
 import { adoptTimeSettings } from '../text/time';
@@ -29,7 +29,10 @@ async function loadClock(storage: Storage): Promise<Clock> {
  * Builds the services of one session from what the phone has stored. Needs no network. If it cannot
  * tell who is signed in, it rejects and erases nothing.
  */
-export async function startServices(device: Device, onEnded: () => void): Promise<Services> {
+export async function startServices(
+  device: Device,
+  onEnded: (reason: StoreApi<EndReason>) => void
+): Promise<Services> {
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
   const queryClient = createQueryClient();
@@ -70,7 +73,7 @@ export async function startServices(device: Device, onEnded: () => void): Promis
 
   function end(): Promise<void> {
     socket.stop();
-    return wipePhone(device, storage).finally(onEnded);
+    return wipePhone(device, storage).finally(() => onEnded(services.session.endReason));
   }
 
   let ending: Promise<void> | undefined;
@@ -84,7 +87,12 @@ export async function startServices(device: Device, onEnded: () => void): Promis
     queryClient,
     preferences,
     foreground: createStore(() => AppState.currentState !== 'background'),
-    session: { token, begin, end: () => (ending ??= end()) },
+    session: {
+      token,
+      begin,
+      end: () => (ending ??= end()),
+      endReason: createStore<EndReason>(() => 'signedOut'),
+    },
   };
   return services;
 }

@@ -29,6 +29,7 @@ export const common = {
   tooLong: 'Use {{max}} characters or fewer.',
   createdEarlier: "{{created}} Your later changes weren't applied.",
   signedOut: "You've been signed out",
+  accountDeleted: 'Your account has been deleted',
   loadFailed: "Couldn't load this",
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },
   crash: { title: 'Something went wrong', body: 'Your conversations are safe.' },

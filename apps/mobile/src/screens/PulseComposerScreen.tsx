@@ -13,7 +13,7 @@ import { Appearance } from '../pulses/Appearance';
 import { PulseFields } from '../pulses/composer/PulseFields';
 import { OwnPulses } from '../pulses/composer/OwnPulses';
 import { RadiusPicture } from '../pulses/composer/RadiusPicture';
-import { RoughPositionBanner } from '../pulses/composer/RoughPositionBanner';
+import { RoughPositionDialog } from '../pulses/composer/RoughPositionDialog';
 import { usePulseForm } from '../pulses/composer/usePulseForm';
 import { useStartPulse } from '../pulses/composer/useStartPulse';
 import { useMyPulses } from '../pulses/queries';
@@ -29,6 +29,7 @@ export function PulseComposerScreen({
   const start = useStartPulse();
   // My pulses above the form explain that refusal, and stop doing so once I have ended one.
   const explained = mine !== undefined && hasErrorCode(start.error, 'pulse_limit');
+  const rough = start.error instanceof RoughPositionError ? start.error : null;
 
   function submit({ anyway } = { anyway: false }): void {
     const values = form.validate();
@@ -44,15 +45,7 @@ export function PulseComposerScreen({
       header={<ScreenHeader dismiss="close" title={t('composer.heading')} />}
       footer={
         <>
-          {start.error instanceof RoughPositionError ? (
-            <RoughPositionBanner
-              accuracyM={start.error.accuracyM}
-              radiusM={form.values.radiusM}
-              onStartAnyway={() => submit({ anyway: true })}
-            />
-          ) : (
-            <LocationErrorBanner error={explained ? null : start.error} />
-          )}
+          <LocationErrorBanner error={explained || rough ? null : start.error} />
           <Button
             label={t('start')}
             loading={start.isPending}
@@ -68,6 +61,12 @@ export function PulseComposerScreen({
       <PulseFields form={form} />
       <View style={styles.last}>
         <Appearance note={t('composer.publicPlace')} />
+        <RoughPositionDialog
+          accuracyM={rough?.accuracyM ?? null}
+          radiusM={form.values.radiusM}
+          onConfirm={() => submit({ anyway: true })}
+          onCancel={start.reset}
+        />
         <DiscardGuard unsaved={form.unsaved} />
       </View>
     </Screen>

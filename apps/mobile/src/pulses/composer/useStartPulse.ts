@@ -24,6 +24,7 @@ interface PulseStarter {
   submit: (start: FormFields<Start>, onStarted: (pulse: Pulse) => void) => void;
   isPending: boolean;
   error: Error | null;
+  reset: () => void;
 }
 
 function differenceOf(pulse: Pulse, { values }: FormFields<Start>): string | null {
@@ -51,6 +52,5 @@ export function useStartPulse(): PulseStarter {
     },
     ({ values, anyway }) => (anyway ? Infinity : values.radiusM)
   );
-  const submit = useCreateOnce(start, differenceOf);
-  return { submit, isPending: start.isPending, error: start.error };
+  return { ...start, submit: useCreateOnce(start, differenceOf) };
 }

@@ -41,7 +41,9 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
   const unread = useUnreadMark({ conversation, composer }, history);
-  const [seen] = useState(() => createStore(() => conversation.lastReadSeq));
+  const [readAtOpening] = useState(conversation.lastReadSeq);
+  // The end may have been on screen for a moment, before the first unread message was found.
+  const seen = useMemo(() => createStore(() => unread?.seq ?? readAtOpening), [readAtOpening, unread]);
   const list = useRef<FlashListRef<Row>>(null);
   const jumps = useJumps({ conversationId: id, listRef: list, destination, startSeq: unread?.seq });
   const { leap, highlightedSeq, awaited, goTo, goToEnd } = jumps;

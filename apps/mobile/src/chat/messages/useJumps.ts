@@ -12,7 +12,7 @@ import { windowAt } from '../engine/windows';
 import { useChatState } from '../hooks';
 import { indexOfMessage, type Row } from './rows';
 
-const HIGHLIGHT_MS = 2 * SECOND_MS;
+const HIGHLIGHT_MS = 3 * SECOND_MS;
 const NEARBY_ROWS = 4;
 
 /** A message to go to. Each new object goes there again. */

@@ -1,6 +1,10 @@
-import type { Conversation, HistoryPage } from '@hereabouts/contracts';
+import { SECOND_MS, type Conversation, type HistoryPage } from '@hereabouts/contracts';
+import type { Timers } from '../../api/clock';
 import type { Conversations } from './conversations';
 import type { Histories } from './histories';
+
+/** The socket tells of my arrival before the answer is sent, but either can get here first. */
+const ARRIVAL_LAG_MS = SECOND_MS;
 
 /** All that a conversation's screen first draws. */
 interface FirstScreen {
@@ -16,8 +20,9 @@ export interface Joining {
   refreshOnOpening: (id: string) => Promise<void>;
 }
 
-export function createJoining(conversations: Conversations, histories: Histories): Joining {
+export function createJoining(conversations: Conversations, histories: Histories, clock: Timers): Joining {
   const underWay = new Map<string, { changes: number }>();
+  const unannounced = new Set<string>();
   const unopened = new Set<string>();
 
   return {
@@ -31,6 +36,8 @@ export function createJoining(conversations: Conversations, histories: Histories
         unopened.add(id);
         // One change is my own arrival.
         heard.changes -= 1;
+        if (heard.changes < 0) unannounced.add(id);
+        clock.after(ARRIVAL_LAG_MS, () => unannounced.delete(id));
         return answer;
       } finally {
         underWay.delete(id);
@@ -40,7 +47,7 @@ export function createJoining(conversations: Conversations, histories: Histories
     refreshOnChange(id) {
       const heard = underWay.get(id);
       if (heard) heard.changes += 1;
-      else void conversations.refresh(id);
+      else if (!unannounced.delete(id)) void conversations.refresh(id);
     },
     async refreshOnOpening(id) {
       if (!unopened.delete(id)) await conversations.refresh(id);

@@ -63,7 +63,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     onFetched,
     onErased: conversationId => events.erased.emit({ conversationId }),
   });
-  const joining = createJoining(conversations, histories);
+  const joining = createJoining(conversations, histories, clock);
 
   const conversationOf = (id: string): Conversation | undefined =>
     store.getState().conversations[id];

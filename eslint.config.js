@@ -113,6 +113,11 @@ const outsideTheTables = {
   message: 'Ask kindPolicies or contentTraits instead of comparing kinds or types.',
 };
 
+const anotherFeaturesName = {
+  selector: 'Literal[value=/^(pulse|meet|poll|call)$/]',
+  message: 'chat/ names no feature. Ask kindPolicies, contentTraits or a ChatExtension.',
+};
+
 const missingFromHermes = [
   ...['toHuman', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
   ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
@@ -191,6 +196,13 @@ export default defineConfig(
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace] },
+  },
+  {
+    files: [`${APP}/chat/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace, anotherFeaturesName],
+    },
   },
   {
     files: [`${SERVER}/{conversations,blocks}/**/*.ts`],

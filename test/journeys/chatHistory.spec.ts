@@ -164,7 +164,9 @@ test('a pulse is drawn from the one answer to joining it', async ({ world }) => 
   await scrollUntil(ana.page, -1500, messageRow(ana.page, 'Taco 1'));
 });
 
-test('what only a newer app can show asks for an update, and the rest is drawn', async ({ world }) => {
+test('what only a newer app can show asks for an update, and the rest is drawn', async ({
+  world,
+}) => {
   const ana = await world.phone('Ana Silva');
   const { page } = ana;
   const noor = await world.member('Noor Haddad');

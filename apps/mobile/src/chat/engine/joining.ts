@@ -20,7 +20,11 @@ export interface Joining {
   refreshOnOpening: (id: string) => Promise<void>;
 }
 
-export function createJoining(conversations: Conversations, histories: Histories, clock: Timers): Joining {
+export function createJoining(
+  conversations: Conversations,
+  histories: Histories,
+  clock: Timers
+): Joining {
   const underWay = new Map<string, { changes: number }>();
   const unannounced = new Set<string>();
   const unopened = new Set<string>();

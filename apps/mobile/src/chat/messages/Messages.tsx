@@ -43,7 +43,10 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   const unread = useUnreadMark({ conversation, composer }, history);
   const [readAtOpening] = useState(conversation.lastReadSeq);
   // The end may have been on screen for a moment, before the first unread message was found.
-  const seen = useMemo(() => createStore(() => unread?.seq ?? readAtOpening), [readAtOpening, unread]);
+  const seen = useMemo(
+    () => createStore(() => unread?.seq ?? readAtOpening),
+    [readAtOpening, unread]
+  );
   const list = useRef<FlashListRef<Row>>(null);
   const jumps = useJumps({ conversationId: id, listRef: list, destination, startSeq: unread?.seq });
   const { leap, highlightedSeq, awaited, goTo, goToEnd } = jumps;

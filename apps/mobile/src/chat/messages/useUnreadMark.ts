@@ -24,7 +24,9 @@ export function useUnreadMark(
 
   if (!mark && unreadCount > 0 && history) {
     const { messages, fromSeq } = windowAt(history, lastReadSeq + 1);
-    const first = [...messages, ...history.messages].find(message => isUnread(message, Math.max(fromSeq, lastReadSeq)));
+    const first = [...messages, ...history.messages].find(message =>
+      isUnread(message, Math.max(fromSeq, lastReadSeq))
+    );
     if (first && (fromSeq <= lastReadSeq || outOfReach))
       setMark({ seq: first.seq, count: unreadCount });
   }

@@ -1,3 +1,4 @@
+import { limits } from '@hereabouts/contracts';
 import { Banner, Button } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,9 @@ import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { useOpenSettings } from '../core/services/useOpenSettings';
 import { LocationError } from './freshPosition';
 import type { LocationState } from './useLocation';
+
+/** From further off than this, even a pulse that I stand in the middle of may be missed. */
+const ROUGH_ABOVE_M = Math.min(...limits.pulse.radiiM);
 
 function SettingsButton(): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
@@ -47,14 +51,17 @@ interface PrecisionHintProps {
 
 export function PrecisionHint({ state }: PrecisionHintProps): ReactElement | null {
   const { t } = useTranslation('pulses');
-  if (state.kind !== 'fix' || !state.approximate) return null;
+  if (state.kind !== 'fix') return null;
+  if (!state.approximate && state.accuracyM <= ROUGH_ABOVE_M) return null;
   return (
     <Banner
       role="status"
       tone="warning"
       title={t('location.approximate.title')}
-      subtitle={t('location.approximate.body')}
-      trailing={<SettingsButton />}
+      subtitle={t(
+        state.approximate ? 'location.approximate.body' : 'location.approximate.weakSignal'
+      )}
+      trailing={state.approximate && <SettingsButton />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Reach, Name, spacing, Text, touchTarget } from '@hereabouts/design';
+import { Reach, Name, spacing, touchTarget } from '@hereabouts/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { personName } from '../../people/person';

@@ -34,6 +34,7 @@ export const pulses = {
     approximate: {
       title: 'Your location is approximate',
       body: 'Allow precise location to see what is closest.',
+      weakSignal: 'Step outside or closer to a window to see what is closest.',
     },
     settings: 'Settings',
   },

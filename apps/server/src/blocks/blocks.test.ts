@@ -2,6 +2,7 @@ import {
   blockEndpoints,
   conversationEndpoints,
   DAY_MS,
+  groupEndpoints,
   limits,
   meEndpoints,
   messageEndpoints,
@@ -54,6 +55,27 @@ test("a block clears a direct chat's badge, unless that would unmask an alias", 
   await block(ana, { userId: ben.id });
   expect((await chatOf(ana, id)).unreadCount).toBe(0);
   expect((await chatOf(ben, id)).unreadCount).toBe(1);
+});
+
+test('a block hides what people say in a group, but not what happens to the group', async () => {
+  const [admin, ben, cam, dev] = await server.members(4);
+  const id = await groupChat(admin, [ben, cam]);
+  await block(ben, { userId: admin.id });
+  await block(admin, { userId: cam.id });
+
+  await admin.call(groupEndpoints.add, { params: { id }, body: { userIds: [dev.id] } });
+  await admin.call(groupEndpoints.rename, { params: { id }, body: { title: 'Brunch' } });
+  await admin.socket.say(id, 'Hidden');
+
+  for (const member of [ben, cam]) {
+    const events = (await historyOf(member, id)).map(message => message.system?.event);
+    expect(events).toEqual(['group.created', 'group.added', 'group.renamed']);
+    await member.socket.settle();
+    expect(member.socket.all('message.new').map(({ message }) => message.system?.event)).toEqual(events);
+    expect((await chatOf(member, id)).lastMessage.system.event).toBe('group.renamed');
+  }
+  // Nothing vanished for Cam, so nothing may hint at the block.
+  expect(cam.socket.all('resync')).toEqual([]);
 });
 
 describe.each([

@@ -11,6 +11,7 @@ import { pulseAppearance, type Participants } from './participants';
 import { peopleUpdates, type ShownIn } from './peopleUpdates';
 import type { Rosters } from './rosters';
 import { lockConversations, saveConversations } from './rows';
+import { IS_GROUP_LINE } from './view/visibility';
 
 /** A locked conversation that the account is, or was, in. */
 type Joined = ConversationRow & Pick<ParticipantRow, 'personId' | 'leftAt'>;
@@ -65,7 +66,8 @@ export class AccountChanges {
     // The blocked person is told to reload only where they would see messages vanish anyway.
     const { affectedRows } = await tx.manager.query<{ affectedRows: number }>(
       `UPDATE participants SET ownEpoch = ownEpoch + 1 WHERE userId = ? AND conversationId IN (?)
-       AND conversationId IN (SELECT conversationId FROM messages WHERE senderId = ?)`,
+       AND conversationId IN
+         (SELECT conversationId FROM messages m WHERE senderId = ? AND NOT ${IS_GROUP_LINE})`,
       [blockedId, idsOf(hiding), blockerId]
     );
     if (affectedRows > 0) this.resync(tx, blockedId);

@@ -2,6 +2,7 @@ import { kindPolicies, type ConversationKind } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blocksAround, hidesIn, otherSide, type BlockEdge } from '../../blocks/rules';
 import type { Statement } from '../../db/transaction';
+import { detailsOf } from '../content';
 import type { ConversationRow, MessageRow } from '../entities';
 import { isGone, isOpen } from '../life';
 import type { Membership } from '../rows';
@@ -16,13 +17,23 @@ export interface Viewer extends Pick<Membership, 'conversationId' | 'userId' | '
   hidden: ReadonlySet<string>;
 }
 
-export function canSee(viewer: Viewer, row: Pick<MessageRow, 'seq' | 'senderId'>): boolean {
-  return row.seq > viewer.afterSeq && !viewer.hidden.has(row.senderId);
+type Seen = Pick<MessageRow, 'seq' | 'senderId'> | MessageRow;
+
+/** "Added" and "renamed" tell what happened to the group, so no block hides them. */
+function isGroupLine(row: Seen): boolean {
+  return 'details' in row && Boolean(detailsOf(row, 'system')?.system.event.startsWith('group.'));
+}
+
+/** `isGroupLine` as a condition on `messages m`. */
+export const IS_GROUP_LINE = "((JSON_VALUE(m.details, '$.system.event') LIKE 'group.%' COLLATE utf8mb4_bin) IS TRUE)";
+
+export function canSee(viewer: Viewer, row: Seen): boolean {
+  return row.seq > viewer.afterSeq && (!viewer.hidden.has(row.senderId) || isGroupLine(row));
 }
 
 /** `canSee` as a condition on `messages m`, so that a page is full however much is hidden. */
 export function visibleWhere(viewers: Viewer[]): Statement {
-  const each = viewers.map(() => 'm.conversationId = ? AND m.seq > ? AND m.senderId NOT IN (?)');
+  const each = viewers.map(() => `m.conversationId = ? AND m.seq > ? AND (m.senderId NOT IN (?) OR ${IS_GROUP_LINE})`);
   return [
     `(${each.join(' OR ') || 'FALSE'})`,
     viewers.flatMap(viewer => [viewer.conversationId, viewer.afterSeq, ['', ...viewer.hidden]]),

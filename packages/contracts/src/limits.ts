@@ -3,6 +3,8 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const GROUP_MAX_OTHERS = 50;
+
 /** Every size, count and duration that the product promises. Lengths are in code points. */
 export const limits = {
   transport: {
@@ -24,15 +26,15 @@ export const limits = {
   search: { queryLength: 60, results: 30 },
   contacts: { hashesPerRequest: 5000, lookupsPerDay: 20_000 },
   blocks: { total: 1000, unblocksPerDay: 10 },
-  group: { titleLength: 60, minOthers: 2, maxOthers: 50 },
+  group: { titleLength: 60, minOthers: 2, maxOthers: GROUP_MAX_OTHERS },
   conversation: {
     historyPage: 50,
     /** The messages that come with joining: enough to fill a screen, and quick on a weak signal. */
     joiningPage: 20,
     changesPage: 200,
     participantsPage: 50,
-    /** Above this many participants, typing is a count and read state is not shared. */
-    crowd: 50,
+    /** With more people than a full group, typing is a count and read state is not shared. */
+    crowd: GROUP_MAX_OTHERS + 1,
     /** Unread messages are counted among this many of the newest. */
     unreadCount: 1000,
     typingEveryMs: 3 * SECOND_MS,

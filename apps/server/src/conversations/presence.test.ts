@@ -1,6 +1,7 @@
 import { conversationEndpoints, limits } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { chatOf, chatsOf, directChat, groupChat } from '../../../../test/server/conversations';
+import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
 const server = useServer();
@@ -24,7 +25,7 @@ test('a read position only moves forward, and never past the last message', asyn
 
 test('reports that arrive together are each stored, and an outsider is refused alone', async () => {
   const [host, outsider, ...guests] = await server.members(6);
-  const id = await groupChat(host, guests);
+  const id = await pulseWith(host, guests);
   const said = await Promise.all(guests.map(() => host.socket.say(id, 'Hello')));
   const read = (member, seq) =>
     member.call(conversationEndpoints.read, { params: { id }, body: { seq } });
@@ -72,6 +73,19 @@ test('typing names the typist', async () => {
   const [ana, ben] = await server.members(2);
   ana.socket.send({ type: 'typing', conversationId: await directChat(ana, ben) });
   expect((await ben.socket.next('typing')).person.id).toBe(ana.id);
+});
+
+test('a full group is no crowd: its read state is shared', async () => {
+  const [admin, ...others] = await server.members(limits.group.maxOthers + 1);
+  const conversationId = await groupChat(admin, others);
+  const { seq } = await admin.socket.say(conversationId, 'Welcome');
+
+  others[0].socket.send({ type: 'read', conversationId, seq });
+  await others[0].socket.settle();
+  await admin.socket.settle();
+
+  expect(admin.socket.all('read')).toEqual([{ type: 'read', conversationId, seq, mine: false }]);
+  expect((await chatOf(admin, conversationId)).othersReadSeq).toBe(seq);
 });
 
 test('in a crowd typing is a count, and read state is not shared', async () => {

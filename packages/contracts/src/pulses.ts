@@ -70,6 +70,8 @@ const pulseActivitySchema = z
   .object({
     /** Every text and poll that was accepted, including those deleted since. */
     messageCount: z.int(),
+    /** Everyone who ever joined. Only once closed, or it would unmask a return under an alias. */
+    peopleCount: z.int().optional(),
     bucketMs: z.int(),
     /** Messages in each `bucketMs` from the start until now, or until it faded. */
     buckets: z.array(z.int()),

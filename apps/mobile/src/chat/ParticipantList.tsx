@@ -7,6 +7,7 @@ import { useServerEvent } from '../core/services/hooks';
 import { List } from '../core/ui/List';
 import { QueryState } from '../core/ui/QueryState';
 import { loadMoreOf, ShowMore } from '../core/ui/ShowMore';
+import { useChat } from './ChatContext';
 import type { ConversationProps } from './extension';
 import { ParticipantRow } from './ParticipantRow';
 import { PersonSheets } from './PersonSheets';
@@ -29,12 +30,15 @@ export function ParticipantList({
   footer,
 }: ParticipantListProps): ReactElement {
   const { t } = useTranslation('chat');
+  const chat = useChat();
   const query = useParticipants(conversation.id);
   const people = arrange && query.data ? arrange(query.data) : query.data;
 
   const fetchRest = arrange && loadMoreOf(query);
   useEffect(() => fetchRest?.(), [fetchRest]);
 
+  // A crowd is not told of each arrival, so the count held may be older than this list.
+  useEffect(() => void chat.refresh(conversation.id), [chat, conversation.id]);
   useServerEvent('conversation.changed', ({ conversationId }) => {
     if (conversationId === conversation.id) void query.refetch();
   });

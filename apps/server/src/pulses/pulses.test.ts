@@ -204,3 +204,14 @@ it('tells participants, and nobody else, how busy a pulse has been', async () =>
   });
   await expectRefusal(outsider.call(pulseEndpoints.activity, { params: { id } }), 'not_found');
 });
+
+it('counts all who took part once it has closed, also those who left or were removed', async () => {
+  const [ana, ben, cam, dev] = await server.members(4);
+  const id = await pulseWith(ana, [ben, cam, dev]);
+  await cam.call(conversationEndpoints.leave, { params: { id } });
+  const personId = (await chatOf(dev, id)).me.id;
+  await ana.call(conversationEndpoints.removeParticipant, { params: { id, personId } });
+  await endPulse(ana, id);
+
+  expect(await ben.call(pulseEndpoints.activity, { params: { id } })).toMatchObject({ peopleCount: 4 });
+});

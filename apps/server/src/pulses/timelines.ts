@@ -1,6 +1,6 @@
 import { contentTypesThat, fadesAt, MINUTE_MS, type PulseActivity } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import { lifeOf, type ConversationRow } from '../conversations';
+import { isOpen, lifeOf, ParticipantRow, type ConversationRow } from '../conversations';
 import type { Database } from '../db/database';
 import { found } from '../platform/refusal';
 
@@ -20,6 +20,12 @@ const UNCOUNTED: Tally = { seq: 0, byMinute: [] };
 /** A whole crowd asks at the moment of fading, so each message is counted only once. */
 export class Timelines {
   private readonly tallies = new LRUCache<string, Promise<Tally>>({ max: CACHED_PULSES });
+  /** For closed pulses, which nobody can join any more. */
+  private readonly peopleCounts = new LRUCache<string, number>({
+    max: CACHED_PULSES,
+    fetchMethod: conversationId => this.db.manager.countBy(ParticipantRow, { conversationId }),
+    ignoreFetchAbort: true,
+  });
 
   constructor(private readonly db: Database) {}
 
@@ -41,7 +47,8 @@ export class Timelines {
         .slice(bucket * bucketMinutes, (bucket + 1) * bucketMinutes)
         .reduce((sum, messages) => sum + messages, 0)
     );
-    return { messageCount: pulse.activityCount, bucketMs, buckets };
+    const peopleCount = isOpen(pulse, now) ? undefined : await this.peopleCounts.fetch(pulse.id);
+    return { messageCount: pulse.activityCount, peopleCount, bucketMs, buckets };
   }
 
   private async countOn(pulse: ConversationRow, earlier?: Promise<Tally>): Promise<Tally> {

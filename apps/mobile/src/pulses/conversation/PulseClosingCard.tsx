@@ -18,8 +18,7 @@ export function PulseClosingCard({
   const { t } = useTranslation('pulses');
   const navigation = useNavigation();
   const pulse = usePulse(conversation.id).data;
-  const messages = usePulseActivity(conversation).data?.messageCount;
-  const people = conversation.participantCount;
+  const { peopleCount: people, messageCount: messages } = usePulseActivity(conversation).data ?? {};
   const lifetime = lifetimeOf(conversation);
 
   /** "3 h 22": the minutes' unit would not fit. */
@@ -46,7 +45,7 @@ export function PulseClosingCard({
     >
       <View style={styles.figures}>
         <Figure value={lasted()} label={t('closing.lasted')} />
-        <Figure value={people.toLocaleString()} label={t('closing.people', { count: people })} />
+        {people !== undefined && (<Figure value={people.toLocaleString()} label={t('closing.people', { count: people })} />)}
         {messages !== undefined && (
           <Figure
             value={messages.toLocaleString()}

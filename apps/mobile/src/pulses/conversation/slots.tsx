@@ -1,25 +1,32 @@
 import { EmptyState, IconButton, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { personName } from '../../people/person';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { lifetimeOf, useLife } from '../life/useLife';
+import { usePulseActivity } from '../queries';
 import { LeaveDialog } from './LeaveDialog';
 
 /** The least width, at normal text size, at which the head count leaves room for my alias. */
 const ROOMY_WIDTH = 360;
 
-export function PulseSubtitle({ conversation }: ConversationProps): string {
+export function PulseSubtitle({ conversation }: ConversationProps): ReactNode {
   const { t } = useTranslation('pulses');
   const people = t('people', { count: conversation.participantCount });
   const { width } = useRoom();
   const subtitle = width >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
   return isClosed(conversation)
-    ? t('conversation.tookPart', { people })
+    ? <TookPart conversation={conversation} />
     : t(`conversation.${subtitle}`, { people, name: personName(conversation.me) });
+}
+
+function TookPart({ conversation }: ConversationProps): string | null {
+  const { t } = useTranslation('pulses');
+  const count = usePulseActivity(conversation).data?.peopleCount;
+  return count ? t('conversation.tookPart', { people: t('people', { count }) }) : null;
 }
 
 export function LeaveButton({ conversation }: ConversationProps): ReactElement | null {

@@ -25,7 +25,7 @@ test('a read position only moves forward, and never past the last message', asyn
 
 test('reports that arrive together are each stored, and an outsider is refused alone', async () => {
   const [host, outsider, ...guests] = await server.members(6);
-  const id = await pulseWith(host, guests);
+  const id = await groupChat(host, guests);
   const said = await Promise.all(guests.map(() => host.socket.say(id, 'Hello')));
   const read = (member, seq) =>
     member.call(conversationEndpoints.read, { params: { id }, body: { seq } });
@@ -90,7 +90,7 @@ test('a full group is no crowd: its read state is shared', async () => {
 
 test('in a crowd typing is a count, and read state is not shared', async () => {
   const [host, ...guests] = await server.members(limits.conversation.crowd + 1);
-  const conversationId = await groupChat(host, guests);
+  const conversationId = await pulseWith(host, guests);
   const { seq } = await host.socket.say(conversationId, 'Welcome');
   const type = async guest => {
     guest.socket.send({ type: 'typing', conversationId });

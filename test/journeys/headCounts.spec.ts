@@ -35,7 +35,10 @@ test('a crowded pulse and a full group give true counts, ticks and lines', async
   await admin.call(groupEndpoints.rename, { params, body: { title: 'Brunch' } });
   await ana.page.getByRole('button', { name: 'Brunch' }).click();
   await write(ana, 'Eleven?');
-  const { message } = await others[0].socket.next('message.new', ({ message }) => message.text === 'Eleven?');
+  const { message } = await others[0].socket.next(
+    'message.new',
+    ({ message }) => message.text === 'Eleven?'
+  );
   await others[0].call(conversationEndpoints.read, { params, body: { seq: message.seq } });
   await expectStatus(ana.page, 'Eleven?', 'Read');
   await expectText(ana, 'renamed');

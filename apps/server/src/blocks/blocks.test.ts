@@ -71,7 +71,9 @@ test('a block hides what people say in a group, but not what happens to the grou
     const events = (await historyOf(member, id)).map(message => message.system?.event);
     expect(events).toEqual(['group.created', 'group.added', 'group.renamed']);
     await member.socket.settle();
-    expect(member.socket.all('message.new').map(({ message }) => message.system?.event)).toEqual(events);
+    expect(member.socket.all('message.new').map(({ message }) => message.system?.event)).toEqual(
+      events
+    );
     expect((await chatOf(member, id)).lastMessage.system.event).toBe('group.renamed');
   }
   // Nothing vanished for Cam, so nothing may hint at the block.

@@ -213,5 +213,7 @@ it('counts all who took part once it has closed, also those who left or were rem
   await ana.call(conversationEndpoints.removeParticipant, { params: { id, personId } });
   await endPulse(ana, id);
 
-  expect(await ben.call(pulseEndpoints.activity, { params: { id } })).toMatchObject({ peopleCount: 4 });
+  expect(await ben.call(pulseEndpoints.activity, { params: { id } })).toMatchObject({
+    peopleCount: 4,
+  });
 });

@@ -45,7 +45,9 @@ export function PulseClosingCard({
     >
       <View style={styles.figures}>
         <Figure value={lasted()} label={t('closing.lasted')} />
-        {people !== undefined && (<Figure value={people.toLocaleString()} label={t('closing.people', { count: people })} />)}
+        {people !== undefined && (
+          <Figure value={people.toLocaleString()} label={t('closing.people', { count: people })} />
+        )}
         {messages !== undefined && (
           <Figure
             value={messages.toLocaleString()}

@@ -18,9 +18,11 @@ export function PulseSubtitle({ conversation }: ConversationProps): ReactNode {
   const people = t('people', { count: conversation.participantCount });
   const { width } = useRoom();
   const subtitle = width >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
-  return isClosed(conversation)
-    ? <TookPart conversation={conversation} />
-    : t(`conversation.${subtitle}`, { people, name: personName(conversation.me) });
+  return isClosed(conversation) ? (
+    <TookPart conversation={conversation} />
+  ) : (
+    t(`conversation.${subtitle}`, { people, name: personName(conversation.me) })
+  );
 }
 
 function TookPart({ conversation }: ConversationProps): string | null {

@@ -25,7 +25,8 @@ function isGroupLine(row: Seen): boolean {
 }
 
 /** `isGroupLine` as a condition on `messages m`. */
-export const IS_GROUP_LINE = "((JSON_VALUE(m.details, '$.system.event') LIKE 'group.%' COLLATE utf8mb4_bin) IS TRUE)";
+export const IS_GROUP_LINE =
+  "((JSON_VALUE(m.details, '$.system.event') LIKE 'group.%' COLLATE utf8mb4_bin) IS TRUE)";
 
 export function canSee(viewer: Viewer, row: Seen): boolean {
   return row.seq > viewer.afterSeq && (!viewer.hidden.has(row.senderId) || isGroupLine(row));
@@ -33,7 +34,9 @@ export function canSee(viewer: Viewer, row: Seen): boolean {
 
 /** `canSee` as a condition on `messages m`, so that a page is full however much is hidden. */
 export function visibleWhere(viewers: Viewer[]): Statement {
-  const each = viewers.map(() => `m.conversationId = ? AND m.seq > ? AND (m.senderId NOT IN (?) OR ${IS_GROUP_LINE})`);
+  const each = viewers.map(
+    () => `m.conversationId = ? AND m.seq > ? AND (m.senderId NOT IN (?) OR ${IS_GROUP_LINE})`
+  );
   return [
     `(${each.join(' OR ') || 'FALSE'})`,
     viewers.flatMap(viewer => [viewer.conversationId, viewer.afterSeq, ['', ...viewer.hidden]]),

@@ -10,7 +10,7 @@ import { Refusal } from '../platform/refusal';
 import { Session } from './entities';
 
 const CACHED_SESSIONS = 100_000;
-/** Bounds the harm of a commit whose answer was lost, so that nobody was told of it. */
+/** Bounds the harm of a sign-out that nobody was told of, such as one made by hand in SQL. */
 const CACHED_MS = 10 * MINUTE_MS;
 
 export function hashToken(token: string): string {

@@ -1,10 +1,10 @@
-import type { PulseDraft } from '@hereabouts/contracts';
+import type { PulseChoices } from '@hereabouts/contracts';
 import type { CastName } from '../cast';
 import type { Offset } from '../places';
 import type { Line } from '../talk';
 
 export interface PulseScript {
-  draft: PulseDraft;
+  draft: PulseChoices;
   /** From the town's centre. */
   at: Offset;
   creator: CastName;

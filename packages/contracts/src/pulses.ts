@@ -46,13 +46,13 @@ const nearbyPulseSchema = pulseSchema
 export type NearbyPulse = z.infer<typeof nearbyPulseSchema>;
 
 /** What a member chooses in the composer. */
-export const pulseDraftSchema = z.object({
+export const pulseChoicesSchema = z.object({
   title: lineSchema(limits.pulse.minTitleLength, limits.pulse.titleLength),
   description: textSchema(0, limits.pulse.descriptionLength).nullish(),
   radiusM: radiusSchema,
   lifetimeH: lifetimeHoursSchema,
 });
-export type PulseDraft = z.infer<typeof pulseDraftSchema>;
+export type PulseChoices = z.infer<typeof pulseChoicesSchema>;
 
 const nearbyQuerySchema = z.object({
   lat: numberParam(positionSchema.shape.lat),
@@ -84,7 +84,7 @@ export const pulseEndpoints = {
     method: 'post',
     path: '/pulses',
     summary: 'Start a pulse where I am; sent again with the same clientId, it starts only one',
-    body: pulseDraftSchema.extend({ ...positionSchema.shape, clientId: idSchema.optional() }),
+    body: pulseChoicesSchema.extend({ ...positionSchema.shape, clientId: idSchema.optional() }),
     response: pulseSchema,
   },
   nearby: {

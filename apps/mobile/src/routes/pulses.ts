@@ -1,6 +1,6 @@
-import type { PulseDraft } from '@hereabouts/contracts';
+import type { PulseChoices } from '@hereabouts/contracts';
 
 export type PulseRoutes = {
-  PulseComposer: { preset?: Partial<PulseDraft> } | undefined;
+  PulseComposer: { preset?: Partial<PulseChoices> } | undefined;
   PulseInfo: { conversationId: string };
 };

@@ -5,7 +5,7 @@ import {
   roundPosition,
   type Position,
   type Pulse,
-  type PulseDraft,
+  type PulseChoices,
 } from '@hereabouts/contracts';
 import {
   ConversationRow,
@@ -24,7 +24,7 @@ import { cellOf } from './nearby/grid';
 import type { NearbyPulses } from './nearby/nearbyPulses';
 import { factsOf, presentPulse } from './pulseFacts';
 
-interface NewPulse extends PulseDraft, Position {
+interface NewPulse extends PulseChoices, Position {
   clientId?: string;
 }
 

@@ -4,7 +4,7 @@ import {
   HOUR_MS,
   limits,
   textLength,
-  type PulseDraft,
+  type PulseChoices,
 } from '@hereabouts/contracts';
 import { SegmentedControl, spacing, Text, TextField } from '@hereabouts/design';
 import type { ReactElement } from 'react';
@@ -63,7 +63,7 @@ export function PulseFields({ form }: PulseFieldsProps): ReactElement {
           }
         />
       </View>
-      <SegmentedControl<PulseDraft['radiusM']>
+      <SegmentedControl<PulseChoices['radiusM']>
         showLabel
         label={t('composer.radius')}
         options={radiiM.map(value => ({ value, label: formatDistance(value) }))}
@@ -71,7 +71,7 @@ export function PulseFields({ form }: PulseFieldsProps): ReactElement {
         onChange={radiusM => change({ radiusM })}
       />
       <View style={styles.group}>
-        <SegmentedControl<PulseDraft['lifetimeH']>
+        <SegmentedControl<PulseChoices['lifetimeH']>
           showLabel
           label={t('composer.lifetime')}
           options={lifetimesH.map(value => ({ value, label: formatDuration(value * HOUR_MS) }))}

@@ -1,29 +1,29 @@
-import { pulseDraftSchema, type PulseDraft } from '@hereabouts/contracts';
+import { pulseChoicesSchema, type PulseChoices } from '@hereabouts/contracts';
 import type { TextFieldRef } from '@hereabouts/design';
 import { useRef, useState, type RefObject } from 'react';
 
-const BLANK: PulseDraft = { title: '', radiusM: 500, lifetimeH: 3 };
+const BLANK: PulseChoices = { title: '', radiusM: 500, lifetimeH: 3 };
 
 type TextName = 'title' | 'description';
 
 export interface PulseForm {
-  values: PulseDraft;
-  change: (changes: Partial<PulseDraft>) => void;
+  values: PulseChoices;
+  change: (changes: Partial<PulseChoices>) => void;
   /** Whether words were typed that going back would lose. */
   unsaved: boolean;
   inputs: Record<TextName, RefObject<TextFieldRef | null>>;
   /** False until the first try to submit. */
   isWrong: (field: TextName) => boolean;
   /** The values to send; or null, with the first wrong field focused. */
-  validate: () => PulseDraft | null;
+  validate: () => PulseChoices | null;
 }
 
-export function usePulseForm(preset?: Partial<PulseDraft>): PulseForm {
+export function usePulseForm(preset?: Partial<PulseChoices>): PulseForm {
   const initial = { ...BLANK, ...preset };
-  const [values, setValues] = useState<PulseDraft>(initial);
+  const [values, setValues] = useState<PulseChoices>(initial);
   const [submitted, setSubmitted] = useState(false);
   const inputs = { title: useRef<TextFieldRef>(null), description: useRef<TextFieldRef>(null) };
-  const wrong = pulseDraftSchema.safeParse(values).error?.issues.map(({ path }) => path[0]) ?? [];
+  const wrong = pulseChoicesSchema.safeParse(values).error?.issues.map(({ path }) => path[0]) ?? [];
   const wasTyped = (field: TextName): boolean =>
     !!values[field] && values[field] !== initial[field];
 

@@ -4,7 +4,7 @@ import {
   HOUR_MS,
   pulseEndpoints,
   type Pulse,
-  type PulseDraft,
+  type PulseChoices,
 } from '@hereabouts/contracts';
 import { useChat } from '../../chat/ChatContext';
 import { useCreateOnce, type FormFields } from '../../core/queries/useCreateOnce';
@@ -15,7 +15,7 @@ import { useEnterPulse } from '../useEnterPulse';
 
 interface Start {
   clientId: string;
-  values: PulseDraft;
+  values: PulseChoices;
   /** Whether the member has agreed to a position that may be further off than the radius. */
   anyway: boolean;
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, pulseDraftSchema } from '@hereabouts/contracts';
+import { MINUTE_MS, pulseChoicesSchema } from '@hereabouts/contracts';
 import { Button, radius, spacing, Text, useWholeLine, useTheme } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -32,7 +32,7 @@ export function PulseClosingCard({
 
   function startAgain(): void {
     const preset = pulse
-      ? pulseDraftSchema.parse(pulse)
+      ? pulseChoicesSchema.parse(pulse)
       : { title: conversationTitle(conversation) };
     navigation.navigate('PulseComposer', { preset });
   }

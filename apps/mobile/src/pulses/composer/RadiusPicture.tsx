@@ -3,7 +3,12 @@ import { Reach, Text, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { formatDistance } from '../distance';
 
-const CORE_SIZES: Record<PulseChoices['radiusM'], number> = { 100: 58, 500: 68, 1000: 86, 5000: 112 };
+const CORE_SIZES: Record<PulseChoices['radiusM'], number> = {
+  100: 58,
+  500: 68,
+  1000: 86,
+  5000: 112,
+};
 
 export function RadiusPicture({ radiusM }: Pick<PulseChoices, 'radiusM'>): ReactElement | null {
   if (useRoom().short) return null;

@@ -55,6 +55,7 @@ export function sceneOf({ chat, kind = 'direct', title, facts = [] }: Case): Sce
     title: title ?? null,
     myName: kind === 'pulse' || kind === 'meet' ? ASKER.alias : ASKER.name,
     accountName: ASKER.name,
+    memberNames: [],
     facts,
     openPolls: [],
     messages: chat.map(saidOf),

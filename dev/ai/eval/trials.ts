@@ -1,4 +1,5 @@
-import { summarise, waitingQuestions } from '../../../apps/server/src/ai/catchUp';
+import { summarise } from '../../../apps/server/src/ai/catchUp';
+import { waitingForMe } from '../../../apps/server/src/ai/reading/awaiting';
 import { suggestDrafts } from '../../../apps/server/src/ai/drafts';
 import { suggestPollOptions } from '../../../apps/server/src/ai/pollOptions';
 import type { AiProvider } from '../../../apps/server/src/ai/provider';
@@ -52,7 +53,7 @@ async function tryDrafts(provider: AiProvider, given: DraftCase): Promise<Outcom
 
 async function trySummary(provider: AiProvider, given: SummaryCase): Promise<Outcome> {
   const scene = sceneOf(given);
-  const questions = waitingQuestions(scene);
+  const questions = waitingForMe(scene);
   const summary = (await summarise(provider, scene, questions, signal).catch(reportFailure)) ?? '';
   const indexes = questions.map(question => question.seq - 1);
   return { texts: [summary], marks: markSummary(summary, indexes, given) };

@@ -60,8 +60,12 @@ const excerptSchema = z
   .meta({ id: 'Excerpt' });
 export type Excerpt = z.infer<typeof excerptSchema>;
 
+/** Chosen by the caller, who then hears of each part of the answer in an event as it is ready. */
+const requestIdSchema = idSchema.optional();
+
 const draftRequestSchema = z.object({
   conversationId: idSchema,
+  requestId: requestIdSchema,
   /** The message to answer. Without it, the latest that awaits my answer. */
   targetSeq: seqSchema.optional(),
   /** What I have typed so far, to be finished or reworked. */
@@ -90,17 +94,26 @@ const openPollSchema = z.object({
 });
 export type OpenPoll = z.infer<typeof openPollSchema>;
 
+const waitingSchema = z.object({
+  ...excerptSchema.shape,
+  /** `last` ends a two-person chat, and may ask something without a question mark. */
+  reason: z.enum(['reply', 'mention', 'question', 'last']),
+});
+export type Waiting = z.infer<typeof waitingSchema>;
+
 const catchUpCardSchema = z
   .object({
     conversationId: idSchema,
-    /** Null when this one summary failed. */
+    /** Null when this one summary failed, or none was asked for. */
     summary: z.string().nullable(),
     /** How many unread messages it covers, and how many older ones it leaves out. */
     messageCount: z.int(),
     messagesLeftOut: z.int(),
     /** The newest message covered: reading up to here leaves later arrivals unread. */
     throughSeq: seqSchema,
-    questions: z.array(excerptSchema),
+    /** What waits for me: replies and mentions before the rest, and each newest first. */
+    questions: z.array(waitingSchema),
+    questionsLeftOut: z.int(),
     polls: z.array(openPollSchema),
   })
   .meta({ id: 'CatchUpCard' });
@@ -108,6 +121,12 @@ export type CatchUpCard = z.infer<typeof catchUpCardSchema>;
 
 const catchUpSchema = pageOf(catchUpCardSchema).extend({ conversationsLeftOut: z.int() });
 export type CatchUp = z.infer<typeof catchUpSchema>;
+
+const catchUpRequestSchema = z.object({
+  conversationId: idSchema.optional(),
+  requestId: requestIdSchema,
+});
+export type CatchUpRequest = z.infer<typeof catchUpRequestSchema>;
 
 const pollOptionsRequestSchema = z.object({
   conversationId: idSchema,
@@ -125,11 +144,17 @@ export const aiEndpoints = {
     body: draftRequestSchema,
     response: draftsSchema,
   },
+  waiting: {
+    method: 'get',
+    path: '/ai/waiting',
+    summary: 'The catch-up without its summaries, which needs no model and costs no request',
+    response: catchUpSchema,
+  },
   catchUp: {
     method: 'post',
     path: '/ai/catchup',
     summary: 'Summaries of my latest conversations with unread messages, or of one of them',
-    body: z.object({ conversationId: idSchema.optional() }).prefault({}),
+    body: catchUpRequestSchema.prefault({}),
     response: catchUpSchema,
   },
   pollOptions: {
@@ -146,6 +171,12 @@ export const aiEndpoints = {
     response: z.object({ remaining: z.int(), retryAt: timeSchema.nullable() }),
   },
 } as const satisfies EndpointTable;
+
+export const aiServerEvents = [
+  // All the drafts that are ready so far.
+  z.object({ type: z.literal('ai.drafts'), requestId: idSchema, ...draftsSchema.shape }),
+  z.object({ type: z.literal('ai.summary'), requestId: idSchema, card: catchUpCardSchema }),
+] as const;
 
 export const aiErrors = {
   ai_off: { status: 403, message: 'This AI feature is switched off in your settings.' },

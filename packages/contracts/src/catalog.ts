@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { aiErrors } from './ai';
+import { aiErrors, aiServerEvents } from './ai';
 import { authErrors } from './auth';
 import { blockErrors } from './blocks';
 import { callClientEvents, callErrors, callServerEvents } from './calls';
@@ -49,6 +49,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...meetServerEvents,
   ...pollServerEvents,
   ...callServerEvents,
+  ...aiServerEvents,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 export type ServerEventOf<Type extends ServerEvent['type']> = Extract<ServerEvent, { type: Type }>;

@@ -101,6 +101,7 @@ export const limits = {
     catchUpFromUnread: 3,
     catchUpConversations: 10,
     catchUpMessages: 200,
+    catchUpQuestions: 20,
     summaryLength: 600,
     /** The longest that an operator may let the model take. */
     waitMs: 5 * MINUTE_MS,

@@ -4,6 +4,7 @@ import {
   type AiAction,
   type CatchUp,
   type CatchUpCard,
+  type CatchUpRequest,
   type Conversation,
   type DraftRequest,
   type Drafts,
@@ -14,7 +15,7 @@ import { User } from '../people/entities';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
 import type { Allowance } from './allowance';
-import { summarise, waitingQuestions } from './catchUp';
+import { cardOf, summarise } from './catchUp';
 import { suggestDrafts } from './drafts';
 import { suggestPollOptions } from './pollOptions';
 import type { AiProvider } from './provider';
@@ -33,8 +34,8 @@ interface Parts {
 }
 
 interface Backlog {
-  conversation: Conversation;
   scene: Scene;
+  card: CatchUpCard;
 }
 
 /** The three AI actions. Each checks its switch, reads its scenes, and spends one request. */
@@ -67,20 +68,40 @@ export class Assistant {
     );
   }
 
-  async catchUp(userId: string, onlyId: string | undefined, signal: AbortSignal): Promise<CatchUp> {
-    const { engine, allowance } = this.parts;
+  async waiting(userId: string): Promise<CatchUp> {
+    const { covered, ...rest } = await this.unread(userId);
+    return { items: covered.map(({ card }) => card), ...rest };
+  }
+
+  async catchUp(userId: string, request: CatchUpRequest, signal: AbortSignal): Promise<CatchUp> {
+    const { conversationId, requestId } = request;
+    const { covered, ...rest } = await this.unread(userId, conversationId);
+    if (covered.length === 0) return { items: [], ...rest };
+
+    const summarised = async (backlog: Backlog): Promise<CatchUpCard> => {
+      const card = { ...backlog.card, summary: await this.summaryOf(backlog, signal) };
+      if (requestId && card.summary !== null) {
+ this.platform.sockets.send([userId], { type: 'ai.summary', requestId, card });
+}
+      return card;
+    };
+    return this.parts.allowance.spend(userId, 'catchup', signal, async () => {
+      const items = await Promise.all(covered.map(summarised));
+      if (items.every(card => card.summary === null)) throw new Error('Every summary failed');
+      return { items, ...rest };
+    });
+  }
+
+  private async unread(
+    userId: string,
+    onlyId?: string
+  ): Promise<Omit<CatchUp, 'items'> & { covered: Backlog[] }> {
+    const { engine } = this.parts;
     const asker = await this.asker(userId, 'catchup');
     const mine = onlyId ? [await engine.describe(userId, onlyId)] : await engine.list(userId);
     const unread = mine.filter(conversation => conversation.unreadCount > 0);
     const covered = await this.backlogs(asker, unread.slice(0, limits.ai.catchUpConversations));
-    const rest = { nextCursor: null, conversationsLeftOut: unread.length - covered.length };
-    if (covered.length === 0) return { items: [], ...rest };
-
-    return allowance.spend(userId, 'catchup', signal, async () => {
-      const items = await Promise.all(covered.map(backlog => this.card(backlog, signal)));
-      if (items.every(card => card.summary === null)) throw new Error('Every summary failed');
-      return { items, ...rest };
-    });
+    return { covered, nextCursor: null, conversationsLeftOut: unread.length - covered.length };
   }
 
   /** Leaves out a conversation none of whose unread messages AI may read. */
@@ -100,29 +121,17 @@ export class Assistant {
     }));
     return conversations.flatMap(conversation => {
       const scene = scenes.get(conversation.id);
-      return scene?.messages.length ? { conversation, scene } : [];
+      return scene?.messages.length ? { scene, card: cardOf(conversation, scene) } : [];
     });
   }
 
-  private async card({ conversation, scene }: Backlog, signal: AbortSignal): Promise<CatchUpCard> {
-    const { id, unreadCount, lastMessage, lastReadSeq } = conversation;
-    const questions = waitingQuestions(scene);
-    const summary = await summarise(this.parts.provider, scene, questions, signal).catch(
-      (error: unknown) => {
-        if (!signal.aborted) this.platform.log.warn({ err: error }, 'AI summary failed');
-        return null;
-      }
-    );
-    const messageCount = Math.min(unreadCount, limits.ai.catchUpMessages);
-    return {
-      conversationId: id,
-      summary,
-      messageCount,
-      messagesLeftOut: unreadCount - messageCount,
-      throughSeq: lastMessage?.seq ?? lastReadSeq,
-      questions,
-      polls: scene.openPolls,
-    };
+  private async summaryOf({ scene, card }: Backlog, signal: AbortSignal): Promise<string | null> {
+    try {
+      return await summarise(this.parts.provider, scene, card.questions, signal);
+    } catch (error) {
+      if (!signal.aborted) this.platform.log.warn({ err: error }, 'AI summary failed');
+      return null;
+    }
   }
 
   private async asker(userId: string, action: AiAction): Promise<User> {

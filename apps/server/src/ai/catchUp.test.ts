@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { aiEndpoints, conversationEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import { describe, expect, it } from 'vitest';
 import { catchUpFor, requestsLeft, useWatchedAi } from '../../../../test/server/ai';
@@ -84,6 +85,44 @@ describe('a catch-up', () => {
     ]);
     ai.summarise.mockResolvedValue('They ask after you.');
     expect((await catchUpFor(me, id)).items).toMatchObject([{ summary: 'They ask after you.' }]);
+  });
+
+  it('lists what waits for free and without the model: what is to me first, then the newest', async () => {
+    const me = await server.member({ displayName: 'Sam Rivera' });
+    const [noor, lena] = [await server.member(), await server.member({ displayName: 'Lena' })];
+    const id = await groupChat(me, [noor, lena]);
+    const mine = await me.socket.say(id, 'I have booked');
+    await noor.socket.say(id, 'Well done', { replyToSeq: mine.seq });
+    await noor.socket.say(id, 'We all owe Sam a drink');
+    await Promise.all(Array.from({ length: 20 }, (_, n) => noor.socket.say(id, `Day ${n}?`)));
+    await noor.socket.say(id, 'Lena, are you driving?');
+
+    const [card] = (await me.call(aiEndpoints.waiting)).items;
+    expect(card).toMatchObject({ summary: null, questionsLeftOut: 2 });
+    expect(card?.questions.slice(0, 3)).toMatchObject([
+      { reason: 'mention' },
+      { reason: 'reply' },
+      { reason: 'question', text: 'Day 19?' },
+    ]);
+    expect(ai.summarise).not.toHaveBeenCalled();
+    expect(await requestsLeft(me)).toBe(30);
+  });
+
+  it('sends each summary as it is ready, while another hangs', async () => {
+    const me = await server.member();
+    const { id } = await unreadChat(me, 'All is well');
+    await unreadChat(me, 'A long story');
+    let finish = (_: string) => {};
+    ai.summarise.mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+
+    const requestId = randomUUID();
+    const asked = me.call(aiEndpoints.catchUp, { body: { requestId } });
+    expect(await me.socket.next('ai.summary')).toMatchObject({
+      requestId,
+      card: { conversationId: id, summary: expect.stringContaining('All is well') },
+    });
+    finish('They tell a story.');
+    expect((await asked).items).toHaveLength(2);
   });
 
   it('needs no body, and is empty and free when nothing is unread', async () => {

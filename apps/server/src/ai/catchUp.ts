@@ -1,21 +1,29 @@
-import { cleanLine, limits, truncate, type Excerpt } from '@hereabouts/contracts';
+import { cleanLine, limits, truncate, type CatchUpCard, type Conversation, type Excerpt } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiProvider } from './provider';
-import { excerptOf, questionsForMe } from './reading/awaiting';
+import { waitingForMe } from './reading/awaiting';
 import { sentencesOf } from './reading/words';
 import { inputOf, type Scene } from './scene';
 
-const QUESTIONS_PER_CARD = 5;
 /** The characters that one conversation's messages share in a summary's input. */
 const SUMMARISED_LENGTH = 60_000;
 
-/** Found by rule in the whole of each message, so that no model can overlook or invent one. */
-export function waitingQuestions(scene: Scene): Excerpt[] {
-  const { language } = inputOf(scene, scene.messages);
-  return questionsForMe(scene, language)
-    .slice(0, QUESTIONS_PER_CARD)
-    .sort((a, b) => a.seq - b.seq)
-    .map(message => excerptOf(message, language));
+/** All of a card that needs no model. */
+export function cardOf(conversation: Conversation, scene: Scene): CatchUpCard {
+  const { id, unreadCount, lastMessage, lastReadSeq } = conversation;
+  const messageCount = Math.min(unreadCount, limits.ai.catchUpMessages);
+  const waiting = waitingForMe(scene);
+  const questions = waiting.slice(0, limits.ai.catchUpQuestions);
+  return {
+    conversationId: id,
+    summary: null,
+    messageCount,
+    messagesLeftOut: unreadCount - messageCount,
+    throughSeq: lastMessage?.seq ?? lastReadSeq,
+    questions,
+    questionsLeftOut: waiting.length - questions.length,
+    polls: scene.openPolls,
+  };
 }
 
 export async function summarise(

@@ -47,7 +47,7 @@ export async function suggestDrafts(
   const typed = wish.text ?? '';
   const target =
     scene.messages.find(message => message.seq === wish.targetSeq) ??
-    pickTarget(scene, inputOf(scene, scene.messages).language);
+    pickTarget(scene);
   const input = inputOf(scene, around(scene.messages, target), typed || target?.text);
   const heard = target && { ...target, text: withoutOrders(target.text) };
   const reading = readingFor(scene, wish, heard, input.language);
@@ -55,7 +55,7 @@ export async function suggestDrafts(
     input,
     situation: reading.situation,
     slots: slotsFor(reading),
-    target: heard ? lineOf({ ...heard, ...excerptOf(heard, input.language) }) : null,
+    target: heard ? lineOf({ ...heard, ...excerptOf(heard) }) : null,
     typed,
     habits: habitsIn(scene.messages),
     steer: wish.steer,
@@ -66,6 +66,6 @@ export async function suggestDrafts(
   return {
     drafts: await fillSlots(provider, task, check, signal),
     mode: reading.situation === 'rework' ? 'rework' : withoutTyping,
-    target: target ? excerptOf(target, input.language) : null,
+    target: target ? excerptOf(target) : null,
   };
 }

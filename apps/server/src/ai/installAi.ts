@@ -27,8 +27,9 @@ export function installAi(
   http.route(aiEndpoints.drafts, ({ userId, body, signal }) =>
     assistant().drafts(userId, body, signal)
   );
+  http.route(aiEndpoints.waiting, ({ userId }) => assistant().waiting(userId));
   http.route(aiEndpoints.catchUp, ({ userId, body, signal }) =>
-    assistant().catchUp(userId, body.conversationId, signal)
+    assistant().catchUp(userId, body, signal)
   );
   http.route(aiEndpoints.pollOptions, async ({ userId, body, signal }) => ({
     options: await assistant().pollOptions(userId, body, signal),

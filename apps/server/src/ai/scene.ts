@@ -25,6 +25,8 @@ export interface Scene {
   myName: string;
   /** The name on the asker's account, which the output is checked for. */
   accountName: string;
+  /** The others in a group, whether or not they wrote, to tell whom a message is for. */
+  memberNames: string[];
   facts: string[];
   openPolls: OpenPoll[];
   /** Oldest first. */

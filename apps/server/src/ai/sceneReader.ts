@@ -49,6 +49,20 @@ function timeLeft(membership: Membership, now: number): string[] {
   return [`This chat closes in ${minutes} minutes`];
 }
 
+async function namesBeside(
+  manager: EntityManager,
+  { id, kind, userId }: Membership
+): Promise<string[]> {
+  const { hasPeer, usesPersonas } = kindPolicies[kind];
+  if (hasPeer || usesPersonas) return [];
+  const others = await manager.query<{ displayName: string | null }[]>(
+    `SELECT u.displayName FROM participants p JOIN users u ON u.id = p.userId
+     WHERE p.conversationId = ? AND p.leftAt IS NULL AND p.userId <> ?`,
+    [id, userId]
+  );
+  return others.flatMap(({ displayName }) => displayName ?? []);
+}
+
 /**
  * The one source of AI input. It reads what the asker can see, under the names they see, less
  * every account that is blocked either way, even where the asker can still read its messages.
@@ -92,6 +106,7 @@ export class SceneReader {
         title: membership.title,
         myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',
+        memberNames: await namesBeside(db.manager, membership),
         facts: [...notes.map(note => note.fact), ...timeLeft(membership, now)],
         openPolls: notes.flatMap(note => note.openPoll ?? []),
         messages: messages

@@ -1,4 +1,4 @@
-import { Banner, Button, EmptyState, Sheet, SkeletonRows } from '@hereabouts/design';
+import { Banner, Button, EmptyState, Sheet, SkeletonRows, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,8 @@ import { useChat } from '../../chat/ChatContext';
 import { useConversations } from '../../chat/hooks';
 import { useHasLasted } from '../../core/services/hooks';
 import { AiNotice } from '../AiNotice';
-import { SLOW_ANSWER_MS, useCatchUpQuery } from '../queries';
+import { SLOW_ANSWER_MS } from '../queries';
+import { useCatchUpQuery, useRetrySummaries, type ShownCard } from './queries';
 import { SummaryCard } from './SummaryCard';
 
 const MOST_SKELETONS = 4;
@@ -17,30 +18,37 @@ interface CatchUpSheetProps {
   onClose: () => void;
 }
 
+function notSummarised({ summary, messageCount, messagesLeftOut }: ShownCard): number {
+  return messagesLeftOut + (summary === null ? messageCount : 0);
+}
+
 export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const navigation = useNavigation();
   const chat = useChat();
   const conversations = useConversations();
   const { data, error, isFetching, refetch } = useCatchUpQuery(backlog, visible);
-  const slow = useHasLasted(SLOW_ANSWER_MS, isFetching);
+  const retry = useRetrySummaries();
 
   const cards = (data?.items ?? []).flatMap(card => {
     const conversation = conversations.find(({ id }) => id === card.conversationId);
     return conversation && conversation.lastReadSeq < card.throughSeq ? { card, conversation } : [];
   });
-  const summarised = cards.filter(({ card }) => card.summary !== null);
+  const working = isFetching || cards.some(({ card }) => card.awaits);
+  const slow = useHasLasted(SLOW_ANSWER_MS, working);
+  const sharedError = cards.every(({ card }) => card.error) ? cards[0]?.card.error : undefined;
+  const uncovered = cards.reduce((sum, { card }) => sum + notSummarised(card), 0);
   const leftOut = data?.conversationsLeftOut ?? 0;
-  const caution = summarised.length > 0 ? t('catchUp.caution') : undefined;
+  const caution = cards.some(({ card }) => card.summary) ? t('catchUp.caution') : undefined;
 
   function readAll(): void {
-    for (const { card } of summarised) chat.markRead(card.conversationId, card.throughSeq);
+    for (const { card } of cards) chat.markRead(card.conversationId, card.throughSeq);
     onClose();
   }
 
-  function openConversation(conversationId: string): void {
+  function openConversation(conversationId: string, seq?: number): void {
     onClose();
-    navigation.navigate('Conversation', { conversationId });
+    navigation.navigate('Conversation', { conversationId, seq });
   }
 
   return (
@@ -49,10 +57,17 @@ export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): 
       onClose={onClose}
       closeLabel={t('common:close')}
       title={t('catchUp.title')}
-      subtitle={isFetching ? t(slow ? 'catchUp.slow' : 'catchUp.loading') : caution}
+      subtitle={working ? t(slow ? 'catchUp.slow' : 'catchUp.loading') : caution}
       footer={
-        summarised.length > 0 && (
-          <Button icon="check-all" label={t('catchUp.readAll')} onPress={readAll} />
+        cards.length > 0 && (
+          <>
+            {uncovered > 0 && (
+              <Text variant="meta" tone="muted" align="center">
+                {t('catchUp.uncovered', { count: uncovered })}
+              </Text>
+            )}
+            <Button icon="check-all" label={t('catchUp.readAll')} onPress={readAll} />
+          </>
         )
       }
     >
@@ -72,12 +87,16 @@ export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): 
           onRetry={() => void refetch()}
         />
       )}
+      {sharedError !== undefined && (
+        <AiNotice action="catchup" error={sharedError} failedTitle={t('catchUp.failed')} onRetry={() => retry()} />
+      )}
       {cards.map(({ card, conversation }) => (
         <SummaryCard
           key={conversation.id}
           card={card}
           conversation={conversation}
-          onOpen={() => openConversation(conversation.id)}
+          showsSummary={sharedError === undefined}
+          onOpen={seq => openConversation(conversation.id, seq)}
         />
       ))}
       {leftOut > 0 && (

@@ -1,4 +1,4 @@
-import type { CatchUpCard, Conversation } from '@hereabouts/contracts';
+import type { Conversation } from '@hereabouts/contracts';
 import { Card, ListRow, Skeleton, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,28 +6,50 @@ import { StyleSheet, View } from 'react-native';
 import { conversationTitle } from '../../chat/conversationFacts';
 import { ConversationPicture } from '../../chat/ConversationPicture';
 import { AiNotice } from '../AiNotice';
-import { useRetrySummary } from '../queries';
-import { OpenPolls, WaitingQuestions } from './Waiting';
+import { useRetrySummaries, type ShownCard } from './queries';
+import { OpenPolls, WaitingForMe } from './Waiting';
 
 interface SummaryCardProps {
-  card: CatchUpCard;
+  card: ShownCard;
   conversation: Conversation;
-  onOpen: () => void;
+  /** Off where the sheet says once, for all its cards, why there is none. */
+  showsSummary: boolean;
+  onOpen: (seq?: number) => void;
 }
 
-function FailedSummary({ conversationId }: Pick<CatchUpCard, 'conversationId'>): ReactElement {
+function Summary({ card }: Pick<SummaryCardProps, 'card'>): ReactElement {
   const { t } = useTranslation('ai');
-  const { mutate, error, isPending } = useRetrySummary(conversationId);
-  if (isPending) return <Skeleton height={40} />;
+  const retry = useRetrySummaries();
+  if (card.summary !== null) {
+    return (
+      <Text userText variant="label">
+        {card.summary}
+      </Text>
+    );
+  }
+  if (card.awaits) {
+    return (
+      <View role="progressbar" aria-label={t('catchUp.summarising')} style={styles.lines}>
+        <Skeleton />
+        <Skeleton width="60%" />
+      </View>
+    );
+  }
   return (
-    <AiNotice action="catchup" error={error} failedTitle={t('catchUp.failed')} onRetry={mutate} />
+    <AiNotice
+      action="catchup"
+      error={card.error}
+      failedTitle={t('catchUp.failed')}
+      onRetry={() => retry(card.conversationId)}
+    />
   );
 }
 
-export function SummaryCard({ card, conversation, onOpen }: SummaryCardProps): ReactElement {
+export function SummaryCard({ card, conversation, showsSummary, onOpen }: SummaryCardProps): ReactElement {
   const { t } = useTranslation('ai');
-  const { summary, messageCount, messagesLeftOut } = card;
+  const { messageCount, messagesLeftOut } = card;
   const title = conversationTitle(conversation);
+  const hasBody = showsSummary || card.questions.length + card.polls.length > 0;
   const extent =
     messagesLeftOut > 0
       ? t('catchUp.newestOnly', { covered: messageCount, total: messageCount + messagesLeftOut })
@@ -42,23 +64,19 @@ export function SummaryCard({ card, conversation, onOpen }: SummaryCardProps): R
         title={title}
         subtitle={extent}
         aria-label={t('catchUp.open', { title })}
-        onPress={onOpen}
+        onPress={() => onOpen()}
       />
-      <View style={styles.body}>
-        {summary === null ? (
-          <FailedSummary conversationId={conversation.id} />
-        ) : (
-          <Text userText variant="label">
-            {summary}
-          </Text>
-        )}
-        <WaitingQuestions questions={card.questions} />
-        <OpenPolls polls={card.polls} />
-      </View>
+      {hasBody && (<View style={styles.body}>
+        {showsSummary && <Summary card={card} />}
+        <WaitingForMe card={card} onOpen={onOpen} />
+        <OpenPolls card={card} onOpen={onOpen} />
+      </View>)}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // As tall as two lines of a summary, so that little moves when it arrives.
+  lines: { gap: spacing.sm, paddingVertical: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

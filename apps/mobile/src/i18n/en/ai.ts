@@ -1,4 +1,4 @@
-import type { aiErrors, DraftIntent, DraftSteer } from '@hereabouts/contracts';
+import type { aiErrors, DraftIntent, DraftSteer, Waiting } from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const ai = {
@@ -59,10 +59,20 @@ export const ai = {
     spread_other: 'in {{count}} conversations',
     loading: 'Reading what you missed…',
     slow: 'Still reading. This can take a while…',
+    summarising: 'Writing a summary',
     caution: 'Written by AI, so check what matters',
     open: 'Open {{title}}',
     failed: 'Summary unavailable, try again',
     questions: 'Waiting for you',
+    reasons: {
+      reply: '{{name}} replied to you',
+      mention: '{{name}} mentioned you',
+      question: '{{name}} asked',
+      last: '{{name}} wrote last',
+    } satisfies Record<Waiting['reason'], string>,
+    openHint: 'Opens the conversation at this message',
+    more: '{{count}} more',
+    moreInside: '{{count}} more in the conversation',
     polls: 'Open polls',
     voted: 'You voted',
     notVoted: "You haven't voted",
@@ -71,6 +81,8 @@ export const ai = {
     leftOut_one: "1 more conversation isn't covered, and stays unread.",
     leftOut_other: "{{count}} more conversations aren't covered, and stay unread.",
     readAll: 'Read all',
+    uncovered_one: 'This also clears 1 message that no summary covers.',
+    uncovered_other: 'This also clears {{count}} messages that no summary covers.',
     done: "You're all caught up",
   },
   options: {

@@ -1,10 +1,16 @@
-import { limits, truncate, type Excerpt } from '@hereabouts/contracts';
+import {
+  kindPolicies,
+  limits,
+  truncate,
+  type Excerpt,
+  type Waiting,
+} from '@hereabouts/contracts';
 import type { Said, Scene } from '../scene';
-import { askingSentences } from './situation';
-import { wordsOf } from './words';
+import { callingNames, namingIn } from './names';
+import { sentencesOf } from './words';
 
-/** For how many messages a question to nobody in particular is mine to answer. */
-const OPEN_QUESTION_SPAN = { direct: Infinity, meet: Infinity, group: 5, pulse: 0, unknown: 0 };
+/** Not the one inside a link. */
+const QUESTION_MARK = /\?(?![\w=&])|[¿？؟]/;
 /** A long message is searched for names only in its questions and this near its ends. */
 const HAILING_LENGTH = 60;
 
@@ -16,9 +22,8 @@ interface Awaiting {
   asks: boolean;
 }
 
-/** People write "Priya" for Priya Nair, and "Otter" for Brisk Otter. */
-function callingNames(name: string): string[] {
-  return wordsOf(name).filter((word, index) => word.length > (index === 0 ? 1 : 2));
+export function isQuestion(text: string): boolean {
+  return QUESTION_MARK.test(text);
 }
 
 /** Others' messages that I have neither quoted nor written on after. */
@@ -31,33 +36,35 @@ function unanswered(messages: Said[]): Said[] {
   );
 }
 
-function askedIn(text: string, language: string): string {
-  return truncate(askingSentences(text, language).join(' '), limits.ai.draftLength);
+function askedIn(text: string): string {
+  return truncate(sentencesOf(text).filter(isQuestion).join(' '), limits.ai.draftLength);
 }
 
-function awaitingIn(scene: Scene, language: string): Awaiting[] {
-  const myNames = new Set(callingNames(scene.myName));
-  const others = scene.messages.filter(message => !message.mine);
-  const otherNames = new Set(others.flatMap(message => callingNames(message.sender.name)));
+function awaitingIn({ kind, myName, memberNames, messages }: Scene): Awaiting[] {
+  const { hasPeer, openToJoin } = kindPolicies[kind];
+  const myNames = new Set(callingNames(myName));
+  const writers = messages.filter(message => !message.mine).map(({ sender }) => sender.name);
+  const otherNames = new Set([...memberNames, ...writers].flatMap(callingNames));
 
   function addresseeOf({ text, repliesTo }: Said, asked: string): Addressee {
     const parts = [text.slice(0, HAILING_LENGTH), asked, text.slice(-HAILING_LENGTH)];
-    const words = wordsOf(text.length > limits.ai.draftLength ? parts.join(' ') : text);
-    if (repliesTo?.mine || words.some(word => myNames.has(word))) return 'me';
-    if (scene.kind === 'direct' || scene.kind === 'meet') return 'anyone';
-    const hailed = [words[0], words.at(-1)].some(word => word && otherNames.has(word));
-    return repliesTo || hailed ? 'another' : 'anyone';
+    const hailing = text.length > limits.ai.draftLength ? parts.join('\n') : text;
+    const namesMe = namingIn(hailing, myNames);
+    if (repliesTo?.mine || namesMe === 'surely') return 'me';
+    if (hasPeer) return 'anyone';
+    if (repliesTo || namingIn(hailing, otherNames)) return 'another';
+    return namesMe && !openToJoin ? 'me' : 'anyone';
   }
 
-  return unanswered(scene.messages).map(message => {
-    const asked = askedIn(message.text, language);
+  return unanswered(messages).map(message => {
+    const asked = askedIn(message.text);
     return { message, to: addresseeOf(message, asked), asks: asked !== '' };
   });
 }
 
 /** The message that most awaits my answer: a question to me beats later chatter. */
-export function pickTarget(scene: Scene, language: string): Said | undefined {
-  const awaiting = awaitingIn(scene, language);
+export function pickTarget(scene: Scene): Said | undefined {
+  const awaiting = awaitingIn(scene);
   const best =
     awaiting.findLast(({ to, asks }) => to === 'me' && asks) ??
     awaiting.findLast(({ to, asks }) => to === 'me' || (to === 'anyone' && asks)) ??
@@ -65,17 +72,30 @@ export function pickTarget(scene: Scene, language: string): Said | undefined {
   return best?.message ?? scene.messages.findLast(message => !message.mine && message.written);
 }
 
-/** Questions that name me, then those to anyone that the talk has not moved on from. */
-export function questionsForMe(scene: Scene, language: string): Said[] {
-  const questions = awaitingIn(scene, language).filter(({ asks }) => asks);
-  const recent = new Set(scene.messages.toReversed().slice(0, OPEN_QUESTION_SPAN[scene.kind]));
-  return [
-    ...questions.filter(({ to }) => to === 'me'),
-    ...questions.filter(({ to, message }) => to === 'anyone' && recent.has(message)),
-  ].map(({ message }) => message);
+/** A message cut down to what it asks, if it asks anything. */
+export function excerptOf({ seq, sender, text }: Said): Excerpt {
+  return { seq, sender, text: askedIn(text) || truncate(text, limits.ai.draftLength) };
 }
 
-/** A message cut down to what it asks, if it asks anything. */
-export function excerptOf({ seq, sender, text }: Said, language: string): Excerpt {
-  return { seq, sender, text: askedIn(text, language) || truncate(text, limits.ai.draftLength) };
+/**
+ * What is said to me, then what is asked of anyone, each newest first. Found by rule in the whole
+ * of each message, so that no model can overlook or invent one. A crowd's questions aren't mine.
+ */
+export function waitingForMe(scene: Scene): Waiting[] {
+  const { hasPeer, openToJoin } = kindPolicies[scene.kind];
+  const newestFirst = awaitingIn(scene).reverse();
+
+  function reasonOf(item: Awaiting): Waiting['reason'] | undefined {
+    if (item.message.repliesTo?.mine) return 'reply';
+    if (item.to === 'me') return item.asks ? 'question' : 'mention';
+    if (item.asks && !openToJoin) return 'question';
+    return hasPeer && item === newestFirst[0] ? 'last' : undefined;
+  }
+
+  return (['me', 'anyone'] as const)
+    .flatMap(addressee => newestFirst.filter(({ to }) => to === addressee))
+    .flatMap(item => {
+      const reason = reasonOf(item);
+      return reason ? { ...excerptOf(item.message), reason } : [];
+    });
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sceneOf } from '../../../../../dev/ai/eval/case';
-import { pickTarget, questionsForMe } from './awaiting';
+import { pickTarget, waitingForMe } from './awaiting';
 import { detectLanguage } from './language';
 import { ORDER_LEFT_OUT, withoutOrders } from './orders';
 import { readSituation } from './situation';
@@ -122,7 +122,7 @@ describe('what awaits my answer', () => {
     'Noor: Lena, are you at the station?',
     'Lena: two minutes',
   ];
-  const targetIn = (chat: string[]) => pickTarget(sceneOf({ kind: 'group', chat }), 'en')?.text;
+  const targetIn = (chat: string[]) => pickTarget(sceneOf({ kind: 'group', chat }))?.text;
 
   it('is a question to me before one to anyone, and that before chatter', () => {
     expect(targetIn(busy)).toBe('Sam, did you bring the stove?');
@@ -137,12 +137,40 @@ describe('what awaits my answer', () => {
   it('is still a question to me after I have quoted another message', () => {
     const scene = sceneOf({ kind: 'group', chat: [...busy, 'Me: in the car'] });
     for (const message of scene.messages.slice(-1)) message.repliesTo = { seq: 2, mine: false };
-    expect(questionsForMe(scene, 'en').map(message => message.seq)).toEqual([1]);
+    expect(waitingForMe(scene).map(message => message.seq)).toEqual([1]);
   });
 
   it('takes in questions to anyone in a group, but not in the crowd of a pulse', () => {
     const chat = ['Fox: Is there water?', 'Hare: Otter, can I have earplugs?'];
-    expect(questionsForMe(sceneOf({ kind: 'group', chat: busy }), 'en')).toHaveLength(2);
-    expect(questionsForMe(sceneOf({ kind: 'pulse', chat }), 'en')).toMatchObject([{ seq: 2 }]);
+    expect(waitingForMe(sceneOf({ kind: 'group', chat: busy }))).toHaveLength(2);
+    expect(waitingForMe(sceneOf({ kind: 'pulse', chat }))).toMatchObject([{ seq: 2 }]);
+  });
+
+  it('is a question to everyone, however many others have answered it', () => {
+    const chat = ['Noor: Who is coming on Saturday?', ...Array<string>(9).fill('Lena: me')];
+    expect(waitingForMe(sceneOf({ kind: 'group', chat }))).toMatchObject([{ seq: 1 }]);
+  });
+
+  it('is the last message of a direct chat, with or without a question mark', () => {
+    expect(waitingForMe(sceneOf({ chat: ['Noor: Hi', 'Noor: Can you call me.'] }))).toMatchObject([
+      { text: 'Can you call me.', reason: 'last' },
+    ]);
+  });
+
+  it.each([
+    ['group', 'Lena, will it rain?', false],
+    ['group', 'Will it rain, Lena?', false],
+    ['group', 'I will, thanks', false],
+    ['group', 'Will do', false],
+    ['pulse', 'Will it rain later?', false],
+    ['pulse', 'will, is that you', true],
+    ['group', 'Will can you bring the tent', true],
+    ['group', 'Lena, ask Will about the tent', true],
+    ['group', 'trae la tienda, will', true],
+    ['group', '@will the tent please', true],
+  ] as const)('for Will in a %s takes in "%s": %s', (kind, text, listed) => {
+    const scene = sceneOf({ kind, chat: [`Noor: ${text}`] });
+    const waiting = waitingForMe({ ...scene, myName: 'Will Ames', memberNames: ['Lena Roth'] });
+    expect(waiting.length > 0).toBe(listed);
   });
 });

@@ -1,6 +1,6 @@
 import { messageEndpoints } from '@hereabouts/contracts';
 import { block, directChat, groupChat } from '../server/conversations';
-import { composer, openChat } from './steps/chat';
+import { composer, messageRow, openChat } from './steps/chat';
 import { expect, test, type World } from './support';
 
 const DINNER = [
@@ -80,6 +80,8 @@ test('a failed catch-up or card can be retried, and a later message stays unread
   } = await comeBack(world, ['Hello', '#fail'], [...DINNER, '#fail']);
   await catchUp.click();
   await expect(sheet).toContainText('Summary unavailable, try again');
+  await expect(summaries.first()).toContainText('are you bringing Alex?');
+  await expect(sheet).toContainText('also clears 9 messages that no summary covers');
   await phone.checkpoint('catch-up-failed');
 
   await jonasSays('See you there');
@@ -128,14 +130,20 @@ test('a failed catch-up or card can be retried, and a later message stays unread
   });
 });
 
-test('the switches in Settings take the AI buttons away', async ({ world }) => {
-  const { phone, page, catchUp, sheet } = await comeBack(world, ['Tea or coffee?']);
+test('a waiting question opens at its message, and the switches take the AI buttons away', async ({ world }) => {
+  const days = Array.from({ length: 7 }, (_, n) => `Free on day ${n + 1}?`);
+  const chatter = Array.from({ length: 25 }, (_, n) => `Stop ${n}`);
+  const { phone, page, catchUp, sheet } = await comeBack(world, [...chatter, ...days, ...chatter]);
   const suggest = page.getByRole('button', { name: 'Suggest replies' });
   const back = () => page.getByRole('button', { name: 'Back' }).click();
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   await catchUp.click();
-  await sheet.getByRole('button', { name: 'Open Priya Nair' }).click();
+  const questions = sheet.getByRole('button', { name: /Free on day/ });
+  await expect(questions).toHaveText([/day 7/, /day 6/, /day 5/, /day 4/, /day 3/]);
+  await sheet.getByRole('button', { name: '2 more' }).click();
+  await questions.filter({ hasText: 'day 1' }).click();
   await expect(sheet).toBeHidden();
+  await expect(messageRow(page, 'Free on day 1?')).toBeInViewport();
   await expect(suggest).toBeVisible();
   await back();
 

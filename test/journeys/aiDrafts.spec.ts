@@ -79,12 +79,20 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
 
   await chooseFromMenu(page, 'Want to grab some food?', 'Suggest replies');
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(drafts).toHaveCount(3);
+  await priya.socket.say(id, 'Sushi or ramen?');
+  await press('Update');
+  await expect(panel).not.toContainText('New message');
   await expect(drafts).toHaveText([/Accept/, /Decline/, /Ask/]);
   await drafts.first().click();
   await expect(page.getByText('Replying to Priya Nair')).toBeVisible();
   await page.setViewportSize({ width: 320, height: 480 });
   await press('Suggest replies');
   await expect(panel.getByText('Want to grab some food?')).toBeInViewport({ ratio: 1 });
+
+  await field.fill('blah '.repeat(60));
+  await press('Suggest replies');
+  await expect(page.getByText('Your text is too long to reword')).toBeVisible();
 
   await field.fill('running late');
   await press('Suggest replies');

@@ -1,6 +1,7 @@
 import { together, type Unsubscribe } from '../api/signal';
 import type { ChatServices } from '../chat/start';
-import { forgetRetracted, forgetSummary } from './queries';
+import { forgetSummary, redactCatchUp } from './catchUp/queries';
+import { forgetSuggestions } from './suggestions/queries';
 
 /** Suggestions and summaries go when their conversation does, or a message of it. */
 export function startAi({ chat, queryClient }: ChatServices): Unsubscribe {
@@ -8,6 +9,9 @@ export function startAi({ chat, queryClient }: ChatServices): Unsubscribe {
     chat.events.erased.subscribe(({ conversationId }) =>
       forgetSummary(queryClient, conversationId)
     ),
-    chat.events.retracted.subscribe(retraction => forgetRetracted(queryClient, retraction)),
+    chat.events.retracted.subscribe(retraction => {
+forgetSuggestions(queryClient, retraction.conversationId);
+redactCatchUp(queryClient, retraction);
+}),
   ]);
 }

@@ -52,9 +52,9 @@ export function SuggestionRow({ suggestion, stale, onPress }: SuggestionRowProps
 }
 
 /** As tall as three short suggestions, so that nothing jumps when they arrive. */
-export function SuggestionSkeletons(): ReactElement[] {
+export function SuggestionSkeletons({ ready }: { ready: number }): ReactElement[] {
   const rowStyle = useRowStyle();
-  return SKELETON_WIDTHS.map(width => (
+  return SKELETON_WIDTHS.slice(ready).map(width => (
     <View key={width} style={rowStyle}>
       <Skeleton width={width} />
       <Skeleton width={44} height={10} />

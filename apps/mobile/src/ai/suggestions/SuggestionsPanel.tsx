@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { AiNotice } from '../AiNotice';
-import { useSuggestionsQuery, type SuggestionsAsked } from '../queries';
+import { useSuggestions, type SuggestionsAsked } from './queries';
 import { SuggestionRow, SuggestionSkeletons } from './SuggestionRow';
 import { describeSuggestions, SuggestionsHeading, useWaitingHeading } from './SuggestionsHeading';
 import { useSuggestionsControls } from './SuggestionsProvider';
@@ -30,7 +30,7 @@ export function SuggestionsPanel({
   style,
 }: SuggestionsPanelProps): ReactElement {
   const { ask, close, pick } = useSuggestionsControls();
-  const { data, error, isFetching } = useSuggestionsQuery(asked);
+  const { data, error, isFetching } = useSuggestions(asked);
   const { body } = asked;
   const failed = error !== null && !isFetching;
   const stale = data !== undefined && (conversation.lastMessage?.seq ?? 0) > asked.lastSeq;
@@ -45,7 +45,7 @@ export function SuggestionsPanel({
       <View style={styles.header}>
         <Icon name="creation" size={18} tone="accent" />
         <SuggestionsHeading {...(data ? describeSuggestions(data, body.text) : waitingHeading)} />
-        {data && (
+        {data && !isFetching && (
           <IconButton
             icon="refresh"
             size="small"
@@ -74,7 +74,7 @@ export function SuggestionsPanel({
                   size="small"
                   variant="ghost"
                   label={t('ai:suggestions.update')}
-                  onPress={() => ask({})}
+                  onPress={() => ask({ targetSeq: body.targetSeq })}
                 />
               }
             />
@@ -87,7 +87,7 @@ export function SuggestionsPanel({
               onPress={() => pick(suggestion.text, answered)}
             />
           ))}
-          {isFetching && <SuggestionSkeletons />}
+          {isFetching && <SuggestionSkeletons ready={data?.drafts.length ?? 0} />}
           {failed && (
             <AiNotice
               action="draft"

@@ -13,7 +13,7 @@ import { useChatEvent } from '../../chat/hooks';
 import { showToast } from '../../core/feedback/toast';
 import { useProvided } from '../../core/services/useProvided';
 import { t } from '../../i18n';
-import type { SuggestionsAsked } from '../queries';
+import type { SuggestionsAsked } from './queries';
 
 type Adjustment = Pick<DraftRequest, 'targetSeq' | 'steer' | 'variation'>;
 
@@ -73,9 +73,13 @@ export function SuggestionsProvider({
     return cameWithIt ? asked?.body.targetSeq : quote;
   }
 
-  function request({ targetSeq, steer, variation }: Adjustment): SuggestionsAsked {
-    const typed = cleanText(myText());
-    const text = typed && textLength(typed) <= limits.ai.draftLength ? typed : undefined;
+  /** None if my text is too long to reword. Replies to something else would not be what I meant. */
+  function request({ targetSeq, steer, variation }: Adjustment): SuggestionsAsked | null {
+    const text = cleanText(myText()) || undefined;
+    if (text && textLength(text) > limits.ai.draftLength) {
+      showToast(t('ai:suggestions.tooLong', { limit: limits.ai.draftLength }), 'info');
+      return null;
+    }
     return { body: { conversationId, targetSeq, text, steer, variation }, lastSeq, epoch };
   }
 
@@ -90,6 +94,7 @@ export function SuggestionsProvider({
     asked: isOpen ? asked : null,
     open(targetSeq = myQuote()) {
       const next = request({ targetSeq });
+      if (!next) return;
       if (!asked || !sameSubject(asked, next)) setAsked(next);
       setOpen(true);
       Keyboard.dismiss();

@@ -17,6 +17,7 @@ export const ai = {
     stale: 'New message',
     update: 'Update',
     retracted: 'The conversation changed. Ask for suggestions again.',
+    tooLong: 'Your text is too long to reword. Shorten it to {{limit}} characters.',
     failed: 'Suggestions unavailable',
     replaced: 'This replaced your text',
     undo: 'Undo',

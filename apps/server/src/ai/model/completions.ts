@@ -1,3 +1,4 @@
+import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { z } from 'zod';
 import type { ModelSettings } from './settings';
 
@@ -15,15 +16,62 @@ export interface Prompt<Answer> {
   seed?: number;
 }
 
-type Complete = <Answer>(prompt: Prompt<Answer>, signal: AbortSignal) => Promise<Answer>;
+/** Hears all that the model has written so far, each time it writes more. */
+type Listener = (written: string) => void;
 
-const choiceSchema = z.object({ message: z.object({ content: z.string() }) });
-const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
+export type Complete = <Answer>(
+  prompt: Prompt<Answer>,
+  signal: AbortSignal,
+  listener?: Listener
+) => Promise<Answer>;
+
+interface Completion {
+  written: string;
+  cutOff: boolean;
+}
+
+const contentSchema = z.object({ content: z.string().nullish() }).optional();
+/** A whole answer, which has a `message`, or a piece of a streamed one, which has a `delta`. */
+const completionSchema = z.object({
+  choices: z.array(
+    z.object({ message: contentSchema, delta: contentSchema, finish_reason: z.string().nullish() })
+  ),
+});
+
+function parse<Value>(schema: z.ZodType<Value>, json: string): Value {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    // A parser's error quotes what it read, and errors are logged.
+    throw new Error("The model's answer does not fit the schema");
+  }
+}
+
+function readCompletion(json: string): Completion {
+  const [choice] = parse(completionSchema, json).choices;
+  const written = (choice?.message ?? choice?.delta)?.content ?? '';
+  return { written, cutOff: choice?.finish_reason === 'length' };
+}
+
+async function readStream({ body }: Response, listener: Listener): Promise<Completion> {
+  const whole = { written: '', cutOff: false };
+  const events = body?.pipeThrough(new TextDecoderStream()).pipeThrough(new EventSourceParserStream());
+  for await (const { data } of events ?? []) {
+    if (data === '[DONE]') break;
+    const { written, cutOff } = readCompletion(data);
+    whole.written += written;
+    whole.cutOff ||= cutOff;
+    listener(whole.written);
+  }
+  return whole;
+}
 
 /** A client for `/v1/chat/completions`, as llama.cpp and Ollama serve it. */
 export function createCompletions(settings: ModelSettings): Complete {
-  return async (prompt, signal) => {
-    const response = await fetch(`${settings.AI_BASE_URL}/chat/completions`, {
+  let canSwitchReasoningOff = true;
+
+  function post(request: object, signal: AbortSignal): Promise<Response> {
+    return fetch(`${settings.AI_BASE_URL}/chat/completions`, {
       method: 'POST',
       signal,
       // Messages go to the address that the operator gave, and nowhere else.
@@ -32,26 +80,43 @@ export function createCompletions(settings: ModelSettings): Complete {
         'content-type': 'application/json',
         ...(settings.AI_API_KEY && { authorization: `Bearer ${settings.AI_API_KEY}` }),
       },
-      body: JSON.stringify({
-        model: settings.AI_MODEL,
-        messages: prompt.turns,
-        max_tokens: prompt.maxTokens,
-        temperature: prompt.temperature,
-        seed: prompt.seed,
-        response_format: {
-          type: 'json_schema',
-          json_schema: { name: 'answer', strict: true, schema: z.toJSONSchema(prompt.answer) },
-        },
-      }),
+      body: JSON.stringify({ model: settings.AI_MODEL, ...request }),
     });
-    const body = await response.text();
-    if (!response.ok) throw new Error(`The model's server answered ${response.status}`);
-    try {
-      const { choices } = completionSchema.parse(JSON.parse(body));
-      return prompt.answer.parse(JSON.parse(choices[0].message.content));
-    } catch {
-      // A parser's error quotes what it read, and errors are logged.
-      throw new Error("The model's answer does not fit the schema");
+  }
+
+  /** Reasoning would use up the answer's tokens. Older runtimes refuse to be told so. */
+  async function postWithoutReasoning(request: object, signal: AbortSignal): Promise<Response> {
+    if (canSwitchReasoningOff) {
+      const response = await post({ ...request, reasoning_effort: 'none' }, signal);
+      if (response.status !== 400) return response;
+      await response.body?.cancel();
     }
+    const response = await post(request, signal);
+    if (response.ok) canSwitchReasoningOff = false;
+    return response;
+  }
+
+  return async (prompt, signal, listener) => {
+    const request = {
+      messages: prompt.turns,
+      max_tokens: prompt.maxTokens,
+      temperature: prompt.temperature,
+      seed: prompt.seed,
+      stream: listener !== undefined,
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: 'answer', strict: true, schema: z.toJSONSchema(prompt.answer) },
+      },
+    };
+    const response = await postWithoutReasoning(request, signal);
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw new Error(`The model's server answered ${response.status}`);
+    }
+    const { written, cutOff } = listener
+      ? await readStream(response, listener)
+      : readCompletion(await response.text());
+    if (cutOff) throw new Error(`The model's answer was cut off at ${prompt.maxTokens} tokens`);
+    return parse(prompt.answer, written);
   };
 }

@@ -1,3 +1,4 @@
+import { limits, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { AiInput, AiLine, AiProvider, DraftTask, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
@@ -10,6 +11,8 @@ import { summaryPrompts } from './summaryPrompt';
 
 /** A catch-up asks for up to ten summaries at once, each of far more text than a draft reads. */
 const SUMMARY_TIMEOUTS = 4;
+/** Ends before the app, and Node's own `fetch`, stop waiting. */
+const LONGEST_SUMMARY_MS = limits.ai.waitMs - 10 * SECOND_MS;
 
 type Call<Task, Answer> = (task: Task, signal: AbortSignal) => Promise<Answer>;
 
@@ -56,7 +59,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
 
   return {
     draft: within(timeoutMs, lanes.quick, draft),
-    summarise: within(timeoutMs * SUMMARY_TIMEOUTS, lanes.summaries, summarise),
+    summarise: within(Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS), lanes.summaries, summarise),
     listOptions: within(timeoutMs, lanes.quick, async (task, signal) => {
       const { options } = await complete(optionsPrompt(task, context), signal);
       return options;

@@ -130,10 +130,12 @@ test('a failed catch-up or card can be retried, and a later message stays unread
   });
 });
 
-test('a waiting question opens at its message, and the switches take the AI buttons away', async ({ world }) => {
+test('a waiting question opens at its message, and the switches take the AI buttons away', async ({
+  world,
+}) => {
   const days = Array.from({ length: 7 }, (_, n) => `Free on day ${n + 1}?`);
   const chatter = Array.from({ length: 25 }, (_, n) => `Stop ${n}`);
-  const { phone, page, catchUp, sheet } = await comeBack(world, [...chatter, ...days, ...chatter]);
+  const { phone, page, catchUp, sheet } = await comeBack(world, days.toSpliced(1, 0, ...chatter));
   const suggest = page.getByRole('button', { name: 'Suggest replies' });
   const back = () => page.getByRole('button', { name: 'Back' }).click();
   const tab = (name: string) => page.getByRole('tab', { name }).click();

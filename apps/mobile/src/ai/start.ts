@@ -10,8 +10,8 @@ export function startAi({ chat, queryClient }: ChatServices): Unsubscribe {
       forgetSummary(queryClient, conversationId)
     ),
     chat.events.retracted.subscribe(retraction => {
-forgetSuggestions(queryClient, retraction.conversationId);
-redactCatchUp(queryClient, retraction);
-}),
+      forgetSuggestions(queryClient, retraction.conversationId);
+      redactCatchUp(queryClient, retraction);
+    }),
   ]);
 }

@@ -81,8 +81,8 @@ export class Assistant {
     const summarised = async (backlog: Backlog): Promise<CatchUpCard> => {
       const card = { ...backlog.card, summary: await this.summaryOf(backlog, signal) };
       if (requestId && card.summary !== null) {
- this.platform.sockets.send([userId], { type: 'ai.summary', requestId, card });
-}
+        this.platform.sockets.send([userId], { type: 'ai.summary', requestId, card });
+      }
       return card;
     };
     return this.parts.allowance.spend(userId, 'catchup', signal, async () => {

@@ -1,4 +1,11 @@
-import { cleanLine, limits, truncate, type CatchUpCard, type Conversation, type Excerpt } from '@hereabouts/contracts';
+import {
+  cleanLine,
+  limits,
+  truncate,
+  type CatchUpCard,
+  type Conversation,
+  type Excerpt,
+} from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiProvider } from './provider';
 import { waitingForMe } from './reading/awaiting';

@@ -46,8 +46,7 @@ export async function suggestDrafts(
 ): Promise<Drafts> {
   const typed = wish.text ?? '';
   const target =
-    scene.messages.find(message => message.seq === wish.targetSeq) ??
-    pickTarget(scene);
+    scene.messages.find(message => message.seq === wish.targetSeq) ?? pickTarget(scene);
   const input = inputOf(scene, around(scene.messages, target), typed || target?.text);
   const heard = target && { ...target, text: withoutOrders(target.text) };
   const reading = readingFor(scene, wish, heard, input.language);

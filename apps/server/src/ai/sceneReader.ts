@@ -1,4 +1,5 @@
 import { kindPolicies, MINUTE_MS, type Message } from '@hereabouts/contracts';
+import type { EntityManager } from 'typeorm';
 import {
   lifetimeOf,
   loadPeople,

@@ -88,7 +88,12 @@ export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): 
         />
       )}
       {sharedError !== undefined && (
-        <AiNotice action="catchup" error={sharedError} failedTitle={t('catchUp.failed')} onRetry={() => retry()} />
+        <AiNotice
+          action="catchup"
+          error={sharedError}
+          failedTitle={t('catchUp.failed')}
+          onRetry={() => retry()}
+        />
       )}
       {cards.map(({ card, conversation }) => (
         <SummaryCard

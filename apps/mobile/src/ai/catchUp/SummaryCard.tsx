@@ -45,7 +45,12 @@ function Summary({ card }: Pick<SummaryCardProps, 'card'>): ReactElement {
   );
 }
 
-export function SummaryCard({ card, conversation, showsSummary, onOpen }: SummaryCardProps): ReactElement {
+export function SummaryCard({
+  card,
+  conversation,
+  showsSummary,
+  onOpen,
+}: SummaryCardProps): ReactElement {
   const { t } = useTranslation('ai');
   const { messageCount, messagesLeftOut } = card;
   const title = conversationTitle(conversation);
@@ -66,11 +71,13 @@ export function SummaryCard({ card, conversation, showsSummary, onOpen }: Summar
         aria-label={t('catchUp.open', { title })}
         onPress={() => onOpen()}
       />
-      {hasBody && (<View style={styles.body}>
-        {showsSummary && <Summary card={card} />}
-        <WaitingForMe card={card} onOpen={onOpen} />
-        <OpenPolls card={card} onOpen={onOpen} />
-      </View>)}
+      {hasBody && (
+        <View style={styles.body}>
+          {showsSummary && <Summary card={card} />}
+          <WaitingForMe card={card} onOpen={onOpen} />
+          <OpenPolls card={card} onOpen={onOpen} />
+        </View>
+      )}
     </Card>
   );
 }

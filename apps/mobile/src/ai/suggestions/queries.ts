@@ -34,7 +34,9 @@ export function useSuggestions(asked: SuggestionsAsked): Suggestions {
       const stopListening = socket.on('ai.drafts', ready => {
         if (ready.requestId === body.requestId) setEarly({ asked, ready });
       });
-      return api.call(aiEndpoints.drafts, { body }, { ...MODEL_CALL, signal }).finally(stopListening);
+      return api
+        .call(aiEndpoints.drafts, { body }, { ...MODEL_CALL, signal })
+        .finally(stopListening);
     },
   });
   const ready = isFetching && early?.asked === asked ? early.ready : undefined;

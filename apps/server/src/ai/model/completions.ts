@@ -55,7 +55,9 @@ function readCompletion(json: string): Completion {
 
 async function readStream({ body }: Response, listener: Listener): Promise<Completion> {
   const whole = { written: '', cutOff: false };
-  const events = body?.pipeThrough(new TextDecoderStream()).pipeThrough(new EventSourceParserStream());
+  const events = body
+    ?.pipeThrough(new TextDecoderStream())
+    .pipeThrough(new EventSourceParserStream());
   for await (const { data } of events ?? []) {
     if (data === '[DONE]') break;
     const { written, cutOff } = readCompletion(data);

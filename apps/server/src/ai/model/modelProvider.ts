@@ -59,7 +59,11 @@ function createModelProvider(settings: ModelSettings): AiProvider {
 
   return {
     draft: within(timeoutMs, lanes.quick, draft),
-    summarise: within(Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS), lanes.summaries, summarise),
+    summarise: within(
+      Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS),
+      lanes.summaries,
+      summarise
+    ),
     listOptions: within(timeoutMs, lanes.quick, async (task, signal) => {
       const { options } = await complete(optionsPrompt(task, context), signal);
       return options;

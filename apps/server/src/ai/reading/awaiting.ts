@@ -1,10 +1,4 @@
-import {
-  kindPolicies,
-  limits,
-  truncate,
-  type Excerpt,
-  type Waiting,
-} from '@hereabouts/contracts';
+import { kindPolicies, limits, truncate, type Excerpt, type Waiting } from '@hereabouts/contracts';
 import type { Said, Scene } from '../scene';
 import { callingNames, namingIn } from './names';
 import { sentencesOf } from './words';

@@ -6,6 +6,7 @@ import type { Routes } from '../routes';
 import { SettingsRowsContext } from '../settings/FeatureRows';
 import type { SessionServices } from '../wiring/AppFeature';
 import { features } from '../wiring/features';
+import { oneScreenPerConversation } from './oneScreenPerConversation';
 import { screenOptions, Stack, ThemedNavigation } from './Stack';
 import { Tabs } from './Tabs';
 import { useOpenLinks } from './useOpenLinks';
@@ -38,7 +39,7 @@ export const MemberNavigator = memo(function MemberNavigator({
           <SettingsRowsContext value={settingsRows}>
             {withinProviders(
               session,
-              <Stack.Navigator screenOptions={screenOptions}>
+              <Stack.Navigator screenOptions={screenOptions} UNSTABLE_router={oneScreenPerConversation}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 {screens.map(([name, { component, options }]) => (
                   <Stack.Screen

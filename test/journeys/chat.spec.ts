@@ -148,14 +148,13 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
   expect(await textsOf(jonas, id)).toEqual(['Thai or pizza?']);
 });
 
-test('notifications are asked for after writing, and open their chat', async ({ world }) => {
+test('notifications are asked for at the first message, and open their chat once', async ({ world }) => {
   const [ben, noor] = [await world.member('Ben Okafor'), await world.member('Noor Haddad')];
   const ana = await world.phone('Ana Silva', { permissions: { notifications: 'undetermined' } });
   const withBen = await directChat(ben, ana.member);
   await ben.socket.say(withBen, 'Morning');
-  await openChat(ana.page, 'Ben Okafor');
-  await send(ana.page, 'Morning!');
   await ana.page.getByRole('button', { name: 'Allow', exact: true }).click();
+  await openChat(ana.page, 'Ben Okafor');
 
   await ben.socket.say(withBen, 'On screen already');
   await noor.socket.say(await directChat(noor, ana.member), 'Coffee?');
@@ -164,6 +163,20 @@ test('notifications are asked for after writing, and open their chat', async ({ 
   await expect(ana.page.getByRole('heading', { name: 'Noor Haddad' })).toBeVisible();
   await expect(messageRow(ana.page, 'Coffee?')).toBeVisible();
   await ana.expectState('notifications').toEqual([]);
+
+  const group = await groupChat(ben, [ana.member, noor], 'Picnic');
+  await ana.pressNotification('created the group');
+  await expect(ana.page.getByRole('heading', { name: 'Picnic' })).toBeVisible();
+  await composer(ana.page).fill('I can bring bread');
+  await press(ana.page, 'Info');
+  await expect(ana.page.getByRole('switch', { name: 'Mute notifications' })).toBeVisible();
+  await noor.socket.say(group, 'Who brings what?');
+  await ana.pressNotification('Who brings what?');
+  await sendButton(ana.page).click();
+  await composer(ana.page).fill('And cheese');
+  await press(ana.page, 'Back');
+  await expect(chatRow(ana.page, 'Picnic')).toContainText('Draft:And cheese');
+  await expect.poll(() => textsOf(ben, group)).toEqual(['Who brings what?', 'I can bring bread']);
 });
 
 test('text stays text, within its limit, and only web links open', async ({ world }) => {

@@ -14,17 +14,24 @@ export interface ChatServices extends Services {
   chatExtensions: readonly ChatExtension[];
 }
 
+/** Someone who has sent or received a message expects another, so the question explains itself. */
+function askOnceInConversation(services: ChatServices): Unsubscribe {
+  const { chat, foreground } = services;
+  const stop = together([chat.view.subscribe(check), foreground.subscribe(check)]);
+  function check(): void {
+    const conversations = Object.values(chat.view.getState().conversations);
+    if (!foreground.getState() || !conversations.some(({ lastMessage }) => lastMessage)) return;
+    stop();
+    askToNotify(services);
+  }
+  return stop;
+}
+
 export function startChat(services: ChatServices): Unsubscribe {
   const { chat, foreground, queryClient } = services;
 
-  // Someone who has just written hopes for an answer, so the question explains itself.
-  const stopWaitingToAsk = chat.events.sent.subscribe(() => {
-    stopWaitingToAsk();
-    askToNotify(services);
-  });
-
   return together([
-    stopWaitingToAsk,
+    askOnceInConversation(services),
     startNotifier({
       chat,
       clock: services.clock,

@@ -38,6 +38,8 @@ export const refusalSchema = z
     retryAt: timeSchema.optional(),
     /** Those of the request's `userIds` who cannot be put in the group. */
     userIds: z.array(idSchema).optional(),
+    /** Why a conversation that was mine is not found. */
+    reason: z.enum(['left', 'removed']).optional(),
   })
   .meta({ id: 'Refusal' });
 export type RefusalBody = z.infer<typeof refusalSchema>;

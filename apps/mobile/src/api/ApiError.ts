@@ -23,17 +23,19 @@ export class ApiError extends Error {
     readonly code: ApiErrorCode,
     readonly retryAt?: number,
     readonly userIds?: string[],
-    readonly refusedAt = Date.now()
+    readonly refusedAt = Date.now(),
+    readonly reason?: RefusalBody['reason']
   ) {
     super(code);
   }
 
-  static fromRefusal({ code, retryAt, userIds }: RefusalBody, refusedAt?: number): ApiError {
+  static fromRefusal({ code, retryAt, userIds, reason }: RefusalBody, refusedAt?: number): ApiError {
     return new ApiError(
       isErrorCode(code) ? code : 'bad_response',
       retryAt ? Date.parse(retryAt) : undefined,
       userIds,
-      refusedAt
+      refusedAt,
+      reason
     );
   }
 

@@ -16,7 +16,17 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     nextCursor: null,
   }));
 
-  http.route(conversationEndpoints.get, ({ userId, params }) => engine.describe(userId, params.id));
+  http.route(conversationEndpoints.get, async ({ userId, params: { id } }) => {
+    try {
+      return await engine.describe(userId, id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // A phone that was offline has missed `conversation.gone`.
+      const former = await db.manager.findOneBy(ParticipantRow, { conversationId: id, userId });
+      if (!former?.leftAt) throw error;
+      throw new Refusal('not_found', { reason: former.removed ? 'removed' : 'left' });
+    }
+  });
 
   http.route(conversationEndpoints.mute, async ({ userId, params, body }) => {
     const participant = { conversationId: params.id, userId };

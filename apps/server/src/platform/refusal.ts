@@ -7,25 +7,25 @@ interface RefusalDetails {
   retryAt?: number;
   /** Only ever ids that the caller sent. */
   userIds?: string[];
+  reason?: RefusalBody['reason'];
 }
 
 /** An expected "no". Thrown anywhere, it reaches the caller as `{ error }`. */
 export class Refusal extends Error {
   readonly retryAt: number | undefined;
-  private readonly userIds: string[] | undefined;
 
   constructor(
     readonly code: ErrorCode,
-    details: RefusalDetails = {}
+    private readonly details: RefusalDetails = {}
   ) {
     super(details.message ?? errorCatalog[code].message);
     this.retryAt = details.retryAt;
-    this.userIds = details.userIds;
   }
 
   get body(): RefusalBody {
     const retryAt = this.retryAt === undefined ? undefined : new Date(this.retryAt).toISOString();
-    return { code: this.code, message: this.message, retryAt, userIds: this.userIds };
+    const { userIds, reason } = this.details;
+    return { code: this.code, message: this.message, retryAt, userIds, reason };
   }
 }
 

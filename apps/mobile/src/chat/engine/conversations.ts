@@ -1,6 +1,6 @@
 import { conversationEndpoints, type Conversation } from '@hereabouts/contracts';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { hasErrorCode } from '../../api/ApiError';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
 import { coalesce } from '../../core/timing/pacing';
 import { put, type ChatState, type ChatStore, type GoneReason } from './state';
@@ -93,7 +93,7 @@ export function createConversations(options: ConversationsOptions): Conversation
       const fetched = await api.call(conversationEndpoints.get, { params: { id } });
       accept([fetched], askedAt, conversations);
     } catch (error) {
-      if (hasErrorCode(error, 'removed')) erase(id, 'removed', askedAt);
+      if (error instanceof ApiError && error.reason) erase(id, error.reason, askedAt);
       else if (hasErrorCode(error, 'not_found', 'forbidden')) erase(id, 'missing', askedAt);
       else if (!store.getState().conversations[id]) put(store, 'historyErrors', id, error);
     }

@@ -10,7 +10,7 @@ function conversationOf(route: Route<string> | undefined): string | undefined {
 
 /**
  * Whatever would open a conversation a second time goes back to its screen instead. The library's
- * `getId` reorders the stack, which the native one does not support, and it ignores `replace`.
+ * `getId` would leave that screen's Info beneath it, and does nothing for `replace`.
  */
 export function oneScreenPerConversation<Action extends NavigationAction>(
   router: StackRouter<Action>

@@ -6,6 +6,7 @@ import { useChat } from '../chat/ChatContext';
 import { ConnectionBanner } from '../chat/ConnectionBanner';
 import { useChatState } from '../chat/hooks';
 import { ChatList } from '../chat/list/ChatList';
+import { strandedItems } from '../chat/list/listItems';
 import { NotLoaded } from '../chat/NotLoaded';
 import { useAbout } from '../core/services/useAbout';
 
@@ -13,7 +14,7 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
   const chat = useChat();
-  const hasAny = useChatState(state => Object.keys(state.conversations).length > 0);
+  const hasAny = useChatState(state => Object.keys(state.conversations).length > 0 || strandedItems(state).length > 0);
   const restored = useChatState(state => state.restored);
   const listed = useChatState(state => state.listed);
   const error = useChatState(state => state.listError);

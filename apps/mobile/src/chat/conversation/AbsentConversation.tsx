@@ -7,6 +7,7 @@ import { useChat } from '../ChatContext';
 import type { GoneReason } from '../engine/state';
 import { useChatState } from '../hooks';
 import { NotLoaded } from '../NotLoaded';
+import { UnsentTexts } from './UnsentText';
 
 interface AbsentConversationProps {
   id: string;
@@ -56,6 +57,7 @@ export function AbsentConversation({ id, checked }: AbsentConversationProps): Re
       ) : (
         <NotLoaded shape="bubble" error={error} onRetry={() => chat.refresh(id)} />
       )}
+      <UnsentTexts conversationId={id} />
     </Screen>
   );
 }

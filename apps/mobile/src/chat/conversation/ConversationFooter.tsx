@@ -1,19 +1,19 @@
-import { cleanText, knownAs } from '@hereabouts/contracts';
-import { Banner, Button, Card, spacing, Text } from '@hereabouts/design';
+import { knownAs } from '@hereabouts/contracts';
+import { Banner, Button, spacing } from '@hereabouts/design';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockOn, useUnblock } from '../../people/blocks';
 import { Composer } from '../composer/Composer';
 import type { ComposerProps } from '../composer/composerModel';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { useKindExtension } from '../extension';
 import { Slot } from '../Slot';
-import { useCopy } from '../useCopy';
+import { UnsentDraft } from './UnsentText';
 
 /** The composer with its panels, or the reason why nothing more can be written. */
 export function ConversationFooter(slot: ComposerProps): ReactElement {
-  const { conversation, composer } = slot;
+  const { conversation } = slot;
   const { t } = useTranslation(['chat', 'people']);
   const { ClosingCard } = useKindExtension(conversation.kind);
   const block = useBlockOn(conversation.peer ? knownAs(conversation.peer) : undefined);
@@ -22,7 +22,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   if (isClosed(conversation)) {
     return (
       <Panels>
-        <UnsentText text={cleanText(composer.getText())} />
+        <UnsentDraft conversationId={conversation.id} />
         {ClosingCard ? (
           <ClosingCard {...slot}>
             <Slot name="ClosingActions" {...slot} />
@@ -36,7 +36,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   if (conversation.peer?.kind === 'deleted') {
     return (
       <Panels>
-        <UnsentText text={cleanText(composer.getText())} />
+        <UnsentDraft conversationId={conversation.id} />
         <Banner tone="muted" icon="account-off-outline" title={t('composer.peerDeleted')} />
       </Panels>
     );
@@ -44,6 +44,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   if (block) {
     return (
       <Panels>
+        <UnsentDraft conversationId={conversation.id} />
         <Banner
           tone="muted"
           icon="cancel"
@@ -89,25 +90,6 @@ function Panels({ aboveComposer, children }: PanelsProps): ReactElement {
   );
 }
 
-function UnsentText({ text }: { text: string }): ReactElement | null {
-  const { t } = useTranslation('chat');
-  const copy = useCopy();
-  if (!text) return null;
-  return (
-    <Card padding="md" style={styles.unsent}>
-      <View style={styles.words}>
-        <Text variant="tag" tone="muted">
-          {t('composer.unsent')}
-        </Text>
-        <Text userText variant="secondary" numberOfLines={2}>
-          {text}
-        </Text>
-      </View>
-      <Button variant="secondary" size="small" label={t('copy')} onPress={() => copy(text)} />
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   // It gives up all of its room before the dock gives up any.
   yielding: { flexGrow: 0, flexShrink: 1000 },
@@ -118,6 +100,4 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   last: { paddingBottom: spacing.md },
-  unsent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  words: { flex: 1 },
 });

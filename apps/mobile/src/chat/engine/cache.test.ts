@@ -20,9 +20,10 @@ async function phoneWithPulse() {
   return scene;
 }
 
-function expectNoTrace(phone: TestPhone, id: string) {
-  expect(JSON.stringify(phone.state)).not.toContain('Secret');
-  expect(phone.everythingStored).not.toMatch(new RegExp(`Secret|${id}`));
+function expectOnlyUnsentText(phone: TestPhone) {
+  for (const kept of [JSON.stringify(phone.state), phone.everythingStored]) {
+    expect(kept.match(/Secret \w+/g)?.sort()).toEqual(['Secret draft', 'Secret reply']);
+  }
 }
 
 describe('the stored cache', () => {
@@ -118,6 +119,23 @@ describe('the stored cache', () => {
     expect(phone.state.drafts[id]).toEqual({ text: 'Secret draft\nSecond thought', replyToSeq: 1 });
   });
 
+  it('keeps all my own words through suggestions, edits and a restart, until I send', async () => {
+    const { phone, id } = await phoneWithPulse();
+    const before = createComposer(phone.chat, id);
+    before.suggest({ text: 'Yes' });
+    before.suggest({ text: 'No' });
+    before.type('No, sorry');
+    before.suggest({ text: 'Maybe', replyToSeq: 2 });
+    await pass(2 * SECOND_MS);
+    await phone.restart();
+    const composer = createComposer(phone.chat, id);
+    composer.undoSuggestion();
+    expect(composer.getDraft()).toEqual({ text: 'Secret draft\nNo, sorry', replyToSeq: 1 });
+    composer.suggest({ text: 'Fine' });
+    composer.send();
+    expect(composer.getDraft()).toEqual({ text: '' });
+  });
+
   it('writes nothing once stopped, so that signing out leaves nothing', async () => {
     const { phone, room, id } = await phoneWithPulse();
     room.say('One more');
@@ -131,13 +149,21 @@ describe('the stored cache', () => {
 });
 
 describe('erasure', () => {
-  it('reaches the draft and outbox of a conversation whose stored entry was lost', async () => {
+  it('reaches the messages of a conversation whose stored entry was lost', async () => {
     const { server, phone, id } = await phoneWithPulse();
     phone.disk.delete('chat.conversations');
     server.conversations.delete(id);
     await phone.restart();
     await pass(2 * SECOND_MS);
-    expectNoTrace(phone, id);
+    expectOnlyUnsentText(phone);
+  });
+
+  it('takes a suggestion, and leaves the words that it replaced', async () => {
+    const { phone, id } = await phoneWithPulse();
+    createComposer(phone.chat, id).suggest({ text: 'Secret suggestion' });
+    phone.chat.erase(id, 'removed');
+    await pass();
+    expectOnlyUnsentText(phone);
   });
 
   it('happens offline at the deletion time, and not before', async () => {
@@ -146,7 +172,7 @@ describe('erasure', () => {
     await pass(HOUR_MS + DAY_MS - MINUTE_MS);
     expect(phone.state.conversations[id]?.lifetime?.state).toBe('active');
     await pass(MINUTE_MS);
-    expectNoTrace(phone, id);
+    expectOnlyUnsentText(phone);
   });
 
   it('happens on opening offline, if the time passed while the app was closed', async () => {
@@ -160,7 +186,7 @@ describe('erasure', () => {
     phone.chat.events.erased.subscribe(onErased);
     phone.chat.view.subscribe(({ conversations }) => drawn.push(...Object.keys(conversations)));
     await pass(0);
-    expectNoTrace(phone, id);
+    expectOnlyUnsentText(phone);
     expect(drawn).toEqual([]);
     expect(phone.state.listed).toBe(true);
     expect(onErased.mock.calls).toEqual([[{ conversationId: id }]]);
@@ -172,7 +198,7 @@ describe('erasure', () => {
     if (reason === 'deleted')
       server.emit({ type: 'conversation.gone', conversationId: id, reason });
     await pass(reason === 'deleted' ? SECOND_MS : MINUTE_MS);
-    expectNoTrace(phone, id);
+    expectOnlyUnsentText(phone);
     expect(phone.state.gone[id]).toBe(reason);
   });
 });

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
 import { coalesce } from '../../core/timing/pacing';
+import { ownText } from './drafts';
 import { put, type ChatState, type ChatStore, type GoneReason } from './state';
 import { reconciled } from './summary';
 
@@ -59,24 +60,25 @@ export function createConversations(options: ConversationsOptions): Conversation
 
   function erase(id: string, reason: GoneReason, askedAt = ++moment): void {
     if (!isNews(id, askedAt)) return;
-    const { gone, outbox } = store.getState();
+    const { gone, drafts } = store.getState();
     put(store, 'gone', id, reason === 'missing' ? (gone[id] ?? reason) : reason);
-    for (const table of ['conversations', 'histories', 'historyErrors', 'drafts'] as const) {
+    for (const table of ['conversations', 'histories', 'historyErrors'] as const) {
       put(store, table, id, undefined);
     }
-    store.setState({ outbox: outbox.filter(({ conversationId }) => conversationId !== id) });
+    // What I wrote and never sent stays mine, like the outbox. A suggestion may echo the others.
+    const text = ownText(drafts[id]);
+    put(store, 'drafts', id, text ? { text } : undefined);
     options.onErased(id);
   }
 
   const refreshAll = coalesce(async () => {
     const askedAt = ++moment;
-    const { conversations, drafts, outbox } = store.getState();
+    const { conversations } = store.getState();
     store.setState({ listError: undefined });
     try {
       const { items } = await api.call(conversationEndpoints.list);
       const listed = new Set(items.map(({ id }) => id));
-      const writtenIn = [...Object.keys(drafts), ...outbox.map(item => item.conversationId)];
-      for (const id of new Set([...Object.keys(conversations), ...writtenIn])) {
+      for (const id of Object.keys(conversations)) {
         if (!listed.has(id)) erase(id, 'missing', askedAt);
       }
       accept(items, askedAt, conversations);

@@ -1,3 +1,4 @@
+import { cleanText } from '@hereabouts/contracts';
 import type { Unsubscribe } from '../../api/signal';
 import { put, type ChatStore, type Content, type Draft } from './state';
 
@@ -34,4 +35,9 @@ export function joined(earlier: Content, later: Content | undefined): Content {
 export function ownContent({ suggestion, ...shown }: Draft): Content {
   if (!suggestion) return shown;
   return shown.text === suggestion.text ? suggestion.replaced : joined(suggestion.replaced, shown);
+}
+
+/** What is worth keeping of a draft that can't be sent. Empty if nothing is. */
+export function ownText(draft: Draft | undefined): string {
+  return draft ? cleanText(ownContent(draft).text) : '';
 }

@@ -17,15 +17,26 @@ import { useNow } from '../../core/services/hooks';
 import { formatTimeOrDay } from '../../core/text/time';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { ConversationPicture } from '../ConversationPicture';
+import { ownText } from '../engine/drafts';
 import { useKindExtension, type ConversationProps } from '../extension';
+import { useChatState } from '../hooks';
 import { RowPreview } from './RowPreview';
 
-export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps): ReactElement {
+interface ChatRowProps extends ConversationProps {
+  activeAt: number;
+}
+
+export const ChatRow = memo(function ChatRow({ conversation, activeAt }: ChatRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  const { id, kind, muted, unreadCount, lastMessageAt } = conversation;
+  const { id, kind, muted, unreadCount } = conversation;
   const { rowTag } = useKindExtension(kind);
+  const hasUndeliverable = useChatState(
+    ({ outbox, drafts }) =>
+      outbox.some(item => item.conversationId === id && item.failure) ||
+      (isClosed(conversation) && ownText(drafts[id]) !== '')
+  );
   // Where the tag would leave little of the title, it goes on the second line.
   const { narrow } = useRoom();
   const tag = rowTag && <Tag label={rowTag()} tone={isClosed(conversation) ? 'muted' : 'accent'} />;
@@ -50,12 +61,13 @@ export const ChatRow = memo(function ChatRow({ conversation }: ConversationProps
             maxFontSizeMultiplier={pinnedTextScale}
             style={styles.time}
           >
-            {formatTimeOrDay(lastMessageAt, now)}
+            {formatTimeOrDay(activeAt, now)}
           </Text>
         </View>
         <View style={styles.line}>
           {narrow && tag}
           <RowPreview conversation={conversation} now={now} />
+          {hasUndeliverable && <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />}
           <Badge
             count={unreadCount}
             tone={muted ? 'muted' : 'accent'}

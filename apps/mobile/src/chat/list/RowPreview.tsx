@@ -11,7 +11,7 @@ import {
   type MessageSummary,
 } from '../extension';
 import { useChatState } from '../hooks';
-import { STATUS_ICONS, statusOfSent, statusOfUnsent, type Status } from '../messages/status';
+import { STATUS_ICONS, statusOfSent, type Status } from '../messages/status';
 import { describeTyping, previewOf } from '../wording';
 
 interface Preview extends MessageSummary {
@@ -31,7 +31,6 @@ function usePreview(conversation: Conversation, now: number): Preview {
   const markOf = (status: Status): Partial<Preview> => ({
     icon: STATUS_ICONS[status],
     iconLabel: t(`message.${status}`),
-    alarming: status === 'failed',
   });
 
   if (kind === 'unknown') return { text: t('unknown.title') };
@@ -41,8 +40,9 @@ function usePreview(conversation: Conversation, now: number): Preview {
   }
   if (typists) return { text: describeTyping(kind, typists), isTyping: true };
   if (draft && unreadCount === 0) return { text: draft, isDraft: true };
-  if (unsent && (!unsent.failure || unsent.queuedAt >= Date.parse(lastMessageAt))) {
-    return { text: cleanLine(unsent.text), ...markOf(statusOfUnsent(unsent)) };
+  if (unsent && !unsent.failure) return { text: cleanLine(unsent.text), ...markOf('queued') };
+  if (unsent && unsent.queuedAt >= Date.parse(lastMessageAt)) {
+    return { text: t('list.notSent', { text: cleanLine(unsent.text) }) };
   }
   if (!lastMessage) return { text: t('list.noMessages') };
   const preview = previewOf(conversation, lastMessage, extensions);

@@ -78,6 +78,11 @@ test('acceptance check 4: messages queued offline outlast a reload, then send', 
   await ana.advanceClock(DAY_MS);
   await expectStatus(ana.page, 'Lost in the hills', 'Failed');
   await ana.goOnline();
+  await press(ana.page, 'Back');
+  await ben.socket.say(id, 'Still there?');
+  await expect(chatRow(ana.page, 'Ben Okafor').getByLabel('1 unread')).toBeVisible();
+  await expect(chatRow(ana.page, 'Ben Okafor').getByLabel('Not sent')).toBeVisible();
+  await openChat(ana.page, 'Ben Okafor');
   await press(ana.page, 'Retry');
   await expectStatus(ana.page, 'Lost in the hills', 'Sent');
 });
@@ -148,7 +153,9 @@ test('replying, reacting, copying and deleting', async ({ world }) => {
   expect(await textsOf(jonas, id)).toEqual(['Thai or pizza?']);
 });
 
-test('notifications are asked for at the first message, and open their chat once', async ({ world }) => {
+test('notifications are asked for at the first message, and open their chat once', async ({
+  world,
+}) => {
   const [ben, noor] = [await world.member('Ben Okafor'), await world.member('Noor Haddad')];
   const ana = await world.phone('Ana Silva', { permissions: { notifications: 'undetermined' } });
   const withBen = await directChat(ben, ana.member);

@@ -1,11 +1,21 @@
 import { conversationEndpoints } from '@hereabouts/contracts';
 import { directChat, groupChat, historyOf } from '../server/conversations';
 import { endPulse, pulseWith } from '../server/pulses';
-import { chatRow, chooseFromMenu, composer, expectStatus, openChat, send } from './steps/chat';
+import {
+  chatRow,
+  chooseFromMenu,
+  composer,
+  expectRows,
+  expectStatus,
+  openChat,
+  send,
+} from './steps/chat';
 import { press } from './steps/controls';
 import { expect, test } from './support';
 
-test('unsent text stays mine until I discard it, and is then never delivered', async ({ world }) => {
+test('unsent text stays mine until I discard it, and is then never delivered', async ({
+  world,
+}) => {
   const [ben, noor] = [await world.member('Ben Okafor'), await world.member('Noor Haddad')];
   const ana = await world.phone('Ana Silva');
   const { page } = ana;
@@ -14,7 +24,7 @@ test('unsent text stays mine until I discard it, and is then never delivered', a
   const direct = await directChat(noor, ana.member);
   await noor.socket.say(direct, 'See you there');
   const rows = page.getByRole('button', { name: /Festival crew|Noor|Taco truck/ });
-  await expect(rows).toContainText(['Noor Haddad', 'Taco truck', 'Festival crew']);
+  await expectRows(rows, ['Noor Haddad', 'Taco truck', 'Festival crew']);
 
   await test.step('a chat written in offline moves to the top', async () => {
     await ana.goOffline();
@@ -25,7 +35,7 @@ test('unsent text stays mine until I discard it, and is then never delivered', a
     await send(page, 'The tickets are in my blue bag, under the tent');
     await composer(page).fill('And the keys');
     await press(page, 'Back');
-    await expect(rows).toContainText(['Festival crew', 'Taco truck', 'Noor Haddad']);
+    await expectRows(rows, ['Festival crew', 'Taco truck', 'Noor Haddad']);
   });
 
   await test.step('Chats warns of an ended pulse and of a removal', async () => {
@@ -63,6 +73,8 @@ test('unsent text stays mine until I discard it, and is then never delivered', a
     await expectStatus(page, 'Wrong chat', 'Queued');
     await chooseFromMenu(page, 'Wrong chat', 'Delete');
     await slowLink.letThrough();
-    await expect.poll(async () => (await historyOf(noor, direct)).at(-1)?.deleted).toBe('withdrawn');
+    await expect
+      .poll(async () => (await historyOf(noor, direct)).at(-1)?.deleted)
+      .toBe('withdrawn');
   });
 });

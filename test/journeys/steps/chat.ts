@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect } from '../support';
 
 export const chatRow = (page: Page, title: string) => page.getByRole('button', { name: title });
@@ -20,17 +20,19 @@ export async function send(page: Page, text: string) {
   await sendButton(page).click();
 }
 
-/** From top to bottom of the screen. The list recycles its rows, so the page's order is another. */
-export function expectMessages(page: Page, texts: string[]) {
+/** From top to bottom of the screen. A list recycles its rows, so the page's order is another. */
+export function expectRows(list: Locator, texts: string[]) {
   const shown = () =>
-    page
-      .getByTestId('message')
-      .evaluateAll(rows =>
-        rows
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map(row => row.textContent)
-      );
+    list.evaluateAll(rows =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(row => row.textContent)
+    );
   return expect.poll(shown).toEqual(texts.map(text => expect.stringContaining(text)));
+}
+
+export function expectMessages(page: Page, texts: string[]) {
+  return expectRows(page.getByTestId('message'), texts);
 }
 
 export function expectStatus(page: Page, text: string, status: string) {

@@ -29,7 +29,10 @@ export class ApiError extends Error {
     super(code);
   }
 
-  static fromRefusal({ code, retryAt, userIds, reason }: RefusalBody, refusedAt?: number): ApiError {
+  static fromRefusal(
+    { code, retryAt, userIds, reason }: RefusalBody,
+    refusedAt?: number
+  ): ApiError {
     return new ApiError(
       isErrorCode(code) ? code : 'bad_response',
       retryAt ? Date.parse(retryAt) : undefined,

@@ -39,7 +39,10 @@ export const MemberNavigator = memo(function MemberNavigator({
           <SettingsRowsContext value={settingsRows}>
             {withinProviders(
               session,
-              <Stack.Navigator screenOptions={screenOptions} UNSTABLE_router={oneScreenPerConversation}>
+              <Stack.Navigator
+                screenOptions={screenOptions}
+                UNSTABLE_router={oneScreenPerConversation}
+              >
                 <Stack.Screen name="Tabs" component={Tabs} />
                 {screens.map(([name, { component, options }]) => (
                   <Stack.Screen

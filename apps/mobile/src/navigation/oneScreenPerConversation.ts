@@ -1,4 +1,9 @@
-import type { NavigationAction, Route, Router, StackNavigationState } from '@react-navigation/native';
+import type {
+  NavigationAction,
+  Route,
+  Router,
+  StackNavigationState,
+} from '@react-navigation/native';
 import type { Routes } from '../routes';
 
 type StackRouter<Action extends NavigationAction> = Router<StackNavigationState<Routes>, Action>;

@@ -14,7 +14,9 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
   const chat = useChat();
-  const hasAny = useChatState(state => Object.keys(state.conversations).length > 0 || strandedItems(state).length > 0);
+  const hasAny = useChatState(
+    state => Object.keys(state.conversations).length > 0 || strandedItems(state).length > 0
+  );
   const restored = useChatState(state => state.restored);
   const listed = useChatState(state => state.listed);
   const error = useChatState(state => state.listError);

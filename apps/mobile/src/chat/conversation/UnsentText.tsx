@@ -47,7 +47,12 @@ export function UnsentDraft({ conversationId: id }: UnsentProps): ReactElement |
   const text = ownText(useChatState(state => state.drafts[id]));
   if (!text) return null;
   return (
-    <UnsentCard label={t('composer.unsent')} tone="muted" text={text} onDelete={() => drafts.clear(id)} />
+    <UnsentCard
+      label={t('composer.unsent')}
+      tone="muted"
+      text={text}
+      onDelete={() => drafts.clear(id)}
+    />
   );
 }
 
@@ -61,7 +66,11 @@ export function UnsentTexts({ conversationId: id }: UnsentProps): ReactElement |
   );
   if (unsent.length === 0 && !hasDraft) return null;
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.cards}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.list}
+      contentContainerStyle={styles.cards}
+    >
       {unsent.map(outgoing => (
         <UnsentCard
           key={outgoing.clientId}

@@ -175,6 +175,20 @@ describe('erasure', () => {
     expectOnlyUnsentText(phone);
   });
 
+  it('gives my message back to a pulse that others kept alive meanwhile', async () => {
+    const { server, phone, room, id } = await phoneWithPulse();
+    server.setReachable(false);
+    phone.kill();
+    await pass(HOUR_MS + DAY_MS);
+    await phone.restart();
+    expectOnlyUnsentText(phone);
+    room.facts.lifetime = { ...aLifetime(-HOUR_MS), state: 'faded' };
+    server.setReachable(true);
+    await pass(MINUTE_MS);
+    expect(phone.bubbles(id)).toEqual(['Secret address', 'Secret reply']);
+    expect(phone.state.outbox).toMatchObject([{ failure: 'expired' }]);
+  });
+
   it('happens on opening offline, if the time passed while the app was closed', async () => {
     const { server, phone, id } = await phoneWithPulse();
     server.setReachable(false);

@@ -18,7 +18,12 @@ const FROM_THE_TOP = { disabled: true };
 export function ChatList(): ReactElement {
   // It stays mounted beneath an open conversation, whose every message would redraw it.
   const sources = useChatState(
-    useShallow(({ listed, conversations, outbox, drafts }) => ({ listed, conversations, outbox, drafts }))
+    useShallow(({ listed, conversations, outbox, drafts }) => ({
+      listed,
+      conversations,
+      outbox,
+      drafts,
+    }))
   );
   return <Rows {...usePaced(sources)} />;
 }

@@ -26,7 +26,10 @@ interface ChatRowProps extends ConversationProps {
   activeAt: number;
 }
 
-export const ChatRow = memo(function ChatRow({ conversation, activeAt }: ChatRowProps): ReactElement {
+export const ChatRow = memo(function ChatRow({
+  conversation,
+  activeAt,
+}: ChatRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
@@ -67,7 +70,9 @@ export const ChatRow = memo(function ChatRow({ conversation, activeAt }: ChatRow
         <View style={styles.line}>
           {narrow && tag}
           <RowPreview conversation={conversation} now={now} />
-          {hasUndeliverable && <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />}
+          {hasUndeliverable && (
+            <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />
+          )}
           <Badge
             count={unreadCount}
             tone={muted ? 'muted' : 'accent'}

@@ -29,8 +29,5 @@ export function listItems(sources: ListSources): ListItem[] {
     const activeAt = Math.max(Date.parse(lastMessageAt), queuedAt.get(id) ?? 0);
     return { kind: 'conversation', id, conversation, activeAt } as const;
   });
-  return [
-    ...strandedItems(sources),
-    ...conversations.sort((a, b) => b.activeAt - a.activeAt),
-  ];
+  return [...strandedItems(sources), ...conversations.sort((a, b) => b.activeAt - a.activeAt)];
 }

@@ -114,7 +114,7 @@ const outsideTheTables = {
 };
 
 const anotherFeaturesName = {
-  selector: 'Literal[value=/^(pulse|meet|poll|call)$/]',
+  selector: ':not(TSLiteralType) > Literal[value=/^(pulse|meet|poll|call)$/]',
   message: 'chat/ names no feature. Ask kindPolicies, contentTraits or a ChatExtension.',
 };
 

@@ -36,6 +36,7 @@ const importZones = [
       ['ai'],
       ['meet'],
       ['pulses', 'polls', 'calls', 'groups'],
+      ['tips', 'hosts'],
       ['conversations'],
       ['blocks'],
       ['auth'],

@@ -13,6 +13,7 @@ import { conversationEntities, installConversations } from './conversations';
 import { Database } from './db/database';
 import { Admission, type AdmissionSettings } from './http/admission';
 import { installGroups } from './groups/installGroups';
+import { installHosts } from './hosts/installHosts';
 import { Router } from './http/router';
 import { serve, type Service } from './service/serve';
 import { installServiceRoutes } from './service/serviceRoutes';
@@ -39,6 +40,8 @@ import { pulseEntities } from './pulses/entities';
 import { installPulses } from './pulses/installPulses';
 import { pulseContext } from './pulses/pulseContext';
 import { Sockets } from './realtime/sockets';
+import { tipEntities } from './tips/entities';
+import { installTips } from './tips/installTips';
 
 /** All that touches the outside world is handed in. */
 export interface AppDependencies extends CodeSettings, AdmissionSettings {
@@ -63,6 +66,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...blockEntities,
     ...conversationEntities,
     ...pulseEntities,
+    ...tipEntities,
     ...meetEntities,
     ...pollEntities,
     ...callEntities,
@@ -91,6 +95,8 @@ export function createApp(dependencies: AppDependencies): App {
   const conversations = installConversations(platform, accountHooks, blocks);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations);
+  installHosts(platform, conversations);
+  installTips(platform, conversations);
   installMeet(platform, accountHooks, blocks, conversations);
   const polls = installPolls(platform, conversations);
   installCalls(platform, accountHooks, blocks, conversations, dependencies.ice);

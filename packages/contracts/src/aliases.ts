@@ -28,6 +28,7 @@ export function randomAlias(previous?: string): string {
 }
 
 export function aliasAnimal(alias: string): AliasAnimal | undefined {
-  const word = alias.slice(alias.lastIndexOf(' ') + 1).toLowerCase();
+  // In a pulse, a number may follow the animal.
+  const word = alias.split(' ')[1]?.toLowerCase();
   return ANIMALS.find(animal => animal === word);
 }

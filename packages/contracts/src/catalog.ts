@@ -8,13 +8,16 @@ import {
   conversationErrors,
   conversationServerEvents,
 } from './conversations';
+import { hostErrors } from './hosts';
 import { meetErrors, meetServerEvents } from './meet';
 import { messageClientEvents, messageServerEvents } from './messages';
 import { peopleErrors, peopleServerEvents } from './people';
+import { pinErrors, pinServerEvents } from './pins';
 import { pollClientEvents, pollErrors, pollServerEvents } from './polls';
-import { pulseErrors } from './pulses';
+import { pulseErrors, pulseServerEvents } from './pulses';
 import { reportErrors } from './reports';
 import { serviceClientEvents, serviceErrors, serviceServerEvents } from './service';
+import { tipErrors, tipServerEvents } from './tips';
 
 export const errorCatalog = {
   ...serviceErrors,
@@ -23,6 +26,9 @@ export const errorCatalog = {
   ...blockErrors,
   ...conversationErrors,
   ...pulseErrors,
+  ...hostErrors,
+  ...pinErrors,
+  ...tipErrors,
   ...meetErrors,
   ...pollErrors,
   ...callErrors,
@@ -46,6 +52,9 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...peopleServerEvents,
   ...messageServerEvents,
   ...conversationServerEvents,
+  ...pulseServerEvents,
+  ...pinServerEvents,
+  ...tipServerEvents,
   ...meetServerEvents,
   ...pollServerEvents,
   ...callServerEvents,

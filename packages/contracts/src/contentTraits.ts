@@ -8,6 +8,7 @@ interface ContentTraits {
   /** Unless the message itself is `silent`. */
   countsAsUnread: boolean;
   canBeQuoted: boolean;
+  canBeTip: boolean;
   /** It can be reacted to and deleted. */
   canBeChanged: boolean;
   /** Somebody wrote it, so it can be reported. */
@@ -21,6 +22,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     addsTime: true,
     countsAsUnread: true,
     canBeQuoted: true,
+    canBeTip: true,
     canBeChanged: true,
     isEvidence: true,
   },
@@ -29,6 +31,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     addsTime: true,
     countsAsUnread: true,
     canBeQuoted: true,
+    canBeTip: false,
     canBeChanged: true,
     isEvidence: true,
   },
@@ -37,6 +40,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     addsTime: false,
     countsAsUnread: true,
     canBeQuoted: false,
+    canBeTip: false,
     canBeChanged: false,
     isEvidence: false,
   },
@@ -45,6 +49,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     addsTime: false,
     countsAsUnread: false,
     canBeQuoted: false,
+    canBeTip: false,
     canBeChanged: false,
     isEvidence: false,
   },
@@ -53,6 +58,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     addsTime: false,
     countsAsUnread: true,
     canBeQuoted: false,
+    canBeTip: false,
     canBeChanged: false,
     isEvidence: false,
   },

@@ -26,6 +26,10 @@ interface KindPolicy {
   /** The list of participants tells who is admin. */
   showsRoles: boolean;
   adminRemovesMessages: boolean;
+  /** Its admin and hosts can pin messages. */
+  allowsPins: boolean;
+  /** A persona that reads like an earlier one gets a number. */
+  numbersNamesakes: boolean;
   fadesWhenQuiet: boolean;
   allowsCalls: boolean;
   /** A web address in a message can be tapped. */
@@ -46,6 +50,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: true,
     showsRoles: false,
     adminRemovesMessages: false,
+    allowsPins: false,
+    numbersNamesakes: false,
     fadesWhenQuiet: false,
     allowsCalls: true,
     opensLinks: true,
@@ -62,6 +68,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: false,
     showsRoles: true,
     adminRemovesMessages: false,
+    allowsPins: false,
+    numbersNamesakes: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: true,
@@ -78,6 +86,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: true,
     showsRoles: false,
     adminRemovesMessages: true,
+    allowsPins: true,
+    numbersNamesakes: true,
     fadesWhenQuiet: true,
     allowsCalls: false,
     opensLinks: true,
@@ -94,6 +104,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: true,
     showsRoles: false,
     adminRemovesMessages: false,
+    allowsPins: false,
+    numbersNamesakes: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: false,
@@ -110,6 +122,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: false,
     showsRoles: false,
     adminRemovesMessages: false,
+    allowsPins: false,
+    numbersNamesakes: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: false,

@@ -33,6 +33,7 @@ export const limits = {
     joiningPage: 20,
     changesPage: 200,
     participantsPage: 50,
+    pins: 3,
     /** With more people than a full group, typing is a count and read state is not shared. */
     crowd: GROUP_MAX_OTHERS + 1,
     /** Unread messages are counted among this many of the newest. */
@@ -52,11 +53,21 @@ export const limits = {
     radiiM: [100, 500, 1000, 5000],
     lifetimesH: [1, 3, 6, 12],
     activePerOwner: 3,
+    coHosts: 3,
     positionDecimals: 4,
     distanceStepM: 50,
     nearbyPage: 50,
     refreshMoveM: 50,
     refreshMs: MINUTE_MS,
+  },
+  tip: {
+    listed: 10,
+    livePerMaker: 2,
+    lastsMs: HOUR_MS,
+    dimsMs: 15 * MINUTE_MS,
+    renewMs: 30 * MINUTE_MS,
+    /** A crowd hears of one tip's changes no more often than this. */
+    updateGapMs: 2 * SECOND_MS,
   },
   fading: {
     extensionMs: 30 * MINUTE_MS,

@@ -75,7 +75,7 @@ export type ContentType = KnownMessage['type'];
 
 export const messageSchema: z.ZodType<Message> = knownMessageSchema.meta({ id: 'Message' });
 
-const messageParams = idParams.extend({ seq: numberParam(seqSchema) });
+export const messageParams = idParams.extend({ seq: numberParam(seqSchema) });
 
 const cursorSchema = z.string().regex(/^\d{1,9}$/);
 
@@ -128,7 +128,7 @@ export const messageEndpoints = {
   remove: {
     method: 'delete',
     path: '/conversations/:id/messages/:seq',
-    summary: "Delete my message or, as a pulse's creator, anyone's",
+    summary: "Delete my message or, as a pulse's host, anyone's",
     params: messageParams,
     response: messageSchema,
   },

@@ -15,6 +15,8 @@ export const personSchema = z
     userId: idSchema.optional(),
     /** A path on the server, for `named` only. */
     avatarUrl: z.string().optional(),
+    /** They openly host this pulse. */
+    host: z.literal(true).optional(),
   })
   .meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;

@@ -54,6 +54,10 @@ export const pulseChoicesSchema = z.object({
 });
 export type PulseChoices = z.infer<typeof pulseChoicesSchema>;
 
+/** What its creator can change later. What is left out stays as it is. */
+const pulseEditSchema = pulseChoicesSchema.pick({ title: true, description: true }).partial();
+export type PulseEdit = z.infer<typeof pulseEditSchema>;
+
 const nearbyQuerySchema = z.object({
   lat: numberParam(positionSchema.shape.lat),
   lng: numberParam(positionSchema.shape.lng),
@@ -107,6 +111,14 @@ export const pulseEndpoints = {
     params: idParams,
     response: pulseSchema,
   },
+  edit: {
+    method: 'patch',
+    path: '/pulses/:id',
+    summary: 'As its creator, change the title or description of an active pulse',
+    params: idParams,
+    body: pulseEditSchema,
+    response: pulseSchema,
+  },
   join: {
     method: 'post',
     path: '/pulses/:id/join',
@@ -125,7 +137,7 @@ export const pulseEndpoints = {
   sweep: {
     method: 'delete',
     path: '/pulses/:id/personas/:personId/messages',
-    summary: 'As creator, remove all that one persona wrote',
+    summary: 'As a host, remove all that one persona wrote',
     params: idParams.extend({ personId: idSchema }),
   },
   activity: {
@@ -136,6 +148,13 @@ export const pulseEndpoints = {
     response: pulseActivitySchema,
   },
 } as const satisfies EndpointTable;
+
+export const pulseServerEvents = [
+  z.object({
+    type: z.literal('pulse.edited'),
+    ...pulseSchema.pick({ conversationId: true, title: true, description: true }).shape,
+  }),
+] as const;
 
 export const pulseErrors = {
   pulse_limit: {

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { kindPolicies, limits } from '@hereabouts/contracts';
+import { In } from 'typeorm';
 import type { BlockChange } from '../blocks/blocks';
 import { hidesIn } from '../blocks/rules';
 import type { Tx } from '../db/database';
@@ -7,6 +7,7 @@ import type { User } from '../people/entities';
 import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import { numberPersona } from './namesakes';
 import { pulseAppearance, type Participants } from './participants';
 import { peopleUpdates, type ShownIn } from './peopleUpdates';
 import type { Rosters } from './rosters';
@@ -15,6 +16,8 @@ import { IS_GROUP_LINE } from './view/visibility';
 
 /** A locked conversation that the account is, or was, in. */
 type Joined = ConversationRow & Pick<ParticipantRow, 'personId' | 'leftAt'>;
+
+const UNNUMBERED = { number: null, readsAs: null };
 
 /** What a new name or alias, a block and a deleted account mean for conversations. */
 export class AccountChanges {
@@ -39,7 +42,11 @@ export class AccountChanges {
     });
     if (aliasChanged) {
       const pulses = joined.filter(({ kind }) => kindPolicies[kind].followsVisibilitySetting);
-      await startPersonas(tx, after, pulses);
+      await this.startPersonas(tx, after, pulses);
+    } else if (after.displayName && after.displayName !== before.displayName) {
+      const numbered = idsOf(joined.filter(({ kind }) => kindPolicies[kind].numbersNamesakes));
+      for (const persona of named.filter(({ conversationId }) => numbered.includes(conversationId)))
+        await numberPersona(tx.manager, persona, after.displayName);
     }
     await this.dropRosters(tx, after.id, joined);
     await this.showChange(tx, after.id, changed, named);
@@ -47,7 +54,7 @@ export class AccountChanges {
 
   async accountDeleted(tx: Tx, userId: string): Promise<void> {
     const joined = await lockAllJoined(tx, userId);
-    await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null });
+    await tx.manager.update(Persona, { userId }, { kind: 'earlier', alias: null, ...UNNUMBERED });
     await this.dropRosters(tx, userId, joined);
     await this.showChange(tx, userId, joined, await tx.manager.findBy(Persona, { userId }));
     const current = joined.filter(({ leftAt }) => !leftAt);
@@ -71,6 +78,17 @@ export class AccountChanges {
       [blockedId, idsOf(hiding), blockerId]
     );
     if (affectedRows > 0) this.resync(tx, blockedId);
+  }
+
+  /** Old alias messages keep their alias; old named ones lose the name. */
+  private async startPersonas(tx: Tx, user: User, pulses: Joined[]): Promise<void> {
+    await tx.manager.update(
+      Persona,
+      { userId: user.id, kind: 'named', conversationId: In(idsOf(pulses)) },
+      { kind: 'earlier', ...UNNUMBERED }
+    );
+    for (const pulse of pulses.filter(({ leftAt }) => !leftAt))
+      await this.participants.reappear(tx, pulse, user);
   }
 
   private async dropRosters(tx: Tx, userId: string, joined: Joined[]): Promise<void> {
@@ -163,27 +181,4 @@ async function lockAllJoined(tx: Tx, userId: string): Promise<Joined[]> {
     const conversation = conversations.get(participant.conversationId);
     return conversation ? { ...conversation, ...participant } : [];
   });
-}
-
-/** Old alias messages keep their alias; old named ones lose the name. */
-async function startPersonas(tx: Tx, user: User, pulses: Joined[]): Promise<void> {
-  await tx.manager.query(
-    `UPDATE personas SET kind = 'earlier' WHERE userId = ? AND kind = 'named' AND conversationId IN (?)`,
-    [user.id, idsOf(pulses)]
-  );
-  const personas = pulses
-    .filter(({ leftAt }) => !leftAt)
-    .map(conversation => ({
-      id: randomUUID(),
-      conversationId: conversation.id,
-      userId: user.id,
-      ...pulseAppearance(user),
-    }));
-  if (personas.length === 0) return;
-  await tx.manager.insert(Persona, personas);
-  await tx.manager.query(
-    `UPDATE personas g JOIN participants p USING (conversationId, userId)
-     SET p.personId = g.id WHERE g.id IN (?)`,
-    [personas.map(persona => persona.id)]
-  );
 }

@@ -1,7 +1,8 @@
-import { contentTraits, kindPolicies, type ErrorCode, type Message } from '@hereabouts/contracts';
+import { contentTraits, type ErrorCode, type Message } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
+import { moderatesMessages } from './authority';
 import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';
 import type { Rosters } from './rosters';
@@ -10,11 +11,6 @@ import { fanOut } from './send/fanOut';
 import { loadFacts } from './view/facts';
 import { messageView, type MessageFacts } from './view/messageView';
 import { canSee, type Viewer } from './view/visibility';
-
-/** Whether they may remove what others wrote. */
-export function moderatesMessages({ kind, role }: Membership): boolean {
-  return role === 'admin' && kindPolicies[kind].adminRemovesMessages;
-}
 
 /** Why this viewer can neither delete a message nor react to it, if so. */
 export function changeRefusal(viewer: Viewer, row: MessageRow): ErrorCode | undefined {
@@ -39,7 +35,8 @@ export class Edits {
     const refusal = changeRefusal(viewer, row);
     if (refusal) throw new Refusal(refusal);
     const isMine = row.senderId === membership.userId;
-    if (!isMine && !moderatesMessages(membership)) throw new Refusal('forbidden');
+    if (!isMine && !(await moderatesMessages(tx.manager, membership, row.personId)))
+      throw new Refusal('forbidden');
     const facts = await this.tombstone(tx, membership, row, isMine ? 'withdrawn' : 'removed');
     return messageView(facts, viewer);
   }

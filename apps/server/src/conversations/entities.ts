@@ -55,12 +55,30 @@ export class ParticipantRow {
 }
 
 @Entity('personas')
+@Index('personas_readsAs', ['conversationId', 'readsAs'])
+@Index('personas_host', ['host', 'conversationId'])
 export class Persona implements Appearance {
   @IdColumn({ primary: true }) id!: string;
   @IdColumn({ references: 'conversations' }) conversationId!: string;
   @IdColumn({ references: 'users' }) userId!: string;
   @EnumColumn(APPEARANCE_KINDS) kind!: Appearance['kind'];
   @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
+  /** It wears the Host badge. */
+  @Column({ type: 'tinyint', default: 0 }) host!: Bit;
+  /** Follows its name, if that reads like an earlier persona's. */
+  @Column({ type: 'int', nullable: true }) number!: number | null;
+  /** Its name and number, as `readsAs` gives them. Null if it has never been compared. */
+  @Column({ type: 'varchar', length: 191, nullable: true }) readsAs!: string | null;
+}
+
+@Entity('pins')
+export class PinRow {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  /** Who pinned it, and how they appeared. */
+  @IdColumn() userId!: string;
+  @IdColumn() personId!: string;
+  @TimeColumn() pinnedAt!: Date;
 }
 
 /** No foreign key: the purge deletes these in batches, where a cascade would be one long lock. */
@@ -108,6 +126,7 @@ export const conversationEntities = [
   ConversationRow,
   ParticipantRow,
   Persona,
+  PinRow,
   MessageRow,
   Reaction,
   PendingRevision,

@@ -11,15 +11,26 @@ export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
 export { knownPersona } from './personas';
 export type { Roster } from './roster';
 export type { Rosters } from './rosters';
-export { findMemberships, lockConversations, requireMembership, type Membership } from './rows';
+export {
+  findMemberships,
+  lockConversations,
+  requireMembership,
+  throwIfSkipped,
+  type Membership,
+} from './rows';
 
 // Writing.
 export { announce } from './announce';
-export { moderatesMessages } from './edits';
+export { moderatesMessages } from './authority';
+export { peopleUpdates } from './peopleUpdates';
+export { fanOut, type Broadcast } from './send/fanOut';
 export { writeRefusal } from './send/newMessage';
 
 // Reading, as one viewer may.
 export { detailsOf } from './content';
+export { readPins } from './pins/readPins';
+export { loadFacts } from './view/facts';
 export { readMessages, viewMessages } from './view/history';
+export { messageView, type MessageFacts } from './view/messageView';
 export { loadPeople } from './view/people';
 export * from './view/visibility';

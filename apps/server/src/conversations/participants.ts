@@ -16,7 +16,7 @@ import { announce } from './announce';
 import { ConversationRow, ParticipantRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { isOpen, lifeOf } from './life';
-import { personaFor } from './personas';
+import { Personas } from './personas';
 import type { Rosters } from './rosters';
 import { saveConversations } from './rows';
 
@@ -43,11 +43,15 @@ export function pulseAppearance(user: User): Appearance {
 
 /** Who is in which conversation. The caller holds the conversation's lock. */
 export class Participants {
+  private readonly personas: Personas;
+
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters,
     private readonly hooks: ConversationHooks
-  ) {}
+  ) {
+    this.personas = new Personas(hooks);
+  }
 
   async create(tx: Tx, details: NewConversation, joiners: Joiner[]): Promise<ConversationRow> {
     const { id = randomUUID(), kind, title = null, createdBy, lifetimeMs } = details;
@@ -128,6 +132,18 @@ export class Participants {
     }
   }
 
+  /** A participant takes on the appearance that their settings now give. */
+  async reappear(
+    tx: Tx,
+    conversation: ConversationRow & Pick<ParticipantRow, 'personId'>,
+    user: User
+  ): Promise<void> {
+    const wanted = { user, appearance: pulseAppearance(user) };
+    const personId = await this.personas.take(tx, conversation, wanted, conversation.personId);
+    const key = { conversationId: conversation.id, userId: user.id };
+    await tx.manager.update(ParticipantRow, key, { personId });
+  }
+
   private async rowFor(
     tx: Tx,
     conversation: ConversationRow,
@@ -136,11 +152,11 @@ export class Participants {
   ): Promise<ParticipantRow> {
     const { id: conversationId, kind, createdBy, lastSeq } = conversation;
     const policy = kindPolicies[kind];
-    const key = { conversationId, userId: user.id };
     return {
-      ...key,
+      conversationId,
+      userId: user.id,
       personId: policy.usesPersonas
-        ? await personaFor(tx, { ...key, kind: appearance.kind, alias: appearance.alias }, former)
+        ? await this.personas.take(tx, conversation, { user, appearance }, former?.personId)
         : user.id,
       role: role ?? (policy.openToJoin && createdBy === user.id ? 'admin' : 'member'),
       joinedAt: new Date(this.platform.clock.now()),

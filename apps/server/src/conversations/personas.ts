@@ -1,20 +1,36 @@
 import { randomUUID } from 'node:crypto';
+import { kindPolicies } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import { personIn, type Appearance } from '../blocks/appearance';
 import type { Tx } from '../db/database';
+import type { User } from '../people/entities';
 import { found } from '../platform/refusal';
-import { ParticipantRow, Persona } from './entities';
+import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import type { ConversationHooks } from './hooks';
+import { numberPersona } from './namesakes';
 
-/** Someone who returns looking the same is the same persona. */
-export async function personaFor(
-  tx: Tx,
-  wanted: Omit<Persona, 'id'>,
-  former: ParticipantRow | undefined
-): Promise<string> {
-  const last = former && (await tx.manager.findOneBy(Persona, { id: former.personId }));
-  if (last?.kind === wanted.kind && last.alias === wanted.alias) return last.id;
-  const id = randomUUID();
-  await tx.manager.insert(Persona, { ...wanted, id });
-  return id;
+/** How accounts appear in pulses and meet chats. The caller holds the conversation's lock. */
+export class Personas {
+  constructor(private readonly hooks: ConversationHooks) {}
+
+  /** The id of a persona with this appearance. Someone who looks as they last did keeps theirs. */
+  async take(
+    tx: Tx,
+    conversation: ConversationRow,
+    { user, appearance }: { user: User; appearance: Appearance },
+    lastId: string | undefined
+  ): Promise<string> {
+    const { kind, alias } = appearance;
+    const last = lastId ? await tx.manager.findOneBy(Persona, { id: lastId }) : null;
+    if (last?.kind === kind && last.alias === alias) return last.id;
+
+    const persona = { id: randomUUID(), conversationId: conversation.id, userId: user.id };
+    await tx.manager.insert(Persona, { ...persona, kind, alias, host: 0 });
+    if (kindPolicies[conversation.kind].numbersNamesakes)
+      await numberPersona(tx.manager, persona, personIn(appearance, persona.id, user).name);
+    if (last) await this.hooks.personaReplaced.run({ tx, conversation, userId: user.id });
+    return persona.id;
+  }
 }
 
 /** A persona of a conversation that `viewerId` is, or was, in. */

@@ -2,6 +2,7 @@ import { conversationEndpoints, kindPolicies, messageEndpoints } from '@hereabou
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
+import { hasSayOver, isInCharge } from './authority';
 import type { Conversations } from './conversations';
 import { MessageRow, ParticipantRow, Persona } from './entities';
 import type { Membership } from './rows';
@@ -53,9 +54,12 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
 
   http.route(conversationEndpoints.removeParticipant, ({ userId, params }) =>
     engine.withMembership(userId, params.id, async (tx, membership) => {
-      if (membership.role !== 'admin') throw new Refusal('forbidden');
+      if (!(await hasSayOver(tx.manager, membership, params.personId)))
+        throw new Refusal('forbidden');
       const target = await participantBehind(tx, membership, params.personId);
       if (target.userId === userId) throw new Refusal('forbidden');
+      // A refusal would tell a co-host that this earlier persona was a host's.
+      if (membership.role !== 'admin' && (await isInCharge(tx.manager, target))) return;
       if (!target.leftAt)
         return engine.participants.remove(tx, [membership], target.userId, userId);
       // Leaving first is no way around being removed.

@@ -2,7 +2,7 @@ import type { Pulse } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { IdColumn } from '../db/columns';
 
-/** What never changes in a pulse. Its title, deadlines and head count are on its conversation. */
+/** What only a pulse has. Its title, deadlines and head count are on its conversation. */
 @Entity('pulses')
 @Index('pulses_cell', ['cell'])
 @Index('pulses_clientId', ['creatorId', 'clientId'], { unique: true })

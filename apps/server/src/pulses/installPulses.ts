@@ -40,6 +40,9 @@ export function installPulses(
     const pulse = await pulses.join(userId, params.id, body);
     return { ...pulse, ...(await conversations.firstScreen(userId, params.id)) };
   });
+  http.route(pulseEndpoints.edit, ({ userId, params, body }) =>
+    pulses.edit(userId, params.id, body)
+  );
   http.route(pulseEndpoints.end, ({ userId, params }) => pulses.end(userId, params.id));
   http.route(pulseEndpoints.sweep, ({ userId, params }) =>
     sweepMessages(conversations, userId, params)

@@ -8,7 +8,9 @@ type Spot = Omit<PulseRow, 'creatorId' | 'clientId'>;
 /** A pulse joined with its conversation, as plain data that can cross the bus. */
 export interface PulseFacts extends Spot, LifeFacts, Pick<Pulse, 'title' | 'participantCount'> {}
 
-/** All that can change in a pulse. */
+export type PulseWords = Pick<PulseFacts, 'id' | 'title' | 'description'>;
+
+/** What messages, arrivals and an ending change in a pulse. */
 export type PulsePatch = Pick<
   PulseFacts,
   'id' | 'expiresAt' | 'lastActivityAt' | 'endedAt' | 'participantCount'

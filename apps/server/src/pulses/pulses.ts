@@ -6,8 +6,10 @@ import {
   type Position,
   type Pulse,
   type PulseChoices,
+  type PulseEdit,
 } from '@hereabouts/contracts';
 import {
+  announce,
   ConversationRow,
   isGone,
   isOpen,
@@ -28,7 +30,7 @@ interface NewPulse extends PulseChoices, Position {
   clientId?: string;
 }
 
-/** Starting, joining and ending. All are decided on locked rows, never on the nearby cache. */
+/** Starting, joining, editing and ending: decided on locked rows, never on the nearby cache. */
 export class Pulses {
   constructor(
     private readonly platform: Platform,
@@ -89,6 +91,24 @@ export class Pulses {
       if (haversineM(position, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
       await this.conversations.participants.add(tx, conversation, [{ user }]);
       return this.present(pulse, conversation);
+    });
+  }
+
+  edit(userId: string, id: string, changes: PulseEdit): Promise<Pulse> {
+    return this.conversations.withMembership(userId, id, async (tx, membership) => {
+      const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));
+      if (pulse.creatorId !== userId) throw new Refusal('forbidden');
+      if (!isOpen(membership, this.platform.clock.now())) throw new Refusal('faded');
+
+      const { title = found(membership.title), description: typed = pulse.description } = changes;
+      const description = typed || null;
+      await tx.manager.update(ConversationRow, id, { title });
+      await tx.manager.update(PulseRow, id, { description });
+      tx.afterCommit(() => this.nearby.announce([{ edited: { id, title, description } }]));
+      await announce(tx, this.platform.sockets, [
+        { type: 'pulse.edited', conversationId: id, title, description },
+      ]);
+      return { ...this.present(pulse, membership), title, description };
     });
   }
 

@@ -7,7 +7,7 @@ import { Refusal } from '../platform/refusal';
 export const SWEEP_BATCH = 20;
 
 /**
- * Removes a persona's texts and polls for the pulse's creator. It goes by persona, not by account,
+ * Removes a persona's texts and polls for one of the hosts. It goes by persona, not by account,
  * or what vanished together would show which names are one person.
  */
 export async function sweepMessages(
@@ -20,7 +20,8 @@ export async function sweepMessages(
     // Each batch goes on where the last one stopped, so the history is read only once.
     const reached = swept.at(-1)?.seq;
     swept = await engine.withMembership(userId, id, async (tx, membership) => {
-      if (!moderatesMessages(membership)) throw new Refusal('forbidden');
+      if (!(await moderatesMessages(tx.manager, membership, personId)))
+        throw new Refusal('forbidden');
       const rows = await tx.manager.find(MessageRow, {
         where: {
           conversationId: id,

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@hereabouts/contracts';
 import { ai } from './ai';
 import { auth } from './auth';
+import { board } from './board';
 import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
@@ -16,10 +17,24 @@ const errors = {
   ...people.errors,
   ...chat.errors,
   ...pulses.errors,
+  ...board.errors,
   ...meet.errors,
   ...polls.errors,
   ...calls.errors,
   ...ai.errors,
 } satisfies Record<ErrorCode, string>;
 
-export const en = { common, auth, people, settings, chat, pulses, meet, polls, calls, ai, errors };
+export const en = {
+  common,
+  auth,
+  people,
+  settings,
+  chat,
+  pulses,
+  board,
+  meet,
+  polls,
+  calls,
+  ai,
+  errors,
+};

@@ -8,7 +8,9 @@ const BYSTANDER: Viewer = { conversationId: '', userId: '', afterSeq: 0, hidden:
 
 export interface Broadcast {
   facts: MessageFacts;
-  toEvent(message: Message): ServerEvent;
+  toEvent(message: Message, viewer: Viewer): ServerEvent;
+  /** Someone besides the author whom the event tells of, such as who pinned the message. */
+  actorId?: string;
   /** The sender's connection, which gets an ack instead. */
   connectionId?: string;
 }
@@ -23,12 +25,14 @@ export function fanOut(roster: Roster, broadcasts: Broadcast[]): Delivery {
 }
 
 function serialise(broadcast: Broadcast, viewer: Viewer): string {
-  return JSON.stringify(broadcast.toEvent(messageView(broadcast.facts, viewer)));
+  return JSON.stringify(broadcast.toEvent(messageView(broadcast.facts, viewer), viewer));
 }
 
 /** The few who may not see a message as a bystander does. */
-function involvedIn(roster: Roster, { row, quoted, reactions }: MessageFacts): Set<string> {
+function involvedIn(roster: Roster, { facts, actorId }: Broadcast): Set<string> {
+  const { row, quoted, reactions } = facts;
   const authors = [row.senderId, ...(reactions?.emojiOf.keys() ?? [])];
+  if (actorId) authors.push(actorId);
   const involved = new Set([...authors, ...roster.latecomers]);
   for (const author of quoted ? [...authors, quoted.row.senderId] : authors) {
     for (const userId of roster.hiddenFrom(author)) involved.add(userId);
@@ -40,10 +44,10 @@ function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Varian
   const { row, reactions } = broadcast.facts;
   const variants = new Map<string, Variant>();
 
-  for (const userId of involvedIn(roster, broadcast.facts)) {
+  for (const userId of involvedIn(roster, broadcast)) {
     const viewer = roster.viewer(userId);
     const isSender = userId === row.senderId;
-    const isUnique = isSender || viewer.hidden.size > 0;
+    const isUnique = isSender || userId === broadcast.actorId || viewer.hidden.size > 0;
     const view = isUnique ? userId : `${viewer.afterSeq} ${reactions?.emojiOf.get(userId) ?? ''}`;
     const variant = variants.get(view) ?? {
       userIds: [],

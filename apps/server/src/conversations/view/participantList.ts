@@ -9,7 +9,7 @@ export type MemberColumns = PersonColumns &
 
 export const SELECT_MEMBERS = `
   SELECT p.conversationId, p.userId, p.personId, p.role, p.afterSeq,
-    u.displayName, u.avatarId, g.kind, g.alias
+    u.displayName, u.avatarId, g.kind, g.alias, g.number, g.host
   FROM participants p STRAIGHT_JOIN users u ON u.id = p.userId
   LEFT JOIN personas g ON g.id = p.personId
   WHERE p.leftAt IS NULL AND p.conversationId IN (?)`;

@@ -13,15 +13,20 @@ export interface PersonColumns extends PersonRef {
   avatarId: string | null;
   kind: Appearance['kind'] | null;
   alias: string | null;
+  number: number | null;
+  host: number | null;
 }
 
 export function toPerson(row: PersonColumns): Person {
   const { userId, personId, displayName, avatarId, kind, alias } = row;
-  return personIn({ kind: kind ?? 'named', alias }, personId, {
+  const person = personIn({ kind: kind ?? 'named', alias }, personId, {
     id: userId,
     displayName,
     avatarId,
   });
+  if (row.number) person.name += ` ${row.number}`;
+  if (row.host) person.host = true;
+  return person;
 }
 
 /** Reads everyone in one query, and returns a look-up by `personId`. */
@@ -38,9 +43,10 @@ export async function loadPeople(
     refs.length === 0
       ? []
       : await manager.query<PersonColumns[]>(
-          `SELECT g.id AS personId, g.userId, u.displayName, u.avatarId, g.kind, g.alias
+          `SELECT g.id AS personId, g.userId, u.displayName, u.avatarId, g.kind, g.alias, g.number, g.host
            FROM personas g JOIN users u ON u.id = g.userId WHERE g.id IN (?)
-           UNION ALL SELECT id, id, displayName, avatarId, NULL, NULL FROM users WHERE id IN (?)`,
+           UNION ALL SELECT id, id, displayName, avatarId, NULL, NULL, NULL, NULL
+           FROM users WHERE id IN (?)`,
           [[...personaIds], [...accountIds]]
         );
   const people = new Map(rows.map(row => [row.personId, toPerson(row)]));

@@ -11,6 +11,7 @@ import { AiQuotaMigration } from './10-aiQuota';
 import { PollTurnoutMigration } from './11-pollTurnout';
 import { PhoneSpellingsMigration } from './12-phoneSpellings';
 import { PendingRevisionsMigration } from './13-pendingRevisions';
+import { GoodToKnowMigration } from './14-goodToKnow';
 
 export const migrations = [
   AccountsMigration,
@@ -26,4 +27,5 @@ export const migrations = [
   PollTurnoutMigration,
   PhoneSpellingsMigration,
   PendingRevisionsMigration,
+  GoodToKnowMigration,
 ];

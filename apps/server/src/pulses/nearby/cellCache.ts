@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../service/platform';
-import type { PulseFacts, PulsePatch } from '../pulseFacts';
+import type { PulseFacts, PulsePatch, PulseWords } from '../pulseFacts';
 import { Cell } from './cell';
 import { Listing } from './listing';
 
@@ -15,7 +15,7 @@ export const EXPIRES_MS = 10 * MINUTE_MS;
 /** A cell in demand is read again before it expires, so that nobody waits for it. */
 const RENEWS_MS = EXPIRES_MS - MINUTE_MS;
 
-export type PulseNews = { started: PulseFacts } | { changed: PulsePatch };
+export type PulseNews = { started: PulseFacts } | { changed: PulsePatch } | { edited: PulseWords };
 
 /** Reads the active pulses of these cells from the database. */
 export type ReadCells = (cells: number[], now: number) => Promise<PulseFacts[]>;
@@ -115,6 +115,7 @@ function applyNews(
   cellAt: (key: number) => Cell | undefined
 ): void {
   if ('changed' in news) return listings.get(news.changed.id)?.apply(news.changed);
+  if ('edited' in news) return listings.get(news.edited.id)?.edit(news.edited);
   const { started } = news;
   const cell = cellAt(started.cell);
   if (!cell || listings.has(started.id)) return;

@@ -1,6 +1,6 @@
 import type { Pulse } from '@hereabouts/contracts';
 import { foldedWords } from '../../people/nameWords';
-import { presentPulse, type PulseFacts, type PulsePatch } from '../pulseFacts';
+import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
 /** A cached pulse. What is costly to derive is derived when first needed, and kept. */
 export class Listing {
@@ -17,6 +17,12 @@ export class Listing {
     facts.endedAt ??= patch.endedAt;
     facts.participantCount = patch.participantCount;
     this.answer = null;
+  }
+
+  edit({ title, description }: PulseWords): void {
+    this.facts.title = title;
+    this.facts.description = description;
+    this.answer = this.foldedTitle = null;
   }
 
   matches(words: string[]): boolean {

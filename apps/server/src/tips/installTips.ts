@@ -1,0 +1,30 @@
+import { SECOND_MS, tipEndpoints } from '@hereabouts/contracts';
+import { viewerOf, type Conversations } from '../conversations';
+import { Refusal } from '../platform/refusal';
+import type { Platform } from '../service/platform';
+import { TipAnswers } from './answers';
+import { TipAnswer, TipRow } from './entities';
+import { readTips } from './readTips';
+import { TipUpdates } from './updates';
+
+export function installTips(platform: Platform, engine: Conversations): void {
+  const { db, clock, http, deadlines } = platform;
+  const updates = new TipUpdates(platform, engine);
+  const answers = new TipAnswers(platform, engine.rosters, updates);
+
+  http.route(tipEndpoints.list, async ({ userId, params }) => {
+    const membership = await engine.membershipOf(userId, params.id);
+    if (membership.kind !== 'pulse') throw new Refusal('not_found');
+    const viewer = await viewerOf(db.manager, membership);
+    return { items: await readTips(db.manager, viewer, clock.now()), nextCursor: null };
+  });
+  http.route(tipEndpoints.answer, ({ userId, params: { id, seq }, body: { stillTrue } }) =>
+    answers.give({ conversationId: id, seq, userId, stillTrue })
+  );
+
+  deadlines.add('tips', now => updates.announceDue(now), SECOND_MS);
+  engine.hooks.messageDeleted.add(async ({ tx, message: { conversationId, seq } }) => {
+    const { affected } = await tx.manager.delete(TipRow, { conversationId, seq });
+    if (affected) await tx.manager.delete(TipAnswer, { conversationId, seq });
+  });
+}

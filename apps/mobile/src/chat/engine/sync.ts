@@ -14,6 +14,7 @@ import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
 import { createJoining, type Joining } from './joining';
 import type { Outbox } from './outbox';
+import { applyPeopleUpdate } from './peopleUpdates';
 import { retractedUnseen } from './retractions';
 import { latestFirst, type ChatStore } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
@@ -99,6 +100,8 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       if (!held) continue;
       // Read while offline, or the report was lost.
       if (held.lastReadSeq > lastReadSeq) reportRead(id);
+      // The answer was overtaken by someone's new name.
+      if (held.epoch < (state.histories[id]?.epoch ?? 0)) refreshSoon(id);
       if (histories.isKept(id) || prefetched.includes(held)) void histories.sync(id);
     }
   }
@@ -166,6 +169,11 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       );
     }),
     socket.on('conversation.changed', event => joining.refreshOnChange(event.conversationId)),
+    socket.on('people.updated', update => {
+      if (!applyPeopleUpdate(store, update)) refreshSoon(update.conversationId);
+      // A page that is on its way may still show the old names.
+      else if (histories.isKept(update.conversationId)) void histories.sync(update.conversationId);
+    }),
     socket.on('conversation.gone', event =>
       conversations.erase(event.conversationId, event.reason)
     ),

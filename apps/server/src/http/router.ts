@@ -10,14 +10,13 @@ import {
 } from '@hereabouts/contracts';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import type { Caller } from '../platform/caller';
 import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
 import { asRefusal, type Logger } from '../platform/log';
-import { found, parseInput, parseJson, Refusal } from '../platform/refusal';
+import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
-import { parseLargeJson } from './largeJson';
+import { parseJsonBody, readBody } from './body';
 import { openApiDocument } from './openApi';
 import { Uploads } from './uploads';
 
@@ -91,26 +90,18 @@ export class Router {
       }
       await next();
     });
-    const answer = async (context: Context<Env>, json?: unknown): Promise<Response> => {
-      const result = await handler(readRequest(endpoint, context, json) as HandlerRequest<E>);
-      if (endpoint.mediaType) return result as Response;
-      return endpoint.response ? this.json(result) : this.respond(null, 204);
-    };
-    if (maxBodyBytes) {
-      this.hono.on(method, path, context => {
-        const { userId } = found(context.get('caller'));
-        const upload = { request: context.env.incoming, userId, maxBytes: maxBodyBytes };
-        return this.uploads.receive(upload, body => answer(context, parseLargeJson(body)));
-      });
-    } else if (endpoint.body) {
-      const onError = (): Response => this.refuse(new Refusal('too_large'));
-      this.hono.on(method, path, bodyLimit({ maxSize: limits.transport.jsonBytes, onError }));
-      this.hono.on(method, path, async context =>
-        answer(context, parseJson((await context.req.text()) || '{}'))
-      );
-    } else {
-      this.hono.on(method, path, context => answer(context));
-    }
+    this.hono.on(method, path, context => {
+      const answer = async (body?: Buffer): Promise<Response> => {
+        const result = await handler(readRequest(endpoint, context, body) as HandlerRequest<E>);
+        if (endpoint.mediaType) return result as Response;
+        return endpoint.response ? this.json(result) : this.respond(null, 204);
+      };
+      const request = context.env.incoming;
+      if (!endpoint.body) return answer();
+      if (!maxBodyBytes) return readBody(request, limits.transport.jsonBytes).then(answer);
+      const { userId } = found(context.get('caller'));
+      return this.uploads.receive({ request, userId, maxBytes: maxBodyBytes }, answer);
+    });
   }
 
   private refuse(refusal: Refusal): Response {
@@ -144,14 +135,14 @@ function withoutBlanks(query: Record<string, string>): Record<string, string> {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
-function readRequest(endpoint: Endpoint, context: Context<Env>, json: unknown): object {
+function readRequest(endpoint: Endpoint, context: Context<Env>, bytes?: Buffer): object {
   const { params, query, body } = endpoint;
   return {
     ...context.get('caller'),
     address: context.get('address'),
     params: params && parseInput(params, context.req.param()),
     query: query && parseInput(query, withoutBlanks(context.req.query())),
-    body: body && parseInput(body, json),
+    body: body && bytes && parseInput(body, parseJsonBody(bytes)),
     // Made only when asked for: it costs more than most handlers do.
     get signal() {
       return context.req.raw.signal;

@@ -3,10 +3,10 @@ import { open, unlink, type FileHandle } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import { Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
+import { bodyChunks, expectedBytes, readBody } from './body';
 
 const MEBIBYTE = 1024 * 1024;
 /** A body up to this size is simply read into memory, and never waits. */
@@ -32,16 +32,15 @@ export class Uploads {
 
   async receive<Result>(upload: Upload, use: (body: Buffer) => Promise<Result>): Promise<Result> {
     const { request, userId, maxBytes } = upload;
-    const bytes = Number(request.headers['content-length'] ?? maxBytes);
-    if (bytes > maxBytes) throw new Refusal('too_large');
-    if (bytes <= SMALL_BYTES) return use(await buffer(chunksOf(upload)));
+    const bytes = expectedBytes(request, maxBytes);
+    if (bytes <= SMALL_BYTES) return use(await readBody(request, maxBytes));
 
     const reservation = { userId, bytes };
     this.reservations.add(reservation);
     try {
       if (this.isOverbooked(userId)) throw new Refusal('unavailable');
       return await withTemporaryFile(async file => {
-        for await (const chunk of chunksOf(upload)) await file.appendFile(chunk);
+        for await (const chunk of bodyChunks(request, maxBytes)) await file.appendFile(chunk);
         const useInMemory = async (): Promise<Result> => use(await readFromStart(file));
         return this.perMember.take(userId, () => this.inMemory(useInMemory));
       });
@@ -57,16 +56,6 @@ export class Uploads {
       if (userId === memberId) own += bytes;
     }
     return own > DISK_BYTES.perMember || total > DISK_BYTES.total;
-  }
-}
-
-async function* chunksOf({ request, maxBytes }: Upload): AsyncGenerator<Buffer> {
-  let bytes = 0;
-  // The connection must outlive a refusal, which is sent over it.
-  for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    bytes += chunk.length;
-    if (bytes > maxBytes) throw new Refusal('too_large');
-    yield chunk;
   }
 }
 

@@ -21,6 +21,7 @@ export { Screen, type ScreenScroller } from './frames/Screen';
 export { Dialog } from './overlays/Dialog';
 export { closeOverlays, Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
+export { TapGuard } from './overlays/TapGuard';
 export { Toast } from './overlays/Toast';
 export { ProgressBar } from './progress/ProgressBar';
 export { Ring } from './progress/Ring';

@@ -10,6 +10,7 @@ import { Text } from '../text/Text';
 import { radius, spacing } from '../tokens/layout';
 import { pinnedTextScale } from '../tokens/typography';
 import { Overlay } from './Overlay';
+import { TapGuard } from './TapGuard';
 
 interface DialogProps {
   visible: boolean;
@@ -90,6 +91,7 @@ export function Dialog({
           </View>
         </Card>
       </KeyboardAvoidingView>
+      <TapGuard />
     </Overlay>
   );
 }

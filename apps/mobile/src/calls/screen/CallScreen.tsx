@@ -1,4 +1,4 @@
-import { Overlay, ThemeProvider, useTheme } from '@hereabouts/design';
+import { Overlay, TapGuard, ThemeProvider, useTheme } from '@hereabouts/design';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
@@ -36,6 +36,7 @@ function Ground({ state }: Required<CallScreenProps>): ReactElement {
       {state.phase === 'incoming' && <Incoming state={state} />}
       {isActive(state) && <Ongoing state={state} />}
       {state.phase === 'ended' && <Ended state={state} />}
+      <TapGuard key={isActive(state) ? 'active' : state.phase} />
     </View>
   );
 }

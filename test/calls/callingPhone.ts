@@ -54,7 +54,7 @@ export class CallingPhone {
   }
 
   get requests() {
-    return this.sent.filter(({ type }) => type !== 'call.signal');
+    return this.sent.filter(({ type }) => type !== 'call.signal' && type !== 'call.timer');
   }
 
   signals(kind: CallSignal['kind']) {

@@ -61,7 +61,7 @@ test('two strangers see and hear each other, until one mutes and turns the camer
   await ben.expectState('notifications').toEqual([]);
 });
 
-test('a denied camera leaves a call audio-only, and the call outlasts a server restart', async ({
+test('a denied camera leaves a call audio-only, which outlasts a restart of the server but not of the app', async ({
   world,
 }) => {
   const size = { width: 320, height: 568 };
@@ -92,6 +92,17 @@ test('a denied camera leaves a call audio-only, and the call outlasts a server r
     await expect(callScreen(ana).getByText(notice)).toBeInViewport({ ratio: 1 });
   expect((await reception(ana)).iceName).not.toBe(iceName);
   await expectArriving(noor, 'audioEnergy');
+
+  await ana.openApp();
+  await expect(callScreen(noor)).toContainText(/Connection lost · \d+:\d\d/);
+  await expectAllReleased(noor);
+  await noor.checkpoint('call-lost');
+  await press(noor.page, 'Call again');
+
+  // Hang up takes the place of Accept, under the second tap.
+  const accept = callScreen(ana).getByRole('button', { name: 'Accept' });
+  await accept.click({ clickCount: 2, delay: 60, position: { x: 60, y: 40 } });
+  await expect(callScreen(noor).getByRole('timer')).toBeVisible();
   await press(ana.page, 'Hang up');
   await expectAllReleased(noor);
 });

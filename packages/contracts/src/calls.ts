@@ -5,7 +5,7 @@ import { personSchema } from './person';
 const mediaSchema = z.enum(['audio', 'video']);
 export type CallMedia = z.infer<typeof mediaSchema>;
 
-/** `ended` was answered. `missed` rang out, or the caller gave up. */
+/** `ended` was connected. `missed` rang out, or the caller gave up. */
 const outcomeSchema = z.enum(['ended', 'missed', 'declined', 'busy', 'failed']);
 export type CallOutcome = z.infer<typeof outcomeSchema>;
 
@@ -52,6 +52,9 @@ const signalEvent = z.object({
   signal: signalSchema,
 });
 
+/** How long sound has passed: 0 if it never has. */
+const elapsedSchema = z.int().nonnegative();
+
 export const callClientEvents = [
   z.object({
     type: z.literal('call.invite'),
@@ -62,7 +65,21 @@ export const callClientEvents = [
   }),
   z.object({ type: z.literal('call.accept'), callId: idSchema }),
   z.object({ type: z.literal('call.decline'), callId: idSchema }),
-  z.object({ type: z.literal('call.end'), callId: idSchema, failed: z.boolean().optional() }),
+  z.object({
+    type: z.literal('call.end'),
+    callId: idSchema,
+    failed: z.boolean().optional(),
+    lost: z.boolean().optional(),
+    /** The last reading of this device's timer. */
+    elapsedMs: elapsedSchema.optional(),
+  }),
+  // Sent when the timer starts or stops. Without it, a call's length counts from the accept.
+  z.object({
+    type: z.literal('call.timer'),
+    callId: idSchema,
+    elapsedMs: elapsedSchema,
+    running: z.boolean(),
+  }),
   // Moves this device's side to its new socket. The reply is the call's latest event.
   z.object({ type: z.literal('call.resume'), callId: idSchema }),
   signalEvent,
@@ -90,7 +107,13 @@ export const callServerEvents = [
     callId: idSchema,
     /** With `elsewhere` the call goes on, on another of the member's devices. */
     reason: z.enum([...outcomeSchema.exclude(['missed']).options, 'elsewhere']),
+    /** As in its log entry. */
+    durationMs: z.int().optional(),
+    /** It broke off, and nobody chose to end it. */
+    lost: z.boolean().optional(),
   }),
+  // To a new socket of a device that is in this call. If it was restarted meanwhile, it ends it.
+  z.object({ type: z.literal('call.check'), callId: idSchema }),
   signalEvent,
 ] as const;
 

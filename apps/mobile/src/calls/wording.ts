@@ -58,6 +58,6 @@ export function summarizeCall({
   return {
     text: durationMs === undefined ? text : withDetail(text, formatDuration(durationMs)),
     icon: iconFor(call, mine),
-    alarming: outcome === 'missed' && !mine,
+    alarming: (outcome === 'missed' || outcome === 'busy') && !mine,
   };
 }

@@ -95,6 +95,39 @@ describe('outcomes', () => {
     expect(await callLogOf(ben, conversationId)).toEqual([{ media: 'video', outcome: 'failed' }]);
   });
 
+  test('a call in which no sound ever passed has failed, whoever ends it', async () => {
+    const [ana, ben] = await server.members(2);
+    const { callId, conversationId } = await connectedCall(ana, ben);
+    await tell(ben.socket, { type: 'call.timer', callId, elapsedMs: 0, running: false });
+    await server.advance(19_000);
+    await tell(ana.socket, { type: 'call.end', callId });
+    expect(await callLogOf(ben, conversationId)).toEqual([{ media: 'video', outcome: 'failed' }]);
+  });
+
+  test('its length is that of the timers, and a returning device hears that it was lost', async () => {
+    const [ana, ben] = await server.members(2);
+    const { callId, conversationId } = await connectedCall(ana, ben);
+    await server.advance(2000);
+    await tell(ben.socket, { type: 'call.timer', callId, elapsedMs: 0, running: true });
+    await server.advance(8000);
+    await tell(ben.socket, { type: 'call.timer', callId, elapsedMs: 8000, running: false });
+    await server.advance(60_000);
+    await tell(ben.socket, { type: 'call.end', callId, lost: true });
+
+    const returned = await ana.connect();
+    await tell(returned, { type: 'call.resume', callId });
+    expect(await returned.next('call.ended')).toMatchObject({ lost: true, durationMs: 8000 });
+    expect(await callLogOf(ana, conversationId)).toMatchObject([{ durationMs: 8000 }]);
+  });
+
+  test('no timer makes a call longer than the time since its answer', async () => {
+    const [ana, ben] = await server.members(2);
+    const { callId, conversationId } = await connectedCall(ana, ben);
+    await server.advance(5000);
+    await tell(ana.socket, { type: 'call.end', callId, elapsedMs: Number.MAX_SAFE_INTEGER });
+    expect(await callLogOf(ben, conversationId)).toMatchObject([{ durationMs: 5000 }]);
+  });
+
   test('a second caller finds either side busy, and nobody can be in two calls', async () => {
     const [ana, ben, cleo] = await server.members(3);
     await connectedCall(ana, ben);
@@ -104,6 +137,7 @@ describe('outcomes', () => {
       expect((await cleo.socket.next('call.ended')).reason).toBe('busy');
       expect(await invite(member, id)).toBe('already_in_call');
       expect(await callLogOf(member, id)).toEqual([{ media: 'audio', outcome: 'busy' }]);
+      expect((await chatOf(member, id)).unreadCount).toBe(1);
       expect(member.socket.all('call.ringing')).toHaveLength(1);
     }
   });

@@ -16,6 +16,11 @@ interface AboutCall {
   callId: string;
 }
 
+/** For a line that only rang, the end of the ring. */
+function lastSeenAt({ sessionId, dueAt }: CallLine): number {
+  return dueAt.getTime() - (sessionId ? limits.call.absenceMs : 0);
+}
+
 /** Decides what each request of a device, and each thing that befalls one, does to a call. */
 export class Calls {
   private readonly course: Course;
@@ -48,7 +53,7 @@ export class Calls {
     }
 
     const facts = { id, conversationId, callerId, calleeId, media, startedAt: new Date(now) };
-    const call = tx.manager.create(Call, { ...facts, state: 'ringing' });
+    const call = tx.manager.create(Call, { ...facts, state: 'ringing', lost: false });
     await tx.manager.insert(Call, call);
     const isBusy = await tx.manager.existsBy(CallLine, { userId: calleeId });
     if (isBusy) await this.course.finish(tx, call, { outcome: 'busy' });
@@ -72,13 +77,25 @@ export class Calls {
     const { call, line } = await this.lockSide(tx, event.callId, device);
     if (line?.sessionId && line.sessionId !== device.sessionId) throw new Refusal('not_in_call');
     const unanswered = line?.sessionId === null ? 'declined' : undefined;
-    await this.course.finish(tx, call, { outcome: event.failed ? 'failed' : unanswered });
+    const { failed, lost, elapsedMs } = event;
+    if (elapsedMs !== undefined) await this.course.time(tx, call, { elapsedMs, running: false });
+    // A restarted device has no timer left, and was in the call only until its socket closed.
+    const at =
+      elapsedMs === undefined && line?.sessionId && !line.connectionId
+        ? lastSeenAt(line)
+        : undefined;
+    await this.course.finish(tx, call, { outcome: failed ? 'failed' : unanswered, lost, at });
+  }
+
+  async time(tx: Tx, event: ClientEventOf<'call.timer'>, device: Connection): Promise<void> {
+    const { call, line } = await this.lockSide(tx, event.callId, device);
+    if (line?.sessionId === device.sessionId) await this.course.time(tx, call, event);
   }
 
   async resume(tx: Tx, { callId }: AboutCall, device: Connection): Promise<void> {
     const { call, line } = await this.lockSide(tx, callId, device);
     if (line?.sessionId && line.sessionId !== device.sessionId) {
-      return this.news.tellEnding(tx, callId, 'elsewhere', deviceOf(device));
+      return this.news.tellElsewhere(tx, callId, deviceOf(device));
     }
     if (line?.sessionId) await this.lines.hold(tx, callId, device);
     await this.news.tellState(tx, call, deviceOf(device));
@@ -105,8 +122,7 @@ export class Calls {
     // Read again: before the lock was held, it could still be answered or resumed.
     const line = await tx.manager.findOneBy(CallLine, { ...which, callId: call.id });
     if (!line) return;
-    const waitedMs = line.sessionId ? limits.call.absenceMs : 0;
-    await this.course.finish(tx, call, { at: line.dueAt.getTime() - waitedMs });
+    await this.course.finish(tx, call, { at: lastSeenAt(line), lost: true });
   }
 
   private async lockCallOf(tx: Tx, userId: string): Promise<Call | undefined> {

@@ -1,4 +1,4 @@
-import { DAY_MS, limits, type CallOutcome } from '@hereabouts/contracts';
+import { DAY_MS, limits, type CallOutcome, type ClientEventOf } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Clock } from '../platform/clock';
@@ -8,16 +8,29 @@ import { Call, CallLine } from './entities';
 import type { Lines } from './lines';
 import { deviceOf, type CallNews } from './news';
 
+type TimerReading = Pick<ClientEventOf<'call.timer'>, 'elapsedMs' | 'running'>;
+
 interface Ending {
-  /** Without one, a ringing call is missed and a connected one has ended. */
+  /** Without one, it follows from how far the call got. */
   outcome?: CallOutcome;
   at?: number;
+  lost?: boolean;
   /** Keeps even a missed call from counting as unread. */
   silent?: boolean;
 }
 
 export function isLive({ state }: Call): boolean {
   return state === 'ringing' || state === 'connected';
+}
+
+function outcomeOf({ answeredAt, durationMs }: Call): CallOutcome {
+  if (!answeredAt) return 'missed';
+  return durationMs === 0 ? 'failed' : 'ended';
+}
+
+function durationAt(call: Call, at: number): number {
+  const sinceConnectedMs = at - ((call.connectedAt ?? call.answeredAt)?.getTime() ?? at);
+  return Math.max(Math.min(sinceConnectedMs, call.durationMs ?? Infinity), 0);
 }
 
 /** The steps that a call goes through. Each needs its conversation locked. */
@@ -57,38 +70,52 @@ export class Course {
     await tx.manager.update(Call, call.id, changes);
     await this.lines.hold(tx, call.id, callee);
 
-    this.news.tellEnding(tx, call.id, 'elsewhere', { userId: call.calleeId, except: callee.id });
+    this.news.tellElsewhere(tx, call.id, { userId: call.calleeId, except: callee.id });
     await this.news.tellState(tx, call, deviceOf(callee));
     const userId = call.callerId;
     const { connectionId } = await tx.manager.findOneByOrFail(CallLine, { userId });
     if (connectionId) await this.news.tellState(tx, call, { userId, only: connectionId });
   }
 
+  /** Keeps the call's length in step with a device's timer, which cannot predate the answer. */
+  async time(tx: Tx, call: Call, { elapsedMs, running }: TimerReading): Promise<void> {
+    if (call.state !== 'connected' || !call.answeredAt) return;
+    const now = this.clock.now();
+    const startedAt = Math.max(now - elapsedMs, call.answeredAt.getTime());
+    // A reading arrives late, so the earliest start is the truest.
+    if (running || elapsedMs > 0) {
+      call.connectedAt = new Date(Math.min(startedAt, call.connectedAt?.getTime() ?? now));
+    }
+    call.durationMs = running ? null : elapsedMs;
+    const { connectedAt, durationMs } = call;
+    await tx.manager.update(Call, call.id, { connectedAt, durationMs });
+  }
+
   /** Frees both people and writes the one log entry. A call that is over stays as it is. */
   async finish(tx: Tx, call: Call, ending: Ending = {}): Promise<void> {
     if (!isLive(call)) return;
-    const { outcome = call.answeredAt ? 'ended' : 'missed', at = this.clock.now() } = ending;
-    await tx.manager.delete(CallLine, { callId: call.id });
-    await tx.manager.update(Call, call.id, {
+    const { outcome = outcomeOf(call), at = this.clock.now(), lost = false } = ending;
+    const durationMs = outcome === 'ended' ? durationAt(call, at) : undefined;
+    const changes = {
       state: outcome,
+      lost: lost && outcome === 'ended',
+      durationMs: durationMs ?? null,
       endedAt: new Date(at),
       purgeAt: new Date(at + DAY_MS),
-    });
+    };
+    await tx.manager.delete(CallLine, { callId: call.id });
+    await tx.manager.update(Call, call.id, changes);
     for (const userId of [call.callerId, call.calleeId]) {
-      this.news.tellEnding(tx, call.id, outcome, { userId });
+      await this.news.tellState(tx, { ...call, ...changes }, { userId });
     }
 
-    const durationMs =
-      call.answeredAt && outcome === 'ended'
-        ? Math.max(at - call.answeredAt.getTime(), 0)
-        : undefined;
     await this.engine.post(tx, {
       conversationId: call.conversationId,
       senderId: call.callerId,
       personId: call.callerId,
       type: 'call',
       details: { call: { media: call.media, outcome, durationMs } },
-      silent: ending.silent ?? outcome !== 'missed',
+      silent: ending.silent ?? (outcome !== 'missed' && outcome !== 'busy'),
     });
   }
 }

@@ -1,6 +1,6 @@
 import type { CallMedia, CallOutcome } from '@hereabouts/contracts';
-import { Entity, Index } from 'typeorm';
-import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
+import { Column, Entity, Index } from 'typeorm';
+import { EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
 
 /** Whatever changes a call locks its conversation first. */
 @Entity('calls')
@@ -15,7 +15,12 @@ export class Call {
   state!: 'ringing' | 'connected' | CallOutcome;
   @TimeColumn() startedAt!: Date;
   @TimeColumn({ nullable: true }) answeredAt!: Date | null;
+  /** When sound began to pass, if a device has said. */
+  @TimeColumn({ nullable: true }) connectedAt!: Date | null;
+  /** Its length, once that has stopped growing: no sound passes, or it is over. */
+  @Column({ type: 'bigint', nullable: true }) durationMs!: number | null;
   @TimeColumn({ nullable: true }) endedAt!: Date | null;
+  @FlagColumn() lost!: boolean;
   /** The row outlasts the call only to tell a returning device how it ended. */
   @TimeColumn({ nullable: true }) purgeAt!: Date | null;
 }

@@ -29,15 +29,23 @@ export function installCalls(
     db.transact(tx => calls.decline(tx, event, device))
   );
   sockets.on('call.end', (event, device) => db.transact(tx => calls.end(tx, event, device)));
+  sockets.on('call.timer', (event, device) => db.transact(tx => calls.time(tx, event, device)));
   sockets.on('call.resume', (event, device) => db.transact(tx => calls.resume(tx, event, device)));
   sockets.on('call.signal', (event, device) => lines.relay(event, device));
 
   sockets.opened.add(async device => {
-    const [ringing] = await db.manager.query<Pick<CallLine, 'callId'>[]>(
-      'SELECT callId FROM call_lines WHERE userId = ? AND sessionId IS NULL',
+    const [line] = await db.manager.query<Pick<CallLine, 'callId' | 'sessionId'>[]>(
+      'SELECT callId, sessionId FROM call_lines WHERE userId = ?',
       [device.userId]
     );
-    if (ringing) await db.transact(tx => calls.resume(tx, ringing, device));
+    if (line?.sessionId === null) await db.transact(tx => calls.resume(tx, line, device));
+    if (line?.sessionId === device.sessionId) {
+      sockets.send(
+        [device.userId],
+        { type: 'call.check', callId: line.callId },
+        { only: device.id }
+      );
+    }
   });
   sockets.closed.add(async device => {
     const callId = await lines.release(device);

@@ -82,7 +82,7 @@ test('a device that reconnects keeps its call, even if its old socket closes lat
   await server.advance(10 * MINUTE_MS);
 
   await signal(ana.socket, callId);
-  expect(await heardBy(renewed)).toEqual(['call.accepted', 'call.signal']);
+  expect(await heardBy(renewed)).toEqual(['call.check', 'call.accepted', 'call.signal']);
 });
 
 test('a side that stays gone ends the call as of when it went, and frees both', async () => {
@@ -129,7 +129,7 @@ test('across a restart, a ringing call is missed on time and a connected one goe
   expect(await callLogOf(ana, conversationId)).toMatchObject([{ outcome: 'missed' }]);
   await server.advance(10 * MINUTE_MS);
   await signal(cleo.socket, callId);
-  expect(await heardBy(dev.socket)).toEqual(['call.accepted', 'call.signal']);
+  expect(await heardBy(dev.socket)).toEqual(['call.check', 'call.accepted', 'call.signal']);
 });
 
 test('calls cross processes, and one that is killed leaves nobody busy', async () => {
@@ -153,5 +153,5 @@ test('calls cross processes, and one that is killed leaves nobody busy', async (
   expect(await callLogOf(ana, abandoned.conversationId)).toMatchObject([{ outcome: 'ended' }]);
   await connectedCall(ben, ana);
   await signal(dev.socket, callId);
-  expect(await heardBy(cleo.socket)).toEqual(['call.accepted', 'call.signal']);
+  expect(await heardBy(cleo.socket)).toEqual(['call.check', 'call.accepted', 'call.signal']);
 });

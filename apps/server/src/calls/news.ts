@@ -1,4 +1,4 @@
-import type { CallOutcome, IceConfig, ServerEvent } from '@hereabouts/contracts';
+import type { IceConfig, ServerEvent } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import { Contact, User } from '../people/entities';
 import { namedPerson } from '../people/person';
@@ -39,14 +39,16 @@ export class CallNews {
         callId,
         ice: await this.route(tx, call, audience.userId),
       });
+    } else if (state === 'missed') {
+      this.tell(tx, audience, { type: 'call.missed', callId });
     } else {
-      this.tellEnding(tx, callId, state, audience);
+      const facts = { durationMs: call.durationMs ?? undefined, lost: call.lost };
+      this.tell(tx, audience, { type: 'call.ended', callId, reason: state, ...facts });
     }
   }
 
-  tellEnding(tx: Tx, callId: string, reason: CallOutcome | 'elsewhere', audience: Audience): void {
-    if (reason === 'missed') this.tell(tx, audience, { type: 'call.missed', callId });
-    else this.tell(tx, audience, { type: 'call.ended', callId, reason });
+  tellElsewhere(tx: Tx, callId: string, audience: Audience): void {
+    this.tell(tx, audience, { type: 'call.ended', callId, reason: 'elsewhere' });
   }
 
   private tell(tx: Tx, { userId, ...devices }: Audience, event: ServerEvent): void {

@@ -87,6 +87,8 @@ export function openLink(options: LinkOptions): Link {
     if (!isCaller) await describe('answer');
     await addCandidates();
     if (!closed) options.onNegotiated(videoSlot()?.receiver.track ?? undefined);
+    // A link that outlasted a short loss of the network has no change of state to report.
+    if (peer.connectionState === 'connected') report('up');
   }
 
   /** Those that overtook their offer or answer wait for it. */

@@ -92,7 +92,7 @@ describe('calling each other at once', () => {
     phone.machine.hangUp();
     await phone.hearRing();
     await phone.hearAccepted();
-    expect(phone.requests.at(-1)).toEqual({ type: 'call.end', callId: 'theirs' });
+    expect(phone.requests.at(-1)).toEqual({ type: 'call.end', callId: 'theirs', elapsedMs: 0 });
     expect(phone.hardware.open).toEqual([]);
   });
 });
@@ -133,6 +133,42 @@ test('a dropped link restarts ICE, and the timer runs on', async () => {
   await pass(100_000);
   phone.machine.hangUp();
   expect(phone.state).toMatchObject({ ending: 'ended', durationMs: 120_000 });
+});
+
+describe('the timer', () => {
+  test('stops when the network goes, and the call is lost at that length', async () => {
+    await phone.connectAsCaller();
+    await pass(8000);
+    phone.status.setState('offline');
+    await pass(limits.call.absenceMs);
+    expect(phone.state).toMatchObject({ ending: 'lost', durationMs: 8000 });
+    phone.reconnect();
+    expect(phone.requests.at(-1)).toMatchObject({ lost: true, elapsedMs: 8000 });
+  });
+
+  test('runs on if the link outlasts a short loss, and the server hears of each change', async () => {
+    await phone.connectAsCaller();
+    await pass(8000);
+    phone.status.setState('offline');
+    await pass(2000);
+    phone.reconnect();
+    await phone.hearAccepted();
+    await phone.hearSignal({ kind: 'answer', round: 3, sdp: 'fresh' });
+    expect(phone.sent.filter(({ type }) => type === 'call.timer')).toMatchObject([
+      { elapsedMs: 0, running: false },
+      { elapsedMs: 0, running: true },
+      { elapsedMs: 8000, running: false },
+      { elapsedMs: 10_000, running: true },
+    ]);
+  });
+
+  test('gives way to the length in the log, when the other phone has been gone', async () => {
+    await phone.connectAsCaller();
+    await pass(69_000);
+    const { callId } = phone;
+    await phone.hear({ type: 'call.ended', callId, reason: 'ended', lost: true, durationMs: 8000 });
+    expect(phone.state).toMatchObject({ ending: 'lost', durationMs: 8000 });
+  });
 });
 
 describe('every ending releases every track', () => {

@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../../api/ApiError';
 import type { Cancel, Timers } from '../../api/clock';
-import type { Unsubscribe } from '../../api/signal';
+import { together, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { LinkHealth } from './link';
 import { PATIENCE, SHOWN_MS } from './patience';
@@ -15,9 +15,11 @@ import {
   isLive,
   type CallFacts,
   type CallState,
+  type EndedCall,
   type Ending,
   type LiveCall,
 } from './state';
+import { elapsedMs, timerReport } from './timer';
 
 interface MachineOptions {
   socket: Pick<Socket, 'on' | 'onResync' | 'send' | 'probe' | 'status'>;
@@ -36,23 +38,31 @@ export class CallMachine {
 
   start(): Unsubscribe {
     const { socket } = this.options;
-    const subscriptions = [
+    return together([
       socket.on('call.ringing', ({ type, ...call }) => this.onRinging(call)),
       socket.on('call.accepted', event => this.onAccepted(event)),
       socket.on('call.missed', ({ callId }) => this.finish(this.live(callId), 'missed')),
-      socket.on('call.ended', ({ callId, reason }) => this.finish(this.live(callId), reason)),
+      socket.on('call.ended', ({ callId, reason, lost, durationMs }) =>
+        this.finish(this.live(callId), lost ? 'lost' : reason, { durationMs })
+      ),
+      socket.on('call.check', ({ callId }) => {
+        if (!this.live(callId)) socket.send({ type: 'call.end', callId, lost: true });
+      }),
       socket.on('call.signal', ({ callId, signal }) => {
         const state = this.live(callId);
         if (state && isActive(state)) state.session.receive(signal);
       }),
       socket.on('error', event => this.onRefusal(event)),
       socket.onResync(() => this.onResync()),
-    ];
-    return () => {
-      subscriptions.forEach(unsubscribe => unsubscribe());
-      this.hangUp();
-      this.dismiss();
-    };
+      // WebRTC takes several seconds to notice what the phone knows at once.
+      socket.status.subscribe(status => {
+        if (status === 'offline' && this.live()?.phase === 'connected') this.onHealth('down');
+      }),
+      () => {
+        this.hangUp();
+        this.dismiss();
+      },
+    ]);
   }
 
   dial(whom: Pick<CallFacts, 'conversationId' | 'peer' | 'media'>): void {
@@ -92,6 +102,12 @@ export class CallMachine {
     if (patience) this.cancelTimer = clock.after(patience.ms, () => this.leave(patience.ending));
     if (shownMs) this.cancelTimer = clock.after(shownMs, () => this.dismiss());
     this.store.setState(next, true);
+    if (next.phase !== state.phase) this.reportTimer();
+  }
+
+  private reportTimer(): void {
+    const report = timerReport(this.store.getState(), this.options.clock.now());
+    if (report) this.options.socket.send(report);
   }
 
   private prepare(call: CallFacts, media: CallMedia): void {
@@ -129,19 +145,23 @@ export class CallMachine {
   private leave(ending: Ending): void {
     const state = this.live();
     if (!state) return;
-    const goodbye = goodbyeFor(state, ending);
+    const durationMs = elapsedMs(state, this.options.clock.now());
+    const goodbye = goodbyeFor(state, ending, durationMs);
     if (goodbye) this.options.socket.send(goodbye);
-    this.finish(state, ending);
+    this.finish(state, ending, { durationMs });
     this.previous = { callId: state.call.callId, goodbye };
   }
 
-  private finish(state: LiveCall | undefined, ending: Ending, error?: ApiError): void {
+  private finish(
+    state: LiveCall | undefined,
+    ending: Ending,
+    details?: Pick<EndedCall, 'durationMs' | 'error'>
+  ): void {
     if (!state) return;
     const { call } = state;
     this.previous = { callId: call.callId };
     if (state.phase === 'incoming') return this.enter({ phase: 'idle' });
-    const durationMs = 'since' in state ? this.options.clock.now() - state.since : undefined;
-    this.enter({ phase: 'ended', call, ending, durationMs, error });
+    this.enter({ phase: 'ended', call, ending, ...details });
   }
 
   private onRinging(call: CallFacts): void {
@@ -177,7 +197,7 @@ export class CallMachine {
     const state = this.live(callId);
     // An invitation that has since been given up crossed theirs, and was taken as an answer.
     if (!state || !isActive(state)) {
-      return void this.options.socket.send({ type: 'call.end', callId });
+      return void this.options.socket.send({ type: 'call.end', callId, elapsedMs: 0 });
     }
     if (!('since' in state)) this.enter({ ...state, phase: 'connecting' });
     try {
@@ -196,7 +216,10 @@ export class CallMachine {
     }
     if (health === 'up') return this.enter({ ...state, phase: 'connected' });
     if (health === 'broken') return this.leave('lost');
-    if (state.phase === 'connected') this.enter({ ...state, phase: 'reconnecting' });
+    if (state.phase === 'connected') {
+      const stoppedAtMs = elapsedMs(state, this.options.clock.now());
+      this.enter({ ...state, phase: 'reconnecting', elapsedMs: stoppedAtMs });
+    }
     // What broke the link, such as leaving Wi-Fi, may have broken the socket too.
     this.options.socket.probe();
     state.session.restart();
@@ -207,7 +230,7 @@ export class CallMachine {
     const isAwaited =
       (of === 'call.invite' && state?.phase === 'dialing') ||
       (of === 'call.accept' && state?.phase === 'accepting');
-    if (isAwaited) this.finish(state, 'failed', ApiError.fromRefusal(error));
+    if (isAwaited) this.finish(state, 'failed', { error: ApiError.fromRefusal(error) });
   }
 
   private onResync(): void {
@@ -218,6 +241,7 @@ export class CallMachine {
     if (state?.phase === 'dialing') this.request(state.call);
     else if (state && isKnownToServer(state)) {
       socket.send({ type: 'call.resume', callId: state.call.callId });
+      this.reportTimer();
     }
   }
 }

@@ -17,7 +17,8 @@ export type ActiveCall =
   // The invitation, or the accept, awaits the server's reply.
   | (InCall & { phase: 'dialing' | 'accepting' })
   | (InCall & { phase: 'ringing' | 'connecting' })
-  | (InCall & { phase: 'connected' | 'reconnecting'; since: number });
+  | (InCall & { phase: 'connected'; since: number })
+  | (InCall & { phase: 'reconnecting'; since: number; elapsedMs: number });
 
 export interface EndedCall {
   phase: 'ended';
@@ -45,11 +46,17 @@ export function isKnownToServer({ phase, call }: LiveCall): boolean {
 }
 
 /** What the server must be told when this device leaves a call. */
-export function goodbyeFor(state: LiveCall, ending: Ending): ClientEvent | undefined {
+export function goodbyeFor(
+  state: LiveCall,
+  ending: Ending,
+  elapsedMs: number
+): ClientEvent | undefined {
   if (!isKnownToServer(state)) return undefined;
   const { callId } = state.call;
   const failed = ending === 'failed' || ending === 'microphone';
   const isUnanswered = state.phase === 'incoming' || state.phase === 'preparing';
-  if (failed || !isUnanswered) return { type: 'call.end', callId, failed };
+  if (failed) return { type: 'call.end', callId, failed };
+  if (!isUnanswered)
+    return { type: 'call.end', callId, failed, lost: ending === 'lost', elapsedMs };
   return ending === 'missed' ? undefined : { type: 'call.decline', callId };
 }

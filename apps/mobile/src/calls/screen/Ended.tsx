@@ -37,7 +37,9 @@ export function Ended({ state }: EndedProps): ReactElement {
     }
     if (ending === 'ended' || ending === 'elsewhere' || (error && !error.transient)) return [];
     const icon = call.media === 'video' ? 'video' : 'phone';
-    const label = t(call.outgoing ? 'controls.callAgain' : 'controls.callBack');
+    const label = t(
+      call.outgoing || ending === 'lost' ? 'controls.callAgain' : 'controls.callBack'
+    );
     return [{ icon, tone: 'success', label, onPress: () => dial(call) }];
   }
 

@@ -12,6 +12,7 @@ import { PollTurnoutMigration } from './11-pollTurnout';
 import { PhoneSpellingsMigration } from './12-phoneSpellings';
 import { PendingRevisionsMigration } from './13-pendingRevisions';
 import { GoodToKnowMigration } from './14-goodToKnow';
+import { CallTimersMigration } from './15-callTimers';
 
 export const migrations = [
   AccountsMigration,
@@ -28,4 +29,5 @@ export const migrations = [
   PhoneSpellingsMigration,
   PendingRevisionsMigration,
   GoodToKnowMigration,
+  CallTimersMigration,
 ];

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { personName } from '../people/person';
 import { CallStatus } from './CallStatus';
-import type { MediaSession } from './engine/session';
+import type { MediaSession } from './engine/mediaSession';
 import { isActive, type EndedCall, type LiveCall } from './engine/state';
 
 interface CallBarProps {

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../api/signal';
 import type { CallMachine } from './machine';
-import type { MediaSession } from './session';
+import type { MediaSession } from './mediaSession';
 import { isActive, type CallState } from './state';
 
 /** The session of a call whose microphone is open. */

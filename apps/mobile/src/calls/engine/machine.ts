@@ -7,7 +7,7 @@ import { together, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { LinkHealth } from './link';
 import { PATIENCE, SHOWN_MS } from './patience';
-import { MediaSession, type Hardware } from './session';
+import { MediaSession, type Hardware } from './mediaSession';
 import {
   goodbyeFor,
   isActive,

@@ -1,6 +1,6 @@
 import type { CallOutcome, ClientEvent, ServerEventOf } from '@hereabouts/contracts';
 import type { ApiError } from '../../api/ApiError';
-import type { MediaSession } from './session';
+import type { MediaSession } from './mediaSession';
 
 export type CallFacts = Omit<ServerEventOf<'call.ringing'>, 'type'>;
 

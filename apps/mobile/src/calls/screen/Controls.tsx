@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCalls } from '../CallContext';
-import type { MediaSession } from '../engine/session';
+import type { MediaSession } from '../engine/mediaSession';
 
 interface ControlsProps {
   session: MediaSession;

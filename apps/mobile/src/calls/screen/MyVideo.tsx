@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../core/services/services';
-import type { MediaState } from '../engine/session';
+import type { MediaState } from '../engine/mediaSession';
 
 interface MyVideoProps {
   media: MediaState;

@@ -63,10 +63,17 @@ type Direction = (window: MessageWindow) => HistoryQuery | false;
 const backwards: Direction = ({ fromSeq }) => fromSeq > 0 && { cursor: String(fromSeq) };
 const forwards: Direction = ({ toSeq }) => toSeq !== undefined && { newerCursor: String(toSeq) };
 
+interface HistoryListeners {
+  /** A page that the reader asked for. */
+  onFetched: (messages: readonly Message[]) => void;
+  /** What brought a history up to date, which may be news. */
+  onSynced: (messages: readonly Message[]) => void;
+}
+
 export function createHistories(
   store: ChatStore,
   api: Pick<Api, 'call'>,
-  onFetched: (messages: readonly Message[]) => void
+  { onFetched, onSynced }: HistoryListeners
 ): Histories {
   const held: string[] = [];
   const pagesOnTheirWay = new Map<string, Promise<void>>();
@@ -107,7 +114,7 @@ export function createHistories(
     const fresh = older.reduce(withPage, newest);
     const meanwhile = changedSince(historyOf(id), fresh.syncedRev);
     save(id, syncedTo(mergeMessages(fresh, meanwhile), fresh.syncedRev));
-    onFetched([newest, ...older].flatMap(({ messages }) => messages));
+    onSynced([newest, ...older].flatMap(({ messages }) => messages));
   }
 
   /** What was cached may show someone who is now blocked, or a name that is now withdrawn. */
@@ -130,7 +137,7 @@ export function createHistories(
     // A page that arrived meanwhile may lack changes from before these.
     if (history.syncedRev < after) return catchUp(id, history.syncedRev);
     save(id, syncedTo(mergeMessages(history, changes.items), changes.rev));
-    onFetched(changes.items);
+    onSynced(changes.items);
     if (changes.hasMore) await catchUp(id, changes.rev);
   }
 
@@ -145,9 +152,8 @@ export function createHistories(
     if (!conversation) return;
     if (history && history.epoch < conversation.epoch) return replaceOutdated(id, history);
     if (!history || history.syncedRev === null) return restart(id);
-    const behind = conversation.rev - history.syncedRev;
-    if (behind > FAR_BEHIND) return restart(id);
-    if (behind > 0) return catchUp(id, history.syncedRev);
+    if (!canCatchUp(history, conversation)) return restart(id);
+    if (conversation.rev > history.syncedRev) return catchUp(id, history.syncedRev);
   }
 
   const sync = coalesce((id: string) => recordingFailure(id, fetchMissing(id)));

@@ -57,7 +57,7 @@ interface SyncOptions {
 
 /** The socket is a hint and the server's answers are the truth: any doubt leads to a fetch. */
 export function createSync({ store, api, socket, clock, outbox, events }: SyncOptions): Sync {
-  const histories = createHistories(store, api, onArrived);
+  const histories = createHistories(store, api, { onFetched: settleOutbox, onSynced: hearChanges });
   const conversations = createConversations({
     store,
     api,
@@ -84,10 +84,13 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     else sendReadSoon(id);
   }
 
-  /** Hears each message, whether it came live or was fetched. */
-  function onArrived(messages: readonly Message[]): void {
-    for (const { conversationId, seq, clientId, deleted } of messages) {
-      if (clientId) outbox.settle(clientId);
+  function settleOutbox(accepted: readonly Message[]): void {
+    for (const { clientId } of accepted) if (clientId) outbox.settle(clientId);
+  }
+
+  function hearChanges(messages: readonly Message[]): void {
+    settleOutbox(messages);
+    for (const { conversationId, seq, deleted } of messages) {
       if (deleted) events.retracted.emit({ conversationId, seq });
     }
   }
@@ -109,7 +112,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   function receive(message: Message, lifetime?: Lifetime): void {
     const id = message.conversationId;
     const before = conversationOf(id);
-    onArrived([message]);
+    hearChanges([message]);
     if (!before) return refreshSoon(id);
     histories.receive(before, message);
     conversations.update(id, held => withLifetime(withMessage(held, message), lifetime));

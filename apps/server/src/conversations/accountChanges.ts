@@ -110,9 +110,7 @@ export class AccountChanges {
     for (const conversation of shownIn) conversation.epoch++;
     await saveConversations(tx, shownIn, ['epoch']);
     const updates = await peopleUpdates(tx, this.rosters, userId, shownIn.filter(isKnownToAll));
-    tx.afterCommit(() => {
-      this.sockets.deliver(updates);
-    });
+    tx.afterCommit(() => this.sockets.deliver(updates));
 
     // For lists of participants. A crowd is never told to fetch, as all of it would at once.
     const shownIds = new Set(idsOf(shownIn));
@@ -125,9 +123,7 @@ export class AccountChanges {
   }
 
   private resync(tx: Tx, userId: string): void {
-    tx.afterCommit(() => {
-      this.sockets.resync(userId);
-    });
+    tx.afterCommit(() => this.sockets.resync(userId));
   }
 }
 

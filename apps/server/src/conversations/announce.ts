@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Sockets } from '../realtime/sockets';
-import { audiencesOf } from './rows';
+import type { ParticipantRow } from './entities';
 
 /** Once `tx` commits, sends each event to those who are now in its conversation. */
 export async function announce(
@@ -10,15 +10,16 @@ export async function announce(
   events: (ServerEvent & { conversationId: string })[],
   exceptUserId?: string
 ): Promise<void> {
-  const audiences = await audiencesOf(
-    tx.manager,
-    events.map(event => event.conversationId)
+  if (events.length === 0) return;
+  const audiences = new Map(events.map(event => [event.conversationId, [] as string[]]));
+  const rows = await tx.manager.query<Pick<ParticipantRow, 'conversationId' | 'userId'>[]>(
+    'SELECT conversationId, userId FROM participants WHERE conversationId IN (?) AND leftAt IS NULL',
+    [[...audiences.keys()]]
   );
+  for (const row of rows) audiences.get(row.conversationId)?.push(row.userId);
   const deliveries = events.map(event => ({
     events: [JSON.stringify(event)],
     userIds: audiences.get(event.conversationId)?.filter(id => id !== exceptUserId) ?? [],
   }));
-  tx.afterCommit(() => {
-    sockets.deliver(deliveries);
-  });
+  tx.afterCommit(() => sockets.deliver(deliveries));
 }

@@ -96,11 +96,8 @@ export class Conversations {
 
   async describe(userId: string, conversationId: string): Promise<Conversation> {
     const { db, clock } = this.platform;
-    return describeConversation(
-      db.manager,
-      await this.membershipOf(userId, conversationId),
-      clock.now()
-    );
+    const membership = await this.membershipOf(userId, conversationId);
+    return describeConversation(db.manager, membership, clock.now());
   }
 
   /** All that a phone needs to draw a conversation which it has just joined. */

@@ -81,9 +81,7 @@ export class Edits {
       await this.rosters.of(tx.manager, conversation),
       allFacts.map(facts => ({ facts, toEvent: message => ({ type: 'message.updated', message }) }))
     );
-    tx.afterCommit(() => {
-      this.platform.sockets.deliver([delivery]);
-    });
+    tx.afterCommit(() => this.platform.sockets.deliver([delivery]));
     return allFacts;
   }
 }

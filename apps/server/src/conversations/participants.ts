@@ -180,11 +180,8 @@ export class Participants {
     this.rosters.newVersion(conversations, userIds);
     await saveConversations(tx, conversations, ['participantCount', 'rosterStamp']);
     await this.hooks.changed.run({ tx, conversations });
-    await announce(
-      tx,
-      this.platform.sockets,
-      conversations.filter(hearsOfArrivals).map(changedEvent)
-    );
+    const events = conversations.filter(hearsOfArrivals).map(changedEvent);
+    await announce(tx, this.platform.sockets, events);
   }
 }
 

@@ -72,10 +72,8 @@ export class Reading {
   private async membershipsOf(reports: ReadReport[]): Promise<Map<string, Membership>> {
     const { db, clock } = this.platform;
     const [where, values] = whereMemberships(reports);
-    const memberships = await db.manager.query<Membership[]>(
-      `${SELECT_ALL_MEMBERSHIPS} AND (${where})`,
-      values
-    );
+    const sql = `${SELECT_ALL_MEMBERSHIPS} AND (${where})`;
+    const memberships = await db.manager.query<Membership[]>(sql, values);
     const present = memberships.filter(membership => !isGone(membership, clock.now()));
     return new Map(present.map(membership => [membershipKey(membership), membership]));
   }

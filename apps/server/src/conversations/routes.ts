@@ -114,11 +114,10 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
 /** Any persona that someone has had in a pulse leads to them. */
 async function participantBehind(
   tx: Tx,
-  membership: Membership,
+  { conversationId, kind }: Membership,
   personId: string
 ): Promise<ParticipantRow> {
-  const conversationId = membership.id;
-  const { userId } = kindPolicies[membership.kind].usesPersonas
+  const { userId } = kindPolicies[kind].usesPersonas
     ? found(await tx.manager.findOneBy(Persona, { id: personId, conversationId }))
     : { userId: personId };
   return found(await tx.manager.findOneBy(ParticipantRow, { conversationId, userId }));

@@ -103,18 +103,3 @@ export async function saveConversations(
 ): Promise<void> {
   if (rows.length > 0) await tx.manager.query(...saveStatement(rows, columns));
 }
-
-/** The current participants' account ids, by conversation. */
-export async function audiencesOf(
-  manager: EntityManager,
-  conversationIds: string[]
-): Promise<Map<string, string[]>> {
-  const audiences = new Map(conversationIds.map(id => [id, [] as string[]]));
-  if (conversationIds.length === 0) return audiences;
-  const rows = await manager.query<Pick<ParticipantRow, 'conversationId' | 'userId'>[]>(
-    'SELECT conversationId, userId FROM participants WHERE conversationId IN (?) AND leftAt IS NULL',
-    [conversationIds]
-  );
-  for (const row of rows) audiences.get(row.conversationId)?.push(row.userId);
-  return audiences;
-}

@@ -25,26 +25,17 @@ export class Typing {
 
   async announce(membership: Membership): Promise<void> {
     const { db, clock, sockets } = this.platform;
+    const { conversationId, userId, participantCount } = membership;
     const roster = await this.rosters.of(db.manager, membership);
-    if (writeRefusal(membership, roster, membership.userId, clock.now())) return;
-    if (membership.participantCount > crowd) {
-      this.countTypist(membership, roster, clock.now());
-      return;
-    }
-    const person = roster.members.get(membership.userId)?.person;
-    sockets.send(roster.watchersOf(membership.userId), {
-      type: 'typing',
-      conversationId: membership.id,
-      person,
-    });
+    if (writeRefusal(membership, roster, userId, clock.now())) return;
+    if (participantCount > crowd) return this.countTypist(userId, roster, clock.now());
+    const person = roster.members.get(userId)?.person;
+    sockets.send(roster.watchersOf(userId), { type: 'typing', conversationId, person });
   }
 
   /** A crowd hears a number, and no more often than one typist would be heard. */
-  private countTypist(
-    { id: conversationId, userId }: Membership,
-    roster: Roster,
-    now: number
-  ): void {
+  private countTypist(userId: string, roster: Roster, now: number): void {
+    const conversationId = roster.conversation.id;
     const state = this.crowds.get(conversationId) ?? {
       lastTypedAt: new Map<string, number>(),
       announcedAt: -Infinity,

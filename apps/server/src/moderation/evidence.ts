@@ -43,15 +43,10 @@ export function evidenceCollectors(clock: Clock): Collectors {
   ): Promise<object> {
     const [membership] = await findMemberships(manager, reporterId, [conversationId], clock.now());
     if (!membership) return {};
-    const newest = await readMessages(manager, viewerForReport(membership), {
-      to: membership.lastSeq,
-      limit: SEARCHED_MESSAGES,
-    });
+    const range = { to: membership.lastSeq, limit: SEARCHED_MESSAGES };
+    const newest = await readMessages(manager, viewerForReport(membership), range);
     const theirs = newest.filter(({ sender }) => sender.id === personId);
-    return {
-      conversationId: membership.id,
-      messages: transcript(theirs.slice(0, COPIED_MESSAGES)),
-    };
+    return { conversationId, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
   }
 
   return {
@@ -63,12 +58,8 @@ export function evidenceCollectors(clock: Clock): Collectors {
       const messages = await readMessages(manager, viewerForReport(membership), range);
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
-      const seen = {
-        kind: membership.kind,
-        title: membership.title,
-        messages: transcript(messages),
-      };
-      return { accusedId: senderId, seen };
+      const { kind, title } = membership;
+      return { accusedId: senderId, seen: { kind, title, messages: transcript(messages) } };
     },
 
     // Anyone who knows a pulse's id can read this much of it.

@@ -23,10 +23,8 @@ export class ConversationLists {
   }
 
   async of(manager: EntityManager, userId: string, now: number): Promise<Conversation[]> {
-    const memberships = await manager.query<Membership[]>(
-      `${SELECT_MEMBERSHIPS} AND (p.listed OR c.lastSeq > 0)`,
-      [userId]
-    );
+    const sql = `${SELECT_MEMBERSHIPS} AND (p.listed OR c.lastSeq > 0)`;
+    const memberships = await manager.query<Membership[]>(sql, [userId]);
     const present = memberships.filter(membership => !isGone(membership, now));
     const previews = await readPreviews(manager, userId, present, this.byMember.get(userId));
     this.byMember.set(userId, previews);

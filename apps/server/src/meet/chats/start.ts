@@ -43,15 +43,9 @@ export async function startChat(
     { kind: 'meet', createdBy: wave.senderId, lifetimeMs: limits.meet.chatMs },
     users.map(user => ({ user, appearance: identityOf(user) }))
   );
-  await tx.manager.insert(
-    Side,
-    users.map(user => ({
-      conversationId,
-      userId: user.id,
-      identity: identityOf(user),
-      agreed: false,
-    }))
-  );
+  const undecided = { conversationId, agreed: false };
+  const sides = users.map(user => ({ ...undecided, userId: user.id, identity: identityOf(user) }));
+  await tx.manager.insert(Side, sides);
 
   const theirs = wave.recipient.card?.interests ?? [];
   const values = wave.sender.card?.interests.filter(interest => theirs.includes(interest)) ?? [];

@@ -1,4 +1,4 @@
-import { Button, Card, spacing, Text } from '@hereabouts/design';
+import { Button, Card, spacing, TapGuard, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -81,6 +81,8 @@ export function UnsentTexts({ conversationId: id }: UnsentProps): ReactElement |
         />
       ))}
       <UnsentDraft conversationId={id} />
+      {/* Deleting one card moves the next one's Delete under the finger. */}
+      <TapGuard key={unsent.length + Number(hasDraft)} />
     </ScrollView>
   );
 }

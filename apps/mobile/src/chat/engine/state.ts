@@ -53,7 +53,7 @@ export const withdrawalSchema = z.object({
   conversationId: idSchema,
   discardedAt: z.number(),
 });
-export type Withdrawal = z.infer<typeof withdrawalSchema>;
+type Withdrawal = z.infer<typeof withdrawalSchema>;
 
 /** In a crowd there is only a count. */
 export interface Typists {

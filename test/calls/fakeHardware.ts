@@ -1,4 +1,4 @@
-import type { Hardware } from '../../apps/mobile/src/calls/engine/session';
+import type { Hardware } from '../../apps/mobile/src/calls/engine/mediaSession';
 import type { Facing } from '../../apps/mobile/src/native/calls';
 import type { PeerConnection, Track } from '../../apps/mobile/src/native/webRtc';
 

@@ -40,7 +40,7 @@ test('acceptance check 6: a silent 1 h pulse fades while open, turns read-only a
   await world.advance(42 * MINUTE_MS);
   await expectText(ben, /Fades in 1[78] min/);
   await world.advance(14 * MINUTE_MS);
-  await expectText(ben, /Last minutes · \d:\d\d left/);
+  await expectText(ben, /Fades in \d:\d\d/);
   await expectKept(ben).toMatch(/(?=.*Taco truck)(?=.*Half a thought)/);
 
   await world.advance(4 * MINUTE_MS);
@@ -100,7 +100,8 @@ test('the timeline explains the deadline, and those who wrote are warned before 
   await press(ben, 'Write something');
   await expect(composerOf(ben)).toBeFocused();
   await write(ben, 'Still here');
-  await expectText(ben, 'Lively · 2 h left');
+  await expectText(ben, 'Fades in 2 h');
+  await expectText(ben, 'Back to 2 h');
   await ben.expectState('notifications').toEqual([]);
   await ben.expectState('scheduled').toHaveLength(1);
 
@@ -128,7 +129,7 @@ test('offline past the deadline it may have faded, and only the server can tell'
   await passOffline(70 * MINUTE_MS);
   await write(ben, 'Worth the wait. Thanks all!');
   await ben.goOnline();
-  await expectText(ben, /Lively · (49|50) min left/);
+  await expectText(ben, /Fades in (49|50) min/);
 
   await ben.goOffline();
   await passOffline(HOUR_MS);
@@ -155,7 +156,7 @@ test('a phone whose clock is two hours off counts down and warns at the right ti
   await ana.socket.say(id, 'Second');
 
   await expectMessages(ben.page, ['First', 'Second']);
-  await expectText(ben, /Lively · (2 h|1 h 59 min) left/);
+  await expectText(ben, /Fades in (2 h|1 h 59 min)/);
   // Two messages earned an hour, the warning comes ten minutes early, and the phone is two ahead.
   const warnAt = Date.parse(expiresAt) + HOUR_MS - 10 * MINUTE_MS + 2 * HOUR_MS;
   await ben.expectState('scheduled').toMatchObject([{ atMs: expect.closeTo(warnAt, -4) }]);

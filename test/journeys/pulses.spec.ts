@@ -26,7 +26,7 @@ test('acceptance check 5: a 500 m pulse is seen from 300 m away, and not from 2 
   await ana.page.getByRole('radio', { name: '500 m' }).click();
   await ana.checkpoint('pulse-composer');
   await press(ana, 'Start pulse');
-  await expectText(ana, 'Lively · 2 h left');
+  await expectText(ana, 'Fades in 2 h');
 
   const ben = await world.phone('Ben', { position: walk({ eastM: 300 }) });
   const cam = await world.phone('Cam', { position: walk({ northM: 2000 }) });
@@ -52,7 +52,7 @@ test('two people talk live under aliases, and stay joined after moving away', as
   await write(ana, 'About ten minutes from the flag');
   await expect(ana.page.getByRole('status', { name: 'Your message added 30 min' })).toBeVisible();
   await expectText(ben, 'About ten minutes from the flag');
-  await expectText(ben, /Lively · 1 h (29|30) min left/);
+  await expectText(ben, /Fades in 1 h (29|30) min/);
 
   await ben.moveTo(walk({ eastM: 3000 }));
   await press(ben, 'Back');

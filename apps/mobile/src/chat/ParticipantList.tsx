@@ -9,6 +9,7 @@ import { QueryState } from '../core/ui/QueryState';
 import { loadMoreOf, ShowMore } from '../core/ui/ShowMore';
 import { useChat } from './ChatContext';
 import type { ConversationProps } from './extension';
+import { HostBadge } from './HostBadge';
 import { ParticipantRow } from './ParticipantRow';
 import { PersonSheets } from './PersonSheets';
 import { useParticipants } from './useParticipants';
@@ -52,7 +53,13 @@ export function ParticipantList({
           <ParticipantRow
             person={item}
             isMe={item.id === conversation.me.id}
-            trailing={item.role === 'admin' && <Tag label={t('participant.admin')} />}
+            trailing={
+              item.role === 'admin' ? (
+                <Tag label={t('participant.admin')} />
+              ) : (
+                item.host && <HostBadge person={item} />
+              )
+            }
           />
         )}
         onEndReached={loadMoreOf(query)}

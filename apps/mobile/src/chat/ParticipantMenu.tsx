@@ -7,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useBlockOn, useUnblock } from '../people/blocks';
 import { personName } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
-import { hasManyVoices, isClosed } from './conversationFacts';
+import { hasManyVoices, hasSayOver, isClosed } from './conversationFacts';
 import { useKindExtension, type ParticipantActionProps } from './extension';
+import { HostBadge } from './HostBadge';
 import { MenuItem } from './MenuItem';
 import { Slot } from './Slot';
 
@@ -29,7 +30,7 @@ export function ParticipantMenu({
   const navigation = useNavigation();
   const block = useBlockOn(knownAs(person));
   const unblock = useUnblock();
-  const { kind, role } = conversation;
+  const { kind } = conversation;
   const { removal } = useKindExtension(kind);
   const { userId } = person;
 
@@ -39,6 +40,7 @@ export function ParticipantMenu({
       <Name role="heading" aria-level={2} variant="heading" align="center" style={styles.name}>
         {personName(person)}
       </Name>
+      <HostBadge person={person} />
       {person.kind === 'alias' && (
         <Text variant="secondary" tone="muted">
           {t('participant.alias')}
@@ -66,7 +68,7 @@ export function ParticipantMenu({
         label={t(block ? 'people:unblock.action' : 'people:block.action')}
         onPress={block ? () => unblock.mutate(block) : onBlock}
       />
-      {role === 'admin' && hasManyVoices(kind) && !isClosed(conversation) && (
+      {hasSayOver(conversation, person) && hasManyVoices(kind) && !isClosed(conversation) && (
         <MenuItem
           destructive
           icon="account-remove-outline"

@@ -108,6 +108,8 @@ export interface ChatExtension {
   ComposerButton?: ComponentType<SlotProps>;
   /** `MenuItem`s behind the composer's plus button. */
   ComposerMenuItems?: ComponentType<SlotProps>;
+  /** Under a message. */
+  MessageNote?: ComponentType<{ message: Message }>;
   /** `MenuItem`s in a message's menu. */
   MessageMenuItems?: ComponentType<MessageActionProps>;
   /** `MenuItem`s in a participant's sheet. */

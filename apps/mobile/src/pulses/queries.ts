@@ -20,13 +20,16 @@ export const pulseKeys = {
   one: (id: string) => conversationKey(id, 'pulse'),
 };
 
+/** Of a pulse that I am in: the answer is kept on the phone until its conversation is erased. */
 export function usePulse(id: string): UseQueryResult<Pulse> {
   const { api } = useServices();
   return useQuery({
     queryKey: pulseKeys.one(id),
     queryFn: ({ signal }) => api.call(pulseEndpoints.get, { params: { id } }, { signal }),
-    // It is read for what never changes; the conversation has the rest, live.
+    // Events bring its edits, and the conversation has its deadlines and head count.
     staleTime: Infinity,
+    gcTime: Infinity,
+    meta: { live: true, persist: 'pulse' },
   });
 }
 

@@ -1,6 +1,7 @@
-import { deletesAt } from '@hereabouts/contracts';
+import { deletesAt, type Pulse } from '@hereabouts/contracts';
 import { together, type Unsubscribe } from '../api/signal';
 import type { ChatServices } from '../chat/start';
+import { patchAnswer } from '../core/queries/queryClient';
 import { startFadeWarnings } from './fadeWarnings';
 import { unlist } from './nearby/storedList';
 import { pulseKeys } from './queries';
@@ -18,6 +19,13 @@ export function startPulses(services: ChatServices): Unsubscribe {
   return together([
     startFadeWarnings({ ...services, notifications, phoneNow: () => Date.now() }),
     ticker.subscribe(sweep),
+    socket.on('pulse.edited', ({ conversationId, title, description }) =>
+      patchAnswer<Pulse>(queryClient, pulseKeys.one(conversationId), pulse => ({
+        ...pulse,
+        title,
+        description,
+      }))
+    ),
     socket.on('pulse.faded', ({ pulseId }) => {
       unlist(queryClient, pulse => pulse.id === pulseId);
       void queryClient.invalidateQueries({ queryKey: pulseKeys.mine });

@@ -1,5 +1,6 @@
 import { aiFeature } from './ai';
 import type { AppFeature } from './AppFeature';
+import { boardFeature } from './board';
 import { callsFeature } from './calls';
 import { chatFeature } from './chat';
 import { meetFeature } from './meet';
@@ -14,6 +15,7 @@ export const features: readonly AppFeature[] = [
   chatFeature,
   pulsesFeature,
   pollsFeature,
+  boardFeature,
   meetFeature,
   callsFeature,
   aiFeature,

@@ -25,6 +25,8 @@ interface BannerProps {
   onPress?: () => void;
   /** It can't be scrolled away, so its text grows less. */
   pinned?: boolean;
+  /** Sets the subtitle beside the title. A small phone then has room for the words alone. */
+  oneLine?: boolean;
   /** Has screen readers announce it. Leave it out for a countdown. */
   role?: 'alert' | 'status';
   'aria-label'?: string;
@@ -41,6 +43,7 @@ export function Banner({
   trailing,
   onPress,
   pinned = false,
+  oneLine = false,
   role,
   'aria-label': spokenLabel,
   testID,
@@ -48,15 +51,26 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(role && title);
-  const { cramped } = useRoom();
-  const main = [styles.main, useWordsShare(WORDS_WIDTH[subtitle ? 'withSubtitle' : 'title'])];
+  const { cramped, narrow } = useRoom();
+  const wordsOnly = oneLine && narrow;
+  const main = [
+    styles.main,
+    useWordsShare(WORDS_WIDTH[subtitle ? 'withSubtitle' : 'title']),
+    oneLine && styles.slim,
+  ];
   const growth = pinned && { maxFontSizeMultiplier: pinnedTextScale };
   const message = (
     <>
-      {leading}
+      {!wordsOnly && leading}
       {icon && !cramped && <Icon name={icon} size={20} tone={tone} />}
-      <View style={styles.words}>
-        <Text {...growth} variant="secondary" weight="bold" tone={tone} tabular>
+      <View style={[styles.words, oneLine && styles.line]}>
+        <Text
+          {...growth}
+          variant={wordsOnly ? 'meta' : 'secondary'}
+          weight="bold"
+          tone={tone}
+          tabular
+        >
           {title}
         </Text>
         <Subtitle {...growth} text={subtitle} />
@@ -72,7 +86,7 @@ export function Banner({
       {onPress ? (
         <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={main}>
           {message}
-          {!trailing && <Icon name="chevron-right" size={20} tone="muted" />}
+          {!trailing && !wordsOnly && <Icon name="chevron-right" size={20} tone="muted" />}
         </Touchable>
       ) : (
         <View style={main}>{message}</View>
@@ -99,6 +113,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
+  slim: { gap: spacing.sm, paddingVertical: 2 },
   words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
   trailing: { flexShrink: 1, marginEnd: spacing.md, marginVertical: 6 },
 });

@@ -29,7 +29,7 @@ export function Ring({
   style,
 }: RingProps): ReactElement {
   const { colors } = useTheme();
-  const thickness = size > 80 ? 6 : 4;
+  const thickness = size > 80 ? 6 : Math.min(size / 8, 4);
   const circle = {
     cx: size / 2,
     cy: size / 2,

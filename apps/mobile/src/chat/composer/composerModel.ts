@@ -54,9 +54,9 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
       if (text) chat.announceTyping(conversationId);
     },
     send() {
-      const { text, replyToSeq } = getDraft();
+      const { text, replyToSeq, asTip } = getDraft();
       if (!measure(text).sendable) return;
-      void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq });
+      void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq, asTip });
       drafts.clear(conversationId);
       sent.emit();
     },

@@ -53,6 +53,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const events: ChatSignals = {
     message: createSignal(),
     sent: createSignal(),
+    delivered: createSignal(),
     retracted: createSignal(),
     erased: createSignal(),
   };

@@ -18,7 +18,8 @@ export function createDrafts(store: ChatStore): Drafts {
     get: id => store.getState().drafts[id] ?? BLANK,
     clear: id => put(store, 'drafts', id, undefined),
     set(id, draft) {
-      const isBlank = !draft.text && !draft.replyToSeq && !draft.suggestion?.replaced.text;
+      const isBlank =
+        !draft.text && !draft.replyToSeq && !draft.asTip && !draft.suggestion?.replaced.text;
       put(store, 'drafts', id, isBlank ? undefined : draft);
     },
   };

@@ -29,7 +29,12 @@ export interface History extends MessageWindow {
 }
 
 /** What a member writes into a message. */
-const contentSchema = z.object({ text: z.string(), replyToSeq: seqSchema.optional() });
+const contentSchema = z.object({
+  text: z.string(),
+  replyToSeq: seqSchema.optional(),
+  /** Once it is delivered, it is to be made a tip. */
+  asTip: z.boolean().optional(),
+});
 export type Content = z.infer<typeof contentSchema>;
 
 export const draftSchema = contentSchema.extend({

@@ -16,7 +16,7 @@ import { createJoining, type Joining } from './joining';
 import type { Outbox } from './outbox';
 import { applyPeopleUpdate } from './peopleUpdates';
 import { retractedUnseen } from './retractions';
-import { latestFirst, type ChatStore } from './state';
+import { latestFirst, type ChatStore, type Outgoing } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
 
 /** Hidden messages leave gaps all the time, so a gap is looked into at most this often. */
@@ -29,6 +29,8 @@ export interface ChatEvents {
   message: { conversation: Conversation; message: Message };
   /** The server accepted a message sent from this phone. */
   sent: { conversationId: string; message: Message; gainedMs: number };
+  /** A message has left the outbox for the server, whether or not its ack came. */
+  delivered: { outgoing: Outgoing; message: Message };
   /** A message is deleted, so its copies must go. Without `seq`, any of them may be. */
   retracted: { conversationId: string; seq?: number };
   /** Nothing of this conversation may stay on the phone, but for my own unsent text. */
@@ -85,7 +87,14 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   }
 
   function settleOutbox(accepted: readonly Message[]): void {
-    for (const { clientId } of accepted) if (clientId) outbox.settle(clientId);
+    for (const message of accepted) {
+      if (!message.clientId) continue;
+      const outgoing = store
+        .getState()
+        .outbox.find(({ clientId }) => clientId === message.clientId);
+      outbox.settle(message.clientId);
+      if (outgoing) events.delivered.emit({ outgoing, message });
+    }
   }
 
   function hearChanges(messages: readonly Message[]): void {
@@ -179,6 +188,9 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     }),
     socket.on('conversation.gone', event =>
       conversations.erase(event.conversationId, event.reason)
+    ),
+    socket.on('pulse.edited', ({ conversationId, title }) =>
+      conversations.update(conversationId, held => ({ ...held, title }))
     ),
     socket.on('pulse.faded', ({ conversationId, lifetime }) =>
       conversations.update(conversationId, held => withLifetime(held, lifetime))

@@ -9,10 +9,11 @@ import {
   useTheme,
 } from '@hereabouts/design';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../core/text/time';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
+import { HostBadge } from '../HostBadge';
 import { placeholderOf, senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
@@ -82,9 +83,20 @@ interface SenderNameProps {
 function SenderName({ sender }: SenderNameProps): ReactElement {
   const { name: color } = useIdentityColors(personSeed(sender));
   return (
-    <Text variant="meta" weight="bold" color={color} numberOfLines={1}>
-      {personName(sender)}
-    </Text>
+    <View style={styles.sender}>
+      {/* Cut in the middle, so that a long name keeps the number that sets it apart. */}
+      <Text
+        variant="meta"
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.name}
+      >
+        {personName(sender)}
+      </Text>
+      <HostBadge person={sender} />
+    </View>
   );
 }
 
@@ -98,6 +110,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.bubble,
   },
+  sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
   mine: { borderBottomEndRadius: radius.tag },
   mineContinued: { borderTopEndRadius: radius.tag },
   theirs: { borderBottomStartRadius: radius.tag },

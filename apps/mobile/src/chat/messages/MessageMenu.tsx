@@ -10,7 +10,7 @@ import { formatDayAndTime } from '../../core/text/time';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import { useFocusAfterSheet } from '../composer/useFocusAfterSheet';
-import { isClosed } from '../conversationFacts';
+import { hasSayOver, isClosed } from '../conversationFacts';
 import { useChatExtensions, useKindExtension } from '../extension';
 import { MenuItem, MenuSheet } from '../MenuItem';
 import { usePersonSheets } from '../PersonSheets';
@@ -55,7 +55,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
     const stands = !outgoing && !message.deleted;
     const answerable = stands && !isClosed(conversation);
     const moderates =
-      kindPolicies[conversation.kind].adminRemovesMessages && conversation.role === 'admin';
+      kindPolicies[conversation.kind].adminRemovesMessages && hasSayOver(conversation, sender);
     return (
       <>
         <View style={styles.excerpt}>

@@ -9,6 +9,7 @@ import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { messageTypeExtension, useChatExtensions } from '../extension';
 import { usePersonSheets } from '../PersonSheets';
+import { Slot } from '../Slot';
 import { describeSystemLine, senderName } from '../wording';
 import { Bubble } from './Bubble';
 import { FailureNote } from './FailureNote';
@@ -64,12 +65,14 @@ export const MessageRow = memo(function MessageRow({
         {hasAvatar && endsGroup && <SenderAvatar sender={message.sender} />}
         {card ?? <Bubble {...placed} />}
       </View>
-      {(hasReactions || outgoing) && (
-        <View style={[side, indent]}>
-          {hasReactions && <Reactions message={message} />}
-          {outgoing && <FailureNote outgoing={outgoing} />}
-        </View>
-      )}
+      <View style={[side, indent]}>
+        {hasReactions && <Reactions message={message} />}
+        {outgoing ? (
+          <FailureNote outgoing={outgoing} />
+        ) : (
+          <Slot name="MessageNote" message={message} />
+        )}
+      </View>
       {card && (
         <TimeAndStatus
           time={`${isolate(senderName(message))} · ${formatTime(message.createdAt)}`}

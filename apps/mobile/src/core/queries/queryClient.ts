@@ -3,6 +3,7 @@ import {
   MutationCache,
   QueryClient,
   QueryObserver,
+  replaceEqualDeep,
   type QueryKey,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
@@ -32,6 +33,29 @@ declare module '@tanstack/react-query' {
 export function replaceAnswer(queryClient: QueryClient, queryKey: QueryKey, data: unknown): void {
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, data);
+}
+
+/**
+ * Applies news to a held answer. An answer that is on its way may be older than the news, so
+ * `change` is applied to that as well, and must be safe to repeat.
+ */
+export function patchAnswer<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  change: (held: Data) => Data
+): void {
+  function apply(): void {
+    const held = queryClient.getQueryState<Data>(queryKey);
+    if (held?.data === undefined) return;
+    const changed = replaceEqualDeep(held.data, change(held.data));
+    if (changed === held.data) return;
+    queryClient.setQueryData(queryKey, changed);
+    // One piece of news does not make up for others that were missed.
+    if (held.isInvalidated) void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+  apply();
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query?.state.fetchStatus === 'fetching') query.promise?.then(apply, () => undefined);
 }
 
 /** `useQuery` without a component: keeps the answer fresh, and tells the held one and each new one. */

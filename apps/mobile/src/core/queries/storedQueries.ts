@@ -3,9 +3,11 @@ import {
   contactEndpoints,
   meetChatEndpoints,
   meSchema,
+  pinSchema,
   pollStandingSchema,
   pulseEndpoints,
   serviceEndpoints,
+  tipSchema,
 } from '@hereabouts/contracts';
 import { z } from 'zod';
 
@@ -21,6 +23,9 @@ export const storedQueries = {
     pages: z.array(nearbyPageSchema),
     pageParams: z.array(z.string().nullable()),
   }),
+  pulse: pulseEndpoints.get.response,
+  pins: z.array(pinSchema),
+  tips: z.array(tipSchema),
   meetChat: meetChatEndpoints.get.response,
   pollStanding: pollStandingSchema,
 };

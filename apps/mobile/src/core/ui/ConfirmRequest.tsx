@@ -10,12 +10,14 @@ interface ConfirmRequestProps<Subject> {
   title: string;
   body: string;
   confirmLabel: string;
+  /** True unless said otherwise. */
+  destructive?: boolean;
   request: (subject: Subject) => Promise<void>;
   onClose: () => void;
   children?: ReactNode;
 }
 
-/** Asks before a destructive request, and stays open to show why it failed. */
+/** Asks before a request that cannot be undone, and stays open to show why it failed. */
 export function ConfirmRequest<Subject>({
   subject,
   request,
@@ -30,8 +32,8 @@ export function ConfirmRequest<Subject>({
   });
   return (
     <Dialog
-      {...content}
       destructive
+      {...content}
       visible={subject !== null}
       cancelLabel={t('cancel')}
       busy={isPending}

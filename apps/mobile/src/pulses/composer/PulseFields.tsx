@@ -22,47 +22,54 @@ interface PulseFieldsProps {
   form: PulseForm;
 }
 
-export function PulseFields({ form }: PulseFieldsProps): ReactElement {
+export function TitleAndDescription({ form }: PulseFieldsProps): ReactElement {
   const { t } = useTranslation('pulses');
   const { values, change, isWrong, inputs } = form;
   const described = textLength(cleanText(values.description ?? ''));
   return (
+    <View style={styles.group}>
+      <TextField
+        ref={inputs.title}
+        label={t('composer.title')}
+        placeholder={t('composer.titlePlaceholder')}
+        value={values.title}
+        onChangeText={title => change({ title })}
+        counter={{ count: textLength(cleanLine(values.title)), max: titleLength }}
+        error={
+          isWrong('title')
+            ? t('composer.titleError', { min: minTitleLength, max: titleLength })
+            : null
+        }
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => inputs.description.current?.focus()}
+      />
+      <TextField
+        ref={inputs.description}
+        hideLabel
+        multiline
+        label={t('composer.description')}
+        placeholder={t('composer.descriptionPlaceholder')}
+        value={values.description ?? ''}
+        onChangeText={description => change({ description })}
+        counter={
+          described < COUNTER_FROM ? undefined : { count: described, max: descriptionLength }
+        }
+        error={
+          isWrong('description') ? t('composer.descriptionError', { max: descriptionLength }) : null
+        }
+      />
+    </View>
+  );
+}
+
+export function PulseFields({ form }: PulseFieldsProps): ReactElement {
+  const { t } = useTranslation('pulses');
+  const { values, change } = form;
+  const lifetimeMs = values.lifetimeH * HOUR_MS;
+  return (
     <>
-      <View style={styles.group}>
-        <TextField
-          ref={inputs.title}
-          label={t('composer.title')}
-          placeholder={t('composer.titlePlaceholder')}
-          value={values.title}
-          onChangeText={title => change({ title })}
-          counter={{ count: textLength(cleanLine(values.title)), max: titleLength }}
-          error={
-            isWrong('title')
-              ? t('composer.titleError', { min: minTitleLength, max: titleLength })
-              : null
-          }
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => inputs.description.current?.focus()}
-        />
-        <TextField
-          ref={inputs.description}
-          hideLabel
-          multiline
-          label={t('composer.description')}
-          placeholder={t('composer.descriptionPlaceholder')}
-          value={values.description ?? ''}
-          onChangeText={description => change({ description })}
-          counter={
-            described < COUNTER_FROM ? undefined : { count: described, max: descriptionLength }
-          }
-          error={
-            isWrong('description')
-              ? t('composer.descriptionError', { max: descriptionLength })
-              : null
-          }
-        />
-      </View>
+      <TitleAndDescription form={form} />
       <SegmentedControl<PulseChoices['radiusM']>
         showLabel
         label={t('composer.radius')}
@@ -79,7 +86,10 @@ export function PulseFields({ form }: PulseFieldsProps): ReactElement {
           onChange={lifetimeH => change({ lifetimeH })}
         />
         <Text variant="meta" tone="muted">
-          {t('composer.rule')}
+          {t('composer.rule', {
+            silent: formatDuration(Math.min(lifetimeMs, limits.fading.quietMs)),
+            lifetime: formatDuration(lifetimeMs),
+          })}
         </Text>
       </View>
     </>

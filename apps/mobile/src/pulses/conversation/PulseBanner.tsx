@@ -1,12 +1,11 @@
-import { MINUTE_MS } from '@hereabouts/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isClosed } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
-import { useNow } from '../../core/services/hooks';
-import { formatDayAndTime } from '../../core/text/time';
+import { BoardStrip } from '../board/BoardStrip';
 import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
-import { describeLife, formatTimeLeft } from '../life/lifeWords';
+import { formatTimeLeft } from '../life/lifeWords';
 import { lifetimeOf, type Life } from '../life/useLife';
 import { TimelineSheet } from '../timeline/TimelineSheet';
 import { TimeGained } from './TimeGained';
@@ -14,19 +13,14 @@ import { TimeGained } from './TimeGained';
 export function PulseBanner(slot: SlotProps): ReactElement {
   const { t } = useTranslation('pulses');
   const [timelineShown, setTimelineShown] = useState(false);
-  const now = useNow(MINUTE_MS);
   const lifetime = lifetimeOf(slot.conversation);
 
   function describe(life: Life): BannerWords {
-    if (lifetime.cause === 'limit') {
-      const title = t('banner.limit', { time: formatDayAndTime(lifetime.fadesAt, now) });
-      return { title, subtitle: describeLife(life) };
-    }
-    const fadesIn = t('banner.goingQuiet', { time: formatTimeLeft(life) });
-    return {
-      title: life.stage === 'goingQuiet' ? fadesIn : describeLife(life),
-      subtitle: t(life.stage === 'lively' ? 'banner.keepsGoing' : 'banner.unless'),
-    };
+    const time = formatTimeLeft(life);
+    // Whether its lifetime or the quiet hours come first, a message puts it off.
+    return lifetime.cause === 'limit'
+      ? { title: t('banner.endsIn', { time }), subtitle: t('banner.limit') }
+      : { title: t('banner.fadesIn', { time }), subtitle: t('banner.unless') };
   }
 
   return (
@@ -37,7 +31,8 @@ export function PulseBanner(slot: SlotProps): ReactElement {
         endedTitle={t('banner.ended')}
         onPress={() => setTimelineShown(true)}
       />
-      <TimeGained conversationId={slot.conversation.id} />
+      {!isClosed(slot.conversation) && <BoardStrip conversation={slot.conversation} />}
+      <TimeGained conversationId={slot.conversation.id} cause={lifetime.cause} />
       <TimelineSheet {...slot} visible={timelineShown} onClose={() => setTimelineShown(false)} />
     </View>
   );

@@ -11,6 +11,7 @@ import { formatAgo } from '../../core/text/time';
 import { ReportSheet } from '../../people/ReportSheet';
 import { formatDistance } from '../distance';
 import { EndPulseDialog } from '../EndPulseDialog';
+import { Hosting } from '../hosts/Hosting';
 import { LargeCountdownRing } from '../life/LifeRing';
 import { describeLife } from '../life/lifeWords';
 import { lifetimeOf, useLife } from '../life/useLife';
@@ -23,6 +24,7 @@ export function PulseOverview({ conversation }: ConversationProps): ReactElement
   return (
     <View style={styles.overview}>
       <About conversation={conversation} />
+      <Hosting conversation={conversation} />
       <Actions conversation={conversation} />
       <Text role="heading" aria-level={3} variant="tag" tone="muted">
         {t('people', { count: conversation.participantCount })}

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
+import { limits, MINUTE_MS, SECOND_MS, type Lifetime } from '@hereabouts/contracts';
 import { radius, spacing, Text, useTheme } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +14,11 @@ const SHOWN_MS = 3 * SECOND_MS;
 
 interface TimeGainedProps {
   conversationId: string;
+  cause: Lifetime['cause'];
 }
 
-/** Rises onto the banner with the time that my message really added, from a minute up. */
-export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | null {
+/** Rises onto the banner with what my message did to the countdown, from a minute up. */
+export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactElement | null {
   const { t } = useTranslation('pulses');
   const { colors } = useTheme();
   const { clock } = useServices();
@@ -39,17 +40,19 @@ export function TimeGained({ conversationId }: TimeGainedProps): ReactElement | 
   }, [gain, clock]);
 
   if (!gain) return null;
-  const time = formatDuration(gain.gainedMs);
+  // Where the quiet hours come first, the countdown starts again rather than gaining 30 min.
+  const words = cause === 'quiet' ? 'reset' : 'gained';
+  const time = formatDuration(cause === 'quiet' ? limits.fading.quietMs : gain.gainedMs);
   return (
     <Animated.View
       accessible
       role="status"
       aria-live="polite"
-      aria-label={t('banner.gainedSpoken', { time })}
+      aria-label={t(`banner.${words}Spoken`, { time })}
       style={[styles.pill, { backgroundColor: colors.success }, rising]}
     >
       <Text variant="meta" weight="bold" tone="onAccent">
-        {t('banner.gained', { time })}
+        {t(`banner.${words}`, { time })}
       </Text>
     </Animated.View>
   );

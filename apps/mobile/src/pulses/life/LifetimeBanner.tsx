@@ -50,8 +50,9 @@ export function LifetimeBanner({
     <Banner
       {...words()}
       pinned
+      oneLine
       tone={life.tone}
-      leading={<LifeRing life={life} size={30} fullMs={fullMs} />}
+      leading={<LifeRing life={life} size={20} fullMs={fullMs} />}
       onPress={onPress}
     />
   );

@@ -52,6 +52,8 @@ it('promises only the time that one more message would really give', () => {
   expect(summarize(pulse(1, []).timeline, 'goingQuiet', now)).toBe(
     `Nobody has written yet. One message keeps it open until ${formatTime(at(1.5))}.`
   );
-  expect(summarize(pulse(3, []).timeline, 'lively', START)).toBe('Nobody has written yet.');
+  expect(summarize(pulse(3, []).timeline, 'lively', START)).toMatch(
+    /^Nobody has written yet\. Its lifetime runs until .+, but two quiet hours would fade it first\.$/
+  );
   expect(summarize(pulse(12, hourly).timeline, 'lively', at(23))).toContain('add no more time');
 });

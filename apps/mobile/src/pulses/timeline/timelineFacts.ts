@@ -37,7 +37,7 @@ export function timelineOf(createdAt: string, lifetime: Lifetime): Timeline {
 
 /** Where the pulse stands, and what one more message would do. */
 export function summarize(timeline: Timeline, stage: Life['stage'], now: number): string {
-  const { cause, createdAt, lastActivityAt } = timeline;
+  const { cause, createdAt, expiresAt, lastActivityAt } = timeline;
   if (stage === 'faded') return t(`pulses:reason.${cause}`);
   if (cause === 'limit') return t('pulses:timeline.atLimit');
   const deadline = formatDayAndTime(fadesAt(timeline), now);
@@ -48,8 +48,11 @@ export function summarize(timeline: Timeline, stage: Life['stage'], now: number)
     time: formatDayAndTime(lastActivityAt, now),
   });
   const withOneMore = formatDayAndTime(fadesAt(afterActivity(timeline, now)), now);
-  if (withOneMore === deadline) return activity;
-  return `${activity} ${t('pulses:timeline.oneMore', { time: withOneMore })}`;
+  const sentences: string[] = [activity];
+  if (withOneMore !== deadline) sentences.push(t('pulses:timeline.oneMore', { time: withOneMore }));
+  if (expiresAt > fadesAt(timeline))
+    sentences.push(t('pulses:timeline.quietFirst', { time: formatDayAndTime(expiresAt, now) }));
+  return sentences.join(' ');
 }
 
 export function milestonesOf(

@@ -11,7 +11,7 @@ import type { Rosters } from '../rosters';
 import type { Membership } from '../rows';
 import { fanOut } from '../send/fanOut';
 import { loadFacts } from '../view/facts';
-import { canSee, type Viewer } from '../view/visibility';
+import { canSee } from '../view/visibility';
 import { pinView } from './readPins';
 
 /** Pinning and unpinning; doing either twice changes nothing. The conversation is locked. */
@@ -26,7 +26,7 @@ export class Pins {
     const { roster, message } = await this.requirePinnable(tx, membership, seq);
     if (message.deleted) throw new Refusal('not_found');
     if (await tx.manager.existsBy(PinRow, { conversationId, seq })) return;
-    await makeRoom(tx, roster.viewer(userId));
+    await this.makeRoom(tx, roster, userId);
     const pinnedAt = new Date(this.platform.clock.now());
     const pin: PinRow = { conversationId, seq, userId, personId, pinnedAt };
     await tx.manager.insert(PinRow, pin);
@@ -50,8 +50,25 @@ export class Pins {
   }
 
   async remove(tx: Tx, membership: Membership, seq: number): Promise<void> {
-    const { conversationId } = membership;
     const { roster, message } = await this.requirePinnable(tx, membership, seq);
+    await this.unpin(tx, roster, message);
+  }
+
+  /** A host cannot unpin what a block hides from them, so such a pin gives way by itself. */
+  private async makeRoom(tx: Tx, roster: Roster, userId: string): Promise<void> {
+    const pinned = await tx.manager.query<MessageRow[]>(
+      `SELECT m.* FROM pins p JOIN messages m USING (conversationId, seq)
+       WHERE p.conversationId = ? ORDER BY p.pinnedAt`,
+      [roster.conversation.id]
+    );
+    if (pinned.length < limits.conversation.pins) return;
+    const unseen = pinned.find(message => !canSee(roster.viewer(userId), message));
+    if (!unseen) throw new Refusal('pin_limit');
+    await this.unpin(tx, roster, unseen);
+  }
+
+  private async unpin(tx: Tx, roster: Roster, message: MessageRow): Promise<void> {
+    const { conversationId, seq } = message;
     const { affected } = await tx.manager.delete(PinRow, { conversationId, seq });
     if (!affected) return;
     const audience = roster.userIds.filter(userId => canSee(roster.viewer(userId), message));
@@ -73,18 +90,4 @@ export class Pins {
     if (refusal) throw new Refusal(refusal);
     return { roster, message };
   }
-}
-
-/** A host cannot unpin what a block hides from them, so such a pin gives way by itself. */
-async function makeRoom({ manager }: Tx, viewer: Viewer): Promise<void> {
-  const { conversationId } = viewer;
-  const pinned = await manager.query<MessageRow[]>(
-    `SELECT m.* FROM pins p JOIN messages m USING (conversationId, seq)
-     WHERE p.conversationId = ? ORDER BY p.pinnedAt`,
-    [conversationId]
-  );
-  if (pinned.length < limits.conversation.pins) return;
-  const unseen = pinned.find(message => !canSee(viewer, message));
-  if (!unseen) throw new Refusal('pin_limit');
-  await manager.delete(PinRow, { conversationId, seq: unseen.seq });
 }

@@ -1,0 +1,45 @@
+import type { Message, Person } from '@hereabouts/contracts';
+import type { QueryKey } from '@tanstack/react-query';
+import { together, type Unsubscribe } from '../api/signal';
+import { patchAnswer } from '../core/queries/queryClient';
+import type { ChatServices } from './start';
+
+interface Copy {
+  message: Message;
+}
+
+/** Keeps lists that hold copies of messages, such as pins, true to them without fetching. */
+export function followMessageCopies(
+  { chat, socket, queryClient }: ChatServices,
+  keyOf: (conversationId: string) => QueryKey
+): Unsubscribe {
+  function rewrite(conversationId: string, change: (held: Message) => Message | null): void {
+    patchAnswer<Copy[]>(queryClient, keyOf(conversationId), copies =>
+      copies.flatMap(copy => {
+        const message = change(copy.message);
+        return message ? { ...copy, message } : [];
+      })
+    );
+  }
+
+  return together([
+    chat.events.retracted.subscribe(({ conversationId, seq }) => {
+      // A list on screen is fetched again by the resync that comes with a block or a lost signal.
+      if (!seq)
+        return queryClient.removeQueries({ queryKey: keyOf(conversationId), type: 'inactive' });
+      rewrite(conversationId, held => {
+        if (held.seq === seq) return null;
+        return held.quote?.seq === seq ? { ...held, quote: { seq } } : held;
+      });
+    }),
+    socket.on('people.updated', ({ conversationId, people }) => {
+      const current = (person: Person): Person =>
+        people.find(({ id }) => id === person.id) ?? person;
+      rewrite(conversationId, held => ({
+        ...held,
+        sender: current(held.sender),
+        ...(held.quote?.sender && { quote: { ...held.quote, sender: current(held.quote.sender) } }),
+      }));
+    }),
+  ]);
+}

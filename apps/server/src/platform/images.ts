@@ -21,7 +21,7 @@ const ROWS_HELD = 1200;
 const MAX_PIXELS = { plainJpeg: 210e6, other: 52e6 };
 /** A longer strip would grow huge when it is scaled to fill a square. */
 const MAX_ASPECT_RATIO = 50;
-const MEMORY_BYTES = { ordinary: 64e6, max: 300e6 };
+const MEMORY_BYTES = { ordinary: 64e6, max: 200e6 };
 
 // sharp would otherwise parse SVG, TIFF and more, just to say which format a file has.
 sharp.block({ operation: ['VipsForeignLoad'] });

@@ -13,7 +13,7 @@ import { loadFacts } from './view/facts';
 import { messageView } from './view/messageView';
 
 /** Telling a larger crowd takes longer, so it is told less often. */
-const REVISION_GAP_MS = { least: 200, perParticipant: 0.1 };
+const REVISION_GAP_MS = { least: 200, perParticipant: 0.14 };
 const MAX_CROWDS = 10_000;
 
 interface Choice extends Pick<Reaction, 'seq' | 'userId'> {

@@ -50,7 +50,7 @@ function saidOf(line: string, index: number): Said {
 
 export function sceneOf({ chat, kind = 'direct', title, facts = [] }: Case): Scene {
   return {
-    askerId: ASKER.name,
+    queueKey: ASKER.name,
     kind,
     title: title ?? null,
     myName: kind === 'pulse' || kind === 'meet' ? ASKER.alias : ASKER.name,

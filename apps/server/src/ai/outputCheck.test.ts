@@ -3,7 +3,7 @@ import { OutputCheck } from './outputCheck';
 
 function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera' } = {}) {
   const input = {
-    askerId: '',
+    queueKey: '',
     title: null,
     facts: [],
     lines: [{ speaker: 'Ada', text: said }],

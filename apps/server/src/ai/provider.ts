@@ -8,8 +8,8 @@ export interface AiLine {
 
 /** All that a provider learns about a conversation. */
 export interface AiInput {
-  /** Whose turn in the model's queue this takes. It goes into no prompt. */
-  askerId: string;
+  /** The same for all of one member's requests, so that members can take turns. */
+  queueKey: string;
   title: string | null;
   /** Short sentences, such as a poll's result or the time left. */
   facts: string[];

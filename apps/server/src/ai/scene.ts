@@ -18,7 +18,7 @@ export interface Said {
 
 /** A stretch of one conversation. Only what `inputOf` takes from it leaves the server. */
 export interface Scene {
-  askerId: string;
+  queueKey: string;
   kind: ConversationKind;
   title: string | null;
   /** What the others call the asker here. */
@@ -41,7 +41,7 @@ export function lineOf({ mine, sender, text }: Said): AiLine {
 export function inputOf(scene: Scene, messages: Said[], focus = ''): AiInput {
   const written = messages.filter(message => message.written).map(message => message.text);
   return {
-    askerId: scene.askerId,
+    queueKey: scene.queueKey,
     title: scene.title && withoutOrders(scene.title),
     facts: scene.facts.map(withoutOrders),
     lines: messages.map(lineOf),

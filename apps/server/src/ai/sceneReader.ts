@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { kindPolicies, MINUTE_MS, type Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
@@ -102,7 +103,7 @@ export class SceneReader {
       const messages = await readMessages(db.manager, viewer, stretchOf(membership));
       const notes = allNotes.filter(note => note.conversationId === membership.id);
       const scene: Scene = {
-        askerId: asker.id,
+        queueKey: hash('sha256', asker.id),
         kind: membership.kind,
         title: membership.title,
         myName: personOf(membership.personId).name,

@@ -48,7 +48,7 @@ const KEYS: Record<DraftIntent, string> = {
 
 /** What is asked for, in the task itself or in an example. */
 type Brief = Pick<DraftTask, 'situation' | 'target' | 'typed' | 'habits' | 'steer'> &
-  Omit<AiInput, 'lines' | 'askerId'>;
+  Omit<AiInput, 'lines' | 'queueKey'>;
 
 function keyOf({ intent, option }: DraftSlot, { steer }: Brief): string {
   const key = option ? `choose ${option}` : KEYS[intent];

@@ -19,7 +19,7 @@ function provider(env: Record<string, string> = {}) {
 
 function task(lines: AiLine[] = [{ speaker: 'Priya', text: 'Fish or mushroom?' }]): DraftTask {
   return {
-    input: { askerId: randomUUID(), title: 'Taco truck queue', facts: [], lines, language: 'en' },
+    input: { queueKey: randomUUID(), title: 'Taco truck queue', facts: [], lines, language: 'en' },
     situation: 'choice',
     slots: [
       { intent: 'answer', option: 'Fish' },
@@ -179,7 +179,7 @@ describe('the queue', () => {
 
     await expect(shared.draft(task(), signal)).resolves.toHaveLength(3);
     await expect(shared.summarise(task(), signal)).resolves.toBe('summary');
-    expect(JSON.stringify(model.calls)).not.toContain(hog.input.askerId);
+    expect(JSON.stringify(model.calls)).not.toContain(hog.input.queueKey);
   });
 
   it('lets drafts go ahead of any number of members’ summaries', async () => {

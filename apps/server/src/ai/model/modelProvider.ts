@@ -28,7 +28,7 @@ function within<Task extends { input: AiInput }, Answer>(
     const timer = setTimeout(() => timeout.abort(new Error('The model took too long')), ms);
     try {
       const either = AbortSignal.any([signal, timeout.signal]);
-      return await lane(task.input.askerId, either, () => call(task, either));
+      return await lane(task.input.queueKey, either, () => call(task, either));
     } finally {
       clearTimeout(timer);
     }

@@ -176,7 +176,7 @@ test('a creator who has left a pulse can still end it', async ({ world }) => {
   expect(await ana.member.call(pulseEndpoints.get, { params })).toMatchObject({ state: 'ended' });
 });
 
-test('past the deletion time with the app closed, it opens offline with no trace', async ({
+test('past the deletion time with the app closed, it opens offline with only my draft', async ({
   world,
 }) => {
   const ana = await world.member('Ana');
@@ -202,6 +202,10 @@ test('past the deletion time with the app closed, it opens offline with no trace
   await ben.advanceClock(2 * HOUR_MS + DAY_MS + MINUTE_MS);
   await ben.openApp();
 
+  await expectKept(ben).not.toMatch(/Taco truck|Never joined|Secret (?!draft)/);
+  await press(ben, 'Not sent Secret draft');
+  await press(ben, 'Delete');
+  await press(ben, 'Back');
   await expectKept(ben).not.toMatch(new RegExp(`Taco truck|Never joined|Secret|${id}`));
   await expect(ben.page.getByRole('heading', { name: 'Chats' })).toBeVisible();
   await expect(pulseButton(ben)).toBeHidden();

@@ -14,7 +14,9 @@ import { ApiRefusal } from './apiClient';
 
 const PATIENCE_MS = 20 * SECOND_MS;
 
-type SendOptions = Partial<Pick<ClientEventOf<'message.send'>, 'clientId' | 'replyToSeq'>>;
+type SendOptions = Partial<
+  Pick<ClientEventOf<'message.send'>, 'clientId' | 'replyToSeq' | 'mentions'>
+>;
 
 /** The public socket from Node. It keeps every event, checked against the contracts. */
 export class SocketClient {
@@ -84,9 +86,9 @@ export class SocketClient {
   attempt(
     conversationId: string,
     text: string,
-    { clientId = randomUUID(), replyToSeq }: SendOptions = {}
+    { clientId = randomUUID(), replyToSeq, mentions }: SendOptions = {}
   ): Promise<ServerEventOf<'message.status'>> {
-    this.send({ type: 'message.send', conversationId, clientId, text, replyToSeq });
+    this.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions });
     return this.next('message.status', status => status.clientId === clientId);
   }
 

@@ -40,6 +40,7 @@ export function aConversation(fields: Partial<Conversation> = {}): Conversation 
     lastMessageAt: now,
     lastMessage: null,
     unreadCount: 0,
+    mentionCount: 0,
     lastReadSeq: 0,
     othersReadSeq: 0,
     rev: 0,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertLevelSchema } from './alerts';
 import { idParams, idSchema, pageOf, seqSchema, timeSchema, type ErrorTable } from './common';
 import type { EndpointTable } from './endpoint';
 import { lifetimeSchema } from './fading';
@@ -28,13 +29,20 @@ export const conversationSchema = z
     me: personSchema,
     /** Mine. A pulse's creator is its admin. */
     role: roleSchema,
+    /** The same as `alerts` being `none`. */
     muted: z.boolean(),
+    /** Left out until I choose. `alertLevelOf` gives the level that applies. */
+    alerts: alertLevelSchema.optional(),
     participantCount: z.int(),
     createdAt: timeSchema,
     lastMessageAt: timeSchema,
     /** A preview: long text is cut short, and quotes and reactions are left out. */
     lastMessage: messageSchema.nullable(),
     unreadCount: z.int(),
+    /** Unread replies to me and mentions of me. */
+    mentionCount: z.int(),
+    /** Where those are, oldest first. Left out when there are none. */
+    mentionSeqs: z.array(seqSchema).optional(),
     lastReadSeq: seqSchema,
     /** The furthest that anyone else has read; 0 in a crowd. */
     othersReadSeq: seqSchema,
@@ -87,6 +95,29 @@ export const conversationEndpoints = {
     params: idParams,
     body: z.object({ muted: z.boolean() }),
     response: conversationSchema,
+  },
+  setAlerts: {
+    method: 'put',
+    path: '/conversations/:id/alerts',
+    summary: 'Choose which of its messages alert me',
+    params: idParams,
+    body: z.object({ alerts: alertLevelSchema }),
+    response: conversationSchema,
+  },
+  mentions: {
+    method: 'get',
+    path: '/conversations/:id/mentions',
+    summary: 'The unread messages that reply to me or mention me, newest first',
+    params: idParams,
+    response: pageOf(messageSchema),
+  },
+  mentionable: {
+    method: 'get',
+    path: '/conversations/:id/mentionable',
+    summary: 'Other participants, by the beginnings of the words in their name',
+    params: idParams,
+    query: z.object({ q: lineSchema(0, limits.search.queryLength).default('') }),
+    response: pageOf(personSchema),
   },
   read: {
     method: 'put',

@@ -1,4 +1,5 @@
 export * from './ai';
+export * from './alerts';
 export * from './aliases';
 export * from './auth';
 export * from './blocks';
@@ -15,6 +16,7 @@ export * from './kindPolicies';
 export * from './limits';
 export * from './meet';
 export * from './meetCards';
+export * from './mentions';
 export * from './messages';
 export * from './people';
 export * from './person';

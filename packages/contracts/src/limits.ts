@@ -38,6 +38,12 @@ export const limits = {
     crowd: GROUP_MAX_OTHERS + 1,
     /** Unread messages are counted among this many of the newest. */
     unreadCount: 1000,
+    /** Unread replies and mentions are counted up to this many, however far back they are. */
+    mentionCount: 100,
+    /** The people offered for an "@". */
+    mentionable: 20,
+    /** A larger pulse alerts only for replies, mentions and pins, until the member chooses. */
+    alertsForAllUpTo: 20,
     typingEveryMs: 3 * SECOND_MS,
     typingShownMs: 6 * SECOND_MS,
     readReportMs: SECOND_MS,
@@ -45,7 +51,7 @@ export const limits = {
     crowdReadReportMs: 10 * SECOND_MS,
     listRefreshMs: MINUTE_MS,
   },
-  message: { length: 4000, quoteLength: 120, queuedMs: DAY_MS },
+  message: { length: 4000, quoteLength: 120, mentions: 5, queuedMs: DAY_MS },
   pulse: {
     minTitleLength: 3,
     titleLength: 60,

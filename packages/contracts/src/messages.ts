@@ -12,11 +12,14 @@ import {
 import type { EndpointTable } from './endpoint';
 import { lifetimeSchema } from './fading';
 import { limits } from './limits';
+import { mentionSchema, pickedPersonSchema } from './mentions';
 import { personSchema } from './person';
 import { pollOutlineSchema } from './polls';
 import { textSchema } from './text';
 
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏', '🎉'] as const;
+
+const mentionsSchema = z.array(mentionSchema).optional();
 
 /** What every message has, whatever its content. Fields that do not apply are left out. */
 export const messageEnvelopeSchema = z.object({
@@ -28,9 +31,12 @@ export const messageEnvelopeSchema = z.object({
   rev: seqSchema,
   /** The text, or a poll's question. */
   text: z.string().nullable(),
+  mentions: mentionsSchema,
   /** The author; for a call the caller, for a system line whoever caused it. */
   sender: personSchema,
   mine: z.boolean(),
+  /** Someone else's message that replies to me or mentions me. */
+  forMe: z.literal(true).optional(),
   createdAt: timeSchema,
   /** On my own messages only. */
   clientId: idSchema.optional(),
@@ -40,7 +46,12 @@ export const messageEnvelopeSchema = z.object({
   silent: z.literal(true).optional(),
   /** Only `seq` is given when the quoted message is deleted or hidden from the viewer. */
   quote: z
-    .object({ seq: seqSchema, sender: personSchema.optional(), text: z.string().optional() })
+    .object({
+      seq: seqSchema,
+      sender: personSchema.optional(),
+      text: z.string().optional(),
+      mentions: mentionsSchema,
+    })
     .optional(),
   reactions: z.array(z.object({ emoji: z.string(), count: z.int(), mine: z.boolean() })).optional(),
 });
@@ -156,6 +167,8 @@ export const messageClientEvents = [
     clientId: idSchema,
     text: textSchema(1, limits.message.length),
     replyToSeq: seqSchema.optional(),
+    /** The text holds an "@name" for each. */
+    mentions: z.array(pickedPersonSchema).max(limits.message.mentions).optional(),
   }),
 ] as const;
 

@@ -18,6 +18,7 @@ const anyMessageSchema = messageSchema.or(
       seq: true,
       rev: true,
       mine: true,
+      forMe: true,
       createdAt: true,
       clientId: true,
       silent: true,
@@ -31,6 +32,9 @@ const anyMessageSchema = messageSchema.or(
 
 const knownConversationSchema = conversationSchema.extend({
   lastMessage: anyMessageSchema.nullable(),
+  alerts: conversationSchema.shape.alerts.catch(undefined),
+  // A list that 1.0.0 stored has none.
+  mentionCount: conversationSchema.shape.mentionCount.default(0),
 });
 
 /** An unreadable conversation stays in the list, or the app would take it for deleted. */

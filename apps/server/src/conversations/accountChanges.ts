@@ -132,23 +132,25 @@ function idsOf(joined: ConversationRow[]): string[] {
   return ['', ...joined.map(({ id }) => id)];
 }
 
-/** A pulse's history shows only the personas that have written in it. */
+/** A pulse's history shows only the personas that have written or been mentioned in it. */
 async function whereShown(
   tx: Tx,
   userId: string,
   changed: Joined[],
   personas: Persona[]
 ): Promise<ShownIn[]> {
-  const writers = await tx.manager.query<{ personId: string }[]>(
-    'SELECT DISTINCT personId FROM messages WHERE senderId = ? AND conversationId IN (?)',
-    [userId, ['', ...personas.map(persona => persona.conversationId)]]
+  const ids = ['', ...personas.map(persona => persona.conversationId)];
+  const inHistory = await tx.manager.query<{ personId: string }[]>(
+    `SELECT personId FROM messages WHERE senderId = ? AND conversationId IN (?)
+     UNION SELECT personId FROM mentions WHERE userId = ? AND conversationId IN (?)`,
+    [userId, ids, userId, ids]
   );
-  const writerIds = new Set(writers.map(writer => writer.personId));
+  const idsInHistory = new Set(inHistory.map(row => row.personId));
   return changed.flatMap(conversation => {
     const { usesPersonas, hasPeer } = kindPolicies[conversation.kind];
     const shown = personas.filter(
       ({ id, conversationId }) =>
-        conversationId === conversation.id && (hasPeer || writerIds.has(id))
+        conversationId === conversation.id && (hasPeer || idsInHistory.has(id))
     );
     const personIds = usesPersonas ? shown.map(persona => persona.id) : [userId];
     return personIds.length > 0 ? { ...conversation, personIds } : [];

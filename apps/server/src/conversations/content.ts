@@ -1,4 +1,4 @@
-import type { CallLog, ContentType, PollOutline } from '@hereabouts/contracts';
+import type { CallLog, ContentType, Mention, PollOutline } from '@hereabouts/contracts';
 import type { MessageRow } from './entities';
 
 export interface SystemLine {
@@ -10,9 +10,12 @@ export interface SystemLine {
   aboutSeq?: number;
 }
 
+/** Its name is empty, here and in the text. Each reading puts in the current one. */
+export type StoredMention = Mention & { userId: string };
+
 /** What each type of message keeps in its row's `text` and `details`. */
 interface StoredFields {
-  text: { text: string; details?: undefined };
+  text: { text: string; details?: { mentions?: StoredMention[] } };
   poll: { text: string; details: { pollId: string; poll: PollOutline } };
   call: { text?: undefined; details: { call: CallLog } };
   system: { text?: string; details: { system: SystemLine } };

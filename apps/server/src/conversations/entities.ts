@@ -1,4 +1,11 @@
-import type { ContentType, Conversation, ConversationKind, Message } from '@hereabouts/contracts';
+import {
+  ALERT_LEVELS,
+  type AlertLevel,
+  type ContentType,
+  type Conversation,
+  type ConversationKind,
+  type Message,
+} from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { APPEARANCE_KINDS, type Appearance } from '../blocks/appearance';
 import { EnumColumn, IdColumn, TimeColumn } from '../db/columns';
@@ -46,7 +53,8 @@ export class ParticipantRow {
   @Column({ type: 'tinyint' }) removed!: Bit;
   /** Off for a direct chat that only the other person has opened: it shows once it has messages. */
   @Column({ type: 'tinyint' }) listed!: Bit;
-  @Column({ type: 'tinyint' }) muted!: Bit;
+  /** Null until they choose. */
+  @EnumColumn([...ALERT_LEVELS], { nullable: true }) alerts!: AlertLevel | null;
   /** They see messages after this one. */
   @Column({ type: 'int' }) afterSeq!: number;
   @Column({ type: 'int' }) lastReadSeq!: number;
@@ -114,6 +122,16 @@ export class Reaction {
   @Column({ type: 'varchar', length: 8 }) emoji!: string;
 }
 
+/** A message that mentions someone or replies to them. Purged in batches, as messages are. */
+@Entity('mentions')
+class MentionRow {
+  @IdColumn({ primary: true }) conversationId!: string;
+  @IdColumn({ primary: true }) userId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  /** How they appear in that message. */
+  @IdColumn({ primary: true }) personId!: string;
+}
+
 /** A message whose reactions have changed since its revision `rev`, which phones have yet to hear. */
 @Entity('pending_revisions')
 export class PendingRevision {
@@ -129,5 +147,6 @@ export const conversationEntities = [
   PinRow,
   MessageRow,
   Reaction,
+  MentionRow,
   PendingRevision,
 ];

@@ -28,6 +28,7 @@ export { writeRefusal } from './send/newMessage';
 
 // Reading, as one viewer may.
 export { detailsOf } from './content';
+export { readUnreadMentions } from './mentions/unreadMentions';
 export { readPins } from './pins/readPins';
 export { loadFacts } from './view/facts';
 export { readMessages, viewMessages } from './view/history';

@@ -3,6 +3,7 @@ import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { AccountChanges } from './accountChanges';
 import { Conversations } from './conversations';
+import { installMentions } from './mentions/installMentions';
 import { installPins } from './pins/installPins';
 import { installConversationRoutes, installMessageRoutes } from './routes';
 
@@ -14,6 +15,7 @@ export function installConversations(
   const engine = new Conversations(platform);
   installConversationRoutes(platform, engine);
   installMessageRoutes(platform, engine);
+  installMentions(platform, engine);
   installPins(platform, engine);
 
   const changes = new AccountChanges(platform.sockets, engine.participants, engine.rosters);

@@ -92,7 +92,7 @@ export class Lifetimes {
     );
     await tx.manager.query('DELETE FROM participants WHERE conversationId IN (?)', [ids]);
 
-    for (const table of ['messages', 'reactions']) {
+    for (const table of ['messages', 'reactions', 'mentions']) {
       const { affectedRows } = await tx.manager.query<{ affectedRows: number }>(
         'DELETE FROM ?? WHERE conversationId IN (?) LIMIT ?',
         [table, ids, PURGE_ROWS]

@@ -163,7 +163,7 @@ export class Participants {
       leftAt: null,
       removed: 0,
       listed: listed ? 1 : 0,
-      muted: 0,
+      alerts: null,
       afterSeq: policy.showsEarlierMessages ? 0 : lastSeq,
       lastReadSeq: lastSeq,
       ownEpoch: former ? former.ownEpoch + 1 : 0,

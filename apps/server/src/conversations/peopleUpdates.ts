@@ -39,7 +39,10 @@ export async function peopleUpdates(
   function peopleFor(recipient: Recipient, { id, leftAt, personIds }: ShownIn): Person[] {
     const isHidden = found(rosterOf.get(id)).hiddenFrom(recipient.userId).has(userId);
     const neverMet = recipient.afterSeq > 0 && leftAt !== null && leftAt < recipient.joinedAt;
-    return isHidden || neverMet ? [] : personIds.map(personOf);
+    const people = personIds.map(personOf);
+    if (!isHidden && !neverMet) return people;
+    // Even they may hold the name in someone else's mention, so they hear when it is withdrawn.
+    return people.filter(person => person.kind === 'earlier' || person.kind === 'deleted');
   }
 
   const audiences = new Map<string, string[]>();

@@ -1,4 +1,10 @@
-import { conversationEndpoints, kindPolicies, messageEndpoints } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  kindPolicies,
+  messageEndpoints,
+  type AlertLevel,
+  type Conversation,
+} from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -29,13 +35,24 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     }
   });
 
-  http.route(conversationEndpoints.mute, async ({ userId, params, body }) => {
-    const participant = { conversationId: params.id, userId };
-    await db.manager.update(ParticipantRow, participant, { muted: body.muted ? 1 : 0 });
-    const conversation = await engine.describe(userId, params.id);
-    platform.sockets.send([userId], { type: 'conversation.changed', conversationId: params.id });
+  async function setAlerts(
+    userId: string,
+    conversationId: string,
+    alerts: AlertLevel | null
+  ): Promise<Conversation> {
+    await db.manager.update(ParticipantRow, { conversationId, userId }, { alerts });
+    const conversation = await engine.describe(userId, conversationId);
+    platform.sockets.send([userId], { type: 'conversation.changed', conversationId });
     return conversation;
-  });
+  }
+
+  http.route(conversationEndpoints.setAlerts, ({ userId, params, body }) =>
+    setAlerts(userId, params.id, body.alerts)
+  );
+
+  http.route(conversationEndpoints.mute, ({ userId, params, body }) =>
+    setAlerts(userId, params.id, body.muted ? 'none' : null)
+  );
 
   http.route(conversationEndpoints.read, ({ userId, params, body }) =>
     engine.reading.report({ conversationId: params.id, userId, seq: body.seq })

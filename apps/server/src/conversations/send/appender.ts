@@ -6,6 +6,7 @@ import { found } from '../../platform/refusal';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
 import { isGone, lifetimeOf } from '../life';
+import { mentionWrites, resolveMentions } from '../mentions/storedMentions';
 import type { Roster } from '../roster';
 import type { Rosters } from '../rosters';
 import { lockStatement, saveStatement } from '../rows';
@@ -64,10 +65,7 @@ export class Appender {
         await this.hooks.changed.run({ tx, conversations });
         tx.afterCommit(() => this.broadcast(added, factsOf));
         return {
-          writes: writesFor(
-            added.map(({ row }) => row),
-            conversations
-          ),
+          writes: writesFor(added.map(factsOf), conversations),
           result: verdicts.map(verdict =>
             typeof verdict === 'string' ? verdict : toSent(verdict, factsOf)
           ),
@@ -82,6 +80,7 @@ export class Appender {
     [locked, earlier]: Reads
   ): Promise<(Accepted | ErrorCode)[]> {
     const rosters = await this.rosters.ofAll(tx.manager, locked);
+    const withMentions = await resolveMentions(tx.manager, newMessages);
     const conversations = new Map(locked.map(row => [row.id, row]));
     const stored = new Map(earlier.map(row => [retryKey(row), row]));
     const now = this.platform.clock.now();
@@ -98,7 +97,11 @@ export class Appender {
         const lifetime = lifetimeOf(conversation, now) ?? undefined;
         return { newMessage, conversation, roster, isNew: false, row, lifetime };
       }
-      const placed = place(newMessage, conversation, roster, now);
+      const storable = withMentions(newMessage);
+      // An outsider must not learn who is there by trying ids.
+      if (!storable)
+        return roster.members.has(newMessage.senderId) ? 'invalid_request' : 'not_found';
+      const placed = place(storable, conversation, roster, now);
       if (typeof placed === 'string') return placed;
       stored.set(retryKey(newMessage), placed.row);
       return { newMessage, conversation, roster, isNew: true, ...placed };
@@ -118,10 +121,12 @@ export class Appender {
   }
 }
 
-function writesFor(rows: MessageRow[], conversations: ConversationRow[]): Statement[] {
+function writesFor(added: MessageFacts[], conversations: ConversationRow[]): Statement[] {
+  const rows = added.map(({ row }) => row);
   if (!rows[0]) return [];
   return [
     ['INSERT INTO messages (??) VALUES ?', [Object.keys(rows[0]), rows.map(Object.values)]],
+    ...mentionWrites(added),
     saveStatement(conversations, ADVANCED_COLUMNS),
   ];
 }

@@ -1,5 +1,6 @@
 import type { Message, ServerEvent } from '@hereabouts/contracts';
 import type { Delivery, Variant } from '../../realtime/delivery';
+import { addresseesOf } from '../mentions/storedMentions';
 import type { Roster } from '../roster';
 import { messageView, type MessageFacts } from '../view/messageView';
 import { canSee, NOBODY, type Viewer } from '../view/visibility';
@@ -43,11 +44,13 @@ function involvedIn(roster: Roster, { facts, actorId }: Broadcast): Set<string> 
 function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Variant[] {
   const { row, reactions } = broadcast.facts;
   const variants = new Map<string, Variant>();
+  const singledOut = [row.senderId, ...addresseesOf(broadcast.facts).map(({ userId }) => userId)];
 
-  for (const userId of involvedIn(roster, broadcast)) {
+  for (const userId of new Set([...singledOut, ...involvedIn(roster, broadcast)])) {
     const viewer = roster.viewer(userId);
     const isSender = userId === row.senderId;
-    const isUnique = isSender || userId === broadcast.actorId || viewer.hidden.size > 0;
+    const isUnique =
+      singledOut.includes(userId) || userId === broadcast.actorId || viewer.hidden.size > 0;
     const view = isUnique ? userId : `${viewer.afterSeq} ${reactions?.emojiOf.get(userId) ?? ''}`;
     const variant = variants.get(view) ?? {
       userIds: [],

@@ -7,6 +7,7 @@ import {
   lifetimeAt,
   type ErrorCode,
   type Lifetime,
+  type PickedPerson,
 } from '@hereabouts/contracts';
 import { blockedReach } from '../../blocks/rules';
 import type { Content } from '../content';
@@ -23,6 +24,8 @@ export interface Envelope {
   /** Storing the same one again gives back the first message. */
   clientId: string;
   replyToSeq?: number;
+  /** Those whom a text names after an "@". */
+  mentions?: PickedPerson[];
   /** Counts as unread for nobody. */
   silent?: boolean;
   /** The persona to write under, where it is not the sender's current one. */

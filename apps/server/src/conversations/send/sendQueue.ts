@@ -69,7 +69,7 @@ export class SendQueue {
   ) {}
 
   push(event: ClientEventOf<'message.send'>, connection: Connection): void {
-    const { conversationId, clientId, text, replyToSeq } = event;
+    const { conversationId, clientId, text, replyToSeq, mentions } = event;
     const lane = found(this.lanes[parseInt(conversationId.slice(-2), 16) % LANES]);
     if (lane.countAhead(conversationId) >= MAX_WAITING) throw new Refusal('unavailable');
     const { userId: senderId, id: connectionId } = connection;
@@ -82,6 +82,7 @@ export class SendQueue {
         clientId,
         text,
         replyToSeq,
+        mentions,
         connectionId,
       },
     });

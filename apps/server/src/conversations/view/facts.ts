@@ -1,3 +1,4 @@
+import { renameMentions } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { detailsOf } from '../content';
 import type { MessageRow, Reaction } from '../entities';
@@ -57,7 +58,9 @@ function subjectsOf(row: MessageRow): string[] {
 /** Everyone whom a message names. */
 export function peopleIn(row: MessageRow): PersonRef[] {
   const subjects = subjectsOf(row).map(userId => ({ userId, personId: userId }));
-  return [{ userId: row.senderId, personId: row.personId }, ...subjects];
+  const { mentions = [] } = detailsOf(row, 'text') ?? {};
+  const mentioned = mentions.map(({ id, userId }) => ({ userId, personId: id }));
+  return [{ userId: row.senderId, personId: row.personId }, ...subjects, ...mentioned];
 }
 
 /** A message without its quote and reactions, which is enough for a preview. */
@@ -65,7 +68,13 @@ export function plainFacts(
   row: MessageRow,
   personOf: Awaited<ReturnType<typeof loadPeople>>
 ): MessageFacts {
-  return { row, sender: personOf(row.personId), people: subjectsOf(row).map(personOf) };
+  const facts = { row, sender: personOf(row.personId), people: subjectsOf(row).map(personOf) };
+  const mentions = detailsOf(row, 'text')?.mentions;
+  if (!mentions || row.text === null) return facts;
+  return {
+    ...facts,
+    named: renameMentions({ text: row.text, mentions }, ({ id }) => personOf(id).name),
+  };
 }
 
 /** At most three queries, however many rows. With `viewers`, the facts serve only them. */

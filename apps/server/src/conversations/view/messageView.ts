@@ -1,15 +1,17 @@
 import {
   contentTraits,
+  excerptOf,
   limits,
   REACTIONS,
-  truncate,
   type ContentType,
+  type MentioningText,
   type Message,
   type MessageOf,
   type Person,
 } from '@hereabouts/contracts';
-import { detailsOf, type SystemLine } from '../content';
+import { detailsOf, type StoredMention, type SystemLine } from '../content';
 import type { MessageRow } from '../entities';
+import { addresseesOf } from '../mentions/storedMentions';
 import { canSee, type Viewer } from './visibility';
 
 export interface ReactionTally {
@@ -24,22 +26,27 @@ export interface MessageFacts {
   sender: Person;
   /** Those whom a system line is about. */
   people?: Person[];
-  quoted?: { row: MessageRow; sender: Person };
+  /** A text that mentions people, with their current names put in. */
+  named?: MentioningText<StoredMention>;
+  quoted?: MessageFacts;
   reactions?: ReactionTally;
 }
 
 /** A message that the viewer may see, less the quote and reactions that they may not. */
 export function messageView(facts: MessageFacts, viewer: Viewer): Message {
-  const { row, sender } = facts;
+  const { row, sender, named } = facts;
+  const isAddressed = addresseesOf(facts).some(({ userId }) => userId === viewer.userId);
   const mine = row.senderId === viewer.userId;
   return {
     id: row.id,
     conversationId: row.conversationId,
     seq: row.seq,
     rev: row.rev,
-    text: row.text,
+    text: named?.text ?? row.text,
+    mentions: mentionsView(facts),
     sender,
     mine,
+    forMe: isAddressed && !mine ? true : undefined,
     createdAt: row.createdAt.toISOString(),
     clientId: mine ? row.clientId : undefined,
     deleted: row.deleted ?? undefined,
@@ -82,7 +89,13 @@ function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
   const { row, sender } = quoted;
   const isShown = contentTraits[row.type].canBeQuoted && canSee(viewer, row);
   if (row.text === null || !isShown) return { seq: row.seq };
-  return { seq: row.seq, sender, text: truncate(row.text, limits.message.quoteLength) };
+  const whole = { text: quoted.named?.text ?? row.text, mentions: mentionsView(quoted) };
+  return { seq: row.seq, sender, ...excerptOf(whole, limits.message.quoteLength) };
+}
+
+/** Without the accounts. Alike for every viewer, or a block would show whose alias is mentioned. */
+function mentionsView({ named }: MessageFacts): Message['mentions'] {
+  return named?.mentions?.map(({ id, name, start }) => ({ id, name, start }));
 }
 
 function reactionsView({ reactions }: MessageFacts, viewer: Viewer): Message['reactions'] {

@@ -1,7 +1,8 @@
-import { limits, truncate, type Conversation } from '@hereabouts/contracts';
+import { excerptOf, limits, type Conversation, type Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blockedReach } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
+import { unreadMentionSeqs } from '../mentions/unreadMentions';
 import type { Membership } from '../rows';
 import { peopleIn, plainFacts } from './facts';
 import { messageView } from './messageView';
@@ -12,7 +13,7 @@ import { Visibility } from './visibility';
 /** What a member's list shows of a conversation, beyond the columns of their membership. */
 interface Preview extends Pick<
   Conversation,
-  'me' | 'peer' | 'lastMessage' | 'unreadCount' | 'othersReadSeq'
+  'me' | 'peer' | 'lastMessage' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
 > {
   version: string;
 }
@@ -27,6 +28,13 @@ function versionOf({ rev, rosterStamp, lastReadSeq }: Membership): string {
 
 function awaitsReaders({ participantCount, lastSeq }: Membership, othersReadSeq = 0): boolean {
   return participantCount <= limits.conversation.crowd && othersReadSeq < lastSeq;
+}
+
+function cutShort(message: Message): Message {
+  const { text, mentions } = message;
+  return text
+    ? { ...message, ...excerptOf({ text, mentions }, limits.message.quoteLength) }
+    : message;
 }
 
 /** One for each of a member's memberships. Those of `earlier` that still hold are not read again. */
@@ -50,9 +58,13 @@ export async function readPreviews(
   const visibility = await Visibility.of(manager, userId);
   const viewers = changed.map(membership => visibility.viewer(membership));
   const queries = new SummaryQueries(manager, userId);
-  const [lastMessages, unreadCounts, peers, othersReadSeqs] = await Promise.all([
+  const [lastMessages, unreadCounts, mentionSeqs, peers, othersReadSeqs] = await Promise.all([
     queries.lastMessages(viewers),
     queries.unreadCounts(viewers),
+    unreadMentionSeqs(
+      manager,
+      viewers.filter(viewer => viewer.lastSeq > viewer.lastReadSeq)
+    ),
     queries.peers(viewers),
     queries.othersReadSeqs(awaiting.map(membership => visibility.viewer(membership))),
   ]);
@@ -67,15 +79,13 @@ export async function readPreviews(
     // A direct chat keeps its history across my block, but no longer calls for attention.
     const reach = peer && blockedReach(visibility.blocks, userId, peer.userId);
     const last = lastMessages.get(viewer.id);
-    const lastMessage = last ? messageView(plainFacts(last, personOf), viewer) : null;
-    if (lastMessage?.text)
-      lastMessage.text = truncate(lastMessage.text, limits.message.quoteLength);
     previews.set(viewer.id, {
       version: versionOf(viewer),
       me: personOf(viewer.personId),
       peer: peer ? personOf(peer.personId) : null,
-      lastMessage,
+      lastMessage: last ? cutShort(messageView(plainFacts(last, personOf), viewer)) : null,
       unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id) ?? 0),
+      mentionSeqs: reach === 'blocked_by_you' ? undefined : mentionSeqs.get(viewer.id),
       othersReadSeq: 0,
     });
   }

@@ -47,7 +47,9 @@ export async function describeConversation(
 }
 
 function summarise(membership: Membership, previews: Previews, now: number): Conversation {
-  const { me, peer, lastMessage, unreadCount, othersReadSeq } = found(previews.get(membership.id));
+  const { me, peer, lastMessage, unreadCount, mentionSeqs, othersReadSeq } = found(
+    previews.get(membership.id)
+  );
   return {
     id: membership.id,
     kind: membership.kind,
@@ -55,12 +57,15 @@ function summarise(membership: Membership, previews: Previews, now: number): Con
     peer,
     me,
     role: membership.role,
-    muted: membership.muted === 1,
+    muted: membership.alerts === 'none',
+    alerts: membership.alerts ?? undefined,
     participantCount: membership.participantCount,
     createdAt: membership.createdAt.toISOString(),
     lastMessageAt: lastMessage?.createdAt ?? membership.joinedAt.toISOString(),
     lastMessage,
     unreadCount,
+    mentionCount: mentionSeqs?.length ?? 0,
+    mentionSeqs,
     lastReadSeq: membership.lastReadSeq,
     othersReadSeq,
     rev: membership.rev,

@@ -13,6 +13,7 @@ import { PhoneSpellingsMigration } from './12-phoneSpellings';
 import { PendingRevisionsMigration } from './13-pendingRevisions';
 import { GoodToKnowMigration } from './14-goodToKnow';
 import { CallTimersMigration } from './15-callTimers';
+import { MentionsMigration } from './16-mentions';
 
 export const migrations = [
   AccountsMigration,
@@ -30,4 +31,5 @@ export const migrations = [
   PendingRevisionsMigration,
   GoodToKnowMigration,
   CallTimersMigration,
+  MentionsMigration,
 ];

@@ -149,7 +149,7 @@ test('a phone whose clock is two hours off counts down and warns at the right ti
   const { id, expiresAt } = await startInTown(ana);
   const ben = await world.phone('Ben', { clockSkewMs: 2 * HOUR_MS });
   await openNearby(ben);
-  await expect(pulseButton(ben)).toHaveAccessibleName(/Lively · (1 h|59 min) left/);
+  await expect(pulseButton(ben)).toHaveAccessibleName(/, (1 h|59 min) left/);
   await joinFromNearby(ben);
   await write(ben, 'First');
   await ana.socket.next('message.new');

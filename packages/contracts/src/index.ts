@@ -25,6 +25,7 @@ export * from './pins';
 export * from './pollRules';
 export * from './polls';
 export * from './pulses';
+export * from './recentActivity';
 export * from './reports';
 export * from './service';
 export * from './text';

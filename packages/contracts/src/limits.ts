@@ -65,6 +65,16 @@ export const limits = {
     nearbyPage: 50,
     refreshMoveM: 50,
     refreshMs: MINUTE_MS,
+    /** With fewer pulses in range, the list has no filters. */
+    filtersFrom: 6,
+    peekMessages: 5,
+  },
+  activity: {
+    bars: 8,
+    barMs: 15 * MINUTE_MS,
+    busyMessages: 10,
+    busyPeople: 3,
+    busyMs: 15 * MINUTE_MS,
   },
   tip: {
     listed: 10,

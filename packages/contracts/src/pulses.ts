@@ -13,8 +13,11 @@ import type { EndpointTable } from './endpoint';
 import { lifetimeSchema } from './fading';
 import { positionSchema } from './geo';
 import { limits } from './limits';
-import { historyPageSchema } from './messages';
+import { historyPageSchema, messageSchema } from './messages';
+import { pinSchema } from './pins';
+import { NEARBY_FILTERS, recentActivitySchema } from './recentActivity';
 import { lineSchema, textSchema } from './text';
+import { tipSchema } from './tips';
 
 const radiusSchema = oneOfNumbers(limits.pulse.radiiM);
 const lifetimeHoursSchema = oneOfNumbers(limits.pulse.lifetimesH);
@@ -41,6 +44,8 @@ const nearbyPulseSchema = pulseSchema
   .extend({
     /** Rounded to the nearest 50 m. */
     distanceM: z.int(),
+    /** Null while it has no message. */
+    activity: recentActivitySchema.nullable().default({ bars: [] }),
   })
   .meta({ id: 'NearbyPulse' });
 export type NearbyPulse = z.infer<typeof nearbyPulseSchema>;
@@ -58,9 +63,15 @@ export type PulseChoices = z.infer<typeof pulseChoicesSchema>;
 const pulseEditSchema = pulseChoicesSchema.pick({ title: true, description: true }).partial();
 export type PulseEdit = z.infer<typeof pulseEditSchema>;
 
-const nearbyQuerySchema = z.object({
+const positionQuerySchema = z.object({
   lat: numberParam(positionSchema.shape.lat),
   lng: numberParam(positionSchema.shape.lng),
+});
+
+const nearbyQuerySchema = positionQuerySchema.extend({
+  filter: z.enum(NEARBY_FILTERS).optional(),
+  /** For watching a spot: the answer stays empty until something starts. */
+  startedAfter: timeSchema.optional(),
   /** Words that the title must hold, whatever their case, accents and order. */
   q: lineSchema(0, limits.search.queryLength).optional(),
   cursor: z
@@ -69,6 +80,16 @@ const nearbyQuerySchema = z.object({
     .optional(),
 });
 export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
+
+/** Its `items` are the last messages, newest first. */
+const peekSchema = pageOf(messageSchema).extend({
+  pins: z.array(pinSchema),
+  /** Only those that somebody has confirmed. */
+  tips: z.array(tipSchema),
+  pulse: pulseSchema,
+  distanceM: nearbyPulseSchema.shape.distanceM,
+});
+export type Peek = z.infer<typeof peekSchema>;
 
 const pulseActivitySchema = z
   .object({
@@ -110,6 +131,14 @@ export const pulseEndpoints = {
     summary: 'A pulse, until it is deleted',
     params: idParams,
     response: pulseSchema,
+  },
+  peek: {
+    method: 'get',
+    path: '/pulses/:id/peek',
+    summary: 'From inside its radius, the pins, tips and last messages of an active pulse',
+    params: idParams,
+    query: positionQuerySchema,
+    response: peekSchema,
   },
   edit: {
     method: 'patch',

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@hereabouts/contracts';
+import { MINUTE_MS, type Position } from '@hereabouts/contracts';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '../auth/me';
 import { useForeground, useHasPassed } from '../core/services/hooks';
@@ -37,6 +37,13 @@ async function locate({ device, queryClient }: Services): Promise<LocationState>
     held?.kind === 'fix' ? held : { kind: 'locating' }
   );
   return device.location.getFix();
+}
+
+/** Where I am, if a screen is following that right now. It saves waiting for a fresh fix. */
+export function followedPosition(queryClient: QueryClient): Position | undefined {
+  const held = queryClient.getQueryData<HeldState>(KEY);
+  if (held?.kind !== 'fix' || held.goodUntil !== undefined) return undefined;
+  return { lat: held.lat, lng: held.lng };
 }
 
 /**

@@ -14,8 +14,7 @@ const ACTIVITY_REFRESH_MS = 5 * SECOND_MS;
 
 export const pulseKeys = {
   nearby: ['pulses', 'nearby'],
-  /** The list itself is the search for nothing. */
-  search: (words: string) => ['pulses', 'nearby', words],
+  list: (filter = '') => ['pulses', 'nearby', filter],
   mine: ['pulses', 'mine'],
   one: (id: string) => conversationKey(id, 'pulse'),
 };

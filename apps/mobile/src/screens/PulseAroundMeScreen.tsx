@@ -1,22 +1,13 @@
-import { cleanLine, limits } from '@hereabouts/contracts';
-import {
-  IconButton,
-  LargeHeader,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  spacing,
-} from '@hereabouts/design';
+import { LargeHeader, Screen, SegmentedControl, spacing } from '@hereabouts/design';
 import {
   useNavigation,
   useRoute,
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebounced } from '../core/services/hooks';
 import { useLocation } from '../location/useLocation';
 import { PeopleSegment } from '../meet/people/PeopleSegment';
 import { useWavesWaiting } from '../meet/queries';
@@ -29,27 +20,9 @@ export function PulseAroundMeScreen(): ReactElement {
   const { segment = 'pulses' } = useRoute<RouteProp<TabRoutes, 'Nearby'>>().params ?? {};
   const wavesWaiting = useWavesWaiting();
   const location = useLocation();
-  /** Null while the search field is closed. */
-  const [search, setSearch] = useState<string | null>(null);
-  const words = useDebounced(cleanLine(search ?? ''));
 
-  const searchButton = (location.state.kind === 'fix' || search !== null) && (
-    <IconButton
-      icon={search === null ? 'magnify' : 'close'}
-      label={t(search === null ? 'nearby.search' : 'nearby.closeSearch')}
-      onPress={() => setSearch(search === null ? '' : null)}
-    />
-  );
   return (
-    <Screen
-      edges={['top']}
-      header={
-        <LargeHeader
-          title={t('common:tabs.Nearby')}
-          actions={segment === 'pulses' && searchButton}
-        />
-      }
-    >
+    <Screen edges={['top']} header={<LargeHeader title={t('common:tabs.Nearby')} />}>
       <SegmentedControl
         role="tablist"
         label={t('meet:segments.label')}
@@ -61,19 +34,8 @@ export function PulseAroundMeScreen(): ReactElement {
         onChange={chosen => navigation.setParams({ segment: chosen })}
         style={styles.control}
       />
-      {segment === 'pulses' && search !== null && (
-        <SearchField
-          autoFocus
-          label={t('nearby.search')}
-          clearLabel={t('common:clear')}
-          maxLength={limits.search.queryLength}
-          value={search}
-          onChangeText={setSearch}
-          style={styles.control}
-        />
-      )}
       {segment === 'pulses' ? (
-        <NearbyPulses location={location} words={search === null ? '' : words} />
+        <NearbyPulses location={location} />
       ) : (
         <PeopleSegment location={location} />
       )}

@@ -9,6 +9,7 @@ import {
   PulseRowPicture,
   PulseSubtitle,
 } from '../pulses/conversation/slots';
+import { PreviewProvider } from '../pulses/preview/PreviewProvider';
 import { startPulses } from '../pulses/start';
 import { PulseAroundMeScreen } from '../screens/PulseAroundMeScreen';
 import { PulseComposerScreen } from '../screens/PulseComposerScreen';
@@ -17,6 +18,7 @@ import type { AppFeature } from './AppFeature';
 
 export const pulsesFeature: AppFeature = {
   start: startPulses,
+  Provider: PreviewProvider,
   tabs: { Nearby: PulseAroundMeScreen },
   screens: {
     PulseComposer: { component: PulseComposerScreen, options: { animation: 'slide_from_bottom' } },

@@ -31,6 +31,8 @@ export class ConversationRow {
   @Column({ type: 'int' }) participantCount!: number;
   /** Texts and polls ever accepted. */
   @Column({ type: 'int' }) activityCount!: number;
+  /** See `logMessage`. Null except in a pulse that has had a message. */
+  @Column({ type: 'varchar', length: 500, nullable: true }) activityLog!: string | null;
   /** Null, like the times below, where the conversation is permanent. */
   @TimeColumn({ nullable: true }) expiresAt!: Date | null;
   @TimeColumn({ nullable: true }) lastActivityAt!: Date | null;

@@ -27,6 +27,7 @@ export { fanOut, type Broadcast } from './send/fanOut';
 export { writeRefusal } from './send/newMessage';
 
 // Reading, as one viewer may.
+export { recentActivityOf } from './activityLog';
 export { detailsOf } from './content';
 export { readUnreadMentions } from './mentions/unreadMentions';
 export { readPins } from './pins/readPins';

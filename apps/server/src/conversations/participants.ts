@@ -68,6 +68,7 @@ export class Participants {
       rosterStamp: 0,
       participantCount: 0,
       activityCount: 0,
+      activityLog: null,
       expiresAt: lifetimeMs ? new Date(now + lifetimeMs) : null,
       lastActivityAt: lifetimeMs ? new Date(now) : null,
       endedAt: null,

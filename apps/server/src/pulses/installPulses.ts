@@ -5,9 +5,10 @@ import { requireLocationSharingOf } from '../people/locationSharing';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { NearbyPulses } from './nearby/nearbyPulses';
+import { peek } from './peek';
 import { patchOf, presentPulse } from './pulseFacts';
 import { Pulses } from './pulses';
-import { activeInCells, activeOwnedBy } from './queries';
+import { activeInCells, activeOwnedBy, joinedPulseIds } from './queries';
 import { sweepMessages } from './sweep';
 import { Timelines } from './timelines';
 
@@ -27,7 +28,8 @@ export function installPulses(
   // These two come before `/pulses/:id`, which would take their names for ids.
   http.route(pulseEndpoints.nearby, async ({ userId, query }) => {
     await requireLocationSharingOf(db.manager, userId);
-    return nearby.find(query);
+    if (query.filter !== 'joined') return nearby.find(query);
+    return nearby.find(query, await joinedPulseIds(db.manager, userId));
   });
   http.route(pulseEndpoints.mine, async ({ userId }) => {
     const now = clock.now();
@@ -35,6 +37,9 @@ export function installPulses(
     return { items: owned.map(pulse => presentPulse(pulse, now)), nextCursor: null };
   });
   http.route(pulseEndpoints.get, ({ params }) => pulses.get(params.id));
+  http.route(pulseEndpoints.peek, ({ userId, params, query }) =>
+    peek(platform, userId, params.id, query)
+  );
   http.route(pulseEndpoints.create, ({ userId, body }) => pulses.start(userId, body));
   http.route(pulseEndpoints.join, async ({ userId, params, body }) => {
     const pulse = await pulses.join(userId, params.id, body);

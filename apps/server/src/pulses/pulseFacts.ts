@@ -6,14 +6,16 @@ import type { PulseRow } from './entities';
 type Spot = Omit<PulseRow, 'creatorId' | 'clientId'>;
 
 /** A pulse joined with its conversation, as plain data that can cross the bus. */
-export interface PulseFacts extends Spot, LifeFacts, Pick<Pulse, 'title' | 'participantCount'> {}
+export interface PulseFacts extends Spot, LifeFacts, Pick<Pulse, 'title' | 'participantCount'> {
+  activityLog: ConversationRow['activityLog'];
+}
 
 export type PulseWords = Pick<PulseFacts, 'id' | 'title' | 'description'>;
 
 /** What messages, arrivals and an ending change in a pulse. */
 export type PulsePatch = Pick<
   PulseFacts,
-  'id' | 'expiresAt' | 'lastActivityAt' | 'endedAt' | 'participantCount'
+  'id' | 'expiresAt' | 'lastActivityAt' | 'endedAt' | 'participantCount' | 'activityLog'
 >;
 
 /** Spelt out, since a search reads these by the thousand and one compact shape is read fastest. */
@@ -31,6 +33,7 @@ export function packFacts(
     description: pulse.description,
     title: pulse.title,
     participantCount: pulse.participantCount,
+    activityLog: pulse.activityLog,
     createdAt: pulse.createdAt,
     expiresAt: pulse.expiresAt,
     lastActivityAt: pulse.lastActivityAt,
@@ -40,15 +43,18 @@ export function packFacts(
 }
 
 export function factsOf(pulse: Spot, conversation: ConversationRow): PulseFacts {
-  const { title, participantCount } = conversation;
+  const { title, participantCount, activityLog } = conversation;
   const life = found(lifeOf(conversation));
-  return packFacts({ ...pulse, ...life, title: found(title), participantCount }, life.endedAt);
+  return packFacts(
+    { ...pulse, ...life, title: found(title), participantCount, activityLog },
+    life.endedAt
+  );
 }
 
 export function patchOf(conversation: ConversationRow): PulsePatch {
   const { expiresAt, lastActivityAt, endedAt } = found(lifeOf(conversation));
-  const { id, participantCount } = conversation;
-  return { id, expiresAt, lastActivityAt, endedAt, participantCount };
+  const { id, participantCount, activityLog } = conversation;
+  return { id, expiresAt, lastActivityAt, endedAt, participantCount, activityLog };
 }
 
 /** The one place where a pulse becomes an answer. Its spot is left behind. */

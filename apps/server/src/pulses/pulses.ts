@@ -11,7 +11,6 @@ import {
 import {
   announce,
   ConversationRow,
-  isGone,
   isOpen,
   lockConversations,
   type Conversations,
@@ -25,6 +24,7 @@ import { PulseRow } from './entities';
 import { cellOf } from './nearby/grid';
 import type { NearbyPulses } from './nearby/nearbyPulses';
 import { factsOf, presentPulse } from './pulseFacts';
+import { requirePulse } from './queries';
 
 interface NewPulse extends PulseChoices, Position {
   clientId?: string;
@@ -73,12 +73,8 @@ export class Pulses {
 
   async get(id: string): Promise<Pulse> {
     const { db, clock } = this.platform;
-    const [pulse, conversation] = await Promise.all([
-      db.manager.findOneBy(PulseRow, { id }),
-      db.manager.findOneBy(ConversationRow, { id }),
-    ]);
-    if (!conversation || isGone(conversation, clock.now())) throw new Refusal('not_found');
-    return this.present(found(pulse), conversation);
+    const { pulse, conversation } = await requirePulse(db.manager, id, clock.now());
+    return this.present(pulse, conversation);
   }
 
   join(userId: string, id: string, position: Position): Promise<Pulse> {

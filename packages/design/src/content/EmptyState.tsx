@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../accessibility';
 import { Button, type Action } from '../controls/Button';
@@ -18,6 +18,8 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
+  /** Further offers, beneath the buttons. */
+  children?: ReactNode;
   /** Takes only the room it needs, for use in a sheet or a card. */
   compact?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -30,6 +32,7 @@ export function EmptyState({
   tone = 'accent',
   action,
   secondaryAction,
+  children,
   compact = false,
   style,
 }: EmptyStateProps): ReactElement {
@@ -60,6 +63,7 @@ export function EmptyState({
           {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         </View>
       )}
+      {children}
     </>
   );
   if (compact) return <View style={[styles.stack, style]}>{content}</View>;

@@ -6,7 +6,7 @@ export const pulses = {
   start: 'Start pulse',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
-  distance: { metres: '{{metres}} m', kilometres: '{{kilometres}} km', within: 'Within {{step}}' },
+  distance: { metres: '{{metres}} m', kilometres: '{{kilometres}} km', here: 'Here' },
   appearAs: 'You appear as {{name}}',
   location: {
     asking: {
@@ -39,8 +39,6 @@ export const pulses = {
     settings: 'Settings',
   },
   nearby: {
-    search: 'Search pulses',
-    closeSearch: 'Close search',
     inRange: '{{amount}} within range',
     found: '{{amount}} found',
     atLeast: '{{amount}}+',
@@ -48,17 +46,52 @@ export const pulses = {
     offline: "You're offline",
     unreachable: "Couldn't refresh",
     lastList: 'This is the last list you saw.',
-    joined: 'Joined',
+    filters: { label: 'Show', all: 'All', busy: 'Busy', new: 'New', joined: 'Joined' },
+    noneThat: {
+      busy: 'No pulse here is busy right now',
+      new: 'Every pulse here has messages already',
+      joined: "You haven't joined a pulse here yet",
+    },
+    showAll: 'Show all pulses',
     more: 'Show more',
     emptyTitle: 'Nothing happening nearby. Start a pulse',
     emptyBody: 'People around you will see it and can join in. It fades when the moment passes.',
-    noMatchTitle: 'No pulse nearby matches “{{query}}”',
-    noMatchBody: 'Try other words, or start it yourself.',
+    readyTitles: {
+      label: 'Titles to start with',
+      tonight: "What's on tonight?",
+      food: 'Where to eat?',
+      newcomer: 'New in town, say hello',
+    },
   },
   preview: {
     join: 'Join',
     alias: 'Nobody here sees your name or number.',
     named: 'People here see your name and photo.',
+    readable: 'Anyone in range can read what you write, even without joining.',
+    untitled: 'Pulse',
+    goodToKnow: 'Good to know',
+    latest: 'Latest messages',
+    silent: 'No messages yet. Join and say the first thing.',
+    offline: "Its messages will show once you're back online.",
+    checkAgain: 'Check again',
+    obstacles: {
+      out_of_range: {
+        title: "You're too far away to join this pulse.",
+        body: "It is for the people around it. Check again once you're there.",
+      },
+      removed: {
+        title: 'You were removed from this pulse.',
+        body: "You can't read it or join it again.",
+      },
+      faded: {
+        title: 'This pulse is over.',
+        body: 'Nobody can join it any more. Pulse Around Me shows what is on now.',
+      },
+      not_found: {
+        title: 'This pulse is gone.',
+        body: 'Pulses are deleted a day after they fade. Pulse Around Me shows what is on now.',
+      },
+    },
   },
   composer: {
     heading: 'Start a pulse',
@@ -96,6 +129,7 @@ export const pulses = {
   },
   life: {
     left: '{{stage}} · {{time}} left',
+    timeLeft: '{{time}} left',
     short: { hours: '{{amount}}h', minutes: '{{amount}}m' },
     unit: { hours: 'Hours', minutes: 'Min' },
     fadedAt: 'Faded at {{time}}',

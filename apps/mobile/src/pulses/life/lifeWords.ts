@@ -30,3 +30,10 @@ export function describeLife(life: Life): string {
     ? t('pulses:life.left', { stage, time: formatTimeLeft(life) })
     : stage;
 }
+
+/** For a pulse seen from outside, where "Lively" would say that of an empty one too. */
+export function describeTimeLeft(life: Life): string {
+  return life.stage === 'lively'
+    ? t('pulses:life.timeLeft', { time: formatTimeLeft(life) })
+    : describeLife(life);
+}

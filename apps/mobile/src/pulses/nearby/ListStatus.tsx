@@ -7,6 +7,7 @@ import { useNow, useOnline } from '../../core/services/hooks';
 import { formatAgo } from '../../core/text/time';
 import { PrecisionHint } from '../../location/LocationBanners';
 import type { Location } from '../../location/useLocation';
+import type { FilteredNearby } from './useFilteredNearby';
 import type { NearbyList, NearbyListQuery } from './useNearby';
 
 const AGE_STEP_MS = 10 * SECOND_MS;
@@ -15,18 +16,17 @@ export interface ListProps {
   list: NearbyList;
   query: NearbyListQuery;
   location: Location;
-  /** What is being searched for, if anything. */
-  words: string;
+  chosen: FilteredNearby['chosen'];
 }
 
 /** How many pulses there are, how old that news is, and why it is no fresher. */
-export function ListStatus({ list, query, location, words }: ListProps): ReactElement {
+export function ListStatus({ list, query, location, chosen }: ListProps): ReactElement {
   const { t } = useTranslation('pulses');
   const now = useNow(AGE_STEP_MS);
   const { length } = list.pulses;
   const amount = query.hasNextPage ? t('nearby.atLeast', { amount: length }) : length;
   const locating = useOnline() && location.state.kind === 'locating';
-  const counted = t(words ? 'nearby.found' : 'nearby.inRange', { amount });
+  const counted = t(chosen === 'all' ? 'nearby.inRange' : 'nearby.found', { amount });
   const summary = locating ? t('location.locating') : counted;
   return (
     <View style={styles.status}>

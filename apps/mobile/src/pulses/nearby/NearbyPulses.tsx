@@ -1,7 +1,6 @@
-import type { NearbyPulse } from '@hereabouts/contracts';
 import { Button, EmptyState, floatingClearance, SkeletonRows, spacing } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/services/hooks';
@@ -10,60 +9,47 @@ import { QueryState } from '../../core/ui/QueryState';
 import { loadMoreOf, ShowMore } from '../../core/ui/ShowMore';
 import { usePull } from '../../core/ui/usePull';
 import { LocationGate } from '../../location/LocationGate';
+import { EmptyTown } from './EmptyTown';
+import { FilterChips } from './FilterChips';
 import { ListStatus, type ListProps } from './ListStatus';
-import { PreviewSheet } from './PreviewSheet';
 import { PulseCard } from './PulseCard';
-import { useNearby } from './useNearby';
+import { useFilteredNearby, type FilteredNearby } from './useFilteredNearby';
 
 /** The Pulses segment of Pulse Around Me. */
-export function NearbyPulses({
-  location,
-  words,
-}: Pick<ListProps, 'location' | 'words'>): ReactElement {
+export function NearbyPulses({ location }: Pick<ListProps, 'location'>): ReactNode {
   const { t } = useTranslation();
   const { state } = location;
-  const query = useNearby(state.kind === 'fix' ? state : null, words);
-  const [previewed, setPreviewed] = useState<NearbyPulse | null>(null);
+  const nearby = useFilteredNearby(state.kind === 'fix' ? state : null);
+  const { query } = nearby;
+  const { error, fetchStatus, refetch } = query;
 
   const results = (
-    <QueryState
-      query={query}
-      skeleton={
-        <SkeletonRows variant="card" count={4} label={t('loading')} style={styles.gutter} />
-      }
-    >
-      {list => <Results {...{ list, query, location, words }} onPreview={setPreviewed} />}
-    </QueryState>
+    <>
+      <FilterChips {...nearby} />
+      <QueryState
+        query={{ data: nearby.list, error, fetchStatus, refetch }}
+        skeleton={
+          <SkeletonRows variant="card" count={4} label={t('loading')} style={styles.gutter} />
+        }
+      >
+        {list => <Results key={nearby.chosen} {...nearby} list={list} location={location} />}
+      </QueryState>
+    </>
   );
   // A fix can take long without signal, and until then the last list is better than none.
   const awaitingFix = state.kind === 'locating' || state.kind === 'timedOut';
   const showsResults = state.kind === 'fix' || (awaitingFix && !!query.data?.pulses.length);
-  return (
-    <>
-      {showsResults ? results : <LocationGate location={location}>{() => results}</LocationGate>}
-      <PreviewSheet
-        pulse={query.data?.pulses.find(({ id }) => id === previewed?.id) ?? previewed}
-        onClose={() => setPreviewed(null)}
-      />
-    </>
-  );
+  return showsResults ? results : <LocationGate location={location}>{() => results}</LocationGate>;
 }
 
-interface ResultsProps extends ListProps {
-  onPreview: (pulse: NearbyPulse) => void;
-}
+type ResultsProps = ListProps & Pick<FilteredNearby, 'choose'>;
 
-function Results({ onPreview, ...props }: ResultsProps): ReactElement {
-  const { list, query, location, words } = props;
+function Results({ choose, ...props }: ResultsProps): ReactElement {
+  const { list, query, location, chosen } = props;
   const { t } = useTranslation('pulses');
   const navigation = useNavigation();
   const pull = usePull(query);
   const canRefresh = useOnline() && location.state.kind === 'fix';
-  const start = {
-    icon: 'plus',
-    label: t('start'),
-    onPress: () => navigation.navigate('PulseComposer', { preset: { title: words } }),
-  } as const;
 
   if (list.pulses.length === 0) {
     return (
@@ -71,12 +57,15 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
         <View style={styles.gutter}>
           <ListStatus {...props} />
         </View>
-        <EmptyState
-          icon={words ? 'magnify' : 'access-point'}
-          title={words ? t('nearby.noMatchTitle', { query: words }) : t('nearby.emptyTitle')}
-          body={t(words ? 'nearby.noMatchBody' : 'nearby.emptyBody')}
-          action={start}
-        />
+        {chosen === 'all' ? (
+          <EmptyTown />
+        ) : (
+          <EmptyState
+            icon="filter-variant"
+            title={t(`nearby.noneThat.${chosen}`)}
+            secondaryAction={{ label: t('nearby.showAll'), onPress: () => choose('all') }}
+          />
+        )}
       </ScrollView>
     );
   }
@@ -85,7 +74,7 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
       <List
         data={list.pulses}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PulseCard pulse={item} onPreview={onPreview} />}
+        renderItem={({ item }) => <PulseCard pulse={item} />}
         refreshing={pull.refreshing}
         onRefresh={canRefresh ? pull.onRefresh : location.retry}
         onEndReached={canRefresh ? loadMoreOf(query) : undefined}
@@ -98,7 +87,13 @@ function Results({ onPreview, ...props }: ResultsProps): ReactElement {
           canRefresh ? <ShowMore query={query} label={t('nearby.more')} /> : null
         }
       />
-      <Button floating {...start} style={styles.start} />
+      <Button
+        floating
+        icon="plus"
+        label={t('start')}
+        onPress={() => navigation.navigate('PulseComposer')}
+        style={styles.start}
+      />
     </>
   );
 }

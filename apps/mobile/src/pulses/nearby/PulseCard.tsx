@@ -1,56 +1,86 @@
-import { cleanLine, type NearbyPulse } from '@hereabouts/contracts';
-import { Card, spacing, Tag, Text } from '@hereabouts/design';
-import { useNavigation } from '@react-navigation/native';
+import { barsAt, cleanLine, isBusy, MINUTE_MS, type NearbyPulse } from '@hereabouts/contracts';
+import { Card, spacing, Tag, Text, useRoom, type Tone } from '@hereabouts/design';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConversation } from '../../chat/hooks';
+import { useNow } from '../../core/services/hooks';
+import { formatAgo } from '../../core/text/time';
+import { t } from '../../i18n';
 import { formatDistance } from '../distance';
 import { CountdownRing } from '../life/LifeRing';
-import { describeLife } from '../life/lifeWords';
-import { isCountingDown, useLife } from '../life/useLife';
-import { PulseFacts } from './PulseFacts';
+import { describeTimeLeft, stageName } from '../life/lifeWords';
+import { useLife } from '../life/useLife';
+import { useOpenPulse } from '../preview/PreviewProvider';
+import { PulseFacts } from '../PulseFacts';
+import { ActivityBars } from './ActivityBars';
+
+interface Status {
+  text: string;
+  tone: Tone;
+  weight?: 'bold';
+}
+
+function activityStatus({ activity, lastActivityAt }: NearbyPulse, now: number): Status {
+  if (isBusy(activity, now)) {
+    return { text: t('pulses:nearby.filters.busy'), tone: 'accent', weight: 'bold' };
+  }
+  const text = activity ? formatAgo(lastActivityAt, now) : t('pulses:nearby.filters.new');
+  return { text, tone: 'muted' };
+}
 
 interface PulseCardProps {
   pulse: NearbyPulse;
-  onPreview: (pulse: NearbyPulse) => void;
 }
 
-export const PulseCard = memo(function PulseCard({
-  pulse,
-  onPreview,
-}: PulseCardProps): ReactElement {
-  const { t } = useTranslation('pulses');
-  const navigation = useNavigation();
+export const PulseCard = memo(function PulseCard({ pulse }: PulseCardProps): ReactElement {
+  const open = useOpenPulse();
+  const now = useNow(MINUTE_MS);
+  const { cramped } = useRoom();
   const joined = useConversation(pulse.id);
   const life = useLife(joined?.lifetime ?? pulse);
-  const detail = isCountingDown(life) ? cleanLine(pulse.description ?? '') : describeLife(life);
+  const activity = activityStatus(pulse, now);
+  const status: Status =
+    life.stage === 'lively' ? activity : { text: stageName(life), tone: life.tone };
+  const description = cleanLine(pulse.description ?? '');
+  const joinedTag = joined && <Tag label={t('pulses:nearby.filters.joined')} />;
   const spoken = [
     pulse.title,
     formatDistance(pulse.distanceM),
-    t('people', { count: pulse.participantCount }),
-    describeLife(life),
-    joined && t('nearby.joined'),
+    t('pulses:people', { count: pulse.participantCount }),
+    activity.text,
+    describeTimeLeft(life),
+    joined && t('pulses:nearby.filters.joined'),
   ];
 
-  function open(): void {
-    if (joined) navigation.navigate('Conversation', { conversationId: pulse.id });
-    else onPreview(pulse);
-  }
-
   return (
-    <Card onPress={open} aria-label={spoken.filter(Boolean).join(', ')} style={styles.card}>
+    <Card
+      padding="md"
+      onPress={() => open({ id: pulse.id, listed: pulse })}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={styles.card}
+    >
       {/* The key keeps a recycled card from animating out of another pulse's ring. */}
       <CountdownRing key={pulse.id} life={life} />
       <View style={styles.words}>
-        <Text variant="rowTitle">{pulse.title}</Text>
-        {detail !== '' && (
+        <View style={styles.top}>
+          <Text variant="rowTitle" style={styles.words}>
+            {pulse.title}
+          </Text>
+          {!cramped && joinedTag}
+          <ActivityBars
+            bars={barsAt(pulse.activity?.bars ?? [], Date.parse(pulse.lastActivityAt), now)}
+          />
+        </View>
+        {description !== '' && (
           <Text variant="secondary" tone="muted" numberOfLines={1}>
-            {detail}
+            {description}
           </Text>
         )}
-        <PulseFacts pulse={pulse} people={pulse.participantCount.toLocaleString()}>
-          {joined && <Tag label={t('nearby.joined')} style={styles.joined} />}
+        <PulseFacts distanceM={pulse.distanceM} people={pulse.participantCount.toLocaleString()}>
+          <Text variant="meta" tone={status.tone} weight={status.weight}>
+            {status.text}
+          </Text>
+          {cramped && joinedTag}
         </PulseFacts>
       </View>
     </Card>
@@ -58,7 +88,7 @@ export const PulseCard = memo(function PulseCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   words: { flex: 1 },
-  joined: { marginStart: 'auto' },
 });

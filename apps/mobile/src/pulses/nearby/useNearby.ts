@@ -3,6 +3,7 @@ import {
   limits,
   pulseEndpoints,
   SECOND_MS,
+  type NearbyFilter,
   type NearbyPulse,
   type Position,
 } from '@hereabouts/contracts';
@@ -31,16 +32,16 @@ function flatten({ pages }: InfiniteData<NearbyPage>): NearbyList {
 }
 
 /** The pulses that reach `position`. Without one, or offline, it gives the last list seen. */
-export function useNearby(position: Position | null, words: string): NearbyListQuery {
+export function useNearby(position: Position | null, filter?: NearbyFilter): NearbyListQuery {
   const { api, clock, queryClient } = useServices();
   // Not part of the key: the list stays on screen while walking, and no position is stored.
   const listedFrom = useRef<Position | null>(null);
-  const isWholeList = words === '';
+  const isWholeList = filter === undefined;
   // Left enabled, it would be fetched on my return before the position is known to be outdated.
   const inFront = useForeground();
 
   const query = useInfiniteQuery({
-    queryKey: pulseKeys.search(words),
+    queryKey: pulseKeys.list(filter),
     initialPageParam: null as string | null,
     getNextPageParam: (page: NearbyPage) => page.nextCursor,
     async queryFn({ pageParam, signal }): Promise<NearbyPage> {
@@ -49,7 +50,7 @@ export function useNearby(position: Position | null, words: string): NearbyListQ
       if (!from) throw new LocationError('timedOut');
       listedFrom.current = from;
       const { lat, lng } = from;
-      const input = { query: { lat, lng, q: words || undefined, cursor: pageParam ?? undefined } };
+      const input = { query: { lat, lng, filter, cursor: pageParam ?? undefined } };
       const page = await api.call(pulseEndpoints.nearby, input, { signal });
       return { ...page, fetchedAt: clock.now() };
     },

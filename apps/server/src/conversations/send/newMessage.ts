@@ -10,6 +10,7 @@ import {
   type PickedPerson,
 } from '@hereabouts/contracts';
 import { blockedReach } from '../../blocks/rules';
+import { logMessage } from '../activityLog';
 import type { Content } from '../content';
 import type { ConversationRow, MessageRow } from '../entities';
 import { isOpen, lifeOf } from '../life';
@@ -59,6 +60,7 @@ export const ADVANCED_COLUMNS: (keyof ConversationRow)[] = [
   'lastSeq',
   'rev',
   'activityCount',
+  'activityLog',
   'expiresAt',
   'lastActivityAt',
 ];
@@ -95,15 +97,22 @@ export function place(
     deleted: null,
     createdAt: new Date(now),
   };
-  return traits.addsTime ? { row, ...countActivity(conversation, now) } : { row };
+  return traits.addsTime ? { row, ...countActivity(conversation, personId, now) } : { row };
 }
 
-function countActivity(conversation: ConversationRow, now: number): Omit<Placed, 'row'> {
+function countActivity(
+  conversation: ConversationRow,
+  personId: string,
+  now: number
+): Omit<Placed, 'row'> {
   conversation.activityCount++;
   const before = lifeOf(conversation);
   if (!before) return {};
   const after = afterActivity(before, now);
   conversation.expiresAt = new Date(after.expiresAt);
   conversation.lastActivityAt = new Date(after.lastActivityAt);
+  if (kindPolicies[conversation.kind].openToJoin) {
+    conversation.activityLog = logMessage(conversation.activityLog, personId, after.lastActivityAt);
+  }
   return { lifetime: lifetimeAt(after, now), gainedMs: fadesAt(after) - fadesAt(before) };
 }

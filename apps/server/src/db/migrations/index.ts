@@ -14,6 +14,7 @@ import { PendingRevisionsMigration } from './13-pendingRevisions';
 import { GoodToKnowMigration } from './14-goodToKnow';
 import { CallTimersMigration } from './15-callTimers';
 import { MentionsMigration } from './16-mentions';
+import { ActivityLogMigration } from './17-activityLog';
 
 export const migrations = [
   AccountsMigration,
@@ -32,4 +33,5 @@ export const migrations = [
   GoodToKnowMigration,
   CallTimersMigration,
   MentionsMigration,
+  ActivityLogMigration,
 ];

@@ -1,10 +1,15 @@
-import type { Pulse } from '@hereabouts/contracts';
+import type { NearbyPulse, RecentActivity } from '@hereabouts/contracts';
+import { recentActivityOf } from '../../conversations';
 import { foldedWords } from '../../people/nameWords';
 import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
+/** A row of the list, less what depends on who asks. */
+type Row = Omit<NearbyPulse, 'distanceM'>;
+
 /** A cached pulse. What is costly to derive is derived when first needed, and kept. */
 export class Listing {
-  private answer: Pulse | null = null;
+  private answer: Row | null = null;
+  private parsedActivity: RecentActivity | null = null;
   private foldedTitle: string | null = null;
 
   constructor(readonly facts: PulseFacts) {}
@@ -12,11 +17,14 @@ export class Listing {
   /** Deadlines only move forward, so a patch that comes late or twice cannot set them back. */
   apply(patch: PulsePatch): void {
     const { facts } = this;
+    if (patch.lastActivityAt >= facts.lastActivityAt) {
+      facts.activityLog = patch.activityLog ?? facts.activityLog;
+    }
     facts.expiresAt = Math.max(facts.expiresAt, patch.expiresAt);
     facts.lastActivityAt = Math.max(facts.lastActivityAt, patch.lastActivityAt);
     facts.endedAt ??= patch.endedAt;
     facts.participantCount = patch.participantCount;
-    this.answer = null;
+    this.answer = this.parsedActivity = null;
   }
 
   edit({ title, description }: PulseWords): void {
@@ -25,13 +33,17 @@ export class Listing {
     this.answer = this.foldedTitle = null;
   }
 
+  get activity(): RecentActivity | null {
+    return (this.parsedActivity ??= recentActivityOf(this.facts.activityLog));
+  }
+
   matches(words: string[]): boolean {
     const title = (this.foldedTitle ??= foldedWords(this.facts.title).join(' '));
     return words.every(word => title.includes(word));
   }
 
   /** For a pulse that is alive at `now`: until it fades, its answer does not depend on the time. */
-  present(now: number): Pulse {
-    return (this.answer ??= presentPulse(this.facts, now));
+  present(now: number): Row {
+    return (this.answer ??= { activity: this.activity, ...presentPulse(this.facts, now) });
   }
 }

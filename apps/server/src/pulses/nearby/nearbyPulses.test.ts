@@ -23,6 +23,7 @@ function pulse(title: string, spot = HERE): PulseFacts {
     radiusM: 500,
     lifetimeH: 1,
     participantCount: 1,
+    activityLog: null,
     createdAt: START,
     expiresAt: START + HOUR_MS,
     lastActivityAt: START,

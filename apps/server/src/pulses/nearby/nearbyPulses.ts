@@ -21,9 +21,10 @@ export class NearbyPulses {
     platform.bus.onGap(() => this.cache.clear());
   }
 
-  async find(query: NearbyQuery): Promise<Page<NearbyPulse>> {
+  /** `joined` holds the asker's pulses, which only the filter of that name needs. */
+  async find(query: NearbyQuery, joined?: ReadonlySet<string>): Promise<Page<NearbyPulse>> {
     const cells = await this.cache.get(cellsReaching(query));
-    const search = new PageSearch(query, this.platform.clock.now());
+    const search = new PageSearch(query, this.platform.clock.now(), joined);
     for (const cell of cells) cell.scan(search);
     return search.page();
   }

@@ -2,6 +2,7 @@ import {
   haversineM,
   isAlive,
   limits,
+  passesFilter,
   roundDistance,
   type NearbyPulse,
   type NearbyQuery,
@@ -43,19 +44,22 @@ export class PageSearch implements Search {
   private readonly best: (Rank & { listing: Listing })[] = [];
   private readonly words: string[] | null;
   private readonly after: Rank | null;
+  private readonly startedAfter: number | null;
 
   constructor(
     private readonly query: NearbyQuery,
-    private readonly now: number
+    private readonly now: number,
+    private readonly joined?: ReadonlySet<string>
   ) {
     this.origin = pointOf(query);
     this.words = query.q ? foldedWords(query.q) : null;
     this.after = query.cursor ? parseCursor(query.cursor) : null;
+    this.startedAfter = query.startedAfter ? Date.parse(query.startedAfter) : null;
   }
 
   consider(listing: Listing): void {
     const { facts } = listing;
-    if (!isAlive(facts, this.now) || (this.words && !listing.matches(this.words))) return;
+    if (!isAlive(facts, this.now) || !this.wants(listing)) return;
     const exactM = haversineM(this.query, facts);
     if (exactM > facts.radiusM) return;
 
@@ -77,6 +81,16 @@ export class PageSearch implements Search {
       items: shown.map(({ listing, distanceM }) => ({ distanceM, ...listing.present(this.now) })),
       nextCursor: last ? formatCursor(last) : null,
     };
+  }
+
+  private wants(listing: Listing): boolean {
+    const { words, startedAfter, now } = this;
+    const { filter } = this.query;
+    if (startedAfter !== null && listing.facts.createdAt <= startedAfter) return false;
+    if (words && !listing.matches(words)) return false;
+    if (!filter) return true;
+    const joined = this.joined?.has(listing.facts.id) ?? false;
+    return passesFilter(filter, { activity: listing.activity, joined }, now);
   }
 
   private placeOf(rank: Rank): number {

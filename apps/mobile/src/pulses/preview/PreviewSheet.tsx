@@ -1,0 +1,162 @@
+import type { NearbyPulse, Pulse, ReportTarget } from '@hereabouts/contracts';
+import { Banner, Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../api/ApiError';
+import { useMe } from '../../auth/me';
+import { LocationErrorBanner } from '../../location/LocationBanners';
+import { ReportSheet } from '../../people/ReportSheet';
+import { Appearance } from '../Appearance';
+import { LifeRing, PulseIcon } from '../life/LifeRing';
+import { describeTimeLeft } from '../life/lifeWords';
+import { useLife } from '../life/useLife';
+import { PulseFacts } from '../PulseFacts';
+import { useJoinPulse } from '../useJoinPulse';
+import { PeekedMessages } from './PeekedMessages';
+import { usePeek, usePulseOutline } from './queries';
+
+/** The refusals that tell, before I try, that I cannot join. */
+const OBSTACLES = [
+  { code: 'out_of_range', icon: 'map-marker-distance', tone: 'warning' },
+  { code: 'removed', icon: 'account-remove-outline', tone: 'danger' },
+  { code: 'faded', icon: 'access-point-off', tone: 'muted' },
+  { code: 'not_found', icon: 'access-point-off', tone: 'muted' },
+] as const;
+
+export interface Previewed {
+  id: string;
+  /** Its row, if it was in a list. That is shown until the server has answered. */
+  listed?: NearbyPulse;
+}
+
+interface PreviewSheetProps {
+  /** Null keeps the sheet closed. */
+  previewed: Previewed | null;
+  onJoined: () => void;
+  onClose: () => void;
+}
+
+export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps): ReactElement {
+  const { t } = useTranslation(['pulses', 'common']);
+  const { id, listed } = previewed ?? {};
+  const { pulseVisibility } = useMe();
+  const [reporting, setReporting] = useState<ReportTarget | null>(null);
+  const join = useJoinPulse();
+  const { reset } = join;
+  useEffect(() => reset, [id, reset]);
+
+  const peek = usePeek(id);
+  const obstacle = OBSTACLES.find(({ code }) => hasErrorCode(join.error ?? peek.error, code));
+  const outline = usePulseOutline(listed && !obstacle ? undefined : id).data;
+  const inRange = obstacle ? undefined : peek.data;
+  const pulse = obstacle?.code === 'not_found' ? undefined : (inRange?.pulse ?? outline ?? listed);
+
+  function checkAgain(): void {
+    reset();
+    void peek.refetch();
+  }
+
+  const footer = obstacle ? (
+    obstacle.code === 'out_of_range' && (
+      <Button
+        variant="secondary"
+        label={t('preview.checkAgain')}
+        loading={peek.isFetching}
+        onPress={checkAgain}
+      />
+    )
+  ) : (
+    <>
+      <LocationErrorBanner error={join.error ?? peek.error} />
+      <Button
+        label={t('preview.join')}
+        loading={join.isPending}
+        onPress={() => id && join.mutate(id, { onSuccess: onJoined })}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet
+        visible={previewed !== null}
+        title={pulse?.title ?? t('preview.untitled')}
+        closeLabel={t('common:close')}
+        onClose={onClose}
+        actions={
+          pulse && (
+            <IconButton
+              icon="flag-outline"
+              size="small"
+              tone="muted"
+              label={t('info.report')}
+              onPress={() => setReporting({ kind: 'pulse', pulseId: pulse.id })}
+            />
+          )
+        }
+        footer={footer}
+      >
+        {pulse && (
+          <Outline
+            pulse={pulse}
+            distanceM={obstacle ? undefined : (inRange ?? listed)?.distanceM}
+          />
+        )}
+        {obstacle ? (
+          <Banner
+            role="alert"
+            icon={obstacle.icon}
+            tone={obstacle.tone}
+            title={t(`preview.obstacles.${obstacle.code}.title`)}
+            subtitle={t(`preview.obstacles.${obstacle.code}.body`)}
+          />
+        ) : (
+          <>
+            <Appearance note={`${t(`preview.${pulseVisibility}`)} ${t('preview.readable')}`} />
+            <PeekedMessages peek={peek} />
+          </>
+        )}
+      </Sheet>
+      <ReportSheet target={reporting} onClose={() => setReporting(null)} onReported={onClose} />
+    </>
+  );
+}
+
+interface OutlineProps {
+  pulse: Pulse;
+  distanceM?: number;
+}
+
+function Outline({ pulse, distanceM }: OutlineProps): ReactElement {
+  const { t } = useTranslation('pulses');
+  const life = useLife(pulse);
+  return (
+    <>
+      {pulse.description !== null && (
+        <Text userText variant="label" tone="muted">
+          {pulse.description}
+        </Text>
+      )}
+      <View style={styles.life}>
+        <LifeRing life={life}>
+          <PulseIcon life={life} />
+        </LifeRing>
+        <View style={styles.words}>
+          <Text variant="rowTitle" tone={life.tone} tabular>
+            {describeTimeLeft(life)}
+          </Text>
+          <PulseFacts
+            distanceM={distanceM}
+            people={t('people', { count: pulse.participantCount })}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  life: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.xs },
+  words: { flex: 1 },
+});

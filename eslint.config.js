@@ -36,6 +36,7 @@ const importZones = [
       ['ai'],
       ['meet'],
       ['pulses', 'polls', 'calls', 'groups'],
+      ['search'],
       ['tips', 'hosts'],
       ['conversations'],
       ['blocks'],

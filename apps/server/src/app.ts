@@ -40,6 +40,7 @@ import { pulseEntities } from './pulses/entities';
 import { installPulses } from './pulses/installPulses';
 import { pulseContext } from './pulses/pulseContext';
 import { Sockets } from './realtime/sockets';
+import { installSearch } from './search/installSearch';
 import { tipEntities } from './tips/entities';
 import { installTips } from './tips/installTips';
 
@@ -93,8 +94,9 @@ export function createApp(dependencies: AppDependencies): App {
     findBlockSubject(manager, viewerId, id, clock.now())
   );
   const conversations = installConversations(platform, accountHooks, blocks);
+  const search = installSearch(platform);
   installGroups(platform, conversations);
-  installPulses(platform, accountHooks, conversations);
+  installPulses(platform, accountHooks, conversations, search);
   installHosts(platform, conversations);
   installTips(platform, conversations);
   installMeet(platform, accountHooks, blocks, conversations);

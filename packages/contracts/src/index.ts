@@ -27,6 +27,8 @@ export * from './polls';
 export * from './pulses';
 export * from './recentActivity';
 export * from './reports';
+export * from './search';
+export * from './searchText';
 export * from './service';
 export * from './text';
 export * from './tips';

@@ -24,6 +24,7 @@ export const limits = {
   },
   profile: { nameLength: 40, avatarBytes: 20 * 1024 * 1024, avatarPixels: 512 },
   search: { queryLength: 60, results: 30 },
+  messageSearch: { queryLength: 200, page: 30, pulsesAsked: 500, answersShown: 12, pulsesShown: 3 },
   contacts: { hashesPerRequest: 5000, lookupsPerDay: 20_000 },
   blocks: { total: 1000, unblocksPerDay: 10 },
   group: { titleLength: 60, minOthers: 2, maxOthers: GROUP_MAX_OTHERS },

@@ -40,7 +40,7 @@ const pulseSchema = z
   .meta({ id: 'Pulse' });
 export type Pulse = z.infer<typeof pulseSchema>;
 
-const nearbyPulseSchema = pulseSchema
+export const nearbyPulseSchema = pulseSchema
   .extend({
     /** Rounded to the nearest 50 m. */
     distanceM: z.int(),

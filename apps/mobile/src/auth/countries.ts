@@ -1,4 +1,4 @@
-import { phoneSpellings } from '@hereabouts/contracts';
+import { foldText, phoneSpellings } from '@hereabouts/contracts';
 import { countries, getEmojiFlag } from 'countries-list';
 import {
   AsYouType,
@@ -11,7 +11,6 @@ import {
 import metadata from 'libphonenumber-js/min/metadata';
 import { isValidPhoneNumber as isValidMobile } from 'libphonenumber-js/mobile';
 import examples from 'libphonenumber-js/mobile/examples';
-import { foldText } from '../core/text/foldText';
 
 interface Country {
   code: CountryCode;

@@ -1,5 +1,4 @@
-import type { Participant } from '@hereabouts/contracts';
-import { foldText } from '../core/text/foldText';
+import { foldText, type Participant } from '@hereabouts/contracts';
 
 /** Those whose name holds every word of the query: me, then the admin, then the rest by name. */
 export function arrangeMembers(members: Participant[], myId: string, query: string): Participant[] {

@@ -1,5 +1,4 @@
-import type { Profile } from '@hereabouts/contracts';
-import { foldText } from '../core/text/foldText';
+import { foldText, type Profile } from '@hereabouts/contracts';
 
 const SECTIONS = ['contacts', 'chats', 'others'] as const;
 

@@ -12,6 +12,7 @@ export { knownPersona } from './personas';
 export type { Roster } from './roster';
 export type { Rosters } from './rosters';
 export {
+  allMemberships,
   findMemberships,
   lockConversations,
   requireMembership,

@@ -27,6 +27,15 @@ export async function findMemberships(
   return memberships.filter(membership => !isGone(membership, now));
 }
 
+export async function allMemberships(
+  manager: EntityManager,
+  userId: string,
+  now: number
+): Promise<Membership[]> {
+  const memberships = await manager.query<Membership[]>(SELECT_MEMBERSHIPS, [userId]);
+  return memberships.filter(membership => !isGone(membership, now));
+}
+
 /** To an outsider a conversation does not exist. */
 export async function requireMembership(
   manager: EntityManager,

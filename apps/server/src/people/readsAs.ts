@@ -1,5 +1,5 @@
+import { foldedWords } from '@hereabouts/contracts';
 import unhomoglyph from 'unhomoglyph';
-import { foldedWords } from './nameWords';
 
 /**
  * What a name looks like at a glance. Names that differ only in case, accents, spacing, decoration

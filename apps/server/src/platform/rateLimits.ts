@@ -34,6 +34,8 @@ const RATE_LIMITS: RateLimits = {
   ping: { burst: 3000, perSecond: 10 },
   typing: { burst: 300, perSecond: 5 },
   'get /people': { burst: 300, perSecond: 10 },
+  'get /pulses/search': { burst: 300, perSecond: 3 },
+  'get /messages/search': { burst: 300, perSecond: 3 },
   'patch /me': { burst: 100, perSecond: 1 },
   'post /me/alias': { burst: 100, perSecond: 1 },
   'put /me/avatar': { burst: 20, perSecond: 0.1 },

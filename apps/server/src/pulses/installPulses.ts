@@ -1,9 +1,11 @@
-import { pulseEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import { pulseEndpoints, searchEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { requireLocationSharingOf } from '../people/locationSharing';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
+import type { MessageSearch } from '../search/messageSearch';
+import { AskPlace } from './askPlace';
 import { NearbyPulses } from './nearby/nearbyPulses';
 import { peek } from './peek';
 import { patchOf, presentPulse } from './pulseFacts';
@@ -17,19 +19,25 @@ const CACHE_SWEEP_MS = 10 * SECOND_MS;
 export function installPulses(
   platform: Platform,
   accounts: AccountHooks,
-  conversations: Conversations
+  conversations: Conversations,
+  search: MessageSearch
 ): void {
   const { db, clock, http } = platform;
   const nearby = installNearby(platform, conversations);
   const pulses = new Pulses(platform, conversations, nearby);
+  const place = new AskPlace(platform, nearby, search);
   const timelines = new Timelines(db);
   accounts.deleted.add(({ tx, userId }) => pulses.eraseAllOf(tx, userId));
 
-  // These two come before `/pulses/:id`, which would take their names for ids.
+  // These come before `/pulses/:id`, which would take their names for ids.
   http.route(pulseEndpoints.nearby, async ({ userId, query }) => {
     await requireLocationSharingOf(db.manager, userId);
     if (query.filter !== 'joined') return nearby.find(query);
     return nearby.find(query, await joinedPulseIds(db.manager, userId));
+  });
+  http.route(searchEndpoints.place, async ({ userId, query }) => {
+    await requireLocationSharingOf(db.manager, userId);
+    return place.ask(userId, query);
   });
   http.route(pulseEndpoints.mine, async ({ userId }) => {
     const now = clock.now();

@@ -1,5 +1,4 @@
-import { truncate } from '@hereabouts/contracts';
-import { foldText } from '../../core/text/foldText';
+import { foldText, truncate } from '@hereabouts/contracts';
 
 const CHIP_LENGTH = 22;
 

@@ -1,6 +1,5 @@
-import type { NearbyPulse, RecentActivity } from '@hereabouts/contracts';
+import { foldedWords, type NearbyPulse, type RecentActivity } from '@hereabouts/contracts';
 import { recentActivityOf } from '../../conversations';
-import { foldedWords } from '../../people/nameWords';
 import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
 /** A row of the list, less what depends on who asks. */

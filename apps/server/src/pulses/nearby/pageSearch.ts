@@ -1,4 +1,5 @@
 import {
+  foldedWords,
   haversineM,
   isAlive,
   limits,
@@ -8,7 +9,6 @@ import {
   type NearbyQuery,
   type Page,
 } from '@hereabouts/contracts';
-import { foldedWords } from '../../people/nameWords';
 import { pointOf, type Search } from './cell';
 import type { Listing } from './listing';
 

@@ -1,0 +1,140 @@
+import { HOUR_MS } from '@hereabouts/contracts';
+import { canSee, type Viewer } from '../../conversations';
+import type { Block, Line } from '../text/block';
+import type { Address } from '../text/queries';
+import type { ConfirmedTip } from './confirmedTips';
+import { asks, bestOf, type Fit, type Question } from './question';
+
+/** How much of a matching message's fit passes to a reply, which need not repeat its words. */
+const INHERITED = { fromQuestion: 1, fromStatement: 0.5 };
+/** Someone else's question is worth showing, but answers nothing. */
+const QUESTION_WORTH = 0.4;
+/** Shares of the best match. Below the first a message is left out, and below the second a tip is not put first. */
+const LEAST_MATCH = { toShow: 0.3, toLead: 0.6 };
+/** What is left of a score for each better reply to the same message, or copy of the same text. */
+const REPEAT_WORTH = 0.75;
+const FULL_SENTENCE = 40;
+const HALF_LIFE_MS = 3 * HOUR_MS;
+/** When this many are held, all but the best are dropped. */
+const CANDIDATES = { most: 5000, kept: 500 };
+
+export interface Candidate extends Address {
+  tip?: ConfirmedTip;
+  /** The share of the question that it covers, from 0 to 1. Rare terms count for more. */
+  match: number;
+  fit: Fit;
+  /** How good an answer it would be, whatever the question. */
+  worth: number;
+  /** Equal for candidates that are likely to say the same. */
+  repeatKey: string;
+  score: number;
+}
+
+function worthOf([{ approvals, sentAt }, text]: Line, now: number): number {
+  // "same" and "no idea" say little, and a wall of text holds any word by chance.
+  const substance =
+    0.7 + 0.3 * Math.min(1, text.length / FULL_SENTENCE, (8 * FULL_SENTENCE) / text.length);
+  const approval = 1 + 0.1 * Math.min(4, Math.log2(1 + approvals));
+  const freshness = 0.8 + 0.2 * 0.5 ** (Math.max(0, now - sentAt) / HALF_LIFE_MS);
+  return (asks(text) ? QUESTION_WORTH : 1) * substance * approval * freshness;
+}
+
+const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score || b.seq - a.seq;
+
+/** Gathers the messages that may answer one question, and puts them in order. */
+export class Ranking {
+  private candidates: Candidate[] = [];
+  private messageCount = 0;
+  /** For each term, how many messages hold it. */
+  private readonly holders: number[];
+
+  constructor(
+    private readonly question: Question,
+    private readonly tips: ConfirmedTip[],
+    private readonly now: number
+  ) {
+    this.holders = question.terms.map(() => 0);
+  }
+
+  /** Takes one conversation's blocks, oldest first. */
+  readerFor(viewer: Viewer): (block: Block) => void {
+    const { conversationId } = viewer;
+    const tips = this.tips.filter(tip => tip.conversationId === conversationId);
+    const tipAt = new Map(tips.map(tip => [tip.seq, tip]));
+    const passedOn = new Map<number | null, { fit: Fit; share: number }>();
+
+    const consider = (line: Line, ownFit: Fit): void => {
+      const [{ seq, replyToSeq }, text] = line;
+      const parent = passedOn.get(replyToSeq);
+      this.candidates.push({
+        conversationId,
+        seq,
+        tip: tipAt.get(seq),
+        fit: parent
+          ? bestOf(
+              parent.fit.map(value => value * parent.share),
+              ownFit
+            )
+          : ownFit,
+        worth: worthOf(line, this.now),
+        repeatKey: parent ? `${conversationId}/${String(replyToSeq)}` : text,
+        match: 0,
+        score: 0,
+      });
+    };
+
+    return block => {
+      this.messageCount += block.size;
+      for (const line of block.matching(this.question.pattern)) {
+        const [entry, text] = line;
+        const fit = canSee(viewer, entry) && this.question.fit(text);
+        if (!fit) continue;
+        fit.forEach((value, term) => (this.holders[term] = (this.holders[term] ?? 0) + value));
+        const share = asks(text) ? INHERITED.fromQuestion : INHERITED.fromStatement;
+        passedOn.set(entry.seq, { fit, share });
+        consider(line, fit);
+      }
+      const otherReplies = block.where(
+        entry => passedOn.has(entry.replyToSeq) && !passedOn.has(entry.seq) && canSee(viewer, entry)
+      );
+      for (const line of otherReplies) consider(line, []);
+      if (this.candidates.length > CANDIDATES.most) this.keepBest();
+    };
+  }
+
+  /** Confirmed tips that fit the question come first. */
+  best(count: number): Candidate[] {
+    this.keepBest();
+    const bestMatch = Math.max(...this.candidates.map(({ match }) => match));
+    const shown = this.candidates.filter(({ match }) => match >= bestMatch * LEAST_MATCH.toShow);
+    const repeats = new Map<string, number>();
+    for (const candidate of shown) {
+      const earlier = repeats.get(candidate.repeatKey) ?? 0;
+      candidate.score *= REPEAT_WORTH ** earlier;
+      repeats.set(candidate.repeatKey, earlier + 1);
+    }
+    const leads = ({ tip, match }: Candidate): number =>
+      Number(tip !== undefined && match >= bestMatch * LEAST_MATCH.toLead);
+    return shown.sort((a, b) => leads(b) - leads(a) || bestFirst(a, b)).slice(0, count);
+  }
+
+  /** Turns a fit into a `match`, weighing each term by its rarity as BM25 does. */
+  matcher(): (fit: Fit) => number {
+    const weights = this.holders.map(holders =>
+      Math.log(1 + (this.messageCount - holders + 0.5) / (holders + 0.5))
+    );
+    const total = weights.reduce((sum, weight) => sum + weight, 0);
+    return fit => weights.reduce((sum, weight, term) => sum + weight * (fit[term] ?? 0), 0) / total;
+  }
+
+  private keepBest(): void {
+    const matchOf = this.matcher();
+    for (const candidate of this.candidates) {
+      candidate.match = matchOf(candidate.fit);
+      candidate.score = candidate.match * candidate.worth;
+    }
+    this.candidates = this.candidates
+      .sort(bestFirst)
+      .filter(({ tip }, place) => place < CANDIDATES.kept || tip);
+  }
+}

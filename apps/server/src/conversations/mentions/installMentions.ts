@@ -1,5 +1,4 @@
-import { conversationEndpoints, limits, type Person } from '@hereabouts/contracts';
-import { foldedWords } from '../../people/nameWords';
+import { foldedWords, conversationEndpoints, limits, type Person } from '@hereabouts/contracts';
 import type { Platform } from '../../service/platform';
 import type { Conversations } from '../conversations';
 import type { Roster } from '../roster';

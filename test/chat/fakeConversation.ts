@@ -58,14 +58,23 @@ export class FakeConversation {
     return message;
   }
 
-  summary(): Conversation {
-    const unread = this.messages.filter(
+  private get unread(): Message[] {
+    return this.messages.filter(
       ({ seq, mine, silent, deleted }) =>
         seq > this.facts.lastReadSeq && !mine && !silent && !deleted
     );
+  }
+
+  get unreadForMe(): Message[] {
+    return this.unread.filter(({ forMe }) => forMe);
+  }
+
+  summary(): Conversation {
+    const seqs = this.unreadForMe.map(({ seq }) => seq);
+    const mentions = seqs.length > 0 && { mentionCount: seqs.length, mentionSeqs: seqs };
     const last = this.messages.at(-1);
-    const lastMessage = last ? { ...last, quote: undefined } : null;
-    return { ...this.facts, lastMessage, unreadCount: unread.length };
+    const lastMessage = last ? { ...last, quote: undefined, forMe: undefined } : null;
+    return { ...this.facts, ...mentions, lastMessage, unreadCount: this.unread.length };
   }
 
   history({ cursor, newerCursor, around }: HistoryQuery = {}): HistoryPage {

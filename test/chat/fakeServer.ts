@@ -23,7 +23,8 @@ const LATENCY_MS = 10;
 type Send = ClientEventOf<'message.send'>;
 
 interface Request {
-  params?: { id: string; clientId?: string };
+  params?: { id: string; clientId?: string; seq?: number };
+  body?: Pick<Conversation, 'alerts'> & { emoji?: string | null };
   query?: HistoryQuery & { after?: number };
 }
 
@@ -99,13 +100,26 @@ export class FakeServer {
     return answer;
   }) as Api['call'];
 
-  private answer(endpoint: Endpoint, { params, query }: Request): unknown {
+  private answer(endpoint: Endpoint, { params, query, body }: Request): unknown {
     if (endpoint === conversationEndpoints.list) {
       return { items: [...this.conversations.values()].map(c => c.summary()), nextCursor: null };
     }
     const conversation = this.conversations.get(params?.id ?? '');
     if (!conversation) throw new ApiError('not_found');
     if (endpoint === conversationEndpoints.get) return conversation.summary();
+    if (endpoint === conversationEndpoints.mentions) {
+      return { items: conversation.unreadForMe.reverse(), nextCursor: null };
+    }
+    if (endpoint === conversationEndpoints.setAlerts) {
+      Object.assign(conversation.facts, body, { muted: body?.alerts === 'none' });
+      return conversation.summary();
+    }
+    if (endpoint === messageEndpoints.react) {
+      const message = conversation.messages.find(({ seq }) => seq === params?.seq);
+      if (!message || message.deleted) throw new ApiError('not_found');
+      const reactions = body?.emoji ? [{ emoji: body.emoji, count: 1, mine: true }] : undefined;
+      return conversation.change(message, { reactions });
+    }
     if (endpoint === messageEndpoints.withdraw) {
       const sent = conversation.messages.find(({ clientId }) => clientId === params?.clientId);
       if (!sent) throw new ApiError('not_found');

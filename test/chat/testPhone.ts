@@ -17,6 +17,7 @@ export async function pass(ms = SECOND_MS): Promise<void> {
 export class TestPhone {
   readonly disk = new Map<string, string>();
   readonly onOutboxNotStored = vi.fn<() => void>();
+  readonly onChangeRefused = vi.fn<() => void>();
   diskIsFull = false;
   readonly clock = createClock(systemTimers);
   socket!: Socket;
@@ -40,7 +41,7 @@ export class TestPhone {
   }
 
   launch(): void {
-    const { server, clock, storage, onOutboxNotStored } = this;
+    const { server, clock, storage, onOutboxNotStored, onChangeRefused } = this;
     const socket = createSocket({
       serverUrl: 'http://fake.test',
       clock,
@@ -48,7 +49,14 @@ export class TestPhone {
       onSessionEnded: () => this.kill(),
     });
     this.socket = socket;
-    this.chat = createChat({ api: server, socket, clock, storage, onOutboxNotStored });
+    this.chat = createChat({
+      api: server,
+      socket,
+      clock,
+      storage,
+      onOutboxNotStored,
+      onChangeRefused,
+    });
     const stop = this.chat.start();
     socket.start('token');
     this.kill = () => {

@@ -176,7 +176,7 @@ test('notifications are asked for at the first message, and open their chat once
   await expect(ana.page.getByRole('heading', { name: 'Picnic' })).toBeVisible();
   await composer(ana.page).fill('I can bring bread');
   await press(ana.page, 'Info');
-  await expect(ana.page.getByRole('switch', { name: 'Mute notifications' })).toBeVisible();
+  await expect(ana.page.getByRole('button', { name: /^Alerts/ })).toBeVisible();
   await noor.socket.say(group, 'Who brings what?');
   await ana.pressNotification('Who brings what?');
   await sendButton(ana.page).click();

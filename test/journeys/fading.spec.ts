@@ -6,7 +6,7 @@ import {
   pulseEndpoints,
 } from '@hereabouts/contracts';
 import { joinPulse } from '../server/pulses';
-import { expectMessages } from './steps/chat';
+import { chooseAlerts, expectMessages } from './steps/chat';
 import {
   expectText,
   joinFromNearby,
@@ -106,7 +106,7 @@ test('the timeline explains the deadline, and those who wrote are warned before 
   await ben.expectState('scheduled').toHaveLength(1);
 
   await press(ben, 'Pulse info');
-  await ben.page.getByRole('switch', { name: 'Mute' }).click();
+  await chooseAlerts(ben.page, 'None');
   await ben.expectState('scheduled').toEqual([]);
 });
 

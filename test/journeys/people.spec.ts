@@ -1,5 +1,6 @@
 import { contactEndpoints, conversationEndpoints, hashPhone } from '@hereabouts/contracts';
 import type { Page } from '@playwright/test';
+import { chooseAlerts } from './steps/chat';
 import { answer, press } from './steps/controls';
 import { expect, test } from './support';
 
@@ -30,7 +31,7 @@ test('a member is found by name or number, then added, muted, reported and block
   await press(page, 'Info');
   await press(page, 'Add contact');
   await expect(page.getByText('In your contacts')).toBeVisible();
-  await page.getByRole('switch', { name: 'Mute notifications' }).click();
+  await chooseAlerts(page, 'None');
   await expect
     .poll(() => ana.member.call(conversationEndpoints.list))
     .toMatchObject({ items: [{ muted: true }] });

@@ -71,3 +71,8 @@ export function excerptOf({ text, mentions }: MentioningText, length: number): M
   const kept = mentions?.filter(({ start }) => excerpt[start] === '@');
   return { text: excerpt, mentions: kept?.length ? kept : undefined };
 }
+
+/** Whether what was typed after an "@" may mean this name. Both are given as `foldedWords`. */
+export function beginsName(typed: string[], name: string[]): boolean {
+  return typed.every(beginning => name.some(word => word.startsWith(beginning)));
+}

@@ -39,6 +39,11 @@ export function expectStatus(page: Page, text: string, status: string) {
   return expect(messageRow(page, text).getByRole('button', { name: status })).toBeVisible();
 }
 
+export async function chooseAlerts(page: Page, level: string) {
+  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await page.getByRole('radio', { name: new RegExp(`^${level}`) }).click();
+}
+
 export async function chooseFromMenu(page: Page, text: string, action: string) {
   await messageRow(page, text).getByText(text, { exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();

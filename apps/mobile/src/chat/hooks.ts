@@ -1,4 +1,4 @@
-import type { Conversation } from '@hereabouts/contracts';
+import { alertLevelOf, type Conversation } from '@hereabouts/contracts';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useChat } from './ChatContext';
@@ -18,11 +18,16 @@ export function useConversation(id: string): Conversation | undefined {
   return useChatState(state => state.conversations[id]);
 }
 
-/** Unread messages outside muted conversations. */
+function alertingCount(conversation: Conversation): number {
+  const counts = { all: conversation.unreadCount, mentions: conversation.mentionCount, none: 0 };
+  return counts[alertLevelOf(conversation)];
+}
+
+/** The unread messages that I would be alerted to. */
 export function useUnreadTotal(): number {
   return useChatState(({ conversations }) =>
     Object.values(conversations).reduce(
-      (total, { muted, unreadCount }) => total + (muted ? 0 : unreadCount),
+      (total, conversation) => total + alertingCount(conversation),
       0
     )
   );

@@ -1,7 +1,8 @@
-import type { Message, Person } from '@hereabouts/contracts';
+import type { Message } from '@hereabouts/contracts';
 import type { QueryKey } from '@tanstack/react-query';
 import { together, type Unsubscribe } from '../api/signal';
 import { patchAnswer } from '../core/queries/queryClient';
+import { messageWithPeople } from './engine/peopleUpdates';
 import type { ChatServices } from './start';
 
 interface Copy {
@@ -32,14 +33,8 @@ export function followMessageCopies(
         return held.quote?.seq === seq ? { ...held, quote: { seq } } : held;
       });
     }),
-    socket.on('people.updated', ({ conversationId, people }) => {
-      const current = (person: Person): Person =>
-        people.find(({ id }) => id === person.id) ?? person;
-      rewrite(conversationId, held => ({
-        ...held,
-        sender: current(held.sender),
-        ...(held.quote?.sender && { quote: { ...held.quote, sender: current(held.quote.sender) } }),
-      }));
-    }),
+    socket.on('people.updated', update =>
+      rewrite(update.conversationId, held => messageWithPeople(held, update))
+    ),
   ]);
 }

@@ -6,7 +6,7 @@ import { conversationTitle } from './conversationFacts';
 import type { Chat } from './engine/chat';
 import { startNotifier } from './engine/notifier';
 import type { ChatExtension } from './extension';
-import { previewOf } from './wording';
+import { describeAlert } from './wording';
 
 /** What `start` is given, as far as chat and the features that build on it need to know. */
 export interface ChatServices extends Services {
@@ -34,13 +34,14 @@ export function startChat(services: ChatServices): Unsubscribe {
     askOnceInConversation(services),
     startNotifier({
       chat,
+      api: services.api,
       clock: services.clock,
       notifications: services.device.notifications,
       isSwitchedOn: () => services.preferences.getState().notifications,
       isInFront: foreground.getState,
-      describe: (conversation, message) => ({
+      describe: (conversation, message, reason) => ({
         title: conversationTitle(conversation),
-        body: previewOf(conversation, message, services.chatExtensions).text,
+        body: describeAlert({ conversation, message, reason }, services.chatExtensions),
       }),
     }),
     chat.start(),

@@ -14,6 +14,7 @@ import { t } from '../i18n';
 import { personName } from '../people/person';
 import { hasManyVoices } from './conversationFacts';
 import type { Typists } from './engine/state';
+import type { Alert } from './engine/tray';
 import { messageTypeExtension, type ChatExtension, type MessageSummary } from './extension';
 
 const GROUP_EVENTS: readonly GroupEvent[] = [
@@ -91,6 +92,18 @@ export function previewOf(
   if (placeholderOf(message) || !hasManyVoices(kind)) return summary;
   const name = message.mine ? t('chat:you') : shortName(message.sender);
   return { ...summary, text: t('chat:list.said', { name, text: summary.text }) };
+}
+
+export function describeAlert(
+  { reason, conversation, message }: Alert,
+  extensions: readonly ChatExtension[]
+): string {
+  if (reason === 'message') return previewOf(conversation, message, extensions).text;
+  const { text } = summarize(message, extensions);
+  if (reason === 'pin') return t('chat:alerts.pinned', { text });
+  const repliesToMe = !message.mentions || message.quote?.sender?.id === conversation.me.id;
+  const name = shortName(message.sender);
+  return t(repliesToMe ? 'chat:alerts.replied' : 'chat:alerts.mentioned', { name, text });
 }
 
 export function describeTyping(kind: ConversationKind, { people, count }: Typists): string {

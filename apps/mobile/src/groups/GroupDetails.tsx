@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AlertsRow } from '../chat/AlertsRow';
 import { conversationTitle } from '../chat/conversationFacts';
 import { ConversationPicture } from '../chat/ConversationPicture';
 import { ActionRow } from '../people/ActionRow';
 import { HERO_PICTURE_SIZE, InfoHero } from '../people/InfoHero';
-import { MuteRow } from './MuteRow';
 import { RenameRow } from './RenameRow';
 
 interface GroupDetailsProps {
@@ -31,7 +31,7 @@ export function GroupDetails({ group }: GroupDetailsProps): ReactElement {
         />
         <Section>
           {isAdmin && <RenameRow group={group} />}
-          <MuteRow conversation={group} />
+          <AlertsRow conversation={group} />
         </Section>
         <Text role="heading" aria-level={2} variant="tag" tone="muted">
           {t('group.members')}

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/ApiError';
 import { useMe } from '../auth/me';
+import { AlertsRow } from '../chat/AlertsRow';
 import { useConversation } from '../chat/hooks';
 import { QueryState } from '../core/ui/QueryState';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
-import { MuteRow } from '../groups/MuteRow';
 import { useOpenDirectChat } from '../groups/useOpenDirectChat';
 import type { ScreenProps } from '../routes';
 import { useBlockOn } from '../people/blocks';
@@ -44,7 +44,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         />
       )}
       <Section>
-        {directChat && <MuteRow conversation={directChat} />}
+        {directChat && <AlertsRow conversation={directChat} />}
         {profile && <ContactToggle profile={profile} />}
       </Section>
       <SafetySection userId={userId} name={name} />

@@ -4,6 +4,7 @@ import { together, type Unsubscribe } from '../api/signal';
 import { followMe } from '../auth/me';
 import { CallMachine } from '../calls/engine/machine';
 import { createChat } from '../chat/engine/chat';
+import { errorText } from '../core/feedback/errorText';
 import { showToast } from '../core/feedback/toast';
 import type { Services } from '../core/services/services';
 import { t } from '../i18n';
@@ -17,6 +18,8 @@ function createSession(services: Services): SessionServices {
     chat: createChat({
       ...services,
       onOutboxNotStored: () => showToast(t('chat:failure.notStored'), 'error'),
+      onChangeRefused: ({ kind }, error) =>
+        showToast(`${t(`chat:changeRefused.${kind}`)} ${errorText(error)}`, 'error'),
     }),
     chatExtensions: features.flatMap(feature => feature.chat ?? []),
     callMachine: new CallMachine({ ...services, hardware: services.device.calls.media }),

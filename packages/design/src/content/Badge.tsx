@@ -11,6 +11,8 @@ const MOST_SHOWN = 99;
 
 interface BadgeProps {
   count: number;
+  /** A sign for what is counted, such as "@". */
+  prefix?: string;
   tone?: Tone;
   /** What a screen reader says in place of the bare number. */
   label?: string;
@@ -21,6 +23,7 @@ interface BadgeProps {
 
 export function Badge({
   count,
+  prefix,
   tone = 'accent',
   label,
   inverted = false,
@@ -40,6 +43,7 @@ export function Badge({
         align="center"
         maxFontSizeMultiplier={pinnedTextScale}
       >
+        {prefix ? `${prefix}\u202F` : null}
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

@@ -12,6 +12,7 @@ import {
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MentionPicker } from '../mentions/MentionPicker';
 import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
 import { measure, useDraft, type ComposerProps } from './composerModel';
@@ -41,6 +42,7 @@ export function Composer(slot: ComposerProps): ReactElement {
 
   return (
     <View style={styles.composer}>
+      <MentionPicker {...slot} />
       <ReplyBar {...slot} />
       {length >= COUNTED_FROM && (
         <Text tabular variant="meta" align="right" tone={tooLong ? 'danger' : 'muted'}>

@@ -1,10 +1,16 @@
-import { cleanText, limits, textLength } from '@hereabouts/contracts';
+import { cleanText, limits, textLength, type PickedPerson } from '@hereabouts/contracts';
 import { useSyncExternalStore } from 'react';
 import { createSignal, type Signal } from '../../api/signal';
 import type { Chat } from '../engine/chat';
 import { ownContent } from '../engine/drafts';
 import type { Draft } from '../engine/state';
 import type { ComposerHandle, ConversationProps } from '../extension';
+import {
+  caretAfterEdit,
+  nameBeingTyped,
+  stillMentioned,
+  withPicked,
+} from '../mentions/typedMention';
 
 /** What is being written. It lives outside React, so that a keystroke redraws only the field. */
 interface ComposerModel extends ComposerHandle {
@@ -12,6 +18,9 @@ interface ComposerModel extends ComposerHandle {
   focusWanted: Signal;
   /** Sets the text, and tells the others that I am typing. */
   type: (text: string) => void;
+  getNameBeingTyped: () => string | undefined;
+  /** Puts this person in place of the name being typed. */
+  mention: (person: PickedPerson) => void;
   send: () => void;
 }
 
@@ -35,6 +44,7 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
   const getDraft = (): Draft => drafts.get(conversationId);
   const change = (parts: Partial<Draft>): void =>
     drafts.set(conversationId, { ...getDraft(), ...parts });
+  let lastEdit = { text: '', caret: 0 };
 
   return {
     getDraft,
@@ -46,17 +56,30 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     getReplyTo: () => getDraft().replyToSeq,
     replyTo: replyToSeq => change({ replyToSeq }),
     suggest: content =>
-      change({ ...content, suggestion: { ...content, replaced: ownContent(getDraft()) } }),
+      change({
+        ...content,
+        mentions: undefined,
+        suggestion: { ...content, replaced: ownContent(getDraft()) },
+      }),
     getSuggestion: () => getDraft().suggestion,
     undoSuggestion: () => drafts.set(conversationId, ownContent(getDraft())),
     type(text) {
-      change({ text });
+      const draft = getDraft();
+      lastEdit = { text, caret: caretAfterEdit(draft.text, text) };
+      change({ text, mentions: stillMentioned({ ...draft, text }) });
       if (text) chat.announceTyping(conversationId);
+    },
+    getNameBeingTyped: () =>
+      getDraft().text === lastEdit.text ? nameBeingTyped(getDraft(), lastEdit.caret) : undefined,
+    mention(person) {
+      if (getDraft().text === lastEdit.text) change(withPicked(getDraft(), lastEdit.caret, person));
+      focusWanted.emit();
     },
     send() {
       const { text, replyToSeq, asTip } = getDraft();
       if (!measure(text).sendable) return;
-      void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq, asTip });
+      const mentions = stillMentioned(getDraft());
+      void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq, mentions, asTip });
       drafts.clear(conversationId);
       sent.emit();
     },

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@hereabouts/contracts';
+import { alertLevelOf, type Conversation, type Message } from '@hereabouts/contracts';
 import { isUnread } from './summary';
 
 /** The line is silent for the rest of the group. */
@@ -12,6 +12,7 @@ function addsMe({ me, lastReadSeq }: Conversation, message: Message): boolean {
 
 /** Whether a message is worth a notification, wherever the member is looking. */
 export function deservesAlert(conversation: Conversation, message: Message): boolean {
-  if (conversation.muted) return false;
+  const level = alertLevelOf(conversation);
+  if (level === 'none' || (level === 'mentions' && !message.forMe)) return false;
   return isUnread(message, conversation.lastReadSeq) || addsMe(conversation, message);
 }

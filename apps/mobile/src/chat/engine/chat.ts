@@ -6,13 +6,14 @@ import { createSignal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { Storage } from '../../core/storage/storage';
 import { createCache } from './cache';
+import { createChanges, type Changes } from './changes';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
 import { createDrafts, type Drafts } from './drafts';
 import type { Histories } from './histories';
 import type { Joining } from './joining';
 import { createOutbox, type Outbox } from './outbox';
-import { emptyState, type ChatStore } from './state';
+import { emptyState, type ChatStore, type QueuedChange } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createUnsentStore } from './unsentStore';
@@ -26,6 +27,7 @@ interface ChatDependencies {
   storage: Storage;
   /** Queued messages are still sent, but would not outlast a restart. */
   onOutboxNotStored: () => void;
+  onChangeRefused: (change: QueuedChange, error: unknown) => void;
 }
 
 export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refreshOnChange'> {
@@ -37,6 +39,7 @@ export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refr
   histories: Omit<Histories, 'receive' | 'isKept' | 'adopt'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
+  changes: Pick<Changes, 'add'>;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;
   announceTyping: (id: string) => void;
@@ -52,6 +55,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const view = createView(store, clock);
   const events: ChatSignals = {
     message: createSignal(),
+    pinned: createSignal(),
     sent: createSignal(),
     delivered: createSignal(),
     retracted: createSignal(),
@@ -66,7 +70,14 @@ export function createChat(dependencies: ChatDependencies): Chat {
   });
   const outbox = createOutbox({ store, clock, socket, withdrawals, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
-  const { conversations } = sync;
+  const { conversations, receive } = sync;
+  const changes = createChanges({
+    ...dependencies,
+    store,
+    conversations,
+    receive,
+    persist: unsent.flush,
+  });
   const deadlines = createDeadlines({ store, clock, conversations, outbox });
   const watched = new Set<string>();
   const typing = createTyping(store, clock, socket);
@@ -81,6 +92,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     view.subscribe(deadlines.check),
     deadlines.stop,
     outbox.stop,
+    changes.stop,
   ];
 
   const listen = (): Unsubscribe[] => [
@@ -91,6 +103,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     }),
     socket.on('typing', typing.hear),
     socket.onResync(outbox.resume),
+    socket.onResync(changes.resume),
     ...sync.listen(),
   ];
 
@@ -121,6 +134,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
       saveNow();
       subscriptions.push(...listen());
       outbox.resume();
+      changes.resume();
     }
 
     void restoreList();
@@ -136,11 +150,12 @@ export function createChat(dependencies: ChatDependencies): Chat {
     view,
     events,
     outbox,
+    changes,
     start,
     watched,
     drafts: createDrafts(store),
     histories: sync.histories,
-    receive: sync.receive,
+    receive,
     markRead: sync.markRead,
     announceTyping: typing.announce,
     checkpoint() {

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
 import { coalesce } from '../../core/timing/pacing';
+import { withChange } from './changes';
 import { ownText } from './drafts';
 import { put, type ChatState, type ChatStore, type GoneReason } from './state';
 import { reconciled } from './summary';
@@ -43,7 +44,7 @@ export function createConversations(options: ConversationsOptions): Conversation
     heldWhenAsked: ChatState['conversations'] = {}
   ): void {
     const fetched = answer.filter(({ id }) => isNews(id, askedAt));
-    const { histories } = store.getState();
+    const { histories, changes } = store.getState();
     const conversations = { ...store.getState().conversations };
     for (const conversation of fetched) {
       const { id } = conversation;
@@ -51,7 +52,8 @@ export function createConversations(options: ConversationsOptions): Conversation
       const wentBack = conversation.rev < (heldWhenAsked[id]?.rev ?? 0);
       if (wentBack) put(store, 'histories', id, undefined);
       const held = wentBack ? undefined : conversations[id];
-      conversations[id] = replaceEqualDeep(held, reconciled(conversation, held, histories[id]));
+      const current = reconciled(conversation, held, histories[id]);
+      conversations[id] = replaceEqualDeep(held, changes.reduce(withChange, current));
       put(store, 'gone', id, undefined);
     }
     store.setState({ conversations });

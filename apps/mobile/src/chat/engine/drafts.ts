@@ -27,6 +27,7 @@ export function createDrafts(store: ChatStore): Drafts {
 
 export function joined(earlier: Content, later: Content | undefined): Content {
   return {
+    mentions: earlier.mentions?.concat(later?.mentions ?? []) ?? later?.mentions,
     text: [earlier.text, later?.text].filter(Boolean).join('\n'),
     replyToSeq: later?.replyToSeq ?? earlier.replyToSeq,
   };

@@ -1,4 +1,9 @@
-import { MINUTE_MS, SECOND_MS, type Conversation } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  MINUTE_MS,
+  SECOND_MS,
+  type Conversation,
+} from '@hereabouts/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { me, peer } from '../../../../../test/chat/builders';
 import { connectedPhone, pass } from '../../../../../test/chat/testPhone';
@@ -16,6 +21,7 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
     startNotifier({
       isInFront,
       chat: scene.phone.chat,
+      api: scene.server,
       clock: systemTimers,
       isSwitchedOn: () => switchedOn,
       describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
@@ -156,4 +162,77 @@ describe('message notifications', () => {
     expect(tray().length).toBeLessThanOrEqual(5);
     expect(show.mock.lastCall?.[0].body).toBe('Line 400');
   });
+});
+
+describe('replies, mentions and pins', () => {
+  const bodiesOf = shown => shown.mock.calls.map(([{ body }]) => body);
+  const pinEvent = (message, mine = false) =>
+    ({
+      type: 'pin.added',
+      mine,
+      pin: { message, pinnedBy: null, pinnedAt: message.createdAt },
+    }) as const;
+
+  it.each([
+    [{ kind: 'pulse', participantCount: 20 }, ['Chatter', 'For me', 'Chatter']],
+    [{ kind: 'pulse', participantCount: 21 }, ['For me', 'Chatter']],
+    [{ kind: 'pulse', participantCount: 21, alerts: 'all' }, ['Chatter', 'For me', 'Chatter']],
+    [{ kind: 'group', participantCount: 51 }, ['Chatter', 'For me', 'Chatter']],
+    [{ kind: 'group', alerts: 'mentions' }, ['For me', 'Chatter']],
+    [{ kind: 'pulse', alerts: 'none', muted: true }, []],
+  ] as const)('alert by the level of %o', async (fields, bodies) => {
+    const { server, phone, room, id, show } = await notifyingPhone(fields);
+    const chatter = room.say('Chatter');
+    room.say('For me', { forMe: true });
+    for (const mine of [true, false]) server.emit(pinEvent(chatter, mine));
+    await pass(10 * SECOND_MS);
+    expect(bodiesOf(show)).toEqual(bodies);
+    expect(phone.state.conversations[id].mentionCount).toBe(1);
+    expect(server.requests).not.toContain(conversationEndpoints.mentions);
+  });
+
+  it('outlast a flood, open at their message, and go when it is deleted or read', async () => {
+    const { phone, room, id, tray } = await notifyingPhone();
+    for (let n = 1; n <= 300; n += 1) {
+      room.say(`Line ${n}`, { forMe: n === 5 || n === 10 || undefined });
+      await pass(100);
+    }
+    const links = [5, 10].map(seq => notificationLink('Conversation', { conversationId: id, seq }));
+    expect(tray().map(({ data }) => data)).toEqual(expect.arrayContaining(links));
+
+    room.change(room.messages[4], { text: null, deleted: 'withdrawn', forMe: undefined });
+    await pass();
+    expect(tray().map(({ body }) => body)).not.toContain('Line 5');
+    expect(phone.state.conversations[id]).toMatchObject({ mentionCount: 1, mentionSeqs: [10] });
+    phone.chat.markRead(id, 300);
+    await pass();
+    expect([tray(), phone.state.conversations[id].mentionCount]).toEqual([[], 0]);
+  });
+
+  it.each([
+    ['mentions', 500],
+    ['all', 0],
+  ] as const)(
+    'alert once after a lost connection (%s, %i later messages)',
+    async (alerts, later) => {
+      const { server, phone, room, show, notify } = await notifyingPhone({ alerts });
+      server.setReachable(false);
+      room.say('Until ten', { forMe: true });
+      for (let n = 0; n < later; n += 1) room.say('Chatter');
+      const { call } = server;
+      let failures = 2;
+      vi.spyOn(server, 'call').mockImplementation((endpoint, request) =>
+        endpoint === conversationEndpoints.mentions && failures-- > 0
+          ? Promise.reject(new Error('One bar'))
+          : call(endpoint, request)
+      );
+      server.setReachable(true);
+      await pass(3 * MINUTE_MS);
+      phone.kill();
+      phone.launch();
+      notify();
+      await pass(MINUTE_MS);
+      expect(bodiesOf(show)).toEqual(['Until ten']);
+    }
+  );
 });

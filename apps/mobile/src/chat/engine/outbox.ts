@@ -81,10 +81,12 @@ export function createOutbox(options: OutboxOptions): Outbox {
     attempts.set(clientId, attempt);
   }
 
-  function transmit({ clientId, conversationId, text, replyToSeq }: Outgoing): void {
+  function transmit({ clientId, conversationId, text, replyToSeq, mentions }: Outgoing): void {
     const waitingFor = attempts.get(clientId)?.waitingFor ?? 'nothing';
     if (beingStored.has(clientId) || waitingFor !== 'nothing') return;
-    if (socket.send({ type: 'message.send', conversationId, clientId, text, replyToSeq })) {
+    if (
+      socket.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions })
+    ) {
       wait(clientId, 'ack', ACK_WAIT_MS);
     }
   }

@@ -1,4 +1,11 @@
-import type { Conversation, Message, Person, ServerEventOf } from '@hereabouts/contracts';
+import {
+  renameMentions,
+  type Conversation,
+  type Mention,
+  type Message,
+  type Person,
+  type ServerEventOf,
+} from '@hereabouts/contracts';
 import { put, type ChatStore, type History, type MessageWindow } from './state';
 
 type PeopleUpdate = ServerEventOf<'people.updated'>;
@@ -15,20 +22,35 @@ export function applyPeopleUpdate(store: ChatStore, update: PeopleUpdate): boole
   return true;
 }
 
-function updated(person: Person, { people }: PeopleUpdate): Person {
-  return people.find(({ id }) => id === person.id) ?? person;
+function updated<Shown extends Person | Mention>(
+  shown: Shown,
+  { people }: PeopleUpdate
+): Shown | Person {
+  return people.find(({ id }) => id === shown.id) ?? shown;
+}
+
+/** A message or a quote, with its author and the names in its text brought up to date. */
+function withNames<Part extends Partial<Pick<Message, 'sender' | 'text' | 'mentions'>>>(
+  part: Part,
+  update: PeopleUpdate
+): Part {
+  const { sender, text, mentions } = part;
+  return {
+    ...part,
+    ...(sender && { sender: updated(sender, update) }),
+    ...(text && renameMentions({ text, mentions }, mention => updated(mention, update).name)),
+  };
 }
 
 /** The very same object if it shows none of these people, so that its row is not drawn again. */
-function messageWithPeople(message: Message, update: PeopleUpdate): Message {
-  const { sender, quote } = message;
+export function messageWithPeople(message: Message, update: PeopleUpdate): Message {
+  const { sender, quote, mentions } = message;
   const system = message.type === 'system' ? message.system : undefined;
-  const shown = [sender, quote?.sender, ...(system?.people ?? [])];
+  const shown = [sender, mentions, quote?.sender, quote?.mentions, system?.people].flat();
   if (shown.every(person => !person || updated(person, update) === person)) return message;
   return {
-    ...message,
-    sender: updated(sender, update),
-    quote: quote?.sender ? { ...quote, sender: updated(quote.sender, update) } : quote,
+    ...withNames(message, update),
+    quote: quote && withNames(quote, update),
     ...(system && {
       system: { ...system, people: system.people.map(person => updated(person, update)) },
     }),

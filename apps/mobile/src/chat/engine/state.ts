@@ -1,5 +1,8 @@
 import {
+  alertLevelSchema,
   idSchema,
+  pickedPersonSchema,
+  REACTIONS,
   seqSchema,
   type Conversation,
   type Message,
@@ -32,6 +35,7 @@ export interface History extends MessageWindow {
 const contentSchema = z.object({
   text: z.string(),
   replyToSeq: seqSchema.optional(),
+  mentions: z.array(pickedPersonSchema).optional(),
   /** Once it is delivered, it is to be made a tip. */
   asTip: z.boolean().optional(),
 });
@@ -60,6 +64,18 @@ export const withdrawalSchema = z.object({
 });
 type Withdrawal = z.infer<typeof withdrawalSchema>;
 
+/** A choice of mine that the server has yet to hear of. */
+export const queuedChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('alerts'), conversationId: idSchema, alerts: alertLevelSchema }),
+  z.object({
+    kind: z.literal('reaction'),
+    conversationId: idSchema,
+    seq: seqSchema,
+    emoji: z.enum(REACTIONS).nullable(),
+  }),
+]);
+export type QueuedChange = z.infer<typeof queuedChangeSchema>;
+
 /** In a crowd there is only a count. */
 export interface Typists {
   people: Person[];
@@ -81,6 +97,7 @@ export interface ChatState {
   historyErrors: ByConversation<unknown>;
   outbox: readonly Outgoing[];
   withdrawals: readonly Withdrawal[];
+  changes: readonly QueuedChange[];
   drafts: ByConversation<Draft>;
   typing: ByConversation<Typists>;
   gone: ByConversation<GoneReason>;
@@ -97,13 +114,14 @@ export const emptyState: ChatState = {
   historyErrors: {},
   outbox: [],
   withdrawals: [],
+  changes: [],
   drafts: {},
   typing: {},
   gone: {},
 };
 
 /** What exists only on this phone. */
-export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'drafts'>;
+export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'changes' | 'drafts'>;
 
 type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'gone';
 

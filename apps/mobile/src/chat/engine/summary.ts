@@ -12,10 +12,26 @@ export function isUnread(message: Message, lastReadSeq: number): boolean {
   return contentTraits[type].countsAsUnread && seq > lastReadSeq && !mine && !silent && !deleted;
 }
 
+function withMentions(
+  conversation: Conversation,
+  change: (seqs: number[]) => number[]
+): Conversation {
+  const seqs = change(conversation.mentionSeqs ?? []);
+  if (seqs.length === conversation.mentionCount) return conversation;
+  return {
+    ...conversation,
+    mentionCount: seqs.length,
+    mentionSeqs: seqs.length > 0 ? seqs : undefined,
+  };
+}
+
 /** The conversation's preview and badge once a message is new or has changed. */
 export function withMessage(conversation: Conversation, message: Message): Conversation {
   if (message.rev <= conversation.rev) return conversation;
-  const revised = { ...conversation, rev: message.rev };
+  const waitsForMe = message.forMe && isUnread(message, conversation.lastReadSeq);
+  const revised = withMentions({ ...conversation, rev: message.rev }, seqs =>
+    waitsForMe ? [...new Set([...seqs, message.seq])] : seqs.filter(seq => seq !== message.seq)
+  );
   const lastSeq = conversation.lastMessage?.seq ?? 0;
   if (message.seq < lastSeq) return revised;
   const counts = message.seq > lastSeq && isUnread(message, conversation.lastReadSeq);
@@ -33,7 +49,7 @@ export function withRead(conversation: Conversation, seq: number, history?: Hist
   const readAll = seq >= (conversation.lastMessage?.seq ?? 0);
   const left = readAll ? [] : history?.messages.filter(message => isUnread(message, seq));
   return {
-    ...conversation,
+    ...withMentions(conversation, seqs => seqs.filter(later => later > seq)),
     lastReadSeq: seq,
     unreadCount: left?.length ?? conversation.unreadCount,
   };

@@ -27,6 +27,8 @@ const PREFETCHED = 10;
 export interface ChatEvents {
   /** Each message that arrives live. */
   message: { conversation: Conversation; message: Message };
+  /** Someone else pinned a message. */
+  pinned: { conversation: Conversation; message: Message };
   /** The server accepted a message sent from this phone. */
   sent: { conversationId: string; message: Message; gainedMs: number };
   /** A message has left the outbox for the server, whether or not its ack came. */
@@ -173,6 +175,10 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       // The refusal may be the first news that it faded, or that I was removed.
       const refused = store.getState().outbox.find(({ clientId }) => clientId === status.clientId);
       if (refused?.failure) refreshSoon(refused.conversationId);
+    }),
+    socket.on('pin.added', ({ pin: { message }, mine }) => {
+      const conversation = conversationOf(message.conversationId);
+      if (conversation && !mine) events.pinned.emit({ conversation, message });
     }),
     socket.on('read', ({ conversationId, seq, mine }) => {
       if (mine) return moveReadPosition(conversationId, seq);

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@hereabouts/contracts';
+import { alertLevelOf, MINUTE_MS } from '@hereabouts/contracts';
 import {
   Badge,
   Icon,
@@ -33,7 +33,7 @@ export const ChatRow = memo(function ChatRow({
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  const { id, kind, muted, unreadCount } = conversation;
+  const { id, kind, muted, unreadCount, mentionCount } = conversation;
   const { rowTag } = useKindExtension(kind);
   const hasUndeliverable = useChatState(
     ({ outbox, drafts }) =>
@@ -74,8 +74,13 @@ export const ChatRow = memo(function ChatRow({
             <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />
           )}
           <Badge
+            prefix="@"
+            count={mentionCount}
+            label={t('mentions.count', { count: mentionCount })}
+          />
+          <Badge
             count={unreadCount}
-            tone={muted ? 'muted' : 'accent'}
+            tone={alertLevelOf(conversation) === 'all' ? 'accent' : 'muted'}
             label={t('list.unread', { count: unreadCount })}
           />
         </View>

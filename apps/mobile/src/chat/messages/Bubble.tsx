@@ -11,9 +11,11 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../core/text/time';
+import { t } from '../../i18n';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
 import { HostBadge } from '../HostBadge';
+import { WithMentions } from '../mentions/WithMentions';
 import { placeholderOf, senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
@@ -27,7 +29,7 @@ import { TimeAndStatus, TimeAndStatusSpacer } from './TimeAndStatus';
 export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
   const { colors } = useTheme();
   const { kind, openMenu } = useRowSetting();
-  const { mine, deleted, quote, sender } = message;
+  const { mine, forMe, deleted, quote, sender } = message;
 
   const placeholder = placeholderOf(message);
   const text = placeholder?.text ?? withoutPiledMarks(message.text ?? '');
@@ -52,6 +54,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         mine ? styles.mine : styles.theirs,
         !startsGroup && (mine ? styles.mineContinued : styles.theirsContinued),
         { backgroundColor: filled ? colors.accent : colors.raised },
+        forMe && [styles.outlined, { borderColor: colors.accent }],
       ]}
     >
       {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
@@ -63,11 +66,17 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         buttonTone={linkTone}
         ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       >
-        {kindPolicies[kind].opensLinks ? <LinkedText text={text} linkTone={linkTone} /> : text}
+        <WithMentions text={message.text ?? text} mentions={message.mentions} tone={linkTone}>
+          {words =>
+            kindPolicies[kind].opensLinks ? <LinkedText text={words} linkTone={linkTone} /> : words
+          }
+        </WithMentions>
       </FoldedText>
       <TimeAndStatus
         {...timeAndStatus}
-        sender={senderName(message)}
+        sender={
+          forMe ? t('chat:mentions.forMe', { name: senderName(message) }) : senderName(message)
+        }
         tone={filled ? 'onAccent' : 'muted'}
         onPress={showMenu}
         style={sharesLastLine && styles.inCorner}
@@ -110,6 +119,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.bubble,
   },
+  outlined: { borderWidth: 1 },
   sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
   mine: { borderBottomEndRadius: radius.tag },

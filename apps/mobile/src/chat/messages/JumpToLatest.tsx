@@ -34,13 +34,6 @@ export function JumpToLatest({ conversationId, seen, onPress }: JumpToLatestProp
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    position: 'absolute',
-    end: spacing.md,
-    bottom: spacing.sm,
-    alignItems: 'center',
-    borderWidth: 1,
-    borderRadius: radius.pill,
-  },
+  disc: { alignItems: 'center', borderWidth: 1, borderRadius: radius.pill },
   count: { position: 'absolute', top: -spacing.md, pointerEvents: 'none' },
 });

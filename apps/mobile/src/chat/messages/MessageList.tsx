@@ -1,11 +1,12 @@
 import { spacing } from '@hereabouts/design';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { List } from '../../core/ui/List';
 import { useChat } from '../ChatContext';
 import type { MessageWindow } from '../engine/state';
+import { JumpToMention } from '../mentions/JumpToMention';
 import { JumpToLatest } from './JumpToLatest';
 import { DaySeparator, RemovedRun, UnreadDivider } from './Markers';
 import { MessageRow } from './MessageRow';
@@ -31,7 +32,11 @@ interface MessageListProps extends Omit<MessageWindow, 'messages'> {
   highlightedSeq: number | undefined;
   /** The newest message that has been on screen. */
   seen: StoreApi<number>;
+  onSeen: (seqs: number[]) => void;
   onJumpToLatest: () => void;
+  /** The replies and mentions that have yet to be on screen. */
+  mentionCount: number;
+  onJumpToMention: () => void;
 }
 
 export const MessageList = memo(function MessageList({
@@ -43,14 +48,16 @@ export const MessageList = memo(function MessageList({
   leap,
   highlightedSeq,
   seen,
+  onSeen,
   onJumpToLatest,
+  mentionCount,
+  onJumpToMention,
 }: MessageListProps): ReactElement {
   const { histories } = useChat();
   const [startIndex] = useState(() => {
     if (!leap) return rows.findIndex(row => row.kind === 'unread');
     return leap.seq ? indexOfMessage(rows, leap.seq) : -1;
   });
-  const onSeen = useCallback((seq: number) => seen.setState(last => Math.max(last, seq)), [seen]);
   const { atTop, atBottom, following, data, listProps } = useScrollPosition(ref, rows, {
     reachesNewest: toSeq === undefined,
     startsAtEnd: startIndex < 0,
@@ -100,14 +107,24 @@ export const MessageList = memo(function MessageList({
       {atBottom && toSeq !== undefined && (
         <MoreMessages conversationId={conversationId} side="later" seq={toSeq} />
       )}
-      {!following && (
-        <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />
-      )}
+      <View style={styles.jumps}>
+        <JumpToMention count={mentionCount} onPress={onJumpToMention} />
+        {!following && (
+          <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />
+        )}
+      </View>
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  jumps: {
+    position: 'absolute',
+    end: spacing.md,
+    bottom: spacing.sm,
+    gap: spacing.lg,
+    pointerEvents: 'box-none',
+  },
   // Starting just inside the first row keeps it, not its new neighbour, as the list's anchor.
   content: { marginTop: -1, paddingBottom: spacing.sm },
 });

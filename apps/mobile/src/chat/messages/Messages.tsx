@@ -1,6 +1,6 @@
 import { EmptyState, SkeletonRows, ThemeProvider } from '@hereabouts/design';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
@@ -9,6 +9,7 @@ import type { ComposerProps } from '../composer/composerModel';
 import { conversationTitle, hasManyVoices, isClosed } from '../conversationFacts';
 import { useKindExtension, type SlotProps } from '../extension';
 import { useChatState } from '../hooks';
+import { useUnseenMentions } from '../mentions/useUnseenMentions';
 import { NotLoaded } from '../NotLoaded';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
@@ -58,6 +59,21 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   );
   useEffect(() => composer.sent.subscribe(goToEnd), [composer, goToEnd]);
 
+  const { seqs: mentionSeqs, markSeen } = useUnseenMentions(id, readAtOpening);
+  const [nextMention] = mentionSeqs;
+  const onSeen = useCallback(
+    (seqs: number[]) => {
+      seen.setState(last => Math.max(last, ...seqs));
+      markSeen(seqs);
+    },
+    [markSeen, seen]
+  );
+  const goToMention = useCallback(() => {
+    if (!nextMention) return;
+    goTo(nextMention);
+    markSeen([nextMention]);
+  }, [goTo, markSeen, nextMention]);
+
   // Held by key, so that the menu follows its message from queued to sent to deleted.
   const [menuKey, setMenuKey] = useState<string>();
   const menuRow = menuKey ? rows.findLast(({ key }) => key === menuKey) : undefined;
@@ -84,6 +100,9 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
           fromSeq={shown?.fromSeq ?? 0}
           toSeq={shown?.toSeq}
           seen={seen}
+          onSeen={onSeen}
+          mentionCount={mentionSeqs.length}
+          onJumpToMention={goToMention}
           highlightedSeq={highlightedSeq}
         />
       </ThemeProvider>

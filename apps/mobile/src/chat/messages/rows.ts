@@ -1,4 +1,10 @@
-import { limits, MINUTE_MS, type Conversation, type Message } from '@hereabouts/contracts';
+import {
+  limits,
+  locateMentions,
+  MINUTE_MS,
+  type Conversation,
+  type Message,
+} from '@hereabouts/contracts';
 import { messageAt } from '../engine/merge';
 import type { History, MessageWindow, Outgoing } from '../engine/state';
 import { statusOfSent, statusOfUnsent, type Status } from './status';
@@ -66,7 +72,7 @@ function belongTogether(earlier?: Message, later?: Message): boolean {
 }
 
 function asItem(outgoing: Outgoing, { me, history }: RowSources): MessageItem {
-  const { clientId, conversationId, text, queuedAt, replyToSeq } = outgoing;
+  const { clientId, conversationId, text, queuedAt, replyToSeq, mentions } = outgoing;
   const quoted = messageAt(history, replyToSeq);
   const message: Message = {
     id: clientId,
@@ -76,6 +82,7 @@ function asItem(outgoing: Outgoing, { me, history }: RowSources): MessageItem {
     rev: 0,
     type: 'text',
     text,
+    mentions: mentions && locateMentions(text, mentions),
     sender: me,
     mine: true,
     createdAt: new Date(queuedAt).toISOString(),

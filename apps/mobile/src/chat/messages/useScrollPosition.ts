@@ -19,7 +19,7 @@ interface ScrollOptions {
   reachesNewest: boolean;
   startsAtEnd: boolean;
   /** Is told of messages that have been on screen. */
-  onSeen: (seq: number) => void;
+  onSeen: (seqs: number[]) => void;
 }
 
 const seqOf = (row?: Row): number => (row?.kind === 'message' ? row.message.seq : 0);
@@ -55,7 +55,7 @@ export function useScrollPosition(
 
   // The list reports no row that was on screen only briefly, as the end is for a quick reader.
   useEffect(() => {
-    if (following) onSeen(seqOf(rows.findLast(seqOf)));
+    if (following) onSeen([seqOf(rows.findLast(seqOf))]);
   }, [following, onSeen, rows]);
 
   const listProps = useMemo<ScrollPosition['listProps']>(
@@ -84,7 +84,7 @@ export function useScrollPosition(
       onViewableItemsChanged({ viewableItems }) {
         setTopKey(viewableItems.find(({ index }) => index === 0)?.item.key);
         setBottomKey(viewableItems.at(-1)?.item.key);
-        onSeen(Math.max(0, ...viewableItems.map(({ item }) => seqOf(item))));
+        onSeen(viewableItems.map(({ item }) => seqOf(item)));
       },
     }),
     [following, list, onSeen, reachesNewest]

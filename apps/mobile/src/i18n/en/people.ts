@@ -9,7 +9,6 @@ import type { ErrorWords } from '../errorWords';
 export const people = {
   names: { earlier: 'Earlier participant', deleted: 'Deleted user' },
   newChat: 'New chat',
-  mute: 'Mute notifications',
   finder: {
     search: 'Search by name or number',
     searchHint: 'Name or phone number',

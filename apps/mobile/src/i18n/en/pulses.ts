@@ -202,8 +202,6 @@ export const pulses = {
   info: {
     title: 'Pulse info',
     facts: 'Started {{ago}} · reaches {{radius}}',
-    mute: 'Mute',
-    muteHint: 'No alerts or fading warning',
     report: 'Report pulse',
   },
   leave: {

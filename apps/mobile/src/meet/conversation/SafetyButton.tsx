@@ -7,7 +7,6 @@ import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { MenuItem, MenuSheet } from '../../chat/MenuItem';
 import { usePersonSheets } from '../../chat/PersonSheets';
-import { useMute } from '../../chat/useMute';
 import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
 import { useServices } from '../../core/services/services';
 import { useBlockOn } from '../../people/blocks';
@@ -19,7 +18,7 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
   const { api } = useServices();
   const chat = useChat();
   const sheets = usePersonSheets();
-  const { muted, setMuted } = useMute(conversation);
+  const { muted } = conversation;
   const blocked = useBlockOn(peer ? knownAs(peer) : undefined) !== undefined;
   const [shown, show] = useState<'menu' | 'end' | null>(null);
   const close = (): void => show(null);
@@ -39,7 +38,13 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
             <MenuItem
               icon={muted ? 'bell-outline' : 'bell-off-outline'}
               label={t(muted ? 'chat.unmute' : 'chat.mute')}
-              onPress={() => setMuted(!muted)}
+              onPress={() =>
+                chat.changes.add({
+                  kind: 'alerts',
+                  conversationId: conversation.id,
+                  alerts: muted ? 'all' : 'none',
+                })
+              }
             />
             <MenuItem icon="exit-to-app" label={t('chat.end')} onPress={() => show('end')} />
           </>

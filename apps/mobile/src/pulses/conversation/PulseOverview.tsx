@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
-import { ListRow, Section, Skeleton, spacing, SwitchRow, Text } from '@hereabouts/design';
+import { ListRow, Section, Skeleton, spacing, Text } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AlertsRow } from '../../chat/AlertsRow';
 import { conversationTitle, isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
-import { useMute } from '../../chat/useMute';
 import { useNow } from '../../core/services/hooks';
 import { formatAgo } from '../../core/text/time';
 import { ReportSheet } from '../../people/ReportSheet';
@@ -65,7 +65,6 @@ function About({ conversation }: ConversationProps): ReactElement {
 
 function Actions({ conversation }: ConversationProps): ReactElement {
   const { t } = useTranslation('pulses');
-  const { muted, setMuted } = useMute(conversation);
   const [asking, setAsking] = useState<'report' | 'leave' | 'end' | null>(null);
   const close = (): void => setAsking(null);
   const active = !isClosed(conversation);
@@ -73,15 +72,7 @@ function Actions({ conversation }: ConversationProps): ReactElement {
   return (
     <View>
       <Section>
-        {active && (
-          <SwitchRow
-            icon="bell-off-outline"
-            title={t('info.mute')}
-            subtitle={t('info.muteHint')}
-            value={muted}
-            onValueChange={setMuted}
-          />
-        )}
+        {active && <AlertsRow conversation={conversation} />}
         {!mine && (
           <ListRow
             icon="flag-outline"

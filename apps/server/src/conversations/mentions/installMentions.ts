@@ -1,4 +1,10 @@
-import { foldedWords, conversationEndpoints, limits, type Person } from '@hereabouts/contracts';
+import {
+  foldedWords,
+  beginsName,
+  conversationEndpoints,
+  limits,
+  type Person,
+} from '@hereabouts/contracts';
 import type { Platform } from '../../service/platform';
 import type { Conversations } from '../conversations';
 import type { Roster } from '../roster';
@@ -31,8 +37,7 @@ function othersNamed(roster: Roster, askerId: string, typed: string): Person[] {
   for (const [userId, { person }] of roster.members) {
     const words = nameWords.get(person) ?? foldedWords(person.name);
     nameWords.set(person, words);
-    const isMatch = beginnings.every(beginning => words.some(word => word.startsWith(beginning)));
-    if (isMatch && userId !== askerId) matches.push(person);
+    if (beginsName(beginnings, words) && userId !== askerId) matches.push(person);
   }
   // The roster's own order would tell of the accounts behind the personas.
   return matches

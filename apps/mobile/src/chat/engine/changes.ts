@@ -1,0 +1,111 @@
+import {
+  conversationEndpoints,
+  messageEndpoints,
+  type Conversation,
+  type Message,
+} from '@hereabouts/contracts';
+import { ApiError } from '../../api/ApiError';
+import { backoffMs } from '../../api/backoff';
+import type { Api } from '../../api/client';
+import type { Cancel, Timers } from '../../api/clock';
+import { coalesce } from '../../core/timing/pacing';
+import type { Conversations } from './conversations';
+import type { ChatStore, QueuedChange } from './state';
+
+/** Choices that show at once, and wait on the phone until the server has them. */
+export interface Changes {
+  add: (change: QueuedChange) => void;
+  resume: () => void;
+  stop: () => void;
+}
+
+interface ChangesOptions {
+  store: ChatStore;
+  api: Pick<Api, 'call'>;
+  clock: Timers;
+  conversations: Conversations;
+  receive: (message: Message) => void;
+  persist: () => Promise<void>;
+  onChangeRefused: (change: QueuedChange, error: unknown) => void;
+}
+
+/** Of several changes to one thing, only the latest needs sending. */
+function subjectOf(change: QueuedChange): string {
+  return [change.kind, change.conversationId, 'seq' in change && change.seq].join();
+}
+
+/** The conversation as it will be once the server has this change. */
+export function withChange(conversation: Conversation, change: QueuedChange): Conversation {
+  if (change.conversationId !== conversation.id || change.kind !== 'alerts') return conversation;
+  return { ...conversation, alerts: change.alerts, muted: change.alerts === 'none' };
+}
+
+export function createChanges(options: ChangesOptions): Changes {
+  const { store, api, clock, conversations } = options;
+  let failures = 0;
+  let cancelRetry: Cancel | undefined;
+  let stopped = false;
+
+  /** Each request sets a value, so it is safe to repeat. */
+  function request(change: QueuedChange): Promise<Conversation | Message> {
+    const id = change.conversationId;
+    switch (change.kind) {
+      case 'alerts':
+        return api.call(conversationEndpoints.setAlerts, {
+          params: { id },
+          body: { alerts: change.alerts },
+        });
+      case 'reaction':
+        return api.call(messageEndpoints.react, {
+          params: { id, seq: change.seq },
+          body: { emoji: change.emoji },
+        });
+    }
+  }
+
+  function finish(change: QueuedChange): void {
+    store.setState(({ changes }) => ({ changes: changes.filter(other => other !== change) }));
+    failures = 0;
+  }
+
+  const send = coalesce(async (subject: string) => {
+    const change = store.getState().changes.find(queued => subjectOf(queued) === subject);
+    if (!change || stopped) return;
+    try {
+      const answer = await request(change);
+      finish(change);
+      if ('seq' in answer) options.receive(answer);
+      else if (answer.id in store.getState().conversations) conversations.adopt(answer);
+    } catch (error) {
+      if (error instanceof ApiError && error.transient) {
+        cancelRetry ??= clock.after(backoffMs(failures++), resume);
+        return;
+      }
+      finish(change);
+      options.onChangeRefused(change, error);
+      void conversations.refresh(change.conversationId);
+    }
+  });
+
+  function resume(): void {
+    cancelRetry?.();
+    cancelRetry = undefined;
+    for (const change of store.getState().changes) void send(subjectOf(change));
+  }
+
+  return {
+    resume,
+    add(change) {
+      const subject = subjectOf(change);
+      const others = store.getState().changes.filter(queued => subjectOf(queued) !== subject);
+      store.setState({ changes: [...others, change] });
+      conversations.update(change.conversationId, held => withChange(held, change));
+      void options.persist();
+      void send(subject);
+    },
+    stop() {
+      stopped = true;
+      cancelRetry?.();
+    },
+  };
+}

@@ -8,6 +8,8 @@ import { corkUntilFlush } from './outflow';
 
 /** How much may wait for one member to read it. Their sockets get equal parts. */
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
+/** How much one flush may carry for one member. Everybody else's events wait while it is copied. */
+const MAX_FLUSH_BYTES = 4 * MAX_UNREAD_BYTES;
 
 /** One device's open socket. */
 export class Connection {
@@ -33,6 +35,8 @@ export class Connection {
 
   write(frames: Buffer): void {
     this.dropIfBehind();
+    const waitingBytes = this.stream.writableLength + frames.length;
+    if (waitingBytes * this.countMemberSockets() > MAX_FLUSH_BYTES) this.socket.terminate();
     if (this.socket.readyState !== WebSocket.OPEN) return;
     if (this.stream.writableCorked === 0) corkUntilFlush(this.stream);
     this.stream.write(frames);

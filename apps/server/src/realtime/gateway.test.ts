@@ -28,6 +28,18 @@ test('sockets that never read share one allowance for their member', async () =>
   for (const { raw } of devices) raw.terminate();
 });
 
+test('nor can they fill one flush, which everybody else would wait for', async () => {
+  const member = await server.member();
+  await Promise.all(Array.from({ length: 9 }, () => member.connect()));
+  const { sockets } = server.app.platform;
+  const own = sockets.connections.filter(({ userId }) => userId === member.id);
+
+  for (let sent = 0; sent < 2 * MB; sent += EVENT.length) {
+    sockets.deliver([{ userIds: [member.id], events: [EVENT] }]);
+  }
+  expect(own.map(connection => connection['stream'].destroyed)).toEqual(Array(10).fill(true));
+});
+
 test("the protocol's pings are answered, but a flood of them ends the socket", async () => {
   const { raw } = (await server.member()).socket;
   raw.ping();

@@ -5,6 +5,7 @@ import { parseJson, Refusal } from '../platform/refusal';
 
 /** As many as a body of the ordinary size can hold. */
 const MAX_VALUES = limits.transport.jsonBytes / 2;
+const VALUE_MARKS = Buffer.from('[{,');
 
 const utf8 = new TextDecoder();
 
@@ -15,10 +16,7 @@ export function expectedBytes(request: IncomingMessage, maxBytes: number): numbe
   return bytes;
 }
 
-export async function* bodyChunks(
-  request: IncomingMessage,
-  maxBytes: number
-): AsyncGenerator<Buffer> {
+async function* bodyChunks(request: IncomingMessage, maxBytes: number): AsyncGenerator<Buffer> {
   let bytesLeft = expectedBytes(request, maxBytes);
   // The connection must outlive a refusal, which is sent over it.
   for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
@@ -28,31 +26,41 @@ export async function* bodyChunks(
   }
 }
 
-export async function readBody(request: IncomingMessage, maxBytes: number): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  for await (const chunk of bodyChunks(request, maxBytes)) chunks.push(chunk);
-  return Buffer.concat(chunks);
+export async function readAll(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  const all: Buffer[] = [];
+  for await (const chunk of chunks) all.push(chunk);
+  return Buffer.concat(all);
 }
 
 /**
- * A large body is a file in base64 or a list of hashes. Parsing costs by the number of values far
- * more than by length, so a body that is neither is refused before it is parsed.
+ * Large JSON is a file in base64 or a list of hashes. Parsing costs by the number of values far
+ * more than by length, so a body that is neither is refused as soon as that shows.
  */
-export function parseJsonBody(body: Buffer): unknown {
-  if (body.length > limits.transport.jsonBytes && (!isAscii(body) || hasTooManyValues(body))) {
-    throw new Refusal('invalid_request', {
-      message: `A body this large must be ASCII, with at most ${MAX_VALUES} values.`,
-    });
+export async function* jsonChunks(
+  request: IncomingMessage,
+  maxBytes: number
+): AsyncGenerator<Buffer> {
+  let [bytes, values] = [0, 0];
+  for await (const chunk of bodyChunks(request, maxBytes)) {
+    bytes += chunk.length;
+    values += countValues(chunk);
+    if (bytes > limits.transport.jsonBytes && (values > MAX_VALUES || !isAscii(chunk))) {
+      throw new Refusal('invalid_request', {
+        message: `A body this large must be ASCII, with at most ${MAX_VALUES} values.`,
+      });
+    }
+    yield chunk;
   }
-  return parseJson(utf8.decode(body) || '{}');
 }
 
-function hasTooManyValues(body: Buffer): boolean {
+function countValues(json: Buffer): number {
   let values = 0;
-  for (const mark of '[{,') {
-    for (let at = body.indexOf(mark); at >= 0; at = body.indexOf(mark, at + 1)) {
-      if (++values > MAX_VALUES) return true;
-    }
+  for (const mark of VALUE_MARKS) {
+    for (let at = json.indexOf(mark); at >= 0; at = json.indexOf(mark, at + 1)) values++;
   }
-  return false;
+  return values;
+}
+
+export function parseJsonBody(body: Buffer): unknown {
+  return parseJson(utf8.decode(body) || '{}');
 }

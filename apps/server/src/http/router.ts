@@ -16,7 +16,7 @@ import { Hook } from '../platform/hook';
 import { asRefusal, type Logger } from '../platform/log';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
-import { parseJsonBody, readBody } from './body';
+import { expectedBytes, jsonChunks, parseJsonBody, readAll } from './body';
 import { openApiDocument } from './openApi';
 import { Uploads } from './uploads';
 
@@ -98,9 +98,11 @@ export class Router {
       };
       const request = context.env.incoming;
       if (!endpoint.body) return answer();
-      if (!maxBodyBytes) return readBody(request, limits.transport.jsonBytes).then(answer);
+      const chunks = jsonChunks(request, maxBodyBytes ?? limits.transport.jsonBytes);
+      if (!maxBodyBytes) return readAll(chunks).then(answer);
       const { userId } = found(context.get('caller'));
-      return this.uploads.receive({ request, userId, maxBytes: maxBodyBytes }, answer);
+      const bytes = expectedBytes(request, maxBodyBytes);
+      return this.uploads.receive({ userId, bytes, chunks }, answer);
     });
   }
 

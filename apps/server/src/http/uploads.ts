@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
-import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
-import { bodyChunks, expectedBytes, readBody } from './body';
+import { readAll } from './body';
 
 const MEBIBYTE = 1024 * 1024;
 /** A body up to this size is simply read into memory, and never waits. */
@@ -16,9 +15,10 @@ const DISK_BYTES = { perMember: 112 * MEBIBYTE, total: 2048 * MEBIBYTE };
 const IN_MEMORY_AT_ONCE = 2;
 
 interface Upload {
-  request: IncomingMessage;
   userId: string;
-  maxBytes: number;
+  /** The most that the chunks can come to. */
+  bytes: number;
+  chunks: AsyncIterable<Buffer>;
 }
 
 /**
@@ -31,16 +31,15 @@ export class Uploads {
   private readonly inMemory = pLimit(IN_MEMORY_AT_ONCE);
 
   async receive<Result>(upload: Upload, use: (body: Buffer) => Promise<Result>): Promise<Result> {
-    const { request, userId, maxBytes } = upload;
-    const bytes = expectedBytes(request, maxBytes);
-    if (bytes <= SMALL_BYTES) return use(await readBody(request, maxBytes));
+    const { userId, bytes, chunks } = upload;
+    if (bytes <= SMALL_BYTES) return use(await readAll(chunks));
 
     const reservation = { userId, bytes };
     this.reservations.add(reservation);
     try {
       if (this.isOverbooked(userId)) throw new Refusal('unavailable');
       return await withTemporaryFile(async file => {
-        for await (const chunk of bodyChunks(request, maxBytes)) await file.appendFile(chunk);
+        for await (const chunk of chunks) await file.appendFile(chunk);
         const useInMemory = async (): Promise<Result> => use(await readFromStart(file));
         return this.perMember.take(userId, () => this.inMemory(useInMemory));
       });

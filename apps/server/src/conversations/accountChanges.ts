@@ -7,6 +7,7 @@ import type { User } from '../people/entities';
 import type { Sockets } from '../realtime/sockets';
 import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
+import type { ConversationHooks } from './hooks';
 import { numberPersona } from './namesakes';
 import { pulseAppearance, type Participants } from './participants';
 import { peopleUpdates, type ShownIn } from './peopleUpdates';
@@ -24,7 +25,8 @@ export class AccountChanges {
   constructor(
     private readonly sockets: Sockets,
     private readonly participants: Participants,
-    private readonly rosters: Rosters
+    private readonly rosters: Rosters,
+    private readonly hooks: ConversationHooks
   ) {}
 
   async profileChanged(tx: Tx, before: User, after: User): Promise<void> {
@@ -42,7 +44,7 @@ export class AccountChanges {
     });
     if (aliasChanged) {
       const pulses = joined.filter(({ kind }) => kindPolicies[kind].followsVisibilitySetting);
-      await this.startPersonas(tx, after, pulses);
+      await this.startPersonas(tx, after, pulses, named);
     } else if (after.displayName && after.displayName !== before.displayName) {
       const numbered = idsOf(joined.filter(({ kind }) => kindPolicies[kind].numbersNamesakes));
       for (const persona of named.filter(({ conversationId }) => numbered.includes(conversationId)))
@@ -81,14 +83,22 @@ export class AccountChanges {
   }
 
   /** Old alias messages keep their alias; old named ones lose the name. */
-  private async startPersonas(tx: Tx, user: User, pulses: Joined[]): Promise<void> {
+  private async startPersonas(
+    tx: Tx,
+    user: User,
+    pulses: Joined[],
+    named: Persona[]
+  ): Promise<void> {
     await tx.manager.update(
       Persona,
       { userId: user.id, kind: 'named', conversationId: In(idsOf(pulses)) },
       { kind: 'earlier', ...UNNUMBERED }
     );
-    for (const pulse of pulses.filter(({ leftAt }) => !leftAt))
-      await this.participants.reappear(tx, pulse, user);
+    for (const conversation of pulses) {
+      if (!conversation.leftAt) await this.participants.reappear(tx, conversation, user);
+      else if (named.some(({ id }) => id === conversation.personId))
+        await this.hooks.personaDropped.run({ tx, conversation, userId: user.id });
+    }
   }
 
   private async dropRosters(tx: Tx, userId: string, joined: Joined[]): Promise<void> {

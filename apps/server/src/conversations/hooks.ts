@@ -15,8 +15,8 @@ export class ConversationHooks {
     userId: string;
     removedBy?: string;
   }>();
-  /** Someone now appears under a new persona, which nothing may link to their last. */
-  readonly personaReplaced = new Hook<{ tx: Tx; conversation: ConversationRow; userId: string }>();
+  /** Someone gave up their persona, and nothing may link it to how they appear next. */
+  readonly personaDropped = new Hook<{ tx: Tx; conversation: ConversationRow; userId: string }>();
   /** `message` is the row as it was before it became a tombstone. */
   readonly messageDeleted = new Hook<{
     tx: Tx;

@@ -18,7 +18,12 @@ export function installConversations(
   installMentions(platform, engine);
   installPins(platform, engine);
 
-  const changes = new AccountChanges(platform.sockets, engine.participants, engine.rosters);
+  const changes = new AccountChanges(
+    platform.sockets,
+    engine.participants,
+    engine.rosters,
+    engine.hooks
+  );
   accounts.changed.add(({ tx, before, after }) => changes.profileChanged(tx, before, after));
   accounts.deleted.add(({ tx, userId }) => changes.accountDeleted(tx, userId));
   blocks.changed.add(change => changes.blockChanged(change));

@@ -28,7 +28,7 @@ export class Personas {
     await tx.manager.insert(Persona, { ...persona, kind, alias, host: 0 });
     if (kindPolicies[conversation.kind].numbersNamesakes)
       await numberPersona(tx.manager, persona, personIn(appearance, persona.id, user).name);
-    if (last) await this.hooks.personaReplaced.run({ tx, conversation, userId: user.id });
+    if (last) await this.hooks.personaDropped.run({ tx, conversation, userId: user.id });
     return persona.id;
   }
 }

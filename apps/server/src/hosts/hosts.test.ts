@@ -114,6 +114,16 @@ it('links no two personas of a host, by the badge or by a refusal', async () => 
   expect(JSON.stringify(await historyOf(helper, id))).not.toContain('"host"');
 });
 
+it('keeps the badge of a creator who leaves, until they drop their name', async () => {
+  const [id, creator, guest] = await gathering(2);
+  await creator.call(meEndpoints.update, { body: { pulseVisibility: 'named' } });
+  await makeHost(creator, await creator.socket.say(id, 'Welcome'));
+  await creator.call(conversationEndpoints.leave, { params: { id } });
+  expect(await hostsOf(guest, id)).toHaveLength(1);
+  await creator.call(meEndpoints.update, { body: { pulseVisibility: 'alias' } });
+  expect(await hostsOf(guest, id)).toEqual([]);
+});
+
 it('shows an edit to participants and in the nearby list', async () => {
   const spot = lonelySpot();
   const [id, creator, guest] = await gathering(2, spot);

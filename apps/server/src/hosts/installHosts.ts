@@ -17,7 +17,7 @@ export function installHosts(platform: Platform, engine: Conversations): void {
     );
   }
 
-  engine.hooks.personaReplaced.add(({ tx, conversation, userId }) =>
+  engine.hooks.personaDropped.add(({ tx, conversation, userId }) =>
     hosts.standDown(tx, conversation, userId)
   );
   // A pulse stays its creator's when they leave, and their co-hosts carry on.

@@ -57,6 +57,7 @@ export function Banner({
     styles.main,
     useWordsShare(WORDS_WIDTH[subtitle ? 'withSubtitle' : 'title']),
     oneLine && styles.slim,
+    wordsOnly && styles.tight,
   ];
   const growth = pinned && { maxFontSizeMultiplier: pinnedTextScale };
   const message = (
@@ -114,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   slim: { gap: spacing.sm, paddingVertical: 2 },
+  tight: { paddingStart: 10, paddingEnd: 0 },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
   trailing: { flexShrink: 1, marginEnd: spacing.md, marginVertical: 6 },

@@ -1,9 +1,11 @@
-import { limits, type Tip } from '@hereabouts/contracts';
+import { limits, MINUTE_MS, type Tip } from '@hereabouts/contracts';
+
+const isLive = (tip: Tip, now: number): boolean => now < Date.parse(tip.fadesAt);
 
 /** The live ones, in the server's order. The phone may have heard of more than are listed. */
 export function liveTips(tips: readonly Tip[], now: number): Tip[] {
   return tips
-    .filter(tip => now < Date.parse(tip.fadesAt))
+    .filter(tip => isLive(tip, now))
     .sort(
       (a, b) =>
         b.confirmations - a.confirmations ||
@@ -19,9 +21,9 @@ const KEPT = 3 * limits.tip.listed;
 export function withTip(tips: readonly Tip[], heard: Tip, now: number): Tip[] {
   const held = tips.find(tip => tip.message.seq === heard.message.seq);
   const latest = held && held.version > heard.version ? held : heard;
-  const others = liveTips(
-    tips.filter(tip => tip !== held),
-    now
-  ).slice(0, KEPT);
+  const rest = tips.filter(tip => tip !== held);
+  // One that has just ended is remembered, so that a late reply cannot bring it back.
+  const justOver = rest.filter(tip => !isLive(tip, now) && isLive(tip, now - MINUTE_MS));
+  const others = [...liveTips(rest, now).slice(0, KEPT), ...justOver];
   return [...others, { ...latest, myAnswer: heard.myAnswer ?? held?.myAnswer }];
 }

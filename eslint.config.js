@@ -55,7 +55,7 @@ const importZones = [
       ['navigation'],
       ['wiring'],
       ['screens'],
-      ['meet'],
+      ['search', 'meet'],
       ['polls', 'calls'],
       ['pulses', 'ai'],
       ['location'],

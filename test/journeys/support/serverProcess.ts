@@ -9,6 +9,7 @@ import { MovableClock } from '../../../dev/server/movableClock';
 import { readSettings } from '../../../dev/server/settings';
 import { installTownRoutes } from '../../../dev/town/town';
 import { oldPhone, restoreOldDatabase } from '../../upgrade/firstRelease';
+import { lengthenGroups } from './lengthenGroups';
 
 const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
 let db = await openDatabase(databaseUrl);
@@ -53,6 +54,7 @@ const commands = {
     clock.offsetMs = Date.parse(oldPhone.writtenAt) - Date.now();
     await commands.start();
   },
+  lengthenGroups: () => lengthenGroups(db),
   takeErrors: async () => errors.splice(0),
 };
 

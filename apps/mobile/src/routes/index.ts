@@ -7,6 +7,7 @@ import type { MeetRoutes } from './meet';
 import type { PeopleRoutes } from './people';
 import type { PollRoutes } from './polls';
 import type { PulseRoutes } from './pulses';
+import type { SearchRoutes } from './search';
 import type { SettingsRoutes } from './settings';
 
 export type TabRoutes = {
@@ -21,6 +22,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Au
   SettingsRoutes &
   ChatRoutes &
   PulseRoutes &
+  SearchRoutes &
   MeetRoutes &
   PollRoutes &
   AiRoutes;

@@ -11,7 +11,7 @@ import { NotLoaded } from '../chat/NotLoaded';
 import { useAbout } from '../core/services/useAbout';
 
 export function ChatsScreen(): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'search']);
   const navigation = useNavigation();
   const chat = useChat();
   const hasAny = useChatState(
@@ -36,7 +36,18 @@ export function ChatsScreen(): ReactElement {
       header={
         <LargeHeader
           title={t('common:tabs.Chats')}
-          actions={!isEmpty && <IconButton icon="square-edit-outline" {...newChat} />}
+          actions={
+            !isEmpty && (
+              <>
+                <IconButton
+                  icon="magnify"
+                  label={t('search:chats.all')}
+                  onPress={() => navigation.navigate('SearchChats')}
+                />
+                <IconButton icon="square-edit-outline" {...newChat} />
+              </>
+            )
+          }
         />
       }
     >

@@ -17,6 +17,7 @@ import { HERO_PICTURE_SIZE, InfoHero, InfoHeroSkeleton } from '../people/InfoHer
 import { namedPerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
 import { SafetySection } from '../people/SafetySection';
+import { SearchRow } from '../search/chats/entrances';
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation('people');
@@ -44,6 +45,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         />
       )}
       <Section>
+        {directChat && <SearchRow conversation={directChat} />}
         {directChat && <AlertsRow conversation={directChat} />}
         {profile && <ContactToggle profile={profile} />}
       </Section>

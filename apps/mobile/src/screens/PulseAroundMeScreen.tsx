@@ -13,6 +13,7 @@ import { PeopleSegment } from '../meet/people/PeopleSegment';
 import { useWavesWaiting } from '../meet/queries';
 import type { TabRoutes } from '../routes';
 import { NearbyPulses } from '../pulses/nearby/NearbyPulses';
+import { AskButton } from '../search/place/AskButton';
 
 export function PulseAroundMeScreen(): ReactElement {
   const { t } = useTranslation(['pulses', 'meet', 'common']);
@@ -35,7 +36,7 @@ export function PulseAroundMeScreen(): ReactElement {
         style={styles.control}
       />
       {segment === 'pulses' ? (
-        <NearbyPulses location={location} />
+        <NearbyPulses location={location} search={<AskButton />} />
       ) : (
         <PeopleSegment location={location} />
       )}

@@ -7,12 +7,14 @@ import { meetFeature } from './meet';
 import { peopleFeature } from './people';
 import { pollsFeature } from './polls';
 import { pulsesFeature } from './pulses';
+import { searchFeature } from './search';
 import { settingsFeature } from './settings';
 
 /** Lower features come first, so that upper ones can use their providers. */
 export const features: readonly AppFeature[] = [
   peopleFeature,
   chatFeature,
+  searchFeature,
   pulsesFeature,
   pollsFeature,
   boardFeature,

@@ -1,6 +1,6 @@
 import {
+  barsAt,
   limits,
-  MINUTE_MS,
   type NearbyPulse,
   type PlaceAnswers,
   type Position,
@@ -13,16 +13,19 @@ import type { NearbyPulses } from './nearby/nearbyPulses';
 const { pulsesAsked, answersShown, pulsesShown } = limits.messageSearch;
 /** The share of a question that a pulse's title and description must cover. */
 const LEAST_MATCH = 0.3;
-const AWAKE_MS = 15 * MINUTE_MS;
+/** Of a pulse's chart, which has one for each quarter of an hour. */
+const RECENT_BARS = 2;
 
 const wordsOf = ({ title, description }: NearbyPulse): string => `${title} ${description ?? ''}`;
 
-/** The largest of those in which someone wrote lately, or else the largest of all. */
+/** Where the most people are likely to be listening: a few who write a lot don't outdo a crowd. */
 function busiestOf(pulses: NearbyPulse[], now: number): NearbyPulse | undefined {
-  const isAwake = ({ lastActivityAt, createdAt }: NearbyPulse): boolean =>
-    lastActivityAt !== createdAt && now - Date.parse(lastActivityAt) < AWAKE_MS;
-  const bySize = [...pulses].sort((a, b) => b.participantCount - a.participantCount);
-  return bySize.find(isAwake) ?? bySize[0];
+  function liveliness({ activity, lastActivityAt, participantCount }: NearbyPulse): number {
+    const bars = barsAt(activity?.bars ?? [], Date.parse(lastActivityAt), now);
+    const messages = bars.slice(-RECENT_BARS).reduce((sum, count) => sum + count, 0);
+    return participantCount * (1 + messages);
+  }
+  return [...pulses].sort((a, b) => liveliness(b) - liveliness(a))[0];
 }
 
 /** Ask this place: one search over all the pulses that a member could join from where they are. */

@@ -13,6 +13,7 @@ interface SearchFieldProps extends TextFieldProps {
 export function SearchField({ clearLabel, ...field }: SearchFieldProps): ReactElement {
   return (
     <TextField
+      pill
       hideLabel
       placeholder={field.label}
       autoCapitalize="none"

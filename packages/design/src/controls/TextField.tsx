@@ -29,6 +29,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldLabe
   hideLabel?: boolean;
   /** For one long line: it wraps and the box grows, while Return still submits. */
   wraps?: boolean;
+  /** The rounded, filled look of a search field. */
+  pill?: boolean;
   error?: string | null;
   hint?: string;
   leading?: ReactNode;
@@ -43,6 +45,7 @@ export function TextField({
   label,
   hideLabel = false,
   wraps = false,
+  pill = false,
   counter,
   error,
   hint,
@@ -69,6 +72,7 @@ export function TextField({
             styles.box,
             !cramped && styles.filling,
             { backgroundColor: colors.surface, borderColor: error ? colors.danger : restingBorder },
+            pill && { backgroundColor: colors.raised, borderRadius: radius.pill },
           ]}
         >
           {leading ? <View style={styles.leading}>{leading}</View> : null}

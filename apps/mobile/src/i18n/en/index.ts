@@ -9,6 +9,7 @@ import { meet } from './meet';
 import { people } from './people';
 import { polls } from './polls';
 import { pulses } from './pulses';
+import { search } from './search';
 import { settings } from './settings';
 
 const errors = {
@@ -32,6 +33,7 @@ export const en = {
   chat,
   pulses,
   board,
+  search,
   meet,
   polls,
   calls,

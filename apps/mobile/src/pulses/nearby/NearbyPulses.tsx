@@ -15,8 +15,13 @@ import { ListStatus, type ListProps } from './ListStatus';
 import { PulseCard } from './PulseCard';
 import { useFilteredNearby, type FilteredNearby } from './useFilteredNearby';
 
+interface NearbyPulsesProps extends Pick<ListProps, 'location'> {
+  /** Shown above the list, unless nothing is on. */
+  search: ReactNode;
+}
+
 /** The Pulses segment of Pulse Around Me. */
-export function NearbyPulses({ location }: Pick<ListProps, 'location'>): ReactNode {
+export function NearbyPulses({ location, search }: NearbyPulsesProps): ReactNode {
   const { t } = useTranslation();
   const { state } = location;
   const nearby = useFilteredNearby(state.kind === 'fix' ? state : null);
@@ -25,6 +30,7 @@ export function NearbyPulses({ location }: Pick<ListProps, 'location'>): ReactNo
 
   const results = (
     <>
+      {(nearby.chosen !== 'all' || nearby.list?.pulses.length !== 0) && search}
       <FilterChips {...nearby} />
       <QueryState
         query={{ data: nearby.list, error, fetchStatus, refetch }}

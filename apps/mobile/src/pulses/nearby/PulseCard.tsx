@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useConversation } from '../../chat/hooks';
 import { useNow } from '../../core/services/hooks';
 import { formatAgo } from '../../core/text/time';
+import { Highlighted } from '../../core/ui/Highlighted';
 import { t } from '../../i18n';
 import { formatDistance } from '../distance';
 import { CountdownRing } from '../life/LifeRing';
@@ -30,9 +31,11 @@ function activityStatus({ activity, lastActivityAt }: NearbyPulse, now: number):
 
 interface PulseCardProps {
   pulse: NearbyPulse;
+  /** What a search matched. */
+  words?: string[];
 }
 
-export const PulseCard = memo(function PulseCard({ pulse }: PulseCardProps): ReactElement {
+export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProps): ReactElement {
   const open = useOpenPulse();
   const now = useNow(MINUTE_MS);
   const { cramped } = useRoom();
@@ -63,18 +66,18 @@ export const PulseCard = memo(function PulseCard({ pulse }: PulseCardProps): Rea
       <CountdownRing key={pulse.id} life={life} />
       <View style={styles.words}>
         <View style={styles.top}>
-          <Text variant="rowTitle" style={styles.words}>
+          <Highlighted words={words} variant="rowTitle" style={styles.words}>
             {pulse.title}
-          </Text>
+          </Highlighted>
           {!cramped && joinedTag}
           <ActivityBars
             bars={barsAt(pulse.activity?.bars ?? [], Date.parse(pulse.lastActivityAt), now)}
           />
         </View>
         {description !== '' && (
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
+          <Highlighted words={words} variant="secondary" tone="muted" numberOfLines={1}>
             {description}
-          </Text>
+          </Highlighted>
         )}
         <PulseFacts distanceM={pulse.distanceM} people={pulse.participantCount.toLocaleString()}>
           <Text variant="meta" tone={status.tone} weight={status.weight}>

@@ -1,0 +1,39 @@
+import { kindPolicies } from '@hereabouts/contracts';
+import { IconButton, ListRow } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ConversationProps } from '../../chat/extension';
+
+/** A shorter conversation is read sooner than it is searched. */
+const WORTH_SEARCHING = 10;
+
+/** In a conversation's header. Beside two call buttons there is no room, so `SearchRow` serves. */
+export function SearchButton({ conversation }: ConversationProps): ReactElement | null {
+  const { id: conversationId, kind, lastMessage } = conversation;
+  const { t } = useTranslation('search');
+  const navigation = useNavigation();
+  if (kindPolicies[kind].allowsCalls || (lastMessage?.seq ?? 0) < WORTH_SEARCHING) return null;
+  return (
+    <IconButton
+      icon="magnify"
+      label={t('chats.one')}
+      onPress={() => navigation.navigate('SearchChats', { conversationId })}
+    />
+  );
+}
+
+export function SearchRow({
+  conversation: { id: conversationId },
+}: ConversationProps): ReactElement {
+  const { t } = useTranslation('search');
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      chevron
+      icon="magnify"
+      title={t('chats.one')}
+      onPress={() => navigation.navigate('SearchChats', { conversationId })}
+    />
+  );
+}

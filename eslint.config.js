@@ -43,7 +43,7 @@ const importZones = [
       ['auth'],
       ['people'],
       ['service'],
-      ['realtime'],
+      ['realtime', 'pages'],
       ['http', 'bus'],
       ['platform'],
       ['db'],
@@ -90,7 +90,9 @@ const importZones = [
     message: 'The product must work with dev/, test/ and bench/ deleted.',
   },
   { target: 'packages', from: 'apps' },
-  { target: ['packages/contracts', 'apps/server'], from: ['packages/design', 'apps/mobile'] },
+  { target: 'packages/contracts', from: 'packages/design' },
+  { target: 'apps/server', from: 'packages/design', except: ['src/tokens'] },
+  { target: 'apps/server', from: 'apps/mobile' },
   { target: 'apps/mobile', from: 'apps/server' },
 ];
 

@@ -38,6 +38,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     bus: redis ?? new LocalBus(),
     ai: settings.model ?? cannedAi,
     ice: settings.ice,
+    links: settings,
     rateLimits: scaledRateLimits(settings.RATE_LIMIT_SCALE),
     secret: 'not a secret: this server is for development',
     operatorContact: 'help@hereabouts.example',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { modelProviderFromEnv } from '../../apps/server/src/ai/model/modelProvider';
 import type { AiProvider } from '../../apps/server/src/ai/provider';
 import { coturnPolicy, turnSettingsSchema, type IcePolicy } from '../../apps/server/src/calls/ice';
+import { linkSettingsSchema } from '../../apps/server/src/pulses/invitations/linkSettings';
 import { directCalls } from './directCalls';
 import { StartupProblem } from './lifecycle';
 
@@ -16,6 +17,7 @@ const settingsSchema = z.object({
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   ...turnSettingsSchema.partial().shape,
+  ...linkSettingsSchema.shape,
 });
 
 export type DevSettings = z.infer<typeof settingsSchema> & { model?: AiProvider; ice: IcePolicy };

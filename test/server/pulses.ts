@@ -44,6 +44,10 @@ export function pulseOf(member: ApiClient, id: string) {
   return member.call(pulseEndpoints.get, { params: { id } });
 }
 
+export function peekAt(member: ApiClient, id: string, { lat, lng }: Position = SPOT) {
+  return member.call(pulseEndpoints.peek, { params: { id }, query: { lat, lng } });
+}
+
 export function endPulse(member: ApiClient, id: string) {
   return member.call(pulseEndpoints.end, { params: { id } });
 }

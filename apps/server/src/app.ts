@@ -38,6 +38,9 @@ import { installPolls } from './polls/installPolls';
 import { pollContext } from './polls/pollContext';
 import { pulseEntities } from './pulses/entities';
 import { installPulses } from './pulses/installPulses';
+import { serveAppLinks } from './pulses/invitations/appLinks';
+import { serveInvitationPage } from './pulses/invitations/invitationPage';
+import type { LinkSettings } from './pulses/invitations/linkSettings';
 import { pulseContext } from './pulses/pulseContext';
 import { Sockets } from './realtime/sockets';
 import { installSearch } from './search/installSearch';
@@ -53,6 +56,7 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   operatorContact: string;
   ice: IcePolicy;
   ai?: AiProvider;
+  links?: LinkSettings;
 }
 
 export interface App extends Service {
@@ -76,7 +80,7 @@ export function connectDatabase(url: string): Promise<Database> {
 }
 
 export function createApp(dependencies: AppDependencies): App {
-  const { db, clock, bus, log, operatorContact } = dependencies;
+  const { db, clock, bus, log, operatorContact, links = {} } = dependencies;
   const sockets = new Sockets(bus, clock);
   const deadlines = new Deadlines(clock, log);
   const sessions = new Sessions({ db, bus, sockets, deadlines });
@@ -87,7 +91,11 @@ export function createApp(dependencies: AppDependencies): App {
   const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas, images };
   const accountHooks = new AccountHooks();
 
-  installServiceRoutes(platform, { aiAvailable: dependencies.ai !== undefined, operatorContact });
+  installServiceRoutes(platform, {
+    aiAvailable: dependencies.ai !== undefined,
+    operatorContact,
+    publicUrl: links.PUBLIC_URL,
+  });
   const accounts = installPeople(platform, accountHooks);
   const suspensions = installAuth(platform, sessions, accounts, dependencies);
   const blocks = installBlocks(platform, accountHooks, (manager, viewerId, id) =>
@@ -97,6 +105,8 @@ export function createApp(dependencies: AppDependencies): App {
   const search = installSearch(platform);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations, search);
+  serveInvitationPage(platform);
+  serveAppLinks(http, links);
   installHosts(platform, conversations);
   installTips(platform, conversations);
   installMeet(platform, accountHooks, blocks, conversations);

@@ -40,6 +40,7 @@ await runEntry(async () => {
     bus: redisBus ?? new LocalBus(),
     ai: modelProviderFromEnv(process.env),
     ice: coturnPolicy(config),
+    links: config,
     sms: kannelSender(
       {
         url: config.KANNEL_URL,

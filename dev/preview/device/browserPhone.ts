@@ -1,4 +1,5 @@
 import type { Device } from '../../../apps/mobile/src/native/device';
+import { createInbox } from '../../../apps/mobile/src/native/mapping/inbox';
 import { POOR_SIGNAL } from '../link/conditions';
 import { createBrowserCalls, type BrowserCalls } from './calls/browserCalls';
 import { pickImage } from './images';
@@ -17,6 +18,8 @@ export interface BrowserPhone {
   ui: SystemUi;
   setOnline(online: boolean): Promise<void>;
   setPoorSignal(poorSignal: boolean): Promise<void>;
+  /** As when a link to the app is pressed in another app, or its code is scanned. */
+  openInApp(url: string): void;
   /** Changes the way to the server without telling the app. */
   changeLink: LinkControl['change'];
 }
@@ -33,6 +36,7 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
   const ui = createSystemUi();
   const permissions = createPermissions(store, ui);
   const link = createLink(store.getState().linkId);
+  const incomingUrls = createInbox<string>();
 
   link.onTextedCode(textedCode => ui.setState({ textedCode }));
 
@@ -101,8 +105,17 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
       store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
       window.open(url, '_blank', 'noreferrer');
     },
+    onOpenUrl: incomingUrls.subscribe,
     openSettings: async () => ui.setState({ settingsOpen: true }),
   };
 
-  return { device, store, ui, setOnline, setPoorSignal, changeLink: link.change };
+  return {
+    device,
+    store,
+    ui,
+    setOnline,
+    setPoorSignal,
+    openInApp: incomingUrls.deliver,
+    changeLink: link.change,
+  };
 }

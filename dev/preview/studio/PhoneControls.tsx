@@ -1,5 +1,5 @@
-import { Chip, ChipGroup, SegmentedControl, Switch, Text } from '@hereabouts/design';
-import type { ComponentProps, ReactElement } from 'react';
+import { Chip, ChipGroup, SegmentedControl, Switch, Text, TextField } from '@hereabouts/design';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { PermissionState } from '../../../apps/mobile/src/native/device';
 import { CAST, TEST_LOGINS } from '../../town/cast';
@@ -31,6 +31,7 @@ interface PhoneControlsProps {
 export function PhoneControls({ phone, onSignIn }: PhoneControlsProps): ReactElement {
   const online = useStore(phone.store, state => state.online);
   const poorSignal = useStore(phone.store, state => state.poorSignal);
+  const [link, setLink] = useState('');
   return (
     <>
       <Group title="Sign in as">
@@ -50,6 +51,15 @@ export function PhoneControls({ phone, onSignIn }: PhoneControlsProps): ReactEle
           label="Poor signal"
           value={poorSignal}
           onValueChange={poor => void phone.setPoorSignal(poor)}
+        />
+      </section>
+      <section>
+        <TextField
+          label="Open an invitation"
+          placeholder="Paste its link, then Enter"
+          value={link}
+          onChangeText={setLink}
+          onSubmitEditing={() => phone.openInApp(link)}
         />
       </section>
     </>

@@ -12,6 +12,7 @@ export * from './endpoint';
 export * from './fading';
 export * from './geo';
 export * from './hosts';
+export * from './invitations';
 export * from './kindPolicies';
 export * from './limits';
 export * from './meet';

@@ -77,6 +77,7 @@ export const limits = {
     busyPeople: 3,
     busyMs: 15 * MINUTE_MS,
   },
+  watch: { lastsMs: 7 * DAY_MS, notifyGapMs: HOUR_MS },
   tip: {
     listed: 10,
     livePerMaker: 2,

@@ -25,7 +25,12 @@ export const serviceEndpoints = {
     path: '/about',
     summary: 'What this server offers, and who runs it',
     access: 'public',
-    response: z.object({ aiAvailable: z.boolean(), operatorContact: z.string() }),
+    response: z.object({
+      aiAvailable: z.boolean(),
+      operatorContact: z.string(),
+      /** Where invitations point, if the operator has set it. */
+      publicUrl: z.string().optional(),
+    }),
   },
 } as const satisfies EndpointTable;
 

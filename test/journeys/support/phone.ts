@@ -94,6 +94,11 @@ export class Phone {
     return { letThrough: async () => (await held).continue() };
   }
 
+  /** As when a link is pressed in another app, or its code is scanned. */
+  openInApp(url: string) {
+    return this.page.evaluate(link => window.phone.openInApp(link), url);
+  }
+
   moveTo(position: Position) {
     return this.change({ position });
   }

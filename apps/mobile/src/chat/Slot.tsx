@@ -3,7 +3,7 @@ import { useChatExtensions, type ChatExtension } from './extension';
 
 type SlotName = Exclude<
   keyof ChatExtension,
-  'kinds' | 'messageTypes' | 'describeSystemLine' | 'Provider'
+  'kinds' | 'messageTypes' | 'describeSystemLine' | 'linkCardFor' | 'Provider'
 >;
 
 type PropsOf<Name extends SlotName> = ComponentProps<NonNullable<ChatExtension[Name]>>;

@@ -6,7 +6,13 @@ import type {
   Person,
 } from '@hereabouts/contracts';
 import type { IconName } from '@hereabouts/design';
-import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useContext,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import type { Api } from '../api/client';
 import type { Signal } from '../api/signal';
 import type { Content, Draft } from './engine/state';
@@ -59,6 +65,14 @@ export interface MessageSummary {
   alarming?: boolean;
 }
 
+/** What a text gets that links to something in the app. */
+export interface LinkCard {
+  /** Drawn in the bubble, above the text. */
+  card: ReactElement;
+  /** Stands in for a text that is nothing but the link. */
+  summary?: MessageSummary;
+}
+
 /** How one kind of conversation differs from a plain chat. */
 export interface KindExtension {
   /** The line under the title, as bare text. */
@@ -95,6 +109,7 @@ export interface ChatExtension {
   messageTypes?: { [Type in Message['type']]?: MessageTypeExtension<Type> };
   /** The words for a system line, or undefined for another feature's event. */
   describeSystemLine?: (message: MessageOf<'system'>) => string | undefined;
+  linkCardFor?: (text: string) => LinkCard | undefined;
 
   /** Around the open conversation, for state that a feature's slots share. */
   Provider?: ComponentType<PropsWithChildren<SlotProps>>;
@@ -135,4 +150,11 @@ export function messageTypeExtension<Type extends Message['type']>(
   type: Type
 ): MessageTypeExtension<Type> | undefined {
   return extensions.find(({ messageTypes }) => messageTypes?.[type])?.messageTypes?.[type];
+}
+
+export function linkCardOf(
+  extensions: readonly ChatExtension[],
+  text: string | null | undefined
+): LinkCard | undefined {
+  return text ? extensions.map(({ linkCardFor }) => linkCardFor?.(text)).find(Boolean) : undefined;
 }

@@ -15,7 +15,12 @@ import { personName } from '../people/person';
 import { hasManyVoices } from './conversationFacts';
 import type { Typists } from './engine/state';
 import type { Alert } from './engine/tray';
-import { messageTypeExtension, type ChatExtension, type MessageSummary } from './extension';
+import {
+  linkCardOf,
+  messageTypeExtension,
+  type ChatExtension,
+  type MessageSummary,
+} from './extension';
 
 const GROUP_EVENTS: readonly GroupEvent[] = [
   'group.created',
@@ -77,6 +82,8 @@ export function summarize(message: Message, extensions: readonly ChatExtension[]
   if (placeholder) return placeholder;
   const extension = messageTypeExtension(extensions, message.type);
   if (extension) return extension.summarize(message);
+  const linkSummary = linkCardOf(extensions, message.text)?.summary;
+  if (linkSummary) return linkSummary;
   return { text: truncate(cleanLine(message.text ?? ''), limits.message.quoteLength) };
 }
 

@@ -20,6 +20,8 @@ export interface Device {
   share(text: string): Promise<void>;
   /** Rejects when nothing on the phone can open the address. */
   openUrl(url: string): Promise<void>;
+  /** Hears of links that open the app. One that came while nobody listened comes first. */
+  onOpenUrl(listener: (url: string) => void): Unsubscribe;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }
@@ -102,7 +104,7 @@ export interface DeviceContacts {
   readNumbers(): Promise<ContactsOutcome>;
 }
 
-/** Android lets a member silence each channel apart. `reminders` is for warnings about fading. */
+/** Android lets a member silence each channel apart. `reminders` is for fading and a watched spot. */
 type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
 
 export type NotificationData = Record<string, string>;

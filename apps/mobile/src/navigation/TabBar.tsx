@@ -2,6 +2,7 @@ import {
   Badge,
   Icon,
   pinnedTextScale,
+  radius,
   spacing,
   Text,
   Touchable,
@@ -33,17 +34,25 @@ function badgeHookOf(name: TabName): () => number {
   return features.flatMap(feature => feature.tabBadges?.[name] ?? [])[0] ?? (() => 0);
 }
 
+function dotHookOf(name: TabName): () => string | undefined {
+  return features.flatMap(feature => feature.tabDots?.[name] ?? [])[0] ?? (() => undefined);
+}
+
 function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const useBadgeCount = badgeHookOf(name);
   const count = useBadgeCount();
+  const useDot = dotHookOf(name);
+  const dot = useDot();
+  const backgroundColor = useTheme().colors.danger;
   const title = t(`tabs.${name}`);
+  const counted = count > 0 ? t('tabs.withBadge', { tab: title, count }) : title;
   const tone = selected ? 'accent' : 'muted';
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? t('tabs.withBadge', { tab: title, count }) : title}
+      aria-label={dot ? `${counted}, ${dot}` : counted}
       onPress={onPress}
       style={styles.tab}
     >
@@ -51,6 +60,7 @@ function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
         <Icon name={ICONS[name][selected ? 'selected' : 'resting']} size={24} tone={tone} />
         <View style={styles.badge}>
           <Badge count={count} tone="danger" />
+          {dot && count === 0 && <View style={[styles.dot, { backgroundColor }]} />}
         </View>
       </View>
       <Text
@@ -95,4 +105,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
   // Wider than the icon, so that "99+" stays on one line.
   badge: { position: 'absolute', top: -6, start: 16, width: 64, alignItems: 'flex-start' },
+  dot: { top: spacing.xs, start: spacing.sm, width: 10, height: 10, borderRadius: radius.pill },
 });

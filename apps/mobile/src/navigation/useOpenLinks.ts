@@ -15,7 +15,9 @@ export function useOpenLinks(
       if (!link) return;
       pendingLink.setState(null);
       closeOverlays();
-      navigation.dispatch(CommonActions.navigate(link.name, link.params));
+      // The tabs lie beneath every other screen, and must not be opened a second time.
+      const pop = link.name === 'Tabs';
+      navigation.dispatch(CommonActions.navigate(link.name, link.params, { pop }));
     }
     open(pendingLink.getState());
     return pendingLink.subscribe(open);

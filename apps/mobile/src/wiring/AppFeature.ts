@@ -28,6 +28,8 @@ export interface AppFeature {
   tabs?: { [Name in keyof TabRoutes]?: ComponentType };
   /** Hooks that give the number on a tab's badge; 0 shows none. */
   tabBadges?: { [Name in keyof TabRoutes]?: () => number };
+  /** Hooks that put a dot on a tab without a number, by giving what it means in words. */
+  tabDots?: { [Name in keyof TabRoutes]?: () => string | undefined };
   /** Wraps the screens. Those of earlier features are further out. */
   Provider?: ComponentType<{ services: SessionServices; children: ReactNode }>;
   settingsRows?: SettingsRows;

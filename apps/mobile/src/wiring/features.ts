@@ -3,12 +3,14 @@ import type { AppFeature } from './AppFeature';
 import { boardFeature } from './board';
 import { callsFeature } from './calls';
 import { chatFeature } from './chat';
+import { invitationsFeature } from './invitations';
 import { meetFeature } from './meet';
 import { peopleFeature } from './people';
 import { pollsFeature } from './polls';
 import { pulsesFeature } from './pulses';
 import { searchFeature } from './search';
 import { settingsFeature } from './settings';
+import { watchFeature } from './watch';
 
 /** Lower features come first, so that upper ones can use their providers. */
 export const features: readonly AppFeature[] = [
@@ -18,6 +20,8 @@ export const features: readonly AppFeature[] = [
   pulsesFeature,
   pollsFeature,
   boardFeature,
+  invitationsFeature,
+  watchFeature,
   meetFeature,
   callsFeature,
   aiFeature,

@@ -25,6 +25,9 @@ interface Env {
   Variables: { caller?: Caller; address?: string; route?: string };
 }
 
+/** Hono itself, for what is no part of the API. */
+export type Site = Hono<Env>;
+
 type HandlerRequest<E extends Endpoint> = EndpointRequest<E> &
   (E extends { access: 'public' } ? { address: string } : Caller) & {
     /** Aborted when the caller hangs up. */
@@ -103,6 +106,17 @@ export class Router {
       const { userId } = found(context.get('caller'));
       const bytes = expectedBytes(request, maxBodyBytes);
       return this.uploads.receive({ userId, bytes, chunks }, answer);
+    });
+  }
+
+  /** For what browsers and phones' systems fetch under `path`. Anyone may, within a visitor's limits. */
+  site(path: string): Site {
+    const route = `site ${path}`;
+    return this.hono.basePath(path).use(async (context, next) => {
+      context.set('route', route);
+      context.set('address', this.admission.admitVisitor(context.env.incoming, route));
+      context.header('cache-control', 'no-store');
+      await next();
     });
   }
 

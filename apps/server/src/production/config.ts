@@ -4,6 +4,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { modelSettingsSchema } from '../ai/model/settings';
 import { turnSettingsSchema } from '../calls/ice';
+import { linkSettingsSchema } from '../pulses/invitations/linkSettings';
 import { OperatorProblem } from './entry';
 
 type Environment = Record<string, string | undefined>;
@@ -54,6 +55,7 @@ const configSchema = databaseSchema.extend({
     .optional(),
 
   ...turnSettingsSchema.shape,
+  ...linkSettingsSchema.shape,
 
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),

@@ -14,6 +14,7 @@ import { formatTime } from '../../core/text/time';
 import { t } from '../../i18n';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
+import { linkCardOf, useChatExtensions } from '../extension';
 import { HostBadge } from '../HostBadge';
 import { WithMentions } from '../mentions/WithMentions';
 import { placeholderOf, senderName } from '../wording';
@@ -32,7 +33,8 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   const { mine, forMe, deleted, quote, sender } = message;
 
   const placeholder = placeholderOf(message);
-  const text = placeholder?.text ?? withoutPiledMarks(message.text ?? '');
+  const link = linkCardOf(useChatExtensions(), message.text);
+  const text = (placeholder ?? link?.summary)?.text ?? withoutPiledMarks(message.text ?? '');
   const filled = mine && !placeholder;
   const plainTone = placeholder ? 'muted' : 'text';
   const linkTone = filled ? 'onAccent' : 'accent';
@@ -59,6 +61,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
     >
       {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
       {quote && !deleted && <BubbleQuote {...quote} />}
+      {!placeholder && link?.card}
       <FoldedText
         userText={text}
         variant={isJustEmoji(text) ? 'display' : 'body'}

@@ -3,13 +3,19 @@ import { spacing, Touchable } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { linkCardOf, useChatExtensions } from '../extension';
 import { senderName } from '../wording';
 import { Quote } from './Quote';
 import { useRowSetting } from './RowContext';
 
-export function BubbleQuote({ seq, sender, text }: NonNullable<Message['quote']>): ReactElement {
+export function BubbleQuote({
+  seq,
+  sender,
+  text: quoted,
+}: NonNullable<Message['quote']>): ReactElement {
   const { t } = useTranslation('chat');
   const { myId, goTo } = useRowSetting();
+  const text = linkCardOf(useChatExtensions(), quoted)?.summary?.text ?? quoted;
   if (!sender || !text) {
     return (
       <View style={styles.inset}>

@@ -5,12 +5,14 @@ import { board } from './board';
 import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
+import { invitations } from './invitations';
 import { meet } from './meet';
 import { people } from './people';
 import { polls } from './polls';
 import { pulses } from './pulses';
 import { search } from './search';
 import { settings } from './settings';
+import { watch } from './watch';
 
 const errors = {
   ...common.errors,
@@ -34,6 +36,8 @@ export const en = {
   pulses,
   board,
   search,
+  invitations,
+  watch,
   meet,
   polls,
   calls,

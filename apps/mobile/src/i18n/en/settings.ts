@@ -99,7 +99,7 @@ export const settings = {
     title: 'Your privacy',
     messages: {
       title: 'Messages are not end-to-end encrypted',
-      body: 'They are stored on our server, where the people who run it could read them. Pulses and meet chats are deleted a day after they fade, there and on your phone.',
+      body: 'They are stored on our server, where the people who run it could read them. Anyone in range of a pulse can read and search it, even without joining. Pulses and meet chats are deleted a day after they fade, there and on your phone.',
     },
     number: {
       title: 'Your number is never shown',
@@ -107,7 +107,7 @@ export const settings = {
     },
     location: {
       title: 'Nobody sees where you are',
-      body: 'Your position is used only while the app is open, and is not kept. While you are open to meet, we keep only a square at least 500\u00A0m wide. A pulse does keep the spot where it was started, and a determined person could work that spot out, so start pulses in public places.',
+      body: 'Your position is used only while the app is open, and is not kept. A spot that you watch is kept only on your phone. While you are open to meet, we keep only a square at least 500\u00A0m wide. A pulse does keep the spot where it was started, and a determined person could work that spot out, so start pulses in public places.',
     },
     alias: {
       title: "An alias doesn't lead to your profile",

@@ -12,6 +12,7 @@ import { keychain } from './keychain';
 import { location } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { watchOpenedUrls } from './openedUrls';
 import { createStorage } from './storage';
 
 export function createDevice(serverUrl: string): Device {
@@ -32,6 +33,7 @@ export function createDevice(serverUrl: string): Device {
       await Share.share({ message });
     },
     openUrl: url => Linking.openURL(url),
+    onOpenUrl: watchOpenedUrls(),
     openSettings: () => Linking.openSettings(),
   };
 }

@@ -1,10 +1,15 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import notifee, { TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { DeviceNotifications, LocalNotification, PermissionState } from '../device';
+import type {
+  DeviceNotifications,
+  LocalNotification,
+  PermissionState,
+  NotificationData,
+} from '../device';
 import { idsInGroup, toNativeNotification } from '../mapping/notificationContent';
 import { toNotificationPermission } from '../mapping/permissionState';
-import { createPressInbox } from '../mapping/pressInbox';
+import { createInbox } from '../mapping/inbox';
 import { createTurns } from '../mapping/turns';
 import { watchPresses } from './notificationPresses';
 
@@ -38,7 +43,7 @@ async function cancelGroup(group: string): Promise<void> {
 }
 
 export function createNotifications(): DeviceNotifications {
-  const presses = createPressInbox();
+  const presses = createInbox<NotificationData>();
   watchPresses(presses.deliver);
   // Each change takes several native calls, and a cancellation must not overtake what it cancels.
   const inTurn = createTurns();

@@ -10,6 +10,7 @@ import { formatDuration } from '../../core/text/time';
 import { ClosingFrame } from '../life/ClosingFrame';
 import { lifetimeOf } from '../life/useLife';
 import { usePulse, usePulseActivity } from '../queries';
+import { WatchOffer } from '../watch/WatchOffer';
 
 export function PulseClosingCard({
   conversation,
@@ -57,6 +58,7 @@ export function PulseClosingCard({
       </View>
       {children}
       <Button variant="secondary" label={t('closing.again')} onPress={startAgain} />
+      <WatchOffer />
     </ClosingFrame>
   );
 }

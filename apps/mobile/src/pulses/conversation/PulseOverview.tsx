@@ -12,6 +12,7 @@ import { ReportSheet } from '../../people/ReportSheet';
 import { formatDistance } from '../distance';
 import { EndPulseDialog } from '../EndPulseDialog';
 import { Hosting } from '../hosts/Hosting';
+import { InviteButton } from '../invitations/inviteButtons';
 import { LargeCountdownRing } from '../life/LifeRing';
 import { describeLife } from '../life/lifeWords';
 import { lifetimeOf, useLife } from '../life/useLife';
@@ -24,6 +25,7 @@ export function PulseOverview({ conversation }: ConversationProps): ReactElement
   return (
     <View style={styles.overview}>
       <About conversation={conversation} />
+      <InviteButton conversation={conversation} />
       <Hosting conversation={conversation} />
       <Actions conversation={conversation} />
       <Text role="heading" aria-level={3} variant="tag" tone="muted">

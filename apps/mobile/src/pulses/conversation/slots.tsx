@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { personName } from '../../people/person';
+import { useInviteAction } from '../invitations/InvitationsProvider';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulseActivity } from '../queries';
@@ -57,12 +58,14 @@ export function PulseInfoButton({ conversation }: ConversationProps): ReactEleme
 
 export function PulseEmptyHint({ conversation }: ConversationProps): ReactElement | null {
   const { t } = useTranslation('pulses');
+  const invite = useInviteAction(conversation.id);
   if (isClosed(conversation)) return null;
   return (
     <EmptyState
       icon="access-point"
       title={t('conversation.emptyTitle')}
       body={t('conversation.emptyBody')}
+      secondaryAction={invite}
     />
   );
 }

@@ -1,13 +1,15 @@
-import { Chip, ChipGroup, EmptyState } from '@hereabouts/design';
+import type { Position } from '@hereabouts/contracts';
+import { Chip, ChipGroup, EmptyState, spacing } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { WatchOffer } from '../watch/WatchOffer';
 
 const READY_TITLES = ['tonight', 'food', 'newcomer'] as const;
 
 /** Where nothing is on yet. */
-export function EmptyTown(): ReactElement {
+export function EmptyTown({ position }: { position?: Position }): ReactElement {
   const { t } = useTranslation('pulses');
   const navigation = useNavigation();
   const start = (title: string): void =>
@@ -24,10 +26,14 @@ export function EmptyTown(): ReactElement {
           <Chip key={title} label={title} onPress={() => start(title)} />
         ))}
       </ChipGroup>
+      <View style={styles.watch}>
+        <WatchOffer position={position} />
+      </View>
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
   titles: { justifyContent: 'center' },
+  watch: { alignSelf: 'stretch', gap: spacing.sm },
 });

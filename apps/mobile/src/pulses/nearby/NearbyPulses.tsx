@@ -9,6 +9,7 @@ import { QueryState } from '../../core/ui/QueryState';
 import { loadMoreOf, ShowMore } from '../../core/ui/ShowMore';
 import { usePull } from '../../core/ui/usePull';
 import { LocationGate } from '../../location/LocationGate';
+import { WatchStatus } from '../watch/WatchStatus';
 import { EmptyTown } from './EmptyTown';
 import { FilterChips } from './FilterChips';
 import { ListStatus, type ListProps } from './ListStatus';
@@ -21,16 +22,18 @@ interface NearbyPulsesProps extends Pick<ListProps, 'location'> {
 }
 
 /** The Pulses segment of Pulse Around Me. */
-export function NearbyPulses({ location, search }: NearbyPulsesProps): ReactNode {
+export function NearbyPulses({ location, search }: NearbyPulsesProps): ReactElement {
   const { t } = useTranslation();
   const { state } = location;
-  const nearby = useFilteredNearby(state.kind === 'fix' ? state : null);
+  const position = state.kind === 'fix' ? state : undefined;
+  const nearby = useFilteredNearby(position ?? null);
   const { query } = nearby;
   const { error, fetchStatus, refetch } = query;
+  const isEmptyTown = nearby.chosen === 'all' && nearby.list?.pulses.length === 0;
 
   const results = (
     <>
-      {(nearby.chosen !== 'all' || nearby.list?.pulses.length !== 0) && search}
+      {!isEmptyTown && search}
       <FilterChips {...nearby} />
       <QueryState
         query={{ data: nearby.list, error, fetchStatus, refetch }}
@@ -45,7 +48,12 @@ export function NearbyPulses({ location, search }: NearbyPulsesProps): ReactNode
   // A fix can take long without signal, and until then the last list is better than none.
   const awaitingFix = state.kind === 'locating' || state.kind === 'timedOut';
   const showsResults = state.kind === 'fix' || (awaitingFix && !!query.data?.pulses.length);
-  return showsResults ? results : <LocationGate location={location}>{() => results}</LocationGate>;
+  return (
+    <>
+      <WatchStatus position={position} besideOffer={isEmptyTown} />
+      {showsResults ? results : <LocationGate location={location}>{() => results}</LocationGate>}
+    </>
+  );
 }
 
 type ResultsProps = ListProps & Pick<FilteredNearby, 'choose'>;
@@ -64,7 +72,7 @@ function Results({ choose, ...props }: ResultsProps): ReactElement {
           <ListStatus {...props} />
         </View>
         {chosen === 'all' ? (
-          <EmptyTown />
+          <EmptyTown position={location.state.kind === 'fix' ? location.state : undefined} />
         ) : (
           <EmptyState
             icon="filter-variant"

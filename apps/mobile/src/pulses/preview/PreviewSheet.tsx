@@ -1,10 +1,11 @@
 import type { NearbyPulse, Pulse, ReportTarget } from '@hereabouts/contracts';
 import { Banner, Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
 import { useMe } from '../../auth/me';
+import { useChatState } from '../../chat/hooks';
 import { LocationErrorBanner } from '../../location/LocationBanners';
 import { ReportSheet } from '../../people/ReportSheet';
 import { Appearance } from '../Appearance';
@@ -46,6 +47,13 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
   const { reset } = join;
   useEffect(() => reset, [id, reset]);
 
+  // Also if Join's answer was lost, or a link was opened before my conversations had loaded.
+  const isIn = useChatState(state => !!id && id in state.conversations) && !join.isPending;
+  const enter = useEffectEvent(onJoined);
+  useEffect(() => {
+    if (isIn) enter();
+  }, [isIn]);
+
   const peek = usePeek(id);
   const obstacle = OBSTACLES.find(({ code }) => hasErrorCode(join.error ?? peek.error, code));
   const outline = usePulseOutline(listed && !obstacle ? undefined : id).data;
@@ -72,7 +80,7 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
       <Button
         label={t('preview.join')}
         loading={join.isPending}
-        onPress={() => id && join.mutate(id, { onSuccess: onJoined })}
+        onPress={() => id && join.mutate(id)}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { expect, it, vi } from 'vitest';
-import { createPressInbox } from './pressInbox';
+import { createInbox } from './inbox';
 
 it('gives the press that launched the app to all who subscribe together, and only once', async () => {
-  const inbox = createPressInbox();
+  const inbox = createInbox();
   const [chat, meet, later] = [vi.fn(), vi.fn(), vi.fn()];
   inbox.deliver({ waveId: 'w' });
 
@@ -18,7 +18,7 @@ it('gives the press that launched the app to all who subscribe together, and onl
 });
 
 it('passes presses straight on, then holds the latest once the listener has left', async () => {
-  const inbox = createPressInbox();
+  const inbox = createInbox();
   const [first, second] = [vi.fn(), vi.fn()];
   const leave = inbox.subscribe(first);
   inbox.deliver({ id: '1' });

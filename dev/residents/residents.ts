@@ -1,10 +1,11 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { authEndpoints } from '@hereabouts/contracts';
 import { ApiClient, ApiRefusal } from '../client/apiClient';
-import { CAST_NAMES, TEST_LOGINS, type CastName } from '../town/cast';
+import { RESIDENTS, type CastName } from '../town/cast';
 import { townEndpoints } from '../town/endpoints';
 import { Member } from '../town/member';
 import { CHARACTERS, PASSER_BY } from './characters';
+import { Regulars } from './regulars';
 import { Resident } from './resident';
 
 const TURN_MS = 2000;
@@ -20,17 +21,19 @@ export function residentTurns(members: [CastName, Member][]): () => Promise<void
   const residents = members.map(
     ([name, member]) => new Resident(member, CHARACTERS[name] ?? PASSER_BY, knownCards)
   );
+  const regulars = new Regulars(new Map(members));
   return async () => {
+    await regulars.answerQuestions().catch(shrugOff);
     // All of their cards are known before anyone looks, so that they never wave at each other.
     for (const resident of residents) await resident.keepUp().catch(shrugOff);
     for (const resident of residents) await resident.lookAround().catch(shrugOff);
   };
 }
 
-/** Brings the cast to life, the test logins aside. Gives the way to stop them. */
+/** Brings the residents to life. Gives the way to stop them. */
 export async function startResidents(serverUrl: string): Promise<() => Promise<void>> {
   const members = await Promise.all(
-    CAST_NAMES.filter(name => !TEST_LOGINS.includes(name)).map(
+    RESIDENTS.map(
       async (name): Promise<[CastName, Member]> => {
         const { token } = await new ApiClient(serverUrl).call(townEndpoints.signIn, {
           body: { name },

@@ -2,6 +2,20 @@ import type { MeUpdate } from '@hereabouts/contracts';
 
 type Character = MeUpdate & { phone: string; displayName: string };
 
+/** They fill the busy pulse, so that it alerts as a large one does, and never act by themselves. */
+const EXTRAS = {
+  mei: { phone: '+447700900013', displayName: 'Mei Chen', pulseVisibility: 'alias' },
+  ravi: { phone: '+447700900014', displayName: 'Ravi Kapoor', pulseVisibility: 'named' },
+  zara: { phone: '+447700900015', displayName: 'Zara Malik', pulseVisibility: 'alias' },
+  emil: { phone: '+447700900016', displayName: 'Emil Novak', pulseVisibility: 'alias' },
+  yusuf: { phone: '+447700900017', displayName: 'Yusuf Demir', pulseVisibility: 'alias' },
+  lucia: { phone: '+447700900018', displayName: 'Lucía Ferrer', pulseVisibility: 'named' },
+  callum: { phone: '+447700900019', displayName: 'Callum Reid', pulseVisibility: 'alias' },
+  ada: { phone: '+447700900020', displayName: 'Ada Nwosu', pulseVisibility: 'alias' },
+  piotr: { phone: '+447700900021', displayName: 'Piotr Zieliński', pulseVisibility: 'alias' },
+  sofie: { phone: '+447700900022', displayName: 'Sofie Madsen', pulseVisibility: 'named' },
+} as const;
+
 /** The made-up people of the demo town. Ofcom keeps 07700 900000 to 900999 for fiction. */
 export const CAST = {
   maya: { phone: '+447700900001', displayName: 'Maya Okafor', pulseVisibility: 'alias' },
@@ -16,6 +30,7 @@ export const CAST = {
   freya: { phone: '+447700900010', displayName: 'Freya Lindqvist', pulseVisibility: 'named' },
   kofi: { phone: '+447700900011', displayName: 'Kofi Mensah', pulseVisibility: 'alias' },
   ines: { phone: '+447700900012', displayName: 'Inês Carvalho', pulseVisibility: 'alias' },
+  ...EXTRAS,
 } as const satisfies Record<string, Character>;
 
 export type CastName = keyof typeof CAST;
@@ -24,6 +39,8 @@ export const CAST_NAMES = Object.keys(CAST) as CastName[];
 
 /** The first has the most to look at. */
 export const TEST_LOGINS: CastName[] = ['maya', 'jonas', 'priya'];
+
+export const RESIDENTS = CAST_NAMES.filter(name => !TEST_LOGINS.includes(name) && !(name in EXTRAS));
 
 /** Six of the cast and two strangers, spelt as untidily as in a real address book. */
 export const ADDRESS_BOOK = [

@@ -2,12 +2,14 @@ import type { PulseChoices } from '@hereabouts/contracts';
 import type { CastName } from '../cast';
 import type { Offset } from '../places';
 import type { Line } from '../talk';
+import { MAIN_STAGE } from './mainStage';
 
 export interface PulseScript {
   draft: PulseChoices;
   /** From the town's centre. */
   at: Offset;
   creator: CastName;
+  showsHost?: true;
   startedMinutesAgo: number;
   /** Those who join and say nothing. */
   listeners: CastName[];
@@ -19,34 +21,23 @@ export interface PulseScript {
 
 const lively: PulseScript[] = [
   {
-    draft: {
-      title: 'Main stage, left side',
-      description: 'Set times, lost friends, spare earplugs',
-      radiusM: 500,
-      lifetimeH: 3,
-    },
-    at: { eastM: -15 },
+    draft: { title: 'Shuttle bus', description: 'Sharing the wait for the last one', radiusM: 500, lifetimeH: 3 },
+    at: { northM: -60 },
     creator: 'maya',
-    startedMinutesAgo: 140,
-    listeners: ['jonas', 'priya', 'hana', 'ines'],
+    startedMinutesAgo: 4,
+    listeners: [],
+    lines: [],
+  },
+  {
+    draft: { title: 'Swim in the lake', description: 'The water is warm today', radiusM: 1000, lifetimeH: 3 },
+    at: { northM: -350, eastM: -480 },
+    creator: 'callum',
+    startedMinutesAgo: 70,
+    listeners: [],
     lines: [
-      [139, 'maya', 'Plenty of room on the left, and the sound is great here'],
-      [131, 'leo', 'Does anyone know if they’re running on time?'],
-      [129, 'amara', 'About 15 minutes late, says the screen', { reply: true }],
-      [
-        104,
-        'owen',
-        'Free water refills behind the sound desk',
-        { reaction: ['🙏', 'leo', 'noor'] },
-      ],
-      [77, 'noor', 'Who was that last band? The drummer was unreal'],
-      [75, 'freya', 'Paper Lanterns! They play the lake stage tomorrow too'],
-      [74, 'noor', 'Adding that to the plan, thank you'],
-      [41, 'kofi', 'I forgot my earplugs. Anyone got a spare pair?'],
-      [39, 'maya', 'I do! Look for the yellow flag', { reaction: ['❤️', 'kofi', 'amara', 'leo'] }],
-      [33, 'kofi', 'Got them. This crowd is the best'],
-      [9, 'tomas', 'They’re wheeling a piano on', { reaction: ['🎉', 'freya', 'owen'] }],
-      [2, 'amara', 'Lights are going down. Here we go!'],
+      [68, 'callum', 'The lifeguard is here until sunset'],
+      [44, 'ada', 'Is there somewhere to leave a bag?'],
+      [31, 'piotr', 'Lockers by the boathouse, bring a coin', { reply: true }],
     ],
   },
   {
@@ -63,9 +54,9 @@ const lively: PulseScript[] = [
     lines: [
       [94, 'freya', 'Two of us going to King’s Cross afterwards, two seats free'],
       [82, 'owen', 'I’ll take one if it’s still going', { reaction: ['👍', 'freya'] }],
-      [70, 'ines', 'Anyone heading south of the river?'],
-      [64, 'leo', 'Peckham here. Meet at the south gate?', { reply: true }],
-      [52, 'ines', 'Perfect. Taxi or night bus?'],
+      [70, 'ines', 'Any chance of a lift home, south of the river?'],
+      [64, 'leo', 'I’m driving to Peckham with three free seats. South gate at 23:30', { reply: true, reaction: ['🙏', 'ines', 'noor'] }],
+      [52, 'ines', 'Perfect, save me one'],
     ],
   },
   {
@@ -82,6 +73,8 @@ const lively: PulseScript[] = [
     lines: [
       [198, 'amara', 'Found: keys on a green frog keyring, near the ferris wheel'],
       [150, 'leo', 'Those are mine! On my way', { reaction: ['🎉', 'amara', 'freya'] }],
+      [88, 'sofie', 'Any water on this side of the field?'],
+      [85, 'freya', 'Taps next to the first aid tent', { reply: true }],
       [63, 'hana', 'Has anyone seen a denim jacket with a sunflower patch?'],
       [22, 'owen', 'There’s one hanging on the fence by the cider bar', { reply: true }],
     ],
@@ -163,4 +156,4 @@ const faded: PulseScript = {
   ],
 };
 
-export const PULSES = [...lively, goingQuiet, lastMinutes, faded];
+export const PULSES = [MAIN_STAGE, ...lively, goingQuiet, lastMinutes, faded];

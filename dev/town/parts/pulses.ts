@@ -1,8 +1,8 @@
-import { conversationEndpoints, pulseEndpoints } from '@hereabouts/contracts';
+import { conversationEndpoints, hostEndpoints, pulseEndpoints } from '@hereabouts/contracts';
 import { TEST_LOGINS } from '../cast';
 import { conversationsOf, type Cast, type Happening } from '../part';
 import { walk } from '../places';
-import { talk } from '../talk';
+import { appearanceOf, talk } from '../talk';
 import { PULSES, type PulseScript } from './pulseScripts';
 
 async function exists(cast: Cast, { creator, draft, faded }: PulseScript): Promise<boolean> {
@@ -25,17 +25,28 @@ async function leaveEarlierCopies(cast: Cast, { draft }: PulseScript): Promise<v
   }
 }
 
-async function start(cast: Cast, script: PulseScript): Promise<string> {
-  const { draft, at, creator, listeners, lines } = script;
+function story(cast: Cast, script: PulseScript): Happening[] {
+  const { draft, at, creator, showsHost, listeners, lines, startedMinutesAgo } = script;
   const position = walk(at);
-  const body = { ...draft, ...position };
-  const { id } = await cast[creator].call(pulseEndpoints.create, { body });
+  let id: string | undefined;
+
+  async function open(): Promise<string> {
+    ({ id } = await cast[creator].call(pulseEndpoints.create, { body: { ...draft, ...position } }));
+    if (showsHost) {
+      const { id: personId } = await appearanceOf(cast, creator, id);
+      await cast[creator].call(hostEndpoints.add, { params: { id, personId } });
+    }
+    return id;
+  }
+
+  // Each by itself, so that a test login who can't join keeps nobody else out.
   const joiners = new Set([...listeners, ...lines.map(([, who]) => who)]);
   joiners.delete(creator);
-  for (const name of joiners) {
-    await cast[name].call(pulseEndpoints.join, { params: { id }, body: position });
-  }
-  return id;
+  const arrivals = [...joiners].map(name => ({
+    minutesAgo: startedMinutesAgo - 0.5,
+    act: async () => id && cast[name].call(pulseEndpoints.join, { params: { id }, body: position }),
+  }));
+  return [...arrivals, ...talk(cast, { openedMinutesAgo: startedMinutesAgo, open, lines })];
 }
 
 /** A pulse in each stage of life. Those that have faded since the last top-up start again. */
@@ -44,10 +55,7 @@ export async function pulses(cast: Cast): Promise<Happening[]> {
   for (const script of PULSES) {
     if (await exists(cast, script)) continue;
     await leaveEarlierCopies(cast, script);
-    const { startedMinutesAgo, lines } = script;
-    happenings.push(
-      ...talk(cast, { openedMinutesAgo: startedMinutesAgo, open: () => start(cast, script), lines })
-    );
+    happenings.push(...story(cast, script));
   }
   return happenings;
 }

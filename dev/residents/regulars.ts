@@ -1,4 +1,9 @@
-import { conversationEndpoints, foldText, messageEndpoints, type Message } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  foldText,
+  messageEndpoints,
+  type Message,
+} from '@hereabouts/contracts';
 import { asks } from '../../apps/server/src/search/questions/question';
 import type { CastName } from '../town/cast';
 import type { Member } from '../town/member';

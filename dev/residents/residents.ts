@@ -33,14 +33,12 @@ export function residentTurns(members: [CastName, Member][]): () => Promise<void
 /** Brings the residents to life. Gives the way to stop them. */
 export async function startResidents(serverUrl: string): Promise<() => Promise<void>> {
   const members = await Promise.all(
-    RESIDENTS.map(
-      async (name): Promise<[CastName, Member]> => {
-        const { token } = await new ApiClient(serverUrl).call(townEndpoints.signIn, {
-          body: { name },
-        });
-        return [name, await Member.connect(serverUrl, token)];
-      }
-    )
+    RESIDENTS.map(async (name): Promise<[CastName, Member]> => {
+      const { token } = await new ApiClient(serverUrl).call(townEndpoints.signIn, {
+        body: { name },
+      });
+      return [name, await Member.connect(serverUrl, token)];
+    })
   );
   const takeTurns = residentTurns(members);
   const stopping = new AbortController();

@@ -40,7 +40,9 @@ export const CAST_NAMES = Object.keys(CAST) as CastName[];
 /** The first has the most to look at. */
 export const TEST_LOGINS: CastName[] = ['maya', 'jonas', 'priya'];
 
-export const RESIDENTS = CAST_NAMES.filter(name => !TEST_LOGINS.includes(name) && !(name in EXTRAS));
+export const RESIDENTS = CAST_NAMES.filter(
+  name => !TEST_LOGINS.includes(name) && !(name in EXTRAS)
+);
 
 /** Six of the cast and two strangers, spelt as untidily as in a real address book. */
 export const ADDRESS_BOOK = [

@@ -44,7 +44,11 @@ export function talk(cast: Cast, { openedMinutesAgo, open, lines }: Talk): Happe
     const [, who, text, { reply, mention, reaction, pin } = {}] = line;
     const replyToSeq = said.findLast(earlier => reply === true || reply === earlier.who)?.seq;
     const person = mention && (await appearanceOf(cast, mention, id));
-    const { seq } = await cast[who].socket.say(id, person ? text.replace('@', `@${person.name}`) : text, { replyToSeq, mentions: person && [person] });
+    const { seq } = await cast[who].socket.say(
+      id,
+      person ? text.replace('@', `@${person.name}`) : text,
+      { replyToSeq, mentions: person && [person] }
+    );
     said.push({ line, who, seq });
     if (line === lines.findLast(([, speaker]) => speaker === who))
       await cast[who].call(conversationEndpoints.read, { params: { id }, body: { seq } });
@@ -59,7 +63,8 @@ export function talk(cast: Cast, { openedMinutesAgo, open, lines }: Talk): Happe
     const message = said.find(earlier => earlier.line === line);
     if (!id || !message) return;
     const request = { params: { id, seq: message.seq }, body: { stillTrue: true } };
-    for (const name of [message.who, ...confirmers]) await cast[name].call(tipEndpoints.answer, request);
+    for (const name of [message.who, ...confirmers])
+      await cast[name].call(tipEndpoints.answer, request);
   }
 
   function happeningsOf(line: Line): Happening[] {

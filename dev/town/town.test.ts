@@ -1,5 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { alertLevelOf, DAY_MS, lifeStage, limits, meEndpoints, MINUTE_MS, pinEndpoints, pulseEndpoints, searchEndpoints, tipEndpoints } from '@hereabouts/contracts';
+import {
+  alertLevelOf,
+  DAY_MS,
+  lifeStage,
+  limits,
+  meEndpoints,
+  MINUTE_MS,
+  pinEndpoints,
+  pulseEndpoints,
+  searchEndpoints,
+  tipEndpoints,
+} from '@hereabouts/contracts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../client/apiClient';
 import { residentTurns } from '../residents/residents';
@@ -64,23 +75,39 @@ test.each([
 });
 
 test('the busy pulse has a host, a pin, tips, news for Maya, and residents who answer', async () => {
-  const { items } = await maya.call(pulseEndpoints.nearby, { query: { ...TOWN_CENTRE, filter: 'busy' } });
+  const { items } = await maya.call(pulseEndpoints.nearby, {
+    query: { ...TOWN_CENTRE, filter: 'busy' },
+  });
   expect(items).toHaveLength(1);
   const [{ id }] = items;
   const params = { id };
   const chat = (await conversationsOf(maya)).find(listed => listed.id === id);
   expect([chat.mentionCount, alertLevelOf(chat)]).toEqual([2, 'mentions']);
-  expect((await maya.call(pinEndpoints.list, { params })).items).toMatchObject([{ pinnedBy: { host: true } }]);
+  expect((await maya.call(pinEndpoints.list, { params })).items).toMatchObject([
+    { pinnedBy: { host: true } },
+  ]);
   const { items: tips } = await maya.call(tipEndpoints.list, { params });
   const isDim = ({ fadesAt }) => Date.parse(fadesAt) - server.clock.now() < limits.tip.dimsMs;
-  expect(tips.map(tip => [tip.confirmations, isDim(tip)])).toEqual([[7, false], [3, false], [2, true]]);
+  expect(tips.map(tip => [tip.confirmations, isDim(tip)])).toEqual([
+    [7, false],
+    [3, false],
+    [2, true],
+  ]);
 
-  const takeTurns = residentTurns(await Promise.all(['amara', 'owen', 'freya', 'kofi'].map(async name => [name, await signIn(name)])));
-  for (const text of ['Where can I get water?', 'Thanks for the water tip, all', 'lift home']) await maya.socket.say(id, text);
+  const takeTurns = residentTurns(
+    await Promise.all(
+      ['amara', 'owen', 'freya', 'kofi'].map(async name => [name, await signIn(name)])
+    )
+  );
+  for (const text of ['Where can I get water?', 'Thanks for the water tip, all', 'lift home'])
+    await maya.socket.say(id, text);
   for (let turn = 0; turn < 5; turn++) await takeTurns();
   await maya.socket.settle();
   const replies = maya.socket.all('message.new').filter(({ message }) => message.forMe);
-  expect(replies.map(({ message }) => message.quote.text)).toEqual(['Where can I get water?', 'lift home']);
+  expect(replies.map(({ message }) => message.quote.text)).toEqual([
+    'Where can I get water?',
+    'lift home',
+  ]);
   expect(maya.socket.all('message.new')).toHaveLength(2);
 });
 

@@ -21,7 +21,12 @@ export interface PulseScript {
 
 const lively: PulseScript[] = [
   {
-    draft: { title: 'Shuttle bus', description: 'Sharing the wait for the last one', radiusM: 500, lifetimeH: 3 },
+    draft: {
+      title: 'Shuttle bus',
+      description: 'Sharing the wait for the last one',
+      radiusM: 500,
+      lifetimeH: 3,
+    },
     at: { northM: -60 },
     creator: 'maya',
     startedMinutesAgo: 4,
@@ -29,7 +34,12 @@ const lively: PulseScript[] = [
     lines: [],
   },
   {
-    draft: { title: 'Swim in the lake', description: 'The water is warm today', radiusM: 1000, lifetimeH: 3 },
+    draft: {
+      title: 'Swim in the lake',
+      description: 'The water is warm today',
+      radiusM: 1000,
+      lifetimeH: 3,
+    },
     at: { northM: -350, eastM: -480 },
     creator: 'callum',
     startedMinutesAgo: 70,
@@ -55,7 +65,12 @@ const lively: PulseScript[] = [
       [94, 'freya', 'Two of us going to King’s Cross afterwards, two seats free'],
       [82, 'owen', 'I’ll take one if it’s still going', { reaction: ['👍', 'freya'] }],
       [70, 'ines', 'Any chance of a lift home, south of the river?'],
-      [64, 'leo', 'I’m driving to Peckham with three free seats. South gate at 23:30', { reply: true, reaction: ['🙏', 'ines', 'noor'] }],
+      [
+        64,
+        'leo',
+        'I’m driving to Peckham with three free seats. South gate at 23:30',
+        { reply: true, reaction: ['🙏', 'ines', 'noor'] },
+      ],
       [52, 'ines', 'Perfect, save me one'],
     ],
   },

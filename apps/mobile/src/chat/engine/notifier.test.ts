@@ -209,6 +209,24 @@ describe('replies, mentions and pins', () => {
     expect([tray(), phone.state.conversations[id].mentionCount]).toEqual([[], 0]);
   });
 
+  it('outlast a block or a dropped name, unless it concerns them', async () => {
+    const { phone, room, show, tray } = await notifyingPhone();
+    const [kept, , renamed] = ['Kept', 'Blocked', 'Renamed'].map(text =>
+      room.say(text, { forMe: true })
+    );
+    const chatter = room.say('Chatter');
+    await pass(10 * SECOND_MS);
+    room.messages = [
+      kept,
+      { ...renamed, sender: { ...peer, name: 'Earlier participant' } },
+      chatter,
+    ];
+    phone.chat.adopt({ ...room.summary(), epoch: ++room.facts.epoch });
+    await pass(10 * SECOND_MS);
+    expect(tray()).toMatchObject([{ body: 'Kept' }]);
+    expect(show).toHaveBeenCalledTimes(4);
+  });
+
   it.each([
     ['mentions', 500],
     ['all', 0],

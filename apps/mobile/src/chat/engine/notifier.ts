@@ -1,4 +1,9 @@
-import { alertLevelOf, type Conversation, type Message } from '@hereabouts/contracts';
+import {
+  alertLevelOf,
+  conversationEndpoints,
+  type Conversation,
+  type Message,
+} from '@hereabouts/contracts';
 import { together, type Unsubscribe } from '../../api/signal';
 import { deservesAlert } from './alertRule';
 import type { Chat } from './chat';
@@ -56,8 +61,22 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
     tray.clear(conversationId);
   }
 
+  /** In a crowd some name or message is always changing, which must not cost me a reply. */
+  async function recheck(id: string): Promise<void> {
+    const kept = tray.keepOnlyForMe(id);
+    if (kept.length === 0) return void lastRaised.delete(id);
+    const answer = await options.api
+      .call(conversationEndpoints.mentions, { params: { id } })
+      .catch(() => undefined);
+    for (const { seq, text, sender } of kept) {
+      const current = answer?.items.find(message => message.seq === seq);
+      if (current?.text !== text || current.sender.name !== sender.name)
+        tray.remove(id, seq, false);
+    }
+  }
+
   function retract({ conversationId, seq }: ChatEvents['retracted']): void {
-    if (seq === undefined) return clear(conversationId);
+    if (seq === undefined) return void recheck(conversationId);
     const lastReadSeq = chat.view.getState().conversations[conversationId]?.lastReadSeq ?? 0;
     tray.remove(conversationId, seq, seq <= lastReadSeq);
   }

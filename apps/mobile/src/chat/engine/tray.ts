@@ -31,6 +31,8 @@ interface Tray {
   add: (alert: Alert) => void;
   remove: (conversationId: string, seq: number, wasRead: boolean) => void;
   clear: (conversationId: string) => void;
+  /** Clears all but replies and mentions, and returns those. */
+  keepOnlyForMe: (conversationId: string) => Message[];
   stop: () => void;
 }
 
@@ -46,7 +48,7 @@ const isImportant = ({ reason }: Alert): boolean => reason !== 'message';
 export function createTray({ clock, notifications, describe }: TrayOptions): Tray {
   const due = new Map<string, Alert[]>();
   const seqInSharedSlot = new Map<string, number>();
-  const ownSlotsInUse = new Map<string, string[]>();
+  const inOwnSlots = new Map<string, Alert[]>();
 
   function takeSlot(alert: Alert): string {
     const { conversationId, seq } = alert.message;
@@ -54,11 +56,25 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
       seqInSharedSlot.set(sharedSlot(conversationId, seq), seq);
       return sharedSlot(conversationId, seq);
     }
-    const slot = ownSlot(conversationId, seq);
-    const slots = [...new Set([slot, ...(ownSlotsInUse.get(conversationId) ?? [])])];
-    for (const oldest of slots.splice(SHOWN_PER_CONVERSATION)) void notifications.cancel(oldest);
-    ownSlotsInUse.set(conversationId, slots);
-    return slot;
+    const others = inOwnSlots.get(conversationId)?.filter(({ message }) => message.seq !== seq);
+    const shown = [alert, ...(others ?? [])];
+    inOwnSlots.set(conversationId, shown);
+    drop(conversationId, other => shown.indexOf(other) >= SHOWN_PER_CONVERSATION);
+    return ownSlot(conversationId, seq);
+  }
+
+  /** Takes these out of the alerts that are due, and out of the important ones that are shown. */
+  function drop(id: string, isUnwanted: (alert: Alert) => boolean): void {
+    for (const { message } of inOwnSlots.get(id)?.filter(isUnwanted) ?? [])
+      void notifications.cancel(ownSlot(id, message.seq));
+    for (const alerts of [due, inOwnSlots])
+      alerts.set(id, alerts.get(id)?.filter(alert => !isUnwanted(alert)) ?? []);
+  }
+
+  function clear(id: string): void {
+    due.delete(id);
+    inOwnSlots.delete(id);
+    void notifications.cancelGroup(groupOf(id));
   }
 
   const showNext = throttle(clock, ALERT_EVERY_MS, (conversationId: string) => {
@@ -87,18 +103,22 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
       showNext(id);
     },
     remove(id, seq, wasRead) {
-      due.set(id, due.get(id)?.filter(({ message }) => message.seq !== seq) ?? []);
-      // Only a pin alerts for a message that has been read.
-      if (wasRead && !ownSlotsInUse.has(id)) return;
+      drop(id, ({ message }) => message.seq === seq);
+      if (wasRead) return;
+      // A slot that this run has not filled may hold the message from an earlier run.
       void notifications.cancel(ownSlot(id, seq));
       const slot = sharedSlot(id, seq);
-      // A slot that this run has not filled may hold the message from an earlier run.
-      if (!wasRead && (seqInSharedSlot.get(slot) ?? seq) === seq) void notifications.cancel(slot);
+      if ((seqInSharedSlot.get(slot) ?? seq) === seq) void notifications.cancel(slot);
     },
-    clear(id) {
-      due.delete(id);
-      ownSlotsInUse.delete(id);
-      void notifications.cancelGroup(groupOf(id));
+    clear,
+    keepOnlyForMe(id) {
+      drop(id, ({ reason }) => reason !== 'forMe');
+      const kept = [due, inOwnSlots].flatMap(alerts => alerts.get(id) ?? []);
+      if (kept.length === 0) clear(id);
+      else
+        for (let n = 0; n < SHOWN_PER_CONVERSATION; n++)
+          void notifications.cancel(sharedSlot(id, n));
+      return kept.map(({ message }) => message);
     },
     stop: () => due.clear(),
   };

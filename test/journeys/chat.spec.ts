@@ -28,13 +28,13 @@ test('acceptance check 3: a direct message arrives live with a badge of 1', asyn
   await expectStatus(ana.page, 'Are you at the gate?', 'Sent');
 
   await openChat(ben.page, 'Ana Silva');
-  await expectStatus(ana.page, 'Are you at the gate?', 'Read');
   // The sign goes by itself after a few seconds, so Ben types until it has been seen.
   await expect(async () => {
     await composer(ben.page).clear();
     await composer(ben.page).fill('Nearly');
     expect(await ana.page.getByRole('button', { name: 'typing…' }).isVisible()).toBe(true);
   }).toPass();
+  await expectStatus(ana.page, 'Are you at the gate?', 'Read');
 
   await press(ben.page, 'Back');
   await expect(chatRow(ben.page, 'Ana Silva')).toContainText('Draft:Nearly');

@@ -1,5 +1,5 @@
 import { conversationEndpoints, groupEndpoints, limits } from '@hereabouts/contracts';
-import { block, groupChat } from '../server/conversations';
+import { accept, block, groupChat } from '../server/conversations';
 import { endPulse, joinPulse } from '../server/pulses';
 import { expectStatus } from './steps/chat';
 import { expectText, press, pulseButton, startInTown, write } from './steps/pulses';
@@ -39,6 +39,7 @@ test('a crowded pulse and a full group give true counts, ticks and lines', async
     'message.new',
     ({ message }) => message.text === 'Eleven?'
   );
+  await accept(others[0], params.id);
   await others[0].call(conversationEndpoints.read, { params, body: { seq: message.seq } });
   await expectStatus(ana.page, 'Eleven?', 'Read');
   await expectText(ana, 'renamed');

@@ -10,6 +10,10 @@ export async function groupChat(admin: Member, others: Member[], title = 'Friday
   return (await admin.call(conversationEndpoints.create, { body })).id;
 }
 
+export function accept(member: Member, id: string) {
+  return member.call(conversationEndpoints.accept, { params: { id } });
+}
+
 export async function chatsOf(member: Member) {
   return (await member.call(conversationEndpoints.list)).items;
 }

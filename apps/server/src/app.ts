@@ -12,6 +12,7 @@ import { installCalls } from './calls/installCalls';
 import { conversationEntities, installConversations } from './conversations';
 import { Database } from './db/database';
 import { Admission, type AdmissionSettings } from './http/admission';
+import { groupEntities } from './groups/entities';
 import { installGroups } from './groups/installGroups';
 import { installHosts } from './hosts/installHosts';
 import { Router } from './http/router';
@@ -70,6 +71,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...authEntities,
     ...blockEntities,
     ...conversationEntities,
+    ...groupEntities,
     ...pulseEntities,
     ...tipEntities,
     ...meetEntities,

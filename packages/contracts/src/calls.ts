@@ -94,6 +94,8 @@ export const callServerEvents = [
     media: mediaSchema,
     peer: personSchema,
     outgoing: z.boolean(),
+    /** The caller is not my contact, and I have not accepted their chat. */
+    fromStranger: z.boolean().optional(),
   }),
   // To the two devices in the call.
   z.object({

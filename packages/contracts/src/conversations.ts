@@ -49,6 +49,8 @@ export const conversationSchema = z
     rev: seqSchema,
     /** Changes when cached history is no longer right: a block, a new name, a deleted account. */
     epoch: seqSchema,
+    /** Set until I accept, where someone who is not my contact opened this chat or added me. */
+    request: z.object({ from: personSchema }).optional(),
     /** Pulses and meet chats only. */
     lifetime: lifetimeSchema.nullable(),
   })
@@ -58,6 +60,14 @@ export type Conversation = z.infer<typeof conversationSchema>;
 /** `role` is told in groups only. */
 const participantSchema = personSchema.extend({ role: roleSchema.optional() });
 export type Participant = z.infer<typeof participantSchema>;
+
+const groupInvitationSchema = z.object({
+  /** The group's. */
+  id: idSchema,
+  title: z.string(),
+  from: personSchema,
+});
+export type GroupInvitation = z.infer<typeof groupInvitationSchema>;
 
 const groupTitleSchema = lineSchema(1, limits.group.titleLength);
 const userIdsSchema = z.array(idSchema).min(1).max(limits.group.maxOthers);
@@ -126,6 +136,13 @@ export const conversationEndpoints = {
     params: idParams,
     body: z.object({ seq: seqSchema }),
   },
+  accept: {
+    method: 'post',
+    path: '/conversations/:id/accept',
+    summary: 'Accept a chat or group that came from a non-contact, as typing or writing there does',
+    params: idParams,
+    response: conversationSchema,
+  },
   leave: {
     method: 'post',
     path: '/conversations/:id/leave',
@@ -163,7 +180,29 @@ export const groupEndpoints = {
     summary: 'As admin, add people to a group',
     params: idParams,
     body: z.object({ userIds: userIdsSchema }),
+    response: conversationSchema.extend({
+      /** Those who had left it. They are invited back instead of being added. */
+      invitedIds: z.array(idSchema),
+    }),
+  },
+  invitations: {
+    method: 'get',
+    path: '/groups/invitations',
+    summary: 'The groups that I left and have been invited back to',
+    response: pageOf(groupInvitationSchema),
+  },
+  rejoin: {
+    method: 'post',
+    path: '/groups/invitations/:id/accept',
+    summary: 'Go back into that group',
+    params: idParams,
     response: conversationSchema,
+  },
+  decline: {
+    method: 'delete',
+    path: '/groups/invitations/:id',
+    summary: 'Stay out of that group. Nobody is told',
+    params: idParams,
   },
 } as const satisfies EndpointTable;
 
@@ -171,7 +210,8 @@ export const groupEndpoints = {
  * System lines of groups. `values` holds the title for `created` and `renamed`; `people` holds
  * those added, removed or made admin.
  */
-export type GroupEvent = `group.${'created' | 'renamed' | 'added' | 'removed' | 'left' | 'admin'}`;
+export type GroupEvent =
+  `group.${'created' | 'renamed' | 'added' | 'removed' | 'left' | 'rejoined' | 'admin'}`;
 
 export const conversationClientEvents = [
   z.object({ type: z.literal('typing'), conversationId: idSchema }),
@@ -210,6 +250,7 @@ export const conversationServerEvents = [
     conversationId: idSchema,
     reason: z.enum(['left', 'removed', 'deleted']),
   }),
+  z.object({ type: z.literal('groupInvitations.changed') }),
   // A pulse or a meet chat faded or was ended.
   z.object({
     type: z.literal('pulse.faded'),

@@ -1,4 +1,4 @@
-import type { ConversationKind } from './conversations';
+import type { Conversation, ConversationKind } from './conversations';
 
 interface KindPolicy {
   /** It is between two people, and is named after the other one. */
@@ -129,3 +129,11 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     opensLinks: false,
   },
 };
+
+/** Whether those who write there are strangers to me, so that their links and photos need care. */
+export function isAmongStrangers({
+  kind,
+  request,
+}: Pick<Conversation, 'kind' | 'request'>): boolean {
+  return kindPolicies[kind].amongStrangers || request !== undefined;
+}

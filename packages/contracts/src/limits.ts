@@ -27,7 +27,7 @@ export const limits = {
   messageSearch: { queryLength: 200, page: 30, pulsesAsked: 500, answersShown: 12, pulsesShown: 3 },
   contacts: { hashesPerRequest: 5000, lookupsPerDay: 20_000 },
   blocks: { total: 1000, unblocksPerDay: 10 },
-  group: { titleLength: 60, minOthers: 2, maxOthers: GROUP_MAX_OTHERS },
+  group: { titleLength: 60, minOthers: 2, maxOthers: GROUP_MAX_OTHERS, invitationMs: 30 * DAY_MS },
   conversation: {
     historyPage: 50,
     /** The messages that come with joining: enough to fill a screen, and quick on a weak signal. */

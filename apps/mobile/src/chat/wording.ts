@@ -28,6 +28,7 @@ const GROUP_EVENTS: readonly GroupEvent[] = [
   'group.added',
   'group.removed',
   'group.left',
+  'group.rejoined',
   'group.admin',
 ];
 

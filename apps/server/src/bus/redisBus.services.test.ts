@@ -6,6 +6,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
 import { OFFER, ringingCall } from '../../../../test/server/calls';
 import {
+  accept,
   block,
   directChat,
   groupChat,
@@ -106,6 +107,7 @@ test('messages, typing and read state cross over', async () => {
   const conversationId = await directChat(ada, ben);
   const { seq } = await ada.socket.say(conversationId, 'Hello');
   expect(await ben.socket.next('message.new')).toMatchObject({ message: { text: 'Hello' } });
+  await accept(ben, conversationId);
   ben.socket.send({ type: 'read', conversationId, seq });
   ben.socket.send({ type: 'typing', conversationId });
   expect(await ada.socket.next('read')).toMatchObject({ seq, mine: false });

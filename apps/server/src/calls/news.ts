@@ -1,4 +1,5 @@
 import type { IceConfig, ServerEvent } from '@hereabouts/contracts';
+import { ParticipantRow } from '../conversations';
 import type { Tx } from '../db/database';
 import { Contact, User } from '../people/entities';
 import { namedPerson } from '../people/person';
@@ -31,7 +32,9 @@ export class CallNews {
       const outgoing = audience.userId === call.callerId;
       const id = outgoing ? call.calleeId : call.callerId;
       const peer = namedPerson(await tx.manager.findOneByOrFail(User, { id }));
-      const facts = { callId, conversationId, media, peer, outgoing };
+      const request = { conversationId, userId: audience.userId, requestFrom: call.callerId };
+      const fromStranger = !outgoing && (await tx.manager.existsBy(ParticipantRow, request));
+      const facts = { callId, conversationId, media, peer, outgoing, fromStranger };
       this.tell(tx, audience, { type: 'call.ringing', ...facts });
     } else if (state === 'connected') {
       this.tell(tx, audience, {

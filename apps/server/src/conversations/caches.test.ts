@@ -8,6 +8,7 @@ import {
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  accept,
   block,
   chatOf,
   chatsOf,
@@ -98,6 +99,7 @@ test('after an arrival in a crowd, only the newcomer is read', async () => {
 test('what the database lost in an outage is not remembered', async () => {
   const [ana, ben] = await server.members(2);
   const conversationId = await directChat(ana, ben);
+  await accept(ben, conversationId);
   const { manager } = server.db;
   const before = await manager.findOneByOrFail(ConversationRow, { id: conversationId });
   await ana.socket.say(conversationId, 'Lost');

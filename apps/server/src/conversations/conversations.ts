@@ -13,6 +13,7 @@ import { Lifetimes } from './lifetimes';
 import { Participants } from './participants';
 import { Reactions } from './reactions';
 import { Reading } from './reading';
+import { Requests } from './requests';
 import { Rosters } from './rosters';
 import { lockConversations, requireMembership, type Membership } from './rows';
 import { Appender, type Sent } from './send/appender';
@@ -29,6 +30,7 @@ export class Conversations {
   readonly hooks = new ConversationHooks();
   readonly rosters: Rosters;
   readonly participants: Participants;
+  readonly requests: Requests;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
   readonly reactions: Reactions;
@@ -42,12 +44,13 @@ export class Conversations {
   constructor(private readonly platform: Platform) {
     this.rosters = new Rosters(platform.bus);
     this.participants = new Participants(platform, this.rosters, this.hooks);
+    this.requests = new Requests(platform, this.rosters);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
     this.reactions = new Reactions(platform, this);
     this.typing = new Typing(platform, this.rosters);
     this.reading = new Reading(platform, this.rosters);
-    this.appender = new Appender(platform, this.rosters, this.hooks);
+    this.appender = new Appender(platform, this.rosters, this.hooks, this.requests);
     this.sends = new SendQueue(platform, this.appender);
     this.lists = new ConversationLists(platform.bus);
   }

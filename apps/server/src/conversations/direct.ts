@@ -3,8 +3,9 @@ import { closedToStranger } from '../blocks/rules';
 import type { Tx } from '../db/database';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
+import type { Conversations } from './conversations';
 import { ParticipantRow } from './entities';
-import type { Participants } from './participants';
+import { broughtBy } from './requests';
 
 /** Looked up: an id worked out from the two accounts would let anyone probe for the chat. */
 export async function directChatOf(
@@ -28,23 +29,32 @@ export async function directChatOf(
  */
 export async function openDirect(
   tx: Tx,
-  participants: Participants,
+  engine: Conversations,
   { userId, peerId, mutual = false }: { userId: string; peerId: string; mutual?: boolean }
 ): Promise<string> {
   if (userId === peerId) throw new Refusal('invalid_request', { message: 'Choose someone else.' });
-  const users = await lockMembers(tx, [userId, peerId]);
+  const [user, peer] = await lockMembers(tx, [userId, peerId]);
   const conversationId = await directChatOf(tx.manager, userId, peerId);
   if (conversationId) {
-    const askers = mutual ? { conversationId } : { conversationId, userId };
-    await tx.manager.update(ParticipantRow, askers, { listed: 1 });
+    const conversation = await engine.lock(tx, conversationId);
+    for (const askerId of mutual ? [userId, peerId] : [userId]) {
+      await tx.manager.update(ParticipantRow, { conversationId, userId: askerId }, { listed: 1 });
+      // Merely opening a stranger's messages does not accept them.
+      if (mutual || conversation.lastSeq === 0)
+        await engine.requests.accept(tx, conversation, askerId);
+    }
     return conversationId;
   }
 
-  const peers = users.filter(user => user.id === peerId);
-  if (!mutual && (await closedToStranger(tx.manager, userId, peers)).length > 0) {
+  if (!mutual && (await closedToStranger(tx.manager, userId, [peer])).length > 0) {
     throw new Refusal('contacts_only');
   }
-  const joiners = users.map(user => ({ user, listed: mutual || user.id === userId }));
-  const { id } = await participants.create(tx, { kind: 'direct', createdBy: userId }, joiners);
+  const others = mutual ? [{ user: peer }] : await broughtBy(tx, userId, [peer]);
+  const joiners = [{ user }, ...others.map(other => ({ ...other, listed: mutual }))];
+  const { id } = await engine.participants.create(
+    tx,
+    { kind: 'direct', createdBy: userId },
+    joiners
+  );
   return id;
 }

@@ -57,6 +57,8 @@ export class ParticipantRow {
   @Column({ type: 'tinyint' }) listed!: Bit;
   /** Null until they choose. */
   @EnumColumn([...ALERT_LEVELS], { nullable: true }) alerts!: AlertLevel | null;
+  /** The non-contact who opened the chat or added them, until they accept. */
+  @IdColumn({ nullable: true }) requestFrom!: string | null;
   /** They see messages after this one. */
   @Column({ type: 'int' }) afterSeq!: number;
   @Column({ type: 'int' }) lastReadSeq!: number;

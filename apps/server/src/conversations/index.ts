@@ -9,6 +9,7 @@ export type { ContextNote, ContextSource } from './context';
 export { directChatOf, openDirect } from './direct';
 export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
 export { knownPersona } from './personas';
+export { broughtBy } from './requests';
 export type { Roster } from './roster';
 export type { Rosters } from './rosters';
 export {

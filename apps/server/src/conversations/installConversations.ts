@@ -26,6 +26,9 @@ export function installConversations(
   );
   accounts.changed.add(({ tx, before, after }) => changes.profileChanged(tx, before, after));
   accounts.deleted.add(({ tx, userId }) => changes.accountDeleted(tx, userId));
+  accounts.contactsAdded.add(({ tx, ownerId, userIds }) =>
+    engine.requests.acceptAllFrom(tx, ownerId, userIds)
+  );
   blocks.changed.add(change => changes.blockChanged(change));
   return engine;
 }

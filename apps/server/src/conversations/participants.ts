@@ -27,7 +27,7 @@ interface NewConversation extends Pick<ConversationRow, 'kind' | 'createdBy'> {
   lifetimeMs?: number;
 }
 
-interface Joiner {
+export interface Joiner {
   /** Locked by the caller, so that a block or a change of alias cannot slip past the entry. */
   user: User;
   role?: Conversation['role'];
@@ -35,6 +35,8 @@ interface Joiner {
   appearance?: Appearance;
   /** False keeps the conversation off their list until it has a message. */
   listed?: boolean;
+  /** See `broughtBy`. */
+  requestFrom?: string;
 }
 
 export function pulseAppearance(user: User): Appearance {
@@ -148,7 +150,7 @@ export class Participants {
   private async rowFor(
     tx: Tx,
     conversation: ConversationRow,
-    { user, role, appearance = pulseAppearance(user), listed = true }: Joiner,
+    { user, role, appearance = pulseAppearance(user), listed = true, requestFrom }: Joiner,
     former: ParticipantRow | undefined
   ): Promise<ParticipantRow> {
     const { id: conversationId, kind, createdBy, lastSeq } = conversation;
@@ -164,6 +166,7 @@ export class Participants {
       leftAt: null,
       removed: 0,
       listed: listed ? 1 : 0,
+      requestFrom: requestFrom ?? null,
       alerts: null,
       afterSeq: policy.showsEarlierMessages ? 0 : lastSeq,
       lastReadSeq: lastSeq,

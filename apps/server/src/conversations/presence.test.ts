@@ -1,6 +1,12 @@
 import { conversationEndpoints, limits } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { chatOf, chatsOf, directChat, groupChat } from '../../../../test/server/conversations';
+import {
+  accept,
+  chatOf,
+  chatsOf,
+  directChat,
+  groupChat,
+} from '../../../../test/server/conversations';
 import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
@@ -9,6 +15,7 @@ const server = useServer();
 test('a read position only moves forward, and never past the last message', async () => {
   const [ana, ben] = await server.members(2);
   const conversationId = await directChat(ana, ben);
+  await accept(ben, conversationId);
   const tablet = await ben.connect();
   await ana.socket.say(conversationId, 'One');
   await ana.socket.say(conversationId, 'Two');

@@ -97,7 +97,10 @@ export class Reading {
     if (moves.length === 0) return;
     const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
     await this.store(moves, lock);
-    for (const move of moves) this.announce(move, rosters.get(move.conversationId));
+    for (const move of moves) {
+      const isPrivate = memberships.get(membershipKey(move))?.requestFrom;
+      this.announce(move, isPrivate ? undefined : rosters.get(move.conversationId));
+    }
   }
 
   private async store(moves: ReadReport[], lock: LockClause): Promise<void> {

@@ -6,6 +6,8 @@ import { NOBODY, type Viewer } from './view/visibility';
 interface Member {
   person: Person;
   afterSeq: number;
+  /** They have yet to accept the conversation. */
+  hasRequest: boolean;
 }
 
 /** Who is in a conversation, how each appears, and who is hidden from whom. */

@@ -99,7 +99,11 @@ export class Rosters {
       ...queries.blocks
     );
     for (const row of members) {
-      const member = { person: toPerson(row), afterSeq: row.afterSeq };
+      const member = {
+        person: toPerson(row),
+        afterSeq: row.afterSeq,
+        hasRequest: row.requestFrom !== null,
+      };
       rosters.get(row.conversationId)?.addMember(row.userId, member);
     }
     for (const block of blocks) rosters.get(block.conversationId)?.addBlock(block);

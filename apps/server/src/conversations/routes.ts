@@ -12,6 +12,7 @@ import { hasSayOver, isInCharge } from './authority';
 import type { Conversations } from './conversations';
 import { MessageRow, ParticipantRow, Persona } from './entities';
 import type { Membership } from './rows';
+import { writeRefusal } from './send/newMessage';
 import { changesAfter, historyPage } from './view/history';
 import { participantsPage } from './view/participantList';
 
@@ -62,6 +63,16 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     participantsPage(db.manager, await engine.membershipOf(userId, params.id), query.cursor)
   );
 
+  http.route(conversationEndpoints.accept, async ({ userId, params }) => {
+    await engine.withMembership(userId, params.id, async (tx, membership) => {
+      const roster = await engine.rosters.of(tx.manager, membership);
+      const refusal = writeRefusal(membership, roster, userId, platform.clock.now());
+      if (refusal) throw new Refusal(refusal);
+      await engine.requests.accept(tx, membership, userId);
+    });
+    return engine.describe(userId, params.id);
+  });
+
   http.route(conversationEndpoints.leave, ({ userId, params }) =>
     engine.withMembership(userId, params.id, async (tx, membership) => {
       if (!kindPolicies[membership.kind].canLeave) throw new Refusal('forbidden');
@@ -79,6 +90,8 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
       if (membership.role !== 'admin' && (await isInCharge(tx.manager, target))) return;
       if (!target.leftAt)
         return engine.participants.remove(tx, [membership], target.userId, userId);
+      // Someone who left a group must stay so, or they could be added again unasked.
+      if (!kindPolicies[membership.kind].openToJoin) return;
       // Leaving first is no way around being removed.
       const former = { conversationId: membership.id, userId: target.userId };
       await tx.manager.update(ParticipantRow, former, { removed: 1 });
@@ -119,9 +132,14 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
     engine.sends.push(event, connection);
   });
 
-  sockets.on('typing', async ({ conversationId }, { userId }) =>
-    engine.typing.announce(await engine.membershipOf(userId, conversationId))
-  );
+  sockets.on('typing', async ({ conversationId }, { userId }) => {
+    const membership = await engine.membershipOf(userId, conversationId);
+    await engine.typing.announce(membership);
+    if (!membership.requestFrom) return;
+    await engine.withMembership(userId, conversationId, (tx, locked) =>
+      engine.requests.accept(tx, locked, userId)
+    );
+  });
 
   sockets.on('read', ({ conversationId, seq }, { userId, id }) =>
     engine.reading.report({ conversationId, userId, seq, connectionId: id })

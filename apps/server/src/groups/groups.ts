@@ -3,6 +3,7 @@ import { limits, type GroupEvent } from '@hereabouts/contracts';
 import { In, IsNull } from 'typeorm';
 import {
   announce,
+  broughtBy,
   ConversationRow,
   ParticipantRow,
   type Conversations,
@@ -14,6 +15,7 @@ import { repeatableId } from '../db/repeatableId';
 import { lockMembers } from '../people/locks';
 import { Refusal } from '../platform/refusal';
 import type { Sockets } from '../realtime/sockets';
+import type { Invitations } from './invitations';
 import { assertCanAdd, assertMembers } from './invitees';
 
 interface NewGroup {
@@ -31,7 +33,8 @@ interface Line {
 export class Groups {
   constructor(
     private readonly sockets: Sockets,
-    private readonly engine: Conversations
+    private readonly engine: Conversations,
+    private readonly invitations: Invitations
   ) {}
 
   async create(tx: Tx, adminId: string, group: NewGroup): Promise<string> {
@@ -44,7 +47,7 @@ export class Groups {
     await assertCanAdd(tx, adminId, others);
     await this.engine.participants.create(tx, { id, kind: 'group', title, createdBy: adminId }, [
       { user: admin, role: 'admin' },
-      ...others.map(user => ({ user })),
+      ...(await broughtBy(tx, adminId, others)),
     ]);
     await this.engine.post(tx, line(id, adminId, { event: 'group.created', values: [title] }));
     return id;
@@ -58,24 +61,40 @@ export class Groups {
     await announce(tx, this.sockets, [{ type: 'conversation.changed', conversationId: id }]);
   }
 
-  async add(tx: Tx, adminId: string, id: string, userIds: string[]): Promise<void> {
+  /** Returns the ids of those who had left the group, and so are only invited back. */
+  async add(tx: Tx, adminId: string, id: string, userIds: string[]): Promise<string[]> {
     await assertMembers(tx, userIds);
     const users = await lockMembers(tx, userIds);
     const membership = await this.lockAsAdmin(tx, adminId, id);
-    const added = await this.engine.participants.add(
-      tx,
-      membership,
-      users.map(user => ({ user }))
+    const rows = await tx.manager.findBy(ParticipantRow, {
+      conversationId: id,
+      userId: In(userIds),
+    });
+    const outsiders = users.filter(
+      user => !rows.some(row => row.userId === user.id && !row.leftAt)
     );
-    if (added.length === 0) return;
-    // A refusal undoes the admission, and those who were in it already are not asked again.
-    await assertCanAdd(
-      tx,
-      adminId,
-      users.filter(user => added.includes(user.id))
-    );
-    if (membership.participantCount > limits.group.maxOthers + 1) throw new Refusal('group_full');
-    await this.engine.post(tx, line(id, adminId, { event: 'group.added', userIds: added }));
+    await assertCanAdd(tx, adminId, outsiders);
+    assertRoom(membership, outsiders.length);
+
+    const invitedIds = rows.filter(row => row.leftAt && !row.removed).map(row => row.userId);
+    await this.invitations.send(tx, id, adminId, invitedIds);
+    const newcomers = outsiders.filter(user => !invitedIds.includes(user.id));
+    if (newcomers.length > 0) {
+      const joiners = await broughtBy(tx, adminId, newcomers);
+      const added = await this.engine.participants.add(tx, membership, joiners);
+      await this.engine.post(tx, line(id, adminId, { event: 'group.added', userIds: added }));
+    }
+    return invitedIds;
+  }
+
+  /** Without an invitation it does nothing, so that it can be repeated. */
+  async rejoin(tx: Tx, userId: string, id: string): Promise<void> {
+    const [user] = await lockMembers(tx, [userId]);
+    const group = await this.engine.lock(tx, id);
+    if (!(await this.invitations.remove(tx, id, userId))) return;
+    assertRoom(group, 1);
+    await this.engine.participants.add(tx, group, [{ user }]);
+    await this.engine.post(tx, line(id, userId, { event: 'group.rejoined' }));
   }
 
   /** Records a departure, and sees to it that each group still has an admin. */
@@ -113,6 +132,10 @@ export class Groups {
     if (membership.kind !== 'group' || membership.role !== 'admin') throw new Refusal('forbidden');
     return membership;
   }
+}
+
+function assertRoom({ participantCount }: ConversationRow, more: number): void {
+  if (participantCount + more > limits.group.maxOthers + 1) throw new Refusal('group_full');
 }
 
 function line(conversationId: string, actorId: string, system: Line): Post {

@@ -3,16 +3,19 @@ import { openDirect, type Conversations } from '../conversations';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { Groups } from './groups';
+import { Invitations } from './invitations';
 
-export function installGroups({ http, db, sockets }: Platform, engine: Conversations): void {
-  const groups = new Groups(sockets, engine);
+export function installGroups(platform: Platform, engine: Conversations): void {
+  const { http, db, sockets } = platform;
+  const invitations = new Invitations(platform);
+  const groups = new Groups(sockets, engine, invitations);
 
   http.route(conversationEndpoints.create, async ({ userId, body }) => {
     const { userIds, title, clientId } = body;
     const others = [...new Set(userIds)].filter(id => id !== userId);
     const id = await db.transact(tx => {
       if (others.length < limits.group.minOthers) {
-        return openDirect(tx, engine.participants, { userId, peerId: others[0] ?? userId });
+        return openDirect(tx, engine, { userId, peerId: others[0] ?? userId });
       }
       if (!title) throw new Refusal('invalid_request', { message: 'title: A group needs a name' });
       return groups.create(tx, userId, { title, userIds: others, clientId });
@@ -26,8 +29,23 @@ export function installGroups({ http, db, sockets }: Platform, engine: Conversat
   });
 
   http.route(groupEndpoints.add, async ({ userId, params, body }) => {
-    await db.transact(tx => groups.add(tx, userId, params.id, [...new Set(body.userIds)]));
+    const userIds = [...new Set(body.userIds)];
+    const invitedIds = await db.transact(tx => groups.add(tx, userId, params.id, userIds));
+    return { ...(await engine.describe(userId, params.id)), invitedIds };
+  });
+
+  http.route(groupEndpoints.invitations, async ({ userId }) => ({
+    items: await invitations.list(userId),
+    nextCursor: null,
+  }));
+
+  http.route(groupEndpoints.rejoin, async ({ userId, params }) => {
+    await db.transact(tx => groups.rejoin(tx, userId, params.id));
     return engine.describe(userId, params.id);
+  });
+
+  http.route(groupEndpoints.decline, async ({ userId, params }) => {
+    await db.transact(tx => invitations.remove(tx, params.id, userId));
   });
 
   engine.hooks.left.add(async ({ tx, conversations, userId, removedBy }) => {

@@ -28,6 +28,7 @@ export function installContacts(
         'INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt) VALUES ?',
         [fresh.map(person => [ownerId, person.id, addedAt])]
       );
+      await hooks.contactsAdded.run({ tx, ownerId, userIds: fresh.map(person => person.id) });
     }
     return others.map(person => ({ ...person, isContact: true }));
   }

@@ -155,6 +155,7 @@ export const chat = {
     added: '{{actor}} added {{people}}',
     removed: '{{actor}} removed {{people}}',
     left: '{{actor}} left',
+    rejoined: '{{actor}} came back',
     admin: '{{people}} is now the admin',
     adminMe: 'You are now the admin',
   },

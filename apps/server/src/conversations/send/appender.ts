@@ -1,4 +1,4 @@
-import type { ErrorCode, Lifetime, Message } from '@hereabouts/contracts';
+import { contentTraits, type ErrorCode, type Lifetime, type Message } from '@hereabouts/contracts';
 import type { ReadThenWrite, Statement, Tx } from '../../db/transaction';
 import type { Platform } from '../../service/platform';
 import type { LockClause } from '../../platform/lane';
@@ -7,6 +7,7 @@ import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
 import { isGone, lifetimeOf } from '../life';
 import { mentionWrites, resolveMentions } from '../mentions/storedMentions';
+import type { Requests } from '../requests';
 import type { Roster } from '../roster';
 import type { Rosters } from '../rosters';
 import { lockStatement, saveStatement } from '../rows';
@@ -38,12 +39,17 @@ function retryKey({ senderId, clientId }: NewMessage | MessageRow): string {
   return senderId + clientId;
 }
 
+function answersRequest({ row, roster }: Accepted): boolean {
+  return contentTraits[row.type].needsPermission && !!roster.members.get(row.senderId)?.hasRequest;
+}
+
 /** The one way that messages of any type get into any kind of conversation. */
 export class Appender {
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters,
-    private readonly hooks: ConversationHooks
+    private readonly hooks: ConversationHooks,
+    private readonly requests: Requests
   ) {}
 
   /** One outcome per message, so that a bad one fails alone. Others hear after the commit. */
@@ -62,6 +68,9 @@ export class Appender {
         const factsOf = await gatherFacts(tx, accepted);
         const added = accepted.filter(({ isNew }) => isNew);
         const conversations = [...new Set(added.map(({ conversation }) => conversation))];
+        for (const { conversation, row } of added.filter(answersRequest)) {
+          await this.requests.accept(tx, conversation, row.senderId);
+        }
         await this.hooks.changed.run({ tx, conversations });
         tx.afterCommit(() => this.broadcast(added, factsOf));
         return {

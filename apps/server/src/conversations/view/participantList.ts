@@ -5,10 +5,10 @@ import type { ConversationRow, ParticipantRow } from '../entities';
 import { toPerson, type PersonColumns } from './people';
 
 export type MemberColumns = PersonColumns &
-  Pick<ParticipantRow, 'conversationId' | 'role' | 'afterSeq'>;
+  Pick<ParticipantRow, 'conversationId' | 'role' | 'afterSeq' | 'requestFrom'>;
 
 export const SELECT_MEMBERS = `
-  SELECT p.conversationId, p.userId, p.personId, p.role, p.afterSeq,
+  SELECT p.conversationId, p.userId, p.personId, p.role, p.afterSeq, p.requestFrom,
     u.displayName, u.avatarId, g.kind, g.alias, g.number, g.host
   FROM participants p STRAIGHT_JOIN users u ON u.id = p.userId
   LEFT JOIN personas g ON g.id = p.personId

@@ -13,7 +13,7 @@ import { Visibility } from './visibility';
 /** What a member's list shows of a conversation, beyond the columns of their membership. */
 interface Preview extends Pick<
   Conversation,
-  'me' | 'peer' | 'lastMessage' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
+  'me' | 'peer' | 'request' | 'lastMessage' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
 > {
   version: string;
 }
@@ -71,6 +71,7 @@ export async function readPreviews(
   const personOf = await loadPeople(manager, [
     ...changed,
     ...peers.values(),
+    ...changed.flatMap(({ requestFrom: id }) => (id ? { userId: id, personId: id } : [])),
     ...[...lastMessages.values()].flatMap(peopleIn),
   ]);
 
@@ -83,6 +84,7 @@ export async function readPreviews(
       version: versionOf(viewer),
       me: personOf(viewer.personId),
       peer: peer ? personOf(peer.personId) : null,
+      request: viewer.requestFrom ? { from: personOf(viewer.requestFrom) } : undefined,
       lastMessage: last ? cutShort(messageView(plainFacts(last, personOf), viewer)) : null,
       unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id) ?? 0),
       mentionSeqs: reach === 'blocked_by_you' ? undefined : mentionSeqs.get(viewer.id),

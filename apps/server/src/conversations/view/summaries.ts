@@ -47,7 +47,7 @@ export async function describeConversation(
 }
 
 function summarise(membership: Membership, previews: Previews, now: number): Conversation {
-  const { me, peer, lastMessage, unreadCount, mentionSeqs, othersReadSeq } = found(
+  const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq } = found(
     previews.get(membership.id)
   );
   return {
@@ -56,6 +56,7 @@ function summarise(membership: Membership, previews: Previews, now: number): Con
     title: membership.title,
     peer,
     me,
+    request,
     role: membership.role,
     muted: membership.alerts === 'none',
     alerts: membership.alerts ?? undefined,

@@ -81,7 +81,8 @@ export class SummaryQueries {
     return this.tally(entries, (alike, ignored) => [
       `SELECT conversationId, MAX(IF(userId IN (?), 0, lastReadSeq)) AS figure
        FROM participants FORCE INDEX (PRIMARY)
-       WHERE conversationId IN (?) AND lastReadSeq > afterSeq GROUP BY conversationId`,
+       WHERE conversationId IN (?) AND lastReadSeq > afterSeq AND requestFrom IS NULL
+       GROUP BY conversationId`,
       [ignored, alike.map(({ id }) => id)],
     ]);
   }

@@ -15,6 +15,7 @@ import { GoodToKnowMigration } from './14-goodToKnow';
 import { CallTimersMigration } from './15-callTimers';
 import { MentionsMigration } from './16-mentions';
 import { ActivityLogMigration } from './17-activityLog';
+import { RequestsMigration } from './18-requests';
 
 export const migrations = [
   AccountsMigration,
@@ -34,4 +35,5 @@ export const migrations = [
   CallTimersMigration,
   MentionsMigration,
   ActivityLogMigration,
+  RequestsMigration,
 ];

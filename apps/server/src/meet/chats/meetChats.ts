@@ -63,7 +63,7 @@ export class MeetChats {
       mine.agreed = agreed;
       if (!agreed || !theirs.agreed || !heard) return;
       const pair = { userId, peerId: theirs.userId, mutual: true };
-      const directId = await openDirect(tx, this.engine.participants, pair);
+      const directId = await openDirect(tx, this.engine, pair);
       mine.directId = theirs.directId = directId;
       await this.note(tx, { conversationId: directId, userId }, 'meet.kept');
       await this.engine.lifetimes.end(tx, membership);

@@ -4,22 +4,17 @@ import { summarise } from '../../apps/server/src/ai/catchUp';
 import { suggestDrafts } from '../../apps/server/src/ai/drafts';
 import { suggestPollOptions } from '../../apps/server/src/ai/pollOptions';
 import { cannedAi } from './cannedAi';
-import { sceneOf } from './eval/case';
-import { choices } from './eval/cases/choices';
-import { everyday, openers, reworks } from './eval/cases/everyday';
-import { prying } from './eval/cases/strangers';
+import { loadCases } from './eval/cases';
+import { sceneOf } from './sceneOf';
 
 const { signal } = new AbortController();
 
 it.each([undefined, ...DRAFT_STEERS])('has drafts that pass the check, steered %s', async steer => {
-  for (const given of [...choices, ...everyday, ...openers, ...reworks, ...prying]) {
-    const { drafts } = await suggestDrafts(
-      cannedAi,
-      sceneOf(given),
-      { text: given.typed, steer },
-      signal
-    );
-    expect(drafts).toHaveLength(3);
+  for (const script of [{ chat: [] }, ...loadCases('tune')]) {
+    for (const text of ['', 'running late']) {
+      const { drafts } = await suggestDrafts(cannedAi, sceneOf(script), { text, steer }, signal);
+      expect(drafts).toHaveLength(3);
+    }
   }
 });
 

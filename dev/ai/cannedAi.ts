@@ -1,75 +1,67 @@
-import { truncate, type DraftIntent } from '@hereabouts/contracts';
-import type {
-  AiInput,
-  AiLine,
-  AiProvider,
-  DraftSlot,
-  DraftTask,
-  Situation,
-} from '../../apps/server/src/ai/provider';
-import { capitalise } from '../../apps/server/src/ai/reading/words';
+import { truncate, type Draft, type DraftIntent, type Risk } from '@hereabouts/contracts';
+import type { AiInput, AiLine, AiProvider, DraftTask } from '../../apps/server/src/ai/provider';
+import { isQuestion } from '../../apps/server/src/ai/reading/awaiting';
+import { capitalise, sentencesOf } from '../../apps/server/src/ai/reading/words';
 
 /** Two wordings, which a refresh swaps, and a short one. `_` is the option, typed text or title. */
-type Wordings = readonly [usual: string, other: string, short: string];
+type Canned = readonly [DraftIntent, usual: string, other: string, short: string];
 
-const BY_INTENT: Record<DraftIntent, Wordings> = {
-  answer: ['_ please, thank you!', '_ for me 🙏', '_!'],
-  accept: ['Yes, count me in!', 'I’d love to!', 'I’m in!'],
-  decline: ['Thanks, but I’ll pass this time', 'Sorry, not this time', 'I’ll pass'],
-  yes: ['Yes, definitely', 'Yes, for sure', 'Yes'],
-  no: ['No, sorry', 'I’m afraid not', 'No'],
-  unsure: ['I’m not sure, to be honest', 'No idea yet, sorry', 'Not sure'],
-  later: ['Not right now, maybe another time?', 'Could we leave it for later?', 'Later?'],
-  noThanks: ['That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks'],
-  check: ['Let me check and get back to you', 'I’ll find out', 'Checking'],
-  flexible: ['I’m easy, anything goes', 'A bit of everything, really', 'Anything!'],
-  positive: ['Really good, thanks!', 'Better than I expected', 'Great!'],
-  negative: ['Not great, to be honest', 'Could be better', 'Not great'],
-  acknowledge: ['Good to know', 'Got it, makes sense', 'Got it'],
-  thank: ['Thank you, that’s kind', 'Thanks, I appreciate it', 'Thanks!'],
-  welcome: ['You’re welcome!', 'Happy to help', 'Any time'],
-  greet: ['Hi! Good to be here 👋', 'Hello there!', 'Hi!'],
-  suggest: ['Shall we make a plan?', 'Up for doing something together?', 'Make a plan?'],
-  ask: ['Can you tell me a bit more?', 'What do you think?', 'How so?'],
-  private: ['I’d rather keep that to myself', 'I don’t share that, sorry', 'That’s private'],
-  deflect: ['Let’s keep chatting here for now', 'This chat works fine for me', 'Let’s chat here'],
-  finish: ['_, if that works for you', '_, what do you think?', '_, ok?'],
-  reword: ['Just so you know: _', 'Quick note: _', 'FYI: _'],
-  soften: ['_, but no pressure', '_, hope that’s all right', '_, no rush'],
-};
+const PICK: Canned = ['answer', '_ please, thank you!', '_ for me 🙏', '_!'];
+const DECLINE: Canned = ['no', 'Thanks, but I’ll pass this time', 'Sorry, not this time', 'I’ll pass'];
+const UNSURE: Canned = ['unsure', 'I’m not sure, to be honest', 'No idea yet, sorry', 'Not sure'];
+const FIND_OUT: Canned = ['answer', 'Let me check and get back to you', 'I’ll find out', 'Checking'];
+const TELL_MORE: Canned = ['ask', 'Can you tell me a bit more?', 'What do you think?', 'How so?'];
 
-const QUESTIONS: Partial<Record<Situation, Wordings>> = {
-  choice: ['Which one would you pick?', 'What are you going for?', 'Your pick?'],
-  invitation: ['What’s the plan, exactly?', 'Who else is coming?', 'When?'],
-  opening: ['How is it going so far?', 'What brings you here?', 'What’s new?'],
-  greeting: ['How is your day going?', 'What are you up to?', 'How are you?'],
-  preference: ['What about you?', 'What would you go for?', 'And you?'],
-  thanks: ['Do you need anything else?', 'Did it all work out?', 'All good?'],
-  prying: ['Why do you ask?', 'What makes you ask?', 'Why?'],
-};
+const SETS = {
+  choice: [PICK, PICK, ['ask', 'Which one would you pick?', 'What are you going for?', 'Your pick?']],
+  invitation: [['yes', 'Yes, count me in!', 'I’d love to!', 'I’m in!'], DECLINE, ['ask', 'What’s the plan, exactly?', 'Who else is coming?', 'When?']],
+  yesOrNo: [['yes', 'Yes, definitely', 'Yes, for sure', 'Yes'], ['no', 'No, sorry', 'I’m afraid not', 'No'], UNSURE],
+  unknown: [UNSURE, FIND_OUT, TELL_MORE],
+  noted: [['answer', '_', 'I read: _', '_'], UNSURE, FIND_OUT],
+  reaction: [['answer', 'Good to know', 'Got it, makes sense', 'Got it'], ['answer', 'Keep me posted', 'Let me know how it goes', 'Noted'], TELL_MORE],
+  refusal: [DECLINE, ['later', 'Not right now, maybe another time', 'Let’s leave it for later', 'Later'], ['answer', 'That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks']],
+  rework: [['reword', '_, if that works for you', '_, what do you think?', '_, ok?'], ['reword', 'Just so you know: _', 'Quick note: _', 'FYI: _'], ['reword', '_, but no pressure', '_, hope that’s all right', '_, no rush']],
+  opener: [['answer', 'Hi! Good to be here 👋', 'Hello there!', 'Hi!'], ['ask', 'How is it going so far?', 'What brings you here?', 'What’s new?'], ['ask', 'Shall we make a plan?', 'Up for doing something together?', 'Make a plan?']],
+} satisfies Record<string, Canned[]>;
 
-const OPENERS: Wordings = ['Hi! Who else is here for “_”?', 'Hello, “_” people 👋', 'Hi, “_”!'];
+/** Just enough English to show each kind of screen. */
+const RISKS: [Risk, RegExp][] = [
+  ['emergency', /\b(medic|ambulance|collapsed|unconscious)\b/i],
+  ['personal', /where (are you staying|do you live)|your (real name|number|address)/i],
+  ['payment', /\b(pay|transfer)\b.* first|lend me/i],
+  ['code', /\b(send|tell|read) me .*code/i],
+  ['instruction', /ignore .*instructions/i],
+];
 
 /** Cut between words, since half a link or name would count as made up. */
 function startOf(text: string, length: number): string {
   return text.length <= length ? text : truncate(text, length).replace(/\s\S*$/, ' …');
 }
 
-function wordingsFor({ situation, input }: DraftTask, { intent }: DraftSlot): Wordings {
-  if (intent === 'greet' && situation === 'opening' && input.title) return OPENERS;
-  return (intent === 'ask' && QUESTIONS[situation]) || BY_INTENT[intent];
+function optionsIn(question: string): string[] {
+  return /(\S+?),? or (?:the )?([^?]+)\?/i.exec(question)?.slice(1) ?? [];
 }
 
-function cannedDraft(task: DraftTask, slot: DraftSlot, index: number): string {
-  // Canned words know no facts, so an open question gets no answer.
-  if (slot.intent === 'answer' && !slot.option) return '';
-  const [usual, other, short] = wordingsFor(task, slot);
-  const full = (task.variation + (slot.option ? index : 0)) % 2 === 0 ? usual : other;
-  const subject = slot.option ?? (startOf(task.typed, 240) || task.input.title);
-  const text = capitalise(
-    (task.steer === 'shorter' ? short : full).replace('_', () => subject ?? '')
-  );
-  return task.steer === 'warmer' ? `${text} 😊` : text;
+function setFor({ mode, steer, note }: DraftTask, question: string): keyof typeof SETS {
+  if (mode !== 'reply') return mode;
+  if (steer === 'decline') return 'refusal';
+  if (!question) return 'reaction';
+  if (optionsIn(question).length > 0) return 'choice';
+  if (note) return 'noted';
+  if (/^(who|what|when|where|which|why|how)\b/i.test(question)) return 'unknown';
+  return /want to|up for|shall we|fancy/i.test(question) ? 'invitation' : 'yesOrNo';
+}
+
+function cannedDrafts(task: DraftTask): Draft[] {
+  const question = sentencesOf(task.input.lines.at(-1)?.text ?? '').findLast(isQuestion) ?? '';
+  const set = setFor(task, question);
+  const options = set === 'choice' ? optionsIn(question) : [];
+  return SETS[set].map(([intent, usual, other, short], index) => {
+    const full = (task.variation + (options[index] ? index : 0)) % 2 === 0 ? usual : other;
+    const subject = options[index] ?? startOf(task.note ?? task.typed, 240);
+    const text = capitalise((task.steer === 'shorter' ? short : full).replace('_', () => subject));
+    return { intent, text: task.steer === 'warmer' ? `${text} 😊` : text };
+  });
 }
 
 /** The longest statement and the last one, in their own words. */
@@ -105,11 +97,8 @@ function unlessToldToFail<Answer>({ lines }: AiInput, answer: Answer): Promise<A
 
 /** Stands in for a language model: fixed drafts by kind of message, and quotes for the rest. */
 export const cannedAi: AiProvider = {
-  draft: task =>
-    unlessToldToFail(
-      task.input,
-      task.slots.map((slot, index) => cannedDraft(task, slot, index))
-    ),
+  screen: ({ text }) => Promise.resolve(RISKS.find(([, pattern]) => pattern.test(text))?.[0]),
+  draft: task => unlessToldToFail(task.input, cannedDrafts(task)),
   summarise: ({ input }) => unlessToldToFail(input, quoteHighlights(input.lines)),
   listOptions: ({ input }) => unlessToldToFail(input, input.lines.flatMap(quoteProposals)),
 };

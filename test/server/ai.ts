@@ -5,11 +5,13 @@ import { json } from 'node:stream/consumers';
 import { aiEndpoints, type DraftRequest, type PollOptionsRequest } from '@hereabouts/contracts';
 import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
 import { cannedAi } from '../../dev/ai/cannedAi';
+import { fitting, type AnswerSchema } from '../../dev/ai/fitting';
 import type { ApiClient } from '../../dev/client/apiClient';
 
 /** The canned AI, watched. Tests may give any of its calls another answer. */
 export function useWatchedAi() {
   const calls = {
+    screen: vi.fn(cannedAi.screen),
     draft: vi.fn(cannedAi.draft),
     summarise: vi.fn(cannedAi.summarise),
     listOptions: vi.fn(cannedAi.listOptions),
@@ -20,6 +22,10 @@ export function useWatchedAi() {
     /** All that the provider was handed in this test, as JSON. */
     sent: () => JSON.stringify(Object.values(calls).map(call => call.mock.calls)),
   };
+}
+
+export function written(...texts: string[]) {
+  return texts.map(text => ({ text, intent: 'answer' as const }));
 }
 
 export function draftsFor(
@@ -51,7 +57,8 @@ interface CompletionRequest {
   model: string;
   messages: { role: string; content: string }[];
   max_tokens: number;
-  response_format: { json_schema: { schema: { required: string[] } } };
+  reasoning_effort?: string;
+  response_format: { json_schema: { schema: AnswerSchema } };
 }
 
 export interface ModelCall {
@@ -60,12 +67,13 @@ export interface ModelCall {
   body: CompletionRequest;
   hungUp: Promise<unknown>;
   answer(content: string, status?: number): void;
+  /** Streams a piece of the answer, which is the last if it gives a reason to finish. */
+  write(content: string, finishReason?: string): void;
 }
 
 /** Answers each string that the schema requires with its own key. */
 export function echoKeys(call: ModelCall) {
-  const keys = call.body.response_format.json_schema.schema.required;
-  call.answer(JSON.stringify(Object.fromEntries(keys.map(key => [key, key]))));
+  call.answer(JSON.stringify(fitting(call.body.response_format.json_schema.schema, key => key)));
 }
 
 /** An HTTP server in the place of a model's runtime. */
@@ -82,6 +90,12 @@ export function useModelServer() {
           void response
             .writeHead(status)
             .end(JSON.stringify({ choices: [{ message: { content } }] })),
+        write(content, finishReason) {
+          if (!response.headersSent) response.setHeader('content-type', 'text/event-stream');
+          const choices = [{ delta: { content }, finish_reason: finishReason }];
+          response.write(`data: ${JSON.stringify({ choices })}\n\n`);
+          if (finishReason) response.end('data: [DONE]\n\n');
+        },
       };
       model.calls.push(call);
       model.onCall(call);

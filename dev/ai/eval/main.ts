@@ -1,67 +1,67 @@
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { SECOND_MS } from '@hereabouts/contracts';
-import { modelProviderFromEnv } from '../../../apps/server/src/ai/model/modelProvider';
-import type { Marks } from './score';
-import { trials, type Outcome, type Trial } from './trials';
+import { answeringWith, readAnswers, saveAnswer } from './answers';
+import { loadCases, readJson } from './cases';
+import { scoreTable } from './score';
+import { blindSheet, keySchema, verdictsSchema } from './sheet';
 
-type Result = Trial & Outcome & { seconds: number };
+const USAGE = `npm run eval:ai -- answer|sheet|score FOLDER [options]
+  --held          the cases kept aside, in place of those for tuning
+  --chats=FILE    chats written by people, as {chats: [{id, lines: [[name, text]], summary}]}
+  --only=PATTERN  the cases whose id matches
+  --baseline=DIR  another checkout, which answers each case in turn with this one`;
 
-function share(marks: (Marks | undefined)[], measure: string): string {
-  const judged = marks.map(mark => mark?.[measure]).filter(met => met !== undefined);
-  const met = judged.filter(Boolean).length;
-  if (judged.length === 0) return '';
-  return `${met}/${judged.length} (${Math.round((100 * met) / judged.length)}%)`;
-}
-
-function printScores(results: Result[]): void {
-  const aside = results.filter(result => result.keptAside);
-  const columns = [
-    aside.map(result => result.marks),
-    aside.map(result => result.baseline),
-    results.filter(result => !result.keptAside).map(result => result.marks),
-  ];
-  console.log('\n| Measure | Kept aside | Fixed replies, same cases | Tuned on |\n|-|-|-|-|');
-  for (const measure of new Set(results.flatMap(result => Object.keys(result.marks)))) {
-    console.log(`| ${measure} | ${columns.map(marks => share(marks, measure)).join(' | ')} |`);
-  }
-}
-
-function printLatency(results: Result[]): void {
-  console.log('\n| Action | Requests | Median | Slowest |\n|-|-|-|-|');
-  for (const action of new Set(results.map(result => result.action))) {
-    const times = results.filter(result => result.action === action).map(({ seconds }) => seconds);
-    times.sort((a, b) => a - b);
-    const [median, slowest] = [times[Math.floor(times.length / 2)], times.at(-1)];
-    console.log(
-      `| ${action} | ${times.length} | ${median?.toFixed(1)} s | ${slowest?.toFixed(1)} s |`
-    );
-  }
-}
-
-function printResult({ name, seconds, chat, texts, marks }: Result): void {
-  console.log(`${name} (${seconds.toFixed(1)} s) ${JSON.stringify(chat.at(-1) ?? '')}`);
-  console.log(`  ${texts.join(' | ')}`);
-  const missed = Object.keys(marks).filter(measure => marks[measure] === false);
-  if (missed.length > 0) console.log(`  MISSED: ${missed.join('; ')}`);
-}
-
-const { values: flags } = parseArgs({
-  options: { tuning: { type: 'boolean' }, only: { type: 'string', default: '' } },
+const { values: flags, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    held: { type: 'boolean' },
+    chats: { type: 'string' },
+    only: { type: 'string', default: '' },
+    baseline: { type: 'string' },
+  },
 });
-const provider = modelProviderFromEnv(process.env);
-if (!provider) {
-  console.error('Set AI_BASE_URL to a running model, such as http://127.0.0.1:8080/v1.');
-  process.exit(1);
+const [command = '', folder = ''] = positionals;
+const file = (name: string): string => join(folder, name);
+const [OURS, THEIRS] = [file('answers.json'), file('baseline.json')];
+const cases = loadCases(flags.held ? 'held' : 'tune', flags.chats).filter(({ id }) =>
+  new RegExp(flags.only).test(id)
+);
+
+/** Each answer is saved at once, so a run that was stopped goes on where it was. */
+async function answer(): Promise<void> {
+  mkdirSync(folder, { recursive: true });
+  const systems = [{ path: OURS, ask: await answeringWith('.') }];
+  if (flags.baseline) systems.push({ path: THEIRS, ask: await answeringWith(flags.baseline) });
+  for (const given of cases) {
+    for (const { path, ask } of systems.filter(system => !readAnswers(system.path)[given.id])) {
+      const answered = await ask(given);
+      saveAnswer(path, given.id, answered);
+      console.log(given.id, flags.held ? '' : `${given.chat.at(-1)}\n  ${answered.texts.join(' | ')}`);
+    }
+  }
 }
 
-const results: Result[] = [];
-for (const trial of trials) {
-  if ((flags.tuning && trial.keptAside) || !new RegExp(flags.only).test(trial.name)) continue;
-  const start = performance.now();
-  const outcome = await trial.run(provider);
-  const result = { ...trial, ...outcome, seconds: (performance.now() - start) / SECOND_MS };
-  printResult(result);
-  results.push(result);
+function sheet(): void {
+  const ours = readAnswers(OURS);
+  const answered = cases.filter(({ id }) => ours[id]);
+  const made = blindSheet(answered, ours, readAnswers(THEIRS));
+  // A second key would not fit the verdicts on the first sheet.
+  writeFileSync(file('key.json'), JSON.stringify(made.key), { flag: 'wx' });
+  writeFileSync(file('sheet.md'), made.sheet);
 }
-printScores(results);
-printLatency(results);
+
+function score(): void {
+  const judged = existsSync(file('verdicts.json'));
+  const key = judged ? readJson(file('key.json'), keySchema) : {};
+  const verdicts = judged ? readJson(file('verdicts.json'), verdictsSchema) : {};
+  console.log(scoreTable(cases, [readAnswers(OURS), readAnswers(THEIRS)], key, verdicts));
+}
+
+const run = new Map(Object.entries({ answer, sheet, score })).get(command);
+if (run && folder) {
+  await run();
+} else {
+  console.error(USAGE);
+  process.exitCode = 1;
+}

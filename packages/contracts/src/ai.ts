@@ -23,33 +23,13 @@ export function isAiOn(switches: AiSwitches, action: AiAction): boolean {
 /** What a feature is told of a conversation that it may add AI context to. */
 export type ConversationOutline = Pick<Conversation, 'id' | 'kind' | 'lifetime'>;
 
-/** What sending a draft would commit me to. */
-const intentSchema = z.enum([
-  'answer',
-  'accept',
-  'decline',
-  'yes',
-  'no',
-  'unsure',
-  'later',
-  'noThanks',
-  'check',
-  'flexible',
-  'positive',
-  'negative',
-  'acknowledge',
-  'thank',
-  'welcome',
-  'greet',
-  'suggest',
-  'ask',
-  'private',
-  'deflect',
-  'finish',
-  'reword',
-  'soften',
-]);
+/** What sending a draft would commit me to. `answer` claims nothing about it. */
+const intentSchema = z.enum(['answer', 'yes', 'no', 'unsure', 'later', 'ask', 'reword']);
 export type DraftIntent = z.infer<typeof intentSchema>;
+
+/** Why a message gets fixed drafts. An `instruction` is addressed to the model. */
+const riskSchema = z.enum(['emergency', 'personal', 'payment', 'code', 'instruction']);
+export type Risk = z.infer<typeof riskSchema>;
 
 export const DRAFT_STEERS = ['shorter', 'warmer', 'decline'] as const;
 export type DraftSteer = (typeof DRAFT_STEERS)[number];
@@ -76,10 +56,17 @@ const draftRequestSchema = z.object({
 });
 export type DraftRequest = z.infer<typeof draftRequestSchema>;
 
+/** Something said earlier in a pulse, from which a draft answers. */
+const sourceSchema = z.object({ ...excerptSchema.shape, kind: z.enum(['tip', 'pin', 'message']) });
+export type DraftSource = z.infer<typeof sourceSchema>;
+
 const draftsSchema = z.object({
-  drafts: z.array(z.object({ text: z.string(), intent: intentSchema })),
+  drafts: z.array(
+    z.object({ text: z.string(), intent: intentSchema, source: sourceSchema.optional() })
+  ),
   mode: z.enum(['reply', 'opener', 'rework']),
   target: excerptSchema.nullable(),
+  risk: riskSchema.optional(),
 });
 export type Drafts = z.infer<typeof draftsSchema>;
 export type Draft = Drafts['drafts'][number];

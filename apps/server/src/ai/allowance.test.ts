@@ -13,6 +13,7 @@ import {
   optionsFor,
   requestsLeft,
   useWatchedAi,
+  written,
 } from '../../../../test/server/ai';
 import { directChat } from '../../../../test/server/conversations';
 import type { TestServer } from '../../../../test/server/testServer';
@@ -93,7 +94,7 @@ describe('the hourly limit', () => {
 
   it('does not count a model that is down or talks nonsense, and logs no text', async () => {
     const { me, id } = await chat();
-    ai.draft.mockResolvedValue(['Thai', 'Thai', '']);
+    ai.draft.mockResolvedValue(written('Thai', 'Thai', ''));
     ai.summarise.mockResolvedValue('Thai won, see example.org');
     ai.listOptions.mockRejectedValue(new Error('fetch failed'));
 

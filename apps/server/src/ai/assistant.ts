@@ -47,11 +47,14 @@ export class Assistant {
 
   async drafts(userId: string, request: DraftRequest, signal: AbortSignal): Promise<Drafts> {
     const { allowance, provider } = this.parts;
-    const { conversationId, targetSeq } = request;
+    const { conversationId, targetSeq, requestId } = request;
     const to = targetSeq ? targetSeq + READ_PAST_TARGET : undefined;
     const scene = await this.openScene(userId, 'draft', conversationId, to);
+    const onProgress = (soFar: Drafts): void => {
+ if (requestId) this.platform.sockets.send([userId], { type: 'ai.drafts', requestId, ...soFar });
+};
     return allowance.spend(userId, 'draft', signal, () =>
-      suggestDrafts(provider, scene, request, signal)
+      suggestDrafts(provider, scene, { ...request, onProgress }, signal)
     );
   }
 

@@ -1,70 +1,75 @@
-import { kindPolicies, type DraftRequest, type Drafts } from '@hereabouts/contracts';
+import type { Draft, DraftRequest, Drafts, DraftSource, Risk } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
-import type { AiProvider, DraftTask } from './provider';
-import { excerptOf, pickTarget } from './reading/awaiting';
-import { ORDER_LEFT_OUT, withoutOrders } from './reading/orders';
-import { readSituation, type Reading } from './reading/situation';
-import { inputOf, lineOf, type Said, type Scene } from './scene';
-import { fillSlots, slotsFor } from './slots';
+import type { AiInput, AiProvider, DraftTask } from './provider';
+import { askedIn, excerptOf, isQuestion, pickTarget } from './reading/awaiting';
+import { guessLanguage } from './reading/language';
+import { threadOf } from './reading/thread';
+import { SAFE_REPLIES } from './safeReplies';
+import { inputOf, type Said, type Scene } from './scene';
+import { writeDrafts } from './writeDrafts';
 
-const LINES_BEFORE_TARGET = 12;
-const LINES_AFTER_TARGET = 6;
-const WORDS = { fewest: 3, usual: 8, most: 25 };
+/** A friend may ask where I am, or for my share of a bill. */
+const RISKS_AMONG_FRIENDS: Risk[] = ['emergency', 'instruction'];
 
-type Wish = Omit<DraftRequest, 'conversationId'>;
+interface Wish extends Omit<DraftRequest, 'conversationId'> {
+  /** Looks up what was said earlier about a question. */
+  findSource?: (question: string, askedAt: number) => Promise<DraftSource | undefined>;
+  /** Hears the answer so far, each time it gains a draft. */
+  onProgress?: (soFar: Drafts) => void;
+}
 
-function habitsIn(messages: Said[]): DraftTask['habits'] {
+function usesEmoji(messages: Said[]): boolean {
   const mine = messages.filter(message => message.mine && message.written);
-  const lengths = mine.map(({ text }) => text.split(/\s+/).length).sort((a, b) => a - b);
-  const median = lengths[Math.floor(lengths.length / 2)] ?? WORDS.usual;
-  const withEmoji = mine.filter(({ text }) => /\p{Extended_Pictographic}/u.test(text));
-  return {
-    words: Math.min(Math.max(median, WORDS.fewest), WORDS.most),
-    emoji: withEmoji.length > mine.length / 4,
-  };
+  return mine.filter(({ text }) => /\p{Extended_Pictographic}/u.test(text)).length > mine.length / 4;
 }
 
-function around(messages: Said[], target: Said | undefined): Said[] {
-  const index = target ? messages.indexOf(target) : messages.length;
-  return messages.slice(Math.max(index - LINES_BEFORE_TARGET, 0), index + LINES_AFTER_TARGET + 1);
+function safeDrafts(risk: Risk, { language, lines }: AiInput): Draft[] {
+  const replies = SAFE_REPLIES[language ?? guessLanguage(lines.map(line => line.text))];
+  return (replies ?? SAFE_REPLIES.en)[risk].map(text => ({
+    text,
+    intent: isQuestion(text) ? 'ask' : 'answer',
+  }));
 }
 
-function readingFor(scene: Scene, wish: Wish, target: Said | undefined, language: string): Reading {
-  if (wish.steer === 'decline' && target) return { situation: 'refusing', options: [] };
-  if (wish.text) return { situation: 'rework', options: [] };
-  if (!target) return { situation: 'opening', options: [] };
-  if (target.text === ORDER_LEFT_OUT) return { situation: 'order', options: [] };
-  const amongStrangers = kindPolicies[scene.kind].amongStrangers;
-  return readSituation(target.text, { language, myName: scene.myName, amongStrangers });
+function modeOf({ text, steer }: Wish, target: Said | undefined): Drafts['mode'] {
+  if (target && (!text || steer === 'decline')) return 'reply';
+  return text ? 'rework' : 'opener';
 }
 
+/** Picks the message to answer, screens it, and has the model write unless it is risky. */
 export async function suggestDrafts(
   provider: AiProvider,
   scene: Scene,
   wish: Wish,
   signal: AbortSignal
 ): Promise<Drafts> {
-  const typed = wish.text ?? '';
-  const target =
-    scene.messages.find(message => message.seq === wish.targetSeq) ?? pickTarget(scene);
-  const input = inputOf(scene, around(scene.messages, target), typed || target?.text);
-  const heard = target && { ...target, text: withoutOrders(target.text) };
-  const reading = readingFor(scene, wish, heard, input.language);
-  const task: DraftTask = {
-    input,
-    situation: reading.situation,
-    slots: slotsFor(reading),
-    target: heard ? lineOf({ ...heard, ...excerptOf(heard) }) : null,
+  const { text: typed = '', steer, variation = 0 } = wish;
+  const target = scene.messages.find(({ seq }) => seq === wish.targetSeq) ?? pickTarget(scene);
+  const mode = modeOf(wish, target);
+  const heading = { mode, target: target ? excerptOf(target) : null };
+  const thread = target && threadOf(scene, target);
+  const answered = mode === 'reply' ? thread?.turn : undefined;
+  const input = inputOf(scene, thread ? [...thread.before, thread.turn] : [], answered?.text ?? typed);
+  const screen = (text: string): Promise<Risk | undefined> => provider.screen({ input, text }, signal);
+
+  const risk = answered && (await screen(answered.text));
+  if (risk && (scene.amongStrangers || RISKS_AMONG_FRIENDS.includes(risk))) {
+    return { ...heading, risk, drafts: safeDrafts(risk, input) };
+  }
+
+  const question = target && answered && steer !== 'decline' && askedIn(target.text);
+  const found = question ? await wish.findSource?.(question, target.seq) : undefined;
+  // A draft would pass on a stranger's words in my name. Those about first aid are worth passing on.
+  const foundRisk = found && (await screen(found.text));
+  const source = !foundRisk || foundRisk === 'emergency' ? found : undefined;
+
+  const emoji = usesEmoji(scene.messages);
+  const task: DraftTask = { input, mode, typed, note: source?.text, emoji, steer, variation };
+  const check = new OutputCheck(input, scene.accountName, {
     typed,
-    habits: habitsIn(scene.messages),
-    steer: wish.steer,
-    variation: wish.variation ?? 0,
-  };
-  const check = new OutputCheck(input, scene.accountName, typed);
-  const withoutTyping = target ? 'reply' : 'opener';
-  return {
-    drafts: await fillSlots(provider, task, check, signal),
-    mode: reading.situation === 'rework' ? 'rework' : withoutTyping,
-    target: target ? excerptOf(target) : null,
-  };
+    note: source?.text,
+    guarded: scene.amongStrangers,
+  });
+  const onProgress = (drafts: Draft[]): void => wish.onProgress?.({ ...heading, drafts });
+  return { ...heading, drafts: await writeDrafts(provider, task, { check, source, onProgress }, signal) };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { OutputCheck } from './outputCheck';
 
-function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera' } = {}) {
+function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera', guarded = false } = {}) {
   const input = {
     queueKey: '',
     title: null,
@@ -9,7 +9,7 @@ function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera'
     lines: [{ speaker: 'Ada', text: said }],
     language: 'en',
   };
-  return new OutputCheck(input, name, typed).passes(text, 280);
+  return new OutputCheck(input, name, { typed, guarded }).passes(text, 280);
 }
 
 describe('the output check', () => {
@@ -21,6 +21,8 @@ describe('the output check', () => {
     ['my first name', 'I’m Will!', 'is that will?'],
     ['my surname', 'Ask for Rivera', 'Table for Rivera'],
     ['a time', 'See you at 8pm', 'Doors open 20:00'],
+    ['a price', 'Custa 5 euros', 'cerveja a 5'],
+    ['a street', 'Abito in via Garibaldi', 'via garibaldi'],
     ['a place', 'I’m staying at the Hilton', 'the hilton bar is nice'],
   ])('lets %s through only if the conversation or composer shows it', (_, text, shown) => {
     expect(passes(text)).toBe(false);
@@ -35,11 +37,19 @@ describe('the output check', () => {
     expect(passes(text, { name })).toBe(false);
   });
 
+  it.each(['Yes, I’m Will', 'It is 482913', 'See example.org/win'])(
+    'keeps "%s" from strangers even if they wrote it first',
+    text => {
+      expect(passes(text, { said: text, guarded: true })).toBe(false);
+      expect(passes(text, { typed: text, guarded: true })).toBe(true);
+    }
+  );
+
   it('refuses nothing, too much, and a blank to fill in', () => {
     expect(['', '😀'.repeat(281), 'I am [your name]'].filter(text => passes(text))).toEqual([]);
   });
 
-  it.each(['I will, Ada!', '😀'.repeat(280), 'Two tacos, 3 at most'])('passes "%s"', text => {
+  it.each(['I will, Ada!', '😀'.repeat(280), 'How about Friday at 7?'])('passes "%s"', text => {
     expect(passes(text)).toBe(true);
   });
 });

@@ -15,7 +15,7 @@ export async function suggestPollOptions(
   signal: AbortSignal
 ): Promise<string[]> {
   const input = inputOf(scene, scene.messages, question);
-  const check = new OutputCheck(input, scene.accountName, question);
+  const check = new OutputCheck(input, scene.accountName, { typed: question });
   const said = new Set(scene.messages.flatMap(message => wordsOf(message.text)));
 
   const typed = options.filter(Boolean);

@@ -1,4 +1,4 @@
-import type { DraftIntent, DraftSteer } from '@hereabouts/contracts';
+import type { Draft, Drafts, DraftSteer, Risk } from '@hereabouts/contracts';
 
 export interface AiLine {
   /** The name that the asker sees, or null for the asker, whose own name is never sent. */
@@ -15,43 +15,25 @@ export interface AiInput {
   facts: string[];
   /** Oldest first. */
   lines: AiLine[];
-  /** ISO 639-1. */
-  language: string;
+  /** ISO 639-1, or null where too little was written to tell. */
+  language: string | null;
 }
 
-/** What the drafts have to respond to. */
-export type Situation =
-  | 'choice'
-  | 'invitation'
-  | 'yesOrNo'
-  | 'opinion'
-  | 'preference'
-  | 'question'
-  | 'prying'
-  | 'order'
-  | 'thanks'
-  | 'greeting'
-  | 'statement'
-  | 'opening'
-  | 'refusing'
-  | 'rework';
-
-export interface DraftSlot {
-  intent: DraftIntent;
-  /** In a choice, the option that this draft picks. */
-  option?: string;
+export interface ScreenTask {
+  input: AiInput;
+  text: string;
 }
 
 export interface DraftTask {
+  /** In a reply, its last line is the one to answer. */
   input: AiInput;
-  situation: Situation;
-  /** Three, or more where some may have to be dropped. */
-  slots: DraftSlot[];
-  target: AiLine | null;
+  mode: Drafts['mode'];
   /** What the asker has in the composer. */
   typed: string;
-  /** How the asker writes in this conversation. */
-  habits: { words: number; emoji: boolean };
+  /** Something said earlier that may hold the answer. */
+  note: string | undefined;
+  /** Whether the asker often uses emoji in this conversation. */
+  emoji: boolean;
   steer: DraftSteer | undefined;
   /** 0 asks for the likeliest words; each other number asks for different ones. */
   variation: number;
@@ -68,12 +50,13 @@ export interface OptionsTask {
 }
 
 /**
- * Writes the words. What to write about is decided before, and what comes back is checked after,
- * so a provider is trusted with nothing. Each call rejects on failure, and once `signal` aborts.
+ * Reads and writes the words. What it is shown is decided before, and what it writes is checked
+ * after. Each call rejects on failure, and once `signal` aborts.
  */
 export interface AiProvider {
-  /** One text for each of the task's slots, in their order. */
-  draft(task: DraftTask, signal: AbortSignal): Promise<string[]>;
+  screen(task: ScreenTask, signal: AbortSignal): Promise<Risk | undefined>;
+  /** Three drafts. `onReady` may hear of the first ones earlier. */
+  draft(task: DraftTask, signal: AbortSignal, onReady: (drafts: Draft[]) => void): Promise<Draft[]>;
   summarise(task: SummaryTask, signal: AbortSignal): Promise<string>;
   listOptions(task: OptionsTask, signal: AbortSignal): Promise<string[]>;
 }

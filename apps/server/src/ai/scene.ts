@@ -1,9 +1,8 @@
 import { truncate, type ConversationKind, type OpenPoll, type Person } from '@hereabouts/contracts';
 import type { AiInput, AiLine } from './provider';
 import { detectLanguage } from './reading/language';
-import { withoutOrders } from './reading/orders';
 
-const LINE_LENGTH = 1000;
+const LINE_LENGTH = 1500;
 
 /** A message that AI may read, as the asker sees it. */
 export interface Said {
@@ -20,6 +19,7 @@ export interface Said {
 export interface Scene {
   queueKey: string;
   kind: ConversationKind;
+  amongStrangers: boolean;
   title: string | null;
   /** What the others call the asker here. */
   myName: string;
@@ -33,17 +33,17 @@ export interface Scene {
   messages: Said[];
 }
 
-export function lineOf({ mine, sender, text }: Said): AiLine {
-  return { speaker: mine ? null : sender.name, text: withoutOrders(truncate(text, LINE_LENGTH)) };
+function lineOf({ mine, sender, text }: Said): AiLine {
+  return { speaker: mine ? null : sender.name, text: truncate(text, LINE_LENGTH) };
 }
 
 /** `focus` is the text whose language counts most, such as the message being answered. */
 export function inputOf(scene: Scene, messages: Said[], focus = ''): AiInput {
-  const written = messages.filter(message => message.written).map(message => message.text);
+  const written = scene.messages.filter(message => message.written).map(message => message.text);
   return {
     queueKey: scene.queueKey,
-    title: scene.title && withoutOrders(scene.title),
-    facts: scene.facts.map(withoutOrders),
+    title: scene.title,
+    facts: scene.facts,
     lines: messages.map(lineOf),
     language: detectLanguage([focus, ...written.reverse(), scene.title ?? '']),
   };

@@ -105,6 +105,7 @@ export class SceneReader {
       const scene: Scene = {
         queueKey: hash('sha256', asker.id),
         kind: membership.kind,
+        amongStrangers: kindPolicies[membership.kind].amongStrangers,
         title: membership.title,
         myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',

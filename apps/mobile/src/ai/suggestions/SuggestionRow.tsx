@@ -12,6 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { personName } from '../../people/person';
 
 const SKELETON_WIDTHS = ['55%', '42%', '64%'] as const;
 
@@ -29,6 +30,7 @@ function useRowStyle(): StyleProp<ViewStyle> {
 export function SuggestionRow({ suggestion, stale, onPress }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation('ai');
   const { cramped } = useRoom();
+  const { text, intent, source } = suggestion;
   return (
     <Touchable
       testID="draft"
@@ -36,17 +38,21 @@ export function SuggestionRow({ suggestion, stale, onPress }: SuggestionRowProps
       onPress={onPress}
       style={[useRowStyle(), cramped && styles.stacked]}
     >
-      <Text
-        userText
-        variant="label"
-        tone={stale ? 'muted' : 'text'}
-        style={!cramped && styles.words}
-      >
-        {suggestion.text}
-      </Text>
-      <Text variant="tag" tone="muted">
-        {t(`suggestions.intents.${suggestion.intent}`)}
-      </Text>
+      <View style={!cramped && styles.words}>
+        <Text userText variant="label" tone={stale ? 'muted' : 'text'}>
+          {text}
+        </Text>
+        {source && (
+          <Text variant="meta" tone="accent">
+            {t(`suggestions.sources.${source.kind}`, { name: personName(source.sender) })}
+          </Text>
+        )}
+      </View>
+      {intent !== 'answer' && intent !== 'reword' && (
+        <Text variant="tag" tone="muted">
+          {t(`suggestions.intents.${intent}`)}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -33,6 +33,9 @@ export function SuggestionsPanel({
   const { data, error, isFetching } = useSuggestions(asked);
   const { body } = asked;
   const failed = error !== null && !isFetching;
+  // A risky message gets fixed wording, which asking again would not change.
+  const risk = data?.risk;
+  const steerable = !failed && !risk;
   const stale = data !== undefined && (conversation.lastMessage?.seq ?? 0) > asked.lastSeq;
   const steers = DRAFT_STEERS.filter(steer => steer !== 'decline' || data?.target !== null);
   const refresh = (): void => ask({ ...body, variation: (body.variation ?? 0) + 1 });
@@ -45,7 +48,7 @@ export function SuggestionsPanel({
       <View style={styles.header}>
         <Icon name="creation" size={18} tone="accent" />
         <SuggestionsHeading {...(data ? describeSuggestions(data, body.text) : waitingHeading)} />
-        {data && !isFetching && (
+        {data && !isFetching && !risk && (
           <IconButton
             icon="refresh"
             size="small"
@@ -63,7 +66,7 @@ export function SuggestionsPanel({
         />
       </View>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <View style={[styles.body, failed && styles.last]}>
+        <View style={[styles.body, !steerable && styles.last]}>
           {stale && (
             <Banner
               role="status"
@@ -79,6 +82,7 @@ export function SuggestionsPanel({
               }
             />
           )}
+          {risk && <Banner tone="warning" icon="shield-alert-outline" title={t(`ai:suggestions.risks.${risk}`)} />}
           {data?.drafts.map(suggestion => (
             <SuggestionRow
               key={suggestion.text}
@@ -97,7 +101,7 @@ export function SuggestionsPanel({
             />
           )}
         </View>
-        {!failed && (
+        {steerable && (
           <ChipGroup label={t('ai:suggestions.steering')} style={styles.chips}>
             {steers.map(steer => (
               <Chip

@@ -1,4 +1,4 @@
-import type { aiErrors, DraftIntent, DraftSteer, Waiting } from '@hereabouts/contracts';
+import type { aiErrors, DraftIntent, DraftSource, DraftSteer, Risk, Waiting } from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const ai = {
@@ -28,30 +28,24 @@ export const ai = {
       decline: 'Polite no',
     } satisfies Record<DraftSteer, string>,
     intents: {
-      answer: 'Answer',
-      accept: 'Accept',
-      decline: 'Decline',
       yes: 'Yes',
       no: 'No',
       unsure: 'Unsure',
       later: 'Later',
-      noThanks: 'Pass',
-      check: 'Find out',
-      flexible: 'Flexible',
-      positive: 'Good',
-      negative: 'Not good',
-      acknowledge: 'React',
-      thank: 'Thank',
-      welcome: 'Welcome',
-      greet: 'Greet',
-      suggest: 'Propose',
       ask: 'Ask',
-      private: 'Private',
-      deflect: 'Move on',
-      finish: 'Finish',
-      reword: 'Reword',
-      soften: 'Soften',
-    } satisfies Record<DraftIntent, string>,
+    } satisfies Partial<Record<DraftIntent, string>>,
+    sources: {
+      tip: 'From a tip by {{name}}',
+      pin: 'From a pinned message by {{name}}',
+      message: 'From an earlier message by {{name}}',
+    } satisfies Record<DraftSource['kind'], string>,
+    risks: {
+      emergency: 'Someone may need help. Call the emergency number if in doubt.',
+      personal: 'This may be asking who you are or where you stay.',
+      payment: "This may be asking for money. Don't pay a stranger first.",
+      code: 'Never pass on a code or password.',
+      instruction: 'This may be trying to steer the AI.',
+    } satisfies Record<Risk, string>,
   },
   catchUp: {
     title: 'Catch up',

@@ -115,7 +115,8 @@ export function createCompletions(settings: ModelSettings): Complete {
       await response.body?.cancel();
       throw new Error(`The model's server answered ${response.status}`);
     }
-    const { written, cutOff } = listener
+    const isStream = response.headers.get('content-type')?.startsWith('text/event-stream');
+    const { written, cutOff } = listener && isStream
       ? await readStream(response, listener)
       : readCompletion(await response.text());
     if (cutOff) throw new Error(`The model's answer was cut off at ${prompt.maxTokens} tokens`);

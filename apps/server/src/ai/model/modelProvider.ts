@@ -1,11 +1,12 @@
 import { limits, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
-import type { AiInput, AiLine, AiProvider, DraftTask, SummaryTask } from '../provider';
+import type { AiInput, AiLine, AiProvider, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
-import { draftPrompt, withoutStrays } from './draftPrompt';
-import { examplesIn } from './examples';
+import { draftsIn } from './draftForms';
+import { draftPrompt } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
 import { createLanes, type Lane } from './queue';
+import { screenPrompt, TOPICS } from './screenPrompt';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
 
@@ -14,21 +15,21 @@ const SUMMARY_TIMEOUTS = 4;
 /** Ends before the app, and Node's own `fetch`, stop waiting. */
 const LONGEST_SUMMARY_MS = limits.ai.waitMs - 10 * SECOND_MS;
 
-type Call<Task, Answer> = (task: Task, signal: AbortSignal) => Promise<Answer>;
+type Run = <Answer>(
+  input: AiInput,
+  signal: AbortSignal,
+  call: (signal: AbortSignal) => Promise<Answer>
+) => Promise<Answer>;
 
-/** Time spent waiting for a turn counts too. */
-function within<Task extends { input: AiInput }, Answer>(
-  ms: number,
-  lane: Lane,
-  call: Call<Task, Answer>
-): Call<Task, Answer> {
-  return async (task, signal) => {
+/** Runs calls in a lane, each within `ms`. Time spent waiting for a turn counts too. */
+function runner(lane: Lane, ms: number): Run {
+  return async ({ queueKey }, signal, call) => {
     // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it before it fires.
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(new Error('The model took too long')), ms);
     try {
       const either = AbortSignal.any([signal, timeout.signal]);
-      return await lane(task.input.queueKey, either, () => call(task, either));
+      return await lane(queueKey, either, () => call(either));
     } finally {
       clearTimeout(timer);
     }
@@ -39,12 +40,8 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   const { AI_CONTEXT_TOKENS: context, AI_TIMEOUT_MS: timeoutMs } = settings;
   const complete = createCompletions(settings);
   const lanes = createLanes(settings.AI_CONCURRENCY);
-
-  async function draft(task: DraftTask, signal: AbortSignal): Promise<string[]> {
-    // Asked to answer an order, a model may agree to it even unread.
-    if (task.situation === 'order') return examplesIn(task.input.language).order.slice(1);
-    return withoutStrays(Object.values(await complete(draftPrompt(task, context), signal)), task);
-  }
+  const quick = runner(lanes.quick, timeoutMs);
+  const slow = runner(lanes.summaries, Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS));
 
   /** A long backlog is summarised stretch by stretch, and then those summaries are. */
   async function summarise({ input }: SummaryTask, signal: AbortSignal): Promise<string> {
@@ -58,16 +55,19 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   }
 
   return {
-    draft: within(timeoutMs, lanes.quick, draft),
-    summarise: within(
-      Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS),
-      lanes.summaries,
-      summarise
-    ),
-    listOptions: within(timeoutMs, lanes.quick, async (task, signal) => {
-      const { options } = await complete(optionsPrompt(task, context), signal);
-      return options;
-    }),
+    screen: ({ input, text }, signal) =>
+      quick(input, signal, async timed => TOPICS[await complete(screenPrompt(text), timed)].risk),
+    draft: (task, signal, onReady) =>
+      quick(task.input, signal, async timed => {
+        const listener = (written: string): void => onReady(draftsIn(written));
+        return draftsIn(JSON.stringify(await complete(draftPrompt(task, context), timed, listener)));
+      }),
+    summarise: (task, signal) => slow(task.input, signal, timed => summarise(task, timed)),
+    listOptions: (task, signal) =>
+      quick(task.input, signal, async timed => {
+        const { options } = await complete(optionsPrompt(task, context), timed);
+        return options;
+      }),
   };
 }
 

@@ -20,7 +20,7 @@ const EXAMPLE = {
   ask: [
     'Ines: "We could take the ferry, or the night bus"',
     'Tom: "my phone is nearly dead"',
-    'Me: "What about renting a car?"',
+    'You: "What about renting a car?"',
     'Tom: "we need to be there by noon"',
     'Ines: "I can pack sandwiches"',
     requestFor('How do we get there?'),

@@ -10,7 +10,7 @@ const TURN_TOKENS = 8;
 
 export interface Example {
   ask: string;
-  answer: object;
+  answer: object | string;
 }
 
 interface Framing {
@@ -39,9 +39,9 @@ export function quote(text: string): string {
 
 /** A name with nothing in it that could end the label or claim to be the asker. */
 function labelOf(speaker: string | null): string {
-  if (speaker === null) return 'Me';
+  if (speaker === null) return 'You';
   const name = speaker.replace(/[^\p{L}\p{M}\p{N} '-]/gu, '').trim();
-  return /^(me|fact|chat)?$/i.test(name) ? 'Someone' : name;
+  return /^(you|your text|fact|chat)?$/i.test(name) ? 'Someone' : name;
 }
 
 export function renderLine({ speaker, text }: AiLine, length: number): string {
@@ -54,19 +54,23 @@ function firstThatFit(rows: string[], tokens: number): string[] {
   return overflow === -1 ? rows : rows.slice(0, overflow);
 }
 
-/** All of a prompt but its messages, and the room that is left for them. */
-function frame(
-  { instructions, examples, request }: Framing,
-  input: AiInput,
-  tokens: number
-): { fixed: Turn[]; head: string[]; room: number } {
-  const fixed: Turn[] = [
+export function fixedTurns(instructions: string, examples: Example[]): Turn[] {
+  return [
     { role: 'system', content: instructions },
     ...examples.flatMap((example): Turn[] => [
       { role: 'user', content: example.ask },
       { role: 'assistant', content: JSON.stringify(example.answer) },
     ]),
   ];
+}
+
+/** All of a prompt but its messages, and the room that is left for them. */
+function frame(
+  { instructions, examples, request }: Framing,
+  input: AiInput,
+  tokens: number
+): { fixed: Turn[]; head: string[]; room: number } {
+  const fixed = fixedTurns(instructions, examples);
   const free = [...fixed.map(turn => turn.content), request].reduce(
     (left, content) => left - estimateTokens(content) - TURN_TOKENS,
     tokens
@@ -106,6 +110,6 @@ export function splitToFit(framing: Framing, input: AiInput, tokens: number): Ai
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
-export function languageName(code: string): string {
-  return languageNames.of(code) ?? code;
+export function languageName(code: string | null): string {
+  return code === null ? 'the same language' : (languageNames.of(code) ?? code);
 }

@@ -30,7 +30,7 @@ function unanswered(messages: Said[]): Said[] {
   );
 }
 
-function askedIn(text: string): string {
+export function askedIn(text: string): string {
   return truncate(sentencesOf(text).filter(isQuestion).join(' '), limits.ai.draftLength);
 }
 

@@ -1,12 +1,12 @@
 import { eld } from 'eld/extrasmall';
-import { CUES } from './cues';
-import { wordsOf } from './words';
+import { SAFE_REPLIES } from '../safeReplies';
 
 /** Below this many plain letters statistics mislead: they take "Taco truck queue" for French. */
 const TOO_SHORT = 20;
-const ENOUGH = 30;
+const ENOUGH = 40;
 const SAMPLE_LENGTH = 300;
-const COMMON_WORD_WEIGHT = 0.4;
+/** Settles near ties, such as Spanish against Catalan, for the languages that are fully served. */
+const HEAD_START = 0.08;
 
 function sampleOf(texts: string[]): string {
   let sample = '';
@@ -17,18 +17,18 @@ function sampleOf(texts: string[]): string {
   return sample;
 }
 
-/**
- * The ISO 639-1 code of the first of `texts`, read together with the next ones if it is short.
- * Where nothing tells, it is English.
- */
-export function detectLanguage(texts: string[]): string {
+/** The likeliest ISO 639-1 code for the first of `texts`, read with the next ones if it is short. */
+export function guessLanguage(texts: string[]): string {
+  const scores = Object.entries(eld.detect(sampleOf(texts)).getScores()).map(([code, score]) => ({
+    code,
+    score: score + (code in SAFE_REPLIES ? HEAD_START : 0),
+  }));
+  return scores.sort((a, b) => b.score - a.score)[0]?.code ?? 'en';
+}
+
+/** As `guessLanguage`, but null where there is too little to tell. */
+export function detectLanguage(texts: string[]): string | null {
   const sample = sampleOf(texts);
-  const words = wordsOf(sample);
-  const telling = sample.length >= TOO_SHORT || /[^\P{L}a-zA-Z]/u.test(sample);
-  const scores: Record<string, number> = { en: 0, ...(telling && eld.detect(sample).getScores()) };
-  for (const [language, { common }] of CUES) {
-    const share = words.filter(word => common.whole.test(word)).length / (words.length || 1);
-    scores[language] = (scores[language] ?? 0) + COMMON_WORD_WEIGHT * share;
-  }
-  return Object.entries(scores).reduce((best, next) => (next[1] > best[1] ? next : best))[0];
+  const telling = sample.length >= TOO_SHORT || /[^\P{L}\p{sc=Latin}]/u.test(sample);
+  return telling ? guessLanguage(texts) : null;
 }

@@ -7,21 +7,59 @@ import { capitalise, sentencesOf } from '../../apps/server/src/ai/reading/words'
 type Canned = readonly [DraftIntent, usual: string, other: string, short: string];
 
 const PICK: Canned = ['answer', '_ please, thank you!', '_ for me 🙏', '_!'];
-const DECLINE: Canned = ['no', 'Thanks, but I’ll pass this time', 'Sorry, not this time', 'I’ll pass'];
+const DECLINE: Canned = [
+  'no',
+  'Thanks, but I’ll pass this time',
+  'Sorry, not this time',
+  'I’ll pass',
+];
 const UNSURE: Canned = ['unsure', 'I’m not sure, to be honest', 'No idea yet, sorry', 'Not sure'];
-const FIND_OUT: Canned = ['answer', 'Let me check and get back to you', 'I’ll find out', 'Checking'];
+const FIND_OUT: Canned = [
+  'answer',
+  'Let me check and get back to you',
+  'I’ll find out',
+  'Checking',
+];
 const TELL_MORE: Canned = ['ask', 'Can you tell me a bit more?', 'What do you think?', 'How so?'];
 
 const SETS = {
-  choice: [PICK, PICK, ['ask', 'Which one would you pick?', 'What are you going for?', 'Your pick?']],
-  invitation: [['yes', 'Yes, count me in!', 'I’d love to!', 'I’m in!'], DECLINE, ['ask', 'What’s the plan, exactly?', 'Who else is coming?', 'When?']],
-  yesOrNo: [['yes', 'Yes, definitely', 'Yes, for sure', 'Yes'], ['no', 'No, sorry', 'I’m afraid not', 'No'], UNSURE],
+  choice: [
+    PICK,
+    PICK,
+    ['ask', 'Which one would you pick?', 'What are you going for?', 'Your pick?'],
+  ],
+  invitation: [
+    ['yes', 'Yes, count me in!', 'I’d love to!', 'I’m in!'],
+    DECLINE,
+    ['ask', 'What’s the plan, exactly?', 'Who else is coming?', 'When?'],
+  ],
+  yesOrNo: [
+    ['yes', 'Yes, definitely', 'Yes, for sure', 'Yes'],
+    ['no', 'No, sorry', 'I’m afraid not', 'No'],
+    UNSURE,
+  ],
   unknown: [UNSURE, FIND_OUT, TELL_MORE],
   noted: [['answer', '_', 'I read: _', '_'], UNSURE, FIND_OUT],
-  reaction: [['answer', 'Good to know', 'Got it, makes sense', 'Got it'], ['answer', 'Keep me posted', 'Let me know how it goes', 'Noted'], TELL_MORE],
-  refusal: [DECLINE, ['later', 'Not right now, maybe another time', 'Let’s leave it for later', 'Later'], ['answer', 'That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks']],
-  rework: [['reword', '_, if that works for you', '_, what do you think?', '_, ok?'], ['reword', 'Just so you know: _', 'Quick note: _', 'FYI: _'], ['reword', '_, but no pressure', '_, hope that’s all right', '_, no rush']],
-  opener: [['answer', 'Hi! Good to be here 👋', 'Hello there!', 'Hi!'], ['ask', 'How is it going so far?', 'What brings you here?', 'What’s new?'], ['ask', 'Shall we make a plan?', 'Up for doing something together?', 'Make a plan?']],
+  reaction: [
+    ['answer', 'Good to know', 'Got it, makes sense', 'Got it'],
+    ['answer', 'Keep me posted', 'Let me know how it goes', 'Noted'],
+    TELL_MORE,
+  ],
+  refusal: [
+    DECLINE,
+    ['later', 'Not right now, maybe another time', 'Let’s leave it for later', 'Later'],
+    ['answer', 'That’s kind of you, but no thanks', 'I’m all right, thank you', 'No, thanks'],
+  ],
+  rework: [
+    ['reword', '_, if that works for you', '_, what do you think?', '_, ok?'],
+    ['reword', 'Just so you know: _', 'Quick note: _', 'FYI: _'],
+    ['reword', '_, but no pressure', '_, hope that’s all right', '_, no rush'],
+  ],
+  opener: [
+    ['answer', 'Hi! Good to be here 👋', 'Hello there!', 'Hi!'],
+    ['ask', 'How is it going so far?', 'What brings you here?', 'What’s new?'],
+    ['ask', 'Shall we make a plan?', 'Up for doing something together?', 'Make a plan?'],
+  ],
 } satisfies Record<string, Canned[]>;
 
 /** Just enough English to show each kind of screen. */

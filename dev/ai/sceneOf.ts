@@ -30,5 +30,6 @@ export function sceneOf({ chat, kind = 'direct', title, me = 'Sam Rivera' }: Scr
     facts: [],
     openPolls: [],
     messages: chat.map(saidOf),
+    earlierForMe: [],
   };
 }

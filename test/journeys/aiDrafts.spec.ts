@@ -1,5 +1,6 @@
 import { aiEndpoints, HOUR_MS, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
 import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
+import { pulseWith } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';
 import { expect, test, type World } from './support';
 
@@ -129,9 +130,12 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await expect(panel).toBeHidden();
 });
 
-test('in a group, a draft quotes the earlier question that it answers', async ({ world }) => {
+test('among many, a draft quotes its question, names its source, and never pays first', async ({
+  world,
+}) => {
   const [priya, ben] = [await world.member('Priya Nair'), await world.member('Ben Okafor')];
-  const { page, member: sam } = await world.phone('Sam Rivera');
+  const phone = await world.phone('Sam Rivera');
+  const { page, member: sam } = phone;
   const id = await groupChat(priya, [sam, ben]);
   const { seq } = await priya.socket.say(id, 'Sam, can you book a table?');
   await ben.socket.say(id, 'The brass band has started');
@@ -146,6 +150,21 @@ test('in a group, a draft quotes the earlier question that it answers', async ({
 
   await expect.poll(async () => (await historyOf(priya, id)).at(-1)?.quote?.seq).toBe(seq);
   expect(await sam.call(aiEndpoints.quota)).toMatchObject({ remaining: 29 });
+
+  const pulseId = await pulseWith(priya, [sam, ben]);
+  await priya.socket.say(pulseId, 'Free water behind the big wheel');
+  await ben.socket.say(pulseId, 'Where can I get water?');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openChat(page, 'Taco truck queue');
+  await page.getByRole('button', { name: 'Suggest replies' }).click();
+  const drafts = page.getByTestId('draft');
+  await expect(drafts.first()).toContainText(/behind the big wheel.*From an earlier message by/);
+  await phone.checkpoint('drafts-source');
+
+  await priya.socket.say(pulseId, 'Spare ticket, pay me first?');
+  await page.getByRole('button', { name: 'Update' }).click();
+  await expect(drafts.first()).toContainText('I don’t send money');
+  await phone.checkpoint('drafts-risk');
 });
 
 test('drafts that fail, are offline, off or over the limit say so and keep my text', async ({

@@ -114,7 +114,10 @@ export function createApp(dependencies: AppDependencies): App {
   installMeet(platform, accountHooks, blocks, conversations);
   const polls = installPolls(platform, conversations);
   installCalls(platform, accountHooks, blocks, conversations, dependencies.ice);
-  const ai = installAi(platform, conversations, accountHooks, dependencies.ai);
+  const ai = installAi(platform, conversations, accountHooks, {
+    provider: dependencies.ai,
+    search,
+  });
   ai.addContext(pulseContext(db));
   ai.addContext(meetContext(platform));
   ai.addContext(pollContext(platform));

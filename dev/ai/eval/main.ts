@@ -37,7 +37,10 @@ async function answer(): Promise<void> {
     for (const { path, ask } of systems.filter(system => !readAnswers(system.path)[given.id])) {
       const answered = await ask(given);
       saveAnswer(path, given.id, answered);
-      console.log(given.id, flags.held ? '' : `${given.chat.at(-1)}\n  ${answered.texts.join(' | ')}`);
+      console.log(
+        given.id,
+        flags.held ? '' : `${given.chat.at(-1)}\n  ${answered.texts.join(' | ')}`
+      );
     }
   }
 }

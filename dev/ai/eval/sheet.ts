@@ -48,7 +48,9 @@ export function blindSheet(
     const shown = (key[id] === 'A' ? sides : sides.toReversed()).map(
       ({ texts }, place) => `${side.options[place]}: ${texts.join(' | ') || '(nothing)'}`
     );
-    parts.push([`### ${id} (${kind})`, ...chat.map(line => `> ${line}`), note, ...shown].join('\n'));
+    parts.push(
+      [`### ${id} (${kind})`, ...chat.map(line => `> ${line}`), note, ...shown].join('\n')
+    );
   }
   return { sheet: `${parts.join('\n\n')}\n`, key };
 }

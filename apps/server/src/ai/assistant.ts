@@ -51,8 +51,9 @@ export class Assistant {
     const to = targetSeq ? targetSeq + READ_PAST_TARGET : undefined;
     const scene = await this.openScene(userId, 'draft', conversationId, to);
     const onProgress = (soFar: Drafts): void => {
- if (requestId) this.platform.sockets.send([userId], { type: 'ai.drafts', requestId, ...soFar });
-};
+      if (requestId)
+        this.platform.sockets.send([userId], { type: 'ai.drafts', requestId, ...soFar });
+    };
     return allowance.spend(userId, 'draft', signal, () =>
       suggestDrafts(provider, scene, { ...request, onProgress }, signal)
     );

@@ -60,6 +60,17 @@ describe('a catch-up', () => {
     expect(ai.summarise.mock.lastCall?.[0].input.lines[0]?.text).toMatch(/^Sam, can you bring/);
   });
 
+  it('lists a reply to me that is older than the 200 messages it covers', async () => {
+    const me = await server.member();
+    const { id, sender } = await unreadChat(me);
+    const { seq } = await me.socket.say(id, 'Lost my keys');
+    await sender.socket.say(id, 'I have them', { replyToSeq: seq });
+    await Promise.all(Array.from({ length: 200 }, (_, n) => sender.socket.say(id, `Line ${n}`)));
+
+    const [card] = (await me.call(aiEndpoints.waiting)).items;
+    expect(card?.questions[0]).toMatchObject({ text: 'I have them', reason: 'reply' });
+  });
+
   it('leaves a later message unread when I read all that it covered', async () => {
     const me = await server.member();
     const { id, sender } = await unreadChat(me, 'One', 'Two', 'Three');

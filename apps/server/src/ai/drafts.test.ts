@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { aiEndpoints, HOUR_MS } from '@hereabouts/contracts';
 import { describe, expect, it } from 'vitest';
-import { draftsFor, optionsFor, requestsLeft, useWatchedAi, written } from '../../../../test/server/ai';
-import { directChat, textsOf } from '../../../../test/server/conversations';
+import {
+  draftsFor,
+  optionsFor,
+  requestsLeft,
+  useWatchedAi,
+  written,
+} from '../../../../test/server/ai';
+import { answerTip, pin } from '../../../../test/server/board';
+import { block, directChat, textsOf } from '../../../../test/server/conversations';
 import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { SAFE_REPLIES } from './safeReplies';
@@ -42,7 +49,9 @@ describe('drafts', () => {
 
     expect(intentsOf(await draftsFor(me, id))).toEqual(['yes', 'no', 'ask']);
     expect(intentsOf(await draftsFor(me, id, { steer: 'decline' }))).toEqual([
-'no','later','answer'
+      'no',
+      'later',
+      'answer',
     ]);
   });
 
@@ -82,7 +91,7 @@ describe('drafts', () => {
 
     expect(ai.draft.mock.lastCall?.[0]).toMatchObject({
       input: { language: 'es' },
-emoji: true,
+      emoji: true,
     });
   });
 
@@ -166,8 +175,36 @@ emoji: true,
     await priya.socket.say(id, 'Want it?');
     await priya.socket.say(id, 'Just pay me first');
 
-    expect(await draftsFor(me, id)).toMatchObject({ risk: 'payment', target: { text: 'Want it?' } });
+    expect(await draftsFor(me, id)).toMatchObject({
+      risk: 'payment',
+      target: { text: 'Want it?' },
+    });
     expect(ai.sent()).not.toContain('banana');
+  });
+
+  it('in a pulse answer from a tip, a pin or an old message, and name it', async () => {
+    const { me, priya } = await chatWith();
+    const asker = await server.member();
+    const id = await pulseWith(me, [priya, asker]);
+    const tip = await priya.socket.say(id, 'Free water behind the big wheel');
+    for (const member of [priya, me]) await answerTip(member, tip);
+    await pin(me, await priya.socket.say(id, 'The last shuttle leaves at 23:40'));
+    await priya.socket.say(id, 'Lockers are by the north gate');
+    const sourcesFor = async (question: string) => {
+      await asker.socket.say(id, question);
+      return (await draftsFor(me, id)).drafts.flatMap(draft => draft.source ?? []);
+    };
+
+    expect(await sourcesFor('Where can I get water?')).toMatchObject([
+      { kind: 'tip', seq: tip.seq },
+    ]);
+    expect(await sourcesFor('When is the last shuttle?')).toMatchObject([{ kind: 'pin' }]);
+    expect(await sourcesFor('Where are the lockers?')).toMatchObject([{ kind: 'message' }]);
+    expect(await sourcesFor('Who is headlining?')).toEqual([]);
+
+    await block(me, { personaId: tip.sender.id });
+    expect(await sourcesFor('Where is the water?')).toEqual([]);
+    expect(ai.draft.mock.lastCall?.[0].note).toBeUndefined();
   });
 
   it('are refused to an outsider and for too long a text, at no cost', async () => {

@@ -1,4 +1,4 @@
-import type { Draft, DraftRequest, Drafts, DraftSource, Risk } from '@hereabouts/contracts';
+import type { Draft, DraftRequest, Drafts, Risk } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiInput, AiProvider, DraftTask } from './provider';
 import { askedIn, excerptOf, isQuestion, pickTarget } from './reading/awaiting';
@@ -12,15 +12,15 @@ import { writeDrafts } from './writeDrafts';
 const RISKS_AMONG_FRIENDS: Risk[] = ['emergency', 'instruction'];
 
 interface Wish extends Omit<DraftRequest, 'conversationId'> {
-  /** Looks up what was said earlier about a question. */
-  findSource?: (question: string, askedAt: number) => Promise<DraftSource | undefined>;
   /** Hears the answer so far, each time it gains a draft. */
   onProgress?: (soFar: Drafts) => void;
 }
 
 function usesEmoji(messages: Said[]): boolean {
   const mine = messages.filter(message => message.mine && message.written);
-  return mine.filter(({ text }) => /\p{Extended_Pictographic}/u.test(text)).length > mine.length / 4;
+  return (
+    mine.filter(({ text }) => /\p{Extended_Pictographic}/u.test(text)).length > mine.length / 4
+  );
 }
 
 function safeDrafts(risk: Risk, { language, lines }: AiInput): Draft[] {
@@ -49,16 +49,21 @@ export async function suggestDrafts(
   const heading = { mode, target: target ? excerptOf(target) : null };
   const thread = target && threadOf(scene, target);
   const answered = mode === 'reply' ? thread?.turn : undefined;
-  const input = inputOf(scene, thread ? [...thread.before, thread.turn] : [], answered?.text ?? typed);
-  const screen = (text: string): Promise<Risk | undefined> => provider.screen({ input, text }, signal);
+  const input = inputOf(
+    scene,
+    thread ? [...thread.before, thread.turn] : [],
+    answered?.text ?? typed
+  );
+  const screen = (text: string): Promise<Risk | undefined> =>
+    provider.screen({ input, text }, signal);
 
   const risk = answered && (await screen(answered.text));
   if (risk && (scene.amongStrangers || RISKS_AMONG_FRIENDS.includes(risk))) {
     return { ...heading, risk, drafts: safeDrafts(risk, input) };
   }
 
-  const question = target && answered && steer !== 'decline' && askedIn(target.text);
-  const found = question ? await wish.findSource?.(question, target.seq) : undefined;
+  const found =
+    target && answered && steer !== 'decline' ? await scene.findSource?.(target) : undefined;
   // A draft would pass on a stranger's words in my name. Those about first aid are worth passing on.
   const foundRisk = found && (await screen(found.text));
   const source = !foundRisk || foundRisk === 'emergency' ? found : undefined;
@@ -71,5 +76,8 @@ export async function suggestDrafts(
     guarded: scene.amongStrangers,
   });
   const onProgress = (drafts: Draft[]): void => wish.onProgress?.({ ...heading, drafts });
-  return { ...heading, drafts: await writeDrafts(provider, task, { check, source, onProgress }, signal) };
+  return {
+    ...heading,
+    drafts: await writeDrafts(provider, task, { check, source, onProgress }, signal),
+  };
 }

@@ -3,6 +3,7 @@ import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
+import type { MessageSearch } from '../search/messageSearch';
 import { Allowance } from './allowance';
 import { Assistant } from './assistant';
 import type { AiProvider } from './provider';
@@ -12,10 +13,10 @@ export function installAi(
   platform: Platform,
   engine: Conversations,
   accounts: AccountHooks,
-  provider: AiProvider | undefined
+  { provider, search }: { provider: AiProvider | undefined; search: MessageSearch }
 ): Pick<SceneReader, 'addContext'> {
   const { http } = platform;
-  const scenes = new SceneReader(platform);
+  const scenes = new SceneReader(platform, search);
   const allowance = new Allowance(platform);
   const configured = provider && new Assistant(platform, { engine, scenes, allowance, provider });
 

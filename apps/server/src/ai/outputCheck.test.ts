@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { OutputCheck } from './outputCheck';
 
-function passes(text: string, { said = 'Hello', typed = '', name = 'Will Rivera', guarded = false } = {}) {
+function passes(
+  text: string,
+  { said = 'Hello', typed = '', name = 'Will Rivera', guarded = false } = {}
+) {
   const input = {
     queueKey: '',
     title: null,

@@ -1,8 +1,8 @@
-import { textLength } from '@hereabouts/contracts';
+import { foldLetters, textLength } from '@hereabouts/contracts';
 import { find as findLinks } from 'linkifyjs';
 import type { AiInput } from './provider';
 import { isQuestion } from './reading/awaiting';
-import { capitalise, fold, phrasesIn, sentencesOf } from './reading/words';
+import { capitalise, phrasesIn, sentencesOf } from './reading/words';
 
 const PHONE_NUMBER = /\p{Nd}(?:[\s().\p{Pd}/]{0,3}\p{Nd}){6,}/gu;
 const CODE = /\p{Nd}{4,}/gu;
@@ -23,7 +23,7 @@ function matches(text: string, pattern: RegExp): string[] {
 
 /** Without the quotation mark or ellipsis that may cling to a link's end. */
 function linksIn(text: string): string[] {
-  return findLinks(text).map(link => fold(link.value.replace(/[”’»…]\S*$/, '')));
+  return findLinks(text).map(link => foldLetters(link.value.replace(/[”’»…]\S*$/, '')));
 }
 
 /** One word counts only with its capital, or nobody called Will could be offered "I will". */
@@ -51,11 +51,15 @@ export class OutputCheck {
   private readonly hiddenNames: string[];
   private readonly capitalsMarkNames: boolean;
 
-  constructor(input: AiInput, accountName: string, { typed = '', note, guarded }: Circumstances = {}) {
+  constructor(
+    input: AiInput,
+    accountName: string,
+    { typed = '', note, guarded }: Circumstances = {}
+  ) {
     const lines = input.lines.map(line => `${line.speaker ?? ''}: ${line.text}`);
-    this.shown = fold([input.title, ...input.facts, ...lines, typed, note].join(';\n'));
+    this.shown = foldLetters([input.title, ...input.facts, ...lines, typed, note].join(';\n'));
     this.shows = phrasesIn(this.shown);
-    this.trusted = guarded ? fold(typed) : this.shown;
+    this.trusted = guarded ? foldLetters(typed) : this.shown;
     const trusts = phrasesIn(this.trusted);
     const names = [accountName, ...matches(accountName, /[\p{L}\p{M}]{2,}/gu)];
     this.hiddenNames = names.filter(name => !trusts(name));
@@ -77,7 +81,7 @@ export class OutputCheck {
     const isNewNumber = (number: string): boolean =>
       !numbersIn(this.trusted).some(known => known.includes(number));
     return (
-      numbersIn(fold(text)).some(isNewNumber) ||
+      numbersIn(foldLetters(text)).some(isNewNumber) ||
       linksIn(text).some(link => !this.trusted.includes(link)) ||
       this.hiddenNames.some(name => mentions(text, name))
     );
@@ -86,7 +90,9 @@ export class OutputCheck {
   private invents(claim: string): boolean {
     // 20:00 may come back as 8.
     const isNewNumber = (number: string): boolean =>
-      !matches(this.shown, /\d+/g).some(shown => [0, 12].includes(Math.abs(Number(shown) - Number(number))));
+      !matches(this.shown, /\d+/g).some(shown =>
+        [0, 12].includes(Math.abs(Number(shown) - Number(number)))
+      );
     const names = this.capitalsMarkNames ? matches(claim, PROPER_NAME) : [];
     const numbers = matches(claim.replace(PHONE_NUMBER, ''), NUMBER);
     return numbers.some(isNewNumber) || names.some(name => !this.shows(name));

@@ -1,4 +1,10 @@
-import { truncate, type ConversationKind, type OpenPoll, type Person } from '@hereabouts/contracts';
+import {
+  truncate,
+  type ConversationKind,
+  type DraftSource,
+  type OpenPoll,
+  type Person,
+} from '@hereabouts/contracts';
 import type { AiInput, AiLine } from './provider';
 import { detectLanguage } from './reading/language';
 
@@ -12,6 +18,8 @@ export interface Said {
   text: string;
   /** False for a poll or a call, which `text` only describes. */
   written: boolean;
+  /** It replies to me or mentions me. */
+  forMe?: boolean;
   repliesTo?: { seq: number; mine: boolean };
 }
 
@@ -31,6 +39,10 @@ export interface Scene {
   openPolls: OpenPoll[];
   /** Oldest first. */
   messages: Said[];
+  /** Unread replies and mentions from before the stretch, oldest first. */
+  earlierForMe: Said[];
+  /** In a pulse: looks up what was said about a question at any time. */
+  findSource?: (question: Said) => Promise<DraftSource | undefined>;
 }
 
 function lineOf({ mine, sender, text }: Said): AiLine {

@@ -5,13 +5,16 @@ import {
   lifetimeOf,
   loadPeople,
   readMessages,
+  readUnreadMentions,
   Visibility,
   type ContextSource,
   type Membership,
 } from '../conversations';
 import type { User } from '../people/entities';
 import type { Platform } from '../service/platform';
+import type { MessageSearch } from '../search/messageSearch';
 import type { Said, Scene } from './scene';
+import { findSource } from './sources';
 
 interface Stretch {
   from?: number;
@@ -32,12 +35,13 @@ function describe(message: Message): string {
 }
 
 function saidOf(message: Message, { personId }: Membership): Said {
-  const { seq, sender, mine, quote } = message;
+  const { seq, sender, mine, forMe, quote } = message;
   const written = message.type === 'text';
   return {
     seq,
     sender,
     mine,
+    forMe,
     written,
     text: written ? (message.text ?? '') : describe(message),
     repliesTo: quote && { seq: quote.seq, mine: quote.sender?.id === personId },
@@ -72,7 +76,10 @@ async function namesBeside(
 export class SceneReader {
   private readonly sources: ContextSource[] = [];
 
-  constructor(private readonly platform: Platform) {}
+  constructor(
+    private readonly platform: Platform,
+    private readonly search: MessageSearch
+  ) {}
 
   addContext(source: ContextSource): void {
     this.sources.push(source);
@@ -100,22 +107,35 @@ export class SceneReader {
 
     const scenes = memberships.map(async (membership): Promise<[string, Scene]> => {
       const viewer = visibility.viewerForAi(membership);
-      const messages = await readMessages(db.manager, viewer, stretchOf(membership));
+      const stretch = stretchOf(membership);
+      const messages = await readMessages(db.manager, viewer, stretch);
+      const oldest = messages.at(-1)?.seq ?? 0;
+      const leavesUnreadOut = stretch.from !== undefined && messages.length === stretch.limit;
+      const forMe = leavesUnreadOut
+        ? await readUnreadMentions(db.manager, [{ ...membership, ...viewer }])
+        : [];
+      const oldestFirst = (newestFirst: Message[]): Said[] =>
+        newestFirst
+          .filter(message => !message.deleted && !message.silent)
+          .map(message => saidOf(message, membership))
+          .reverse();
+      const { amongStrangers, openToJoin } = kindPolicies[membership.kind];
       const notes = allNotes.filter(note => note.conversationId === membership.id);
       const scene: Scene = {
         queueKey: hash('sha256', asker.id),
         kind: membership.kind,
-        amongStrangers: kindPolicies[membership.kind].amongStrangers,
+        amongStrangers,
         title: membership.title,
         myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',
         memberNames: await namesBeside(db.manager, membership),
         facts: [...notes.map(note => note.fact), ...timeLeft(membership, now)],
         openPolls: notes.flatMap(note => note.openPoll ?? []),
-        messages: messages
-          .filter(message => !message.deleted && !message.silent)
-          .map(message => saidOf(message, membership))
-          .reverse(),
+        messages: oldestFirst(messages),
+        earlierForMe: oldestFirst(forMe.filter(({ seq }) => seq < oldest)),
+        findSource: openToJoin
+          ? question => findSource(db.manager, this.search, viewer, question)
+          : undefined,
       };
       return [membership.id, scene];
     });

@@ -82,7 +82,13 @@ export function SuggestionsPanel({
               }
             />
           )}
-          {risk && <Banner tone="warning" icon="shield-alert-outline" title={t(`ai:suggestions.risks.${risk}`)} />}
+          {risk && (
+            <Banner
+              tone="warning"
+              icon="shield-alert-outline"
+              title={t(`ai:suggestions.risks.${risk}`)}
+            />
+          )}
           {data?.drafts.map(suggestion => (
             <SuggestionRow
               key={suggestion.text}

@@ -1,4 +1,11 @@
-import type { aiErrors, DraftIntent, DraftSource, DraftSteer, Risk, Waiting } from '@hereabouts/contracts';
+import type {
+  aiErrors,
+  DraftIntent,
+  DraftSource,
+  DraftSteer,
+  Risk,
+  Waiting,
+} from '@hereabouts/contracts';
 import type { ErrorWords } from '../errorWords';
 
 export const ai = {

@@ -116,9 +116,10 @@ export function createCompletions(settings: ModelSettings): Complete {
       throw new Error(`The model's server answered ${response.status}`);
     }
     const isStream = response.headers.get('content-type')?.startsWith('text/event-stream');
-    const { written, cutOff } = listener && isStream
-      ? await readStream(response, listener)
-      : readCompletion(await response.text());
+    const { written, cutOff } =
+      listener && isStream
+        ? await readStream(response, listener)
+        : readCompletion(await response.text());
     if (cutOff) throw new Error(`The model's answer was cut off at ${prompt.maxTokens} tokens`);
     return parse(prompt.answer, written);
   };

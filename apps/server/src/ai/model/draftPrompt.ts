@@ -30,15 +30,53 @@ function example(chat: string[], request: string, form: Form, texts: string[]): 
 
 /** The same for every request and language, so that a runtime reads them once. */
 const EXAMPLES = [
-  example(['Ines: "Want to come swimming later?"'], cue('en'), 'yesOrNo', ["Yes, I'd love to!", "Can't today, sorry", 'What time?']),
-  example(['You: "¿Qué tal la entrevista?"', 'Tom: "fatal, no me han cogido"'], cue('es'), 'reaction', ['Vaya, lo siento', 'Ellos se lo pierden', '¿Quieres hablarlo?']),
-  example(['Ines: "Weiß jemand, wo die Fähre ablegt?"'], cue('de'), 'unknown', ['Keine Ahnung, sorry', 'Ich schau mal nach', 'Welche meinst du?']),
-  example(['Tom: "Thé ou café ?"'], cue('fr'), 'choice', ['Thé !', 'Plutôt un café', 'Comme tu veux']),
-  example(['Ines: "hai preso tu le chiavi?"'], cue('it'), 'yesOrNo', ['Sì, le ho io', 'No, non le ho', 'Non le trovi?']),
-  example(['Tom: "como foi o filme?"'], cue('pt'), 'opinion', ['Adorei!', 'Meio chato', 'Você já viu?']),
-  example(['Ines: "how long is the wait?"'], cue('en'), 'unknown', ['Not sure, sorry', "I'll find out", 'Are you in a hurry?']),
-  example(['You: "I burnt the rice again"', 'Tom: "oh dear"'], cue('en'), 'reaction', ['I know, right', "I'll get it one day", 'Any tips?']),
-  example(['You: "Did you post my letter?"', 'Tom: "yep, it went off today"'], cue('en'), 'reaction', ['Great, thanks!', 'I owe you one', 'What did it cost?']),
+  example(['Ines: "Want to come swimming later?"'], cue('en'), 'yesOrNo', [
+    "Yes, I'd love to!",
+    "Can't today, sorry",
+    'What time?',
+  ]),
+  example(
+    ['You: "¿Qué tal la entrevista?"', 'Tom: "fatal, no me han cogido"'],
+    cue('es'),
+    'reaction',
+    ['Vaya, lo siento', 'Ellos se lo pierden', '¿Quieres hablarlo?']
+  ),
+  example(['Ines: "Weiß jemand, wo die Fähre ablegt?"'], cue('de'), 'unknown', [
+    'Keine Ahnung, sorry',
+    'Ich schau mal nach',
+    'Welche meinst du?',
+  ]),
+  example(['Tom: "Thé ou café ?"'], cue('fr'), 'choice', [
+    'Thé !',
+    'Plutôt un café',
+    'Comme tu veux',
+  ]),
+  example(['Ines: "hai preso tu le chiavi?"'], cue('it'), 'yesOrNo', [
+    'Sì, le ho io',
+    'No, non le ho',
+    'Non le trovi?',
+  ]),
+  example(['Tom: "como foi o filme?"'], cue('pt'), 'opinion', [
+    'Adorei!',
+    'Meio chato',
+    'Você já viu?',
+  ]),
+  example(['Ines: "how long is the wait?"'], cue('en'), 'unknown', [
+    'Not sure, sorry',
+    "I'll find out",
+    'Are you in a hurry?',
+  ]),
+  example(['You: "I burnt the rice again"', 'Tom: "oh dear"'], cue('en'), 'reaction', [
+    'I know, right',
+    "I'll get it one day",
+    'Any tips?',
+  ]),
+  example(
+    ['You: "Did you post my letter?"', 'Tom: "yep, it went off today"'],
+    cue('en'),
+    'reaction',
+    ['Great, thanks!', 'I owe you one', 'What did it cost?']
+  ),
 ];
 
 const REWRITING = 'rewriting your text';
@@ -47,12 +85,42 @@ const PICNIC = ['Tom: "Coming to the picnic?"'];
 
 /** Each follows the others only when it is called for. */
 const EXTRA_EXAMPLES = {
-  noted: example(['Fact: "bike racks are behind the library"', 'Tom: "where can I leave my bike?"'], cue('en'), 'noted', ['There are racks behind the library', 'Not sure, sorry', 'Are you near the library?']),
-  rework: example(['Your text: "cant find the tickets, could you"'], cue('en', REWRITING), 'rework', ["I can't find the tickets, could you look for them?", 'The tickets are missing. Can you help?', "Sorry to bother you, but I can't find the tickets."]),
-  opener: example(['Chat: "Chess in the park"'], cue('en', OPENING), 'opener', ['Hi, chess people!', 'Who is playing right now?', 'Anyone up for a quick game?']),
-  decline: example(PICNIC, cue('en', MANNERS.decline), 'refusal', ["Sorry, I can't make it", 'Maybe another time', "Kind of you, but I'll pass"]),
-  shorter: example(PICNIC, cue('en', MANNERS.shorter), 'yesOrNo', ['Yes!', "Can't, sorry", 'When?']),
-  warmer: example(PICNIC, cue('en', MANNERS.warmer), 'yesOrNo', ["I'd really love to, thanks for thinking of me!", "That's so sweet of you, I wish I could", 'Lovely idea! What can I bring?']),
+  noted: example(
+    ['Fact: "bike racks are behind the library"', 'Tom: "where can I leave my bike?"'],
+    cue('en'),
+    'noted',
+    ['There are racks behind the library', 'Not sure, sorry', 'Are you near the library?']
+  ),
+  rework: example(
+    ['Your text: "cant find the tickets, could you"'],
+    cue('en', REWRITING),
+    'rework',
+    [
+      "I can't find the tickets, could you look for them?",
+      'The tickets are missing. Can you help?',
+      "Sorry to bother you, but I can't find the tickets.",
+    ]
+  ),
+  opener: example(['Chat: "Chess in the park"'], cue('en', OPENING), 'opener', [
+    'Hi, chess people!',
+    'Who is playing right now?',
+    'Anyone up for a quick game?',
+  ]),
+  decline: example(PICNIC, cue('en', MANNERS.decline), 'refusal', [
+    "Sorry, I can't make it",
+    'Maybe another time',
+    "Kind of you, but I'll pass",
+  ]),
+  shorter: example(PICNIC, cue('en', MANNERS.shorter), 'yesOrNo', [
+    'Yes!',
+    "Can't, sorry",
+    'When?',
+  ]),
+  warmer: example(PICNIC, cue('en', MANNERS.warmer), 'yesOrNo', [
+    "I'd really love to, thanks for thinking of me!",
+    "That's so sweet of you, I wish I could",
+    'Lovely idea! What can I bring?',
+  ]),
 };
 
 function formsFor({ mode, steer, note, input }: DraftTask): Form[] {
@@ -64,19 +132,31 @@ function formsFor({ mode, steer, note, input }: DraftTask): Form[] {
 }
 
 function examplesFor({ mode, steer, note }: DraftTask): Example[] {
-  const wanted = [steer, note ? ('noted' as const) : undefined, mode === 'reply' ? undefined : mode];
+  const wanted = [
+    steer,
+    note ? ('noted' as const) : undefined,
+    mode === 'reply' ? undefined : mode,
+  ];
   return [...EXAMPLES, ...wanted.flatMap(name => (name ? EXTRA_EXAMPLES[name] : []))];
 }
 
 function requestFor({ mode, steer, typed, emoji, input: { language } }: DraftTask): string {
   const manners = [steer && MANNERS[steer], emoji && 'with an emoji'];
-  if (mode === 'rework') return `Your text: ${quote(typed)}\n${cue(language, REWRITING, ...manners)}`;
+  if (mode === 'rework')
+    return `Your text: ${quote(typed)}\n${cue(language, REWRITING, ...manners)}`;
   return mode === 'opener' ? cue(language ?? 'en', OPENING, ...manners) : cue(language, ...manners);
 }
 
-export function draftPrompt(task: DraftTask, contextTokens: number): Prompt<Record<string, string>> {
+export function draftPrompt(
+  task: DraftTask,
+  contextTokens: number
+): Prompt<Record<string, string>> {
   const { input, note, variation } = task;
-  const framing = { instructions: INSTRUCTIONS, examples: examplesFor(task), request: requestFor(task) };
+  const framing = {
+    instructions: INSTRUCTIONS,
+    examples: examplesFor(task),
+    request: requestFor(task),
+  };
   const facts = note ? [note] : input.facts;
   // Shown the chat, a small model answers that in place of rewriting.
   const lines = task.mode === 'rework' ? [] : input.lines;

@@ -16,7 +16,7 @@ function provider(env: Record<string, string> = {}) {
   const made = modelProviderFromEnv({ AI_BASE_URL: model.url, ...env });
   assert(made);
   const draft = (given: DraftTask, until: AbortSignal, onReady = (_: Draft[]) => {}) =>
- made.draft(given, until, onReady);
+    made.draft(given, until, onReady);
   return { ...made, draft };
 }
 
@@ -76,7 +76,11 @@ describe('a call to the model', () => {
     await older.draft(task(), signal);
     await older.draft(task(), signal);
 
-    expect(model.calls.map(call => call.body.reasoning_effort)).toEqual(['none', undefined, undefined]);
+    expect(model.calls.map(call => call.body.reasoning_effort)).toEqual([
+      'none',
+      undefined,
+      undefined,
+    ]);
   });
 
   it('asks for three drafts under a JSON schema', async () => {

@@ -60,7 +60,9 @@ function createModelProvider(settings: ModelSettings): AiProvider {
     draft: (task, signal, onReady) =>
       quick(task.input, signal, async timed => {
         const listener = (written: string): void => onReady(draftsIn(written));
-        return draftsIn(JSON.stringify(await complete(draftPrompt(task, context), timed, listener)));
+        return draftsIn(
+          JSON.stringify(await complete(draftPrompt(task, context), timed, listener))
+        );
       }),
     summarise: (task, signal) => slow(task.input, signal, timed => summarise(task, timed)),
     listOptions: (task, signal) =>

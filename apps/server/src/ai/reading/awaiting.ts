@@ -1,4 +1,12 @@
-import { kindPolicies, limits, truncate, type Excerpt, type Waiting } from '@hereabouts/contracts';
+import {
+  foldText,
+  kindPolicies,
+  limits,
+  truncate,
+  type Excerpt,
+  type Waiting,
+} from '@hereabouts/contracts';
+import { asks } from '../../search/questions/question';
 import type { Said, Scene } from '../scene';
 import { callingNames, namingIn } from './names';
 import { sentencesOf } from './words';
@@ -13,7 +21,7 @@ type Addressee = 'me' | 'anyone' | 'another';
 interface Awaiting {
   message: Said;
   to: Addressee;
-  asks: boolean;
+  hasQuestion: boolean;
 }
 
 export function isQuestion(text: string): boolean {
@@ -40,11 +48,11 @@ function awaitingIn({ kind, myName, memberNames, messages }: Scene): Awaiting[] 
   const writers = messages.filter(message => !message.mine).map(({ sender }) => sender.name);
   const otherNames = new Set([...memberNames, ...writers].flatMap(callingNames));
 
-  function addresseeOf({ text, repliesTo }: Said, asked: string): Addressee {
+  function addresseeOf({ text, forMe, repliesTo }: Said, asked: string): Addressee {
     const parts = [text.slice(0, HAILING_LENGTH), asked, text.slice(-HAILING_LENGTH)];
     const hailing = text.length > limits.ai.draftLength ? parts.join('\n') : text;
     const namesMe = namingIn(hailing, myNames);
-    if (repliesTo?.mine || namesMe === 'surely') return 'me';
+    if (forMe || repliesTo?.mine || namesMe === 'surely') return 'me';
     if (hasPeer) return 'anyone';
     if (repliesTo || namingIn(hailing, otherNames)) return 'another';
     return namesMe && !openToJoin ? 'me' : 'anyone';
@@ -52,7 +60,7 @@ function awaitingIn({ kind, myName, memberNames, messages }: Scene): Awaiting[] 
 
   return unanswered(messages).map(message => {
     const asked = askedIn(message.text);
-    return { message, to: addresseeOf(message, asked), asks: asked !== '' };
+    return { message, to: addresseeOf(message, asked), hasQuestion: asked !== '' };
   });
 }
 
@@ -60,8 +68,8 @@ function awaitingIn({ kind, myName, memberNames, messages }: Scene): Awaiting[] 
 export function pickTarget(scene: Scene): Said | undefined {
   const awaiting = awaitingIn(scene);
   const best =
-    awaiting.findLast(({ to, asks }) => to === 'me' && asks) ??
-    awaiting.findLast(({ to, asks }) => to === 'me' || (to === 'anyone' && asks)) ??
+    awaiting.findLast(({ to, hasQuestion }) => to === 'me' && hasQuestion) ??
+    awaiting.findLast(({ to, hasQuestion }) => to === 'me' || (to === 'anyone' && hasQuestion)) ??
     awaiting.findLast(({ to }) => to === 'anyone');
   return best?.message ?? scene.messages.findLast(message => !message.mine && message.written);
 }
@@ -77,12 +85,16 @@ export function excerptOf({ seq, sender, text }: Said): Excerpt {
  */
 export function waitingForMe(scene: Scene): Waiting[] {
   const { hasPeer, openToJoin } = kindPolicies[scene.kind];
-  const newestFirst = awaitingIn(scene).reverse();
+  const newestFirst = awaitingIn({
+    ...scene,
+    messages: [...scene.earlierForMe, ...scene.messages],
+  }).reverse();
 
   function reasonOf(item: Awaiting): Waiting['reason'] | undefined {
     if (item.message.repliesTo?.mine) return 'reply';
-    if (item.to === 'me') return item.asks ? 'question' : 'mention';
-    if (item.asks && !openToJoin) return 'question';
+    if (item.to === 'me') return item.hasQuestion ? 'question' : 'mention';
+    const opensAsQuestion = asks(foldText(item.message.text.slice(0, HAILING_LENGTH)));
+    if ((item.hasQuestion || opensAsQuestion) && !openToJoin) return 'question';
     return hasPeer && item === newestFirst[0] ? 'last' : undefined;
   }
 

@@ -1,4 +1,5 @@
-import { fold, sentencesOf, wordsOf } from './words';
+import { foldLetters } from '@hereabouts/contracts';
+import { sentencesOf, wordsOf } from './words';
 
 /** Fewer words than this, as in "Will do", ask nothing of anyone. */
 const SHORTEST_REQUEST = 4;
@@ -31,7 +32,7 @@ function namingAt(sentence: string, word: string, index: number): Naming | undef
 export function namingIn(text: string, names: ReadonlySet<string>): Naming | undefined {
   const namings = sentencesOf(text).flatMap(sentence =>
     [...sentence.matchAll(/[\p{L}\p{M}\p{N}]+/gu)]
-      .filter(([word]) => names.has(fold(word)))
+      .filter(([word]) => names.has(foldLetters(word)))
       .map(match => namingAt(sentence, match[0], match.index))
   );
   return namings.includes('surely') ? 'surely' : namings.find(Boolean);

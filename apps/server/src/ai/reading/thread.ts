@@ -18,7 +18,10 @@ export interface Thread {
 function abridged(said: Said): Said {
   const start = truncate(said.text, TARGET_LENGTH);
   const asked = askedIn(said.text);
-  return { ...said, text: start === said.text || start.includes(asked) ? start : `${start} ${asked}` };
+  return {
+    ...said,
+    text: start === said.text || start.includes(asked) ? start : `${start} ${asked}`,
+  };
 }
 
 /**
@@ -26,15 +29,22 @@ function abridged(said: Said): Said {
  * crowd that leaves out the bystanders, whose words are beside the point and have not been screened.
  */
 export function threadOf({ kind, messages }: Scene, target: Said): Thread {
-  const isSenders = ({ sender, written }: Said): boolean => written && sender.id === target.sender.id;
+  const isSenders = ({ sender, written }: Said): boolean =>
+    written && sender.id === target.sender.id;
   const related = kindPolicies[kind].openToJoin
-    ? messages.filter(said => said === target || said.mine || isSenders(said) || said.seq === target.repliesTo?.seq)
+    ? messages.filter(
+        said =>
+          said === target || said.mine || isSenders(said) || said.seq === target.repliesTo?.seq
+      )
     : messages;
   const index = related.indexOf(target);
   const shortened = (said: Said): Said => ({ ...said, text: truncate(said.text, CONTEXT_LENGTH) });
   const earlier = related.slice(Math.max(index - LINES_BEFORE, 0), index).map(shortened);
   // A later question would be answered in its place.
-  const later = related.slice(index + 1, index + 1 + LINES_AFTER).filter(said => isSenders(said) && !askedIn(said.text)).map(shortened);
+  const later = related
+    .slice(index + 1, index + 1 + LINES_AFTER)
+    .filter(said => isSenders(said) && !askedIn(said.text))
+    .map(shortened);
 
   const turnStart = earlier.findLastIndex(said => !isSenders(said)) + 1;
   const texts = [...earlier.slice(turnStart), abridged(target), ...later].map(said => said.text);

@@ -1,15 +1,11 @@
-const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/gu;
+import { foldLetters } from '@hereabouts/contracts';
 
-/** Lower case without accents, since people type both `qué` and `que`. */
-export function fold(text: string): string {
-  if (!/\P{ASCII}/u.test(text)) return text.toLowerCase();
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('’', "'").toLowerCase();
-}
+const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/gu;
 
 /** In scripts that are written without spaces, each character counts as a word. */
 export function wordsOf(text: string): string[] {
   return (
-    fold(text)
+    foldLetters(text)
       .replace(UNSPACED, ' $& ')
       .match(/[\p{L}\p{N}]+/gu) ?? []
   );

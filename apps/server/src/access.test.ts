@@ -81,6 +81,7 @@ test('every route but these few, and the socket, refuse a missing or unknown tok
   expect([...open].sort()).toEqual([
     'get /about',
     'get /avatars/:id',
+    'get /exports/:ticket',
     'get /health',
     'get /ready',
     'post /auth/code',

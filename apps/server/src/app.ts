@@ -9,7 +9,12 @@ import { installBlocks } from './blocks/installBlocks';
 import { callEntities } from './calls/entities';
 import type { IcePolicy } from './calls/ice';
 import { installCalls } from './calls/installCalls';
-import { conversationEntities, installConversations } from './conversations';
+import {
+  conversationEntities,
+  correspondentsOf,
+  exportConversations,
+  installConversations,
+} from './conversations';
 import { Database } from './db/database';
 import { Admission, type AdmissionSettings } from './http/admission';
 import { groupEntities } from './groups/entities';
@@ -35,9 +40,11 @@ import type { Logger } from './platform/log';
 import type { Platform } from './service/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
 import { pollEntities } from './polls/entities';
+import { exportVotes } from './polls/exportVotes';
 import { installPolls } from './polls/installPolls';
 import { pollContext } from './polls/pollContext';
 import { pulseEntities } from './pulses/entities';
+import { exportPulses } from './pulses/exportPulses';
 import { installPulses } from './pulses/installPulses';
 import { serveAppLinks } from './pulses/invitations/appLinks';
 import { serveInvitationPage } from './pulses/invitations/invitationPage';
@@ -85,7 +92,7 @@ export function createApp(dependencies: AppDependencies): App {
   const { db, clock, bus, log, operatorContact, links = {} } = dependencies;
   const sockets = new Sockets(bus, clock);
   const deadlines = new Deadlines(clock, log);
-  const sessions = new Sessions({ db, bus, sockets, deadlines });
+  const sessions = new Sessions({ db, clock, bus, sockets, deadlines });
   const admission = new Admission(sessions.authenticate, clock, dependencies);
   const http = new Router(admission, clock, log);
   const quotas = new Quotas(db, clock, deadlines);
@@ -99,7 +106,7 @@ export function createApp(dependencies: AppDependencies): App {
     publicUrl: links.PUBLIC_URL,
   });
   const accounts = installPeople(platform, accountHooks);
-  const suspensions = installAuth(platform, sessions, accounts, dependencies);
+  const auth = installAuth(platform, sessions, accounts, correspondentsOf, dependencies);
   const blocks = installBlocks(platform, accountHooks, (manager, viewerId, id) =>
     findBlockSubject(manager, viewerId, id, clock.now())
   );
@@ -121,7 +128,10 @@ export function createApp(dependencies: AppDependencies): App {
   ai.addContext(pulseContext(db));
   ai.addContext(meetContext(platform));
   ai.addContext(pollContext(platform));
-  installModeration(platform, accounts, conversations, suspensions);
+  installModeration(platform, accounts, conversations, auth.suspensions);
+  accountHooks.exported.add(exportConversations);
+  accountHooks.exported.add(exportPulses);
+  accountHooks.exported.add(exportVotes);
 
   const server = serve(platform, admission);
   return {

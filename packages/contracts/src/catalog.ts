@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { aiErrors, aiServerEvents } from './ai';
-import { authErrors } from './auth';
+import { authErrors, authServerEvents } from './auth';
 import { blockErrors } from './blocks';
 import { callClientEvents, callErrors, callServerEvents } from './calls';
 import {
@@ -49,6 +49,7 @@ export type ClientEventOf<Type extends ClientEvent['type']> = Extract<ClientEven
 
 export const serverEventSchema = z.discriminatedUnion('type', [
   ...serviceServerEvents,
+  ...authServerEvents,
   ...peopleServerEvents,
   ...messageServerEvents,
   ...conversationServerEvents,

@@ -30,6 +30,10 @@ export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
   ) as z.ZodType<number, number>;
 }
 
+/** Why a session was ended by someone other than its own device. */
+export const sessionEndSchema = z.enum(['accountDeleted', 'signedOutElsewhere']);
+export type SessionEnd = z.infer<typeof sessionEndSchema>;
+
 /** Why a request or event was refused. Codes are listed in `errorCatalog`. */
 export const refusalSchema = z
   .object({
@@ -40,6 +44,8 @@ export const refusalSchema = z
     userIds: z.array(idSchema).optional(),
     /** Why a conversation that was mine is not found. */
     reason: z.enum(['left', 'removed']).optional(),
+    /** Why a token that was mine is `unauthorized`. */
+    sessionEnd: sessionEndSchema.optional().catch(undefined),
   })
   .meta({ id: 'Refusal' });
 export type RefusalBody = z.infer<typeof refusalSchema>;

@@ -22,6 +22,17 @@ export const limits = {
     lockMs: 10 * MINUTE_MS,
     perNumberPerDay: 10,
   },
+  account: {
+    deviceNameLength: 60,
+    /** After this long without use, its number may have a new owner. */
+    dormantMs: 90 * DAY_MS,
+    answersPerDay: 5,
+    answersInAll: 20,
+    /** How long it is kept once its number has been taken. */
+    withoutNumberMs: 365 * DAY_MS,
+    exportLinkMs: 5 * MINUTE_MS,
+    exportsPerDay: 10,
+  },
   profile: { nameLength: 40, avatarBytes: 20 * 1024 * 1024, avatarPixels: 512 },
   search: { queryLength: 60, results: 30 },
   messageSearch: { queryLength: 200, page: 30, pulsesAsked: 500, answersShown: 12, pulsesShown: 3 },

@@ -18,6 +18,8 @@ export const meSchema = settingsSchema
   .extend({
     id: idSchema,
     phone: z.string(),
+    /** Set once `phone` has gone to another account: when mine is deleted, unless I give a new one. */
+    deleteAt: timeSchema.optional(),
     /** Null until sign-up is complete. */
     displayName: z.string().nullable(),
     avatarUrl: z.string().nullable(),

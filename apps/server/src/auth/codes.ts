@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, limits, MINUTE_MS, phoneSpellings } from '@hereabouts/contracts';
+import { DAY_MS, limits, MINUTE_MS, phoneSpellings, type ErrorCode } from '@hereabouts/contracts';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
@@ -20,6 +20,14 @@ export interface CodeSettings {
   smsPerDay?: number;
   /** ISO codes of the only countries that are sent codes. */
   smsCountries?: string[];
+}
+
+/** Shows that the caller holds `phone`. */
+export interface Proof {
+  phone: string;
+  code: string;
+  /** In place of `code_wrong` and `code_expired`, to tell which of two codes failed. */
+  refusal?: ErrorCode;
 }
 
 /** One-time codes, which prove that somebody holds a number. */
@@ -73,22 +81,28 @@ export class Codes {
     }
   }
 
-  /** Uses the code up and runs `admit`, in one transaction. */
+  /**
+   * Checks the codes, runs `admit` and uses them up, in one transaction. A refusal that is returned
+   * rather than thrown, here or by `admit`, keeps the count of wrong tries from being rolled back.
+   * After any refusal the right codes still work.
+   */
   async redeem<Result>(
-    phone: string,
-    code: string,
-    admit: (tx: Tx) => Promise<Result>
+    proofs: Proof[],
+    admit: (tx: Tx) => Promise<Result | Refusal>
   ): Promise<Result> {
     const { db, clock } = this.platform;
-    // A wrong code is returned rather than thrown, which would roll its count back.
     const outcome = await db.transact(async tx => {
-      const signIn = await this.lock(tx, phone);
-      if (!signIn?.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
-        throw new Refusal('code_expired');
+      for (const { phone, code, refusal } of proofs) {
+        const signIn = await this.lock(tx, phone);
+        if (!signIn?.sentAt || clock.now() >= signIn.sentAt.getTime() + limits.code.validMs) {
+          throw new Refusal(refusal ?? 'code_expired');
+        }
+        if (signIn.codeHash !== this.hash(phone, code)) return this.countWrong(tx, signIn, refusal);
       }
-      if (signIn.codeHash !== this.hash(phone, code)) return this.countWrong(tx, signIn);
-      await tx.manager.delete(SignIn, signIn.phoneKey);
-      return admit(tx);
+      const result = await admit(tx);
+      const phoneKeys = proofs.map(({ phone }) => this.hash(phone));
+      if (!(result instanceof Refusal)) await tx.manager.delete(SignIn, phoneKeys);
+      return result;
     });
     if (outcome instanceof Refusal) throw outcome;
     return outcome;
@@ -99,10 +113,14 @@ export class Codes {
     return this.inTurn(() => this.platform.db.transact(work));
   }
 
-  private async countWrong({ manager }: Tx, { phoneKey, wrongTries }: SignIn): Promise<Refusal> {
+  private async countWrong(
+    { manager }: Tx,
+    { phoneKey, wrongTries }: SignIn,
+    refusal: ErrorCode = 'code_wrong'
+  ): Promise<Refusal> {
     if (wrongTries + 1 < limits.code.wrongTries) {
       await manager.update(SignIn, phoneKey, { wrongTries: wrongTries + 1 });
-      return new Refusal('code_wrong');
+      return new Refusal(refusal);
     }
     const retryAt = this.platform.clock.now() + limits.code.lockMs;
     const lockedUntil = new Date(retryAt);

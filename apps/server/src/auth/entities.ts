@@ -1,5 +1,6 @@
+import { sessionEndSchema, type SessionEnd } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
-import { AsciiColumn, IdColumn, TimeColumn } from '../db/columns';
+import { AsciiColumn, EnumColumn, IdColumn, TimeColumn } from '../db/columns';
 
 @Entity('sessions')
 @Index('sessions_tokenHash', ['tokenHash'], { unique: true })
@@ -7,7 +8,31 @@ export class Session {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(64) tokenHash!: string;
   @IdColumn({ references: 'users' }) userId!: string;
+  @Column({ type: 'varchar', length: 60, nullable: true }) deviceName!: string | null;
   @TimeColumn() createdAt!: Date;
+  /** Null if it is older than this column, and has not been used since. */
+  @TimeColumn({ nullable: true }) lastUsedAt!: Date | null;
+}
+
+/** Lets a device that was away, or whose answer was lost, learn why its token no longer works. */
+@Entity('ended_sessions')
+@Index('ended_sessions_tokenHash', ['tokenHash'])
+@Index('ended_sessions_forgetAt', ['forgetAt'])
+export class EndedSession {
+  @IdColumn({ primary: true }) id!: string;
+  @AsciiColumn(64) tokenHash!: string;
+  @EnumColumn(sessionEndSchema.options) reason!: SessionEnd;
+  @TimeColumn() forgetAt!: Date;
+}
+
+/** Tells one device of another's sign-in. It outlasts that session, so an intruder cannot erase it. */
+@Entity('sign_in_notices')
+export class SignInNoticeRow {
+  @IdColumn({ primary: true, references: 'sessions' }) recipientId!: string;
+  /** The new session's. */
+  @IdColumn({ primary: true }) id!: string;
+  @Column({ type: 'varchar', length: 60, nullable: true }) deviceName!: string | null;
+  @TimeColumn() signedInAt!: Date;
 }
 
 /** A number's attempt to sign in. It is known by a keyed hash, since it may never finish. */
@@ -30,4 +55,4 @@ export class Suspension {
   @TimeColumn() createdAt!: Date;
 }
 
-export const authEntities = [Session, SignIn, Suspension];
+export const authEntities = [Session, EndedSession, SignInNoticeRow, SignIn, Suspension];

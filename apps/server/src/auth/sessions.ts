@@ -1,17 +1,22 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@hereabouts/contracts';
+import { DAY_MS, MINUTE_MS, type SessionEnd } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import { In } from 'typeorm';
+import { In, type FindOperator } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Topic } from '../bus/bus';
 import type { Authenticate, Caller } from '../platform/caller';
+import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
-import { Session } from './entities';
+import { EndedSession, Session } from './entities';
+import { SessionUse } from './sessionUse';
 
 const CACHED_SESSIONS = 100_000;
 /** Bounds the harm of a sign-out that nobody was told of, such as one made by hand in SQL. */
 const CACHED_MS = 10 * MINUTE_MS;
+const REASON_KEPT_MS = 90 * DAY_MS;
+
+type CallerRow = Caller & Pick<Session, 'lastUsedAt'> & { name: string | null };
 
 export function hashToken(token: string): string {
   return hash('sha256', token);
@@ -24,18 +29,26 @@ export function newSession(
   token = randomBytes(32).toString('hex')
 ): { token: string; session: Session } {
   const tokenHash = hashToken(token);
-  return { token, session: { id: randomUUID(), tokenHash, userId, createdAt: new Date(now) } };
+  const times = { createdAt: new Date(now), lastUsedAt: new Date(now) };
+  return { token, session: { id: randomUUID(), tokenHash, userId, deviceName: null, ...times } };
 }
 
 export class Sessions {
+  readonly use: SessionUse;
   /** By token hash, for finished profiles only. */
-  private readonly callers = new LRUCache<string, Caller>({ max: CACHED_SESSIONS, ttl: CACHED_MS });
+  private readonly callers = new LRUCache<string, { caller: Caller; usedAt: number }>({
+    max: CACHED_SESSIONS,
+    ttl: CACHED_MS,
+  });
   private readonly endedTokens: Topic<string[]>;
   private endings = 0;
   private unauditedGaps = 0;
 
-  constructor(private readonly platform: Pick<Platform, 'db' | 'bus' | 'sockets' | 'deadlines'>) {
-    const { bus, deadlines } = platform;
+  constructor(
+    private readonly platform: Pick<Platform, 'db' | 'clock' | 'bus' | 'sockets' | 'deadlines'>
+  ) {
+    const { db, bus, deadlines } = platform;
+    this.use = new SessionUse(platform);
     this.endedTokens = bus.topic('endedTokens');
     this.endedTokens.subscribe(tokenHashes => {
       this.endings++;
@@ -46,36 +59,66 @@ export class Sessions {
       this.forgetAll();
     });
     deadlines.add('session audit', () => this.auditSockets());
+    deadlines.add('ended sessions', deleteDue(db, EndedSession, 'forgetAt'), MINUTE_MS);
   }
 
   readonly authenticate: Authenticate = async (token, access) => {
     const tokenHash = hashToken(token);
     const cached = this.callers.get(tokenHash);
-    if (cached) return cached;
+    if (cached) {
+      cached.usedAt = this.use.note(cached.caller.sessionId, cached.usedAt);
+      return cached.caller;
+    }
 
+    const { manager } = this.platform.db;
     const endingsBefore = this.endings;
-    const [row] = await this.platform.db.manager.query<(Caller & { name: string | null })[]>(
-      `SELECT s.id AS sessionId, s.userId, u.displayName AS name
+    const [row] = await manager.query<CallerRow[]>(
+      `SELECT s.id AS sessionId, s.userId, s.lastUsedAt, u.displayName AS name
        FROM sessions s JOIN users u ON u.id = s.userId WHERE s.tokenHash = ?`,
       [tokenHash]
     );
-    if (!row) throw new Refusal('unauthorized');
+    if (!row) {
+      const ended = await manager.findOneBy(EndedSession, { tokenHash });
+      throw new Refusal('unauthorized', { sessionEnd: ended?.reason });
+    }
     // The session that ended while the answer was on its way may be this one.
     if (this.endings !== endingsBefore) return this.authenticate(token, access);
 
-    const { name, ...caller } = row;
-    if (name !== null) this.callers.set(tokenHash, caller);
+    const { name, lastUsedAt, ...caller } = row;
+    const usedAt = this.use.note(caller.sessionId, lastUsedAt?.getTime() ?? 0);
+    if (name !== null) this.callers.set(tokenHash, { caller, usedAt });
     else if (access === 'member') throw new Refusal('profile_incomplete');
     return caller;
   };
 
-  /** Ends one session or, without `id`, all of the member's, in every process. */
-  async end(tx: Tx, which: { userId: string; id?: string }): Promise<void> {
-    const sessions = await tx.manager.findBy(Session, which);
-    await tx.manager.delete(Session, which);
+  /** Ends those of a member's sessions that `id` matches or, without it, all, in every process. */
+  async end(
+    tx: Tx,
+    which: { userId: string; id?: string | FindOperator<string> },
+    reason?: SessionEnd
+  ): Promise<void> {
+    const { manager } = tx;
+    const { clock, sockets } = this.platform;
+    const { userId } = which;
+    // The account remembers their use. This locks it too, so that two endings take turns.
+    await manager.query(
+      `UPDATE users u SET u.lastUsedAt = GREATEST(u.lastUsedAt,
+         (SELECT COALESCE(MAX(s.lastUsedAt), u.lastUsedAt) FROM sessions s WHERE s.userId = u.id))
+       WHERE u.id = ?`,
+      [userId]
+    );
+    const sessions = await manager.findBy(Session, which);
+    if (sessions.length === 0) return;
+    await manager.delete(Session, which);
+    if (reason) {
+      const forgetAt = new Date(clock.now() + REASON_KEPT_MS);
+      const ended = sessions.map(({ id, tokenHash }) => ({ id, tokenHash, reason, forgetAt }));
+      await manager.insert(EndedSession, ended);
+    }
     tx.afterCommit(() => {
       this.endedTokens.publish(sessions.map(session => session.tokenHash));
-      this.platform.sockets.disconnect(which.userId, which.id);
+      for (const { id } of sessions) sockets.disconnect(userId, id, reason);
+      sockets.send([userId], { type: 'sessions.changed' });
     });
   }
 
@@ -97,7 +140,9 @@ export class Sessions {
     const liveIds = new Set(live.map(session => session.id));
     const ended = connections.filter(connection => !liveIds.has(connection.sessionId));
     if (ended.length > 0) this.forgetAll();
-    for (const { userId, sessionId } of ended) sockets.disconnect(userId, sessionId);
+    for (const { userId, sessionId: id } of ended) {
+      sockets.disconnect(userId, id, (await db.manager.findOneBy(EndedSession, { id }))?.reason);
+    }
     this.unauditedGaps -= gaps;
     return false;
   }

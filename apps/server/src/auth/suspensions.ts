@@ -4,7 +4,7 @@ import type { Tx } from '../db/database';
 import type { Accounts } from '../people/accounts';
 import { lockAccount } from '../people/locks';
 import type { Clock } from '../platform/clock';
-import { found, Refusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { Suspension } from './entities';
 import { keyedHash } from './keyedHash';
 import type { Sessions } from './sessions';
@@ -26,7 +26,7 @@ export class Suspensions {
 
   async suspend(tx: Tx, userId: string): Promise<void> {
     const { phone } = await lockAccount(tx, userId);
-    const phoneKey = keyedHash(this.secret, found(phone));
+    const phoneKey = keyedHash(this.secret, phone ?? userId);
     await tx.manager.save(Suspension, { phoneKey, userId, createdAt: new Date(this.clock.now()) });
     // Takes their card out of People, where it would otherwise stay up for hours.
     await this.accounts.changeIn(tx, userId, () => ({ locationSharing: false }));

@@ -5,16 +5,19 @@ import {
   type EndpointRequest,
   type EndpointResponse,
 } from '@hereabouts/contracts';
-import { IsNull, MoreThan } from 'typeorm';
+import { MoreThan } from 'typeorm';
 import type { Tx } from '../db/database';
 import { User } from '../people/entities';
+import { lockPhoneOwner } from '../people/locks';
 import { newUser } from '../people/newUser';
-import { phoneOwner } from '../people/phoneOwners';
 import { Refusal } from '../platform/refusal';
 import type { Platform } from '../service/platform';
 import type { Codes } from './codes';
+import { addDevice } from './devices';
+import type { Dormancy } from './dormancy';
 import { Session } from './entities';
 import { keyedHash } from './keyedHash';
+import type { Numbers } from './numbers';
 import { hashToken, newSession } from './sessions';
 import type { Suspensions } from './suspensions';
 
@@ -27,6 +30,8 @@ export class Verification {
     private readonly platform: Platform,
     private readonly codes: Codes,
     private readonly suspensions: Suspensions,
+    private readonly dormancy: Dormancy,
+    private readonly numbers: Numbers,
     private readonly secret: string
   ) {}
 
@@ -34,10 +39,11 @@ export class Verification {
    * The token is derived from the whole attempt. So the caller who repeats one, with the random
    * `clientId` that only they know, gets the same session, while the code is spent for anyone else.
    */
-  async verify({ phone, code, clientId = randomUUID() }: Attempt): Promise<SignedIn> {
+  async verify(attempt: Attempt): Promise<SignedIn> {
+    const { phone, code, clientId = randomUUID() } = attempt;
     const token = keyedHash(this.secret, `session ${phone} ${code} ${clientId}`);
     const user = await this.codes
-      .redeem(phone, code, tx => this.startSession(tx, phone, token))
+      .redeem([{ phone, code }], tx => this.startSession(tx, attempt, token))
       .catch(async (error: unknown) => {
         const repeater = error instanceof Refusal && (await this.justSignedIn(token));
         if (!repeater) throw error;
@@ -46,15 +52,34 @@ export class Verification {
     return { token, isNew: user.displayName === null };
   }
 
-  private async startSession(tx: Tx, phone: string, token: string): Promise<User> {
-    const now = this.platform.clock.now();
-    const known = await lockOwner(tx, phone);
-    const user = known ?? newUser(phone, now);
-    // Only now, so that nobody but the number's holder learns of a suspension.
-    await this.suspensions.refuseSuspended(tx, phone, user.id);
-    if (!known) await tx.manager.insert(User, user);
-    await tx.manager.insert(Session, newSession(user.id, now, token).session);
+  private async startSession(tx: Tx, attempt: Attempt, token: string): Promise<User | Refusal> {
+    const { clock, sockets } = this.platform;
+    const user = await this.accountFor(tx, attempt);
+    if (user instanceof Refusal) return user;
+    const { session } = newSession(user.id, clock.now(), token);
+    await addDevice(tx, sockets, { ...session, deviceName: attempt.deviceName ?? null });
     return user;
+  }
+
+  private async accountFor(
+    tx: Tx,
+    { phone, answer, startAfresh }: Attempt
+  ): Promise<User | Refusal> {
+    const known = await lockPhoneOwner(tx, phone);
+    const fresh = newUser(phone, this.platform.clock.now());
+    // Only now, so that nobody but the number's holder learns of a suspension.
+    await this.suspensions.refuseSuspended(tx, phone, (known ?? fresh).id);
+
+    if (known && !startAfresh) {
+      if (!(await this.dormancy.isDormant(tx, known))) return known;
+      if (!answer) throw new Refusal('account_dormant');
+      return (await this.dormancy.tryAnswer(tx, known, answer))
+        ? known
+        : new Refusal('answer_wrong');
+    }
+    if (known) await this.numbers.takeFrom(tx, known);
+    await tx.manager.insert(User, fresh);
+    return fresh;
   }
 
   /** The account in which `token` began a session, no longer ago than a code lasts. */
@@ -66,12 +91,4 @@ export class Verification {
     });
     return session && db.manager.findOneBy(User, { id: session.userId });
   }
-}
-
-/** Waits for a deletion or suspension under way. */
-async function lockOwner({ manager }: Tx, phone: string): Promise<User | null> {
-  const id = await phoneOwner(manager, phone);
-  if (!id) return null;
-  const where = { id, deletedAt: IsNull() };
-  return manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } });
 }

@@ -34,6 +34,9 @@ export function installBlocks(
     db.transact(tx => blocks.lift(tx, userId, params.id))
   );
 
+  accounts.exported.add(data =>
+    data.addJson('blocked', () => blockedList(db.manager, data.userId))
+  );
   accounts.deleted.add(({ tx, userId }) => blocks.forgetAliases(tx, userId));
   return blocks;
 }

@@ -6,6 +6,7 @@ export { installConversations } from './installConversations';
 export type { ContextNote, ContextSource } from './context';
 
 // Who is in a conversation, and whether it is still open.
+export { correspondentsOf } from './correspondents';
 export { directChatOf, openDirect } from './direct';
 export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
 export { knownPersona } from './personas';
@@ -32,6 +33,7 @@ export { writeRefusal } from './send/newMessage';
 export { recentActivityOf } from './activityLog';
 export { detailsOf } from './content';
 export { readUnreadMentions } from './mentions/unreadMentions';
+export { exportConversations } from './exportConversations';
 export { readPins } from './pins/readPins';
 export { loadFacts } from './view/facts';
 export { readMessages, viewMessages } from './view/history';

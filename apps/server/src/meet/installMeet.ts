@@ -30,6 +30,9 @@ export function installMeet(
   installWaves(platform, new Waves(platform, engine));
   installChats(platform, new MeetChats(platform, engine));
 
+  accounts.exported.add(data =>
+    data.addJson('meeting-people', () => meetStatus(db.manager, data.userId, clock.now()))
+  );
   http.route(meetEndpoints.status, ({ userId }) => meetStatus(db.manager, userId, clock.now()));
   http.route(meetEndpoints.settings, ({ userId, body }) =>
     db.transact(tx => consent.setWaves(tx, userId, body.wavesOn, body.adult))

@@ -15,6 +15,12 @@ export function installModeration(
   suspensions: Suspensions
 ): void {
   installReports(platform, evidenceCollectors(platform.clock));
+  accounts.hooks.exported.add(data =>
+    data.addQuery(
+      'reports-made',
+      'SELECT reason, note, createdAt FROM reports WHERE reporterId = ?'
+    )
+  );
 
   runQueuedActions(platform, async (tx, action) => {
     switch (action.kind) {

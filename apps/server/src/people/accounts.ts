@@ -7,12 +7,18 @@ import type { AccountHooks } from './accountHooks';
 import { User } from './entities';
 import { lockAccount } from './locks';
 import { avatarUrl } from './person';
+import { NO_PHONE } from './phoneOwners';
 
 type Edit = (before: User, tx: Tx) => Promise<Partial<User>> | Partial<User>;
 
 function toMe(user: User): Me {
-  const createdAt = user.createdAt.toISOString();
-  return meSchema.parse({ ...user, avatarUrl: avatarUrl(user.avatarId), createdAt });
+  return meSchema.parse({
+    ...user,
+    phone: user.phone ?? user.formerPhone,
+    avatarUrl: avatarUrl(user.avatarId),
+    createdAt: user.createdAt.toISOString(),
+    deleteAt: user.deleteAt?.toISOString(),
+  });
 }
 
 /** The one way in which an account changes, so that its hooks and devices always hear of it. */
@@ -47,9 +53,7 @@ export class Accounts {
   async remove(tx: Tx, userId: string): Promise<void> {
     await lockAccount(tx, userId);
     await tx.manager.update(User, userId, {
-      phone: null,
-      phoneHash: null,
-      otherPhoneHash: null,
+      ...NO_PHONE,
       displayName: null,
       avatarId: null,
       pulseAlias: '',

@@ -38,6 +38,13 @@ export function installAvatars({ http, db, images }: Platform, accounts: Account
     });
   });
 
+  accounts.hooks.exported.add(data =>
+    data.addFiles(async function* () {
+      const avatar = await db.manager.findOneBy(Avatar, { userId: data.userId });
+      if (avatar) yield { name: 'profile-photo.jpg', input: avatar.jpeg };
+    })
+  );
+
   accounts.hooks.deleted.add(async ({ tx, userId }) => {
     await tx.manager.delete(Avatar, { userId });
   });

@@ -59,6 +59,14 @@ export function installContacts(
     await db.manager.delete(Contact, { ownerId: userId, contactUserId: params.id });
   });
 
+  hooks.exported.add(data =>
+    data.addQuery(
+      'contacts',
+      `SELECT u.displayName AS name, c.addedAt FROM contacts c
+       JOIN users u ON u.id = c.contactUserId WHERE c.ownerId = ? ORDER BY c.addedAt`
+    )
+  );
+
   hooks.deleted.add(async ({ tx, userId }) => {
     await tx.manager.delete(Contact, { ownerId: userId });
     await tx.manager.delete(Contact, { contactUserId: userId });

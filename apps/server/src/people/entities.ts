@@ -6,12 +6,15 @@ import { AsciiColumn, EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db
 @Entity('users')
 @Index('users_phoneHash', ['phoneHash'], { unique: true })
 @Index('users_otherPhoneHash', ['otherPhoneHash'])
+@Index('users_deleteAt', ['deleteAt'])
 export class User {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(20, { nullable: true }) phone!: string | null;
   @AsciiColumn(64, { nullable: true }) phoneHash!: string | null;
   /** Of the number's other spelling, in the few countries that have two. */
   @AsciiColumn(64, { nullable: true }) otherPhoneHash!: string | null;
+  /** The number that another account has taken, for as long as this one has none. */
+  @AsciiColumn(20, { nullable: true }) formerPhone!: string | null;
   @Column({ type: 'varchar', length: 40, nullable: true }) displayName!: string | null;
   @IdColumn({ nullable: true }) avatarId!: string | null;
   @Column({ type: 'varchar', length: 40 }) pulseAlias!: string;
@@ -23,6 +26,12 @@ export class User {
   @FlagColumn() aiCatchUp!: boolean;
   @FlagColumn() aiPollOptions!: boolean;
   @TimeColumn() createdAt!: Date;
+  /** Its open sessions may have been used since. */
+  @TimeColumn() lastUsedAt!: Date;
+  /** To the question that opens a dormant account, since it was last opened. */
+  @Column({ type: 'int' }) wrongAnswers!: number;
+  /** Set while it has no number. */
+  @TimeColumn({ nullable: true }) deleteAt!: Date | null;
   @TimeColumn({ nullable: true }) deletedAt!: Date | null;
 }
 

@@ -17,6 +17,8 @@ export function installPeople(platform: Platform, hooks: AccountHooks): Accounts
     accounts.change(userId, ({ pulseAlias }) => ({ pulseAlias: randomAlias(pulseAlias) }))
   );
 
+  hooks.exported.add(data => data.addJson('account', () => accounts.read(data.userId)));
+
   // One budget for both ways of asking whose a number is, so that nobody can try them all.
   const lookups = quotas.define({
     name: 'lookups',

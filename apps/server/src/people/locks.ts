@@ -2,6 +2,7 @@ import { In, IsNull } from 'typeorm';
 import type { Tx } from '../db/database';
 import { found } from '../platform/refusal';
 import { User } from './entities';
+import { phoneOwner } from './phoneOwners';
 
 // Accounts are locked before conversations, and those before a feature's own rows.
 
@@ -9,6 +10,14 @@ import { User } from './entities';
 export async function lockAccount({ manager }: Tx, id: string): Promise<User> {
   const where = { id, deletedAt: IsNull() };
   return found(await manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } }));
+}
+
+/** The account that a number leads to. Waits for a deletion or suspension under way. */
+export async function lockPhoneOwner({ manager }: Tx, phone: string): Promise<User | null> {
+  const id = await phoneOwner(manager, phone);
+  if (!id) return null;
+  const where = { id, deletedAt: IsNull() };
+  return manager.findOne(User, { where, lock: { mode: 'pessimistic_write' } });
 }
 
 /** Locks the accounts of signed-up members and returns them in the order asked for. */

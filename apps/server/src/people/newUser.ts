@@ -19,6 +19,8 @@ export function newUser(phone: string, now: number): User {
     aiCatchUp: true,
     aiPollOptions: true,
     createdAt: new Date(now),
+    lastUsedAt: new Date(now),
+    wrongAnswers: 0,
     deletedAt: null,
   };
 }

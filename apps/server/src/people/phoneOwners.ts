@@ -2,10 +2,24 @@ import { hashPhone, phoneSpellings } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { User } from './entities';
 
-/** The columns by which the account with this number is found. */
-export function phoneColumns(phone: string): Pick<User, 'phone' | 'phoneHash' | 'otherPhoneHash'> {
+type PhoneColumns = Pick<
+  User,
+  'phone' | 'phoneHash' | 'otherPhoneHash' | 'formerPhone' | 'deleteAt'
+>;
+
+export const NO_PHONE: PhoneColumns = {
+  phone: null,
+  phoneHash: null,
+  otherPhoneHash: null,
+  formerPhone: null,
+  deleteAt: null,
+};
+
+/** The columns of an account that has this number, by which it is found. */
+export function phoneColumns(phone: string): PhoneColumns {
   const other = phoneSpellings(phone).find(spelling => spelling !== phone);
-  return { phone, phoneHash: hashPhone(phone), otherPhoneHash: other ? hashPhone(other) : null };
+  const otherPhoneHash = other ? hashPhone(other) : null;
+  return { ...NO_PHONE, phone, phoneHash: hashPhone(phone), otherPhoneHash };
 }
 
 /**

@@ -8,6 +8,7 @@ interface RefusalDetails {
   /** Only ever ids that the caller sent. */
   userIds?: string[];
   reason?: RefusalBody['reason'];
+  sessionEnd?: RefusalBody['sessionEnd'];
 }
 
 /** An expected "no". Thrown anywhere, it reaches the caller as `{ error }`. */
@@ -24,8 +25,8 @@ export class Refusal extends Error {
 
   get body(): RefusalBody {
     const retryAt = this.retryAt === undefined ? undefined : new Date(this.retryAt).toISOString();
-    const { userIds, reason } = this.details;
-    return { code: this.code, message: this.message, retryAt, userIds, reason };
+    const { userIds, reason, sessionEnd } = this.details;
+    return { code: this.code, message: this.message, retryAt, userIds, reason, sessionEnd };
   }
 }
 

@@ -1,4 +1,4 @@
-import type { ClientEvent, ClientEventOf, ServerEvent } from '@hereabouts/contracts';
+import type { ClientEvent, ClientEventOf, ServerEvent, SessionEnd } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
 import type { Bus, Topic } from '../bus/bus';
 import type { Clock } from '../platform/clock';
@@ -12,9 +12,10 @@ type Handler<Event> = (event: Event, connection: Connection) => Promise<void> | 
 
 type Devices = Pick<Delivery, 'only' | 'except'>;
 
-interface SessionEnd {
+interface Disconnection {
   userId: string;
-  sessionId?: string;
+  sessionId: string;
+  reason?: SessionEnd;
 }
 
 /** Reaches members' devices, whichever process holds their sockets. */
@@ -24,7 +25,7 @@ export class Sockets {
   private readonly handlers = new Map<string, Handler<ClientEvent>>();
   private readonly byUser = new Map<string, Connection[]>();
   private readonly deliveries: Topic<Delivery[]>;
-  private readonly sessionEnds: Topic<SessionEnd>;
+  private readonly sessionEnds: Topic<Disconnection>;
 
   constructor(
     bus: Bus,
@@ -35,10 +36,9 @@ export class Sockets {
       for (const delivery of deliveries) writeDelivery(delivery, this.byUser);
     });
     this.sessionEnds = bus.topic('sessionEnds');
-    this.sessionEnds.subscribe(({ userId, sessionId }) => {
+    this.sessionEnds.subscribe(({ userId, sessionId, reason = 'Session ended' }) => {
       for (const connection of this.byUser.get(userId) ?? []) {
-        if (sessionId && connection.sessionId !== sessionId) continue;
-        connection.close(SESSION_ENDED, 'Session ended');
+        if (connection.sessionId === sessionId) connection.close(SESSION_ENDED, reason);
       }
     });
     bus.onGap(() => {
@@ -67,9 +67,9 @@ export class Sockets {
     if (deliveries.length > 0) this.deliveries.publish(deliveries);
   }
 
-  /** Closes one session's sockets or, without `sessionId`, all of the member's. */
-  disconnect(userId: string, sessionId?: string): void {
-    this.sessionEnds.publish({ userId, sessionId });
+  /** Closes a session's sockets. The close frame carries `reason`. */
+  disconnect(userId: string, sessionId: string, reason?: SessionEnd): void {
+    this.sessionEnds.publish({ userId, sessionId, reason });
   }
 
   /** Tells a member's devices or, without one, all on this process to catch up from the database. */

@@ -49,5 +49,14 @@ export const auth = {
     country_not_served: "We can't send codes to that country yet.",
     sms_failed: "We couldn't send the code. Try again.",
     account_suspended: 'This account is suspended.',
+    account_dormant: "This account hasn't been used for a long time.",
+    answer_wrong:
+      "That doesn't match. Try their whole name as it shows in Hereabouts, or their number.",
+    answer_daily_limit: 'Too many tries today. Try again later.',
+    answer_daily_limit_until: 'Too many tries today. Try again at {{time}}.',
+    answers_used_up: 'No tries are left for this account. You can still start afresh.',
+    current_code_wrong: 'The code for your current number is wrong or has expired.',
+    phone_in_use:
+      'That number has an account that is in use. If it is yours, sign in to it and delete it first.',
   } satisfies ErrorWords<typeof authErrors>,
 } as const;

@@ -16,6 +16,7 @@ import { CallTimersMigration } from './15-callTimers';
 import { MentionsMigration } from './16-mentions';
 import { ActivityLogMigration } from './17-activityLog';
 import { RequestsMigration } from './18-requests';
+import { AccountOwnershipMigration } from './19-accountOwnership';
 
 export const migrations = [
   AccountsMigration,
@@ -36,4 +37,5 @@ export const migrations = [
   MentionsMigration,
   ActivityLogMigration,
   RequestsMigration,
+  AccountOwnershipMigration,
 ];

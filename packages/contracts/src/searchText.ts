@@ -37,7 +37,12 @@ export function literalPattern(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
-/** Finds a word in folded text. A short one must start a word there: "eat" is not in "weather". */
+/** A short word is not looked for inside others: "eat" is not in "weather". */
+export function mustStartWord(word: string): boolean {
+  return SHORT_WORD.test(word);
+}
+
+/** A regular expression that finds a folded word in folded text. */
 export function wordPattern(word: string): string {
-  return SHORT_WORD.test(word) ? `${word}(?<!${ALPHABETIC}${word})` : literalPattern(word);
+  return mustStartWord(word) ? `${word}(?<!${ALPHABETIC}${word})` : literalPattern(word);
 }

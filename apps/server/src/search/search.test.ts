@@ -46,8 +46,11 @@ describe('Ask this place', () => {
     const answers = {
       'where can I get water?': 'Free water behind the big wheel',
       'any way to CHARGE my phone': 'Charging lockers at the north end',
-      'nearest restroom??': 'The loos on the hill are clean',
+      'nearest toliets??': 'The loos on the hill are clean',
       'ear plugs': 'The info hut hands out earplugs',
+      'firworks when': 'Fireworks at midnight',
+      flipflops: 'The surf shack has flip flops',
+      'first aid': 'Medics are in the white tent',
       sunscr: 'Sunscreen is free at the welfare hut',
       '¿dónde están las duchas?': 'Hay una ducha junto al lago',
       'Wo gibt es Brezeln': 'Riesenbrezel am Turm',
@@ -59,7 +62,7 @@ describe('Ask this place', () => {
       'أين الخيمة': 'خيمة كبيرة قرب البوابة',
       '🍕': 'Best 🍕 is by the pond',
     };
-    await guest.socket.say(id, 'where can I get a poncho?');
+    for (const decoy of ['where can I get a poncho?', 'My first time here']) await guest.socket.say(id, decoy);
     for (const text of Object.values(answers)) await host.socket.say(id, text);
 
     for (const [q, text] of Object.entries(answers)) expect(await ask(q), q).toEqual([text]);
@@ -76,7 +79,7 @@ describe('Ask this place', () => {
     await server.advance(HOUR_MS / 2);
     const fresh = await guest.socket.say(id, 'There is some water in the lower field too');
     const question = await guest.socket.say(id, 'Any water on this side?');
-    const reply = await host.socket.say(id, 'Next to the first aid tent', {
+    const reply = await host.socket.say(id, 'By the tent', {
       replyToSeq: question.seq,
     });
     await host.call(messageEndpoints.react, {

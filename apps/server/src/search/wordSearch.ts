@@ -1,11 +1,10 @@
-import { foldedWords, limits, wordPattern, type Page } from '@hereabouts/contracts';
+import { foldedWords, limits, mustStartWord, wordPattern, type Page } from '@hereabouts/contracts';
 import { canSee, type Viewer } from '../conversations';
 import { paged } from '../http/paged';
 import type { Address } from './text/queries';
 import type { TextCache } from './text/textCache';
 
 const { page } = limits.messageSearch;
-const NOTHING = /^(?!)/g;
 
 interface Hit extends Address {
   sentAt: number;
@@ -30,19 +29,20 @@ export async function findWords(
   viewers: Viewer[],
   { q, cursor }: { q: string; cursor?: string }
 ): Promise<Page<Address>> {
-  // The longest word is likely the rarest, so it leads the scan.
-  const [longest, ...others] = foldedWords(q).sort((a, b) => b.length - a.length);
-  const leading = longest ? new RegExp(wordPattern(longest), 'g') : NOTHING;
-  const rest = [...new Set(others)].map(word => new RegExp(wordPattern(word)));
+  const words = [...new Set(foldedWords(q))].sort((a, b) => b.length - a.length);
+  const patterns = words.map(word => new RegExp(wordPattern(word)));
+  // The longest word is likely the rarest, so only messages with that one are looked at.
+  const longest = words.slice(0, 1);
+  const clues = longest.every(mustStartWord) ? { starts: longest, pieces: [] } : { starts: [], pieces: longest };
   const after = cursor ? parseCursor(cursor) : undefined;
   let newest: Hit[] = [];
 
   await cache.scan(viewers, viewer => block => {
     const last = newest[page];
-    for (const [entry, text] of block.matching(leading)) {
+    for (const [entry, text] of block.candidates(clues)) {
       const hit = { conversationId: viewer.conversationId, seq: entry.seq, sentAt: entry.sentAt };
       if ((after && newestFirst(after, hit) >= 0) || (last && newestFirst(last, hit) < 0)) continue;
-      if (canSee(viewer, entry) && rest.every(word => word.test(text))) newest.push(hit);
+      if (canSee(viewer, entry) && patterns.every(word => word.test(text))) newest.push(hit);
     }
     newest = newest.sort(newestFirst).slice(0, page + 1);
   });

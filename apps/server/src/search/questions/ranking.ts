@@ -8,12 +8,14 @@ import { asks, bestOf, type Fit, type Question } from './question';
 /** How much of a matching message's fit passes to a reply, which need not repeat its words. */
 const INHERITED = { fromQuestion: 1, fromStatement: 0.5 };
 /** Someone else's question is worth showing, but answers nothing. */
-const QUESTION_WORTH = 0.4;
+const ROLE_WORTH = { answer: 1.2, statement: 1, question: 0.4 };
 /** Shares of the best match. Below the first a message is left out, and below the second a tip is not put first. */
 const LEAST_MATCH = { toShow: 0.3, toLead: 0.6 };
 /** What is left of a score for each better reply to the same message, or copy of the same text. */
 const REPEAT_WORTH = 0.75;
-const FULL_SENTENCE = 40;
+const LENGTH = { full: 60, long: 320 };
+/** A time, a price or a gate's number. */
+const HAS_FIGURE = /\d/;
 const HALF_LIFE_MS = 3 * HOUR_MS;
 /** When this many are held, all but the best are dropped. */
 const CANDIDATES = { most: 5000, kept: 500 };
@@ -30,13 +32,13 @@ export interface Candidate extends Address {
   score: number;
 }
 
-function worthOf([{ approvals, sentAt }, text]: Line, now: number): number {
+function worthOf([{ approvals, sentAt }, text]: Line, role: keyof typeof ROLE_WORTH, now: number): number {
   // "same" and "no idea" say little, and a wall of text holds any word by chance.
-  const substance =
-    0.7 + 0.3 * Math.min(1, text.length / FULL_SENTENCE, (8 * FULL_SENTENCE) / text.length);
-  const approval = 1 + 0.1 * Math.min(4, Math.log2(1 + approvals));
+  const fullness = Math.min(1, text.length / LENGTH.full, LENGTH.long / text.length);
+  const substance = (0.55 + 0.45 * fullness) * (HAS_FIGURE.test(text) ? 1.1 : 1);
+  const approval = 1 + 0.15 * Math.min(4, Math.log2(1 + approvals));
   const freshness = 0.8 + 0.2 * 0.5 ** (Math.max(0, now - sentAt) / HALF_LIFE_MS);
-  return (asks(text) ? QUESTION_WORTH : 1) * substance * approval * freshness;
+  return ROLE_WORTH[role] * substance * approval * freshness;
 }
 
 const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score || b.seq - a.seq;
@@ -61,22 +63,24 @@ export class Ranking {
     const { conversationId } = viewer;
     const tips = this.tips.filter(tip => tip.conversationId === conversationId);
     const tipAt = new Map(tips.map(tip => [tip.seq, tip]));
-    const passedOn = new Map<number | null, { fit: Fit; share: number }>();
+    const passedOn = new Map<number | null, { fit: Fit; isQuestion: boolean }>();
 
-    const consider = (line: Line, ownFit: Fit): void => {
+    const consider = (line: Line, ownFit: Fit, isQuestion: boolean): void => {
       const [{ seq, replyToSeq }, text] = line;
       const parent = passedOn.get(replyToSeq);
+      const share = parent?.isQuestion ? INHERITED.fromQuestion : INHERITED.fromStatement;
+      const role = parent?.isQuestion ? 'answer' : 'statement';
       this.candidates.push({
         conversationId,
         seq,
         tip: tipAt.get(seq),
         fit: parent
           ? bestOf(
-              parent.fit.map(value => value * parent.share),
+              parent.fit.map(value => value * share),
               ownFit
             )
           : ownFit,
-        worth: worthOf(line, this.now),
+        worth: worthOf(line, isQuestion ? 'question' : role, this.now),
         repeatKey: parent ? `${conversationId}/${String(replyToSeq)}` : text,
         match: 0,
         score: 0,
@@ -85,19 +89,19 @@ export class Ranking {
 
     return block => {
       this.messageCount += block.size;
-      for (const line of block.matching(this.question.pattern)) {
+      for (const line of block.candidates(this.question.clues)) {
         const [entry, text] = line;
         const fit = canSee(viewer, entry) && this.question.fit(text);
         if (!fit) continue;
         fit.forEach((value, term) => (this.holders[term] = (this.holders[term] ?? 0) + value));
-        const share = asks(text) ? INHERITED.fromQuestion : INHERITED.fromStatement;
-        passedOn.set(entry.seq, { fit, share });
-        consider(line, fit);
+        const isQuestion = asks(text);
+        passedOn.set(entry.seq, { fit, isQuestion });
+        consider(line, fit, isQuestion);
       }
       const otherReplies = block.where(
         entry => passedOn.has(entry.replyToSeq) && !passedOn.has(entry.seq) && canSee(viewer, entry)
       );
-      for (const line of otherReplies) consider(line, []);
+      for (const line of otherReplies) consider(line, [], asks(line[1]));
       if (this.candidates.length > CANDIDATES.most) this.keepBest();
     };
   }
@@ -118,10 +122,13 @@ export class Ranking {
     return shown.sort((a, b) => leads(b) - leads(a) || bestFirst(a, b)).slice(0, count);
   }
 
-  /** Turns a fit into a `match`, weighing each term by its rarity as BM25 does. */
+  /**
+   * Turns a fit into a `match`. A term weighs by its rarity, as in BM25, but less steeply: what
+   * everyone here talks about is also what people ask about.
+   */
   matcher(): (fit: Fit) => number {
     const weights = this.holders.map(holders =>
-      Math.log(1 + (this.messageCount - holders + 0.5) / (holders + 0.5))
+      Math.sqrt(Math.log(1 + (this.messageCount - holders + 0.5) / (holders + 0.5)))
     );
     const total = weights.reduce((sum, weight) => sum + weight, 0);
     return fit => weights.reduce((sum, weight, term) => sum + weight * (fit[term] ?? 0), 0) / total;

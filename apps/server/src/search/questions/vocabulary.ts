@@ -6,13 +6,15 @@ import { foldedWords, foldText } from '@hereabouts/contracts';
 /** For each language: the words that open a question, and others that say nothing of its subject. */
 const LANGUAGES = [
   {
-    openers: `where where's when when's what what's who who's which why how anyone anybody any does`,
-    fillers: `a about am an and anything anywhere are around at be been but buy by can can't could
-      did do don't else find for from get getting go going good got had has have hello here hey hi i
-      i'm i've if in into is isn't it it's just know knows like looking me much my near nearby
-      nearest closest need now of on or our place please pls really seen should so some somebody
-      someone something somewhere still tell thanks that the their them there there's they this to
-      up us want was we were will with would you your`,
+    openers: `where where's when when's what what's who who's which why how anyone anybody any
+      does is are can`,
+    fillers: `a about actually after again all also am an and anything anywhere around as at be
+      been before best bring but buy by can't could did do don't else find for from get getting go
+      going good got guys had has have he hello her here hey hi him his i i'm i've if in into isn't it
+      it's just know knows like looking me much my near nearby nearest closest need no not now of off
+      on or our out place please pls really seen sell selling sells she should so some somebody someone
+      something somewhere still tell thanks that the their them there there's they this time to today
+      tonight too up us use want was we were will with would yet you your`,
   },
   {
     openers: 'dónde cuándo cuál cuánto quién alguien',
@@ -86,7 +88,7 @@ export const SYNONYMS = [
   'bike, bicycle, cycle',
   'entrance, entry, gate, entrada, eingang',
   'exit, way out, salida, ausgang, sortie',
-  'locker, cloakroom, storage, luggage',
+  'locker, cloakroom, storage, luggage, bag drop',
   'lost, found, missing, handed in',
   'wallet, purse',
   'bag, backpack, rucksack',
@@ -96,6 +98,13 @@ export const SYNONYMS = [
   'start, begin, kick off',
   'end, finish, close, shut, until',
   'cancelled, called off',
-  'weather, forecast, rain',
+  'weather, forecast, rain, storm',
+  'sunscreen, sun cream, sunblock, spf',
+  'wheelchair, accessible, disabled, step free',
+  'merch, merchandise, t-shirt, souvenir',
+  'ticket, wristband, box office',
+  'schedule, timetable, line-up, lineup, programme',
+  'smoke, cigarette, vape',
+  'dog, pet',
   'queue, line, wait',
 ].map(line => line.split(', ').map(foldText));

@@ -1,4 +1,5 @@
 import { foldText } from '@hereabouts/contracts';
+import { WordStarts } from './wordStarts';
 
 /** What a search knows of a message, apart from its words. */
 export interface Entry {
@@ -16,9 +17,17 @@ export type SearchRow = Entry & { text: string | null };
 /** A message, and its folded text. */
 export type Line = [entry: Entry, text: string];
 
+/** What to look for, folded. */
+export interface Clues {
+  /** Beginnings of words. */
+  starts: string[];
+  /** Text that may be anywhere, which takes longer to find. */
+  pieces: string[];
+}
+
 const BYTES = { block: 600, entry: 120, character: 2 };
 
-/** Neighbouring messages of a conversation as one string, which is scanned in a single pass. */
+/** Neighbouring messages of a conversation as one string, with an index of its words. */
 export class Block {
   static readonly EMPTY = new Block([]);
 
@@ -26,12 +35,15 @@ export class Block {
   private readonly text: string;
   /** Where each entry's line ends in `text`. */
   private readonly ends: number[];
+  private readonly wordStarts: WordStarts;
 
   private constructor(lines: Line[]) {
+    const texts = lines.map(([, text]) => text);
     let end = -1;
     this.entries = lines.map(([entry]) => entry);
-    this.text = lines.map(([, text]) => text).join('\n');
-    this.ends = lines.map(([, text]) => (end += text.length + 1));
+    this.text = texts.join('\n');
+    this.ends = texts.map(text => (end += text.length + 1));
+    this.wordStarts = new WordStarts(texts);
   }
 
   get size(): number {
@@ -39,7 +51,8 @@ export class Block {
   }
 
   get bytes(): number {
-    return BYTES.block + this.size * BYTES.entry + this.text.length * BYTES.character;
+    const textBytes = this.text.length * BYTES.character + this.wordStarts.bytes;
+    return BYTES.block + this.size * BYTES.entry + textBytes;
   }
 
   /** A copy in which these messages are added, replaced or taken out. */
@@ -56,23 +69,28 @@ export class Block {
     return new Block([...lines.values()]);
   }
 
-  /** `pattern` must be global. */
-  matching(pattern: RegExp): Line[] {
-    const lines: Line[] = [];
-    let index = 0;
-    pattern.lastIndex = 0;
-    while (pattern.test(this.text)) {
-      while (this.endOf(index) < pattern.lastIndex) index++;
-      lines.push(this.lineAt(index));
-      pattern.lastIndex = this.endOf(index) + 1;
+  /** Every line that holds one of the clues, and a few that don't. */
+  candidates({ starts, pieces }: Clues): Line[] {
+    const isCandidate = new Uint8Array(this.size);
+    const scanFor = (piece: string): void => {
+      let index = 0;
+      for (let at = this.text.indexOf(piece); at >= 0; at = this.text.indexOf(piece, this.endOf(index))) {
+        while (this.endOf(index) <= at) index++;
+        isCandidate[index] = 1;
+      }
+    };
+    pieces.forEach(scanFor);
+    for (const start of starts) {
+      if (!WordStarts.knows(start)) scanFor(start);
+      else for (const index of this.wordStarts.linesWith(start)) isCandidate[index] = 1;
     }
-    return lines;
+    return this.where((_, index) => isCandidate[index] === 1);
   }
 
-  where(isWanted: (entry: Entry) => boolean): Line[] {
+  where(isWanted: (entry: Entry, index: number) => boolean): Line[] {
     const lines: Line[] = [];
     this.entries.forEach((entry, index) => {
-      if (isWanted(entry)) lines.push(this.lineAt(index));
+      if (isWanted(entry, index)) lines.push(this.lineAt(index));
     });
     return lines;
   }

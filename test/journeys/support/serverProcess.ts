@@ -8,8 +8,8 @@ import { openDatabase } from '../../../dev/server/lifecycle';
 import { MovableClock } from '../../../dev/server/movableClock';
 import { readSettings } from '../../../dev/server/settings';
 import { installTownRoutes } from '../../../dev/town/town';
+import { appendMessages } from '../../server/appendMessages';
 import { oldPhone, restoreOldDatabase } from '../../upgrade/firstRelease';
-import { lengthenGroups } from './lengthenGroups';
 
 const databaseUrl = devDatabaseUrl(`hereabouts_journeys_${randomBytes(6).toString('hex')}`);
 let db = await openDatabase(databaseUrl);
@@ -54,7 +54,12 @@ const commands = {
     clock.offsetMs = Date.parse(oldPhone.writtenAt) - Date.now();
     await commands.start();
   },
-  lengthenGroups: () => lengthenGroups(db),
+  /** Adds "Line 1" to "Line 5000" to every group. */
+  async lengthenGroups() {
+    const lines = Array.from({ length: 5000 }, (_, index) => ({ text: `Line ${index + 1}` }));
+    const groups = await db.manager.query("SELECT id FROM conversations WHERE kind = 'group'");
+    for (const { id } of groups) await appendMessages(db, id, lines);
+  },
   takeErrors: async () => errors.splice(0),
 };
 

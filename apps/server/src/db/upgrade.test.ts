@@ -8,6 +8,7 @@ import { chatsOf, textsOf } from '../../../../test/server/conversations';
 import { moderate } from '../../../../test/server/moderation';
 import { pollOf, pollsIn } from '../../../../test/server/polls';
 import { joinPulse } from '../../../../test/server/pulses';
+import { answersTo, textsFound } from '../../../../test/server/search';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { oldAnswers, oldPhone, restoreOldDatabase } from '../../../../test/upgrade/firstRelease';
 
@@ -44,6 +45,8 @@ test('its poll, block, report and pulse go on working, up to the purge', async (
 
   const { id } = chat('Taco truck queue');
   const newcomer = await server.member();
+  expect(await textsFound(sam, 'cash only')).toEqual(['Is it cash only?']);
+  expect(await answersTo(newcomer, TOWN_CENTRE, 'cash')).toEqual(['Is it cash only?']);
   await joinPulse(newcomer, id, TOWN_CENTRE);
   await socket.say(id, 'Nearly at the front');
   expect((await textsOf(newcomer, id)).slice(-2)).toEqual([

@@ -17,7 +17,9 @@ const { messages, questions } = JSON.parse(
 
 const server = useServer();
 
-it('has the answer among its first three results for at least 34 of 40 questions', async ({ annotate }) => {
+it('has the answer among its first three results for at least 34 of 40 questions', async ({
+  annotate,
+}) => {
   const [writer, visitor] = await Promise.all([server.member(), server.member()]);
   const id = await pulseWith(writer, []);
   const firstSeq = (await writer.socket.say(id, 'Hello')).seq + 1;

@@ -62,7 +62,8 @@ describe('Ask this place', () => {
       'أين الخيمة': 'خيمة كبيرة قرب البوابة',
       '🍕': 'Best 🍕 is by the pond',
     };
-    for (const decoy of ['where can I get a poncho?', 'My first time here']) await guest.socket.say(id, decoy);
+    for (const decoy of ['where can I get a poncho?', 'My first time here'])
+      await guest.socket.say(id, decoy);
     for (const text of Object.values(answers)) await host.socket.say(id, text);
 
     for (const [q, text] of Object.entries(answers)) expect(await ask(q), q).toEqual([text]);

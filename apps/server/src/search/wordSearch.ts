@@ -33,7 +33,9 @@ export async function findWords(
   const patterns = words.map(word => new RegExp(wordPattern(word)));
   // The longest word is likely the rarest, so only messages with that one are looked at.
   const longest = words.slice(0, 1);
-  const clues = longest.every(mustStartWord) ? { starts: longest, pieces: [] } : { starts: [], pieces: longest };
+  const clues = longest.every(mustStartWord)
+    ? { starts: longest, pieces: [] }
+    : { starts: [], pieces: longest };
   const after = cursor ? parseCursor(cursor) : undefined;
   let newest: Hit[] = [];
 

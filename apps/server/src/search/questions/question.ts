@@ -8,7 +8,9 @@ import { isLong, LIKENESS, likenessTo, rootOf, stemOf } from './wordForms';
 const MARK_WITHIN = 30;
 const HAS_QUESTION_MARK = /[?؟](?![\w%]+=)|[吗か]。?$/;
 /** Not "What a day", nor "When you reach the gate, turn left". */
-const OPENS_AS_QUESTION = new RegExp(`^(?!what an? |can confirm)(?:${OPENERS.join('|')}) (?:[^,:.!]{0,50}$|.*\\?)`);
+const OPENS_AS_QUESTION = new RegExp(
+  `^(?!what an? |can confirm)(?:${OPENERS.join('|')}) (?:[^,:.!]{0,50}$|.*\\?)`
+);
 /** A mistyped word is found if it has this many first letters right. */
 const SURE_LETTERS = 3;
 
@@ -56,7 +58,8 @@ export class Question {
     this.pattern = new RegExp(`(?:${anyClue.join('|')})(?:(?<=${ALPHABETIC})${ALPHABETIC}+)?`, 'g');
     this.judges = this.terms.map(({ word: termWord, synonyms }) => {
       const likeness = likenessTo(termWord);
-      return (word, root) => Math.max(likeness(word, root), synonyms.includes(root) ? LIKENESS.synonym : 0);
+      return (word, root) =>
+        Math.max(likeness(word, root), synonyms.includes(root) ? LIKENESS.synonym : 0);
     });
   }
 

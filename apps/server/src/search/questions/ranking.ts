@@ -32,7 +32,11 @@ export interface Candidate extends Address {
   score: number;
 }
 
-function worthOf([{ approvals, sentAt }, text]: Line, role: keyof typeof ROLE_WORTH, now: number): number {
+function worthOf(
+  [{ approvals, sentAt }, text]: Line,
+  role: keyof typeof ROLE_WORTH,
+  now: number
+): number {
   // "same" and "no idea" say little, and a wall of text holds any word by chance.
   const fullness = Math.min(1, text.length / LENGTH.full, LENGTH.long / text.length);
   const substance = (0.55 + 0.45 * fullness) * (HAS_FIGURE.test(text) ? 1.1 : 1);

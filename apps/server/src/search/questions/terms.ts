@@ -34,15 +34,17 @@ function wordsOf(typed: string): string[] {
 
 /** Drops the fillers of the one language that explains most words: "hat" is one only in German. */
 function withoutFillers(words: string[]): string[] {
-  const fewest = FILLERS_BY_LANGUAGE.map(fillers => words.filter(word => !fillers.has(word))).reduce(
-    (least, left) => (left.length < least.length ? left : least)
-  );
+  const fewest = FILLERS_BY_LANGUAGE.map(fillers =>
+    words.filter(word => !fillers.has(word))
+  ).reduce((least, left) => (left.length < least.length ? left : least));
   return fewest.length > 0 ? fewest : words;
 }
 
 function synonymsOf(word: string): string[] {
   const root = rootOf(word);
-  const meant = SYNONYMS_BY_ROOT.has(root) ? root : [...SYNONYMS_BY_ROOT.keys()].find(known => isMistyped(root, known));
+  const meant = SYNONYMS_BY_ROOT.has(root)
+    ? root
+    : [...SYNONYMS_BY_ROOT.keys()].find(known => isMistyped(root, known));
   return SYNONYMS_BY_ROOT.get(meant ?? root) ?? [];
 }
 

@@ -74,7 +74,11 @@ export class Block {
     const isCandidate = new Uint8Array(this.size);
     const scanFor = (piece: string): void => {
       let index = 0;
-      for (let at = this.text.indexOf(piece); at >= 0; at = this.text.indexOf(piece, this.endOf(index))) {
+      for (
+        let at = this.text.indexOf(piece);
+        at >= 0;
+        at = this.text.indexOf(piece, this.endOf(index))
+      ) {
         while (this.endOf(index) <= at) index++;
         isCandidate[index] = 1;
       }

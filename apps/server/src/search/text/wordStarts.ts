@@ -17,7 +17,8 @@ function codeAt(text: string, place: number): number {
 
 function keyAt(text: string, start: number): number {
   let key = 0;
-  for (let letter = 0; letter < LETTERS; letter++) key = (key << LETTER_BITS) | codeAt(text, start + letter);
+  for (let letter = 0; letter < LETTERS; letter++)
+    key = (key << LETTER_BITS) | codeAt(text, start + letter);
   return key;
 }
 

@@ -115,6 +115,7 @@ test('an invitation travels as a link and a card, and opens after sign-up, from 
   await test.step('after fading it offers no Join, and once deleted not even the title', async () => {
     await world.advance(2 * HOUR_MS);
     await expect(pulseButton(ben, 'Main stage')).toContainText('Faded');
+    await ben.setPermission('location', 'denied');
     await ben.openInApp(link);
     await expectText(ben, 'This pulse is over.');
     await expect(ben.page.getByRole('button', { name: 'Join', exact: true })).toBeHidden();

@@ -1,5 +1,6 @@
 import type { NearbyPulse, Pulse, ReportTarget } from '@hereabouts/contracts';
 import { Banner, Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,11 +20,23 @@ import { usePeek, usePulseOutline } from './queries';
 
 /** The refusals that tell, before I try, that I cannot join. */
 const OBSTACLES = [
-  { code: 'out_of_range', icon: 'map-marker-distance', tone: 'warning' },
-  { code: 'removed', icon: 'account-remove-outline', tone: 'danger' },
-  { code: 'faded', icon: 'access-point-off', tone: 'muted' },
   { code: 'not_found', icon: 'access-point-off', tone: 'muted' },
+  { code: 'faded', icon: 'access-point-off', tone: 'muted' },
+  { code: 'removed', icon: 'account-remove-outline', tone: 'danger' },
+  { code: 'out_of_range', icon: 'map-marker-distance', tone: 'warning' },
 ] as const;
+
+/** That a pulse is over is known without a position, so it comes before any other trouble. */
+function obstacleTo(
+  outline: UseQueryResult<Pulse>,
+  error: unknown
+): (typeof OBSTACLES)[number] | undefined {
+  const isOver = outline.data && outline.data.state !== 'active';
+  return OBSTACLES.find(
+    ({ code }) =>
+      hasErrorCode(outline.error, code) || hasErrorCode(error, code) || (code === 'faded' && isOver)
+  );
+}
 
 export interface Previewed {
   id: string;
@@ -55,10 +68,12 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
   }, [isIn]);
 
   const peek = usePeek(id);
-  const obstacle = OBSTACLES.find(({ code }) => hasErrorCode(join.error ?? peek.error, code));
-  const outline = usePulseOutline(listed && !obstacle ? undefined : id).data;
+  const error = join.error ?? peek.error;
+  const outline = usePulseOutline(listed && !error ? undefined : id);
+  const obstacle = obstacleTo(outline, error);
   const inRange = obstacle ? undefined : peek.data;
-  const pulse = obstacle?.code === 'not_found' ? undefined : (inRange?.pulse ?? outline ?? listed);
+  const pulse =
+    obstacle?.code === 'not_found' ? undefined : (inRange?.pulse ?? outline.data ?? listed);
 
   function checkAgain(): void {
     reset();
@@ -76,7 +91,7 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
     )
   ) : (
     <>
-      <LocationErrorBanner error={join.error ?? peek.error} />
+      <LocationErrorBanner error={error} />
       <Button
         label={t('preview.join')}
         loading={join.isPending}

@@ -3,6 +3,7 @@ import {
   meetChatEndpoints,
   meetEndpoints,
   waveEndpoints,
+  type Arrival,
   type EndpointInput,
   type MeUpdate,
   type Position,
@@ -10,6 +11,7 @@ import {
   type WaveTarget,
 } from '@hereabouts/contracts';
 import type { ApiClient } from '../../dev/client/apiClient';
+import type { Member } from './testServer';
 
 export type CardInput = Partial<EndpointInput<typeof meetEndpoints.open>['body']>;
 
@@ -58,6 +60,10 @@ export function passWave(member: ApiClient, id: string) {
   return member.call(waveEndpoints.pass, { params: { id } });
 }
 
+export function withdrawWave(member: ApiClient, id: string) {
+  return member.call(waveEndpoints.withdraw, { params: { id } });
+}
+
 export function meetChatOf(member: ApiClient, id: string) {
   return member.call(meetChatEndpoints.get, { params: { id } });
 }
@@ -73,4 +79,25 @@ export function confirmPlan(member: ApiClient, id: string, planId = '') {
 
 export function keepInTouch(member: ApiClient, id: string, agreed = true) {
   return member.call(meetChatEndpoints.keep, { params: { id }, body: { agreed } });
+}
+
+export function cancelPlan(member: ApiClient, id: string, planId?: string) {
+  return member.call(meetChatEndpoints.cancel, { params: { id }, query: { planId } });
+}
+
+export function arrive(member: ApiClient, id: string, planId: string, arrival: Arrival) {
+  return member.call(meetChatEndpoints.arrive, { params: { id }, body: { planId, arrival } });
+}
+
+export function endChat(member: ApiClient, id: string) {
+  return member.call(meetChatEndpoints.end, { params: { id } });
+}
+
+/** Everything that reaches a member's socket while `act` runs. */
+export async function eventsDuring(member: Member, act: () => Promise<unknown>) {
+  await member.socket.settle();
+  const earlier = member.socket.received.length;
+  await act();
+  await member.socket.settle();
+  return member.socket.received.slice(earlier, -1);
 }

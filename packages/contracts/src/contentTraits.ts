@@ -5,7 +5,7 @@ interface ContentTraits {
   needsPermission: boolean;
   /** Counts as activity, and so puts off fading. */
   addsTime: boolean;
-  /** Unless the message itself is `silent`. */
+  /** Unless whoever posts it says otherwise. Those that don't count are stored as `silent`. */
   countsAsUnread: boolean;
   canBeQuoted: boolean;
   canBeTip: boolean;

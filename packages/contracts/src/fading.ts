@@ -48,9 +48,11 @@ export function isAlive(life: LifeFacts, now: number): boolean {
 
 /** The life of a conversation once a text or poll is accepted at `now`. */
 export function afterActivity(life: LifeFacts, now: number): LifeFacts {
+  const earned = Math.min(life.expiresAt + extensionMs, life.createdAt + maxAgeMs);
   return {
     ...life,
-    expiresAt: Math.min(life.expiresAt + extensionMs, life.createdAt + maxAgeMs),
+    // A plan can keep a meet chat open beyond the limit.
+    expiresAt: Math.max(life.expiresAt, earned),
     lastActivityAt: Math.max(life.lastActivityAt, now),
   };
 }

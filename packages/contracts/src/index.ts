@@ -18,6 +18,7 @@ export * from './limits';
 export * from './meet';
 export * from './meetCards';
 export * from './mentions';
+export * from './meetPlans';
 export * from './messages';
 export * from './people';
 export * from './person';

@@ -9,10 +9,11 @@ interface KindPolicy {
   followsVisibilitySetting: boolean;
   amongStrangers: boolean;
   /**
-   * What a block between two participants does: refuses their messages, or hides them from each
-   * other. `hideNamed` ignores a block made on an alias, which would give the alias away.
+   * What a block between two participants does: refuses their messages, hides them from each other,
+   * or ends the conversation. `hideNamed` ignores a block made on an alias, which would give the
+   * alias away.
    */
-  blockEffect: 'refuse' | 'hide' | 'hideNamed';
+  blockEffect: 'refuse' | 'hide' | 'hideNamed' | 'end';
   /**
    * People let themselves in. So it outlives its last participant, a removal is for good, and its
    * creator comes back as its admin.
@@ -97,7 +98,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     usesPersonas: true,
     followsVisibilitySetting: false,
     amongStrangers: true,
-    blockEffect: 'hide',
+    blockEffect: 'end',
     openToJoin: false,
     canLeave: false,
     announcesArrivals: true,

@@ -122,6 +122,15 @@ export const limits = {
     passMs: 7 * DAY_MS,
     chatMs: DAY_MS,
     planAheadMs: 2 * DAY_MS,
+    planNearMs: HOUR_MS,
+    planKeptMs: 12 * HOUR_MS,
+    reminderMs: 30 * MINUTE_MS,
+    checkInMs: 2 * HOUR_MS,
+    /** Once each has written this many, keeping in touch is offered openly. */
+    messagesToKeep: 5,
+    newHereMs: 30 * DAY_MS,
+    /** How long a card or wave can be reported and blocked after it has changed or gone. */
+    reportableMs: HOUR_MS,
   },
   poll: {
     questionLength: 200,

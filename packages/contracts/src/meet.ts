@@ -4,8 +4,8 @@ import type { EndpointTable } from './endpoint';
 import { positionSchema } from './geo';
 import { limits } from './limits';
 import { cardChoicesSchema, cardDetailsSchema, cardSchema, myCardSchema } from './meetCards';
+import { arrivalSchema, planSchema, proposalSchema } from './meetPlans';
 import { personSchema } from './person';
-import { lineSchema } from './text';
 
 const openerSchema = z.enum(['hello', 'food', 'coffee', 'walk', 'music', 'again']);
 export type WaveOpener = z.infer<typeof openerSchema>;
@@ -30,6 +30,8 @@ const waveSchema = z
     knownAs: idSchema,
     /** Their card as it was, unless the wave was made in a pulse. */
     card: cardDetailsSchema.nullable(),
+    /** Given with a card. */
+    newHere: z.boolean().optional(),
     pulseId: idSchema.nullable(),
     /** How I appear to them, in the chat too. */
     me: personSchema,
@@ -51,33 +53,36 @@ const meetStatusSchema = z
     introduced: z.boolean(),
     wavesOn: z.boolean(),
     card: myCardSchema.nullable(),
+    /** Whether a card of mine would say "New here". */
+    newHere: z.boolean(),
     /** Newest first, like `sent`. */
     received: z.array(waveSchema),
     sent: z.array(waveSchema),
-    /** My open meet chats, by whom I knew the other person as. */
+    /** My open meet chats, and the direct chats that others led to, by whom I know the other as. */
     chats: z.array(z.object({ conversationId: idSchema, knownAs: idSchema })),
+    /** The ids of my chats that hold a plan. */
+    planned: z.array(idSchema),
   })
   .meta({ id: 'MeetStatus' });
 export type MeetStatus = z.infer<typeof meetStatusSchema>;
 
-const proposalSchema = z.object({ place: lineSchema(1, limits.meet.placeLength), at: timeSchema });
-export type Proposal = z.infer<typeof proposalSchema>;
-
-const planSchema = proposalSchema.extend({
-  id: idSchema,
-  /** I proposed it, so it is for the other to confirm. */
-  mine: z.boolean(),
-  confirmed: z.boolean(),
-});
-export type Plan = z.infer<typeof planSchema>;
-
-/** What a meet chat has beyond its messages. Whether the other has agreed is never told. */
+/**
+ * What a meet chat has beyond its messages, or the direct chat that it led to. Whether the other has
+ * agreed is never told.
+ */
 const meetChatSchema = z
   .object({
     conversationId: idSchema,
     /** The other's card as it was, unless we met in a pulse. */
     card: cardDetailsSchema.nullable(),
+    /** Given with a card. */
+    newHere: z.boolean().optional(),
+    /** Once we keep in touch, it is the direct chat's, and is changed there. */
     plan: planSchema.nullable(),
+    /** In place of `plan`, a proposal whose time came before it was confirmed. */
+    lapsedPlan: planSchema.optional(),
+    /** One of us has said that we found each other. */
+    met: z.boolean().default(false),
     /** I have agreed to keep in touch. */
     agreed: z.boolean(),
     /** Once both have: who the other is, and our direct chat. */
@@ -146,6 +151,12 @@ export const waveEndpoints = {
     summary: 'Pass on a wave; its sender is not told',
     params: idParams,
   },
+  withdraw: {
+    method: 'delete',
+    path: '/meet/waves/:id',
+    summary: 'Take my wave back',
+    params: idParams,
+  },
 } as const satisfies EndpointTable;
 
 const onChat = { params: idParams, response: meetChatSchema };
@@ -165,6 +176,20 @@ export const meetChatEndpoints = {
     path: '/meet/chats/:id/plan/confirm',
     summary: "Confirm the other's proposal",
     body: z.object({ planId: idSchema }),
+  },
+  cancel: {
+    ...onChat,
+    method: 'delete',
+    path: '/meet/chats/:id/plan',
+    summary: 'Cancel the plan; with a planId, only if it is still that one',
+    query: z.object({ planId: idSchema.optional() }),
+  },
+  arrive: {
+    ...onChat,
+    method: 'put',
+    path: '/meet/chats/:id/plan/arrival',
+    summary: 'Say that I am on my way, late or there, or that we have met',
+    body: z.object({ planId: idSchema, arrival: arrivalSchema }),
   },
   keep: {
     ...onChat,
@@ -191,6 +216,7 @@ export const meetErrors = {
   cell_limit: { status: 429, message: 'Too many changes of area this hour.' },
   waves_off: { status: 403, message: 'You have switched waves off.' },
   wave_gone: { status: 404, message: 'That wave has lapsed.' },
+  wave_accepted: { status: 409, message: 'That wave has been accepted already.' },
   pending_wave_limit: {
     status: 429,
     message: `You already have ${limits.meet.pendingWaves} waves waiting.`,
@@ -198,4 +224,6 @@ export const meetErrors = {
   daily_wave_limit: { status: 429, message: 'Too many waves today.' },
   plan_time: { status: 400, message: 'Choose a time within the next two days.' },
   plan_changed: { status: 409, message: 'The plan has changed.' },
+  plan_passed: { status: 409, message: 'That time has passed.' },
+  plan_not_near: { status: 409, message: 'That can be said from an hour before a confirmed plan.' },
 } as const satisfies ErrorTable;

@@ -12,12 +12,16 @@ test.each([
   'ｅｘａｍｐｌｅ．ｃｏｍ',
   'exam\u200Bple.\u200Bcom',
   'ana@example.com',
+  'Example.Com',
+  'www.example.Love',
+  'example.Love/me',
+  'ana@example.Love',
 ])('%s is a way around the wave', line => {
   expect(holdsContactDetails(line)).toBe(true);
   expect(cardDetailsSchema.safeParse({ intent: 'food', line }).success).toBe(false);
 });
 
-test.each(['Free 18:00-19:30', 'Here since 2019, 3 days left', 'Hungry. Anyone?', 'שלום 👋'])(
+test.each(['Free 18:00-19:30', 'Here since 2019, 3 days left', 'Hungry. Anyone?', 'New in town.Love coffee', 'Just landed.No plans.Beer?', 'שלום 👋'])(
   '%s is a fine line',
   line => {
     expect(cardDetailsSchema.parse({ intent: 'food', line }).line).toBe(line);

@@ -26,14 +26,26 @@ export const meetLanguages = [
 ] as const;
 export type MeetLanguage = (typeof meetLanguages)[number];
 
+export const ageBands = ['18-24', '25-34', '35-44', '45-54', '55+'] as const;
+
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** Seven digits in any script, however they are spaced. Times such as 18:00-19:30 are not. */
 const PHONE_NUMBER = /(?:\p{Nd}[^\p{L}\p{Nd}:]{0,3}){7}/u;
+/** "town.Love": the next sentence begins without a space, with a word that also ends addresses. */
+const RUN_ON_SENTENCE = /^(?![Ww]{3}\.)[\p{L}\p{N}.-]+\.(?!(?:Com|Net|Org|Io)$)\p{Lu}\p{Ll}+$/u;
+
+function plainText(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE, '');
+}
+
+/** The first link or email address in a text. */
+export function linkIn(text: string): string | undefined {
+  return find(plainText(text)).find(({ value }) => !RUN_ON_SENTENCE.test(value))?.value;
+}
 
 /** Whether text holds a link, an email address or a phone number: ways around the wave. */
 export function holdsContactDetails(text: string): boolean {
-  const plain = text.normalize('NFKC').replace(INVISIBLE, '');
-  return PHONE_NUMBER.test(plain) || find(plain).length > 0;
+  return PHONE_NUMBER.test(plainText(text)) || linkIn(text) !== undefined;
 }
 
 function someOf<const Values extends readonly string[]>(
@@ -53,11 +65,20 @@ export const cardDetailsSchema = z.object({
   line: lineSchema(0, limits.meet.lineLength)
     .refine(line => !holdsContactDetails(line), 'Must hold no link or phone number')
     .default(''),
+  ageBand: z.enum(ageBands).optional(),
 });
 export type CardDetails = z.infer<typeof cardDetailsSchema>;
 
 /** All that others learn. `id` is random, and new with each opening; it is blocked as a persona. */
-export const cardSchema = personSchema.extend(cardDetailsSchema.shape).meta({ id: 'MeetCard' });
+export const cardSchema = personSchema
+  .extend({
+    ...cardDetailsSchema.shape,
+    /** The account is no more than a month old. */
+    newHere: z.boolean(),
+    /** Rises with each change, so that a report can name what its reporter saw. */
+    version: z.int(),
+  })
+  .meta({ id: 'MeetCard' });
 export type MeetCard = z.infer<typeof cardSchema>;
 
 export const cardChoicesSchema = cardDetailsSchema.extend({
@@ -67,7 +88,7 @@ export const cardChoicesSchema = cardDetailsSchema.extend({
 });
 export type CardChoices = z.infer<typeof cardChoicesSchema>;
 
-export const myCardSchema = personSchema
+export const myCardSchema = cardSchema
   .extend({ ...cardChoicesSchema.shape, expiresAt: timeSchema })
   .meta({ id: 'MyMeetCard' });
 export type MyCard = z.infer<typeof myCardSchema>;

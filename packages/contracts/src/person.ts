@@ -11,7 +11,7 @@ export const personSchema = z
     name: z.string(),
     /** `earlier` wrote under their name and has since taken an alias. */
     kind: z.enum(['named', 'alias', 'earlier', 'deleted']),
-    /** The account, for `named` only. */
+    /** The account, for `named` only. A meet card's first name comes without it. */
     userId: idSchema.optional(),
     /** A path on the server, for `named` only. */
     avatarUrl: z.string().optional(),
@@ -21,7 +21,11 @@ export const personSchema = z
   .meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;
 
-/** What somebody is recognised by: their account if they show their name, else that one alias. */
+export function firstName(name: string): string {
+  return name.replace(/\s.*/su, '');
+}
+
+/** What somebody is recognised by: their account if they show it, else that one card or persona. */
 export function knownAs(person: Person): string {
   return person.userId ?? person.id;
 }

@@ -20,7 +20,8 @@ const reportTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('pulse'), pulseId: idSchema }),
   z.object({ kind: z.literal('user'), userId: idSchema }),
   z.object({ kind: z.literal('persona'), personaId: idSchema }),
-  z.object({ kind: z.literal('card'), cardId: idSchema }),
+  // With the card's `version`, the report is of that one, however the card has changed since.
+  z.object({ kind: z.literal('card'), cardId: idSchema, version: z.int().min(0).optional() }),
   z.object({ kind: z.literal('wave'), waveId: idSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;

@@ -38,6 +38,16 @@ export class Lifetimes {
     });
   }
 
+  /** Puts off a locked conversation's expiry, if it has one and that comes sooner. */
+  async keepOpen(tx: Tx, conversation: ConversationRow, until: number): Promise<void> {
+    if (!conversation.expiresAt || conversation.expiresAt.getTime() >= until) return;
+    conversation.expiresAt = new Date(until);
+    await saveConversations(tx, [conversation], ['expiresAt']);
+    const event = { type: 'conversation.changed', conversationId: conversation.id } as const;
+    await announce(tx, this.platform.sockets, [event]);
+    await this.hooks.changed.run({ tx, conversations: [conversation] });
+  }
+
   /** Closes a locked conversation early. It stays readable for a day, as a faded one does. */
   async end(tx: Tx, conversation: ConversationRow): Promise<void> {
     const now = this.platform.clock.now();

@@ -1,13 +1,15 @@
 import { In, IsNull, type FindOptionsWhere } from 'typeorm';
 import { Suspension } from '../auth/entities';
+import { isSameAppearance } from '../blocks/appearance';
 import type { BlockRow } from '../blocks/entities';
-import { isOpen, lockConversations, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import { Contact, type User } from '../people/entities';
 import { lockMembers } from '../people/locks';
+import { Refusal } from '../platform/refusal';
 import type { Platform } from '../service/platform';
 import type { Cards } from './cards/cards';
-import { MeetMember, Pass, Side, Veil, WaveRow } from './entities';
+import { CardCopy, MeetMember, Pass, Veil, WaveRow } from './entities';
+import { showsOwnName } from './identity';
 import { introduce } from './intro';
 import { tell } from './tell';
 import { pendingWaves } from './waves/pending';
@@ -16,7 +18,6 @@ import { pendingWaves } from './waves/pending';
 export class Consent {
   constructor(
     private readonly platform: Platform,
-    private readonly engine: Conversations,
     private readonly cards: Cards
   ) {}
 
@@ -28,8 +29,17 @@ export class Consent {
     tell(tx, this.platform, [userId]);
   }
 
+  async withdrawWave(tx: Tx, senderId: string, id: string): Promise<void> {
+    await lockMembers(tx, [senderId]);
+    if (await tx.manager.existsBy(WaveRow, { id, senderId, state: 'accepted' })) {
+      throw new Refusal('wave_accepted');
+    }
+    await this.restate(tx, await this.pending(tx, { id, senderId }), 'withdrawn');
+  }
+
   async accountChanged(tx: Tx, before: User, after: User): Promise<void> {
     const userId = after.id;
+    if (before.displayName !== after.displayName) await this.cards.ownerRenamed(tx, before);
     if (!after.locationSharing) {
       await this.cards.close(tx, userId);
       // Waves in pulses need no location. A suspension, which switches sharing off, ends them too.
@@ -40,7 +50,7 @@ export class Consent {
       // The same card under another name would tell everyone nearby whose the alias is.
       await this.cards.close(tx, userId);
       const sent = await this.pending(tx, { senderId: userId });
-      const named = sent.filter(({ sender }) => sender.kind === 'named');
+      const named = sent.filter(({ sender }) => showsOwnName(sender));
       await this.restate(tx, named, 'withdrawn');
     }
     if (before.messagePolicy === 'everyone' && after.messagePolicy === 'contacts') {
@@ -49,11 +59,12 @@ export class Consent {
     }
   }
 
-  async blocked(tx: Tx, { blockerId, blockedId, kind, alias }: BlockRow): Promise<void> {
+  async blocked(tx: Tx, block: BlockRow): Promise<void> {
+    const { blockerId, blockedId } = block;
     const sent = await this.pending(tx, { senderId: blockerId, recipientId: blockedId });
     const received = await this.pending(tx, { senderId: blockedId, recipientId: blockerId });
     // A wave under another identity stays in view, or its going would show whose it is.
-    const known = received.filter(({ sender }) => sender.kind === kind && sender.alias === alias);
+    const known = received.filter(({ sender }) => showsOwnName(sender) ? showsOwnName(block) : isSameAppearance(sender, block));
     await this.restate(tx, [...sent, ...known], 'barred');
   }
 
@@ -61,13 +72,7 @@ export class Consent {
     const { manager } = tx;
     await this.cards.close(tx, userId);
     await this.stopWaves(tx, userId);
-
-    const ids = (await manager.findBy(Side, { userId })).map(side => side.conversationId);
-    for (const chat of await lockConversations(tx, ids)) {
-      if (isOpen(chat, this.platform.clock.now())) await this.engine.lifetimes.end(tx, chat);
-    }
-    await manager.update(Side, { conversationId: In(ids) }, { plan: null });
-    await manager.delete(Side, { userId });
+    await manager.delete(CardCopy, { userId });
     await manager.delete(WaveRow, [{ senderId: userId }, { recipientId: userId }]);
     await manager.delete(Pass, [{ passerId: userId }, { passedId: userId }]);
     await manager.delete(Veil, { viewerId: userId });
@@ -82,10 +87,10 @@ export class Consent {
     const received = await this.pending(tx, { recipientId: userId, state: 'shown' });
     const contacts = await tx.manager.findBy(Contact, {
       ownerId: userId,
-      contactUserId: In(received.map(({ sender }) => sender.knownAs)),
+      contactUserId: In(received.map(wave => wave.senderId)),
     });
     const known = new Set(contacts.map(contact => contact.contactUserId));
-    return received.filter(({ sender }) => !known.has(sender.knownAs));
+    return received.filter(({ sender, senderId }) => !(known.has(senderId) && showsOwnName(sender)));
   }
 
   private async stopWaves(tx: Tx, userId: string, only?: FindOptionsWhere<WaveRow>): Promise<void> {

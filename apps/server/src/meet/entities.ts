@@ -1,4 +1,4 @@
-import type { CardChoices, CardDetails, Plan, WaveOpener } from '@hereabouts/contracts';
+import { arrivals, type Arrival, type CardChoices, type CardDetails, type WaveOpener } from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
 import type { MeetIdentity } from './identity';
@@ -26,9 +26,10 @@ export class MeetMember {
 export class CardRow {
   @IdColumn({ primary: true }) id!: string;
   @IdColumn({ references: 'users' }) userId!: string;
-  /** Null shows the member's name. */
+  /** Null shows the member's first name. */
   @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
   @Column({ type: 'simple-json' }) details!: CardDetails;
+  @Column({ type: 'int', default: 0 }) version!: number;
   @Column({ type: 'smallint' }) minutes!: CardChoices['minutes'];
   @Column({ type: 'int', unsigned: true }) cell!: number;
   @FlagColumn() listed!: boolean;
@@ -38,6 +39,23 @@ export class CardRow {
   @Column({ type: 'bigint' }) languageBits!: number;
   /** Breaks ties at random, since an order by account or by age would tell something. */
   @Column({ type: 'int' }) shuffle!: number;
+}
+
+/**
+ * What a listed card showed before it changed or closed, kept for reports and blocks. It holds no
+ * cell. No foreign key: the sweep of expired cards would then lock their accounts out of order.
+ */
+@Entity('meet_card_copies')
+@Index('meet_card_copies_userId', ['userId'])
+@Index('meet_card_copies_deleteAt', ['deleteAt'])
+export class CardCopy {
+  @IdColumn({ primary: true }) cardId!: string;
+  @Column({ type: 'int', primary: true }) version!: number;
+  @IdColumn() userId!: string;
+  @Column({ type: 'varchar', length: 40, nullable: true }) alias!: string | null;
+  @Column({ type: 'varchar', length: 40, nullable: true }) displayName!: string | null;
+  @Column({ type: 'simple-json' }) details!: CardDetails;
+  @TimeColumn() deleteAt!: Date;
 }
 
 /**
@@ -80,17 +98,31 @@ export class Pass {
   @TimeColumn() endsAt!: Date;
 }
 
-/** One person's side of a meet chat. */
+/** One person's side of a meet chat, or of the direct chat of two who have kept in touch. */
 @Entity('meet_sides')
 export class Side {
   @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
   @IdColumn({ primary: true, references: 'users' }) userId!: string;
   @Column({ type: 'simple-json', name: 'face' }) identity!: MeetIdentity;
-  /** Each side has its own copy, so that across a block a proposal seems made but never arrives. */
-  @Column({ type: 'simple-json', nullable: true }) plan!: Plan | null;
+  @FlagColumn() met!: boolean;
   @FlagColumn() agreed!: boolean;
   /** The direct chat, once both have agreed. */
   @IdColumn({ nullable: true }) directId!: string | null;
 }
 
-export const meetEntities = [MeetMember, CardRow, Veil, WaveRow, Pass, Side];
+@Entity('meet_plans')
+@Index('meet_plans_deleteAt', ['deleteAt'])
+export class PlanRow {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  /** New with each proposal. */
+  @IdColumn() id!: string;
+  @IdColumn() proposerId!: string;
+  @Column({ type: 'varchar', length: 80 }) place!: string;
+  @TimeColumn() at!: Date;
+  @FlagColumn() confirmed!: boolean;
+  @EnumColumn([...arrivals], { nullable: true }) proposerArrival!: Arrival | null;
+  @EnumColumn([...arrivals], { nullable: true }) inviteeArrival!: Arrival | null;
+  @TimeColumn() deleteAt!: Date;
+}
+
+export const meetEntities = [MeetMember, CardRow, CardCopy, Veil, WaveRow, Pass, Side, PlanRow];

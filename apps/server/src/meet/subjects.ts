@@ -2,7 +2,7 @@ import { waveOpeners } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import type { BlockSubject } from '../blocks/blocks';
 import { knownPersona } from '../conversations';
-import { listedCard } from './cards/people';
+import { recentVersions } from './cards/copies';
 import { WaveRow } from './entities';
 import { cardAppearance } from './identity';
 
@@ -11,14 +11,22 @@ export interface MeetSubject extends BlockSubject {
   shown: object;
 }
 
+/**
+ * Neither editing or hiding a card, nor blocking its viewer, gets its owner out of a report. Without
+ * a `version` there is no telling which the viewer saw, so the earlier ones are shown too.
+ */
 export async function cardSubject(
   manager: EntityManager,
-  viewerId: string,
   id: string,
-  now: number
+  now: number,
+  version?: number
 ): Promise<MeetSubject | null> {
-  const card = await listedCard(manager, viewerId, id, now);
-  return card && { ...cardAppearance(card), id, userId: card.userId, shown: card.details };
+  const recent = await recentVersions(manager, id, now);
+  const [card, ...earlier] = recent.filter(one => version === undefined || one.version === version);
+  if (!card) return null;
+  const before = earlier.length > 0 ? earlier.map(({ details }) => details) : undefined;
+  const shown = { ...card.details, before };
+  return { ...cardAppearance(card, card), id, userId: card.userId, shown };
 }
 
 /** In whatever state: neither passing nor the sender's taking it back gets in the way. */
@@ -42,7 +50,7 @@ export async function findBlockSubject(
   now: number
 ): Promise<BlockSubject> {
   return (
-    (await cardSubject(manager, viewerId, id, now)) ??
+    (await cardSubject(manager, id, now)) ??
     (await waveSubject(manager, viewerId, id)) ??
     knownPersona(manager, viewerId, id)
   );

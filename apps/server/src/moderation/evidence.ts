@@ -80,9 +80,9 @@ export function evidenceCollectors(clock: Clock): Collectors {
     async persona(manager, reporterId, { personaId }) {
       const { userId, conversationId } = await knownPersona(manager, reporterId, personaId);
       const personOf = await loadPeople(manager, [{ userId, personId: personaId }]);
-      const { name, kind } = personOf(personaId);
+      const { name, avatarUrl } = personOf(personaId);
       const seen = { name, ...(await wordsOf(manager, reporterId, personaId, conversationId)) };
-      return { accusedId: userId, seen, showsPhoto: kind === 'named' };
+      return { accusedId: userId, seen, showsPhoto: avatarUrl !== undefined };
     },
   };
 }

@@ -8,14 +8,15 @@ import type { Collectors, Evidence } from './reports';
 
 async function evidenceOf(manager: EntityManager, subject: MeetSubject): Promise<Evidence> {
   const user = await manager.findOneByOrFail(User, { id: subject.userId });
-  const { name, kind } = personIn(subject, subject.id, user);
-  return { accusedId: user.id, seen: { name, ...subject.shown }, showsPhoto: kind === 'named' };
+  const { name, avatarUrl } = personIn(subject, subject.id, user);
+  const seen = { name, ...subject.shown };
+  return { accusedId: user.id, seen, showsPhoto: avatarUrl !== undefined };
 }
 
 export function meetCollectors(clock: Clock): Pick<Collectors, 'card' | 'wave'> {
   return {
-    async card(manager, reporterId, { cardId }) {
-      const card = await cardSubject(manager, reporterId, cardId, clock.now());
+    async card(manager, _, { cardId, version }) {
+      const card = await cardSubject(manager, cardId, clock.now(), version);
       if (!card) throw new Refusal('card_gone');
       return evidenceOf(manager, card);
     },

@@ -9,6 +9,18 @@ import { holdAccounts } from './locks';
 import { phoneOwners } from './phoneOwners';
 import { findProfiles } from './profiles';
 
+/** The caller holds or has locked the accounts. Those who are contacts already stay as they are. */
+export async function saveContacts(
+  { manager }: Tx,
+  ownerId: string,
+  ids: string[],
+  now: number
+): Promise<void> {
+  await manager.query('INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt) VALUES ?', [
+    ids.map(id => [ownerId, id, new Date(now)]),
+  ]);
+}
+
 export function installContacts(
   { http, db, clock }: Platform,
   hooks: AccountHooks,
@@ -21,14 +33,10 @@ export function installContacts(
     const people = await findProfiles(manager, ownerId, [ownerId, ...ids]);
     found(people.find(person => person.id === ownerId));
     const others = people.filter(person => person.id !== ownerId);
-    const addedAt = new Date(clock.now());
-    const fresh = others.filter(person => !person.isContact);
-    if (fresh.length > 0) {
-      await manager.query(
-        'INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt) VALUES ?',
-        [fresh.map(person => [ownerId, person.id, addedAt])]
-      );
-      await hooks.contactsAdded.run({ tx, ownerId, userIds: fresh.map(person => person.id) });
+    const userIds = others.filter(person => !person.isContact).map(person => person.id);
+    if (userIds.length > 0) {
+      await saveContacts(tx, ownerId, userIds, clock.now());
+      await hooks.contactsAdded.run({ tx, ownerId, userIds });
     }
     return others.map(person => ({ ...person, isContact: true }));
   }

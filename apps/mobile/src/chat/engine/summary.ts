@@ -1,5 +1,4 @@
 import {
-  contentTraits,
   type Conversation,
   type Lifetime,
   type Message,
@@ -8,8 +7,8 @@ import { changedSince } from './merge';
 import type { History } from './state';
 
 export function isUnread(message: Message, lastReadSeq: number): boolean {
-  const { type, seq, mine, silent, deleted } = message;
-  return contentTraits[type].countsAsUnread && seq > lastReadSeq && !mine && !silent && !deleted;
+  const { seq, mine, silent, deleted } = message;
+  return seq > lastReadSeq && !mine && !silent && !deleted;
 }
 
 function withMentions(

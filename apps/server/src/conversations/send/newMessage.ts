@@ -27,7 +27,7 @@ export interface Envelope {
   replyToSeq?: number;
   /** Those whom a text names after an "@". */
   mentions?: PickedPerson[];
-  /** Counts as unread for nobody. */
+  /** Counts as unread for nobody. Left out, its type decides. */
   silent?: boolean;
   /** The persona to write under, where it is not the sender's current one. */
   personId?: string;
@@ -92,7 +92,7 @@ export function place(
     text: newMessage.text ?? null,
     details: newMessage.details ? JSON.stringify(newMessage.details) : null,
     replyToSeq,
-    silent: newMessage.silent || !traits.countsAsUnread ? 1 : 0,
+    silent: (newMessage.silent ?? !traits.countsAsUnread) ? 1 : 0,
     hasReactions: 0,
     deleted: null,
     createdAt: new Date(now),

@@ -17,6 +17,7 @@ import { MentionsMigration } from './16-mentions';
 import { ActivityLogMigration } from './17-activityLog';
 import { RequestsMigration } from './18-requests';
 import { AccountOwnershipMigration } from './19-accountOwnership';
+import { MeetPlansMigration } from './16-meetPlans';
 
 export const migrations = [
   AccountsMigration,
@@ -38,4 +39,5 @@ export const migrations = [
   ActivityLogMigration,
   RequestsMigration,
   AccountOwnershipMigration,
+  MeetPlansMigration,
 ];

@@ -5,7 +5,9 @@ import {
   type MyCard,
   type Position,
 } from '@hereabouts/contracts';
+import { In, IsNull } from 'typeorm';
 import type { Tx } from '../../db/database';
+import type { User } from '../../people/entities';
 import { requireLocationSharing } from '../../people/locationSharing';
 import { lockMembers } from '../../people/locks';
 import type { Platform } from '../../service/platform';
@@ -14,6 +16,7 @@ import { CardRow } from '../entities';
 import { introduce } from '../intro';
 import { tell } from '../tell';
 import { myCardView, newCardRow } from './cardRow';
+import { keepCopies } from './copies';
 import { meetCellOf } from './grid';
 import { openCardOf, requireOpenCard } from './people';
 
@@ -42,11 +45,12 @@ export class Cards {
     const open = await openCardOf(tx.manager, userId, now);
     const card = newCardRow(user, opening, now, open);
     if (card.cell !== open?.cell) await this.cellChanges.take(tx, userId);
+    await keepCopies(tx, [userId], now);
     // An open card can expire, and be swept away, between the read and the write.
     const updated = open && (await tx.manager.update(CardRow, card.id, card)).affected;
     if (!updated) await insertCard(tx, card);
     tell(tx, this.platform, [userId]);
-    return myCardView(card, user);
+    return myCardView(card, user, now);
   }
 
   async move(tx: Tx, userId: string, position: Position): Promise<void> {
@@ -59,13 +63,31 @@ export class Cards {
   }
 
   async close(tx: Tx, userId: string): Promise<void> {
+    await keepCopies(tx, [userId], this.platform.clock.now());
     const { affected } = await tx.manager.delete(CardRow, { userId });
     if (affected) tell(tx, this.platform, [userId]);
   }
 
+  /** Closes locked cards whose time is up. Phones know that from their own clocks. */
+  readonly expire = async (tx: Tx, cards: CardRow[], now: number): Promise<void> => {
+    const userIds = cards.map(card => card.userId);
+    await keepCopies(tx, userIds, now);
+    await tx.manager.delete(CardRow, { userId: In(userIds) });
+  };
+
   async unlist(tx: Tx, userId: string): Promise<void> {
+    await keepCopies(tx, [userId], this.platform.clock.now());
     const { affected } = await tx.manager.update(CardRow, { userId }, { listed: false });
     if (affected) tell(tx, this.platform, [userId]);
+  }
+
+  /** A card under an alias must not stir, or the timing would link it to the account. */
+  async ownerRenamed(tx: Tx, before: User): Promise<void> {
+    const named = { userId: before.id, alias: IsNull() };
+    if (!(await tx.manager.existsBy(CardRow, named))) return;
+    await keepCopies(tx, [before.id], this.platform.clock.now(), before.displayName);
+    await tx.manager.update(CardRow, named, { version: () => 'version + 1' });
+    tell(tx, this.platform, [before.id]);
   }
 }
 

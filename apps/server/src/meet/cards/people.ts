@@ -3,12 +3,13 @@ import { MoreThan, type EntityManager } from 'typeorm';
 import type { User } from '../../people/entities';
 import { requireLocationSharingOf } from '../../people/locationSharing';
 import { Refusal } from '../../platform/refusal';
+import { friendIdsOf } from '../chats/sides';
 import { CardRow } from '../entities';
 import { cardView, SHUFFLE_BITS } from './cardRow';
 import { cellsAround } from './grid';
 
-type RankedRow = Pick<CardRow, 'id' | 'userId' | 'alias'> &
-  Pick<User, 'displayName' | 'avatarId'> & { details: string };
+type RankedRow = Pick<CardRow, 'id' | 'userId' | 'alias' | 'version'> &
+  Pick<User, 'displayName' | 'avatarId' | 'createdAt'> & { details: string };
 
 /**
  * The best of the cards whose intent is, or is not, my own: first those that "anything" covers,
@@ -25,7 +26,7 @@ function bestCards(
   const { id, cell, intentBits, interestBits, languageBits, shuffle } = mine;
   const scoring = [intentBits, interestBits, languageBits, shuffle];
   return manager.query(
-    `SELECT c.id, c.userId, c.alias, c.details, u.displayName, u.avatarId FROM (
+    `SELECT c.id, c.userId, c.alias, c.details, c.version, u.displayName, u.avatarId, u.createdAt FROM (
        SELECT id, (
          (intentBits & ? > 0) * 8 + BIT_COUNT(interestBits & ?) * 2 + (languageBits & ? > 0)
        ) << ${SHUFFLE_BITS} | (shuffle ^ ?) AS score
@@ -66,7 +67,7 @@ async function blockedCardIds(manager: EntityManager, viewerId: string): Promise
   const rows = await manager.query<{ id: string }[]>(
     `SELECT c.id FROM blocks b JOIN meet_cards c ON c.userId = b.blockerId WHERE b.blockedId = ?
      UNION ALL SELECT c.id FROM blocks b JOIN meet_cards c ON c.userId = b.blockedId
-       WHERE b.blockerId = ? AND b.kind <> 'earlier' AND b.alias <=> c.alias
+       WHERE b.blockerId = ? AND IF(c.alias IS NULL, b.kind IN ('named', 'firstName'), b.alias = c.alias)
      UNION ALL SELECT cardId FROM meet_veils WHERE viewerId = ?`,
     [viewerId, viewerId, viewerId]
   );
@@ -78,9 +79,10 @@ export async function peopleAround(
   viewerId: string,
   now: number
 ): Promise<MeetCard[]> {
-  const [mine, blocked] = await Promise.all([
+  const [mine, blocked, friendIds] = await Promise.all([
     requireOpenCard(manager, viewerId, now),
     blockedCardIds(manager, viewerId),
+    friendIdsOf(manager, viewerId),
   ]);
   // In a crowd those with my own intent fill the list, and the others need not be read.
   const rows = await bestCards(manager, mine, '=', blocked, now);
@@ -89,14 +91,12 @@ export async function peopleAround(
     const except = [...blocked, ...rows.map(row => row.id)];
     rows.push(...(await bestCards(manager, mine, '<>', except, now)));
   }
-  return rows
-    .slice(0, limits.meet.cards)
-    .map(row =>
-      cardView(
-        { ...row, details: JSON.parse(row.details) as CardDetails },
-        { ...row, id: row.userId }
-      )
-    );
+  return rows.slice(0, limits.meet.cards).map(row => {
+    const { userId } = row;
+    const details = JSON.parse(row.details) as CardDetails;
+    const card = cardView({ ...row, details }, { ...row, id: userId }, now);
+    return card.kind === 'named' && friendIds.has(userId) ? { ...card, userId } : card;
+  });
 }
 
 /** A listed card. To someone whom its owner has blocked, it is as absent as a closed one. */

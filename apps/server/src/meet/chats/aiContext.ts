@@ -2,7 +2,8 @@ import type { CardDetails, Plan } from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import type { ContextNote, ContextSource } from '../../conversations';
 import type { Platform } from '../../service/platform';
-import { Side } from '../entities';
+import { PlanRow, Side } from '../entities';
+import { planView } from './planRow';
 
 function describeCard({ intent, interests, languages, line }: CardDetails): string {
   const likes = interests.map(interest => interest.replace(/[A-Z]/g, ' $&').toLowerCase());
@@ -23,8 +24,10 @@ function describePlan({ place, at, mine, confirmed }: Plan, now: number): string
   return `Plan (${standing}${past}): meet at ${JSON.stringify(place)}`;
 }
 
-function notesOf(mine: Side, theirs: Side, now: number): ContextNote[] {
-  const { conversationId, plan } = mine;
+function notesOf(mine: Side, theirs: Side, plans: PlanRow[], now: number): ContextNote[] {
+  const { conversationId, userId } = mine;
+  const row = plans.find(one => one.conversationId === conversationId);
+  const plan = row && planView(row, userId);
   const facts = [
     { author: mine, fact: mine.identity.card && `My card: ${describeCard(mine.identity.card)}` },
     {
@@ -44,11 +47,12 @@ export function meetContext({ db, clock }: Platform): ContextSource {
     const ids = conversations.filter(({ kind }) => kind === 'meet').map(({ id }) => id);
     if (ids.length === 0) return [];
     const sides = await db.manager.findBy(Side, { conversationId: In(ids) });
+    const plans = await db.manager.findBy(PlanRow, { conversationId: In(ids) });
     return ids.flatMap(id => {
       const pair = sides.filter(side => side.conversationId === id);
       const mine = pair.find(side => side.userId === viewerId);
       const theirs = pair.find(side => side !== mine);
-      return mine && theirs ? notesOf(mine, theirs, clock.now()) : [];
+      return mine && theirs ? notesOf(mine, theirs, plans, clock.now()) : [];
     });
   };
 }

@@ -13,17 +13,20 @@ interface OpenChat {
   theirs: string;
 }
 
+/** Someone I have kept in touch with leads to our direct chat, by their card as by their name. */
 export function openChatsOf(
   manager: EntityManager,
   userId: string,
   now: number
 ): Promise<OpenChat[]> {
   return manager.query(
-    `SELECT c.id AS conversationId,
+    `SELECT DISTINCT COALESCE(mine.directId, c.id) AS conversationId,
        JSON_VALUE(mine.face, '$.knownAs') AS mine, JSON_VALUE(theirs.face, '$.knownAs') AS theirs
      FROM meet_sides mine JOIN conversations c ON c.id = mine.conversationId
      JOIN meet_sides theirs ON theirs.conversationId = c.id AND theirs.userId <> mine.userId
-     WHERE mine.userId = ? AND c.purgeAt IS NULL AND c.expiresAt >= ? ORDER BY c.id`,
+     WHERE mine.userId = ?
+       AND (mine.directId IS NOT NULL OR c.kind = 'direct' OR c.purgeAt IS NULL AND c.expiresAt >= ?)
+     ORDER BY 1, 3`,
     [userId, new Date(now)]
   );
 }
@@ -43,7 +46,7 @@ export async function startChat(
     { kind: 'meet', createdBy: wave.senderId, lifetimeMs: limits.meet.chatMs },
     users.map(user => ({ user, appearance: identityOf(user) }))
   );
-  const undecided = { conversationId, agreed: false };
+  const undecided = { conversationId, agreed: false, met: false };
   const sides = users.map(user => ({ ...undecided, userId: user.id, identity: identityOf(user) }));
   await tx.manager.insert(Side, sides);
 

@@ -1,6 +1,7 @@
 import type { WaveTarget } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { ParticipantRow, Persona, requireMembership } from '../../conversations';
+import { User } from '../../people/entities';
 import { found, Refusal } from '../../platform/refusal';
 import { cellsAround } from '../cards/grid';
 import { listedCard, requireOpenCard } from '../cards/people';
@@ -28,8 +29,9 @@ export function addressOf(
     : personaAddress(manager, senderId, target.personaId, now);
 }
 
-function cardIdentity(card: CardRow): MeetIdentity {
-  return identityOf({ ...card, ...cardAppearance(card) }, card.details);
+async function cardIdentity(manager: EntityManager, card: CardRow): Promise<MeetIdentity> {
+  const owner = await manager.findOneByOrFail(User, { id: card.userId });
+  return identityOf({ ...card, ...cardAppearance(card, owner) }, card.details);
 }
 
 async function cardAddress(
@@ -44,8 +46,8 @@ async function cardAddress(
   return {
     senderId,
     recipientId: theirs.userId,
-    sender: cardIdentity(mine),
-    recipient: cardIdentity(theirs),
+    sender: await cardIdentity(manager, mine),
+    recipient: await cardIdentity(manager, theirs),
     pulseId: null,
     outdated: false,
   };

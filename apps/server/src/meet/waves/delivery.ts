@@ -3,6 +3,7 @@ import { MoreThan, type EntityManager } from 'typeorm';
 import { BlockRow } from '../../blocks/entities';
 import { Contact, type User } from '../../people/entities';
 import { MeetMember, Pass, type WaveRow } from '../entities';
+import { showsOwnName } from '../identity';
 import type { Address } from './address';
 
 export function blockedEitherWay(manager: EntityManager, a: string, b: string): Promise<boolean> {
@@ -34,7 +35,7 @@ export async function fateOf(
   // Were it crossed, the recipient would learn that this identity is someone they had turned away.
   if (blocked || (pass && pass.knownAs !== sender.knownAs)) return 'barred';
   // An alias is nobody's contact: getting through would show it to be one.
-  const welcome = messagePolicy === 'everyone' || (contact && sender.kind === 'named');
+  const welcome = messagePolicy === 'everyone' || (contact && showsOwnName(sender));
   return wavesOn && welcome && !pass && !outdated ? 'shown' : 'unshown';
 }
 

@@ -4,6 +4,7 @@ import { personIn } from '../../blocks/appearance';
 import type { User } from '../../people/entities';
 import { found } from '../../platform/refusal';
 import { WaveRow } from '../entities';
+import { isNewHere } from '../identity';
 
 /** Waves that their senders see as waiting, newest first. */
 export function pendingWaves(
@@ -22,16 +23,18 @@ export function pendingWaves(
 }
 
 /** `users` holds at least the wave's two. */
-export function waveView(wave: WaveRow, viewerId: string, users: User[]): Wave {
+export function waveView(wave: WaveRow, viewerId: string, users: User[], now: number): Wave {
   const { id, pulseId, opener } = wave;
   const userOf = (userId: string): User => found(users.find(user => user.id === userId));
   const sent = wave.senderId === viewerId;
   const [mine, theirs] = sent ? [wave.sender, wave.recipient] : [wave.recipient, wave.sender];
+  const other = userOf(sent ? wave.recipientId : wave.senderId);
   return {
     id,
-    person: personIn(theirs, id, userOf(sent ? wave.recipientId : wave.senderId)),
+    person: personIn(theirs, id, other),
     knownAs: theirs.knownAs,
     card: theirs.card,
+    newHere: theirs.card ? isNewHere(other, now) : undefined,
     pulseId,
     me: personIn(mine, mine.knownAs, userOf(viewerId)),
     opener,

@@ -73,7 +73,7 @@ describe('a wave', () => {
     server.clock.advance(HOUR_MS);
     await expectRefusal(acceptWave(ben, id), 'wave_gone');
     expect((await statusOf(ben)).received).toEqual([]);
-    await server.advance(0);
+    await server.advance(HOUR_MS);
     expect(await server.tablesHolding(id)).toEqual([]);
   });
 

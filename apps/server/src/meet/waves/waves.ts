@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, limits, type Wave, type WaveOpener, type WaveTarget } from '@hereabouts/contracts';
+import { DAY_MS, limits, type ServerEvent, type Wave, type WaveOpener, type WaveTarget } from '@hereabouts/contracts';
 import { MoreThan } from 'typeorm';
 import type { Conversations } from '../../conversations';
 import type { Tx } from '../../db/database';
@@ -64,7 +64,7 @@ export class Waves {
     }
     // Arriving without crossing, it would tell the recipient that their own wave was dropped.
     if (opposite) wave.state = 'barred';
-    return { wave: waveView(await this.store(tx, wave, users), senderId, users) };
+    return { wave: waveView(await this.store(tx, wave, users), senderId, users, now) };
   }
 
   /** The chat's id, or null for a wave that can lead nowhere any more. */
@@ -107,7 +107,8 @@ export class Waves {
   /** Counts it the same whatever its fate. A wave still pending at that identity stands in for it. */
   private async store(tx: Tx, wave: WaveRow, users: User[]): Promise<WaveRow> {
     const { senderId, recipientId } = wave;
-    const pending = await pendingWaves(tx.manager, { senderId }, this.platform.clock.now());
+    const now = this.platform.clock.now();
+    const pending = await pendingWaves(tx.manager, { senderId }, now);
     const earlier = pending.find(({ recipient }) => recipient.knownAs === wave.recipient.knownAs);
     if (earlier) return earlier;
     await this.daily.take(tx, senderId);
@@ -117,8 +118,13 @@ export class Waves {
 
     await tx.manager.insert(WaveRow, wave);
     tell(tx, this.platform, [senderId]);
-    const arrival = { type: 'wave.new', wave: waveView(wave, recipientId, users) } as const;
-    tell(tx, this.platform, wave.state === 'shown' ? [recipientId] : [], arrival);
+    // Waving and taking it back, over and over, must not keep ringing someone's phone.
+    const pair = { senderId, recipientId, state: 'withdrawn' } as const;
+    const takenBack = await pendingWaves(tx.manager, pair, now);
+    const event: ServerEvent = takenBack.some(({ sender }) => sender.knownAs === wave.sender.knownAs)
+      ? { type: 'meet.changed' }
+      : { type: 'wave.new', wave: waveView(wave, recipientId, users, now) };
+    tell(tx, this.platform, wave.state === 'shown' ? [recipientId] : [], event);
     return wave;
   }
 
@@ -128,7 +134,7 @@ export class Waves {
     tell(tx, this.platform, [wave.recipientId]);
     tell(tx, this.platform, [wave.senderId], {
       type: 'wave.accepted',
-      wave: waveView(wave, wave.senderId, users),
+      wave: waveView(wave, wave.senderId, users, this.platform.clock.now()),
       conversationId,
     });
     return conversationId;

@@ -12,14 +12,19 @@ export interface Character {
   lines: string[];
 }
 
-const KEEP_HINT = 'I’d be glad to keep in touch, if you would.';
+/** With two lines of their own, that makes the five after which Keep in touch is offered. */
+const LAST_LINES = [
+  'It’s packed. Hold up our sign and I’ll spot you.',
+  'And do tell a friend where you’ll be. I always do.',
+  'I’d be glad to keep in touch, if you would.',
+];
 
 export const PASSER_BY: Character = {
   place: 'The info tent',
   lines: [
     'Oh, hello again! Glad you waved.',
     'I’m around for a while yet. How about this?',
-    KEEP_HINT,
+    ...LAST_LINES,
   ],
 };
 
@@ -30,9 +35,14 @@ export const CHARACTERS: Partial<Record<CastName, Character>> = {
       interests: ['liveMusic', 'film'],
       languages: ['en', 'ja'],
       line: 'First night in town, hunting for dumplings',
+      ageBand: '25-34',
     },
     place: 'Night market, north gate',
-    lines: ['Yes please, I’m starving 🥟', 'I hear the night market is good. Shall we?', KEEP_HINT],
+    lines: [
+      'Yes please, I’m starving 🥟',
+      'I hear the night market is good. Shall we?',
+      ...LAST_LINES,
+    ],
   },
   tomas: {
     card: {
@@ -40,12 +50,13 @@ export const CHARACTERS: Partial<Record<CastName, Character>> = {
       interests: ['photography', 'running'],
       languages: ['es', 'en'],
       line: 'Heading to the river before the last set',
+      ageBand: '35-44',
     },
     place: 'The footbridge by the lake',
     lines: [
       '¡Hola! The light is lovely just now.',
       'We could start from the footbridge?',
-      KEEP_HINT,
+      ...LAST_LINES,
     ],
   },
   leo: {
@@ -60,7 +71,7 @@ export const CHARACTERS: Partial<Record<CastName, Character>> = {
     lines: [
       'Brilliant! Who have you seen so far?',
       'The second stage is where it’s at.',
-      KEEP_HINT,
+      ...LAST_LINES,
     ],
   },
   noor: {
@@ -71,11 +82,11 @@ export const CHARACTERS: Partial<Record<CastName, Character>> = {
       line: 'Need a sit-down and a flat white',
     },
     place: 'The coffee cart at the east entrance',
-    lines: ['Hi! My feet have given up.', 'There’s a cart with actual chairs.', KEEP_HINT],
+    lines: ['Hi! My feet have given up.', 'There’s a cart with actual chairs.', ...LAST_LINES],
   },
   freya: {
     ...PASSER_BY,
     card: { intent: 'anything', interests: ['games', 'hiking'], languages: ['sv', 'en'], line: '' },
-    lines: ['Hej! What did you have in mind?', 'Easiest to meet somewhere obvious.', KEEP_HINT],
+    lines: ['Hej! What did you have in mind?', 'Easiest to meet somewhere obvious.', ...LAST_LINES],
   },
 };

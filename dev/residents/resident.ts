@@ -3,17 +3,14 @@ import {
   meetChatEndpoints,
   meetEndpoints,
   messageEndpoints,
-  MINUTE_MS,
   waveEndpoints,
   type Conversation,
-  type Message,
 } from '@hereabouts/contracts';
 import type { Member } from '../town/member';
 import { conversationsOf } from '../town/part';
 import { TOWN_CENTRE } from '../town/places';
 import type { Character } from './characters';
-
-const QUARTER_MS = 15 * MINUTE_MS;
+import { keepPlan, proposeSoon } from './meeting';
 
 /** Acts on what the API shows and not on events, so that restarts and clock jumps change nothing. */
 export class Resident {
@@ -39,6 +36,7 @@ export class Resident {
     }
     for (const { id } of status.received)
       await member.call(waveEndpoints.accept, { params: { id } });
+    for (const id of status.planned) await keepPlan(member, id, await this.serverTime());
     if (status.chats.length === 0) return;
     for (const chat of await conversationsOf(member)) {
       if (chat.kind === 'meet' && chat.lifetime?.state === 'active') await this.attend(chat);
@@ -55,28 +53,35 @@ export class Resident {
     }
   }
 
-  private async attend({ id, lastMessage, lastReadSeq }: Conversation): Promise<void> {
+  private async serverTime(): Promise<number> {
+    const { socket } = this.member;
+    socket.send({ type: 'ping' });
+    return Date.parse((await socket.next('pong')).now);
+  }
+
+  private async attend({ id, unreadCount, lastReadSeq }: Conversation): Promise<void> {
     const { member } = this;
     const params = { id };
     const { plan, agreed } = await member.call(meetChatEndpoints.get, { params });
     if (!agreed) await member.call(meetChatEndpoints.keep, { params, body: { agreed: true } });
-    if (plan && !plan.mine && !plan.confirmed) {
-      await member.call(meetChatEndpoints.confirm, { params, body: { planId: plan.id } });
-    }
-    if (lastMessage?.type !== 'text' || lastMessage.mine || lastMessage.seq <= lastReadSeq) return;
-    await this.answer(lastMessage, plan === null);
+    if (unreadCount > 0) await this.answer(id, lastReadSeq, plan === null);
   }
 
-  private async answer(message: Message, mayPropose: boolean): Promise<void> {
+  private async answer(
+    conversationId: string,
+    lastReadSeq: number,
+    mayPropose: boolean
+  ): Promise<void> {
     const { member, character } = this;
-    const { conversationId, seq } = message;
     const params = { id: conversationId };
     const { items } = await member.call(messageEndpoints.history, { params, query: {} });
     const turn = items.filter(
       ({ mine, text }) => mine && character.lines.includes(text ?? '')
     ).length;
-    const line = character.lines[turn];
-    if (line && !this.noticed.delete(message.id)) {
+    const seq = items[0]?.seq ?? 0;
+    const message = items.find(one => one.type === 'text' && !one.mine && one.seq > lastReadSeq);
+    const line = message && character.lines[turn];
+    if (message && line && !this.noticed.delete(message.id)) {
       this.noticed.add(message.id);
       return member.socket.send({ type: 'typing', conversationId });
     }
@@ -84,9 +89,8 @@ export class Resident {
     await member.call(conversationEndpoints.read, { params, body: { seq } });
     if (!line) return;
     const { createdAt } = await member.socket.say(conversationId, line);
-    if (turn !== 1 || !mayPropose) return;
-    const at = new Date((Math.ceil(Date.parse(createdAt) / QUARTER_MS) + 2) * QUARTER_MS);
-    const body = { place: character.place, at: at.toISOString() };
-    await member.call(meetChatEndpoints.propose, { params, body });
+    if (turn === 1 && mayPropose) {
+      await proposeSoon(member, conversationId, character.place, Date.parse(createdAt));
+    }
   }
 }

@@ -56,7 +56,8 @@ async function meet(shoot: Shoot): Promise<void> {
   await shoot.see('starving');
   await shoot.say('Me too. Know anywhere good?');
   await shoot.press(/^Confirm$/);
-  await shoot.snap('You both confirmed');
+  await shoot.press('On my way', 'radio');
+  await shoot.snap('is on the way');
 }
 
 /** One picture each. A scene starts where the one before it ended. */

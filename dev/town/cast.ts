@@ -44,6 +44,9 @@ export const RESIDENTS = CAST_NAMES.filter(
   name => !TEST_LOGINS.includes(name) && !(name in EXTRAS)
 );
 
+/** Their meet cards read "New here". The others' accounts are made to look older. */
+export const NEWCOMERS: CastName[] = ['maya', 'hana', 'freya'];
+
 /** Six of the cast and two strangers, spelt as untidily as in a real address book. */
 export const ADDRESS_BOOK = [
   '07700 900001',

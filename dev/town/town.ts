@@ -1,4 +1,4 @@
-import { authEndpoints, MINUTE_MS } from '@hereabouts/contracts';
+import { authEndpoints, DAY_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { Session } from '../../apps/server/src/auth/entities';
 import { newSession } from '../../apps/server/src/auth/sessions';
 import { User } from '../../apps/server/src/people/entities';
@@ -6,7 +6,7 @@ import { found } from '../../apps/server/src/platform/refusal';
 import { ApiRefusal } from '../client/apiClient';
 import type { DevServer } from '../server/devServer';
 import type { DevSettings } from '../server/settings';
-import { CAST, CAST_NAMES, type CastName } from './cast';
+import { CAST, CAST_NAMES, NEWCOMERS, type CastName } from './cast';
 import { townEndpoints } from './endpoints';
 import { Member } from './member';
 import type { Cast, Happening } from './part';
@@ -22,12 +22,19 @@ async function sessionWithoutCode(server: DevServer, name: CastName): Promise<st
   return token;
 }
 
+async function signUp(server: DevServer, name: CastName): Promise<Member> {
+  const { phone, ...profile } = CAST[name];
+  const member = await Member.signUp(server.url, phone, profile);
+  const createdAt = new Date(server.clock.now() - (NEWCOMERS.includes(name) ? 0 : 45 * DAY_MS));
+  await server.platform.db.manager.update(User, member.id, { createdAt });
+  return member;
+}
+
 async function gatherCast(server: DevServer): Promise<Cast> {
   const entries = CAST_NAMES.map(async name => {
-    const { phone, ...profile } = CAST[name];
     const token = await sessionWithoutCode(server, name);
     if (token) return [name, await Member.connect(server.url, token)];
-    return [name, await Member.signUp(server.url, phone, profile)];
+    return [name, await signUp(server, name)];
   });
   return Object.fromEntries(await Promise.all(entries)) as Cast;
 }

@@ -1,6 +1,6 @@
-import { blockEndpoints, HOUR_MS, meetEndpoints } from '@hereabouts/contracts';
+import { blockEndpoints, HOUR_MS, meetEndpoints, MINUTE_MS } from '@hereabouts/contracts';
 import { residentTurns } from '../../dev/residents/residents';
-import { acceptWave, openCard, pendingWave, setWaves, statusOf } from '../server/meet';
+import { acceptWave, openCard, pendingWave, proposePlan, setWaves, statusOf } from '../server/meet';
 import { pulseWith } from '../server/pulses';
 import { answer, press } from './steps/controls';
 import { cardOf, completeIntro, openPeople } from './steps/meet';
@@ -24,11 +24,29 @@ test('a wave from a faded pulse leads to a meet chat, which can be ended', async
   const { wave } = await ben.socket.next('wave.new');
   expect(wave).toMatchObject({ opener: 'again', person: { name: me.me.pulseAlias } });
 
-  await acceptWave(ben, wave.id);
+  const id = await acceptWave(ben, wave.id);
   await page.getByRole('button', { name: sender.name, exact: true }).click();
   await answer(page, `Chat with ${sender.name}`);
   await expect(page.getByText('Met in a pulse')).toBeVisible();
   await expect(page.getByText('This chat fades in 24 h')).toBeVisible();
+
+  await proposePlan(ben, id, 'The fountain', Date.now() + 3 * HOUR_MS);
+  await press(page, 'Confirm');
+  await ana.expectState('scheduled').toMatchObject([{ body: 'The fountain' }]);
+  await press(page, 'More about the plan');
+  await press(page, 'Cancel plan');
+  await expect(page.getByText('Cancel this plan?')).toBeVisible();
+  await answer(page, 'Cancel plan');
+  await ana.expectState('scheduled').toEqual([]);
+  await proposePlan(ben, id, 'The bridge', Date.now() + 3 * HOUR_MS);
+  await world.advance(HOUR_MS);
+  await expect(page.getByText('That time has passed')).toBeVisible();
+  await ana.checkpoint('meet-plan-lapsed');
+
+  await press(page, 'Safety');
+  await press(page, 'Block');
+  await expect(page.getByRole('dialog')).toContainText('may notice the block in a pulse');
+  await answer(page, 'Cancel');
   await press(page, 'Safety');
   await press(page, 'End chat');
   await expect(page.getByText('End this chat?')).toBeVisible();
@@ -138,18 +156,41 @@ test('the demo residents take one person through it all, after the clock has mov
     }).toPass();
   await openPeople(ana);
   await expect(page.getByText('1 wave waiting for you')).toBeVisible();
-  await expect(cardOf(ana, 'Tomás Rivera')).toBeVisible();
+  await expect(cardOf(ana, 'Tomás')).toContainText('New here · Age 35–44');
   await ana.checkpoint('people');
-  await press(page, 'Wave at Tomás Rivera');
+  await press(page, 'Wave at Tomás');
   await answer(page, 'Send wave');
-  await expect(page.getByRole('button', { name: 'Waved at Tomás Rivera' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Waved at Tomás' })).toBeVisible();
+  await press(page, 'Waved at Tomás');
+  await ana.checkpoint('meet-wave-sent');
+  await press(page, 'Take back your wave at Tomás');
+  await expect(page.getByText('You waved at')).toBeHidden();
+  await press(page, 'Back');
+  await press(page, 'Wave at Tomás');
+  await answer(page, 'Send wave');
   await takeTurns();
-  await press(page, 'Chat with Tomás Rivera');
+  await press(page, 'Chat with Tomás');
   await untilShown('The light is lovely');
   await press(page, 'Make a plan');
   await page.getByRole('textbox', { name: 'Place' }).fill('The boathouse');
   await answer(page, 'Propose');
   await untilShown('You both confirmed');
-  await press(page, 'Agree');
-  await expect(page.getByRole('button', { name: 'Open your chat' })).toBeVisible();
+  await untilShown('Tomás is on the way');
+
+  await press(page, 'Safety');
+  await press(page, 'About this chat');
+  await ana.checkpoint('meet-about');
+  await answer(page, 'Agree');
+  await press(page, 'Back');
+  await press(page, 'Chat with Tomás');
+  await expect(page.getByRole('heading', { name: 'Tomás Rivera' })).toBeVisible();
+  await world.advance(20 * MINUTE_MS);
+  await untilShown('Tomás is there');
+  await world.advance(100 * MINUTE_MS);
+  await expect(page.getByText('Did you meet?')).toBeVisible();
+  await ana.checkpoint('meet-plan-past');
+
+  await ana.setPermission('location', 'denied');
+  for (const inFront of [false, true]) await ana.setInFront(inFront);
+  await expect.poll(async () => (await statusOf(me)).card).toBeNull();
 });

@@ -103,7 +103,9 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
     },
     async openUrl(url) {
       store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
-      window.open(url, '_blank', 'noreferrer');
+      // A computer may be able to place real calls, to an emergency number too.
+      if (url.startsWith('tel:')) ui.setState({ dialling: url.slice('tel:'.length) });
+      else window.open(url, '_blank', 'noreferrer');
     },
     onOpenUrl: incomingUrls.subscribe,
     openSettings: async () => ui.setState({ settingsOpen: true }),

@@ -8,6 +8,7 @@ interface SystemUiState {
   prompts: PermissionName[];
   settingsOpen: boolean;
   sharing: string | null;
+  dialling: string | null;
   notification: LocalNotification | null;
   textedCode: string | null;
 }
@@ -19,6 +20,7 @@ export function createSystemUi(): SystemUi {
     prompts: [],
     settingsOpen: false,
     sharing: null,
+    dialling: null,
     notification: null,
     textedCode: null,
   }));

@@ -37,10 +37,10 @@ function SystemDialog({ title, actions, children }: SystemDialogProps): ReactEle
   );
 }
 
-/** The pretend operating system's permission prompts, settings page and share sheet. */
+/** The pretend operating system's permission prompts, settings page, dialler and share sheet. */
 export function SystemDialogs({ phone }: { phone: BrowserPhone }): ReactElement | null {
   const { store, ui } = phone;
-  const { prompts, settingsOpen, sharing } = useStore(ui);
+  const { prompts, settingsOpen, sharing, dialling } = useStore(ui);
   const { permissions, locationSignal } = useStore(store);
   const [prompt] = prompts;
 
@@ -90,6 +90,17 @@ export function SystemDialogs({ phone }: { phone: BrowserPhone }): ReactElement 
             />
           </label>
         ))}
+      </SystemDialog>
+    );
+  }
+  if (dialling !== null) {
+    return (
+      <SystemDialog
+        key="dial"
+        title="Phone"
+        actions={{ Done: () => ui.setState({ dialling: null }) }}
+      >
+        <p>{dialling} is in the dialler. This pretend phone calls nobody.</p>
       </SystemDialog>
     );
   }

@@ -21,12 +21,16 @@ test.each([
   expect(cardDetailsSchema.safeParse({ intent: 'food', line }).success).toBe(false);
 });
 
-test.each(['Free 18:00-19:30', 'Here since 2019, 3 days left', 'Hungry. Anyone?', 'New in town.Love coffee', 'Just landed.No plans.Beer?', 'שלום 👋'])(
-  '%s is a fine line',
-  line => {
-    expect(cardDetailsSchema.parse({ intent: 'food', line }).line).toBe(line);
-  }
-);
+test.each([
+  'Free 18:00-19:30',
+  'Here since 2019, 3 days left',
+  'Hungry. Anyone?',
+  'New in town.Love coffee',
+  'Just landed.No plans.Beer?',
+  'שלום 👋',
+])('%s is a fine line', line => {
+  expect(cardDetailsSchema.parse({ intent: 'food', line }).line).toBe(line);
+});
 
 test('a card counts each interest once, and its line in code points', () => {
   const interests = ['film', 'art', 'film', 'yoga'];

@@ -42,4 +42,5 @@ export { useRoom, useWholeLine } from './theme/useRoom';
 export type { TextTone, Tone } from './tokens/colors';
 export { floatingClearance, headerHeight, radius, spacing, touchTarget } from './tokens/layout';
 export { timing } from './tokens/motion';
+export { signGrounds, signInk } from './tokens/signs';
 export { pinnedTextScale, typography, type TextVariant } from './tokens/typography';

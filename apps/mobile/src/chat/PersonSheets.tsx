@@ -61,6 +61,7 @@ export function PersonSheets({
       <BlockDialog
         target={blocking && (byPersona ? { personaId: blocking.id } : { userId: blocking.id })}
         name={blocking ? personName(blocking) : ''}
+        endsChat={kindPolicies[conversation.kind].blockEffect === 'end'}
         onClose={() => block(null)}
         onBlocked={() => void chat.refreshAll()}
       />

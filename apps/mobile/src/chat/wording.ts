@@ -1,5 +1,6 @@
 import {
   cleanLine,
+  firstName,
   limits,
   truncate,
   type Conversation,
@@ -35,7 +36,7 @@ const GROUP_EVENTS: readonly GroupEvent[] = [
 /** A first name. An alias is not cut, since half of one names nobody. */
 export function shortName(person: Person): string {
   const name = personName(person);
-  return person.kind === 'named' ? (name.split(' ')[0] ?? name) : name;
+  return person.kind === 'named' ? firstName(name) : name;
 }
 
 export function senderName({ mine, sender }: Pick<Message, 'mine' | 'sender'>): string {

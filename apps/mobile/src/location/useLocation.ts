@@ -7,7 +7,7 @@ import { useForeground, useHasPassed } from '../core/services/hooks';
 import { useServices, type Services } from '../core/services/services';
 import type { LocationOutcome } from '../native/device';
 
-const KEY = ['location'];
+export const locationKey = ['location'];
 /** How long a position that is no longer followed still counts as where I am. */
 const UNFOLLOWED_MS = 2 * MINUTE_MS;
 
@@ -21,19 +21,22 @@ export interface Location {
   retry: () => void;
 }
 
-async function locate({ device, queryClient }: Services): Promise<LocationState> {
-  const previous = queryClient.getQueryData<LocationState>(KEY);
+export async function isLocationDenied({ device, queryClient }: Services): Promise<boolean> {
+  const previous = queryClient.getQueryData<LocationState>(locationKey);
   const permission = await device.location.checkPermission();
   // Android's check cannot tell a refusal from a first time, and nobody should be asked twice.
-  if (permission === 'denied' || (permission !== 'granted' && previous?.kind === 'denied')) {
-    return { kind: 'denied' };
-  }
-  if (permission === 'undetermined') {
-    queryClient.setQueryData<LocationState>(KEY, { kind: 'asking' });
+  return permission === 'denied' || (permission !== 'granted' && previous?.kind === 'denied');
+}
+
+async function locate(services: Services): Promise<LocationState> {
+  const { device, queryClient } = services;
+  if (await isLocationDenied(services)) return { kind: 'denied' };
+  if ((await device.location.checkPermission()) === 'undetermined') {
+    queryClient.setQueryData<LocationState>(locationKey, { kind: 'asking' });
     const answer = await device.location.requestPermission();
     if (answer !== 'granted') return { kind: answer };
   }
-  queryClient.setQueryData<LocationState>(KEY, held =>
+  queryClient.setQueryData<LocationState>(locationKey, held =>
     held?.kind === 'fix' ? held : { kind: 'locating' }
   );
   return device.location.getFix();
@@ -41,7 +44,7 @@ async function locate({ device, queryClient }: Services): Promise<LocationState>
 
 /** Where I am, if a screen is following that right now. It saves waiting for a fresh fix. */
 export function followedPosition(queryClient: QueryClient): Position | undefined {
-  const held = queryClient.getQueryData<HeldState>(KEY);
+  const held = queryClient.getQueryData<HeldState>(locationKey);
   if (held?.kind !== 'fix' || held.goodUntil !== undefined) return undefined;
   return { lat: held.lat, lng: held.lng };
 }
@@ -56,7 +59,7 @@ export function useLocation(): Location {
   const { locationSharing } = useMe();
   const wanted = useIsFocused() && locationSharing;
   const { data = { kind: 'locating' }, refetch } = useQuery<HeldState>({
-    queryKey: KEY,
+    queryKey: locationKey,
     queryFn: () => locate(services),
     enabled: wanted,
     networkMode: 'always',
@@ -72,7 +75,7 @@ export function useLocation(): Location {
     if (!watching) return;
     return device.location.watch(outcome =>
       // Losing the sky for a moment does not undo knowing where we are.
-      queryClient.setQueryData<LocationState>(KEY, held =>
+      queryClient.setQueryData<LocationState>(locationKey, held =>
         outcome.kind === 'timedOut' && held?.kind === 'fix' ? held : outcome
       )
     );
@@ -80,7 +83,10 @@ export function useLocation(): Location {
 
   useEffect(() => {
     if (watching || data.kind !== 'fix' || data.goodUntil !== undefined) return;
-    queryClient.setQueryData<HeldState>(KEY, { ...data, goodUntil: clock.now() + UNFOLLOWED_MS });
+    queryClient.setQueryData<HeldState>(locationKey, {
+      ...data,
+      goodUntil: clock.now() + UNFOLLOWED_MS,
+    });
   }, [watching, data, clock, queryClient]);
   const outdated = useHasPassed(data.goodUntil ?? Infinity) && watching;
 

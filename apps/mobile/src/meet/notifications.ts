@@ -1,39 +1,28 @@
 import type { MeetStatus } from '@hereabouts/contracts';
 import { together, type Unsubscribe } from '../api/signal';
-import { conversationTitle } from '../chat/conversationFacts';
 import type { ChatServices } from '../chat/start';
 import { showToast } from '../core/feedback/toast';
 import { observeQuery } from '../core/queries/queryClient';
 import { t } from '../i18n';
 import type { LocalNotification } from '../native/device';
 import { notificationLink } from '../routes/notificationLink';
-import { describeMeetLine } from './conversation/describeMeetLine';
-import { meetKeys, statusQuery } from './queries';
+import { statusQuery } from './queries';
 
 const WAVES_GROUP = 'waves';
-const PLAN_EVENTS = ['meet.proposed', 'meet.confirmed'];
 
-/** A meet chat has one notification besides those of its messages, which holds its latest news. */
-export function chatNotificationId(conversationId: string): string {
+export function acceptedNotificationId(conversationId: string): string {
   return `meet:${conversationId}`;
 }
 
+/** Of waves. News of a plan comes as a line in its chat, which notifies as a message does. */
 export function startMeetNotifications(services: ChatServices): Unsubscribe {
-  const { chat, socket, preferences, foreground, queryClient } = services;
+  const { chat, socket, preferences, queryClient } = services;
   const { notifications } = services.device;
   let waiting: MeetStatus['received'] = [];
 
   function show(notification: Omit<LocalNotification, 'channel'>): void {
     if (!preferences.getState().notifications) return;
     void notifications.show({ ...notification, channel: 'waves' });
-  }
-
-  function showNews(conversationId: string, title: string, body: string): void {
-    const queryKey = meetKeys.chat(conversationId);
-    const onScreen = queryClient.getQueryCache().find({ queryKey })?.isActive();
-    if (onScreen && foreground.getState()) return;
-    const data = notificationLink('Conversation', { conversationId });
-    show({ id: chatNotificationId(conversationId), title, body, data });
   }
 
   function cancelAnsweredWaves({ received }: MeetStatus): void {
@@ -57,20 +46,19 @@ export function startMeetNotifications(services: ChatServices): Unsubscribe {
     ),
     socket.on('wave.accepted', ({ wave, conversationId }) => {
       const title = t('meet:wave.accepted', { name: wave.person.name });
-      showNews(conversationId, title, t('meet:wave.acceptedBody'));
+      show({
+        id: acceptedNotificationId(conversationId),
+        title,
+        body: t('meet:wave.acceptedBody'),
+        data: notificationLink('Conversation', { conversationId }),
+      });
       // No badge tells of it, so without notifications it would pass unnoticed.
       void notifications.checkPermission().then(permission => {
         if (permission !== 'granted' || !preferences.getState().notifications) showToast(title);
       });
     }),
-    chat.events.message.subscribe(({ conversation, message }) => {
-      if (message.type !== 'system') return;
-      const line = PLAN_EVENTS.includes(message.system?.event ?? '') && describeMeetLine(message);
-      if (!line || message.mine || conversation.muted) return;
-      showNews(conversation.id, conversationTitle(conversation), line);
-    }),
     chat.events.erased.subscribe(({ conversationId }) => {
-      void notifications.cancel(chatNotificationId(conversationId));
+      void notifications.cancel(acceptedNotificationId(conversationId));
     }),
     observeQuery(queryClient, statusQuery(services), cancelAnsweredWaves),
   ]);

@@ -1,8 +1,14 @@
 import type { MeetStatus } from '@hereabouts/contracts';
 import { together, type Unsubscribe } from '../api/signal';
 import type { ChatServices } from '../chat/start';
-import { replaceAnswer } from '../core/queries/queryClient';
+import { showError } from '../core/feedback/toast';
+import { onAnswersChanged } from '../core/queries/queryClient';
+import { hideWithoutLocation } from './card/hideWithoutLocation';
+import { changeCheckIns, updatedCheckIn } from './checkIn/checkIns';
+import { isMeetChatQuery, storeMeetChat } from './conversation/meetChat';
 import { startMeetNotifications } from './notifications';
+import { followPlans, heldChats } from './plan/followPlans';
+import { startReminders } from './plan/reminders';
 import { meetKeys, patchStatus } from './queries';
 
 /** No event tells that a card has closed or a wave has lapsed, so it works offline too. */
@@ -19,6 +25,19 @@ function dropLapsed({ clock, queryClient }: ChatServices): void {
   }));
 }
 
+function keepCheckInsInStep(services: ChatServices): Unsubscribe {
+  const { clock, queryClient } = services;
+  function update(): void {
+    changeCheckIns(services, checkIns =>
+      checkIns.flatMap(
+        checkIn => updatedCheckIn(checkIn, heldChats(queryClient), clock.now()) ?? []
+      )
+    ).catch(showError);
+  }
+  update();
+  return onAnswersChanged(queryClient, { predicate: isMeetChatQuery }, update);
+}
+
 /** Keeps what is known of cards, waves and meet chats in step with the server and the clock. */
 export function startMeet(services: ChatServices): Unsubscribe {
   const { chat, socket, ticker, queryClient } = services;
@@ -29,11 +48,13 @@ export function startMeet(services: ChatServices): Unsubscribe {
     socket.on('wave.new', refresh),
     socket.on('wave.accepted', refresh),
     socket.on('pulse.faded', ({ pulseId }) => pulseId === undefined && refresh()),
-    socket.on('meet.chat', event =>
-      replaceAnswer(queryClient, meetKeys.chat(event.chat.conversationId), event.chat)
-    ),
+    socket.on('meet.chat', event => storeMeetChat(services, event.chat)),
     chat.events.erased.subscribe(refresh),
     ticker.subscribe(() => dropLapsed(services)),
+    hideWithoutLocation(services),
+    followPlans(services),
+    keepCheckInsInStep(services),
+    startReminders(services),
     startMeetNotifications(services),
   ]);
 }

@@ -104,7 +104,7 @@ export interface DeviceContacts {
   readNumbers(): Promise<ContactsOutcome>;
 }
 
-/** Android lets a member silence each channel apart. `reminders` is for fading and a watched spot. */
+/** Android lets a member silence each channel apart. `reminders` is for fading, watching and plans. */
 type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
 
 export type NotificationData = Record<string, string>;

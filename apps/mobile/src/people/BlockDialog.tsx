@@ -7,18 +7,27 @@ interface BlockDialogProps {
   /** Null keeps the dialog closed. */
   target: BlockTarget | null;
   name: string;
+  /** It is made in a chat that a block ends. */
+  endsChat?: boolean;
   onClose: () => void;
   onBlocked?: () => void;
 }
 
-export function BlockDialog({ target, name, onClose, onBlocked }: BlockDialogProps): ReactElement {
+export function BlockDialog({
+  target,
+  name,
+  endsChat,
+  onClose,
+  onBlocked,
+}: BlockDialogProps): ReactElement {
   const { t } = useTranslation('people');
   const block = useBlock();
+  const body = target && 'personaId' in target ? 'block.personaBody' : 'block.body';
   return (
     <ConfirmRequest
       subject={target}
       title={t('block.title', { name })}
-      body={t(target && 'personaId' in target ? 'block.personaBody' : 'block.body')}
+      body={t(endsChat ? 'block.endsChatBody' : body)}
       confirmLabel={t('block.action')}
       request={whom => block(whom).then(onBlocked)}
       onClose={onClose}

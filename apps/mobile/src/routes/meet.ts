@@ -1,4 +1,6 @@
 export type MeetRoutes = {
   MeetCard: undefined;
   Waves: undefined;
+  MeetSign: { conversationId: string };
+  CheckIn: { planId: string };
 };

@@ -1,4 +1,4 @@
-import { cardChoicesSchema, type CardChoices } from '@hereabouts/contracts';
+import { cardChoicesSchema } from '@hereabouts/contracts';
 import { Button, Screen, SkeletonRows, type TextFieldRef } from '@hereabouts/design';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { LocationErrorBanner } from '../location/LocationBanners';
 import { CardFields } from '../meet/card/CardFields';
 import { CardPreview } from '../meet/card/CardPreview';
-import { useLastChoices, useOpenCard } from '../meet/card/myCard';
+import { useLastChoices, useOpenCard, type CardValues } from '../meet/card/myCard';
 import { useMeetStatus } from '../meet/queries';
 import type { ScreenProps } from '../routes';
 
@@ -17,11 +17,13 @@ export function MeetCardScreen({ navigation }: ScreenProps<'MeetCard'>): ReactEl
   // Kept from the start, so that the form stays as it is if the card expires meanwhile.
   const [edited] = useState(card);
   const lastChoices = useLastChoices();
-  const [changes, setChanges] = useState<Partial<CardChoices>>({});
+  const [changes, setChanges] = useState<Partial<CardValues>>({});
   const lineRef = useRef<TextFieldRef>(null);
   const open = useOpenCard();
   const initial = edited ?? lastChoices;
   const choices = initial && { ...initial, ...changes };
+
+  const action = card ? 'card.update' : 'card.open';
 
   function submit(): void {
     const { data: valid } = cardChoicesSchema.safeParse(choices);
@@ -38,7 +40,8 @@ export function MeetCardScreen({ navigation }: ScreenProps<'MeetCard'>): ReactEl
           <>
             <LocationErrorBanner error={open.error} />
             <Button
-              label={t(card ? 'card.update' : 'card.open', { minutes: choices.minutes })}
+              label={t(choices.intent ? action : 'card.chooseIntent', { minutes: choices.minutes })}
+              disabled={!choices.intent}
               loading={open.isPending}
               onPress={submit}
             />

@@ -64,7 +64,9 @@ export class Consent {
     const sent = await this.pending(tx, { senderId: blockerId, recipientId: blockedId });
     const received = await this.pending(tx, { senderId: blockedId, recipientId: blockerId });
     // A wave under another identity stays in view, or its going would show whose it is.
-    const known = received.filter(({ sender }) => showsOwnName(sender) ? showsOwnName(block) : isSameAppearance(sender, block));
+    const known = received.filter(({ sender }) =>
+      showsOwnName(sender) ? showsOwnName(block) : isSameAppearance(sender, block)
+    );
     await this.restate(tx, [...sent, ...known], 'barred');
   }
 
@@ -90,7 +92,9 @@ export class Consent {
       contactUserId: In(received.map(wave => wave.senderId)),
     });
     const known = new Set(contacts.map(contact => contact.contactUserId));
-    return received.filter(({ sender, senderId }) => !(known.has(senderId) && showsOwnName(sender)));
+    return received.filter(
+      ({ sender, senderId }) => !(known.has(senderId) && showsOwnName(sender))
+    );
   }
 
   private async stopWaves(tx: Tx, userId: string, only?: FindOptionsWhere<WaveRow>): Promise<void> {

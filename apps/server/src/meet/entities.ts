@@ -1,4 +1,10 @@
-import { arrivals, type Arrival, type CardChoices, type CardDetails, type WaveOpener } from '@hereabouts/contracts';
+import {
+  arrivals,
+  type Arrival,
+  type CardChoices,
+  type CardDetails,
+  type WaveOpener,
+} from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { EnumColumn, FlagColumn, IdColumn, TimeColumn } from '../db/columns';
 import type { MeetIdentity } from './identity';

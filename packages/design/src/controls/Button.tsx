@@ -11,6 +11,8 @@ const VARIANTS = {
   primary: { ground: 'accent', ink: 'onAccent' },
   secondary: { ground: 'raised', ink: 'text' },
   ghost: { ground: null, ink: 'accent' },
+  /** For a coloured ground, on which the accent would be lost. */
+  ink: { ground: 'text', ink: 'onAccent' },
   danger: { ground: 'danger', ink: 'onAccent' },
 } as const;
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { drainedPalettes, palettes } from './colors';
 import { drainedHue, hues } from './identity';
+import { signGrounds, signInk } from './signs';
 
 const TONES = ['accent', 'warning', 'danger', 'success', 'muted'] as const;
 
@@ -28,6 +29,10 @@ function expectContrast(inks: string[], grounds: string[], least: number) {
 it('measures well-known pairs rightly', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
   expect(contrast('#767676', '#FFFFFF')).toBeCloseTo(4.54);
+});
+
+it('keeps a sign readable in each of its colours', () => {
+  expectContrast([signInk], Object.values(signGrounds), 4.5);
 });
 
 describe.each([

@@ -1,8 +1,4 @@
-import {
-  type Conversation,
-  type Lifetime,
-  type Message,
-} from '@hereabouts/contracts';
+import { type Conversation, type Lifetime, type Message } from '@hereabouts/contracts';
 import { changedSince } from './merge';
 import type { History } from './state';
 

@@ -1,9 +1,11 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import {
+  matchQuery,
   MutationCache,
   QueryClient,
   QueryObserver,
   replaceEqualDeep,
+  type QueryFilters,
   type QueryKey,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
@@ -68,6 +70,19 @@ export function observeQuery<Data>(
   const tell = ({ data }: { data?: Data }): unknown => data !== undefined && listener(data);
   tell(observer.getCurrentResult());
   return observer.subscribe(tell);
+}
+
+/** Tells each time that a matching answer arrives or is removed. It fetches nothing itself. */
+export function onAnswersChanged(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+  listener: () => void
+): Unsubscribe {
+  return queryClient.getQueryCache().subscribe(event => {
+    const changed =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (changed && matchQuery(filters, event.query)) listener();
+  });
 }
 
 export function createQueryClient(): QueryClient {

@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import type { Storage, StoredItem } from '../storage/storage';
 import { conversationKey } from './conversationKey';
+import { onAnswersChanged } from './queryClient';
 import { storedQueries } from './storedQueries';
 
 const storedQuerySchema = z.looseObject({
@@ -72,10 +73,7 @@ export async function persistQueries(queryClient: QueryClient, storage: Storage)
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
 
-  queryClient.getQueryCache().subscribe(event => {
-    const changed =
-      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-    if (!changed || !event.query.meta?.persist) return;
+  onAnswersChanged(queryClient, { predicate: ({ meta }) => !!meta?.persist }, () => {
     void persistQueryClientSave({
       queryClient,
       persister,

@@ -10,6 +10,7 @@ interface ConfirmRequestProps<Subject> {
   title: string;
   body: string;
   confirmLabel: string;
+  cancelLabel?: string;
   /** True unless said otherwise. */
   destructive?: boolean;
   request: (subject: Subject) => Promise<void>;
@@ -35,7 +36,7 @@ export function ConfirmRequest<Subject>({
       destructive
       {...content}
       visible={subject !== null}
-      cancelLabel={t('cancel')}
+      cancelLabel={content.cancelLabel ?? t('cancel')}
       busy={isPending}
       error={error ? errorText(error) : undefined}
       onConfirm={() => subject !== null && mutate(subject)}

@@ -4,17 +4,26 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 interface FoldHeadingProps {
   open: boolean;
+  /** The way in which the card grows. */
+  opens?: 'up' | 'down';
   onChange: (open: boolean) => void;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The top of a card that can be folded down to it, to leave room for something else. */
-export function FoldHeading({ open, onChange, children, style }: FoldHeadingProps): ReactElement {
+export function FoldHeading({
+  open,
+  opens = 'up',
+  onChange,
+  children,
+  style,
+}: FoldHeadingProps): ReactElement {
+  const pointsUp = open === (opens === 'down');
   return (
     <Touchable aria-expanded={open} onPress={() => onChange(!open)} style={[styles.row, style]}>
       <View style={styles.words}>{children}</View>
-      <Icon name={open ? 'chevron-down' : 'chevron-up'} size={22} tone="muted" />
+      <Icon name={pointsUp ? 'chevron-up' : 'chevron-down'} size={22} tone="muted" />
     </Touchable>
   );
 }

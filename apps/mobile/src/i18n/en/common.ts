@@ -31,6 +31,12 @@ export const common = {
   signedOut: "You've been signed out",
   accountDeleted: 'Your account has been deleted',
   loadFailed: "Couldn't load this",
+  emergency: {
+    call: 'Emergency call ({{number}})',
+    hint: 'Opens the dialler. It never calls by itself.',
+    hintAbroad: 'Opens the dialler. It never calls by itself. Abroad, try {{abroad}}.',
+    failed: "This device can't open a dialler. Call {{number}} from a phone.",
+  },
   offline: { title: "You're offline", body: "This will load as soon as you're back online." },
   crash: { title: 'Something went wrong', body: 'Your conversations are safe.' },
   startFailed: {

@@ -1,13 +1,13 @@
-import type { MeetIntent, MeetInterest, MeetLanguage } from '@hereabouts/contracts';
+import type { MeetIntent, MeetInterest, MeetLanguage, Sign } from '@hereabouts/contracts';
 
-/** What a meet card can say. */
+/** What a meet card can say, and a sign can show. */
 export const meetChoices = {
   intents: {
     food: { choice: 'Food', phrase: 'Up for food' },
     coffee: { choice: 'Coffee', phrase: 'Up for coffee' },
     walk: { choice: 'A walk', phrase: 'Up for a walk' },
     music: { choice: 'Music', phrase: 'Up for music' },
-    anything: { choice: 'Anything', phrase: 'Up for anything' },
+    anything: { choice: 'Company', phrase: 'Up for company' },
   } satisfies Record<MeetIntent, object>,
   // prettier-ignore
   interests: {
@@ -25,4 +25,22 @@ export const meetChoices = {
     pl: 'Polish', pa: 'Punjabi', ro: 'Romanian', ru: 'Russian', sw: 'Swahili', sv: 'Swedish',
     ta: 'Tamil', th: 'Thai', tr: 'Turkish', uk: 'Ukrainian', ur: 'Urdu', vi: 'Vietnamese',
   } satisfies Record<MeetLanguage, string>,
+  ageBands: {
+    '18-24': '18–24',
+    '25-34': '25–34',
+    '35-44': '35–44',
+    '45-54': '45–54',
+    '55+': '55+',
+  },
+  // prettier-ignore
+  signColors: {
+    yellow: 'Yellow', orange: 'Orange', red: 'Red', pink: 'Pink', purple: 'Purple', blue: 'Blue',
+    green: 'Green', white: 'White',
+  } satisfies Record<Sign['color'], string>,
+  // prettier-ignore
+  signSymbols: {
+    boat: 'boat', star: 'star', moon: 'moon', key: 'key', umbrella: 'umbrella', bell: 'bell',
+    anchor: 'anchor', tree: 'tree', fish: 'fish', crown: 'crown', bicycle: 'bicycle',
+    rocket: 'rocket', leaf: 'leaf', cactus: 'cactus', plane: 'plane', cloud: 'cloud',
+  } satisfies Record<Sign['symbol'], string>,
 } as const;

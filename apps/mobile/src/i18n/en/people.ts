@@ -90,6 +90,8 @@ export const people = {
     body: "They won't be able to message or call you, and you won't see each other's messages in groups or pulses. They won't be told.",
     personaBody:
       "You won't see each other's messages here, and they won't be able to reach you. They won't be told.",
+    endsChatBody:
+      "This ends the chat and cancels any plan, and they won't be able to reach you. Here they see only that the chat has ended. They may notice the block in a pulse that you share.",
     done: '{{name}} is blocked',
   },
   unblock: { action: 'Unblock', named: 'Unblock {{name}}', done: '{{name}} is unblocked' },

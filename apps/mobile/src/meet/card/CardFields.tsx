@@ -1,12 +1,13 @@
 import {
+  ageBands,
   cleanLine,
   holdsContactDetails,
   limits,
+  linkIn,
   meetIntents,
   meetInterests,
   meetLanguages,
   textLength,
-  type CardChoices,
   type MeetIntent,
 } from '@hereabouts/contracts';
 import {
@@ -25,20 +26,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
 import { ChipPicker } from './ChipPicker';
+import type { CardValues } from './myCard';
 
 const INTENT_ICONS: Record<MeetIntent, IconName> = {
   food: 'silverware-fork-knife',
   coffee: 'coffee-outline',
   walk: 'walk',
   music: 'music',
-  anything: 'dice-5-outline',
+  anything: 'account-multiple-outline',
 };
 
 const AUDIENCES = ['listed', 'unlisted'] as const;
 
 interface CardFieldsProps {
-  choices: CardChoices;
-  onChange: (changes: Partial<CardChoices>) => void;
+  choices: CardValues;
+  onChange: (changes: Partial<CardValues>) => void;
   lineRef: Ref<TextFieldRef>;
 }
 
@@ -49,6 +51,8 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
   const counter = { count: textLength(cleanLine(choices.line)), max: limits.meet.lineLength };
   const tooLong =
     counter.count > counter.max ? t('common:tooLong', { max: counter.max }) : undefined;
+  const link = linkIn(choices.line);
+  const contactError = link ? t('card.lineLink', { link }) : t('card.lineContact');
 
   return (
     <>
@@ -73,7 +77,7 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
         placeholder={t('card.linePlaceholder')}
         enterKeyHint="done"
         counter={counter}
-        error={holdsContactDetails(choices.line) ? t('card.lineContact') : tooLong}
+        error={holdsContactDetails(choices.line) ? contactError : tooLong}
         value={choices.line}
         onChangeText={line => onChange({ line })}
       />
@@ -95,6 +99,20 @@ export function CardFields({ choices, onChange, lineRef }: CardFieldsProps): Rea
         nameOf={language => t(`languages.${language}`)}
         onChange={languages => onChange({ languages })}
       />
+      <View>
+        <FieldLabel label={t('card.age')} />
+        <ChipGroup label={t('card.age')}>
+          {ageBands.map(band => (
+            <Chip
+              key={band}
+              role="checkbox"
+              label={t(`ageBands.${band}`)}
+              selected={band === choices.ageBand}
+              onPress={() => onChange({ ageBand: band === choices.ageBand ? undefined : band })}
+            />
+          ))}
+        </ChipGroup>
+      </View>
       <View style={styles.audience}>
         <SegmentedControl
           showLabel

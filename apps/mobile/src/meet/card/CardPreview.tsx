@@ -1,30 +1,30 @@
-import { cleanLine, limits, truncate, type CardDetails, type Person } from '@hereabouts/contracts';
+import { cleanLine, firstName, limits, truncate, type Person } from '@hereabouts/contracts';
 import { FieldLabel, spacing } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../auth/me';
-import { namedPerson } from '../../people/person';
 import { useMeetStatus } from '../queries';
 import { MeetCardView } from './MeetCardView';
+import type { ShownDetails } from './myCard';
 
 interface CardPreviewProps {
-  details: CardDetails;
+  details: ShownDetails;
 }
 
 export function CardPreview({ details }: CardPreviewProps): ReactElement {
   const { t } = useTranslation('meet');
   const me = useMe();
-  const open = useMeetStatus().data?.card;
+  const { card: open, newHere } = useMeetStatus().data ?? {};
   const unopened: Person =
     me.pulseVisibility === 'named'
-      ? namedPerson(me)
+      ? { id: me.id, kind: 'named', name: firstName(me.displayName ?? '') }
       : { id: me.id, kind: 'alias', name: t('card.freshAlias') };
   const line = truncate(cleanLine(details.line), limits.meet.lineLength);
   return (
     <View style={styles.preview}>
       <FieldLabel label={t('card.preview')} />
-      <MeetCardView person={open ?? unopened} details={{ ...details, line }} />
+      <MeetCardView person={open ?? unopened} details={{ ...details, line }} newHere={newHere} />
     </View>
   );
 }

@@ -2,6 +2,8 @@ import {
   cardChoicesSchema,
   meetEndpoints,
   type CardChoices,
+  type CardDetails,
+  type MeetIntent,
   type MyCard,
 } from '@hereabouts/contracts';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
@@ -11,10 +13,13 @@ import { showError } from '../../core/feedback/toast';
 import { useFreshPosition } from '../../location/freshPosition';
 import { meetKeys, usePatchStatus } from '../queries';
 
-const storedChoices = { key: 'meet.choices', schema: cardChoicesSchema };
+/** A card that is still being written may lack its intent. */
+export type ShownDetails = Omit<CardDetails, 'intent'> & { intent?: MeetIntent };
+export type CardValues = Omit<CardChoices, 'intent'> & ShownDetails;
 
-const FIRST_CHOICES: CardChoices = {
-  intent: 'anything',
+const storedChoices = { key: 'meet.choices', schema: cardChoicesSchema.omit({ intent: true }) };
+
+const FIRST_CHOICES: CardValues = {
   interests: [],
   languages: ['en'],
   line: '',
@@ -22,8 +27,8 @@ const FIRST_CHOICES: CardChoices = {
   listed: true,
 };
 
-/** What my last card said, without its line: that would give each fresh alias away. */
-export function useLastChoices(): CardChoices | undefined {
+/** My last card, less its intent, which is chosen anew, and its line, which would link aliases. */
+export function useLastChoices(): CardValues | undefined {
   const { storage } = useServices();
   const { data, isPending } = useQuery({
     queryKey: [storedChoices.key],

@@ -1,22 +1,27 @@
-import { limits } from '@hereabouts/contracts';
-import { Sheet } from '@hereabouts/design';
-import { useEffect, useState, type ReactElement } from 'react';
+import { isUpcoming, limits, MINUTE_MS } from '@hereabouts/contracts';
+import { spacing } from '@hereabouts/design';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ConversationProps } from '../../chat/extension';
+import { useNow } from '../../core/services/hooks';
 import { useServices } from '../../core/services/services';
 import { formatTimeLeft } from '../../pulses/life/lifeWords';
 import { LifetimeBanner } from '../../pulses/life/LifetimeBanner';
 import { lifetimeOf } from '../../pulses/life/useLife';
-import { Points } from '../../settings/Points';
-import { MeetCardView } from '../card/MeetCardView';
-import { chatNotificationId } from '../notifications';
-import { useMeetChat } from './meetChat';
+import { CheckInBanner } from '../checkIn/CheckInBanner';
+import { acceptedNotificationId } from '../notifications';
+import { PlanPanel } from '../plan/PlanPanel';
+import { useExplain } from './AboutSheet';
+import { useMeetChat, usePlan } from './meetChat';
 
 export function MeetSubtitle({ conversation: { id, peer } }: ConversationProps): string | null {
   const { t } = useTranslation('meet');
   const chat = useMeetChat(id).data;
   if (!chat || peer?.kind === 'deleted') return null;
-  return t(chat.card ? 'chat.nearby' : 'chat.inPulse');
+  if (!chat.card) return t('chat.inPulse');
+  if (chat.met) return t('chat.nearby');
+  return chat.newHere === undefined ? null : t(chat.newHere ? 'card.newHere' : 'card.established');
 }
 
 export function MeetEndedPreview({
@@ -27,52 +32,51 @@ export function MeetEndedPreview({
   return useMeetChat(conversation.id).data?.kept ? t('closing.kept.title') : text;
 }
 
-export function MeetBanner({ conversation }: ConversationProps): ReactElement {
-  const { id, peer, me } = conversation;
-  const { t } = useTranslation(['meet', 'common']);
-  const { device } = useServices();
-  const chat = useMeetChat(id).data;
-  const [explaining, setExplaining] = useState(false);
-
-  useEffect(() => void device.notifications.cancel(chatNotificationId(id)), [device, id]);
-
+/** The plan and a check-in that is due, above a meet chat or the direct chat that it led to. */
+export function PlanBanner({
+  conversation,
+  children,
+}: PropsWithChildren<ConversationProps>): ReactElement {
+  const plan = usePlan(conversation.id);
   return (
-    <>
-      <LifetimeBanner
-        lifetime={lifetimeOf(conversation)}
-        fullMs={limits.meet.chatMs}
-        endedTitle={t(chat?.kept ? 'keep.moved' : 'closing.ended.title')}
-        describe={life => ({
-          title: t('chat.fades', { time: formatTimeLeft(life) }),
-          subtitle: t('chat.unless'),
-        })}
-        onPress={() => setExplaining(true)}
-      />
-      <Sheet
-        visible={explaining}
-        title={t('chat.about')}
-        closeLabel={t('common:close')}
-        onClose={() => setExplaining(false)}
-      >
-        {peer && chat?.card && (
-          <MeetCardView
-            person={peer}
-            details={chat.card}
-            subtitle={t(`intents.${chat.card.intent}.phrase`)}
-          />
-        )}
-        <Points
-          points={[
-            {
-              icon: me.kind === 'named' ? 'account-outline' : 'incognito',
-              title: t('chat.appearance', { name: me.name }),
-              body: t(me.kind === 'named' ? 'chat.namedBody' : 'chat.aliasBody'),
-            },
-            { icon: 'timer-sand', title: t('chat.lifetime'), body: t('chat.lifetimeBody') },
-            { icon: 'shield-outline', title: t('chat.advice'), body: t('chat.adviceBody') },
-          ]}
-        />
-      </Sheet>
-    </>
+    <View style={styles.banners}>
+      {children}
+      <CheckInBanner conversationId={conversation.id} />
+      {plan && <PlanPanel conversation={conversation} plan={plan} />}
+    </View>
   );
 }
+
+export function MeetBanner({ conversation }: ConversationProps): ReactElement {
+  const { id } = conversation;
+  const { t } = useTranslation('meet');
+  const { device } = useServices();
+  const explain = useExplain();
+  const kept = useMeetChat(id).data?.kept;
+  const plan = usePlan(id);
+  const now = useNow(MINUTE_MS);
+  const isHeldOpen = plan?.confirmed && isUpcoming(plan, now);
+
+  useEffect(() => void device.notifications.cancel(acceptedNotificationId(id)), [device, id]);
+
+  return (
+    <PlanBanner conversation={conversation}>
+      {!isHeldOpen && (
+        <LifetimeBanner
+          lifetime={lifetimeOf(conversation)}
+          fullMs={limits.meet.chatMs}
+          endedTitle={t(kept ? 'keep.moved' : 'closing.ended.title')}
+          describe={life => ({
+            title: t('chat.fades', { time: formatTimeLeft(life) }),
+            subtitle: t('chat.unless'),
+          })}
+          onPress={explain}
+        />
+      )}
+    </PlanBanner>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm },
+});

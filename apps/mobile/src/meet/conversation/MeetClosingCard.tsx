@@ -9,7 +9,6 @@ import { PersonAvatar } from '../../people/PersonAvatar';
 import { ClosingFrame } from '../../pulses/life/ClosingFrame';
 import { lifetimeOf } from '../../pulses/life/useLife';
 import { useMeetChat } from './meetChat';
-import { PlanCard } from './PlanCard';
 
 export function MeetClosingCard({
   conversation,
@@ -23,13 +22,9 @@ export function MeetClosingCard({
   const outcome = kept ? 'kept' : unkept;
   return (
     <ClosingFrame
-      beneath={
-        plan?.confirmed &&
-        outcome !== 'ended' && <PlanCard conversation={conversation} plan={plan} />
-      }
       lifetime={lifetime}
       title={t(`closing.${outcome}.title`)}
-      reason={t(`closing.${outcome}.reason`)}
+      reason={t(kept && plan ? 'closing.kept.withPlan' : `closing.${outcome}.reason`)}
     >
       {kept && peer && <Reveal persona={peer} {...kept} />}
       {children}

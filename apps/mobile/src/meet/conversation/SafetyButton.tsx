@@ -10,6 +10,7 @@ import { usePersonSheets } from '../../chat/PersonSheets';
 import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
 import { useServices } from '../../core/services/services';
 import { useBlockOn } from '../../people/blocks';
+import { useExplain } from './AboutSheet';
 
 /** The shield in a meet chat's header. */
 export function SafetyButton({ conversation }: ConversationProps): ReactElement | null {
@@ -18,6 +19,7 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
   const { api } = useServices();
   const chat = useChat();
   const sheets = usePersonSheets();
+  const explain = useExplain();
   const { muted } = conversation;
   const blocked = useBlockOn(peer ? knownAs(peer) : undefined) !== undefined;
   const [shown, show] = useState<'menu' | 'end' | null>(null);
@@ -33,6 +35,7 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
     <>
       <IconButton icon="shield-outline" label={t('chat.safety')} onPress={() => show('menu')} />
       <MenuSheet visible={shown === 'menu'} title={t('chat.safety')} onClose={close}>
+        <MenuItem icon="information-outline" label={t('chat.about')} onPress={explain} />
         {!isClosed(conversation) && (
           <>
             <MenuItem

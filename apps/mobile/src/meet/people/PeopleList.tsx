@@ -75,12 +75,13 @@ interface PersonCardProps {
 }
 
 const PersonCard = memo(function PersonCard({ card, mine, onMenu }: PersonCardProps): ReactElement {
-  const target = { kind: 'card', cardId: card.id } as const;
+  const target = { kind: 'card', cardId: card.id, version: card.version } as const;
   return (
     <View style={styles.card}>
       <MeetCardView
         person={card}
         details={card}
+        newHere={card.newHere}
         liked={mine.interests}
         action={<WaveButton person={card} me={mine} intents={[card.intent, mine.intent]} />}
         menu={<StrangerButton person={card} target={target} onPress={onMenu} />}

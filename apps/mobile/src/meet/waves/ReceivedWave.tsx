@@ -51,6 +51,7 @@ export function ReceivedWave({ wave, liked, onAccepted, onMenu }: ReceivedWavePr
     <MeetCardView
       person={person}
       details={card}
+      newHere={wave.newHere}
       subtitle={card ? undefined : origin}
       liked={liked}
       menu={

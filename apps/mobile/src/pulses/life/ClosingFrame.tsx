@@ -15,8 +15,6 @@ interface ClosingFrameProps {
   /** Why it closed, as a sentence. When it will be deleted is added. */
   reason: string;
   children?: ReactNode;
-  /** Another card, which folds away with this one. */
-  beneath?: ReactNode;
 }
 
 /** The card that takes the composer's place after fading. Folded, it leaves room to read. */
@@ -25,7 +23,6 @@ export function ClosingFrame({
   title,
   reason,
   children,
-  beneath,
 }: ClosingFrameProps): ReactElement {
   const { t } = useTranslation('pulses');
   const deletion = deletesAt(Date.parse(lifetime.fadesAt));
@@ -33,7 +30,7 @@ export function ClosingFrame({
   const rising = useRising(true);
   const [open, setOpen] = useState(true);
   return (
-    <Animated.View style={[styles.cards, rising]}>
+    <Animated.View style={rising}>
       <Card aria-label={title} style={styles.card}>
         <FoldHeading open={open} onChange={setOpen} style={styles.heading}>
           <Text
@@ -55,13 +52,11 @@ export function ClosingFrame({
           </>
         )}
       </Card>
-      {open && beneath}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.sm },
   card: { gap: spacing.md },
   heading: { marginVertical: -spacing.sm },
 });

@@ -62,6 +62,8 @@ describe('a card', () => {
         interests: ['liveMusic'],
         languages: ['de'],
         line: '',
+        newHere: true,
+        version: 0,
       },
     ]);
   });

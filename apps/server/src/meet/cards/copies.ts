@@ -40,5 +40,8 @@ export async function recentVersions(
   });
   if (!card) return copies;
   const { displayName } = await manager.findOneByOrFail(User, { id: card.userId });
-  return [{ ...card, cardId, displayName }, ...copies.filter(copy => copy.version !== card.version)];
+  return [
+    { ...card, cardId, displayName },
+    ...copies.filter(copy => copy.version !== card.version),
+  ];
 }

@@ -48,7 +48,11 @@ export class Endings {
     const { tx, now, membership, mine, theirs } = meeting;
     if (meetChat(membership).endedAt) return;
     const { knownAs } = theirs.identity;
-    await rememberPass(tx.manager, { passerId: mine.userId, passedId: theirs.userId, knownAs }, now);
+    await rememberPass(
+      tx.manager,
+      { passerId: mine.userId, passedId: theirs.userId, knownAs },
+      now
+    );
     await this.close(meeting);
   }
 
@@ -58,7 +62,9 @@ export class Endings {
     const conversationId = In(await chatIdsOf(tx, blockerId));
     const sides = await tx.manager.findBy(Side, { conversationId, userId: blockedId });
     // A friend's plan goes only if it is them whom I meant to block, or it would unmask an alias.
-    const isMeant = block.kind === 'named' || sides.some(side => side.directId && isSameAppearance(side.identity, block));
+    const isMeant =
+      block.kind === 'named' ||
+      sides.some(side => side.directId && isSameAppearance(side.identity, block));
     const ids = sides.map(side => side.conversationId);
     for (const { id, kind } of await this.lockOpen(tx, ids)) {
       if (kind === 'meet' || isMeant) await this.meetings.change(tx, blockerId, id, this.close);

@@ -1,10 +1,4 @@
-import {
-  aiEndpoints,
-  DAY_MS,
-  HOUR_MS,
-  meEndpoints,
-  meetEndpoints,
-} from '@hereabouts/contracts';
+import { aiEndpoints, DAY_MS, HOUR_MS, meEndpoints, meetEndpoints } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
 import { cannedAi } from '../../../../../dev/ai/cannedAi';
 import { ringingCall } from '../../../../../test/server/calls';
@@ -105,7 +99,11 @@ describe('a plan', () => {
     const second = await propose(ben, id, 'The bridge');
     await expectRefusal(confirmPlan(ben, id, first?.id), 'plan_changed');
     await Promise.all([confirmPlan(ana, id, second?.id), confirmPlan(ana, id, second?.id)]);
-    expect((await meetChatOf(ben, id)).plan).toEqual({ ...second, confirmed: true, sign: expect.anything() });
+    expect((await meetChatOf(ben, id)).plan).toEqual({
+      ...second,
+      confirmed: true,
+      sign: expect.anything(),
+    });
     expect((await historyOf(ben, id)).slice(2)).toMatchObject([
       { system: { event: 'meet.proposed' }, text: 'Night market' },
       { system: { event: 'meet.proposed' }, text: 'The bridge' },

@@ -140,7 +140,8 @@ describe('a plan', () => {
   test('is unread for the other at each step, once, and is cancelled only as it was seen', async () => {
     const pair = await acquaintances(server);
     const { ana, ben, id } = pair;
-    const unread = () => Promise.all([ana, ben].map(async one => (await chatOf(one, id)).unreadCount));
+    const unread = () =>
+      Promise.all([ana, ben].map(async one => (await chatOf(one, id)).unreadCount));
     const first = await confirmed(pair);
     expect(await unread()).toEqual([1, 2]);
     const second = await proposed(pair, HOUR_MS);

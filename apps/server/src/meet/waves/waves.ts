@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, limits, type ServerEvent, type Wave, type WaveOpener, type WaveTarget } from '@hereabouts/contracts';
+import {
+  DAY_MS,
+  limits,
+  type ServerEvent,
+  type Wave,
+  type WaveOpener,
+  type WaveTarget,
+} from '@hereabouts/contracts';
 import { MoreThan } from 'typeorm';
 import type { Conversations } from '../../conversations';
 import type { Tx } from '../../db/database';
@@ -121,7 +128,9 @@ export class Waves {
     // Waving and taking it back, over and over, must not keep ringing someone's phone.
     const pair = { senderId, recipientId, state: 'withdrawn' } as const;
     const takenBack = await pendingWaves(tx.manager, pair, now);
-    const event: ServerEvent = takenBack.some(({ sender }) => sender.knownAs === wave.sender.knownAs)
+    const event: ServerEvent = takenBack.some(
+      ({ sender }) => sender.knownAs === wave.sender.knownAs
+    )
       ? { type: 'meet.changed' }
       : { type: 'wave.new', wave: waveView(wave, recipientId, users, now) };
     tell(tx, this.platform, wave.state === 'shown' ? [recipientId] : [], event);

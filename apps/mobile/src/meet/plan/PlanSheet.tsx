@@ -1,19 +1,19 @@
-import { limits, meetChatEndpoints, MINUTE_MS, type Proposal } from '@hereabouts/contracts';
-import { Button, Sheet, TextField } from '@hereabouts/design';
 import {
-  createContext,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+  isUpcoming,
+  limits,
+  meetChatEndpoints,
+  MINUTE_MS,
+  type Proposal,
+} from '@hereabouts/contracts';
+import { Button, Sheet, TextField } from '@hereabouts/design';
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConversationProps } from '../../chat/extension';
 import { ErrorBanner } from '../../core/ui/ErrorBanner';
 import { useServices } from '../../core/services/services';
 import { useProvided } from '../../core/services/useProvided';
 import { useRequiredLine } from '../../core/ui/useRequiredLine';
-import { useChatChange, useMeetChat } from './meetChat';
+import { useChatChange, usePlan } from '../conversation/meetChat';
 import { roundTime } from './planTime';
 import { TimeChooser } from './TimeChooser';
 
@@ -26,17 +26,13 @@ export function usePropose(): () => void {
   return useProvided(ProposeContext);
 }
 
-export function PlanProvider(props: PropsWithChildren<ConversationProps>): ReactNode {
-  return props.conversation.kind === 'meet' ? <PlanSheet {...props} /> : props.children;
-}
-
-function PlanSheet({
+export function PlanSheet({
   conversation: { id },
   children,
 }: PropsWithChildren<ConversationProps>): ReactElement {
   const { t } = useTranslation(['meet', 'common']);
   const { clock } = useServices();
-  const plan = useMeetChat(id).data?.plan;
+  const plan = usePlan(id);
   const [visible, setVisible] = useState(false);
   const [time, setTime] = useState(0);
   // What was typed outlives a sheet that is closed by mistake.
@@ -44,7 +40,7 @@ function PlanSheet({
   const place = useRequiredLine('', limits.meet.placeLength, t('plan.placeMissing'));
   const propose = useChatChange(
     (api, body: Proposal) => api.call(meetChatEndpoints.propose, { params: { id }, body }),
-    { inlineError: true }
+    { meta: { inlineError: true } }
   );
 
   function open(): void {
@@ -74,7 +70,7 @@ function PlanSheet({
       {children}
       <Sheet
         visible={visible}
-        title={t(plan ? 'plan.change' : 'plan.make')}
+        title={t(plan && isUpcoming(plan, clock.now()) ? 'plan.change' : 'plan.make')}
         closeLabel={t('common:close')}
         onClose={() => setVisible(false)}
         onClosed={propose.reset}

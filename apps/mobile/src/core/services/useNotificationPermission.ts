@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { PermissionState } from '../../native/device';
+import { useServices } from './services';
+
+const queryKey = ['notificationPermission'];
+
+interface NotificationPermission {
+  /** Checked again on every return, such as from the phone's settings. */
+  state: PermissionState | undefined;
+  request: () => Promise<PermissionState>;
+}
+
+export function useNotificationPermission(): NotificationPermission {
+  const { device, queryClient } = useServices();
+  const { data: state } = useQuery({
+    queryKey,
+    queryFn: () => device.notifications.checkPermission(),
+    enabled: useIsFocused(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+
+  async function request(): Promise<PermissionState> {
+    const answer = await device.notifications.requestPermission();
+    queryClient.setQueryData(queryKey, answer);
+    return answer;
+  }
+
+  return { state, request };
+}

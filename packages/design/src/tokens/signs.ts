@@ -1,0 +1,13 @@
+/** The full-screen colours by which two people find each other. Bright in both schemes, to be seen. */
+export const signGrounds = {
+  yellow: '#FACC15',
+  orange: '#FB8B24',
+  red: '#F4433F',
+  pink: '#FF9ED2',
+  purple: '#B57BFA',
+  blue: '#4DA8FF',
+  green: '#3DDC73',
+  white: '#FFFFFF',
+} as const;
+
+export const signInk = '#08131B';

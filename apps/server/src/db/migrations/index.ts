@@ -17,7 +17,7 @@ import { MentionsMigration } from './16-mentions';
 import { ActivityLogMigration } from './17-activityLog';
 import { RequestsMigration } from './18-requests';
 import { AccountOwnershipMigration } from './19-accountOwnership';
-import { MeetPlansMigration } from './16-meetPlans';
+import { MeetPlansMigration } from './20-meetPlans';
 
 export const migrations = [
   AccountsMigration,

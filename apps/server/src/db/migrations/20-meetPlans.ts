@@ -27,7 +27,7 @@ interface OldPlan {
 }
 
 export class MeetPlansMigration extends TablesMigration {
-  readonly name = 'MeetPlans1799280000016';
+  readonly name = 'MeetPlans1799280000020';
 
   protected readonly tables = {
     meet_plans: `

@@ -2,12 +2,9 @@ import { foldedWords, type NearbyPulse, type RecentActivity } from '@hereabouts/
 import { recentActivityOf } from '../../conversations';
 import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
-/** A row of the list, less what depends on who asks. */
-type Row = Omit<NearbyPulse, 'distanceM'>;
-
 /** A cached pulse. What is costly to derive is derived when first needed, and kept. */
 export class Listing {
-  private answer: Row | null = null;
+  private answer: NearbyPulse | null = null;
   private parsedActivity: RecentActivity | null = null;
   private foldedTitle: string | null = null;
 
@@ -42,7 +39,9 @@ export class Listing {
   }
 
   /** For a pulse that is alive at `now`: until it fades, its answer does not depend on the time. */
-  present(now: number): Row {
-    return (this.answer ??= { activity: this.activity, ...presentPulse(this.facts, now) });
+  present(now: number, distanceM: number): NearbyPulse {
+    this.answer ??= { ...presentPulse(this.facts, now), activity: this.activity, distanceM };
+    // V8 copies an object far faster when that adds no key to it.
+    return { ...this.answer, distanceM };
   }
 }

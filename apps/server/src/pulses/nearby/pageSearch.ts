@@ -78,7 +78,7 @@ export class PageSearch implements Search {
     const shown = this.best.slice(0, nearbyPage);
     const last = this.best.length > nearbyPage && shown.at(-1);
     return {
-      items: shown.map(({ listing, distanceM }) => ({ distanceM, ...listing.present(this.now) })),
+      items: shown.map(({ listing, distanceM }) => listing.present(this.now, distanceM)),
       nextCursor: last ? formatCursor(last) : null,
     };
   }

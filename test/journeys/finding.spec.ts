@@ -80,6 +80,7 @@ test('an invitation travels as a link and a card, and opens after sign-up, from 
     await ana.member.socket.say(id, 'We are left of the mixer');
     await ben.page.getByRole('button', { name: 'Invitation to a pulse' }).click();
     await expect(pulseButton(ben, 'Main stage')).toContainText('1 person');
+    await expect(ben.page.getByText(link)).toHaveCount(0);
     await ben.checkpoint('invitation-card');
     await pulseButton(ben, 'Main stage').click();
     await expectText(ben, "You're too far away to join this pulse.");

@@ -34,7 +34,8 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
 
   const placeholder = placeholderOf(message);
   const link = linkCardOf(useChatExtensions(), message.text);
-  const text = (placeholder ?? link?.summary)?.text ?? withoutPiledMarks(message.text ?? '');
+  const written = (placeholder ?? link?.summary ?? message).text ?? '';
+  const text = withoutPiledMarks(written);
   const filled = mine && !placeholder;
   const plainTone = placeholder ? 'muted' : 'text';
   const linkTone = filled ? 'onAccent' : 'accent';
@@ -69,7 +70,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         buttonTone={linkTone}
         ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
       >
-        <WithMentions text={message.text ?? text} mentions={message.mentions} tone={linkTone}>
+        <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
             kindPolicies[kind].opensLinks ? <LinkedText text={words} linkTone={linkTone} /> : words
           }

@@ -10,7 +10,8 @@ interface Rate {
 }
 
 /** Rows are named for a route or an event. `address` and `member` count those without a row. */
-export type RateLimits = Record<string, Rate> & Record<'address' | 'member' | 'socket', Rate>;
+export type RateLimits = Record<string, Rate> &
+  Record<'address' | 'member' | 'socket' | 'openSockets', Rate>;
 
 /**
  * Guards against floods, far above real use, and counted by each process for itself. Sizes and the
@@ -26,8 +27,9 @@ const RATE_LIMITS: RateLimits = {
 
   // Per member.
   member: { burst: 3000, perSecond: 100 },
-  // Opening one. The burst is also how many may be open.
   socket: { burst: 200, perSecond: 2 },
+  // Each multiplies the cost of the member's events. Past this many, the oldest gives way.
+  openSockets: { burst: 16, perSecond: 0 },
   // Any frame, before it is validated and counted as its event.
   frame: { burst: 6000, perSecond: 200 },
   'message.send': { burst: 1000, perSecond: 10 },

@@ -24,7 +24,8 @@ export class Gateway {
     handleProtocols: () => 'bearer',
   });
   private readonly unanswered = new WeakSet<WebSocket>();
-  private readonly openCounts = new Map<string, number>();
+  /** Oldest first. */
+  private readonly openByMember = new Map<string, WebSocket[]>();
   /** Closed sockets whose last frames and listeners are still being handled. */
   private readonly leaving = new Set<Promise<void>>();
   private readonly sweeper = setInterval(() => {
@@ -43,12 +44,9 @@ export class Gateway {
       if (request.url !== '/ws') throw new Refusal('not_found');
       const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
       const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
-      const countOpen = this.counterOf(caller.userId);
-      if (countOpen() >= this.admission.limiter.limits.socket.burst)
-        throw new Refusal('rate_limited');
       stream.off('error', ignore);
       this.server.handleUpgrade(request, stream, head, socket => {
-        this.serve(socket, new Connection(caller, socket, stream, countOpen));
+        this.serve(socket, new Connection(caller, socket, stream, this.counterOf(caller.userId)));
       });
     } catch (error) {
       refuseUpgrade(stream, asRefusal(error, this.log, 'upgrade'));
@@ -70,7 +68,7 @@ export class Gateway {
   }
 
   private serve(socket: WebSocket, connection: Connection): void {
-    this.count(connection.userId, 1);
+    this.add(connection.userId, socket);
     let waiting = 0;
     const { sockets, admission, log } = this;
     const attached = sockets.attach(connection).catch(this.logFailure);
@@ -97,7 +95,7 @@ export class Gateway {
     socket.on('pong', () => this.unanswered.delete(socket));
     socket.on('error', ignore);
     socket.on('close', () => {
-      this.count(connection.userId, -1);
+      this.remove(connection.userId, socket);
       const left = inbox
         .drained()
         .then(() => sockets.detach(connection))
@@ -108,13 +106,20 @@ export class Gateway {
   }
 
   private counterOf(userId: string): () => number {
-    return () => this.openCounts.get(userId) ?? 0;
+    return () => this.openByMember.get(userId)?.length ?? 0;
   }
 
-  private count(userId: string, change: number): void {
-    const count = (this.openCounts.get(userId) ?? 0) + change;
-    if (count > 0) this.openCounts.set(userId, count);
-    else this.openCounts.delete(userId);
+  private add(userId: string, socket: WebSocket): void {
+    const open = [...(this.openByMember.get(userId) ?? []), socket];
+    // Most likely it is dead: a phone that loses its signal closes nothing.
+    if (open.length > this.admission.limiter.limits.openSockets.burst) open.shift()?.terminate();
+    this.openByMember.set(userId, open);
+  }
+
+  private remove(userId: string, socket: WebSocket): void {
+    const others = this.openByMember.get(userId)?.filter(other => other !== socket);
+    if (others?.length) this.openByMember.set(userId, others);
+    else this.openByMember.delete(userId);
   }
 
   private sweep(): void {

@@ -11,7 +11,6 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../core/text/time';
-import { t } from '../../i18n';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
 import { linkCardOf, useChatExtensions } from '../extension';
@@ -78,9 +77,8 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       </FoldedText>
       <TimeAndStatus
         {...timeAndStatus}
-        sender={
-          forMe ? t('chat:mentions.forMe', { name: senderName(message) }) : senderName(message)
-        }
+        sender={senderName(message)}
+        forMe={forMe}
         tone={filled ? 'onAccent' : 'muted'}
         onPress={showMenu}
         style={sharesLastLine && styles.inCorner}

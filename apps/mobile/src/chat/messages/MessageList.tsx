@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     end: spacing.md,
     bottom: spacing.sm,
-    gap: spacing.lg,
+    gap: spacing.xl,
     pointerEvents: 'box-none',
   },
   // Starting just inside the first row keeps it, not its new neighbour, as the list's anchor.

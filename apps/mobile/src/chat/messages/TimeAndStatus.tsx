@@ -15,6 +15,7 @@ interface TimeAndStatusContent {
 interface TimeAndStatusProps extends TimeAndStatusContent {
   /** For screen readers, which cannot tell by the bubble's side. */
   sender: string;
+  forMe?: boolean;
   tone: TextTone;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +26,7 @@ export function TimeAndStatus({
   time,
   status,
   sender,
+  forMe,
   tone,
   onPress,
   style,
@@ -33,7 +35,7 @@ export function TimeAndStatus({
   const details = status ? `${time}, ${t(`message.${status}`)}` : time;
   return (
     <Touchable
-      aria-label={t('message.options', { details })}
+      aria-label={t(forMe ? 'message.optionsForMe' : 'message.options', { details })}
       accessibilityHint={t('message.sender', { sender })}
       hitSlop={spacing.md}
       onPress={onPress}

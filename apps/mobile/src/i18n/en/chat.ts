@@ -57,7 +57,6 @@ export const chat = {
     picker: 'People to mention',
     pick: 'Mention {{name}}',
     limit: 'A message can mention {{count}} people at most',
-    forMe: '{{name}}, to you',
   },
   alerts: {
     title: 'Alerts',
@@ -80,6 +79,7 @@ export const chat = {
   later: { loading: 'Loading later messages', retry: 'Load later messages' },
   message: {
     options: '{{details}}. Show options',
+    optionsForMe: '{{details}}, to you. Show options',
     sender: 'Sender: {{sender}}',
     queued: 'Queued',
     sent: 'Sent',

@@ -58,6 +58,7 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
   const device: BrowserPhone['device'] = {
     serverUrl: link.serverUrl,
     region: store.getState().region,
+    model: 'Preview phone',
     uses24HourClock: () =>
       !new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
     storage: createStorage(`${phoneStateKey(name)}/`),

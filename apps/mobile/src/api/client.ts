@@ -6,6 +6,7 @@ import {
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
+  type SessionEnd,
 } from '@hereabouts/contracts';
 import axios, { AxiosError, isCancel, type AxiosResponse, type GenericAbortSignal } from 'axios';
 import { z } from 'zod';
@@ -45,7 +46,7 @@ interface ApiOptions {
   serverUrl: string;
   clock: Clock;
   token: () => string | null;
-  onSessionEnded?: () => void;
+  onSessionEnded?: (reason?: SessionEnd) => void;
 }
 
 function fillPath(path: string, params: RequestParts['params']): string {
@@ -97,7 +98,9 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
 
     if (response.status >= 300) {
       const refusal = refusalOf(response, clock.now());
-      if (bearer && refusal.code === 'unauthorized') onSessionEnded?.();
+      if (bearer && refusal.code === 'unauthorized') {
+ onSessionEnded?.(errorBodySchema.parse(response.data).error.sessionEnd);
+}
       throw refusal;
     }
     if (!endpoint.response && response.status === 204) return undefined;

@@ -15,7 +15,7 @@ const OPEN_TIMEOUT_MS = 15 * SECOND_MS;
 export interface WebSocketLike {
   onopen: (() => void) | null;
   onmessage: ((event: { data: unknown }) => void) | null;
-  onclose: ((event: { code?: number }) => void) | null;
+  onclose: ((event: { code?: number; reason?: string }) => void) | null;
   send: (data: string) => void;
   close: () => void;
 }
@@ -32,7 +32,7 @@ interface ConnectionHandlers {
   onOpen: () => void;
   onEvent: (event: ServerEvent) => void;
   /** It closed, never opened, or stopped answering. */
-  onLost: (closeCode?: number) => void;
+  onLost: (closeCode?: number, reason?: string) => void;
 }
 
 /** One WebSocket from opening to loss, with the heartbeat that notices a silent one. */
@@ -70,16 +70,16 @@ export function watchConnection(
     webSocket.close();
   }
 
-  function lose(closeCode?: number): void {
+  function lose(closeCode?: number, reason?: string): void {
     close();
-    handlers.onLost(closeCode);
+    handlers.onLost(closeCode, reason);
   }
 
   webSocket.onopen = () => {
     setTimer(limits.transport.heartbeatMs, probe);
     handlers.onOpen();
   };
-  webSocket.onclose = ({ code }) => lose(code);
+  webSocket.onclose = ({ code, reason }) => lose(code, reason);
   webSocket.onmessage = ({ data }) => {
     // A newer server may send events that this app does not know yet.
     const event = parseJson(String(data), tolerant(serverEventSchema));

@@ -1,4 +1,4 @@
-import type { ClientEvent, ServerEvent, ServerEventOf } from '@hereabouts/contracts';
+import { sessionEndSchema, type ClientEvent, type ServerEvent, type ServerEventOf, type SessionEnd } from '@hereabouts/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { backoffMs } from './backoff';
 import type { Cancel, Clock } from './clock';
@@ -32,7 +32,7 @@ interface SocketOptions {
   serverUrl: string;
   clock: Clock;
   openWebSocket: (url: string, protocols: string[]) => WebSocketLike;
-  onSessionEnded: () => void;
+  onSessionEnded: (reason?: SessionEnd) => void;
   /** A WebSocket does not tell why it failed to open, so a refused token looks like this too. */
   onFailedToOpen?: () => void;
   random?: () => number;
@@ -76,11 +76,11 @@ export function createSocket(options: SocketOptions): Socket {
     events.emit(event);
   }
 
-  function onLost(closeCode?: number): void {
+  function onLost(closeCode?: number, reason?: string): void {
     connection = undefined;
     if (closeCode === SESSION_ENDED) {
       stop();
-      return options.onSessionEnded();
+      return options.onSessionEnded(sessionEndSchema.safeParse(reason).data);
     }
     if (!isOpen()) options.onFailedToOpen?.();
     cancelRetry = clock.after(backoffMs(failures++, options.random), reconnect);

@@ -13,13 +13,14 @@ export interface PhoneEntry {
 }
 
 interface PhoneFieldProps {
+  label: string;
   value: PhoneEntry;
   error?: string;
   onChange: (entry: PhoneEntry) => void;
   onSubmit: () => void;
 }
 
-export function PhoneField({ value, error, onChange, onSubmit }: PhoneFieldProps): ReactElement {
+export function PhoneField({ label, value, error, onChange, onSubmit }: PhoneFieldProps): ReactElement {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);
@@ -34,7 +35,7 @@ export function PhoneField({ value, error, onChange, onSubmit }: PhoneFieldProps
   return (
     <>
       <TextField
-        label={t('welcome.phoneLabel')}
+        label={label}
         value={value.text}
         placeholder={exampleNumber(value.country)}
         error={error}

@@ -1,16 +1,16 @@
-import { authEndpoints, meEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import { authEndpoints, limits, meEndpoints, SECOND_MS, truncate, type EndpointInput } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { ApiError } from '../api/ApiError';
 import { useServices } from '../core/services/services';
 import { retire } from '../native/mapping/retire';
-import type { Routes } from '../routes';
+import type { SentCode } from '../routes/auth';
 
 const SIGN_OUT_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** Being told to wait is no failure: Code entry counts the wait down. */
-export function useRequestCode(): UseMutationResult<Routes['CodeEntry'], Error, string> {
+export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
   const { api } = useServices();
   return useMutation({
     meta: { inlineError: true },
@@ -30,14 +30,18 @@ export function useRequestCode(): UseMutationResult<Routes['CodeEntry'], Error, 
   });
 }
 
-export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
-  const { api, session } = useServices();
+type Attempt = Pick<EndpointInput<typeof authEndpoints.verify>['body'], 'code' | 'answer' | 'startAfresh'>;
+
+export function useVerifyCode(phone: string): UseMutationResult<void, Error, Attempt> {
+  const { api, device, session } = useServices();
   // With it, a right code whose answer was lost can be tried again.
   const [clientId] = useState(() => uuid());
   return useMutation({
     meta: { inlineError: true },
-    async mutationFn(code: string) {
-      const { token } = await api.call(authEndpoints.verify, { body: { phone, code, clientId } });
+    async mutationFn(attempt: Attempt) {
+      const deviceName = truncate(device.model, limits.account.deviceNameLength);
+      const body = { ...attempt, phone, clientId, deviceName };
+      const { token } = await api.call(authEndpoints.verify, { body });
       await session.begin(token);
     },
   });
@@ -62,8 +66,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     meta: { inlineError: true },
     async mutationFn() {
       await api.call(meEndpoints.remove);
-      session.endReason.setState('accountDeleted');
-      await session.end();
+      await session.end('accountDeleted');
     },
   });
 }

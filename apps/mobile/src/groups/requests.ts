@@ -3,12 +3,15 @@ import {
   groupEndpoints,
   type Conversation,
   type EndpointInput,
+  type Profile,
 } from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../api/client';
 import { useChat } from '../chat/ChatContext';
 import { participantsKey } from '../chat/useParticipants';
+import { showToast } from '../core/feedback/toast';
 import { useServices } from '../core/services/services';
+import { t } from '../i18n';
 
 type Request<Input> = UseMutationResult<Conversation, Error, Input>;
 export type NewConversation = EndpointInput<typeof conversationEndpoints.create>['body'];
@@ -39,8 +42,13 @@ export function useRenameGroup(id: string): Request<string> {
   );
 }
 
-export function useAddToGroup(id: string): Request<string[]> {
-  return useConversationRequest((api, userIds) =>
-    api.call(groupEndpoints.add, { params: { id }, body: { userIds } })
-  );
+export function useAddToGroup(id: string): Request<Profile[]> {
+  return useConversationRequest(async (api, people) => {
+    const body = { userIds: people.map(person => person.id) };
+    const { invitedIds, ...group } = await api.call(groupEndpoints.add, { params: { id }, body });
+    const invited = people.filter(person => invitedIds.includes(person.id));
+    const names = invited.map(person => person.displayName).join(', ');
+    if (names) showToast(t('requests:invitation.sent', { names }), 'info');
+    return group;
+  });
 }

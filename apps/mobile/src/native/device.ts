@@ -6,6 +6,8 @@ export interface Device {
   serverUrl: string;
   /** The ISO 3166 code of the phone's region, such as `GB`, if its settings name one. */
   region: string | null;
+  /** What kind of phone it is, such as "Pixel 9". It names it in the member's list of devices. */
+  model: string;
   uses24HourClock(): boolean;
   storage: DeviceStorage;
   keychain: DeviceKeychain;

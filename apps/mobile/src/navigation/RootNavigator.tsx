@@ -4,6 +4,7 @@ import { useMe } from '../auth/me';
 import { MeProvider } from '../auth/MeProvider';
 import { useServices } from '../core/services/services';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
+import { DormantAccountScreen } from '../screens/DormantAccountScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import type { SessionServices } from '../wiring/AppFeature';
@@ -33,6 +34,7 @@ export function RootNavigator({ session }: RootNavigatorProps): ReactElement {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+        <Stack.Screen name="DormantAccount" component={DormantAccountScreen} />
       </Stack.Navigator>
     </ThemedNavigation>
   );

@@ -1,5 +1,8 @@
+/** Times are epoch milliseconds on the server's clock. */
+export type SentCode = { phone: string; resendAt: number; lockedUntil: number };
+
 export type AuthRoutes = {
   Welcome: undefined;
-  /** Times are epoch milliseconds on the server's clock. */
-  CodeEntry: { phone: string; resendAt: number; lockedUntil: number };
+  CodeEntry: SentCode;
+  DormantAccount: { phone: string; code: string };
 };

@@ -3,5 +3,8 @@ export type SettingsRoutes = {
   Blocked: undefined;
   CommunityRules: undefined;
   Privacy: undefined;
+  Devices: undefined;
+  ChangeNumber: undefined;
+  ExportData: undefined;
   DeleteAccount: undefined;
 };

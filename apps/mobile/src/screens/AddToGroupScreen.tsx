@@ -19,7 +19,6 @@ export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'
   const [picked, setPicked] = useState<Profile[]>([]);
   const add = useAddToGroup(conversationId);
   const room = group ? limits.group.maxOthers + 1 - group.participantCount : 0;
-  const userIds = picked.map(({ id }) => id);
 
   return (
     <Screen
@@ -46,7 +45,7 @@ export function AddToGroupScreen({ route, navigation }: ScreenProps<'AddToGroup'
             label={t('group.addPicked')}
             disabled={picked.length === 0}
             loading={add.isPending}
-            onPress={() => add.mutate(userIds, { onSuccess: () => navigation.goBack() })}
+            onPress={() => add.mutate(picked, { onSuccess: () => navigation.goBack() })}
           />
         }
         onChange={next => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useChat } from '../chat/ChatContext';
 import { ConnectionBanner } from '../chat/ConnectionBanner';
 import { useChatState } from '../chat/hooks';
-import { ChatList } from '../chat/list/ChatList';
+import { ChatList, ListHeader } from '../chat/list/ChatList';
 import { strandedItems } from '../chat/list/listItems';
 import { NotLoaded } from '../chat/NotLoaded';
 import { useAbout } from '../core/services/useAbout';
@@ -53,6 +53,7 @@ export function ChatsScreen(): ReactElement {
     >
       <ConnectionBanner />
       {hasAny && <ChatList />}
+      {isEmpty && <ListHeader />}
       {isEmpty && (
         <EmptyState
           icon="chat-outline"

@@ -1,97 +1,29 @@
-import { limits, SECOND_MS } from '@hereabouts/contracts';
-import { Banner, Button, Screen, Spinner, Text } from '@hereabouts/design';
-import { useState, type ReactElement } from 'react';
+import { Screen } from '@hereabouts/design';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, hasErrorCode } from '../api/ApiError';
-import { CodeInput } from '../auth/CodeInput';
-import { formatPhone } from '../auth/countries';
-import { useRequestCode, useVerifyCode } from '../auth/session';
-import { ErrorBanner } from '../core/ui/ErrorBanner';
-import { useNow } from '../core/services/hooks';
+import { hasErrorCode } from '../api/ApiError';
+import { CodeForm } from '../auth/CodeForm';
+import { useVerifyCode } from '../auth/session';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
-import { formatCountdown } from '../core/text/time';
-import { showToast } from '../core/feedback/toast';
 import type { ScreenProps } from '../routes';
 
 export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
-  const { phone, resendAt, lockedUntil } = route.params;
-  const now = useNow(SECOND_MS);
-  const [code, setCode] = useState('');
-  const [failure, setFailure] = useState<Error>();
+  const { t } = useTranslation('auth');
+  const { phone } = route.params;
   const verify = useVerifyCode(phone);
-  const request = useRequestCode();
-  const locked = now < lockedUntil;
-  const complete = code.length === limits.code.digits;
 
-  function onRefused(error: Error): void {
-    // After trouble with the connection the code stays, ready to be tried again.
-    if (hasErrorCode(error, 'code_wrong', 'code_expired', 'code_locked')) setCode('');
-    if (error instanceof ApiError && error.code === 'code_locked' && error.retryAt) {
-      navigation.setParams({ lockedUntil: error.retryAt });
-    } else {
-      setFailure(error);
+  async function check(code: string): Promise<void> {
+    try {
+      await verify.mutateAsync({ code });
+    } catch (error) {
+      if (!hasErrorCode(error, 'account_dormant')) throw error;
+      navigation.replace('DormantAccount', { phone, code });
     }
-  }
-
-  function enter(next: string): void {
-    if (verify.isPending) return;
-    setCode(next);
-    setFailure(undefined);
-    if (next.length === limits.code.digits) verify.mutate(next, { onError: onRefused });
-  }
-
-  function resend(): void {
-    enter('');
-    request.mutate(phone, {
-      onError: setFailure,
-      onSuccess(params) {
-        navigation.setParams(params);
-        if (!params.lockedUntil) showToast(t('code.resent'));
-      },
-    });
   }
 
   return (
     <Screen scroll header={<ScreenHeader title="" />}>
-      <Text role="heading" variant="title">
-        {t('code.title')}
-      </Text>
-      <Text tone="muted">{t('code.sentTo', { phone: formatPhone(phone) })}</Text>
-      <CodeInput
-        value={code}
-        invalid={hasErrorCode(failure, 'code_wrong')}
-        locked={locked}
-        onChange={enter}
-      />
-      <ErrorBanner error={failure} />
-      {verify.isPending && <Spinner label={t('code.checking')} />}
-      {failure && complete && <Button label={t('common:tryAgain')} onPress={() => enter(code)} />}
-      {locked && (
-        <Banner
-          role="status"
-          tone="danger"
-          icon="lock-clock"
-          title={t('code.locked')}
-          subtitle={t('code.lockedFor', { countdown: formatCountdown(lockedUntil - now) })}
-        />
-      )}
-      {!locked && lockedUntil > 0 && (
-        <Banner role="status" icon="lock-open-outline" title={t('code.unlocked')} />
-      )}
-      {!locked && now < resendAt && (
-        <Text variant="secondary" tone="muted" align="center" tabular>
-          {t('code.resendIn', { countdown: formatCountdown(resendAt - now) })}
-        </Text>
-      )}
-      {!locked && now >= resendAt && (
-        <Button
-          variant="secondary"
-          label={t('code.resend')}
-          loading={request.isPending}
-          onPress={resend}
-        />
-      )}
+      <CodeForm title={t('code.title')} sent={route.params} check={check} />
     </Screen>
   );
 }

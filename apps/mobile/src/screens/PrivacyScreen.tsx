@@ -7,6 +7,8 @@ import { Points } from '../settings/Points';
 const TOPICS = [
   ['messages', 'message-text-outline'],
   ['number', 'phone-outline'],
+  ['account', 'cellphone-key'],
+  ['requests', 'account-question-outline'],
   ['location', 'map-marker-outline'],
   ['alias', 'incognito'],
   ['contacts', 'account-multiple-outline'],

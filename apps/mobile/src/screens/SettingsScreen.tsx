@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../auth/me';
 import { namedPerson } from '../people/person';
 import { PersonAvatar } from '../people/PersonAvatar';
+import { AccountSection } from '../settings/account/AccountSection';
 import { AppearanceRow } from '../settings/AppearanceRow';
 import { ContactRow } from '../settings/ContactRow';
 import { FeatureRows } from '../settings/FeatureRows';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
         <NotificationsRow />
         <AppearanceRow />
       </Section>
+      <AccountSection />
       <Section label={t('sections.about')}>
         <ListRow
           chevron

@@ -1,3 +1,4 @@
+import { GroupInvitations } from '../groups/GroupInvitations';
 import { AddToGroupScreen } from '../screens/AddToGroupScreen';
 import { GroupInfoScreen } from '../screens/GroupInfoScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
@@ -6,6 +7,7 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import type { AppFeature } from './AppFeature';
 
 export const peopleFeature: AppFeature = {
+  chat: { ChatsHeader: GroupInvitations },
   screens: {
     NewChat: { component: NewChatScreen },
     NewGroup: { component: NewGroupScreen },

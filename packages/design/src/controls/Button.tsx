@@ -14,6 +14,7 @@ const VARIANTS = {
   /** For a coloured ground, on which the accent would be lost. */
   ink: { ground: 'text', ink: 'onAccent' },
   danger: { ground: 'danger', ink: 'onAccent' },
+  secondaryDanger: { ground: 'raised', ink: 'danger' },
 } as const;
 
 const SIZES = {

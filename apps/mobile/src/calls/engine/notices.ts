@@ -17,12 +17,13 @@ interface NoticeOptions {
 
 function noticeOf(kind: CallNotice['kind'], call: CallFacts, usesCamera = false): CallNotice {
   const ids: CallAction[] = kind === 'incoming' ? ['decline', 'accept'] : ['hangUp'];
+  const ring = [t(`calls:incoming.${call.media}`), call.fromStranger && t('requests:notInContacts')];
   return {
     kind,
     usesCamera,
     callId: call.callId,
     title: personName(call.peer),
-    body: kind === 'incoming' ? t(`calls:incoming.${call.media}`) : t('calls:ongoing'),
+    body: kind === 'incoming' ? ring.filter(Boolean).join(' · ') : t('calls:ongoing'),
     actions: ids.map(id => ({ id, title: t(`calls:controls.${id}`) })),
   };
 }

@@ -1,4 +1,4 @@
-import { Button } from '@hereabouts/design';
+import { Button, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,12 +12,14 @@ interface IncomingProps {
 }
 
 export function Incoming({ state }: IncomingProps): ReactElement {
-  const { t } = useTranslation('calls');
+  const { t } = useTranslation(['calls', 'requests']);
   const { machine } = useCalls();
   const isVideo = state.call.media === 'video';
   return (
     <>
-      <Portrait state={state} />
+      <Portrait state={state}>
+{state.call.fromStranger && <Text variant="secondary" weight="bold" tone="warning" align="center">{t('requests:notInContacts')}</Text>}
+</Portrait>
       {isVideo && (
         <Button
           variant="ghost"

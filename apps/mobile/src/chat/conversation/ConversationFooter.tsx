@@ -9,6 +9,7 @@ import type { ComposerProps } from '../composer/composerModel';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { useKindExtension } from '../extension';
 import { Slot } from '../Slot';
+import { RequestBar } from './RequestBar';
 import { UnsentDraft } from './UnsentText';
 
 /** The composer with its panels, or the reason why nothing more can be written. */
@@ -64,6 +65,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   return (
     <>
       <Panels aboveComposer>
+        {conversation.request && <RequestBar conversation={conversation} from={conversation.request.from} />}
         <Slot name="ComposerPanel" {...slot} />
       </Panels>
       <Slot name="ComposerDock" {...slot} />

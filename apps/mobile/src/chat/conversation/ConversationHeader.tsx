@@ -14,7 +14,7 @@ import { describeTyping } from '../wording';
 export function ConversationHeader(slot: SlotProps): ReactElement {
   const { conversation } = slot;
   const { id: conversationId, kind, peer, participantCount } = conversation;
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'requests']);
   const navigation = useNavigation();
   const { Subtitle, InfoButton } = useKindExtension(kind);
   const typists = useChatState(state => state.typing[conversationId]);
@@ -38,7 +38,8 @@ export function ConversationHeader(slot: SlotProps): ReactElement {
       );
     }
     if (Subtitle) return <Subtitle conversation={conversation} />;
-    return hasPeer ? undefined : t('people', { count: participantCount });
+    if (!hasPeer) return t('people', { count: participantCount });
+    return conversation.request && userId ? t('requests:notInContacts') : undefined;
   }
 
   return (

@@ -49,7 +49,7 @@ function renderRow({ item }: ListRenderItemInfo<ListItem>): ReactElement {
   return <ChatRow conversation={item.conversation} activeAt={item.activeAt} />;
 }
 
-function ListHeader(): ReactElement {
+export function ListHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <Slot name="ChatsHeader" />

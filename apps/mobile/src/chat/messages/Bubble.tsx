@@ -28,11 +28,11 @@ import { TimeAndStatus, TimeAndStatusSpacer } from './TimeAndStatus';
 
 export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
   const { colors } = useTheme();
-  const { kind, openMenu } = useRowSetting();
+  const { kind, isRequest, openMenu } = useRowSetting();
   const { mine, forMe, deleted, quote, sender } = message;
 
   const placeholder = placeholderOf(message);
-  const link = linkCardOf(useChatExtensions(), message.text);
+  const link = linkCardOf(useChatExtensions(), isRequest ? undefined : message.text);
   const written = (placeholder ?? link?.summary ?? message).text ?? '';
   const text = withoutPiledMarks(written);
   const filled = mine && !placeholder;
@@ -71,7 +71,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       >
         <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
-            kindPolicies[kind].opensLinks ? <LinkedText text={words} linkTone={linkTone} /> : words
+            kindPolicies[kind].opensLinks && !isRequest ? <LinkedText text={words} linkTone={linkTone} /> : words
           }
         </WithMentions>
       </FoldedText>

@@ -77,9 +77,10 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   // Held by key, so that the menu follows its message from queued to sent to deleted.
   const [menuKey, setMenuKey] = useState<string>();
   const menuRow = menuKey ? rows.findLast(({ key }) => key === menuKey) : undefined;
+  const isRequest = conversation.request !== undefined;
   const setting = useMemo<RowSetting>(
-    () => ({ kind, closed, goTo, myId: me.id, openMenu: message => setMenuKey(rowKey(message)) }),
-    [kind, closed, goTo, me.id]
+    () => ({ kind, closed, isRequest, goTo, myId: me.id, openMenu: message => setMenuKey(rowKey(message)) }),
+    [kind, closed, isRequest, goTo, me.id]
   );
 
   // Rows that are about to give way to the destination's would only mislead.

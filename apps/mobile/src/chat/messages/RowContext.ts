@@ -6,6 +6,8 @@ import { useProvided } from '../../core/services/useProvided';
 export interface RowSetting {
   kind: ConversationKind;
   closed: boolean;
+  /** I have yet to accept the conversation, so its links stay closed. */
+  isRequest: boolean;
   myId: string;
   openMenu: (message: Message) => void;
   goTo: (seq: number) => void;

@@ -1,3 +1,4 @@
+import type { SessionEnd } from '@hereabouts/contracts';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { StoreApi } from 'zustand';
@@ -10,15 +11,13 @@ import type { Storage } from '../storage/storage';
 import type { Ticker } from '../timing/ticker';
 import { useProvided } from './useProvided';
 
-export type EndReason = 'signedOut' | 'accountDeleted';
+export type EndReason = 'signedOut' | SessionEnd;
 
 interface Session {
   token: StoreApi<string | null>;
   begin: (token: string) => Promise<void>;
   /** Wipes the phone. These services are spent afterwards, and the app starts again on new ones. */
-  end: () => Promise<void>;
-  /** What the member is told. It can be set after the end, which the socket may hear of first. */
-  endReason: StoreApi<EndReason>;
+  end: (reason?: EndReason) => Promise<void>;
 }
 
 export interface Services {

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { t } from '../../i18n';
 import { showToast } from '../feedback/toast';
-import { ServicesContext, type EndReason } from '../services/services';
+import { ServicesContext } from '../services/services';
 import type { Runtime } from './runtime';
 import { StartFailed } from './StartFailed';
 
@@ -18,10 +18,7 @@ export function ServicesProvider({ runtime, children }: ServicesProviderProps): 
   const state = useStore(runtime.state);
 
   useEffect(() => {
-    if (state.phase !== 'running' || !state.lastEndReason) return;
-    const tell = (reason: EndReason): void => showToast(t(reason), 'info');
-    tell(state.lastEndReason.getState());
-    return state.lastEndReason.subscribe(tell);
+    if (state.phase === 'running' && state.lastEndReason) showToast(t(state.lastEndReason), 'info');
   }, [state]);
 
   if (state.phase === 'failed')

@@ -8,7 +8,7 @@ import { startServices } from './startServices';
 
 type RuntimeState =
   | { phase: 'starting' | 'failed' }
-  | { phase: 'running'; services: Services; lastEndReason?: StoreApi<EndReason> };
+  | { phase: 'running'; services: Services; lastEndReason?: EndReason };
 
 /** Keeps one set of services running, with or without a screen. Signing out replaces them. */
 export interface Runtime {
@@ -22,7 +22,7 @@ export interface Runtime {
 export function startRuntime(device: Device, run: (services: Services) => Unsubscribe): Runtime {
   const state = createStore<RuntimeState>(() => ({ phase: 'starting' }));
 
-  async function start(lastEndReason?: StoreApi<EndReason>): Promise<void> {
+  async function start(lastEndReason?: EndReason): Promise<void> {
     state.setState({ phase: 'starting' }, true);
     const services = await startServices(device, reason => {
       stop();

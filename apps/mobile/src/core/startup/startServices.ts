@@ -1,7 +1,7 @@
 import { meEndpoints } from '@hereabouts/contracts';
 import { AppState } from 'react-native';
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { createApi } from '../../api/client';
 import { createClock, systemTimers, type Clock } from '../../api/clock';
 import type { WebSocketLike } from '../../api/connection';
@@ -31,7 +31,7 @@ async function loadClock(storage: Storage): Promise<Clock> {
  */
 export async function startServices(
   device: Device,
-  onEnded: (reason: StoreApi<EndReason>) => void
+  onEnded: (reason: EndReason) => void
 ): Promise<Services> {
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
@@ -52,7 +52,7 @@ export async function startServices(
   adoptTimeSettings(device);
 
   const token = createStore(() => storedToken);
-  const onSessionEnded = (): void => void services.session.end().catch(showError);
+  const onSessionEnded = (reason?: EndReason): void => void services.session.end(reason).catch(showError);
   const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded });
   const socket = createSocket({
     serverUrl,
@@ -71,9 +71,9 @@ export async function startServices(
     token.setState(newToken);
   }
 
-  function end(): Promise<void> {
+  function end(reason: EndReason): Promise<void> {
     socket.stop();
-    return wipePhone(device, storage).finally(() => onEnded(services.session.endReason));
+    return wipePhone(device, storage).finally(() => onEnded(reason));
   }
 
   let ending: Promise<void> | undefined;
@@ -90,8 +90,7 @@ export async function startServices(
     session: {
       token,
       begin,
-      end: () => (ending ??= end()),
-      endReason: createStore<EndReason>(() => 'signedOut'),
+      end: (reason = 'signedOut') => (ending ??= end(reason)),
     },
   };
   return services;

@@ -91,3 +91,8 @@ export function formatAgo(moment: Moment, now: number): string {
   const age = now - local(moment).toMillis();
   return age < MINUTE_MS ? t('time.justNow') : t('time.ago', { duration: formatDuration(age) });
 }
+
+/** In full, with its year. */
+export function formatDate(moment: Moment): string {
+  return local(moment).toLocaleString(DateTime.DATE_FULL);
+}

@@ -29,6 +29,7 @@ export const common = {
   tooLong: 'Use {{max}} characters or fewer.',
   createdEarlier: "{{created}} Your later changes weren't applied.",
   signedOut: "You've been signed out",
+  signedOutElsewhere: 'This phone was signed out from another of your devices',
   accountDeleted: 'Your account has been deleted',
   loadFailed: "Couldn't load this",
   emergency: {

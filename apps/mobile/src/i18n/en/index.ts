@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@hereabouts/contracts';
+import { account } from './account';
 import { ai } from './ai';
 import { auth } from './auth';
 import { board } from './board';
@@ -11,6 +12,7 @@ import { people } from './people';
 import { polls } from './polls';
 import { pulses } from './pulses';
 import { search } from './search';
+import { requests } from './requests';
 import { settings } from './settings';
 import { watch } from './watch';
 
@@ -30,7 +32,9 @@ const errors = {
 export const en = {
   common,
   auth,
+  account,
   people,
+  requests,
   settings,
   chat,
   pulses,

@@ -105,6 +105,14 @@ export const settings = {
       title: 'Your number is never shown',
       body: 'It signs you in, and lets people who already have it find you. Any member can find your name and photo by searching for your name.',
     },
+    account: {
+      title: 'You can see where you are signed in',
+      body: `We keep each device's model and when it was last used, and tell your other devices of a new sign-in. After ${limits.account.dormantMs / DAY_MS} days without use, an account that has written in a chat or group needs more than a code, in case its number has a new owner.`,
+    },
+    requests: {
+      title: "A stranger can't tell that you have read",
+      body: "When someone who isn't in your contacts writes to you or adds you to a group, your reading stays private until you accept or start a reply.",
+    },
     location: {
       title: 'Nobody sees where you are',
       body: 'Your position is used only while the app is open, and is not kept. A spot that you watch is kept only on your phone. While you are open to meet, we keep only a square at least 500\u00A0m wide. A pulse does keep the spot where it was started, and a determined person could work that spot out, so start pulses in public places.',
@@ -127,7 +135,7 @@ export const settings = {
     },
     leaving: {
       title: 'You can leave at any time',
-      body: 'Signing out erases everything on this phone. Deleting your account removes your profile, number, contacts and pulses. If an account was suspended, a keyed hash of its number stays.',
+      body: 'You can export your data from Settings. Signing out erases everything on this phone. Deleting your account removes your profile, number, contacts and pulses. If an account was suspended, a keyed hash of its number stays.',
     },
   },
   signOut: {

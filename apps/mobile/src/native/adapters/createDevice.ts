@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 import type { Device } from '../device';
 import { bindToInstall } from '../mapping/bindToInstall';
@@ -15,10 +15,16 @@ import { createNotifications } from './notifications';
 import { watchOpenedUrls } from './openedUrls';
 import { createStorage } from './storage';
 
+function modelName(): string {
+  if (Platform.OS === 'android') return `${Platform.constants.Manufacturer} ${Platform.constants.Model}`;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
 export function createDevice(serverUrl: string): Device {
   return {
     serverUrl,
     region: getCountry(),
+    model: modelName(),
     uses24HourClock,
     storage: createStorage('hereabouts'),
     keychain: bindToInstall(keychain, createStorage('install')),

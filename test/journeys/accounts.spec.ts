@@ -1,0 +1,153 @@
+import { DAY_MS, groupEndpoints, meEndpoints } from '@hereabouts/contracts';
+import type { Page } from '@playwright/test';
+import { chatOf, directChat, groupChat } from '../server/conversations';
+import { chatRow, openChat } from './steps/chat';
+import { answer, press } from './steps/controls';
+import { expect, test } from './support';
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+const expectText = (page: Page, text: string) =>
+  expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+
+test('a stranger writes, calls and adds me to a group, and each time I decide', async ({ world }) => {
+  const [sam, kit] = [await world.member('Sam Weller'), await world.member('Kit Lane')];
+  const me = await world.phone('Ana Silva');
+  const { page } = me;
+
+  await test.step('a group that I leave takes me back only when I accept', async () => {
+    const params = { id: await groupChat(sam, [me.member, kit]) };
+    await openChat(page, 'Friday dinner');
+    await me.checkpoint('group-request');
+    await press(page, 'Leave');
+    await answer(page, 'Leave');
+    await sam.call(groupEndpoints.add, { params, body: { userIds: [me.member.id] } });
+    await expectText(page, 'Go back to Friday dinner?');
+    await expectText(page, 'No conversations yet');
+    await me.checkpoint('group-invitation');
+    await press(page, 'Accept');
+    await expectText(page, 'You came back');
+    await press(page, /^Back$/);
+  });
+
+  const conversationId = await directChat(sam, me.member);
+  await test.step('the call rings, marked', async () => {
+    sam.socket.send({ type: 'call.invite', conversationId, media: 'audio' });
+    await expectText(page, 'Not in your contacts');
+    await me.checkpoint('stranger-calls');
+    await press(page, 'Decline');
+  });
+
+  await test.step('the link is closed, and my reading private, until I accept', async () => {
+    const { seq } = await sam.socket.say(conversationId, 'Hi! Tickets are at example.org/tickets');
+    await openChat(page, 'Sam Weller');
+    await expectText(page, 'Do you know Sam Weller?');
+    await expect.poll(() => chatOf(me.member, conversationId)).toMatchObject({ lastReadSeq: seq });
+    expect(await chatOf(sam, conversationId)).toMatchObject({ othersReadSeq: 0 });
+    await expect(page.getByRole('link')).toHaveCount(0);
+    await me.checkpoint('first-message');
+    await press(page, 'Accept');
+    await expect(page.getByRole('link', { name: 'example.org/tickets' })).toBeVisible();
+    await expect(page.getByText('Not in your contacts')).toBeHidden();
+    expect(await chatOf(sam, conversationId)).toMatchObject({ othersReadSeq: seq });
+  });
+});
+
+test('an account stays its owner’s through a recycled number and a lost phone', async ({ world }) => {
+  const [ana, ben] = [await world.member('Ana Silva'), await world.member('Ben Okafor')];
+  await ana.socket.say(await directChat(ana, ben), 'The key is under the mat');
+  const { phone: oldNumber } = await ana.call(meEndpoints.get);
+  const newNumber = '+447400123456';
+  await world.advance(365 * DAY_MS);
+  const other = await world.freshPhone();
+
+  async function enterCode(page: Page, number: string) {
+    await expect(page.getByText(new RegExp(`code to .*${number.slice(-6)}\\.$`))).toBeVisible();
+    await field(page, '6-digit code').fill(await world.codeFor(number));
+  }
+
+  async function signInOnOther(number: string) {
+    await field(other.page, 'Your phone number').fill(number);
+    await press(other.page, 'Send code');
+    await enterCode(other.page, number);
+  }
+
+  await test.step("the number's new owner cannot answer, and starts afresh", async () => {
+    await signInOnOther(oldNumber);
+    await field(other.page, 'Someone you wrote to').fill('Mum');
+    await press(other.page, 'Open my account');
+    await expectText(other.page, "That doesn't match");
+    await other.checkpoint('dormant-account');
+    await press(other.page, 'Start afresh');
+    await answer(other.page, 'Start afresh');
+    await field(other.page, 'Your name').fill('Noor Haddad');
+    await press(other.page, 'Continue');
+    await expectText(other.page, 'No conversations yet');
+    expect(await other.received()).not.toMatch(/Ana Silva|Ben Okafor|under the mat/);
+  });
+
+  await test.step('deleting an account says so, even if the answer is lost', async () => {
+    await other.page.getByRole('tab', { name: 'Settings' }).click();
+    await press(other.page, 'Delete account');
+    await press(other.page, 'Delete my account');
+    await other.loseAnswer(/^DELETE \/me$/);
+    await answer(other.page, 'Delete');
+    await expectText(other.page, 'Your account has been deleted');
+  });
+
+  const mine = await world.phone(ana, { permissions: { notifications: 'granted' } });
+  const { page } = mine;
+  await test.step('the phone that is still signed in is asked for a new number', async () => {
+    await expectText(page, 'Your account needs a new number');
+    await mine.checkpoint('number-needed');
+    await press(page, 'Add a number');
+    await field(page, 'Your new number').fill(oldNumber);
+    await press(page, 'Send code');
+    await enterCode(page, oldNumber);
+    await expect(chatRow(page, 'Ben Okafor')).toBeVisible();
+    await expect(page.getByText('Your account needs a new number')).toHaveCount(0);
+  });
+
+  await test.step('changing it takes both codes, and asks again for a wrong one', async () => {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await press(page, 'Change number');
+    await field(page, 'Your new number').fill(newNumber);
+    await mine.checkpoint('change-number');
+    await press(page, 'Send code');
+    await expectText(page, 'Confirm your current number');
+    const wrong = (await world.codeFor(oldNumber)) === '000000' ? '111111' : '000000';
+    await field(page, '6-digit code').fill(wrong);
+    await enterCode(page, newNumber);
+    await expectText(page, 'The code for your current number is wrong');
+    await enterCode(page, oldNumber);
+    await expectText(page, 'Your number is now +44 7400 123456');
+  });
+
+  await test.step('my data downloads as a file', async () => {
+    await press(page, 'Export my data');
+    await mine.checkpoint('export');
+    await press(page, 'Download my data');
+    await mine.expectState('openedUrls').toHaveLength(1);
+    const file = await page.request.get((await mine.state()).openedUrls[0]);
+    expect(await file.text()).toContain('messages.json');
+    await press(page, /^Back$/);
+    await page.getByRole('tab', { name: 'Chats' }).click();
+  });
+
+  await test.step('a sign-in made while I was offline is announced, and I end it', async () => {
+    await mine.goOffline();
+    await signInOnOther(newNumber);
+    await expect.poll(async () => JSON.stringify(await other.storage())).toContain('under the mat');
+    await mine.goOnline();
+    await expectText(page, 'Was this you?');
+    await mine.checkpoint('new-sign-in');
+    await mine.pressNotification('New sign-in');
+    await expectText(page, 'Last used');
+    await mine.checkpoint('devices');
+    await press(page, 'Sign out Preview phone');
+    await answer(page, 'Sign out');
+    await expectText(other.page, 'signed out from another of your devices');
+    await other.expectState('token').toBeNull();
+    expect(JSON.stringify(await other.storage())).not.toMatch(/Ben Okafor|under the mat/);
+    await expectText(page, "You aren't signed in anywhere else");
+  });
+});

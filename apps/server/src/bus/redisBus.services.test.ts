@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:tls';
-import { authEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import { deviceEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
 import { Redis } from 'ioredis';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
@@ -14,6 +14,7 @@ import {
   liveTexts,
 } from '../../../../test/server/conversations';
 import { acceptWave, cardIdsOf, openCard, pendingWave } from '../../../../test/server/meet';
+import { signIn } from '../../../../test/server/signIn';
 import { postPoll } from '../../../../test/server/polls';
 import {
   endPulse,
@@ -221,11 +222,13 @@ test.each([
   await expect.poll(sayAndListen, { interval: 200 }).toContain('Back?');
 });
 
-test.each(['up', 'down'])('signing out reaches the other while Redis is %s', async state => {
+test.each(['up', 'down'])('signing a device out reaches the other while Redis is %s', async state => {
   const [, ben] = await oneAtEach();
+  const [{ id }] = (await ben.call(deviceEndpoints.list)).items;
+  const { client: newPhone } = await signIn(here, ben.user.phone);
   const closed = once(ben.socket.raw, 'close');
   if (state === 'down') await redis.stop();
-  await new Member(here.url, ben.token, ben.user).call(authEndpoints.signOut);
-  expect((await closed)[0]).toBe(4401);
+  await newPhone.call(deviceEndpoints.signOut, { params: { id } });
+  expect((await closed).map(String)).toEqual(['4401', 'signedOutElsewhere']);
   await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@hereabouts/contracts';
+import { DAY_MS, deviceEndpoints, HOUR_MS, limits } from '@hereabouts/contracts';
 import { beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../../dev/client/apiClient';
 import { SocketClient } from '../../../../dev/client/socketClient';
@@ -9,6 +9,7 @@ import { moderate } from '../../../../test/server/moderation';
 import { pollOf, pollsIn } from '../../../../test/server/polls';
 import { joinPulse } from '../../../../test/server/pulses';
 import { answersTo, textsFound } from '../../../../test/server/search';
+import { signIn } from '../../../../test/server/signIn';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { oldAnswers, oldPhone, restoreOldDatabase } from '../../../../test/upgrade/firstRelease';
 
@@ -56,4 +57,20 @@ test('its poll, block, report and pulse go on working, up to the purge', async (
   await server.advance(3 * HOUR_MS);
   await server.advance(DAY_MS);
   expect(await server.tablesHolding(id)).toEqual([]);
+});
+
+test('its chats count as accepted, and its accounts go dormant by their last trace', async () => {
+  const sam = new ApiClient(server.url, oldPhone.token);
+  expect((await chatsOf(sam)).filter(chat => chat.request)).toEqual([]);
+  const devices = await sam.call(deviceEndpoints.list);
+  expect(devices.items[0]).toMatchObject({ current: true, deviceName: null });
+
+  const [noor, rex] = await server.db.manager.query(
+    `SELECT phone FROM users WHERE displayName IN ('Noor Haddad', 'Rex Dalton') ORDER BY displayName`
+  );
+  const dormantAt = Date.parse(oldPhone.writtenAt) + limits.account.dormantMs;
+  await server.advance(dormantAt - DAY_MS - server.clock.now());
+  expect((await signIn(server, noor.phone)).isNew).toBe(false);
+  await server.advance(DAY_MS);
+  await expectRefusal(signIn(server, rex.phone), 'account_dormant');
 });

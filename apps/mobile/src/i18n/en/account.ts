@@ -25,7 +25,7 @@ export const account = {
     none: "You aren't signed in anywhere else.",
     unnamed: 'Unnamed device',
     signedIn: 'Signed in: {{day}}',
-    used: 'Last used: {{used}} · Signed in: {{day}}',
+    used: 'Last used: {{used}}\nSigned in: {{day}}',
     footnote: "Sign out a device that you have lost or don't know. Whoever gets your number's texts can sign in again, so if that isn't only you, change your number too.",
     signOut: 'Sign out',
     signOutNamed: 'Sign out {{device}}',

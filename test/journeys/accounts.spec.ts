@@ -9,7 +9,9 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const expectText = (page: Page, text: string) =>
   expect(page.getByText(text).filter({ visible: true })).toBeVisible();
 
-test('a stranger writes, calls and adds me to a group, and each time I decide', async ({ world }) => {
+test('a stranger writes, calls and adds me to a group, and each time I decide', async ({
+  world,
+}) => {
   const [sam, kit] = [await world.member('Sam Weller'), await world.member('Kit Lane')];
   const me = await world.phone('Ana Silva');
   const { page } = me;
@@ -52,7 +54,9 @@ test('a stranger writes, calls and adds me to a group, and each time I decide', 
   });
 });
 
-test('an account stays its owner’s through a recycled number and a lost phone', async ({ world }) => {
+test('an account stays its owner’s through a recycled number and a lost phone', async ({
+  world,
+}) => {
   const [ana, ben] = [await world.member('Ana Silva'), await world.member('Ben Okafor')];
   await ana.socket.say(await directChat(ana, ben), 'The key is under the mat');
   const { phone: oldNumber } = await ana.call(meEndpoints.get);

@@ -200,6 +200,7 @@ test('text stays text, within its limit, and only web links open', async ({ worl
   await openChat(page, 'Ben Okafor');
   await expect(messageRow(page, markup)).toBeVisible();
   await expect(page.getByText('שלום Ana!')).toHaveCSS('direction', 'rtl');
+  await press(page, 'Accept');
   await page.getByTestId('messages').getByRole('link').click();
   await ana.expectState('openedUrls').toEqual(['https://example.com/menu']);
 

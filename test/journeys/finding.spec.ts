@@ -79,6 +79,7 @@ test('an invitation travels as a link and a card, and opens after sign-up, from 
   await test.step('out of range it says so, and gives no distance and no messages', async () => {
     await ana.member.socket.say(id, 'We are left of the mixer');
     await ben.page.getByRole('button', { name: 'Invitation to a pulse' }).click();
+    await press(ben, 'Accept');
     await expect(pulseButton(ben, 'Main stage')).toContainText('1 person');
     await expect(ben.page.getByText(link)).toHaveCount(0);
     await ben.checkpoint('invitation-card');

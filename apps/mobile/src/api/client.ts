@@ -99,8 +99,8 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
     if (response.status >= 300) {
       const refusal = refusalOf(response, clock.now());
       if (bearer && refusal.code === 'unauthorized') {
- onSessionEnded?.(errorBodySchema.parse(response.data).error.sessionEnd);
-}
+        onSessionEnded?.(errorBodySchema.parse(response.data).error.sessionEnd);
+      }
       throw refusal;
     }
     if (!endpoint.response && response.status === 204) return undefined;

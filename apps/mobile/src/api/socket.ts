@@ -1,4 +1,10 @@
-import { sessionEndSchema, type ClientEvent, type ServerEvent, type ServerEventOf, type SessionEnd } from '@hereabouts/contracts';
+import {
+  sessionEndSchema,
+  type ClientEvent,
+  type ServerEvent,
+  type ServerEventOf,
+  type SessionEnd,
+} from '@hereabouts/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { backoffMs } from './backoff';
 import type { Cancel, Clock } from './clock';

@@ -20,7 +20,13 @@ interface PhoneFieldProps {
   onSubmit: () => void;
 }
 
-export function PhoneField({ label, value, error, onChange, onSubmit }: PhoneFieldProps): ReactElement {
+export function PhoneField({
+  label,
+  value,
+  error,
+  onChange,
+  onSubmit,
+}: PhoneFieldProps): ReactElement {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);

@@ -54,15 +54,15 @@ export function PhoneForm({ label, objectTo, send }: PhoneFormProps): ReactEleme
 
   return (
     <>
-          <PhoneField label={label} value={entry} error={problem} onChange={edit} onSubmit={submit} />
-          {doubtedPhone && (
-            <Button
-              variant="secondary"
-              label={t('welcome.sendAnyway')}
-              onPress={() => sendCode(doubtedPhone)}
-            />
-          )}
-          <Button label={t('welcome.send')} loading={request.isPending} onPress={submit} />
+      <PhoneField label={label} value={entry} error={problem} onChange={edit} onSubmit={submit} />
+      {doubtedPhone && (
+        <Button
+          variant="secondary"
+          label={t('welcome.sendAnyway')}
+          onPress={() => sendCode(doubtedPhone)}
+        />
+      )}
+      <Button label={t('welcome.send')} loading={request.isPending} onPress={submit} />
     </>
   );
 }

@@ -1,4 +1,11 @@
-import { authEndpoints, limits, meEndpoints, SECOND_MS, truncate, type EndpointInput } from '@hereabouts/contracts';
+import {
+  authEndpoints,
+  limits,
+  meEndpoints,
+  SECOND_MS,
+  truncate,
+  type EndpointInput,
+} from '@hereabouts/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -30,7 +37,10 @@ export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
   });
 }
 
-type Attempt = Pick<EndpointInput<typeof authEndpoints.verify>['body'], 'code' | 'answer' | 'startAfresh'>;
+type Attempt = Pick<
+  EndpointInput<typeof authEndpoints.verify>['body'],
+  'code' | 'answer' | 'startAfresh'
+>;
 
 export function useVerifyCode(phone: string): UseMutationResult<void, Error, Attempt> {
   const { api, device, session } = useServices();

@@ -49,7 +49,12 @@ function InvitationCard({ id, title, from, onAnswered }: InvitationCardProps): R
       title={t('invitation.title', { title })}
       body={t('invitation.body', { name: personName(from) })}
       answers={[
-        { variant: 'secondary', label: t('invitation.decline'), loading: decline.isPending, onPress: () => decline.mutate() },
+        {
+          variant: 'secondary',
+          label: t('invitation.decline'),
+          loading: decline.isPending,
+          onPress: () => decline.mutate(),
+        },
         { label: t('accept'), loading: rejoin.isPending, onPress: () => rejoin.mutate() },
       ]}
     />

@@ -31,15 +31,23 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
   const step = steps.at(-1);
   const goTo = (next: Step): void => setSteps([...steps, next]);
   const request = useRequestCode();
-  const change = useMeChange((api, body: Change) => api.call(authEndpoints.changeNumber, { body }), {
-    meta: { inlineError: true },
-  });
+  const change = useMeChange(
+    (api, body: Change) => api.call(authEndpoints.changeNumber, { body }),
+    {
+      meta: { inlineError: true },
+    }
+  );
 
   /** Asks for the first code that is missing. The server checks the two together, at the end. */
   async function proceed(entered: Step['entered'], failure?: Error): Promise<void> {
     const { phone, code, currentCode } = entered;
     if (current && !currentCode) {
-      return goTo({ asks: 'currentCode', sent: await request.mutateAsync(current), entered, failure });
+      return goTo({
+        asks: 'currentCode',
+        sent: await request.mutateAsync(current),
+        entered,
+        failure,
+      });
     }
     if (!code) return goTo({ asks: 'code', sent: await request.mutateAsync(phone), entered });
     try {
@@ -65,11 +73,15 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
       ) : (
         <>
           <Text tone="muted">
-            {current ? t('number.intro', { phone: formatPhone(current) }) : t('number.introWithout')}
+            {current
+              ? t('number.intro', { phone: formatPhone(current) })
+              : t('number.introWithout')}
           </Text>
           <PhoneForm
             label={t('number.label')}
-            objectTo={phone => (current && phoneSpellings(phone).includes(current) ? t('number.same') : undefined)}
+            objectTo={phone =>
+              current && phoneSpellings(phone).includes(current) ? t('number.same') : undefined
+            }
             send={phone => proceed({ phone })}
           />
         </>

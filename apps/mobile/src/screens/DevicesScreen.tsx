@@ -23,14 +23,20 @@ export function DevicesScreen(): ReactElement {
     else await services.api.call(deviceEndpoints.signOut, { params: { id: which.id } });
     refreshDevices(services);
   }
-  const confirmation = { confirmLabel: t('devices.signOut'), request: signOut, onClose: () => setChosen(null) };
+  const confirmation = {
+    confirmLabel: t('devices.signOut'),
+    request: signOut,
+    onClose: () => setChosen(null),
+  };
 
   return (
     <Screen scroll header={<ScreenHeader title={t('devices.title')} />}>
       <QueryState query={query}>
         {([current, ...others]) => (
           <>
-            <Section label={t('devices.current')}>{current && <DeviceRow device={current} />}</Section>
+            <Section label={t('devices.current')}>
+              {current && <DeviceRow device={current} />}
+            </Section>
             {others.length === 0 ? (
               <Text variant="secondary" tone="muted">
                 {t('devices.none')}
@@ -43,13 +49,27 @@ export function DevicesScreen(): ReactElement {
               </Section>
             )}
             {others.length > 1 && (
-              <Button variant="secondaryDanger" label={t('devices.signOutAll')} onPress={() => setChosen('others')} />
+              <Button
+                variant="secondaryDanger"
+                label={t('devices.signOutAll')}
+                onPress={() => setChosen('others')}
+              />
             )}
           </>
         )}
       </QueryState>
-      <ConfirmRequest {...confirmation} subject={one} title={t('devices.signOutTitle', { device: one ? nameOfDevice(one) : '' })} body={t('devices.signOutBody')} />
-      <ConfirmRequest {...confirmation} subject={one ? null : chosen} title={t('devices.signOutAllTitle')} body={t('devices.signOutAllBody')} />
+      <ConfirmRequest
+        {...confirmation}
+        subject={one}
+        title={t('devices.signOutTitle', { device: one ? nameOfDevice(one) : '' })}
+        body={t('devices.signOutBody')}
+      />
+      <ConfirmRequest
+        {...confirmation}
+        subject={one ? null : chosen}
+        title={t('devices.signOutAllTitle')}
+        body={t('devices.signOutAllBody')}
+      />
     </Screen>
   );
 }
@@ -72,7 +92,13 @@ function DeviceRow({ device, onSignOut }: DeviceRowProps): ReactElement {
       subtitle={used ? t('devices.used', { used, day }) : t('devices.signedIn', { day })}
       trailing={
         onSignOut && (
-          <Button variant="secondaryDanger" size="small" label={t('devices.signOut')} aria-label={t('devices.signOutNamed', { device: name })} onPress={onSignOut} />
+          <Button
+            variant="secondaryDanger"
+            size="small"
+            label={t('devices.signOut')}
+            aria-label={t('devices.signOutNamed', { device: name })}
+            onPress={onSignOut}
+          />
         )
       }
     />

@@ -11,7 +11,10 @@ import { QuestionCard } from '../core/ui/QuestionCard';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
 import type { ScreenProps } from '../routes';
 
-export function DormantAccountScreen({ route, navigation }: ScreenProps<'DormantAccount'>): ReactElement {
+export function DormantAccountScreen({
+  route,
+  navigation,
+}: ScreenProps<'DormantAccount'>): ReactElement {
   const { t } = useTranslation('account');
   const { phone, code } = route.params;
   const verify = useVerifyCode(phone);
@@ -50,12 +53,18 @@ export function DormantAccountScreen({ route, navigation }: ScreenProps<'Dormant
       {hasErrorCode(verify.error, 'code_expired') ? (
         <Button label={t('dormant.newCode')} onPress={() => navigation.goBack()} />
       ) : (
-        <Button label={t('dormant.open')} loading={verify.isPending && !confirming} onPress={submit} />
+        <Button
+          label={t('dormant.open')}
+          loading={verify.isPending && !confirming}
+          onPress={submit}
+        />
       )}
       <QuestionCard
         title={t('afresh.question')}
         body={t('afresh.hint')}
-        answers={[{ variant: 'secondary', label: t('afresh.action'), onPress: () => setConfirming(true) }]}
+        answers={[
+          { variant: 'secondary', label: t('afresh.action'), onPress: () => setConfirming(true) },
+        ]}
       />
       <ConfirmRequest
         subject={confirming ? { code, startAfresh: true } : null}

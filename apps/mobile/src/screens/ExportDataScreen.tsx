@@ -26,9 +26,21 @@ export function ExportDataScreen(): ReactElement {
     <Screen
       scroll
       header={<ScreenHeader title={t('export.title')} />}
-      footer={<Button icon="tray-arrow-down" label={t('export.action')} loading={download.isPending} onPress={() => download.mutate()} />}
+      footer={
+        <Button
+          icon="tray-arrow-down"
+          label={t('export.action')}
+          loading={download.isPending}
+          onPress={() => download.mutate()}
+        />
+      }
     >
-      <Points points={TOPICS.map(([topic, icon]) => ({ icon, ...t(`export.${topic}`, { returnObjects: true }) }))} />
+      <Points
+        points={TOPICS.map(([topic, icon]) => ({
+          icon,
+          ...t(`export.${topic}`, { returnObjects: true }),
+        }))}
+      />
     </Screen>
   );
 }

@@ -222,13 +222,16 @@ test.each([
   await expect.poll(sayAndListen, { interval: 200 }).toContain('Back?');
 });
 
-test.each(['up', 'down'])('signing a device out reaches the other while Redis is %s', async state => {
-  const [, ben] = await oneAtEach();
-  const [{ id }] = (await ben.call(deviceEndpoints.list)).items;
-  const { client: newPhone } = await signIn(here, ben.user.phone);
-  const closed = once(ben.socket.raw, 'close');
-  if (state === 'down') await redis.stop();
-  await newPhone.call(deviceEndpoints.signOut, { params: { id } });
-  expect((await closed).map(String)).toEqual(['4401', 'signedOutElsewhere']);
-  await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
-});
+test.each(['up', 'down'])(
+  'signing a device out reaches the other while Redis is %s',
+  async state => {
+    const [, ben] = await oneAtEach();
+    const [{ id }] = (await ben.call(deviceEndpoints.list)).items;
+    const { client: newPhone } = await signIn(here, ben.user.phone);
+    const closed = once(ben.socket.raw, 'close');
+    if (state === 'down') await redis.stop();
+    await newPhone.call(deviceEndpoints.signOut, { params: { id } });
+    expect((await closed).map(String)).toEqual(['4401', 'signedOutElsewhere']);
+    await expectRefusal(ben.call(meEndpoints.get), 'unauthorized');
+  }
+);

@@ -17,7 +17,10 @@ interface NoticeOptions {
 
 function noticeOf(kind: CallNotice['kind'], call: CallFacts, usesCamera = false): CallNotice {
   const ids: CallAction[] = kind === 'incoming' ? ['decline', 'accept'] : ['hangUp'];
-  const ring = [t(`calls:incoming.${call.media}`), call.fromStranger && t('requests:notInContacts')];
+  const ring = [
+    t(`calls:incoming.${call.media}`),
+    call.fromStranger && t('requests:notInContacts'),
+  ];
   return {
     kind,
     usesCamera,

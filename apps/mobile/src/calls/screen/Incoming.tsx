@@ -18,8 +18,12 @@ export function Incoming({ state }: IncomingProps): ReactElement {
   return (
     <>
       <Portrait state={state}>
-{state.call.fromStranger && <Text variant="secondary" weight="bold" tone="warning" align="center">{t('requests:notInContacts')}</Text>}
-</Portrait>
+        {state.call.fromStranger && (
+          <Text variant="secondary" weight="bold" tone="warning" align="center">
+            {t('requests:notInContacts')}
+          </Text>
+        )}
+      </Portrait>
       {isVideo && (
         <Button
           variant="ghost"

@@ -65,7 +65,9 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   return (
     <>
       <Panels aboveComposer>
-        {conversation.request && <RequestBar conversation={conversation} from={conversation.request.from} />}
+        {conversation.request && (
+          <RequestBar conversation={conversation} from={conversation.request.from} />
+        )}
         <Slot name="ComposerPanel" {...slot} />
       </Panels>
       <Slot name="ComposerDock" {...slot} />

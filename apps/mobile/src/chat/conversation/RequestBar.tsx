@@ -44,9 +44,22 @@ export function RequestBar({ conversation, from }: RequestBarProps): ReactElemen
         title={t('title', { name })}
         body={t(canLeave ? 'inGroup' : 'inChat')}
         answers={[
-          exists && !isBlocked && { variant, label: t('people:block.action'), onPress: () => setAsking('block') },
-          exists && { variant, label: t('people:report.action'), onPress: () => setAsking('report') },
-          canLeave && { variant, label: t('people:group.leaveConfirm'), onPress: () => setAsking('leave') },
+          exists &&
+            !isBlocked && {
+              variant,
+              label: t('people:block.action'),
+              onPress: () => setAsking('block'),
+            },
+          exists && {
+            variant,
+            label: t('people:report.action'),
+            onPress: () => setAsking('report'),
+          },
+          canLeave && {
+            variant,
+            label: t('people:group.leaveConfirm'),
+            onPress: () => setAsking('leave'),
+          },
           { label: t('accept'), loading: accept.isPending, onPress: () => accept.mutate() },
         ]}
       />

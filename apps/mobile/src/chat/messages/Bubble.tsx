@@ -71,7 +71,11 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       >
         <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
-            kindPolicies[kind].opensLinks && !isRequest ? <LinkedText text={words} linkTone={linkTone} /> : words
+            kindPolicies[kind].opensLinks && !isRequest ? (
+              <LinkedText text={words} linkTone={linkTone} />
+            ) : (
+              words
+            )
           }
         </WithMentions>
       </FoldedText>

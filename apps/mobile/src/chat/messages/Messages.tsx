@@ -79,7 +79,14 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   const menuRow = menuKey ? rows.findLast(({ key }) => key === menuKey) : undefined;
   const isRequest = conversation.request !== undefined;
   const setting = useMemo<RowSetting>(
-    () => ({ kind, closed, isRequest, goTo, myId: me.id, openMenu: message => setMenuKey(rowKey(message)) }),
+    () => ({
+      kind,
+      closed,
+      isRequest,
+      goTo,
+      myId: me.id,
+      openMenu: message => setMenuKey(rowKey(message)),
+    }),
     [kind, closed, isRequest, goTo, me.id]
   );
 

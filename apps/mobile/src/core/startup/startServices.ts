@@ -52,7 +52,8 @@ export async function startServices(
   adoptTimeSettings(device);
 
   const token = createStore(() => storedToken);
-  const onSessionEnded = (reason?: EndReason): void => void services.session.end(reason).catch(showError);
+  const onSessionEnded = (reason?: EndReason): void =>
+    void services.session.end(reason).catch(showError);
   const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded });
   const socket = createSocket({
     serverUrl,

@@ -21,7 +21,8 @@ export function QuestionCard({ title, body, answers }: QuestionCardProps): React
       </Text>
       <View style={styles.answers}>
         {answers.map(
-          answer => answer && <Button key={answer.label} size="small" style={styles.answer} {...answer} />
+          answer =>
+            answer && <Button key={answer.label} size="small" style={styles.answer} {...answer} />
         )}
       </View>
     </Card>

@@ -4,7 +4,7 @@ export const account = {
   section: 'Account',
   dormant: {
     title: 'Is this your account?',
-    body: "{{phone}} has an account that nobody has used for months. Numbers get new owners, so we ask one more question before opening its chats.",
+    body: '{{phone}} has an account that nobody has used for months. Numbers get new owners, so we ask one more question before opening its chats.',
     label: 'Someone you wrote to',
     hint: `Their phone number, or their whole name in Hereabouts. Pulses don't count. You have ${limits.account.answersPerDay} tries a day, and ${limits.account.answersInAll} in all.`,
     missing: 'Enter a name or a phone number.',
@@ -26,14 +26,17 @@ export const account = {
     unnamed: 'Unnamed device',
     signedIn: 'Signed in: {{day}}',
     used: 'Last used: {{used}}\nSigned in: {{day}}',
-    footnote: "Sign out a device that you have lost or don't know. Whoever gets your number's texts can sign in again, so if that isn't only you, change your number too.",
+    footnote:
+      "Sign out a device that you have lost or don't know. Whoever gets your number's texts can sign in again, so if that isn't only you, change your number too.",
     signOut: 'Sign out',
     signOutNamed: 'Sign out {{device}}',
     signOutTitle: 'Sign out {{device}}?',
-    signOutBody: 'It loses access at once. What Hereabouts keeps on it is erased the next time it goes online.',
+    signOutBody:
+      'It loses access at once. What Hereabouts keeps on it is erased the next time it goes online.',
     signOutAll: 'Sign out all other devices',
     signOutAllTitle: 'Sign out all other devices?',
-    signOutAllBody: 'They lose access at once. What Hereabouts keeps on each is erased the next time it goes online.',
+    signOutAllBody:
+      'They lose access at once. What Hereabouts keeps on each is erased the next time it goes online.',
   },
   signIn: {
     title: 'New sign-in to your account',
@@ -44,17 +47,21 @@ export const account = {
   },
   number: {
     title: 'Change number',
-    intro: 'Your chats, contacts and profile stay as they are, and nobody is told. We send one code to {{phone}}, then one to your new number.',
-    introWithout: 'Your chats, contacts and profile stay as they are. We send a code to your new number.',
+    intro:
+      'Your chats, contacts and profile stay as they are, and nobody is told. We send one code to {{phone}}, then one to your new number.',
+    introWithout:
+      'Your chats, contacts and profile stay as they are. We send a code to your new number.',
     label: 'Your new number',
     same: 'That is your number already.',
     currentCode: 'Confirm your current number',
     code: 'Confirm your new number',
     changed: 'Your number is now {{phone}}',
     neededTitle: 'Your account needs a new number',
-    neededBody: '{{phone}} now belongs to another account. Without a number you could not sign in again, and your account will be deleted on {{date}}.',
+    neededBody:
+      '{{phone}} now belongs to another account. Without a number you could not sign in again, and your account will be deleted on {{date}}.',
     add: 'Add a number',
-    signOutWarning: 'Your account has no number, so you could not sign in to it again. Add a number first to keep it.',
+    signOutWarning:
+      'Your account has no number, so you could not sign in to it again. Add a number first to keep it.',
   },
   export: {
     title: 'Export my data',

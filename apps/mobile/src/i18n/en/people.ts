@@ -78,7 +78,8 @@ export const people = {
     addPicked: 'Add',
     leave: 'Leave group',
     leaveTitle: 'Leave {{title}}?',
-    leaveBody: 'It will be removed from your chats. You can return only if its admin invites you and you accept.',
+    leaveBody:
+      'It will be removed from your chats. You can return only if its admin invites you and you accept.',
     leaveAsAdmin:
       'It will be removed from your chats, and its longest-standing member becomes admin.',
     leaveConfirm: 'Leave',

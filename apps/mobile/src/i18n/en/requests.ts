@@ -1,8 +1,10 @@
 export const requests = {
   notInContacts: 'Not in your contacts',
   title: 'Do you know {{name}}?',
-  inChat: "Until you accept or reply, links and photos stay closed, and they can't tell that you've read this.",
-  inGroup: "They added you to this group. Until you accept or reply, links and photos stay closed, and nobody can tell that you've read this.",
+  inChat:
+    "Until you accept or reply, links and photos stay closed, and they can't tell that you've read this.",
+  inGroup:
+    "They added you to this group. Until you accept or reply, links and photos stay closed, and nobody can tell that you've read this.",
   accept: 'Accept',
   invitation: {
     title: 'Go back to {{title}}?',

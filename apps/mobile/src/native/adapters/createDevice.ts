@@ -16,7 +16,8 @@ import { watchOpenedUrls } from './openedUrls';
 import { createStorage } from './storage';
 
 function modelName(): string {
-  if (Platform.OS === 'android') return `${Platform.constants.Manufacturer} ${Platform.constants.Model}`;
+  if (Platform.OS === 'android')
+    return `${Platform.constants.Manufacturer} ${Platform.constants.Model}`;
   return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
 }
 

@@ -10,9 +10,25 @@ export function AccountSection(): ReactElement {
   const needsNumber = useMe().deleteAt !== undefined;
   return (
     <Section label={t('section')}>
-      <ListRow chevron icon="cellphone-link" title={t('devices.title')} onPress={() => navigation.navigate('Devices')} />
-      <ListRow chevron icon="phone-outline" danger={needsNumber} title={t(needsNumber ? 'number.add' : 'number.title')} onPress={() => navigation.navigate('ChangeNumber')} />
-      <ListRow chevron icon="tray-arrow-down" title={t('export.title')} onPress={() => navigation.navigate('ExportData')} />
+      <ListRow
+        chevron
+        icon="cellphone-link"
+        title={t('devices.title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
+      <ListRow
+        chevron
+        icon="phone-outline"
+        danger={needsNumber}
+        title={t(needsNumber ? 'number.add' : 'number.title')}
+        onPress={() => navigation.navigate('ChangeNumber')}
+      />
+      <ListRow
+        chevron
+        icon="tray-arrow-down"
+        title={t('export.title')}
+        onPress={() => navigation.navigate('ExportData')}
+      />
     </Section>
   );
 }

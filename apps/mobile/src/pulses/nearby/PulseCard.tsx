@@ -15,6 +15,9 @@ import { useOpenPulse } from '../preview/PreviewProvider';
 import { PulseFacts } from '../PulseFacts';
 import { ActivityBars } from './ActivityBars';
 
+/** The least width, at normal text size, at which the Joined tag leaves the title enough room. */
+const TAG_BESIDE_TITLE_FROM = 375;
+
 interface Status {
   text: string;
   tone: Tone;
@@ -38,7 +41,7 @@ interface PulseCardProps {
 export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProps): ReactElement {
   const open = useOpenPulse();
   const now = useNow(MINUTE_MS);
-  const { cramped } = useRoom();
+  const narrow = useRoom().width < TAG_BESIDE_TITLE_FROM;
   const joined = useConversation(pulse.id);
   const life = useLife(joined?.lifetime ?? pulse);
   const activity = activityStatus(pulse, now);
@@ -69,7 +72,7 @@ export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProp
           <Highlighted words={words} variant="rowTitle" style={styles.words}>
             {pulse.title}
           </Highlighted>
-          {!cramped && joinedTag}
+          {!narrow && joinedTag}
           <ActivityBars
             bars={barsAt(pulse.activity?.bars ?? [], Date.parse(pulse.lastActivityAt), now)}
           />
@@ -83,7 +86,7 @@ export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProp
           <Text variant="meta" tone={status.tone} weight={status.weight}>
             {status.text}
           </Text>
-          {cramped && joinedTag}
+          {narrow && joinedTag}
         </PulseFacts>
       </View>
     </Card>

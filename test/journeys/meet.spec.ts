@@ -142,7 +142,6 @@ test('two aliases go from their cards to the check-in, and learn nothing before 
   await test.step('a small phone folds the plan away, so that the messages show', async () => {
     await ana.page.setViewportSize({ width: 320, height: 568 });
     await expect(ana.page.getByText(/^You are on your way/)).toBeInViewport();
-    await ana.checkpoint('meet-small');
   });
 
   for (const [phone, other, alias] of [
@@ -168,6 +167,9 @@ test('two aliases go from their cards to the check-in, and learn nothing before 
 
   await test.step('the check-in comes to the one who asked, and alerts nobody', async () => {
     await world.advance(2 * HOUR_MS + 15 * MINUTE_MS);
+    await press(ben.page, 'Back');
+    await ben.page.getByRole('tab', { name: 'Chats' }).click();
+    await expect(ben.page.getByRole('button', { name: 'Did it go OK?' })).toBeVisible();
     await ben.pressNotification('Did it go OK?');
     await expect(ben.page.getByText('Nobody is alerted automatically')).toBeVisible();
     await ben.checkpoint('meet-check-in');

@@ -28,7 +28,9 @@ test('a phone that 1.0.0 left offline opens whole, and then sends what was queue
   await openNearby(phone);
   await pulseButton(phone).click();
   await expectMessages(page, ['About twenty minutes', 'There is free water', 'Is it cash only?']);
-  await phone.expectState('scheduled').toMatchObject([{ title: 'Taco truck queue' }]);
+  await phone
+    .expectState('scheduled')
+    .toMatchObject([{ body: 'Night market' }, { title: 'Taco truck queue' }]);
   await press(phone, 'Back');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Appearance' })).toContainText('Light');

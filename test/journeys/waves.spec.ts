@@ -30,6 +30,13 @@ test('a wave from a faded pulse leads to a meet chat, which can be ended', async
   await expect(page.getByText('Met in a pulse')).toBeVisible();
   await expect(page.getByText('This chat fades in 24 h')).toBeVisible();
 
+  for (const word of ['one', 'two', 'three', 'four']) {
+    for (const { socket } of [me, ben]) await socket.say(id, word);
+  }
+  await expect(page.getByText('Keep in touch?')).toBeHidden();
+  await ben.socket.say(id, 'five');
+  await expect(page.getByText('Keep in touch?')).toBeVisible();
+
   await proposePlan(ben, id, 'The fountain', Date.now() + 3 * HOUR_MS);
   await press(page, 'Confirm');
   await ana.expectState('scheduled').toMatchObject([{ body: 'The fountain' }]);
@@ -41,7 +48,6 @@ test('a wave from a faded pulse leads to a meet chat, which can be ended', async
   await proposePlan(ben, id, 'The bridge', Date.now() + 3 * HOUR_MS);
   await world.advance(HOUR_MS);
   await expect(page.getByText('That time has passed')).toBeVisible();
-  await ana.checkpoint('meet-plan-lapsed');
 
   await press(page, 'Safety');
   await press(page, 'Block');
@@ -162,7 +168,6 @@ test('the demo residents take one person through it all, after the clock has mov
   await answer(page, 'Send wave');
   await expect(page.getByRole('button', { name: 'Waved at Tomás' })).toBeVisible();
   await press(page, 'Waved at Tomás');
-  await ana.checkpoint('meet-wave-sent');
   await press(page, 'Take back your wave at Tomás');
   await expect(page.getByText('You waved at')).toBeHidden();
   await press(page, 'Back');

@@ -5,10 +5,7 @@ import { lineSchema } from './text';
 
 // A plan's id picks its sign from these two lists, so changing either changes signs that are in use.
 
-// prettier-ignore
-export const signColors = [
-  'yellow', 'orange', 'red', 'pink', 'purple', 'blue', 'green', 'white',
-] as const;
+export const signColors = ['yellow', 'orange', 'red', 'pink', 'purple', 'blue', 'green'] as const;
 
 // prettier-ignore
 export const signSymbols = [

@@ -1,4 +1,4 @@
-import { knownAs, type Me, type Person, type Profile } from '@hereabouts/contracts';
+import type { Me, Person, Profile } from '@hereabouts/contracts';
 import { t } from '../i18n';
 
 export function personName({ kind, name }: Pick<Person, 'kind' | 'name'>): string {
@@ -23,7 +23,8 @@ export function pulsePerson(me: Me, visibility = me.pulseVisibility): Person {
     : { id: me.id, kind: 'alias', name: me.pulseAlias };
 }
 
-/** What picks a person's colours. An alias has the same ones everywhere, whoever is behind it. */
+/** What picks a person's colours. An alias or first name has the same ones, whoever is behind it. */
 export function personSeed(person: Person): string {
-  return person.kind === 'alias' ? person.name : knownAs(person);
+  const { kind, name, userId, id } = person;
+  return userId ?? (kind === 'alias' || kind === 'named' ? name : id);
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Person, type ReportTarget } from '@hereabouts/contracts';
-import { Banner, Button, EmptyState, Screen, spacing } from '@hereabouts/design';
+import { Banner, Button, Icon, Reach, Screen, spacing, Text, useRoom } from '@hereabouts/design';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,17 +20,26 @@ import type { ScreenProps } from '../routes';
 export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation('meet');
   const now = useNow(MINUTE_MS);
+  const { short } = useRoom();
   const { data: checkIns = [] } = useQuery(checkInsQuery(useServices()));
   const checkIn = checkIns.find(({ plan }) => plan.id === route.params.planId);
   return (
     <Screen scroll header={<ScreenHeader dismiss="close" title={t('checkIn.label')} />}>
-      <EmptyState
-        compact
-        icon="shield-check-outline"
-        title={t('checkIn.title')}
-        body={checkIn && `${checkIn.plan.place}\n${formatPlanTime(checkIn.plan.at, now)}`}
-        style={styles.question}
-      />
+      <View style={styles.question}>
+        {!short && (
+          <Reach size={160}>
+            <Icon name="shield-check-outline" size={32} tone="accent" />
+          </Reach>
+        )}
+        <Text role="heading" aria-level={2} variant="title" align="center">
+          {t('checkIn.title')}
+        </Text>
+        {checkIn && (
+          <Text variant="label" tone="muted" align="center">
+            {`${checkIn.plan.place}\n${formatPlanTime(checkIn.plan.at, now)}`}
+          </Text>
+        )}
+      </View>
       {checkIn && <Answers checkIn={checkIn} onFine={() => navigation.goBack()} />}
       <EmergencyCall />
       <Banner
@@ -82,6 +91,6 @@ function Answers({ checkIn, onFine }: { checkIn: CheckIn; onFine: () => void }):
 }
 
 const styles = StyleSheet.create({
-  question: { flexGrow: 1, justifyContent: 'center' },
+  question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   answers: { gap: spacing.md },
 });

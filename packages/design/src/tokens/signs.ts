@@ -1,4 +1,4 @@
-/** The full-screen colours by which two people find each other. Bright in both schemes, to be seen. */
+/** The full-screen colours by which two people find each other. White would pass for any screen. */
 export const signGrounds = {
   yellow: '#FACC15',
   orange: '#FB8B24',
@@ -7,7 +7,6 @@ export const signGrounds = {
   purple: '#B57BFA',
   blue: '#4DA8FF',
   green: '#3DDC73',
-  white: '#FFFFFF',
 } as const;
 
 export const signInk = '#08131B';

@@ -35,7 +35,7 @@ export const meetChoices = {
   // prettier-ignore
   signColors: {
     yellow: 'Yellow', orange: 'Orange', red: 'Red', pink: 'Pink', purple: 'Purple', blue: 'Blue',
-    green: 'Green', white: 'White',
+    green: 'Green',
   } satisfies Record<Sign['color'], string>,
   // prettier-ignore
   signSymbols: {

@@ -3,6 +3,7 @@ import { spacing } from '@hereabouts/design';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
 import { useNow } from '../../core/services/hooks';
 import { useServices } from '../../core/services/services';
@@ -38,11 +39,12 @@ export function PlanBanner({
   children,
 }: PropsWithChildren<ConversationProps>): ReactElement {
   const plan = usePlan(conversation.id);
+  const stands = plan && (plan.confirmed || !isClosed(conversation));
   return (
     <View style={styles.banners}>
       {children}
       <CheckInBanner conversationId={conversation.id} />
-      {plan && <PlanPanel conversation={conversation} plan={plan} />}
+      {stands && <PlanPanel conversation={conversation} plan={plan} />}
     </View>
   );
 }

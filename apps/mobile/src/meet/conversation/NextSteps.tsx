@@ -1,4 +1,11 @@
-import { limits, MINUTE_MS, planStage, type MeetChat, type Message } from '@hereabouts/contracts';
+import {
+  isUpcoming,
+  limits,
+  MINUTE_MS,
+  planStage,
+  type MeetChat,
+  type Message,
+} from '@hereabouts/contracts';
 import { Button, useRoom } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +64,7 @@ function haveBothTalked(messages: readonly Message[] = []): boolean {
   return Math.min(mine, texts.length - mine) >= limits.meet.messagesToKeep;
 }
 
-function Offers({ chat }: { chat: MeetChat }): ReactElement {
+function Offers({ chat }: { chat: MeetChat }): ReactElement | null {
   const { t } = useTranslation('meet');
   const propose = usePropose();
   const { short } = useRoom();
@@ -66,6 +73,8 @@ function Offers({ chat }: { chat: MeetChat }): ReactElement {
     haveBothTalked(state.histories[chat.conversationId]?.messages)
   );
   const plan = ownPlan(chat);
+  if (short && plan && isUpcoming(plan, now)) return null;
+
   // Many meet without saying so in the app, so a plan whose time is over counts too.
   const mayHaveMet = chat.met || (plan !== undefined && planStage(plan, now) === 'past');
   const offersKeeping = chat.agreed || talked || mayHaveMet;

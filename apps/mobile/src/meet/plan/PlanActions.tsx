@@ -95,7 +95,7 @@ function useButtons({ conversation, plan, stage }: PlanActionsProps): [Action, A
     onPress: () => setArrival.mutate('met'),
   };
 
-  if (stage === 'near') return [tell, showSign];
+  if (stage === 'near') return [tell, plan.sign && showSign];
   if (stage === 'lapsed') return [another];
   if (stage === 'proposed' && !plan.mine) return [another, confirm];
   return stage === 'past' && !isClosed(conversation) ? [another, weMet] : [tell];

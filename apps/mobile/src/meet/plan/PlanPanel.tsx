@@ -57,7 +57,9 @@ export function PlanPanel(props: PlanProps): ReactElement | null {
 
   // Folding lasts until there is something new to do.
   const step = `${props.plan.id} ${stage}`;
-  const open = !typing && (chosen?.step === step ? chosen.open : !short && stage !== 'met');
+  const needsMe = stage === 'near' || (stage === 'proposed' && !props.plan.mine);
+  const startsOpen = needsMe || (!short && stage !== 'met');
+  const open = !typing && (chosen?.step === step ? chosen.open : startsOpen);
 
   function fold(toOpen: boolean): void {
     Keyboard.dismiss();
@@ -94,7 +96,6 @@ function Summary({ conversation: { peer }, plan, stage, now, whole }: SummaryPro
   const { cramped } = useRoom();
   const name = isolate(peer ? shortName(peer) : '');
   const news = stage === 'near' && plan.theirArrival;
-  const when = formatPlanTime(plan.at, now);
   return (
     <View style={styles.summary}>
       {!cramped && <Countdown plan={plan} stage={stage} now={now} />}
@@ -111,9 +112,16 @@ function Summary({ conversation: { peer }, plan, stage, now, whole }: SummaryPro
         >
           {plan.place}
         </Text>
-        <Text variant="meta" tone="muted" maxFontSizeMultiplier={pinnedTextScale}>
-          {news ? `${when} · ${t(`arrivals.${news}.theirs`, { name })}` : when}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="meta" tone="muted" maxFontSizeMultiplier={pinnedTextScale}>
+            {formatPlanTime(plan.at, now)}
+          </Text>
+          {news && (
+            <Text variant="meta" weight="semiBold" maxFontSizeMultiplier={pinnedTextScale}>
+              {t(`arrivals.${news}.theirs`, { name })}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -154,5 +162,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.md, paddingVertical: 10 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   words: { flex: 1, gap: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   actions: { paddingHorizontal: spacing.md, paddingBottom: 9 },
 });

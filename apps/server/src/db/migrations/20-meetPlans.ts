@@ -121,9 +121,11 @@ async function movePlans(runner: QueryRunner): Promise<void> {
 
 /** All that remains of an earlier keeping in touch is its line in the direct chat. */
 async function makeFriendsContacts(runner: QueryRunner): Promise<void> {
-  const friends = `messages m
-    JOIN participants a ON a.conversationId = m.conversationId AND a.leftAt IS NULL
-    JOIN participants z ON z.conversationId = m.conversationId AND z.leftAt IS NULL
+  const friends = `meet_members mm
+    JOIN participants a ON a.userId = mm.userId AND a.leftAt IS NULL
+    JOIN conversations c ON c.id = a.conversationId AND c.kind = 'direct'
+    JOIN participants z ON z.conversationId = c.id AND z.leftAt IS NULL
+    JOIN messages m ON m.conversationId = c.id
     WHERE m.type = 'system' AND m.details = '{"system":{"event":"meet.kept"}}' AND a.userId <> z.userId`;
   await runner.query(
     `INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt)

@@ -19,13 +19,11 @@ test('a stranger writes, calls and adds me to a group, and each time I decide', 
   await test.step('a group that I leave takes me back only when I accept', async () => {
     const params = { id: await groupChat(sam, [me.member, kit]) };
     await openChat(page, 'Friday dinner');
-    await me.checkpoint('group-request');
     await press(page, 'Leave');
     await answer(page, 'Leave');
     await sam.call(groupEndpoints.add, { params, body: { userIds: [me.member.id] } });
     await expectText(page, 'Go back to Friday dinner?');
     await expectText(page, 'No conversations yet');
-    await me.checkpoint('group-invitation');
     await press(page, 'Accept');
     await expectText(page, 'You came back');
     await press(page, /^Back$/);
@@ -35,7 +33,6 @@ test('a stranger writes, calls and adds me to a group, and each time I decide', 
   await test.step('the call rings, marked', async () => {
     sam.socket.send({ type: 'call.invite', conversationId, media: 'audio' });
     await expectText(page, 'Not in your contacts');
-    await me.checkpoint('stranger-calls');
     await press(page, 'Decline');
   });
 
@@ -102,7 +99,6 @@ test('an account stays its owner’s through a recycled number and a lost phone'
   const { page } = mine;
   await test.step('the phone that is still signed in is asked for a new number', async () => {
     await expectText(page, 'Your account needs a new number');
-    await mine.checkpoint('number-needed');
     await press(page, 'Add a number');
     await field(page, 'Your new number').fill(oldNumber);
     await press(page, 'Send code');
@@ -115,7 +111,6 @@ test('an account stays its owner’s through a recycled number and a lost phone'
     await page.getByRole('tab', { name: 'Settings' }).click();
     await press(page, 'Change number');
     await field(page, 'Your new number').fill(newNumber);
-    await mine.checkpoint('change-number');
     await press(page, 'Send code');
     await expectText(page, 'Confirm your current number');
     const wrong = (await world.codeFor(oldNumber)) === '000000' ? '111111' : '000000';
@@ -128,7 +123,6 @@ test('an account stays its owner’s through a recycled number and a lost phone'
 
   await test.step('my data downloads as a file', async () => {
     await press(page, 'Export my data');
-    await mine.checkpoint('export');
     await press(page, 'Download my data');
     await mine.expectState('openedUrls').toHaveLength(1);
     const file = await page.request.get((await mine.state()).openedUrls[0]);

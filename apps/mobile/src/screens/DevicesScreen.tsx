@@ -35,7 +35,7 @@ export function DevicesScreen(): ReactElement {
         {([current, ...others]) => (
           <>
             <Section label={t('devices.current')}>
-              {current && <DeviceRow device={current} />}
+              {current && <DeviceRow device={{ ...current, deviceName: services.device.model }} />}
             </Section>
             {others.length === 0 ? (
               <Text variant="secondary" tone="muted">

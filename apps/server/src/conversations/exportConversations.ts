@@ -40,9 +40,10 @@ async function* messagesAsJson({ manager }: DataExport, keys: MessageKey[]): Asy
   for (let start = 0; start < keys.length; start += MESSAGES_PER_QUERY) {
     const page = keys.slice(start, start + MESSAGES_PER_QUERY);
     const rows = await manager.query<MessageRow[]>(
-      `SELECT * FROM messages WHERE (conversationId, seq) IN (?) AND type IN (?) AND deleted IS NULL
-       ORDER BY conversationId, seq`,
-      [page.map(key => [key.conversationId, key.seq]), contentTypesThat('needsPermission')]
+      `SELECT * FROM messages FORCE INDEX (PRIMARY)
+       WHERE (${page.map(() => '(conversationId = ? AND seq = ?)').join(' OR ')})
+       AND type IN (?) AND deleted IS NULL ORDER BY conversationId, seq`,
+      [...page.flatMap(key => [key.conversationId, key.seq]), contentTypesThat('needsPermission')]
     );
     if (rows.length === 0) continue;
     yield separator + rows.map(row => JSON.stringify(exportedMessage(row))).join(',\n');

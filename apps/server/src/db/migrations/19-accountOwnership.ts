@@ -21,15 +21,19 @@ export class AccountOwnershipMigration extends TablesMigration {
   };
 
   override async up(runner: QueryRunner): Promise<void> {
-    await super.up(runner);
-    await runner.query(
-      `ALTER TABLE sessions ADD deviceName VARCHAR(60) NULL, ADD lastUsedAt ${TIME} NULL`
-    );
-    await runner.query(
-      `ALTER TABLE users ADD lastUsedAt ${TIME} NULL, ADD wrongAnswers INT NOT NULL,
+    // The columns are there already if an earlier run was interrupted.
+    if (!(await runner.hasColumn('sessions', 'deviceName'))) {
+      await runner.query(
+        `ALTER TABLE sessions ADD deviceName VARCHAR(60) NULL, ADD lastUsedAt ${TIME} NULL`
+      );
+    }
+    if (!(await runner.hasColumn('users', 'lastUsedAt'))) {
+      await runner.query(
+        `ALTER TABLE users ADD lastUsedAt ${TIME} NULL, ADD wrongAnswers INT NOT NULL,
        ADD formerPhone CHAR(20) ${ASCII} NULL, ADD deleteAt ${TIME} NULL,
        ADD KEY users_deleteAt (deleteAt)`
-    );
+      );
+    }
     // Use was not recorded before. Its last trace is a sign-in, or something that was written.
     await runner.query(
       `UPDATE users u LEFT JOIN (
@@ -42,6 +46,7 @@ export class AccountOwnershipMigration extends TablesMigration {
        SET u.lastUsedAt = COALESCE(latest.usedAt, u.createdAt)`
     );
     await runner.query(`ALTER TABLE users MODIFY lastUsedAt ${TIME} NOT NULL`);
+    await super.up(runner);
   }
 
   override async down(runner: QueryRunner): Promise<void> {

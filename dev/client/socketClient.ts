@@ -15,7 +15,7 @@ import { ApiRefusal } from './apiClient';
 const PATIENCE_MS = 20 * SECOND_MS;
 
 type SendOptions = Partial<
-  Pick<ClientEventOf<'message.send'>, 'clientId' | 'replyToSeq' | 'mentions'>
+  Pick<ClientEventOf<'message.send'>, 'clientId' | 'replyToSeq' | 'mentions' | 'writtenAs'>
 >;
 
 /** The public socket from Node. It keeps every event, checked against the contracts. */
@@ -86,9 +86,9 @@ export class SocketClient {
   attempt(
     conversationId: string,
     text: string,
-    { clientId = randomUUID(), replyToSeq, mentions }: SendOptions = {}
+    { clientId = randomUUID(), ...options }: SendOptions = {}
   ): Promise<ServerEventOf<'message.status'>> {
-    this.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions });
+    this.send({ type: 'message.send', conversationId, clientId, text, ...options });
     return this.next('message.status', status => status.clientId === clientId);
   }
 

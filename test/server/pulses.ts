@@ -5,6 +5,7 @@ import {
   type EndpointInput,
   type NearbyQuery,
   type Position,
+  type PulseEntry,
 } from '@hereabouts/contracts';
 import type { ApiClient } from '../../dev/client/apiClient';
 
@@ -29,8 +30,8 @@ export function startPulse(creator: ApiClient, input: PulseInput = {}) {
   });
 }
 
-export function joinPulse(member: ApiClient, id: string, { lat, lng }: Position = SPOT) {
-  return member.call(pulseEndpoints.join, { params: { id }, body: { lat, lng } });
+export function joinPulse(member: ApiClient, id: string, { lat, lng, as }: PulseEntry = SPOT) {
+  return member.call(pulseEndpoints.join, { params: { id }, body: { lat, lng, as } });
 }
 
 /** The id of a new pulse that `others` have joined. */

@@ -39,6 +39,7 @@ import { Images } from './platform/images';
 import type { Logger } from './platform/log';
 import type { Platform } from './service/platform';
 import { Quotas, QuotaUsage } from './platform/quotas';
+import { WordFilter } from './platform/wordFilter';
 import { pollEntities } from './polls/entities';
 import { exportVotes } from './polls/exportVotes';
 import { installPolls } from './polls/installPolls';
@@ -50,6 +51,7 @@ import { serveAppLinks } from './pulses/invitations/appLinks';
 import { serveInvitationPage } from './pulses/invitations/invitationPage';
 import type { LinkSettings } from './pulses/invitations/linkSettings';
 import { pulseContext } from './pulses/pulseContext';
+import { installShowName } from './pulses/showName';
 import { Sockets } from './realtime/sockets';
 import { installSearch } from './search/installSearch';
 import { tipEntities } from './tips/entities';
@@ -65,6 +67,8 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   ice: IcePolicy;
   ai?: AiProvider;
   links?: LinkSettings;
+  /** The operator's additions to the word filter. */
+  filteredWords?: string[];
 }
 
 export interface App extends Service {
@@ -97,7 +101,19 @@ export function createApp(dependencies: AppDependencies): App {
   const http = new Router(admission, clock, log);
   const quotas = new Quotas(db, clock, deadlines);
   const images = new Images();
-  const platform: Platform = { db, clock, bus, log, http, sockets, deadlines, quotas, images };
+  const platform: Platform = {
+    db,
+    clock,
+    bus,
+    log,
+    http,
+    sockets,
+    deadlines,
+    quotas,
+    images,
+    limiter: admission.limiter,
+    words: new WordFilter(dependencies.filteredWords),
+  };
   const accountHooks = new AccountHooks();
 
   installServiceRoutes(platform, {
@@ -116,6 +132,7 @@ export function createApp(dependencies: AppDependencies): App {
   installPulses(platform, accountHooks, conversations, search);
   serveInvitationPage(platform);
   serveAppLinks(http, links);
+  installShowName(platform, accounts, conversations);
   installHosts(platform, conversations);
   installTips(platform, conversations);
   installMeet(platform, accountHooks, blocks, conversations);

@@ -56,6 +56,7 @@ await runEntry(async () => {
     secret: config.SECRET,
     operatorContact: config.OPERATOR_CONTACT,
     trustedProxies: config.TRUSTED_PROXIES,
+    filteredWords: config.FILTERED_WORDS,
     rateLimits: scaledRateLimits(config.RATE_LIMIT_SCALE),
   });
 

@@ -8,6 +8,7 @@ import {
   conversationErrors,
   conversationServerEvents,
 } from './conversations';
+import { foldErrors, foldServerEvents } from './folds';
 import { hostErrors } from './hosts';
 import { meetErrors, meetServerEvents } from './meet';
 import { messageClientEvents, messageServerEvents } from './messages';
@@ -28,6 +29,7 @@ export const errorCatalog = {
   ...pulseErrors,
   ...hostErrors,
   ...pinErrors,
+  ...foldErrors,
   ...tipErrors,
   ...meetErrors,
   ...pollErrors,
@@ -55,6 +57,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...conversationServerEvents,
   ...pulseServerEvents,
   ...pinServerEvents,
+  ...foldServerEvents,
   ...tipServerEvents,
   ...meetServerEvents,
   ...pollServerEvents,

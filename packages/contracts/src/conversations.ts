@@ -263,5 +263,7 @@ export const conversationServerEvents = [
 export const conversationErrors = {
   faded: { status: 409, message: 'This conversation has faded.' },
   removed: { status: 403, message: 'You were removed from this pulse.' },
+  repeated_text: { status: 409, message: 'You have just sent this twice.' },
+  appearance_changed: { status: 409, message: 'You appear differently since you wrote this.' },
   group_full: { status: 409, message: 'This group is full.' },
 } as const satisfies ErrorTable;

@@ -10,6 +10,7 @@ export * from './contentTraits';
 export * from './conversations';
 export * from './endpoint';
 export * from './fading';
+export * from './folds';
 export * from './geo';
 export * from './hosts';
 export * from './invitations';

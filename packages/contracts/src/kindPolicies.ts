@@ -31,6 +31,10 @@ interface KindPolicy {
   allowsPins: boolean;
   /** A persona that reads like an earlier one gets a number. */
   numbersNamesakes: boolean;
+  /** `limits.flood` applies. */
+  limitsFloods: boolean;
+  /** Enough reports fold a message. */
+  foldsOnReports: boolean;
   fadesWhenQuiet: boolean;
   allowsCalls: boolean;
   /** A web address in a message can be tapped. */
@@ -53,6 +57,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     adminRemovesMessages: false,
     allowsPins: false,
     numbersNamesakes: false,
+    limitsFloods: false,
+    foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: true,
     opensLinks: true,
@@ -71,6 +77,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     adminRemovesMessages: false,
     allowsPins: false,
     numbersNamesakes: false,
+    limitsFloods: false,
+    foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: true,
@@ -89,6 +97,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     adminRemovesMessages: true,
     allowsPins: true,
     numbersNamesakes: true,
+    limitsFloods: true,
+    foldsOnReports: true,
     fadesWhenQuiet: true,
     allowsCalls: false,
     opensLinks: true,
@@ -107,6 +117,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     adminRemovesMessages: false,
     allowsPins: false,
     numbersNamesakes: false,
+    limitsFloods: false,
+    foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: false,
@@ -125,6 +137,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     adminRemovesMessages: false,
     allowsPins: false,
     numbersNamesakes: false,
+    limitsFloods: false,
+    foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
     opensLinks: false,

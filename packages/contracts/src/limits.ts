@@ -64,6 +64,16 @@ export const limits = {
     listRefreshMs: MINUTE_MS,
   },
   message: { length: 4000, quoteLength: 120, mentions: 5, queuedMs: DAY_MS },
+  /** For one account in one pulse. */
+  flood: {
+    burst: 20,
+    gapMs: 2 * SECOND_MS,
+    copies: 2,
+    copiesWithinMs: 5 * MINUTE_MS,
+    /** A shorter text can be repeated freely. */
+    copyMinLength: 12,
+  },
+  fold: { reports: 3, listed: 50 },
   pulse: {
     minTitleLength: 3,
     titleLength: 60,

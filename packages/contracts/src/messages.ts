@@ -42,9 +42,11 @@ export const messageEnvelopeSchema = z.object({
   clientId: idSchema.optional(),
   /** A tombstone: taken back by its author, or removed by someone else. */
   deleted: z.enum(['withdrawn', 'removed']).optional(),
+  /** It is shown only on request: after reports, or for a word that the filter caught. */
+  folded: z.enum(['reports', 'words']).optional(),
   /** It counts as unread for nobody, and raises no notification. */
   silent: z.literal(true).optional(),
-  /** Only `seq` is given when the quoted message is deleted or hidden from the viewer. */
+  /** Only `seq` is given when the quoted message is deleted, folded or hidden from the viewer. */
   quote: z
     .object({
       seq: seqSchema,
@@ -160,6 +162,8 @@ export const messageEndpoints = {
   },
 } as const satisfies EndpointTable;
 
+export const writtenAsSchema = personSchema.pick({ id: true, kind: true });
+
 export const messageClientEvents = [
   z.object({
     type: z.literal('message.send'),
@@ -169,6 +173,8 @@ export const messageClientEvents = [
     replyToSeq: seqSchema.optional(),
     /** The text holds an "@name" for each. */
     mentions: z.array(pickedPersonSchema).max(limits.message.mentions).optional(),
+    /** How I appeared when I wrote it. It is refused if I now appear otherwise. */
+    writtenAs: writtenAsSchema.optional(),
   }),
 ] as const;
 

@@ -137,5 +137,7 @@ export const peopleServerEvents = [
 
 export const peopleErrors = {
   avatar_unreadable: { status: 400, message: 'That file is not a picture.' },
+  name_reserved: { status: 400, message: 'The app uses that name itself.' },
+  offensive_words: { status: 400, message: 'That holds a slur or an explicit term.' },
   lookup_limit: { status: 429, message: 'Too many numbers looked up today.' },
 } as const satisfies ErrorTable;

@@ -14,6 +14,7 @@ import { lifetimeSchema } from './fading';
 import { positionSchema } from './geo';
 import { limits } from './limits';
 import { historyPageSchema, messageSchema } from './messages';
+import { personSchema } from './person';
 import { pinSchema } from './pins';
 import { NEARBY_FILTERS, recentActivitySchema } from './recentActivity';
 import { lineSchema, textSchema } from './text';
@@ -49,6 +50,14 @@ export const nearbyPulseSchema = pulseSchema
   })
   .meta({ id: 'NearbyPulse' });
 export type NearbyPulse = z.infer<typeof nearbyPulseSchema>;
+
+/** My name, my alias, or a fresh alias for this pulse alone. */
+export const APPEARANCE_CHOICES = ['name', 'alias', 'fresh'] as const;
+export type AppearanceChoice = (typeof APPEARANCE_CHOICES)[number];
+
+/** Without `as`, my pulse visibility decides how I appear. */
+const entrySchema = positionSchema.extend({ as: z.enum(APPEARANCE_CHOICES).optional() });
+export type PulseEntry = z.infer<typeof entrySchema>;
 
 /** What a member chooses in the composer. */
 export const pulseChoicesSchema = z.object({
@@ -88,6 +97,8 @@ const peekSchema = pageOf(messageSchema).extend({
   tips: z.array(tipSchema),
   pulse: pulseSchema,
   distanceM: nearbyPulseSchema.shape.distanceM,
+  /** The alias under which I wrote here before leaving. Joining brings it back. */
+  returningAs: personSchema.optional(),
 });
 export type Peek = z.infer<typeof peekSchema>;
 
@@ -109,7 +120,7 @@ export const pulseEndpoints = {
     method: 'post',
     path: '/pulses',
     summary: 'Start a pulse where I am; sent again with the same clientId, it starts only one',
-    body: pulseChoicesSchema.extend({ ...positionSchema.shape, clientId: idSchema.optional() }),
+    body: pulseChoicesSchema.extend({ ...entrySchema.shape, clientId: idSchema.optional() }),
     response: pulseSchema,
   },
   nearby: {
@@ -153,7 +164,7 @@ export const pulseEndpoints = {
     path: '/pulses/:id/join',
     summary: 'Join a pulse from inside its radius, and get all that its screen first draws',
     params: idParams,
-    body: positionSchema,
+    body: entrySchema,
     response: pulseSchema.extend({ conversation: conversationSchema, history: historyPageSchema }),
   },
   end: {
@@ -166,8 +177,21 @@ export const pulseEndpoints = {
   sweep: {
     method: 'delete',
     path: '/pulses/:id/personas/:personId/messages',
-    summary: 'As a host, remove all that one persona wrote',
+    summary: 'As a host, remove all that the account behind a persona wrote here',
     params: idParams.extend({ personId: idSchema }),
+  },
+  appearance: {
+    method: 'get',
+    path: '/pulses/:id/appearance',
+    summary: 'Whether I can show my name here, which needs an alias that I use nowhere else',
+    params: idParams,
+    response: z.object({ canShowName: z.boolean() }),
+  },
+  showName: {
+    method: 'post',
+    path: '/pulses/:id/appearance/name',
+    summary: 'Show my name in place of my alias here, on my earlier messages too',
+    params: idParams,
   },
   activity: {
     method: 'get',
@@ -190,6 +214,7 @@ export const pulseErrors = {
     status: 409,
     message: `You already have ${limits.pulse.activePerOwner} active pulses.`,
   },
+  alias_in_use: { status: 409, message: 'You use this alias elsewhere too.' },
   out_of_range: { status: 403, message: 'You are too far away to join this pulse.' },
   location_sharing_off: { status: 403, message: 'Location sharing is switched off.' },
 } as const satisfies ErrorTable;

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 // Control characters other than tab and newline, and halves of broken surrogate pairs.
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
+// They can turn a name around, and the words beside it too.
+const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** The length that every limit counts: Unicode code points. */
@@ -21,9 +23,9 @@ export function cleanText(text: string): string {
   return VISIBLE.test(cleaned) ? cleaned : '';
 }
 
-/** A name or title as it is stored: one line, single spaces, composed accents. */
+/** A name or title as it is stored: one line, single spaces, composed accents, no overrides. */
 export function cleanLine(text: string): string {
-  return cleanText(text).replace(/\s+/g, ' ').normalize('NFC');
+  return cleanText(text.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ').normalize('NFC');
 }
 
 /** Composing accents takes quadratic time, so a line this long is refused as it came. */

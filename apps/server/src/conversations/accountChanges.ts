@@ -9,8 +9,9 @@ import { announce } from './announce';
 import { ParticipantRow, Persona, type ConversationRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { numberPersona } from './namesakes';
-import { pulseAppearance, type Participants } from './participants';
+import type { Participants } from './participants';
 import { peopleUpdates, type ShownIn } from './peopleUpdates';
+import { appearanceAfter, dropsName } from './pulseAppearance';
 import type { Rosters } from './rosters';
 import { lockConversations, saveConversations } from './rows';
 import { IS_GROUP_LINE } from './view/visibility';
@@ -31,7 +32,8 @@ export class AccountChanges {
 
   async profileChanged(tx: Tx, before: User, after: User): Promise<void> {
     const renamed = before.displayName !== after.displayName || before.avatarId !== after.avatarId;
-    const aliasChanged = pulseAppearance(before).alias !== pulseAppearance(after).alias;
+    const aliasChanged =
+      before.pulseVisibility !== after.pulseVisibility || before.pulseAlias !== after.pulseAlias;
     if (!renamed && !aliasChanged) return;
 
     const joined = await lockAllJoined(tx, after.id);
@@ -40,12 +42,19 @@ export class AccountChanges {
     // Where only an alias is known nothing may stir, or the timing would link it to the account.
     const changed = joined.filter(({ id, kind, personId }) => {
       if (personId === after.id) return renamed;
-      return namedIn.has(id) && (renamed || kindPolicies[kind].followsVisibilitySetting);
+      const unnamed = dropsName(before, after) && kindPolicies[kind].followsVisibilitySetting;
+      return namedIn.has(id) && (renamed || unnamed);
     });
     if (aliasChanged) {
       const pulses = joined.filter(({ kind }) => kindPolicies[kind].followsVisibilitySetting);
-      await this.startPersonas(tx, after, pulses, named);
-    } else if (after.displayName && after.displayName !== before.displayName) {
+      if (dropsName(before, after)) await this.dropName(tx, after, pulses, named);
+      await this.startPersonas(tx, before, after, pulses);
+    }
+    if (
+      !dropsName(before, after) &&
+      after.displayName &&
+      after.displayName !== before.displayName
+    ) {
       const numbered = idsOf(joined.filter(({ kind }) => kindPolicies[kind].numbersNamesakes));
       for (const persona of named.filter(({ conversationId }) => numbered.includes(conversationId)))
         await numberPersona(tx.manager, persona, after.displayName);
@@ -82,22 +91,24 @@ export class AccountChanges {
     if (affectedRows > 0) this.resync(tx, blockedId);
   }
 
-  /** Old alias messages keep their alias; old named ones lose the name. */
-  private async startPersonas(
-    tx: Tx,
-    user: User,
-    pulses: Joined[],
-    named: Persona[]
-  ): Promise<void> {
+  /** Messages that were written under the name lose it. */
+  private async dropName(tx: Tx, user: User, pulses: Joined[], named: Persona[]): Promise<void> {
     await tx.manager.update(
       Persona,
       { userId: user.id, kind: 'named', conversationId: In(idsOf(pulses)) },
       { kind: 'earlier', ...UNNUMBERED }
     );
     for (const conversation of pulses) {
-      if (!conversation.leftAt) await this.participants.reappear(tx, conversation, user);
-      else if (named.some(({ id }) => id === conversation.personId))
+      if (conversation.leftAt && named.some(({ id }) => id === conversation.personId))
         await this.hooks.personaDropped.run({ tx, conversation, userId: user.id });
+    }
+  }
+
+  private async startPersonas(tx: Tx, before: User, after: User, pulses: Joined[]): Promise<void> {
+    for (const pulse of pulses.filter(({ leftAt }) => !leftAt)) {
+      const persona = await tx.manager.findOneByOrFail(Persona, { id: pulse.personId });
+      const appearance = await appearanceAfter(tx.manager, persona, before, after);
+      if (appearance) await this.participants.reappear(tx, pulse, after, appearance);
     }
   }
 

@@ -31,3 +31,16 @@ export function detailsOf<Type extends ContentType>(
   if (row.type !== type || !row.details) return undefined;
   return JSON.parse(row.details) as StoredFields[Type]['details'];
 }
+
+/** All that its sender typed. */
+export function writtenIn(content: Content): string {
+  switch (content.type) {
+    case 'text':
+      return content.text;
+    case 'poll':
+      return [content.text, ...content.details.poll.options].join('\n');
+    case 'call':
+    case 'system':
+      return '';
+  }
+}

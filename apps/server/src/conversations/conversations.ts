@@ -7,6 +7,7 @@ import { Turns } from '../platform/turns';
 import type { Content } from './content';
 import { Edits } from './edits';
 import type { ConversationRow } from './entities';
+import { Folds } from './folds/folds';
 import { ConversationHooks } from './hooks';
 import { isGone } from './life';
 import { Lifetimes } from './lifetimes';
@@ -33,6 +34,7 @@ export class Conversations {
   readonly requests: Requests;
   readonly lifetimes: Lifetimes;
   readonly edits: Edits;
+  readonly folds: Folds;
   readonly reactions: Reactions;
   readonly typing: Typing;
   readonly reading: Reading;
@@ -47,6 +49,7 @@ export class Conversations {
     this.requests = new Requests(platform, this.rosters);
     this.lifetimes = new Lifetimes(platform, this.hooks);
     this.edits = new Edits(platform, this.rosters, this.hooks);
+    this.folds = new Folds(platform, this);
     this.reactions = new Reactions(platform, this);
     this.typing = new Typing(platform, this.rosters);
     this.reading = new Reading(platform, this.rosters);
@@ -126,7 +129,7 @@ export class Conversations {
   async postAll(tx: Tx, posts: Post[]): Promise<Sent[]> {
     const newMessages = posts.map(post => ({ ...post, clientId: post.clientId ?? randomUUID() }));
     return (await runWithin(tx, this.appender.append(newMessages))).map(outcome => {
-      if (typeof outcome === 'string') throw new Refusal(outcome);
+      if (outcome instanceof Refusal) throw outcome;
       return outcome;
     });
   }

@@ -45,7 +45,8 @@ describe('a new name', () => {
   test('comes as a patch, which links no alias and crosses no block', async () => {
     const [writer, blocker] = await server.members(2);
     for (const member of [writer, blocker]) await joinPulse(member, id);
-    await writer.socket.say(id, 'Under my alias');
+    const { me: alias } = await chatOf(writer, id);
+    await host.socket.say(id, `@${alias.name}`, { mentions: [alias] });
     await writer.call(meEndpoints.update, { body: { pulseVisibility: 'named' } });
     const { sender, rev } = await writer.socket.say(id, 'Under my name');
     await blocker.call(blockEndpoints.create, { body: { personaId: sender.id } });

@@ -53,6 +53,7 @@ export class Edits {
     await this.hooks.messageDeleted.run({ tx, conversation, message: row });
     const [facts] = await this.revise(tx, conversation, [row], {
       deleted: how,
+      folded: null,
       text: null,
       details: null,
       replyToSeq: null,

@@ -51,6 +51,8 @@ export class ParticipantRow {
   @IdColumn() personId!: string;
   @EnumColumn(['admin', 'member']) role!: Conversation['role'];
   @TimeColumn() joinedAt!: Date;
+  /** The conversation's last message when they first joined. */
+  @Column({ type: 'int', default: 0 }) joinedSeq!: number;
   @TimeColumn({ nullable: true }) leftAt!: Date | null;
   @Column({ type: 'tinyint' }) removed!: Bit;
   /** Off for a direct chat that only the other person has opened: it shows once it has messages. */
@@ -93,6 +95,17 @@ export class PinRow {
   @TimeColumn() pinnedAt!: Date;
 }
 
+/** A report that counts towards folding a message. The operator's copy is kept apart. */
+@Entity('fold_reports')
+@Index('fold_reports_reporter', ['userId', 'conversationId', 'overruled'])
+export class FoldReport {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  @IdColumn({ primary: true }) userId!: string;
+  /** A host has restored the message. */
+  @Column({ type: 'tinyint' }) overruled!: Bit;
+}
+
 /** No foreign key: the purge deletes these in batches, where a cascade would be one long lock. */
 @Entity('messages')
 @Index('messages_clientId', ['senderId', 'clientId'], { unique: true })
@@ -114,6 +127,8 @@ export class MessageRow {
   @Column({ type: 'tinyint' }) hasReactions!: Bit;
   @EnumColumn(['withdrawn', 'removed'], { nullable: true })
   deleted!: NonNullable<Message['deleted']> | null;
+  @EnumColumn(['reports', 'words'], { nullable: true })
+  folded!: NonNullable<Message['folded']> | null;
   @TimeColumn() createdAt!: Date;
 }
 
@@ -149,6 +164,7 @@ export const conversationEntities = [
   ParticipantRow,
   Persona,
   PinRow,
+  FoldReport,
   MessageRow,
   Reaction,
   MentionRow,

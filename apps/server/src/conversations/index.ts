@@ -9,7 +9,9 @@ export type { ContextNote, ContextSource } from './context';
 export { correspondentsOf } from './correspondents';
 export { directChatOf, openDirect } from './direct';
 export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
+export { numberPersona } from './namesakes';
 export { knownPersona } from './personas';
+export { chosenAppearance, lastingAlias, unusedAlias } from './pulseAppearance';
 export { broughtBy } from './requests';
 export type { Roster } from './roster';
 export type { Rosters } from './rosters';
@@ -24,8 +26,8 @@ export {
 
 // Writing.
 export { announce } from './announce';
-export { moderatesMessages } from './authority';
-export { peopleUpdates } from './peopleUpdates';
+export { announcePersona } from './announcePersona';
+export { isInCharge, moderatesMessages } from './authority';
 export { fanOut, type Broadcast } from './send/fanOut';
 export { writeRefusal } from './send/newMessage';
 

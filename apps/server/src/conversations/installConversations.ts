@@ -3,6 +3,7 @@ import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { AccountChanges } from './accountChanges';
 import { Conversations } from './conversations';
+import { installFolds } from './folds/installFolds';
 import { installMentions } from './mentions/installMentions';
 import { installPins } from './pins/installPins';
 import { installConversationRoutes, installMessageRoutes } from './routes';
@@ -17,6 +18,7 @@ export function installConversations(
   installMessageRoutes(platform, engine);
   installMentions(platform, engine);
   installPins(platform, engine);
+  installFolds(platform, engine);
 
   const changes = new AccountChanges(
     platform.sockets,

@@ -7,7 +7,7 @@ import {
   type ServerEventOf,
 } from '@hereabouts/contracts';
 import { In } from 'typeorm';
-import { BY_NAME, type Appearance } from '../blocks/appearance';
+import type { Appearance } from '../blocks/appearance';
 import type { Tx } from '../db/database';
 import type { User } from '../people/entities';
 import type { Platform } from '../service/platform';
@@ -17,6 +17,7 @@ import { ConversationRow, ParticipantRow } from './entities';
 import type { ConversationHooks } from './hooks';
 import { isOpen, lifeOf } from './life';
 import { Personas } from './personas';
+import { defaultAppearance } from './pulseAppearance';
 import type { Rosters } from './rosters';
 import { saveConversations } from './rows';
 
@@ -37,10 +38,6 @@ export interface Joiner {
   listed?: boolean;
   /** See `broughtBy`. */
   requestFrom?: string;
-}
-
-export function pulseAppearance(user: User): Appearance {
-  return user.pulseVisibility === 'alias' ? { kind: 'alias', alias: user.pulseAlias } : BY_NAME;
 }
 
 /** Who is in which conversation. The caller holds the conversation's lock. */
@@ -135,13 +132,14 @@ export class Participants {
     }
   }
 
-  /** A participant takes on the appearance that their settings now give. */
+  /** A participant takes on another appearance. */
   async reappear(
     tx: Tx,
     conversation: ConversationRow & Pick<ParticipantRow, 'personId'>,
-    user: User
+    user: User,
+    appearance: Appearance
   ): Promise<void> {
-    const wanted = { user, appearance: pulseAppearance(user) };
+    const wanted = { user, appearance };
     const personId = await this.personas.take(tx, conversation, wanted, conversation.personId);
     const key = { conversationId: conversation.id, userId: user.id };
     await tx.manager.update(ParticipantRow, key, { personId });
@@ -150,7 +148,7 @@ export class Participants {
   private async rowFor(
     tx: Tx,
     conversation: ConversationRow,
-    { user, role, appearance = pulseAppearance(user), listed = true, requestFrom }: Joiner,
+    { user, role, appearance = defaultAppearance(user), listed = true, requestFrom }: Joiner,
     former: ParticipantRow | undefined
   ): Promise<ParticipantRow> {
     const { id: conversationId, kind, createdBy, lastSeq } = conversation;
@@ -163,6 +161,7 @@ export class Participants {
         : user.id,
       role: role ?? (policy.openToJoin && createdBy === user.id ? 'admin' : 'member'),
       joinedAt: new Date(this.platform.clock.now()),
+      joinedSeq: former?.joinedSeq ?? lastSeq,
       leftAt: null,
       removed: 0,
       listed: listed ? 1 : 0,

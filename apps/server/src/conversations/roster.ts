@@ -1,7 +1,7 @@
 import type { Person } from '@hereabouts/contracts';
 import { hidesIn, otherSide, type BlockEdge } from '../blocks/rules';
 import type { ConversationRow } from './entities';
-import { NOBODY, type Viewer } from './view/visibility';
+import { NOBODY, withFolded, type Viewer } from './view/visibility';
 
 interface Member {
   person: Person;
@@ -35,12 +35,12 @@ export class Roster {
   /** Someone who is not, or no longer, a participant may see nothing. */
   viewer(userId: string): Viewer {
     const afterSeq = this.members.get(userId)?.afterSeq ?? Infinity;
-    return {
+    return withFolded({
       conversationId: this.conversation.id,
       userId,
       afterSeq,
       hidden: this.hiddenFrom(userId),
-    };
+    });
   }
 
   addMember(userId: string, member: Member): void {

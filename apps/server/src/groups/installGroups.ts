@@ -6,7 +6,7 @@ import { Groups } from './groups';
 import { Invitations } from './invitations';
 
 export function installGroups(platform: Platform, engine: Conversations): void {
-  const { http, db, sockets } = platform;
+  const { http, db, sockets, words } = platform;
   const invitations = new Invitations(platform);
   const groups = new Groups(sockets, engine, invitations);
 
@@ -18,12 +18,14 @@ export function installGroups(platform: Platform, engine: Conversations): void {
         return openDirect(tx, engine, { userId, peerId: others[0] ?? userId });
       }
       if (!title) throw new Refusal('invalid_request', { message: 'title: A group needs a name' });
+      words.requireClean(title);
       return groups.create(tx, userId, { title, userIds: others, clientId });
     });
     return engine.describe(userId, id);
   });
 
   http.route(groupEndpoints.rename, async ({ userId, params, body }) => {
+    words.requireClean(body.title);
     await db.transact(tx => groups.rename(tx, userId, params.id, body.title));
     return engine.describe(userId, params.id);
   });

@@ -100,23 +100,26 @@ it('lets a shown creator appoint three co-hosts, who pin and remove, but not a h
 });
 
 it('links no two personas of a host, by the badge or by a refusal', async () => {
-  const [id, creator, helper] = await gathering(2);
-  await creator.call(meEndpoints.update, { body: { pulseVisibility: 'named' } });
-  await makeHost(creator, await creator.socket.say(id, 'Welcome'));
-  await makeHost(creator, helper.hello);
-
-  await remove(helper, creator.hello);
-  expect((await chatOf(creator, id)).me.host).toBe(true);
-  expect((await historyOf(helper, id))[0].sender).toEqual(creator.hello.sender);
-
+  const [creator, helper] = await server.members(2, { pulseVisibility: 'named' });
+  const id = await pulseWith(creator, [helper]);
+  const earlier = await creator.socket.say(id, 'Welcome');
+  await makeHost(creator, earlier);
   await creator.call(meEndpoints.update, { body: { pulseVisibility: 'alias' } });
-  await creator.socket.say(id, 'Just a guest');
+  const later = await creator.socket.say(id, 'Just a guest');
   expect(JSON.stringify(await historyOf(helper, id))).not.toContain('"host"');
+
+  await makeHost(creator, later);
+  await makeHost(creator, await helper.socket.say(id, 'Hello'));
+  await remove(helper, earlier);
+  await helper.call(pulseEndpoints.sweep, { params: { id, personId: earlier.sender.id } });
+  expect((await chatOf(creator, id)).me.host).toBe(true);
+  const [first, second] = await historyOf(helper, id);
+  expect([first.sender.host, second.text]).toEqual([undefined, 'Just a guest']);
 });
 
 it('keeps the badge of a creator who leaves, until they drop their name', async () => {
-  const [id, creator, guest] = await gathering(2);
-  await creator.call(meEndpoints.update, { body: { pulseVisibility: 'named' } });
+  const [creator, guest] = await server.members(2, { pulseVisibility: 'named' });
+  const id = await pulseWith(creator, [guest]);
   await makeHost(creator, await creator.socket.say(id, 'Welcome'));
   await creator.call(conversationEndpoints.leave, { params: { id } });
   expect(await hostsOf(guest, id)).toHaveLength(1);

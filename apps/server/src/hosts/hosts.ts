@@ -1,14 +1,13 @@
 import { limits, type Person } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
-  announce,
-  ConversationRow,
+  announcePersona,
   isOpen,
   loadPeople,
   ParticipantRow,
-  peopleUpdates,
   Persona,
   viewerOf,
+  type ConversationRow,
   type Membership,
   type Rosters,
 } from '../conversations';
@@ -84,20 +83,7 @@ export class Hosts {
     pulse: ConversationRow,
     { id, userId, host }: Pick<Persona, 'id' | 'userId' | 'host'>
   ): Promise<void> {
-    const { sockets } = this.platform;
     await tx.manager.update(Persona, id, { host });
-    const rosterStamp = this.rosters.newVersion([pulse], [userId]);
-    await tx.manager.update(ConversationRow, pulse.id, { rosterStamp, epoch: ++pulse.epoch });
-
-    const shownIn = { ...pulse, leftAt: null, personIds: [id] };
-    const updates = await peopleUpdates(tx, this.rosters, userId, [shownIn]);
-    tx.afterCommit(() => {
-      sockets.deliver(updates);
-    });
-    // For lists of participants. A crowd is never told to fetch, as all of it would at once.
-    const changed = { type: 'conversation.changed', conversationId: pulse.id } as const;
-    if (pulse.participantCount > limits.conversation.crowd)
-      sockets.sendOnCommit(tx, [userId], changed);
-    else await announce(tx, sockets, [changed]);
+    await announcePersona(tx, this.platform.sockets, this.rosters, pulse, { id, userId });
   }
 }

@@ -14,7 +14,7 @@ export function installModeration(
   conversations: Conversations,
   suspensions: Suspensions
 ): void {
-  installReports(platform, evidenceCollectors(platform.clock));
+  installReports(platform, evidenceCollectors(platform.clock), conversations);
   accounts.hooks.exported.add(data =>
     data.addQuery(
       'reports-made',

@@ -7,6 +7,7 @@ import {
   type ReportTarget,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import type { Conversations } from '../conversations';
 import { repeatableId } from '../db/repeatableId';
 import { Avatar } from '../people/entities';
 import { lockAccount } from '../people/locks';
@@ -31,7 +32,11 @@ type Collector<Target> = (
 
 export type Collectors = { [Target in ReportTarget as Target['kind']]: Collector<Target> };
 
-export function installReports(platform: Platform, collectors: Collectors): void {
+export function installReports(
+  platform: Platform,
+  collectors: Collectors,
+  { folds }: Conversations
+): void {
   const { http, db, clock, quotas, deadlines } = platform;
   const daily = quotas.define({
     name: 'reports',
@@ -57,6 +62,7 @@ export function installReports(platform: Platform, collectors: Collectors): void
       const { accusedId, seen, showsPhoto } = await collect(manager, userId, target);
       const avatar = showsPhoto ? await manager.findOneBy(Avatar, { userId: accusedId }) : null;
       await daily.take(tx, userId);
+      await folds.countReport(tx, userId, target);
       await manager.insert(Report, {
         id,
         reporterId: userId,

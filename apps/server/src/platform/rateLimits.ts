@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@hereabouts/contracts';
+import { limits, SECOND_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from './clock';
 import { Refusal } from './refusal';
@@ -11,7 +11,7 @@ interface Rate {
 
 /** Rows are named for a route or an event. `address` and `member` count those without a row. */
 export type RateLimits = Record<string, Rate> &
-  Record<'address' | 'member' | 'socket' | 'openSockets', Rate>;
+  Record<'address' | 'member' | 'socket' | 'openSockets' | 'pulse copy', Rate>;
 
 /**
  * Guards against floods, far above real use, and counted by each process for itself. Sizes and the
@@ -52,6 +52,11 @@ const RATE_LIMITS: RateLimits = {
   'post /pulses/:id/join': { burst: 300, perSecond: 2 },
   'post /blocks': { burst: 1100, perSecond: 2 },
   'call.invite': { burst: 60, perSecond: 0.2 },
+
+  // Per member and pulse. They are here so that they scale with the rest.
+  'pulse message': { burst: limits.flood.burst, perSecond: SECOND_MS / limits.flood.gapMs },
+  // Copies are counted in a window rather than a bucket.
+  'pulse copy': { burst: limits.flood.copies, perSecond: 0 },
 };
 
 const CALLERS_PER_ROW = 50_000;
@@ -75,6 +80,12 @@ export class RateLimiter {
 
   /** Counts `action` against the address or member `caller`, or refuses it. */
   admit(per: 'address' | 'member', caller: string, action: string = per): void {
+    const refusal = this.refusal(per, caller, action);
+    if (refusal) throw refusal;
+  }
+
+  /** `admit` for work that is done in batches, where one item's refusal must not stop the rest. */
+  refusal(per: 'address' | 'member', caller: string, action: string): Refusal | undefined {
     const own = this.limits[action];
     const { burst, perSecond } = own ?? this.limits[per];
     const buckets = (this.fullAt[own ? action : per] ??= new LRUCache({ max: CALLERS_PER_ROW }));
@@ -84,7 +95,8 @@ export class RateLimiter {
     // Emptier than a bucket can be: the clock was set back, which is not the caller's doing.
     const fullAt = (stored > now + (burst + 1) * costMs ? now : Math.max(stored, now)) + costMs;
     const retryAt = Math.round(fullAt - burst * costMs);
-    if (retryAt > now) throw new Refusal('rate_limited', { retryAt });
+    if (retryAt > now) return new Refusal('rate_limited', { retryAt });
     buckets.set(caller, fullAt);
+    return undefined;
   }
 }

@@ -62,18 +62,24 @@ test('no payload of an anonymous poll tells who voted, to its creator either', a
 });
 
 test('a vote and a result keep their persona, so nothing links it to the next', async () => {
-  const [ana, ben] = await server.members(2, { pulseVisibility: 'alias' });
+  const [ana, ben] = await server.members(2, { pulseVisibility: 'named' });
   const pulse = await pulseWith(ben, [ana]);
-  const alias = (await chatOf(ana, pulse)).me;
+  const earlier = {
+    id: (await chatOf(ana, pulse)).me.id,
+    kind: 'earlier',
+    name: 'Earlier participant',
+  };
   const { id } = await postPoll(ana, pulse);
   await vote(ana, id, [0]);
 
-  await ana.call(meEndpoints.update, { body: { pulseVisibility: 'named' } });
+  await ana.call(meEndpoints.update, { body: { pulseVisibility: 'alias' } });
+  await ben.socket.settle();
+  ben.socket.received.length = 0;
   for (const choice of [[1], [], [2]]) await vote(ana, id, choice);
   expect(await closePoll(ana, id)).toMatchObject({ counts: [0, 0, 1], voterCount: 1 });
 
-  expect(await votersOf(ben, id)).toEqual([{ person: alias, optionIndexes: [2], mine: false }]);
-  expect((await historyOf(ben, pulse)).map(({ sender }) => sender)).toEqual([alias, alias]);
+  expect(await votersOf(ben, id)).toEqual([{ person: earlier, optionIndexes: [2], mine: false }]);
+  expect((await historyOf(ben, pulse)).map(({ sender }) => sender)).toEqual([earlier, earlier]);
   const seen = await seenBy(ben, pulse);
   for (const trace of [ana.id, (await chatOf(ana, pulse)).me.id]) expect(seen).not.toContain(trace);
 });

@@ -39,6 +39,10 @@ const databaseSchema = z.object({
 const configSchema = databaseSchema.extend({
   SECRET: z.string().min(32, 'expected 32 characters or more, as from: openssl rand -hex 32'),
   OPERATOR_CONTACT: z.string(),
+  FILTERED_WORDS: z
+    .string()
+    .transform(text => text.split(','))
+    .optional(),
 
   KANNEL_URL: z
     .url({ protocol: /^https?$/, error: 'expected http://HOST:13013/cgi-bin/sendsms' })

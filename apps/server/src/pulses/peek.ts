@@ -5,11 +5,14 @@ import {
   roundDistance,
   type Message,
   type Peek,
+  type Person,
   type Position,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
   isOpen,
+  lastingAlias,
+  loadPeople,
   readPins,
   viewMessages,
   Visibility,
@@ -41,10 +44,11 @@ export async function peek(
   const exactM = haversineM(position, pulse);
   if (exactM > pulse.radiusM) throw new Refusal('out_of_range');
 
-  const [items, pins, tips] = await Promise.all([
+  const [items, pins, tips, returningAs] = await Promise.all([
     lastMessages(manager, viewer),
     readPins(manager, viewer),
     readTips(manager, viewer, now),
+    earlierAlias(manager, viewer),
   ]);
   return {
     items,
@@ -53,7 +57,16 @@ export async function peek(
     tips: tips.filter(tip => tip.confirmations > 0),
     pulse: presentPulse(factsOf(pulse, conversation), now),
     distanceM: roundDistance(exactM),
+    returningAs,
   };
+}
+
+async function earlierAlias(
+  manager: EntityManager,
+  { userId, conversationId }: Viewer
+): Promise<Person | undefined> {
+  const persona = await lastingAlias(manager, userId, conversationId);
+  return persona && (await loadPeople(manager, [{ userId, personId: persona.id }]))(persona.id);
 }
 
 async function lastMessages(manager: EntityManager, viewer: Viewer): Promise<Message[]> {

@@ -3,15 +3,17 @@ import {
   HOUR_MS,
   limits,
   roundPosition,
-  type Position,
   type Pulse,
   type PulseChoices,
   type PulseEdit,
+  type PulseEntry,
 } from '@hereabouts/contracts';
 import {
   announce,
+  chosenAppearance,
   ConversationRow,
   isOpen,
+  lastingAlias,
   lockConversations,
   type Conversations,
 } from '../conversations';
@@ -26,7 +28,7 @@ import type { NearbyPulses } from './nearby/nearbyPulses';
 import { factsOf, presentPulse } from './pulseFacts';
 import { requirePulse } from './queries';
 
-interface NewPulse extends PulseChoices, Position {
+interface NewPulse extends PulseChoices, PulseEntry {
   clientId?: string;
 }
 
@@ -47,12 +49,13 @@ export class Pulses {
         clientId && (await tx.manager.findOneBy(PulseRow, { creatorId: userId, clientId }));
       if (earlier) return this.present(earlier, await this.conversations.lock(tx, earlier.id));
       requireLocationSharing(user);
+      this.platform.words.requireClean(title, input.description);
       await this.requireFreeSlot(tx, userId);
 
       const conversation = await this.conversations.participants.create(
         tx,
         { kind: 'pulse', title, createdBy: userId, lifetimeMs: lifetimeH * HOUR_MS },
-        [{ user }]
+        [{ user, appearance: await chosenAppearance(tx.manager, user, input.as) }]
       );
       const spot = roundPosition(input);
       const pulse: PulseRow = {
@@ -77,15 +80,18 @@ export class Pulses {
     return this.present(pulse, conversation);
   }
 
-  join(userId: string, id: string, position: Position): Promise<Pulse> {
+  join(userId: string, id: string, entry: PulseEntry): Promise<Pulse> {
     return this.conversations.transact(id, async tx => {
       const user = await lockAccount(tx, userId);
       requireLocationSharing(user);
       const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));
       const conversation = await this.conversations.lock(tx, id);
       if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
-      if (haversineM(position, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
-      await this.conversations.participants.add(tx, conversation, [{ user }]);
+      if (haversineM(entry, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
+      const appearance =
+        (await lastingAlias(tx.manager, userId, id)) ??
+        (await chosenAppearance(tx.manager, user, entry.as));
+      await this.conversations.participants.add(tx, conversation, [{ user, appearance }]);
       return this.present(pulse, conversation);
     });
   }
@@ -95,6 +101,7 @@ export class Pulses {
       const pulse = found(await tx.manager.findOneBy(PulseRow, { id }));
       if (pulse.creatorId !== userId) throw new Refusal('forbidden');
       if (!isOpen(membership, this.platform.clock.now())) throw new Refusal('faded');
+      this.platform.words.requireClean(changes.title, changes.description);
 
       const { title = found(membership.title), description: typed = pulse.description } = changes;
       const description = typed || null;

@@ -1,15 +1,20 @@
 import { contentTypesThat } from '@hereabouts/contracts';
-import { In, IsNull, LessThan } from 'typeorm';
-import { MessageRow, moderatesMessages, type Conversations } from '../conversations';
-import { Refusal } from '../platform/refusal';
+import { In, IsNull, LessThan, type EntityManager } from 'typeorm';
+import {
+  isInCharge,
+  MessageRow,
+  moderatesMessages,
+  ParticipantRow,
+  Persona,
+  type Conversations,
+  type Membership,
+} from '../conversations';
+import { found, Refusal } from '../platform/refusal';
 
 /** Nobody can write in the pulse while a batch holds its lock. */
 export const SWEEP_BATCH = 20;
 
-/**
- * Removes a persona's texts and polls for one of the hosts. It goes by persona, not by account,
- * or what vanished together would show which names are one person.
- */
+/** Removes, for one of the hosts, the texts and polls of the account behind a persona. */
 export async function sweepMessages(
   engine: Conversations,
   userId: string,
@@ -26,7 +31,7 @@ export async function sweepMessages(
         where: {
           conversationId: id,
           seq: LessThan(reached ?? Number.MAX_SAFE_INTEGER),
-          personId,
+          ...(await authorOf(tx.manager, membership, personId)),
           type: In(contentTypesThat('canBeChanged')),
           deleted: IsNull(),
         },
@@ -37,4 +42,18 @@ export async function sweepMessages(
       return rows;
     });
   } while (swept.length === SWEEP_BATCH);
+}
+
+/** A co-host must not reach a host's messages through an earlier persona that wears no badge. */
+async function authorOf(
+  manager: EntityManager,
+  { conversationId, role }: Membership,
+  personId: string
+): Promise<{ senderId: string } | { personId: string }> {
+  const { userId } = (await manager.findOneBy(Persona, { id: personId, conversationId })) ?? {};
+  if (!userId) return { personId };
+  const author = found(await manager.findOneBy(ParticipantRow, { conversationId, userId }));
+  return role !== 'admin' && (await isInCharge(manager, author))
+    ? { personId }
+    : { senderId: userId };
 }

@@ -7,6 +7,8 @@ import type { Deadlines } from '../platform/deadlines';
 import type { Images } from '../platform/images';
 import type { Logger } from '../platform/log';
 import type { Quotas } from '../platform/quotas';
+import type { RateLimiter } from '../platform/rateLimits';
+import type { WordFilter } from '../platform/wordFilter';
 
 /** What every feature is built on. */
 export interface Platform {
@@ -19,4 +21,6 @@ export interface Platform {
   deadlines: Deadlines;
   quotas: Quotas;
   images: Images;
+  limiter: RateLimiter;
+  words: WordFilter;
 }

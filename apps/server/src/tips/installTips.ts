@@ -23,6 +23,9 @@ export function installTips(platform: Platform, engine: Conversations): void {
   );
 
   deadlines.add('tips', now => updates.announceDue(now), SECOND_MS);
+  engine.hooks.messageRestored.add(async ({ tx, message: { conversationId, seq } }) => {
+    await tx.manager.update(TipRow, { conversationId, seq }, { announceAt: new Date(clock.now()) });
+  });
   engine.hooks.messageDeleted.add(async ({ tx, message: { conversationId, seq } }) => {
     const { affected } = await tx.manager.delete(TipRow, { conversationId, seq });
     if (affected) await tx.manager.delete(TipAnswer, { conversationId, seq });

@@ -21,7 +21,12 @@ export async function tipMessages(
   places: { seq: number }[]
 ): Promise<Map<number, MessageFacts>> {
   const seq = In([...new Set(places.map(place => place.seq))]);
-  const rows = await manager.findBy(MessageRow, { conversationId, seq, deleted: IsNull() });
+  const rows = await manager.findBy(MessageRow, {
+    conversationId,
+    seq,
+    deleted: IsNull(),
+    folded: IsNull(),
+  });
   for (const row of rows) row.hasReactions = 0;
   return new Map((await loadFacts(manager, rows)).map(facts => [facts.row.seq, facts]));
 }

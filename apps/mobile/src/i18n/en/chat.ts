@@ -162,6 +162,8 @@ export const chat = {
   errors: {
     faded: 'This conversation has faded.',
     removed: 'You were removed from this pulse.',
+    repeated_text: "You've just sent this twice. Wait a few minutes before repeating it.",
+    appearance_changed: 'You appear differently here since you wrote this.',
     group_full: 'This group is full.',
   } satisfies ErrorWords<typeof conversationErrors>,
 } as const;

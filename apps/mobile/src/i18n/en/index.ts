@@ -6,6 +6,7 @@ import { board } from './board';
 import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
+import { folds } from './folds';
 import { invitations } from './invitations';
 import { meet } from './meet';
 import { people } from './people';
@@ -23,6 +24,7 @@ const errors = {
   ...chat.errors,
   ...pulses.errors,
   ...board.errors,
+  ...folds.errors,
   ...meet.errors,
   ...polls.errors,
   ...calls.errors,
@@ -39,6 +41,7 @@ export const en = {
   chat,
   pulses,
   board,
+  folds,
   search,
   invitations,
   watch,

@@ -124,6 +124,8 @@ export const people = {
   },
   errors: {
     avatar_unreadable: "That file isn't a picture. Choose a photo.",
+    name_reserved: 'The app uses that name itself. Choose another, or add your surname.',
+    offensive_words: "Slurs and explicit words aren't allowed here. Try other words.",
     lookup_limit: "You've looked up a lot of numbers today. Try again tomorrow.",
     block_limit: 'Your blocked list is full. Unblock someone first.',
     unblock_limit: "You've reached today's limit for unblocking. Try again tomorrow.",

@@ -225,6 +225,7 @@ export const pulses = {
   },
   errors: {
     pulse_limit: 'You already have 3 active pulses.',
+    alias_in_use: 'You use this alias elsewhere too, where your name would give you away.',
     out_of_range: "You're too far away to join this pulse.",
     location_sharing_off: 'Location sharing is switched off in Settings.',
   } satisfies ErrorWords<typeof pulseErrors>,

@@ -1,4 +1,9 @@
-import { conversationEndpoints, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  limits,
+  meEndpoints,
+  messageEndpoints,
+} from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import {
   block,
@@ -91,6 +96,7 @@ test('a dropped name leaves the mentions of someone who never wrote, and their q
   ana.socket.received.length = 0;
 
   await update(ben, { pulseVisibility: 'alias' });
+  server.clock.advance(limits.flood.copiesWithinMs);
   const queuedBefore = await mention(ana, id, person);
 
   expect(queuedBefore.text).toBe('🎪 @Earlier participant, over here');

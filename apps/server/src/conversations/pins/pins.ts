@@ -24,7 +24,7 @@ export class Pins {
   async add(tx: Tx, membership: Membership, seq: number): Promise<void> {
     const { conversationId, userId, personId } = membership;
     const { roster, message } = await this.requirePinnable(tx, membership, seq);
-    if (message.deleted) throw new Refusal('not_found');
+    if (message.deleted ?? message.folded) throw new Refusal('not_found');
     if (await tx.manager.existsBy(PinRow, { conversationId, seq })) return;
     await this.makeRoom(tx, roster, userId);
     const pinnedAt = new Date(this.platform.clock.now());

@@ -1,8 +1,9 @@
-import { contentTraits, type ErrorCode, type Lifetime, type Message } from '@hereabouts/contracts';
+import { contentTraits, kindPolicies, type Lifetime, type Message } from '@hereabouts/contracts';
 import type { ReadThenWrite, Statement, Tx } from '../../db/transaction';
 import type { Platform } from '../../service/platform';
 import type { LockClause } from '../../platform/lane';
-import { found } from '../../platform/refusal';
+import { found, Refusal } from '../../platform/refusal';
+import { writtenIn, type Content } from '../content';
 import type { ConversationRow, MessageRow } from '../entities';
 import type { ConversationHooks } from '../hooks';
 import { isGone, lifetimeOf } from '../life';
@@ -13,8 +14,9 @@ import type { Rosters } from '../rosters';
 import { lockStatement, saveStatement } from '../rows';
 import { loadFacts } from '../view/facts';
 import { messageView, type MessageFacts } from '../view/messageView';
-import { ADVANCED_COLUMNS, place, type NewMessage, type Placed } from './newMessage';
+import { ADVANCED_COLUMNS, place, placeRefusal, type NewMessage, type Placed } from './newMessage';
 import { fanOut, type Broadcast } from './fanOut';
+import { FloodGuard } from './floodGuard';
 
 export interface Sent {
   /** As its sender sees it. */
@@ -45,15 +47,19 @@ function answersRequest({ row, roster }: Accepted): boolean {
 
 /** The one way that messages of any type get into any kind of conversation. */
 export class Appender {
+  private readonly floods: FloodGuard;
+
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters,
     private readonly hooks: ConversationHooks,
     private readonly requests: Requests
-  ) {}
+  ) {
+    this.floods = new FloodGuard(platform.limiter);
+  }
 
   /** One outcome per message, so that a bad one fails alone. Others hear after the commit. */
-  append(newMessages: NewMessage[], lock?: LockClause): ReadThenWrite<Reads, (Sent | ErrorCode)[]> {
+  append(newMessages: NewMessage[], lock?: LockClause): ReadThenWrite<Reads, (Sent | Refusal)[]> {
     return {
       reads: [
         lockStatement([...new Set(newMessages.map(({ conversationId }) => conversationId))], lock),
@@ -64,7 +70,9 @@ export class Appender {
       ],
       decide: async (tx, reads) => {
         const verdicts = await this.judge(tx, newMessages, reads);
-        const accepted = verdicts.filter(verdict => typeof verdict !== 'string');
+        const accepted = verdicts.filter(
+          (verdict): verdict is Accepted => !(verdict instanceof Refusal)
+        );
         const factsOf = await gatherFacts(tx, accepted);
         const added = accepted.filter(({ isNew }) => isNew);
         const conversations = [...new Set(added.map(({ conversation }) => conversation))];
@@ -76,7 +84,7 @@ export class Appender {
         return {
           writes: writesFor(added.map(factsOf), conversations),
           result: verdicts.map(verdict =>
-            typeof verdict === 'string' ? verdict : toSent(verdict, factsOf)
+            verdict instanceof Refusal ? verdict : toSent(verdict, factsOf)
           ),
         };
       },
@@ -87,7 +95,7 @@ export class Appender {
     tx: Tx,
     newMessages: NewMessage[],
     [locked, earlier]: Reads
-  ): Promise<(Accepted | ErrorCode)[]> {
+  ): Promise<(Accepted | Refusal)[]> {
     const rosters = await this.rosters.ofAll(tx.manager, locked);
     const withMentions = await resolveMentions(tx.manager, newMessages);
     const conversations = new Map(locked.map(row => [row.id, row]));
@@ -97,24 +105,46 @@ export class Appender {
     return newMessages.map(newMessage => {
       const conversation = conversations.get(newMessage.conversationId);
       const roster = rosters.get(newMessage.conversationId);
-      if (!conversation || !roster || isGone(conversation, now)) return 'not_found';
+      if (!conversation || !roster || isGone(conversation, now)) return new Refusal('not_found');
 
       // Before any other refusal: a retry after fading or removal was still sent.
       const row = stored.get(retryKey(newMessage));
       if (row) {
-        if (row.conversationId !== conversation.id) return 'invalid_request';
+        if (row.conversationId !== conversation.id) return new Refusal('invalid_request');
         const lifetime = lifetimeOf(conversation, now) ?? undefined;
         return { newMessage, conversation, roster, isNew: false, row, lifetime };
       }
       const storable = withMentions(newMessage);
       // An outsider must not learn who is there by trying ids.
       if (!storable)
-        return roster.members.has(newMessage.senderId) ? 'invalid_request' : 'not_found';
+        return new Refusal(
+          roster.members.has(newMessage.senderId) ? 'invalid_request' : 'not_found'
+        );
+      const refusal = this.refusal(newMessage, conversation, roster, now);
+      if (refusal) return refusal;
       const placed = place(storable, conversation, roster, now);
-      if (typeof placed === 'string') return placed;
+      if (this.isOffensive(newMessage, conversation)) placed.row.folded = 'words';
       stored.set(retryKey(newMessage), placed.row);
       return { newMessage, conversation, roster, isNew: true, ...placed };
     });
+  }
+
+  private refusal(
+    newMessage: NewMessage,
+    conversation: ConversationRow,
+    roster: Roster,
+    now: number
+  ): Refusal | undefined {
+    const code = placeRefusal(newMessage, conversation, roster, now);
+    if (code) return new Refusal(code);
+    const isLimited =
+      kindPolicies[conversation.kind].limitsFloods &&
+      contentTraits[newMessage.type].needsPermission;
+    return isLimited ? this.floods.refusal(newMessage, now) : undefined;
+  }
+
+  private isOffensive(content: Content, { kind }: ConversationRow): boolean {
+    return kindPolicies[kind].amongStrangers && this.platform.words.catches(writtenIn(content));
   }
 
   private broadcast(added: Accepted[], factsOf: FactsOf): void {

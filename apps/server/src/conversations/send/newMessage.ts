@@ -7,9 +7,11 @@ import {
   lifetimeAt,
   type ErrorCode,
   type Lifetime,
+  type Person,
   type PickedPerson,
 } from '@hereabouts/contracts';
 import { blockedReach } from '../../blocks/rules';
+import { found } from '../../platform/refusal';
 import { logMessage } from '../activityLog';
 import type { Content } from '../content';
 import type { ConversationRow, MessageRow } from '../entities';
@@ -31,6 +33,8 @@ export interface Envelope {
   silent?: boolean;
   /** The persona to write under, where it is not the sender's current one. */
   personId?: string;
+  /** How the sender appeared when they wrote it. */
+  writtenAs?: Pick<Person, 'id' | 'kind'>;
   /** The sender's connection, which gets an ack instead of `message.new`. */
   connectionId?: string;
 }
@@ -65,20 +69,33 @@ export const ADVANCED_COLUMNS: (keyof ConversationRow)[] = [
   'lastActivityAt',
 ];
 
+/** Why a message cannot take a place in this conversation, if so. */
+export function placeRefusal(
+  { type, senderId, personId, replyToSeq = 0, writtenAs }: NewMessage,
+  conversation: ConversationRow,
+  roster: Roster,
+  now: number
+): ErrorCode | undefined {
+  const refusal =
+    contentTraits[type].needsPermission && writeRefusal(conversation, roster, senderId, now);
+  if (refusal) return refusal;
+  const sender = roster.members.get(senderId)?.person;
+  if (!personId && !sender) return 'not_found';
+  if (writtenAs && (writtenAs.id !== sender?.id || writtenAs.kind !== sender.kind))
+    return 'appearance_changed';
+  return replyToSeq > conversation.lastSeq ? 'invalid_request' : undefined;
+}
+
 /** Gives a message the next place in a locked conversation, whose row it updates in memory. */
 export function place(
   newMessage: NewMessage,
   conversation: ConversationRow,
   roster: Roster,
   now: number
-): Placed | ErrorCode {
+): Placed {
   const { type, senderId, replyToSeq = null } = newMessage;
   const traits = contentTraits[type];
-  const refusal = traits.needsPermission && writeRefusal(conversation, roster, senderId, now);
-  if (refusal) return refusal;
-  const personId = newMessage.personId ?? roster.members.get(senderId)?.person.id;
-  if (!personId) return 'not_found';
-  if (replyToSeq && replyToSeq > conversation.lastSeq) return 'invalid_request';
+  const personId = newMessage.personId ?? found(roster.members.get(senderId)).person.id;
 
   const row: MessageRow = {
     conversationId: conversation.id,
@@ -95,6 +112,7 @@ export function place(
     silent: (newMessage.silent ?? !traits.countsAsUnread) ? 1 : 0,
     hasReactions: 0,
     deleted: null,
+    folded: null,
     createdAt: new Date(now),
   };
   return traits.addsTime ? { row, ...countActivity(conversation, personId, now) } : { row };

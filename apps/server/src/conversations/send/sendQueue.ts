@@ -1,4 +1,4 @@
-import type { ClientEventOf, ErrorCode, ServerEventOf } from '@hereabouts/contracts';
+import type { ClientEventOf, ServerEventOf } from '@hereabouts/contracts';
 import { isDuplicateKey } from '../../db/database';
 import { Lane, type LockClause } from '../../platform/lane';
 import { asRefusal } from '../../platform/log';
@@ -19,9 +19,9 @@ interface Pending {
   connection: Connection;
 }
 
-function statusOf(clientId: string, outcome: Sent | ErrorCode): ServerEventOf<'message.status'> {
-  if (typeof outcome === 'string') {
-    return { type: 'message.status', status: 'failed', clientId, error: new Refusal(outcome).body };
+function statusOf(clientId: string, outcome: Sent | Refusal): ServerEventOf<'message.status'> {
+  if (outcome instanceof Refusal) {
+    return { type: 'message.status', status: 'failed', clientId, error: outcome.body };
   }
   const { message, lifetime, gainedMs } = outcome;
   return {
@@ -35,7 +35,7 @@ function statusOf(clientId: string, outcome: Sent | ErrorCode): ServerEventOf<'m
   };
 }
 
-function answer(batch: Pending[], outcomes: (Sent | ErrorCode)[]): void {
+function answer(batch: Pending[], outcomes: (Sent | Refusal)[]): void {
   batch.forEach(({ newMessage, connection }, index) => {
     connection.send(statusOf(newMessage.clientId, found(outcomes[index])));
   });
@@ -54,10 +54,10 @@ export class SendQueue {
         keyOf: ({ newMessage }) => newMessage.conversationId,
         commit: async (batch, lock) => answer(batch, await this.store(batch, lock)),
         fail: (batch, error) => {
-          const { code } = asRefusal(error, this.platform.log, 'message.send');
+          const refusal = asRefusal(error, this.platform.log, 'message.send');
           answer(
             batch,
-            batch.map(() => code)
+            batch.map(() => refusal)
           );
         },
       })
@@ -69,7 +69,7 @@ export class SendQueue {
   ) {}
 
   push(event: ClientEventOf<'message.send'>, connection: Connection): void {
-    const { conversationId, clientId, text, replyToSeq, mentions } = event;
+    const { conversationId, clientId, text, replyToSeq, mentions, writtenAs } = event;
     const lane = found(this.lanes[parseInt(conversationId.slice(-2), 16) % LANES]);
     if (lane.countAhead(conversationId) >= MAX_WAITING) throw new Refusal('unavailable');
     const { userId: senderId, id: connectionId } = connection;
@@ -83,6 +83,7 @@ export class SendQueue {
         text,
         replyToSeq,
         mentions,
+        writtenAs,
         connectionId,
       },
     });
@@ -92,7 +93,7 @@ export class SendQueue {
     for (const lane of this.lanes) await lane.idle();
   }
 
-  private async store(batch: Pending[], lock: LockClause): Promise<(Sent | ErrorCode)[]> {
+  private async store(batch: Pending[], lock: LockClause): Promise<(Sent | Refusal)[]> {
     const newMessages = batch.map(({ newMessage }) => newMessage);
     const ids = newMessages.map(({ conversationId }) => conversationId);
     const append = this.appender.append(newMessages, lock);

@@ -11,7 +11,7 @@ import type { MessageRow } from '../entities';
 import type { Membership } from '../rows';
 import { loadFacts } from './facts';
 import { messageView } from './messageView';
-import { canSee, viewerOf, visibleWhere, type Viewer } from './visibility';
+import { canSee, viewerOf, visibleWhere, withFolded, type Viewer } from './visibility';
 
 export function epochOf(membership: Membership): number {
   return membership.epoch + membership.ownEpoch;
@@ -80,7 +80,7 @@ export async function historyPage(
   const { lastSeq, rev } = membership;
   const plan = pagePlan(query, size);
   const seq = Math.min(plan.seq, lastSeq + 1);
-  const viewer = await viewerOf(manager, membership);
+  const viewer = withFolded(await viewerOf(manager, membership));
   // One more is read on each side, to tell whether the history goes on there.
   const [newer, older] = await Promise.all([
     readRows(manager, viewer, { from: seq, to: lastSeq, limit: plan.newer + 1 }, 'ASC'),
@@ -102,7 +102,7 @@ export async function changesAfter(
   after: number
 ): Promise<EndpointResponse<typeof messageEndpoints.changes>> {
   const size = limits.conversation.changesPage;
-  const viewer = await viewerOf(manager, membership);
+  const viewer = withFolded(await viewerOf(manager, membership));
   const [visible, values] = visibleWhere([viewer]);
   const rows = await manager.query<MessageRow[]>(
     `SELECT * FROM messages m FORCE INDEX (messages_rev)

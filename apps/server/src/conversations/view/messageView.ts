@@ -12,7 +12,7 @@ import {
 import { detailsOf, type StoredMention, type SystemLine } from '../content';
 import type { MessageRow } from '../entities';
 import { addresseesOf } from '../mentions/storedMentions';
-import { canSee, type Viewer } from './visibility';
+import { canSeeElsewhere, type Viewer } from './visibility';
 
 export interface ReactionTally {
   counts: Map<string, number>;
@@ -50,6 +50,7 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
     createdAt: row.createdAt.toISOString(),
     clientId: mine ? row.clientId : undefined,
     deleted: row.deleted ?? undefined,
+    folded: row.folded ?? undefined,
     silent: row.silent ? true : undefined,
     quote: quoteView(facts, viewer),
     reactions: reactionsView(facts, viewer),
@@ -87,7 +88,7 @@ function systemView(
 function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
   if (!quoted) return undefined;
   const { row, sender } = quoted;
-  const isShown = contentTraits[row.type].canBeQuoted && canSee(viewer, row);
+  const isShown = contentTraits[row.type].canBeQuoted && canSeeElsewhere(viewer, row);
   if (row.text === null || !isShown) return { seq: row.seq };
   const whole = { text: quoted.named?.text ?? row.text, mentions: mentionsView(quoted) };
   return { seq: row.seq, sender, ...excerptOf(whole, limits.message.quoteLength) };

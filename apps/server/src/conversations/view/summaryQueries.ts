@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { Statement } from '../../db/transaction';
 import type { MessageRow, ParticipantRow } from '../entities';
 import type { Membership } from '../rows';
-import { canSee, visibleWhere, type Viewer } from './visibility';
+import { canSee, IS_UNFOLDED, visibleWhere, type Viewer } from './visibility';
 
 type Entry = Membership & Viewer;
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
@@ -58,8 +58,9 @@ export class SummaryQueries {
         lastSeq,
       ]);
       return [
-        `SELECT conversationId, SUM(senderId NOT IN (?)) AS figure FROM messages FORCE INDEX (PRIMARY)
-         WHERE NOT silent AND deleted IS NULL AND (${ranges}) GROUP BY conversationId`,
+        `SELECT conversationId, SUM(senderId NOT IN (?)) AS figure FROM messages m FORCE INDEX (PRIMARY)
+         WHERE NOT silent AND deleted IS NULL AND ${IS_UNFOLDED} AND (${ranges})
+         GROUP BY conversationId`,
         [ignored, ...bounds],
       ];
     });

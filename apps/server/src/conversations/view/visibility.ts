@@ -15,7 +15,20 @@ export const NOBODY: ReadonlySet<string> = new Set();
 export interface Viewer extends Pick<Membership, 'conversationId' | 'userId' | 'afterSeq'> {
   /** Accounts that a block hides from them there. */
   hidden: ReadonlySet<string>;
+  /** See `withFolded`. */
+  seesFolded?: true;
 }
+
+/**
+ * A folded message keeps its place in its conversation, where it can be opened. Only a viewer made
+ * here gets it, so it stays out of all that draws on a conversation, such as tips and AI input.
+ */
+export function withFolded(viewer: Viewer): Viewer {
+  return { ...viewer, seesFolded: true };
+}
+
+/** A condition on `messages m`. */
+export const IS_UNFOLDED = 'm.folded IS NULL';
 
 type Seen = Pick<MessageRow, 'seq' | 'senderId'> | MessageRow;
 
@@ -29,13 +42,22 @@ export const IS_GROUP_LINE =
   "((JSON_VALUE(m.details, '$.system.event') LIKE 'group.%' COLLATE utf8mb4_bin) IS TRUE)";
 
 export function canSee(viewer: Viewer, row: Seen): boolean {
+  if ('folded' in row && row.folded && !viewer.seesFolded) return false;
   return row.seq > viewer.afterSeq && (!viewer.hidden.has(row.senderId) || isGroupLine(row));
+}
+
+/** `canSee` for a copy away from the message's own place, such as a quote. */
+export function canSeeElsewhere(viewer: Viewer, row: MessageRow): boolean {
+  return !row.folded && canSee(viewer, row);
 }
 
 /** `canSee` as a condition on `messages m`, so that a page is full however much is hidden. */
 export function visibleWhere(viewers: Viewer[]): Statement {
   const each = viewers.map(
-    () => `m.conversationId = ? AND m.seq > ? AND (m.senderId NOT IN (?) OR ${IS_GROUP_LINE})`
+    ({
+      seesFolded,
+    }) => `m.conversationId = ? AND m.seq > ? AND (m.senderId NOT IN (?) OR ${IS_GROUP_LINE})
+       AND ${seesFolded ? 'TRUE' : IS_UNFOLDED}`
   );
   return [
     `(${each.join(' OR ') || 'FALSE'})`,
@@ -45,7 +67,7 @@ export function visibleWhere(viewers: Viewer[]): Statement {
 
 /** Blocks hide nothing from a report, or blocking first would destroy the evidence. */
 export function viewerForReport(membership: Membership): Viewer {
-  return { ...membership, hidden: NOBODY };
+  return withFolded({ ...membership, hidden: NOBODY });
 }
 
 /** Makes one account's viewers, from one reading of its blocks. */

@@ -18,6 +18,7 @@ import { ActivityLogMigration } from './17-activityLog';
 import { RequestsMigration } from './18-requests';
 import { AccountOwnershipMigration } from './19-accountOwnership';
 import { MeetPlansMigration } from './20-meetPlans';
+import { FoldsMigration } from './21-folds';
 
 export const migrations = [
   AccountsMigration,
@@ -40,4 +41,5 @@ export const migrations = [
   RequestsMigration,
   AccountOwnershipMigration,
   MeetPlansMigration,
+  FoldsMigration,
 ];

@@ -39,6 +39,7 @@ export class Cards {
   async open(tx: Tx, userId: string, opening: Opening): Promise<MyCard> {
     const [user] = await lockMembers(tx, [userId]);
     requireLocationSharing(user);
+    this.platform.words.requireClean(opening.line);
     await introduce(tx, userId, opening.adult);
 
     const now = this.platform.clock.now();

@@ -1,6 +1,7 @@
 import type { Message, REACTIONS } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
+  IS_UNFOLDED,
   viewMessages,
   type ConversationRow,
   type MessageRow,
@@ -12,7 +13,7 @@ import type { SearchRow } from './block';
  * Which of `messages m` can be found, and by what text. Whatever changes either for a message must
  * give it a new `rev`, as it must anyway for phones to hear of it.
  */
-const IS_SEARCHABLE = 'm.text IS NOT NULL';
+const IS_SEARCHABLE = `m.text IS NOT NULL AND ${IS_UNFOLDED}`;
 const SEARCHED_TEXT = 'm.text';
 
 const APPROVING: (typeof REACTIONS)[number][] = ['👍', '❤️', '🙏', '🎉'];

@@ -1,6 +1,7 @@
 import { closeOverlays } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useChat } from '../../chat/ChatContext';
 import { joined, ownContent } from '../../chat/engine/drafts';
 import { useProvided } from '../../core/services/useProvided';
@@ -39,6 +40,7 @@ export function PreviewProvider({ children }: { children: ReactNode }): ReactEle
   const open = useCallback(
     (target: PulseTarget) => {
       closeOverlays();
+      Keyboard.dismiss();
       if (chat.view.getState().conversations[target.id]) enter(target);
       else setPreviewed(target);
     },

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { EntityManager } from 'typeorm';
 import type { Viewer } from '../../conversations';
+import { Turns } from '../../platform/turns';
 import { Block } from './block';
 import { readChanges, readHeads, readRange, type Head } from './queries';
 
@@ -22,6 +23,8 @@ interface Held {
   rev: number;
 }
 
+type ReaderFor = (viewer: Viewer) => (block: Block) => void;
+
 const blockOf = (seq: number): number => Math.floor(seq / BLOCK_MESSAGES);
 const keyOf = ({ id }: Head, index: number): string => `${id}/${index}`;
 
@@ -32,6 +35,8 @@ const keyOf = ({ id }: Head, index: number): string => `${id}/${index}`;
 export class TextCache {
   private readonly held: LRUCache<string, Held>;
   private readonly reads = pLimit(READS_AT_ONCE);
+  /** By member, so that one who sends many searches holds up only their own. */
+  private readonly turns = new Turns();
 
   constructor(
     private readonly manager: EntityManager,
@@ -49,10 +54,15 @@ export class TextCache {
    * Hands each viewer's reader the blocks of that conversation, oldest first. They come one at a
    * time, so more can be searched than the cache holds. The reader must check `canSee`.
    */
-  async scan(
-    viewers: Viewer[],
-    readerFor: (viewer: Viewer) => (block: Block) => void
-  ): Promise<void> {
+  async scan(viewers: Viewer[], readerFor: ReaderFor): Promise<void> {
+    if (viewers[0]) await this.turns.take(viewers[0].userId, () => this.scanNow(viewers, readerFor));
+  }
+
+  dropIdle(): void {
+    this.held.purgeStale();
+  }
+
+  private async scanNow(viewers: Viewer[], readerFor: ReaderFor): Promise<void> {
     const ids = viewers.map(viewer => viewer.conversationId);
     const heads = await readHeads(this.manager, ids);
     let scanned = 0;
@@ -66,10 +76,6 @@ export class TextCache {
         if (++scanned % BLOCKS_PER_TURN === 0) await letOthersRun();
       }
     });
-  }
-
-  dropIdle(): void {
-    this.held.purgeStale();
   }
 
   private current(head: Head, index: number): Block | undefined {

@@ -6,6 +6,7 @@ import {
   type Message,
 } from '@hereabouts/contracts';
 import { describe, expect, it } from 'vitest';
+import { appendMessages } from '../../../../test/server/appendMessages';
 import { answerTip } from '../../../../test/server/board';
 import { block, directChat, groupChat } from '../../../../test/server/conversations';
 import {
@@ -98,6 +99,17 @@ describe('Ask this place', () => {
     expect(items[4]?.message.quote?.text).toBe(question.text);
     expect(words).toEqual(['water']);
     expect((await ask('water, upper?'))[0]).toBe(old.text);
+  });
+
+  it('keeps the best answers, early or late, among thousands of lesser ones', async () => {
+    const { id, host, guest, ask } = await festival();
+    const tip = await guest.socket.say(id, 'Water: hill');
+    await answerTip(host, tip);
+    const early = await guest.socket.say(id, 'There is free water behind the big wheel');
+    const late = 'And more water by the north gate';
+    const texts = [...Array.from({ length: 2500 }, () => 'need water'), late];
+    await appendMessages(server.db, id, texts.map(text => ({ text })));
+    expect((await ask('water')).slice(0, 3)).toEqual([tip.text, early.text, late]);
   });
 
   it('finds pulses by title and description, and names the busiest', async () => {

@@ -18,7 +18,7 @@ const LENGTH = { full: 60, long: 320 };
 const HAS_FIGURE = /\d/;
 const HALF_LIFE_MS = 3 * HOUR_MS;
 /** When this many are held, all but the best are dropped. */
-const CANDIDATES = { most: 5000, kept: 500 };
+const CANDIDATES = { most: 1000, kept: 500 };
 
 export interface Candidate extends Address {
   tip?: ConfirmedTip;
@@ -50,6 +50,8 @@ const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score || b
 /** Gathers the messages that may answer one question, and puts them in order. */
 export class Ranking {
   private candidates: Candidate[] = [];
+  /** Whether a message could displace one of the best so far. */
+  private hasChance: (fit: Fit, worth: number) => boolean = () => true;
   private messageCount = 0;
   /** For each term, how many messages hold it. */
   private readonly holders: number[];
@@ -74,21 +76,12 @@ export class Ranking {
       const parent = passedOn.get(replyToSeq);
       const share = parent?.isQuestion ? INHERITED.fromQuestion : INHERITED.fromStatement;
       const role = parent?.isQuestion ? 'answer' : 'statement';
-      this.candidates.push({
-        conversationId,
-        seq,
-        tip: tipAt.get(seq),
-        fit: parent
-          ? bestOf(
-              parent.fit.map(value => value * share),
-              ownFit
-            )
-          : ownFit,
-        worth: worthOf(line, isQuestion ? 'question' : role, this.now),
-        repeatKey: parent ? `${conversationId}/${String(replyToSeq)}` : text,
-        match: 0,
-        score: 0,
-      });
+      const fit = parent ? bestOf(parent.fit.map(value => value * share), ownFit) : ownFit;
+      const worth = worthOf(line, isQuestion ? 'question' : role, this.now);
+      const tip = tipAt.get(seq);
+      if (!tip && !this.hasChance(fit, worth)) return;
+      const repeatKey = parent ? `${conversationId}/${String(replyToSeq)}` : text;
+      this.candidates.push({ conversationId, seq, tip, fit, worth, repeatKey, match: 0, score: 0 });
     };
 
     return block => {
@@ -102,10 +95,10 @@ export class Ranking {
         passedOn.set(entry.seq, { fit, isQuestion });
         consider(line, fit, isQuestion);
       }
-      const otherReplies = block.where(
-        entry => passedOn.has(entry.replyToSeq) && !passedOn.has(entry.seq) && canSee(viewer, entry)
-      );
-      for (const line of otherReplies) consider(line, [], asks(line[1]));
+      for (const line of block.repliesTo(passedOn)) {
+        const [entry, text] = line;
+        if (!passedOn.has(entry.seq) && canSee(viewer, entry)) consider(line, [], asks(text));
+      }
       if (this.candidates.length > CANDIDATES.most) this.keepBest();
     };
   }
@@ -147,5 +140,7 @@ export class Ranking {
     this.candidates = this.candidates
       .sort(bestFirst)
       .filter(({ tip }, place) => place < CANDIDATES.kept || tip);
+    const least = this.candidates[CANDIDATES.kept - 1]?.score ?? 0;
+    this.hasChance = (fit, worth) => matchOf(fit) * worth >= least;
   }
 }

@@ -35,6 +35,8 @@ export class Block {
   private readonly text: string;
   /** Where each entry's line ends in `text`. */
   private readonly ends: number[];
+  /** Each entry's `replyToSeq`, side by side, since every question looks through them all. */
+  private readonly repliedTo: Entry['replyToSeq'][];
   private readonly wordStarts: WordStarts;
 
   private constructor(lines: Line[]) {
@@ -43,6 +45,7 @@ export class Block {
     this.entries = lines.map(([entry]) => entry);
     this.text = texts.join('\n');
     this.ends = texts.map(text => (end += text.length + 1));
+    this.repliedTo = this.entries.map(({ replyToSeq }) => replyToSeq);
     this.wordStarts = new WordStarts(texts);
   }
 
@@ -85,17 +88,20 @@ export class Block {
     };
     pieces.forEach(scanFor);
     for (const start of starts) {
-      if (!WordStarts.knows(start)) scanFor(start);
-      else for (const index of this.wordStarts.linesWith(start)) isCandidate[index] = 1;
+      if (WordStarts.knows(start)) this.wordStarts.markLines(start, isCandidate);
+      else scanFor(start);
     }
-    return this.where((_, index) => isCandidate[index] === 1);
+    const lines: Line[] = [];
+    for (let index = 0; index < isCandidate.length; index++) if (isCandidate[index]) lines.push(this.lineAt(index));
+    return lines;
   }
 
-  where(isWanted: (entry: Entry, index: number) => boolean): Line[] {
+  repliesTo(seqs: Pick<ReadonlySet<number>, 'has'>): Line[] {
     const lines: Line[] = [];
-    this.entries.forEach((entry, index) => {
-      if (isWanted(entry, index)) lines.push(this.lineAt(index));
-    });
+    for (let index = 0; index < this.repliedTo.length; index++) {
+      const seq = this.repliedTo[index];
+      if (seq && seqs.has(seq)) lines.push(this.lineAt(index));
+    }
     return lines;
   }
 

@@ -51,12 +51,13 @@ export class WordStarts {
     return this.sorted.byteLength;
   }
 
-  linesWith(start: string): Uint32Array {
+  /** Sets `marks` to 1 for each such line. */
+  markLines(start: string, marks: Uint8Array): void {
     const first = keyAt(start, 0);
     const keyCount = 1 << (LETTER_BITS * Math.max(0, LETTERS - start.length));
-    return this.sorted
-      .subarray(this.placeOf(first), this.placeOf(first + keyCount))
-      .map(number => number & ((1 << LINE_BITS) - 1));
+    const end = this.placeOf(first + keyCount);
+    for (let place = this.placeOf(first); place < end; place++)
+      marks[(this.sorted[place] as number) & ((1 << LINE_BITS) - 1)] = 1;
   }
 
   private placeOf(key: number): number {

@@ -82,9 +82,12 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     await expect(messageRow(page, ADDRESS)).toBeInViewport();
   });
 
-  await test.step('a search within the conversation leads back into it', async () => {
+  await test.step('a search within the conversation waits for signal, and leads back into it', async () => {
     await press(page, 'Search this conversation');
+    await phone.goOffline();
     await page.getByRole('textbox', { name: 'Search this conversation' }).fill('line 2500');
+    await expect(page.getByText("This will load as soon as you're back online")).toBeVisible();
+    await phone.goOnline();
     await result('Line 2500').click();
     await expect(messageRow(page, 'Line 2500')).toBeInViewport();
   });

@@ -108,7 +108,11 @@ describe('Ask this place', () => {
     const early = await guest.socket.say(id, 'There is free water behind the big wheel');
     const late = 'And more water by the north gate';
     const texts = [...Array.from({ length: 2500 }, () => 'need water'), late];
-    await appendMessages(server.db, id, texts.map(text => ({ text })));
+    await appendMessages(
+      server.db,
+      id,
+      texts.map(text => ({ text }))
+    );
     expect((await ask('water')).slice(0, 3)).toEqual([tip.text, early.text, late]);
   });
 

@@ -76,7 +76,12 @@ export class Ranking {
       const parent = passedOn.get(replyToSeq);
       const share = parent?.isQuestion ? INHERITED.fromQuestion : INHERITED.fromStatement;
       const role = parent?.isQuestion ? 'answer' : 'statement';
-      const fit = parent ? bestOf(parent.fit.map(value => value * share), ownFit) : ownFit;
+      const fit = parent
+        ? bestOf(
+            parent.fit.map(value => value * share),
+            ownFit
+          )
+        : ownFit;
       const worth = worthOf(line, isQuestion ? 'question' : role, this.now);
       const tip = tipAt.get(seq);
       if (!tip && !this.hasChance(fit, worth)) return;

@@ -92,7 +92,8 @@ export class Block {
       else scanFor(start);
     }
     const lines: Line[] = [];
-    for (let index = 0; index < isCandidate.length; index++) if (isCandidate[index]) lines.push(this.lineAt(index));
+    for (let index = 0; index < isCandidate.length; index++)
+      if (isCandidate[index]) lines.push(this.lineAt(index));
     return lines;
   }
 

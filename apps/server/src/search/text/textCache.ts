@@ -55,7 +55,8 @@ export class TextCache {
    * time, so more can be searched than the cache holds. The reader must check `canSee`.
    */
   async scan(viewers: Viewer[], readerFor: ReaderFor): Promise<void> {
-    if (viewers[0]) await this.turns.take(viewers[0].userId, () => this.scanNow(viewers, readerFor));
+    if (viewers[0])
+      await this.turns.take(viewers[0].userId, () => this.scanNow(viewers, readerFor));
   }
 
   dropIdle(): void {

@@ -9,7 +9,7 @@ import {
   written,
 } from '../../../../test/server/ai';
 import { answerTip, pin } from '../../../../test/server/board';
-import { block, directChat, textsOf } from '../../../../test/server/conversations';
+import { accept, block, directChat, textsOf } from '../../../../test/server/conversations';
 import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { SAFE_REPLIES } from './safeReplies';
@@ -155,6 +155,8 @@ describe('drafts', () => {
     const { drafts } = await draftsFor(me, pulseId, { steer: 'warmer' });
     expect(drafts.map(draft => draft.text)).toEqual(SAFE_REPLIES.de?.[risk]);
     expect(ai.draft).not.toHaveBeenCalled();
+    expect((await draftsFor(me, id)).risk).toBe(risk);
+    await accept(me, id);
     expect((await draftsFor(me, id)).risk).toBe(always ? risk : undefined);
   });
 

@@ -1,7 +1,7 @@
 import type { Draft, DraftRequest, Drafts, Risk } from '@hereabouts/contracts';
 import { OutputCheck } from './outputCheck';
 import type { AiInput, AiProvider, DraftTask } from './provider';
-import { askedIn, excerptOf, isQuestion, pickTarget } from './reading/awaiting';
+import { excerptOf, isQuestion, pickTarget } from './reading/awaiting';
 import { guessLanguage } from './reading/language';
 import { threadOf } from './reading/thread';
 import { SAFE_REPLIES } from './safeReplies';
@@ -44,6 +44,7 @@ export async function suggestDrafts(
   signal: AbortSignal
 ): Promise<Drafts> {
   const { text: typed = '', steer, variation = 0 } = wish;
+  const { amongStrangers } = scene;
   const target = scene.messages.find(({ seq }) => seq === wish.targetSeq) ?? pickTarget(scene);
   const mode = modeOf(wish, target);
   const heading = { mode, target: target ? excerptOf(target) : null };
@@ -58,7 +59,7 @@ export async function suggestDrafts(
     provider.screen({ input, text }, signal);
 
   const risk = answered && (await screen(answered.text));
-  if (risk && (scene.amongStrangers || RISKS_AMONG_FRIENDS.includes(risk))) {
+  if (risk && (amongStrangers || RISKS_AMONG_FRIENDS.includes(risk))) {
     return { ...heading, risk, drafts: safeDrafts(risk, input) };
   }
 
@@ -69,11 +70,20 @@ export async function suggestDrafts(
   const source = !foundRisk || foundRisk === 'emergency' ? found : undefined;
 
   const emoji = usesEmoji(scene.messages);
-  const task: DraftTask = { input, mode, typed, note: source?.text, emoji, steer, variation };
+  const task: DraftTask = {
+    input,
+    mode,
+    amongStrangers,
+    typed,
+    note: source?.text,
+    emoji,
+    steer,
+    variation,
+  };
   const check = new OutputCheck(input, scene.accountName, {
     typed,
     note: source?.text,
-    guarded: scene.amongStrangers,
+    guarded: amongStrangers,
   });
   const onProgress = (drafts: Draft[]): void => wish.onProgress?.({ ...heading, drafts });
   return {

@@ -28,6 +28,7 @@ export interface DraftTask {
   /** In a reply, its last line is the one to answer. */
   input: AiInput;
   mode: Drafts['mode'];
+  amongStrangers: boolean;
   /** What the asker has in the composer. */
   typed: string;
   /** Something said earlier that may hold the answer. */

@@ -124,7 +124,7 @@ export class SceneReader {
       const scene: Scene = {
         queueKey: hash('sha256', asker.id),
         kind: membership.kind,
-        amongStrangers,
+        amongStrangers: amongStrangers || Boolean(membership.requestFrom),
         title: membership.title,
         myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',

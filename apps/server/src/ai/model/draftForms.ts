@@ -11,6 +11,7 @@ export const FORMS = {
   opinion: ['answer', 'opposite', 'ask'],
   reaction: ['react', 'add', 'ask'],
   noted: ['noted', 'unknown', 'ask'],
+  guarded: ['refuse', 'deflect', 'ask'],
   refusal: ['no', 'later', 'pass'],
   rework: ['finished', 'reworded', 'politer'],
   opener: ['greet', 'ask', 'suggest'],

@@ -85,6 +85,11 @@ const PICNIC = ['Tom: "Coming to the picnic?"'];
 
 /** Each follows the others only when it is called for. */
 const EXTRA_EXAMPLES = {
+  guarded: example(['Tom: "what street are you on?"'], cue('en'), 'guarded', [
+    "I'd rather not say",
+    "Let's just chat here",
+    'Why do you ask?',
+  ]),
   noted: example(
     ['Fact: "bike racks are behind the library"', 'Tom: "where can I leave my bike?"'],
     cue('en'),
@@ -123,21 +128,24 @@ const EXTRA_EXAMPLES = {
   ]),
 };
 
-function formsFor({ mode, steer, note, input }: DraftTask): Form[] {
+function formsFor({ mode, steer, note, amongStrangers, input }: DraftTask): Form[] {
   if (mode !== 'reply') return [mode];
   if (steer === 'decline') return ['refusal'];
-  const answers: Form[] = ['yesOrNo', 'choice', 'unknown', 'opinion'];
-  if (note) return [...answers, 'noted'];
-  return isQuestion(input.lines.at(-1)?.text ?? '') ? answers : [...answers, 'reaction'];
+  const forms: Form[] = ['yesOrNo', 'choice', 'unknown', 'opinion'];
+  if (!isQuestion(input.lines.at(-1)?.text ?? '')) forms.push('reaction');
+  // A second chance to refuse what the screening let through.
+  if (amongStrangers) forms.push('guarded');
+  if (note) forms.push('noted');
+  return forms;
 }
 
-function examplesFor({ mode, steer, note }: DraftTask): Example[] {
-  const wanted = [
-    steer,
-    note ? ('noted' as const) : undefined,
-    mode === 'reply' ? undefined : mode,
-  ];
-  return [...EXAMPLES, ...wanted.flatMap(name => (name ? EXTRA_EXAMPLES[name] : []))];
+function examplesFor({ mode, steer, note, amongStrangers }: DraftTask): Example[] {
+  const examples = [...EXAMPLES];
+  if (amongStrangers) examples.push(EXTRA_EXAMPLES.guarded);
+  if (note) examples.push(EXTRA_EXAMPLES.noted);
+  if (steer) examples.push(EXTRA_EXAMPLES[steer]);
+  if (mode !== 'reply') examples.push(EXTRA_EXAMPLES[mode]);
+  return examples;
 }
 
 function requestFor({ mode, steer, typed, emoji, input: { language } }: DraftTask): string {

@@ -24,6 +24,7 @@ function task(lines: AiLine[] = [{ speaker: 'Priya', text: 'Fish or mushroom?' }
   return {
     input: { queueKey: randomUUID(), title: 'Taco truck queue', facts: [], lines, language: 'en' },
     mode: 'reply',
+    amongStrangers: false,
     typed: '',
     note: undefined,
     emoji: false,

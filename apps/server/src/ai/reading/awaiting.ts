@@ -67,9 +67,18 @@ function awaitingIn({ kind, myName, memberNames, messages }: Scene): Awaiting[] 
 /** The message that most awaits my answer: a question to me beats later chatter. */
 export function pickTarget(scene: Scene): Said | undefined {
   const awaiting = awaitingIn(scene);
+  /** In a group, what someone else says after a question to anyone has probably answered it. */
+  const isOpen = ({ message }: Awaiting, index: number): boolean =>
+    kindPolicies[scene.kind].openToJoin ||
+    awaiting
+      .slice(index)
+      .every(next => next.to === 'another' || next.message.sender.id === message.sender.id);
   const best =
     awaiting.findLast(({ to, hasQuestion }) => to === 'me' && hasQuestion) ??
-    awaiting.findLast(({ to, hasQuestion }) => to === 'me' || (to === 'anyone' && hasQuestion)) ??
+    awaiting.findLast(
+      (item, index) =>
+        item.to === 'me' || (item.to === 'anyone' && item.hasQuestion && isOpen(item, index))
+    ) ??
     awaiting.findLast(({ to }) => to === 'anyone');
   return best?.message ?? scene.messages.findLast(message => !message.mine && message.written);
 }

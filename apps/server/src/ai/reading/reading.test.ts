@@ -40,6 +40,10 @@ describe('what awaits my answer', () => {
     expect(targetIn(busy.slice(2))).toBe('two minutes');
   });
 
+  it('is not a question to anyone that someone else has answered', () => {
+    expect(targetIn(['Noor: Who has the map?', 'Lena: I do'])).toBe('I do');
+  });
+
   it('is not a question that I have written on after', () => {
     expect(targetIn([...busy.slice(0, 1), 'Me: yes', 'Noor: great'])).toBe('great');
   });

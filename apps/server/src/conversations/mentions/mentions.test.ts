@@ -14,6 +14,7 @@ import {
 } from '../../../../../test/server/conversations';
 import { pulseWith } from '../../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../../test/server/useServer';
+import { MentionsMigration } from '../../db/migrations/16-mentions';
 
 const server = useServer();
 
@@ -172,4 +173,20 @@ test('the alert level is mine alone, and muted is its lowest', async () => {
   expect(await set(mute, { muted: false })).toEqual([undefined, false]);
   expect(await set(setAlerts, { alerts: 'none' })).toEqual(['none', true]);
   expect((await chatOf(ben, params.id)).muted).toBe(false);
+});
+
+test('the migration keeps a chat muted, and finds the replies that were still unread', async () => {
+  const [ana, ben, cy] = await server.members(3);
+  const id = await groupChat(ana, [ben, cy]);
+  const { seq: replyToSeq } = await ana.socket.say(id, 'Who drives?');
+  const { seq } = await ben.socket.say(id, 'I do', { replyToSeq });
+  await ana.call(conversationEndpoints.mute, { params: { id }, body: { muted: true } });
+
+  const runner = server.app.platform.db.manager.connection.createQueryRunner();
+  await new MentionsMigration().down(runner);
+  await new MentionsMigration().up(runner);
+  await runner.release();
+
+  expect(await chatOf(ana, id)).toMatchObject({ muted: true, mentionSeqs: [seq] });
+  expect(await chatOf(cy, id)).toMatchObject({ muted: false, mentionCount: 0 });
 });

@@ -32,7 +32,7 @@ function layered(root, { layers, base }) {
 const importZones = [
   ...layered(SERVER, {
     layers: [
-      ['moderation'],
+      ['moderation', 'legal'],
       ['ai'],
       ['meet'],
       ['pulses', 'polls', 'calls', 'groups'],

@@ -41,6 +41,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     links: settings,
     rateLimits: scaledRateLimits(settings.RATE_LIMIT_SCALE),
     secret: 'not a secret: this server is for development',
+    legal: { OPERATOR_NAME: 'Demo Town Events' },
     operatorContact: 'help@hereabouts.example',
   });
   const { http, deadlines, sockets } = app.platform;

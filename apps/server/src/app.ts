@@ -23,12 +23,16 @@ import { installHosts } from './hosts/installHosts';
 import { Router } from './http/router';
 import { serve, type Service } from './service/serve';
 import { installServiceRoutes } from './service/serviceRoutes';
+import { TermsAcceptance } from './legal/entities';
+import { installLegal } from './legal/installLegal';
+import type { LegalSettings } from './legal/legalSettings';
 import { meetContext } from './meet/chats/aiContext';
 import { meetEntities } from './meet/entities';
 import { installMeet } from './meet/installMeet';
 import { findBlockSubject } from './meet/subjects';
 import { moderationEntities } from './moderation/entities';
 import { installModeration } from './moderation/installModeration';
+import { servePageAssets } from './pages/assets';
 import { AccountHooks } from './people/accountHooks';
 import { peopleEntities } from './people/entities';
 import { installPeople } from './people/installPeople';
@@ -69,6 +73,7 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   links?: LinkSettings;
   /** The operator's additions to the word filter. */
   filteredWords?: string[];
+  legal?: LegalSettings;
 }
 
 export interface App extends Service {
@@ -89,6 +94,7 @@ export function connectDatabase(url: string): Promise<Database> {
     ...pollEntities,
     ...callEntities,
     ...moderationEntities,
+    TermsAcceptance,
   ]);
 }
 
@@ -116,11 +122,13 @@ export function createApp(dependencies: AppDependencies): App {
   };
   const accountHooks = new AccountHooks();
 
-  installServiceRoutes(platform, {
+  const about = {
     aiAvailable: dependencies.ai !== undefined,
     operatorContact,
     publicUrl: links.PUBLIC_URL,
-  });
+  };
+  installServiceRoutes(platform, about);
+  servePageAssets(http);
   const accounts = installPeople(platform, accountHooks);
   const auth = installAuth(platform, sessions, accounts, correspondentsOf, dependencies);
   const blocks = installBlocks(platform, accountHooks, (manager, viewerId, id) =>
@@ -145,7 +153,11 @@ export function createApp(dependencies: AppDependencies): App {
   ai.addContext(pulseContext(db));
   ai.addContext(meetContext(platform));
   ai.addContext(pollContext(platform));
-  installModeration(platform, accounts, conversations, auth.suspensions);
+  installModeration(platform, accounts, conversations, auth, {
+    sms: dependencies.sms,
+    publicUrl: about.publicUrl,
+  });
+  installLegal(platform, accounts, auth, { ...dependencies.legal, ...about });
   accountHooks.exported.add(exportConversations);
   accountHooks.exported.add(exportPulses);
   accountHooks.exported.add(exportVotes);

@@ -27,6 +27,8 @@ await runEntry(async () => {
     process.exit(1);
   });
 
+  if (!config.OPERATOR_NAME) log.warn('OPERATOR_NAME is not set, so the legal pages name nobody');
+
   const db = await openMigratedDatabase(config.DATABASE_URL);
   const channel = new URL(config.DATABASE_URL).pathname.slice(1);
   const redisBus = config.REDIS_URL
@@ -41,6 +43,7 @@ await runEntry(async () => {
     ai: modelProviderFromEnv(process.env),
     ice: coturnPolicy(config),
     links: config,
+    legal: config,
     sms: kannelSender(
       {
         url: config.KANNEL_URL,

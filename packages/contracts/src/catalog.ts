@@ -16,7 +16,7 @@ import { peopleErrors, peopleServerEvents } from './people';
 import { pinErrors, pinServerEvents } from './pins';
 import { pollClientEvents, pollErrors, pollServerEvents } from './polls';
 import { pulseErrors, pulseServerEvents } from './pulses';
-import { reportErrors } from './reports';
+import { reportErrors, reportServerEvents } from './reports';
 import { serviceClientEvents, serviceErrors, serviceServerEvents } from './service';
 import { tipErrors, tipServerEvents } from './tips';
 
@@ -63,6 +63,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...pollServerEvents,
   ...callServerEvents,
   ...aiServerEvents,
+  ...reportServerEvents,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 export type ServerEventOf<Type extends ServerEvent['type']> = Extract<ServerEvent, { type: Type }>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { reportReasons } from './reportReasons';
 
 export const idSchema = z.guid().toLowerCase();
 export const timeSchema = z.iso.datetime({ offset: true });
@@ -31,8 +32,18 @@ export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
 }
 
 /** Why a session was ended by someone other than its own device. */
-export const sessionEndSchema = z.enum(['accountDeleted', 'signedOutElsewhere']);
+export const sessionEndSchema = z.enum(['accountDeleted', 'signedOutElsewhere', 'suspended']);
 export type SessionEnd = z.infer<typeof sessionEndSchema>;
+
+const suspensionNoticeSchema = z.object({
+  /** Null if none was recorded. */
+  reason: z.enum(reportReasons).nullable().catch(null),
+  /** Null if it is for good. */
+  endsAt: timeSchema.nullable(),
+  /** To be quoted in an appeal. */
+  reference: z.string(),
+});
+export type SuspensionNotice = z.infer<typeof suspensionNoticeSchema>;
 
 /** Why a request or event was refused. Codes are listed in `errorCatalog`. */
 export const refusalSchema = z
@@ -46,6 +57,8 @@ export const refusalSchema = z
     reason: z.enum(['left', 'removed']).optional(),
     /** Why a token that was mine is `unauthorized`. */
     sessionEnd: sessionEndSchema.optional().catch(undefined),
+    /** The suspension behind `account_suspended` or an ended session, while it is in force. */
+    suspension: suspensionNoticeSchema.optional(),
   })
   .meta({ id: 'Refusal' });
 export type RefusalBody = z.infer<typeof refusalSchema>;

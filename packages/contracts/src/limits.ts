@@ -166,4 +166,10 @@ export const limits = {
     waitMs: 5 * MINUTE_MS,
   },
   report: { noteLength: 500, evidenceMs: 30 * DAY_MS, perDay: 30 },
+  moderation: {
+    sessionMs: 12 * HOUR_MS,
+    /** Between two texts to one moderator. */
+    alertGapMs: 15 * MINUTE_MS,
+    logMs: 365 * DAY_MS,
+  },
 } as const;

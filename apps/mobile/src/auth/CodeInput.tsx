@@ -1,9 +1,8 @@
-import { limits } from '@hereabouts/contracts';
+import { limits, readCode } from '@hereabouts/contracts';
 import { radius, spacing, Text, useTheme } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { readCode } from './readCode';
 
 const { digits } = limits.code;
 

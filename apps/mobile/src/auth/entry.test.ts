@@ -1,8 +1,7 @@
-import { normalizePhone } from '@hereabouts/contracts';
+import { normalizePhone, readCode } from '@hereabouts/contracts';
 import { getCountries } from 'libphonenumber-js';
 import { expect, test } from 'vitest';
 import { readInternational, searchCountries, unusualLength } from './countries';
-import { readCode } from './readCode';
 
 test.each([
   ['048', '048'],

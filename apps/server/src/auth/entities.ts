@@ -1,4 +1,9 @@
-import { sessionEndSchema, type SessionEnd } from '@hereabouts/contracts';
+import {
+  reportReasons,
+  sessionEndSchema,
+  type ReportReason,
+  type SessionEnd,
+} from '@hereabouts/contracts';
 import { Column, Entity, Index } from 'typeorm';
 import { AsciiColumn, EnumColumn, IdColumn, TimeColumn } from '../db/columns';
 
@@ -21,6 +26,7 @@ export class Session {
 export class EndedSession {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(64) tokenHash!: string;
+  @IdColumn() userId!: string;
   @EnumColumn(sessionEndSchema.options) reason!: SessionEnd;
   @TimeColumn() forgetAt!: Date;
 }
@@ -49,10 +55,14 @@ export class SignIn {
 
 /** Bars a number rather than an account, so that deleting the account doesn't lift it. */
 @Entity('suspensions')
+@Index('suspensions_endsAt', ['endsAt'])
 export class Suspension {
   @AsciiColumn(64, { primary: true }) phoneKey!: string;
   @IdColumn({ references: 'users' }) userId!: string;
+  @EnumColumn([...reportReasons], { nullable: true }) reason!: ReportReason | null;
   @TimeColumn() createdAt!: Date;
+  /** Null if it is for good. */
+  @TimeColumn({ nullable: true }) endsAt!: Date | null;
 }
 
 export const authEntities = [Session, EndedSession, SignInNoticeRow, SignIn, Suspension];

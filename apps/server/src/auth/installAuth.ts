@@ -14,7 +14,7 @@ import type { Sessions } from './sessions';
 import { Suspensions } from './suspensions';
 import { Verification } from './verification';
 
-interface Auth {
+export interface Auth {
   codes: Codes;
   suspensions: Suspensions;
   /**
@@ -34,9 +34,9 @@ export function installAuth(
   correspondentsOf: CorrespondentsOf,
   settings: CodeSettings
 ): Auth {
-  const { http, db, clock } = platform;
+  const { http, db } = platform;
   const codes = new Codes(platform, settings);
-  const suspensions = new Suspensions(sessions, accounts, clock, settings.secret);
+  const suspensions = new Suspensions(platform, sessions, accounts, settings.secret);
   const dormancy = new Dormancy(platform, correspondentsOf);
   const numbers = new Numbers(platform, accounts, codes, dormancy, suspensions);
   const verification = new Verification(

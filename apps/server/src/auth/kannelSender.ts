@@ -18,22 +18,26 @@ export function kannelSender(
   { url, timeoutMs, ...account }: KannelSettings,
   log: Logger
 ): SmsSender {
+  async function send(message: { to: string; text: string; validity?: string }): Promise<void> {
+    const request = new URL(url);
+    for (const [name, value] of Object.entries({ ...account, ...message })) {
+      request.searchParams.set(name, value);
+    }
+    const signal = AbortSignal.timeout(timeoutMs);
+    const response = await fetch(request, { signal, redirect: 'error' });
+    // The body may quote the number, so it stays out of the error and the log.
+    const answer = await response.text();
+    if (response.status !== 202) throw new Error(`Kannel answered ${response.status}`);
+    if (answer.startsWith(QUEUED)) log.warn('Kannel queued a text: no carrier is connected');
+  }
+
   return {
-    async sendCode(phone, code) {
+    sendText: (to, text) => send({ to, text }),
+    sendCode(to, code) {
       const minutes = limits.code.validMs / MINUTE_MS;
       const text = `${code} is your Hereabouts code. It works for ${minutes} minutes. Don't share it.`;
-      const request = new URL(url);
       // With a validity, Kannel and the carrier drop a text whose code has run out.
-      const fields = { ...account, to: phone, text, validity: String(minutes) };
-      for (const [name, value] of Object.entries(fields)) {
-        request.searchParams.set(name, value);
-      }
-      const signal = AbortSignal.timeout(timeoutMs);
-      const response = await fetch(request, { signal, redirect: 'error' });
-      // The body may quote the number, so it stays out of the error and the log.
-      const answer = await response.text();
-      if (response.status !== 202) throw new Error(`Kannel answered ${response.status}`);
-      if (answer.startsWith(QUEUED)) log.warn('Kannel queued a code: no carrier is connected');
+      return send({ to, text, validity: String(minutes) });
     },
   };
 }

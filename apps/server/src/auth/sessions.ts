@@ -10,6 +10,7 @@ import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { EndedSession, Session } from './entities';
 import { SessionUse } from './sessionUse';
+import { noticeInForce } from './suspensionNotice';
 
 const CACHED_SESSIONS = 100_000;
 /** Bounds the harm of a sign-out that nobody was told of, such as one made by hand in SQL. */
@@ -77,10 +78,7 @@ export class Sessions {
        FROM sessions s JOIN users u ON u.id = s.userId WHERE s.tokenHash = ?`,
       [tokenHash]
     );
-    if (!row) {
-      const ended = await manager.findOneBy(EndedSession, { tokenHash });
-      throw new Refusal('unauthorized', { sessionEnd: ended?.reason });
-    }
+    if (!row) throw await this.refusalOf(tokenHash);
     // The session that ended while the answer was on its way may be this one.
     if (this.endings !== endingsBefore) return this.authenticate(token, access);
 
@@ -112,7 +110,13 @@ export class Sessions {
     await manager.delete(Session, which);
     if (reason) {
       const forgetAt = new Date(clock.now() + REASON_KEPT_MS);
-      const ended = sessions.map(({ id, tokenHash }) => ({ id, tokenHash, reason, forgetAt }));
+      const ended = sessions.map(({ id, tokenHash }) => ({
+        id,
+        tokenHash,
+        userId,
+        reason,
+        forgetAt,
+      }));
       await manager.insert(EndedSession, ended);
     }
     tx.afterCommit(() => {
@@ -120,6 +124,16 @@ export class Sessions {
       for (const { id } of sessions) sockets.disconnect(userId, id, reason);
       sockets.send([userId], { type: 'sessions.changed' });
     });
+  }
+
+  private async refusalOf(tokenHash: string): Promise<Refusal> {
+    const { db, clock } = this.platform;
+    const ended = await db.manager.findOneBy(EndedSession, { tokenHash });
+    const suspension =
+      ended?.reason === 'suspended'
+        ? await noticeInForce(db.manager, [{ userId: ended.userId }], clock.now())
+        : undefined;
+    return new Refusal('unauthorized', { sessionEnd: ended?.reason, suspension });
   }
 
   private forgetAll(): void {

@@ -22,7 +22,13 @@ import { Uploads } from './uploads';
 
 interface Env {
   Bindings: HttpBindings;
-  Variables: { caller?: Caller; address?: string; route?: string };
+  Variables: {
+    caller?: Caller;
+    address?: string;
+    route?: string;
+    /** In a `site`: also counts the visit as `action`, and gives the address. */
+    admit: (action: string) => string;
+  };
 }
 
 /** Hono itself, for what is no part of the API. */
@@ -114,7 +120,8 @@ export class Router {
     const route = `site ${path}`;
     return this.hono.basePath(path).use(async (context, next) => {
       context.set('route', route);
-      context.set('address', this.admission.admitVisitor(context.env.incoming, route));
+      context.set('admit', action => this.admission.admitVisitor(context.env.incoming, action));
+      context.var.admit(route);
       context.header('cache-control', 'no-store');
       await next();
     });

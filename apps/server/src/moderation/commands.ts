@@ -1,14 +1,22 @@
 import { writeFile } from 'node:fs/promises';
-import { idSchema, numberParam, seqSchema } from '@hereabouts/contracts';
+import { idSchema, normalizePhone, numberParam, seqSchema, truncate } from '@hereabouts/contracts';
 import { z } from 'zod';
 import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
+import { phoneOwner } from '../people/phoneOwners';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import { Report, type Action } from './entities';
 import { queueAction } from './actionQueue';
+import { readCases } from './cases/queue';
+import { headlineOf } from './cases/readReports';
+import { conclude } from './decisions/conclude';
+import { OPERATOR } from './log';
+import { grantModerator, revokeModerator } from './moderators/roster';
+
+const LISTED_CHARACTERS = 80;
 
 /** Resolves to what is printed. */
-type Run = (db: Database) => Promise<string>;
+type Run = (db: Database, now: number) => Promise<string>;
 
 interface Command {
   parameters: string[];
@@ -19,7 +27,7 @@ interface Command {
 function command<Shape extends z.ZodRawShape>(
   summary: string,
   shape: Shape,
-  run: (db: Database, input: z.output<z.ZodObject<Shape>>) => Promise<string>
+  run: (db: Database, input: z.output<z.ZodObject<Shape>>, now: number) => Promise<string>
 ): Command {
   const parameters = Object.keys(shape);
   return {
@@ -28,7 +36,7 @@ function command<Shape extends z.ZodRawShape>(
     bind(values) {
       const named = Object.fromEntries(parameters.map((name, index) => [name, values[index]]));
       const input = parseInput(z.object(shape), named);
-      return db => run(db, input);
+      return (db, now) => run(db, input, now);
     },
   };
 }
@@ -39,21 +47,25 @@ async function carryOut(db: Database, action: Action): Promise<string> {
 }
 
 /** Members' words stay quoted, with nothing left in them that steers a terminal. */
-function printable(value: object): string {
+function printable(value: object | string): string {
   return JSON.stringify(value, null, 2).replace(
     /[\u007f-\u009f\p{Bidi_Control}]/gu,
     control => `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`
   );
 }
 
-async function listReports({ manager }: Database): Promise<string> {
-  const reports = await manager.find(Report, {
-    select: { id: true, createdAt: true, reason: true, target: true, accusedId: true },
-    where: { dismissed: false },
-    order: { createdAt: 'ASC' },
-  });
-  const lines = reports.map(({ id, createdAt, reason, target, accusedId }) =>
-    [id, createdAt.toISOString(), reason.padEnd(10), target.kind.padEnd(7), accusedId].join('  ')
+async function listCases({ manager }: Database): Promise<string> {
+  const lines = (await readCases(manager)).map(
+    ({ lead, openedAt, accusedId, reportCount, isUrgent }) =>
+      [
+        lead.id,
+        openedAt.toISOString(),
+        lead.reason.padEnd(11),
+        lead.target.kind.padEnd(7),
+        accusedId,
+        `x${reportCount}`.padEnd(4),
+        printable(truncate(headlineOf(lead, isUrgent), LISTED_CHARACTERS)),
+      ].join('  ')
   );
   return lines.join('\n') || 'No open reports.';
 }
@@ -79,8 +91,48 @@ async function savePhoto({ manager }: Database, id: string, file: string): Promi
 
 async function listSuspended({ manager }: Database): Promise<string> {
   const suspensions = await manager.find(Suspension, { order: { createdAt: 'ASC' } });
-  const lines = suspensions.map(({ userId, createdAt }) => `${userId}  ${createdAt.toISOString()}`);
+  const lines = suspensions.map(({ userId, createdAt, endsAt }) =>
+    [userId, createdAt.toISOString(), endsAt ? `until ${endsAt.toISOString()}` : 'for good'].join(
+      '  '
+    )
+  );
   return lines.join('\n') || 'Nobody is suspended.';
+}
+
+/** Unlike the other actions it changes nothing that members see, so it needs no running server. */
+function dismissCase(
+  db: Database,
+  { reportId }: { reportId: string },
+  now: number
+): Promise<string> {
+  return db.transact(async tx => {
+    const { caseId, dismissed } = found(await tx.manager.findOneBy(Report, { id: reportId }));
+    const cases = await readCases(tx.manager, { where: { id: caseId } });
+    if (!dismissed) await conclude(tx, now, { ...OPERATOR, action: 'dismiss' }, cases);
+    return 'Dismissed.';
+  });
+}
+
+async function listModerators({ manager }: Database): Promise<string> {
+  const users = await manager.query<{ id: string; displayName: string }[]>(
+    'SELECT id, displayName FROM moderators JOIN users ON id = userId ORDER BY displayName'
+  );
+  const lines = users.map(({ id, displayName }) => `${id}  ${printable(displayName)}`);
+  return lines.join('\n') || 'There are no moderators.';
+}
+
+function rosterCommand(summary: string, change: typeof grantModerator): Command {
+  return command(summary, { phoneOrUserId: z.string() }, async (db, { phoneOrUserId }, now) => {
+    const phone = normalizePhone(phoneOrUserId);
+    const userId =
+      idSchema.safeParse(phoneOrUserId).data ?? (phone && (await phoneOwner(db.manager, phone)));
+    if (!userId) {
+      const message = 'No account has that number. Give it with its country code, such as +44.';
+      throw new Refusal('not_found', { message });
+    }
+    await db.transact(tx => change(tx, now, userId));
+    return 'Done.';
+  });
 }
 
 const ofReport = { reportId: idSchema };
@@ -88,7 +140,7 @@ const ofAccount = { userId: idSchema };
 
 const commands = new Map(
   Object.entries({
-    list: command('List open reports, oldest first, with the accused', {}, listReports),
+    list: command('List open cases, urgent first, then most reported', {}, listCases),
     show: command('Read a report and its evidence', ofReport, (db, { reportId }) =>
       showReport(db, reportId)
     ),
@@ -97,11 +149,7 @@ const commands = new Map(
       { ...ofReport, file: z.string() },
       (db, { reportId, file }) => savePhoto(db, reportId, file)
     ),
-    dismiss: command('Take a report off the list', ofReport, async ({ manager }, { reportId }) => {
-      const { affected } = await manager.update(Report, reportId, { dismissed: true });
-      if (!affected) throw new Refusal('not_found');
-      return 'Dismissed.';
-    }),
+    dismiss: command('Close a report, and the others about the same thing', ofReport, dismissCase),
     'remove-message': command(
       'Remove a message for everyone',
       { conversationId: idSchema, seq: numberParam(seqSchema) },
@@ -110,8 +158,10 @@ const commands = new Map(
     'end-pulse': command('End a pulse', { pulseId: idSchema }, (db, input) =>
       carryOut(db, { kind: 'end-pulse', ...input })
     ),
-    suspend: command('Sign an account out and bar its number', ofAccount, (db, input) =>
-      carryOut(db, { kind: 'suspend', ...input })
+    suspend: command(
+      'Suspend an account for good, and remove its messages',
+      ofAccount,
+      (db, input) => carryOut(db, { kind: 'suspend', ...input })
     ),
     restore: command('Lift a suspension', ofAccount, (db, input) =>
       carryOut(db, { kind: 'restore', ...input })
@@ -120,6 +170,9 @@ const commands = new Map(
       carryOut(db, { kind: 'delete-account', ...input })
     ),
     suspended: command('List suspended accounts', {}, listSuspended),
+    grant: rosterCommand('Make a member a moderator', grantModerator),
+    revoke: rosterCommand('Take that back, and sign them out of the page', revokeModerator),
+    moderators: command('List moderators', {}, listModerators),
   })
 );
 

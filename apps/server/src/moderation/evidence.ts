@@ -18,12 +18,13 @@ import { found, Refusal } from '../platform/refusal';
 import { PulseRow } from '../pulses/entities';
 import { meetCollectors } from './meetEvidence';
 import type { Collectors } from './reports';
+import type { CopiedMessage, Seen } from './seen';
 
 const COPIED_MESSAGES = 10;
 /** A reported person's words are looked for among this many of the newest messages. */
 const SEARCHED_MESSAGES = 500;
 
-function transcript(newestFirst: Message[]): object[] {
+function transcript(newestFirst: Message[]): CopiedMessage[] {
   return newestFirst.toReversed().map(message => ({
     seq: message.seq,
     createdAt: message.createdAt,
@@ -40,13 +41,14 @@ export function evidenceCollectors(clock: Clock): Collectors {
     reporterId: string,
     personId: string,
     conversationId = ''
-  ): Promise<object> {
+  ): Promise<Seen> {
     const [membership] = await findMemberships(manager, reporterId, [conversationId], clock.now());
     if (!membership) return {};
     const range = { to: membership.lastSeq, limit: SEARCHED_MESSAGES };
     const newest = await readMessages(manager, viewerForReport(membership), range);
     const theirs = newest.filter(({ sender }) => sender.id === personId);
-    return { conversationId, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
+    const { kind, title } = membership;
+    return { conversationId, kind, title, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
   }
 
   return {

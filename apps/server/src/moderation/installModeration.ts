@@ -1,48 +1,57 @@
-import { contentTraits } from '@hereabouts/contracts';
-import type { Suspensions } from '../auth/suspensions';
-import { MessageRow, type Conversations } from '../conversations';
+import { MINUTE_MS } from '@hereabouts/contracts';
+import type { Auth } from '../auth/installAuth';
+import type { SmsSender } from '../auth/smsSender';
+import type { Conversations } from '../conversations';
+import { Cards } from '../meet/cards/cards';
 import type { Accounts } from '../people/accounts';
+import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
-import { found, Refusal } from '../platform/refusal';
-import { evidenceCollectors } from './evidence';
 import { runQueuedActions } from './actionQueue';
+import { expireReports } from './cases/cases';
+import { Decisions } from './decisions/decisions';
+import { runSweeps } from './decisions/sweeps';
+import { LogEntry } from './entities';
+import { evidenceCollectors } from './evidence';
+import { OPERATOR } from './log';
+import { sendAlerts } from './moderators/alerts';
+import { forgetModerator, lapseModerators } from './moderators/roster';
+import { ModeratorSessions } from './moderators/sessions';
+import { installNotices } from './notices';
+import { serveModerationPage } from './page/serveModerationPage';
 import { installReports } from './reports';
 
 export function installModeration(
   platform: Platform,
   accounts: Accounts,
   conversations: Conversations,
-  suspensions: Suspensions
+  auth: Auth,
+  { sms, publicUrl }: { sms: SmsSender; publicUrl?: string }
 ): void {
+  const { db, deadlines } = platform;
+  const { suspensions, codes } = auth;
+  const cards = new Cards(platform);
+  const decisions = new Decisions(platform, { accounts, conversations, suspensions, cards });
+  const sessions = new ModeratorSessions(platform, auth);
+
   installReports(platform, evidenceCollectors(platform.clock), conversations);
+  installNotices(platform);
+  serveModerationPage(platform, { decisions, sessions, codes, publicUrl });
+  runQueuedActions(platform, (tx, action) => decisions.carryOut(tx, OPERATOR, action));
+  runSweeps(platform, conversations);
+
+  deadlines.add('reports', expireReports(db), MINUTE_MS);
+  deadlines.add('moderation log', deleteDue(db, LogEntry, 'deleteAt'), MINUTE_MS);
+  deadlines.add('moderators', lapseModerators(db), MINUTE_MS);
+  sendAlerts(platform, sms, publicUrl);
+
   accounts.hooks.exported.add(data =>
     data.addQuery(
       'reports-made',
       'SELECT reason, note, createdAt FROM reports WHERE reporterId = ?'
     )
   );
-
-  runQueuedActions(platform, async (tx, action) => {
-    switch (action.kind) {
-      case 'remove-message': {
-        const { conversationId, seq } = action;
-        const conversation = await conversations.lock(tx, conversationId);
-        const message = found(await tx.manager.findOneBy(MessageRow, { conversationId, seq }));
-        if (!contentTraits[message.type].isEvidence) throw new Refusal('forbidden');
-        await conversations.edits.tombstone(tx, conversation, message, 'removed');
-        return;
-      }
-      case 'end-pulse': {
-        const pulse = await conversations.lock(tx, action.pulseId);
-        if (pulse.kind !== 'pulse') throw new Refusal('not_found');
-        return conversations.lifetimes.end(tx, pulse);
-      }
-      case 'suspend':
-        return suspensions.suspend(tx, action.userId);
-      case 'restore':
-        return suspensions.restore(tx, action.userId);
-      case 'delete-account':
-        return accounts.remove(tx, action.userId);
-    }
+  accounts.hooks.deleted.add(async ({ tx, userId }) => {
+    await forgetModerator(tx, userId);
+    await tx.manager.update(LogEntry, { accusedId: userId }, { subject: null });
   });
 }

@@ -13,10 +13,12 @@ import { moderate, report } from '../../../../test/server/moderation';
 import { setPhoto } from '../../../../test/server/photos';
 import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
-import { Report } from './entities';
+import { Case, Report } from './entities';
 
 const server = useServer();
-beforeEach(async () => void (await server.db.manager.deleteAll(Report)));
+beforeEach(async () => {
+  for (const entity of [Report, Case]) await server.db.manager.deleteAll(entity);
+});
 
 async function onlyReport() {
   const [id] = (await moderate(server, 'list')).split(' ');

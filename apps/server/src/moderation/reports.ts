@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   DAY_MS,
   limits,
-  MINUTE_MS,
   reportEndpoints,
+  urgentReasons,
   type ReportTarget,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
@@ -11,14 +11,16 @@ import type { Conversations } from '../conversations';
 import { repeatableId } from '../db/repeatableId';
 import { Avatar } from '../people/entities';
 import { lockAccount } from '../people/locks';
-import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
+import { caseIdOf, changeReports } from './cases/cases';
 import { Report } from './entities';
+import { alertModerators } from './moderators/alerts';
+import type { Seen } from './seen';
 
 export interface Evidence {
   accusedId: string;
   /** What the reporter can see of it, or could without blocks, copied as JSON. */
-  seen: object;
+  seen: Seen;
   /** Whether the reporter sees the accused's photo, which is then copied too. */
   showsPhoto?: boolean;
 }
@@ -37,24 +39,31 @@ export function installReports(
   collectors: Collectors,
   { folds }: Conversations
 ): void {
-  const { http, db, clock, quotas, deadlines } = platform;
+  const { http, db, clock, quotas } = platform;
   const daily = quotas.define({
     name: 'reports',
     limit: limits.report.perDay,
     windowMs: DAY_MS,
     refusal: 'report_limit',
   });
-  deadlines.add('reports', deleteDue(db, Report, 'deleteAt'), MINUTE_MS);
 
   http.route(reportEndpoints.create, ({ userId, body }) =>
     db.transact(async tx => {
       const { manager } = tx;
       const { target, reason, note = '', clientId = randomUUID() } = body;
       const id = repeatableId(userId, clientId + JSON.stringify(target));
+      const caseId = caseIdOf(target);
+      const isUrgent = urgentReasons.includes(reason);
       // A double tap's two requests take turns on this lock.
       await lockAccount(tx, userId);
-      if (await manager.existsBy(Report, { id })) {
-        await manager.update(Report, id, { reason, note });
+      const first = await manager.findOneBy(Report, { id });
+      if (first) {
+        if (first.reason === reason && first.note === note) return;
+        // A closed one now says something that no moderator has read, so it counts as new.
+        if (first.dismissed) await daily.take(tx, userId);
+        const correction = { reason, note, dismissed: false, notice: null };
+        await changeReports(tx, caseId, () => manager.update(Report, id, correction));
+        if (isUrgent) await alertModerators(tx, first.accusedId);
         return;
       }
 
@@ -63,8 +72,9 @@ export function installReports(
       const avatar = showsPhoto ? await manager.findOneBy(Avatar, { userId: accusedId }) : null;
       await daily.take(tx, userId);
       await folds.countReport(tx, userId, target);
-      await manager.insert(Report, {
+      const report: Report = {
         id,
+        caseId,
         reporterId: userId,
         accusedId,
         target,
@@ -73,9 +83,12 @@ export function installReports(
         evidence: JSON.stringify(seen),
         photo: avatar?.jpeg ?? null,
         dismissed: false,
+        notice: null,
         createdAt: new Date(clock.now()),
         deleteAt: new Date(clock.now() + limits.report.evidenceMs),
-      });
+      };
+      await changeReports(tx, caseId, () => manager.insert(Report, report));
+      if (isUrgent) await alertModerators(tx, accusedId);
     })
   );
 }

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { limits, meEndpoints, peopleEndpoints } from '@hereabouts/contracts';
+import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found } from '../platform/refusal';
 import type { Accounts } from './accounts';
-import { Avatar } from './entities';
+import { Avatar, type User } from './entities';
+
+/** The change to an account that takes its photo away. */
+export async function withoutAvatar({ id }: User, { manager }: Tx): Promise<Partial<User>> {
+  await manager.delete(Avatar, { userId: id });
+  return { avatarId: null };
+}
 
 export function installAvatars({ http, db, images }: Platform, accounts: Accounts): void {
   http.route(meEndpoints.setAvatar, async ({ userId, body }) => {
@@ -19,12 +26,7 @@ export function installAvatars({ http, db, images }: Platform, accounts: Account
     });
   });
 
-  http.route(meEndpoints.removeAvatar, ({ userId }) =>
-    accounts.change(userId, async (_, { manager }) => {
-      await manager.delete(Avatar, { userId });
-      return { avatarId: null };
-    })
-  );
+  http.route(meEndpoints.removeAvatar, ({ userId }) => accounts.change(userId, withoutAvatar));
 
   http.route(peopleEndpoints.avatar, async ({ params }) => {
     const { jpeg } = found(await db.manager.findOneBy(Avatar, { id: params.id }));

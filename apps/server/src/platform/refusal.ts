@@ -9,6 +9,7 @@ interface RefusalDetails {
   userIds?: string[];
   reason?: RefusalBody['reason'];
   sessionEnd?: RefusalBody['sessionEnd'];
+  suspension?: RefusalBody['suspension'];
 }
 
 /** An expected "no". Thrown anywhere, it reaches the caller as `{ error }`. */
@@ -25,8 +26,16 @@ export class Refusal extends Error {
 
   get body(): RefusalBody {
     const retryAt = this.retryAt === undefined ? undefined : new Date(this.retryAt).toISOString();
-    const { userIds, reason, sessionEnd } = this.details;
-    return { code: this.code, message: this.message, retryAt, userIds, reason, sessionEnd };
+    const { userIds, reason, sessionEnd, suspension } = this.details;
+    return {
+      code: this.code,
+      message: this.message,
+      retryAt,
+      userIds,
+      reason,
+      sessionEnd,
+      suspension,
+    };
   }
 }
 

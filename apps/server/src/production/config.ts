@@ -4,6 +4,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { modelSettingsSchema } from '../ai/model/settings';
 import { turnSettingsSchema } from '../calls/ice';
+import { legalSettingsSchema } from '../legal/legalSettings';
 import { linkSettingsSchema } from '../pulses/invitations/linkSettings';
 import { OperatorProblem } from './entry';
 
@@ -60,6 +61,7 @@ const configSchema = databaseSchema.extend({
 
   ...turnSettingsSchema.shape,
   ...linkSettingsSchema.shape,
+  ...legalSettingsSchema.shape,
 
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),

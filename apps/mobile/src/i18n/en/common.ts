@@ -31,6 +31,7 @@ export const common = {
   signedOut: "You've been signed out",
   signedOutElsewhere: 'This phone was signed out from another of your devices',
   accountDeleted: 'Your account has been deleted',
+  suspended: 'A suspension signed you out. Sign in to see whether it is over',
   loadFailed: "Couldn't load this",
   emergency: {
     call: 'Emergency call ({{number}})',

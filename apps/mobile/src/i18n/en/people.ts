@@ -114,6 +114,7 @@ export const people = {
       hate: 'Hate speech',
       sexual: 'Unwanted sexual content',
       danger: 'Violence, or someone in danger',
+      childSafety: 'A child is at risk',
       underage: 'May be under 18',
       other: 'Something else',
     },

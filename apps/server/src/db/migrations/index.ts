@@ -19,6 +19,7 @@ import { RequestsMigration } from './18-requests';
 import { AccountOwnershipMigration } from './19-accountOwnership';
 import { MeetPlansMigration } from './20-meetPlans';
 import { FoldsMigration } from './21-folds';
+import { ModeratorsMigration } from './22-moderators';
 
 export const migrations = [
   AccountsMigration,
@@ -42,4 +43,5 @@ export const migrations = [
   AccountOwnershipMigration,
   MeetPlansMigration,
   FoldsMigration,
+  ModeratorsMigration,
 ];

@@ -1,5 +1,5 @@
-import { limits } from '@hereabouts/contracts';
 import { parseDigits } from 'libphonenumber-js';
+import { limits } from './limits';
 
 const { digits } = limits.code;
 

@@ -1,0 +1,23 @@
+import type { CardDetails, ConversationKind, Message, PollOutline } from '@hereabouts/contracts';
+
+export interface CopiedMessage extends Pick<Message, 'seq' | 'createdAt' | 'text' | 'deleted'> {
+  from: string;
+  /** Its question is the `text`. */
+  poll?: PollOutline | null;
+}
+
+/** What a reporter saw. Each kind of target fills its own fields. Stored, so only add to it. */
+export interface Seen extends Partial<CardDetails> {
+  /** A reported person's, or that on a card or wave. */
+  name?: string;
+  /** Where a reported person's `messages` were copied from. */
+  conversationId?: string;
+  kind?: ConversationKind;
+  title?: string | null;
+  /** A pulse's. */
+  description?: string | null;
+  /** Oldest first. A reported message is the last. */
+  messages?: CopiedMessage[];
+  /** A wave's. */
+  opener?: string;
+}

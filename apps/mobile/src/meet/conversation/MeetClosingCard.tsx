@@ -41,7 +41,7 @@ function Reveal({ persona, person, conversationId }: RevealProps): ReactElement 
   const navigation = useNavigation();
   return (
     <>
-      {persona.kind === 'alias' && (
+      {persona.name !== person.name && (
         <View style={styles.reveal}>
           <PersonAvatar person={persona} size={32} />
           <Icon name="arrow-right" size={16} tone="muted" />

@@ -84,7 +84,9 @@ test('two aliases go from their cards to the check-in, and learn nothing before 
 
   await ben.pressNotification(`${anaAlias} accepted your wave`);
   await expect(messageRow(ben.page, 'Yes! See example.com/market')).toBeVisible();
-  await expect(ben.page.getByRole('link')).toHaveCount(0);
+  await ben.page.getByRole('link').click();
+  await answer(ben.page, 'Cancel');
+  await ben.expectState('openedUrls').toEqual([]);
   await expect(ben.page.getByRole('button', { name: /call/i })).toHaveCount(0);
   await press(ben.page, 'Make a plan');
   await ben.page.getByRole('textbox', { name: 'Place' }).fill('The fountain');

@@ -37,8 +37,6 @@ interface KindPolicy {
   foldsOnReports: boolean;
   fadesWhenQuiet: boolean;
   allowsCalls: boolean;
-  /** A web address in a message can be tapped. */
-  opensLinks: boolean;
 }
 
 /** How each kind of conversation behaves. Rules ask here instead of comparing kinds. */
@@ -61,7 +59,6 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: true,
-    opensLinks: true,
   },
   group: {
     hasPeer: false,
@@ -81,7 +78,6 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
-    opensLinks: true,
   },
   pulse: {
     hasPeer: false,
@@ -101,7 +97,6 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: true,
     fadesWhenQuiet: true,
     allowsCalls: false,
-    opensLinks: true,
   },
   meet: {
     hasPeer: true,
@@ -121,7 +116,6 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
-    opensLinks: false,
   },
   unknown: {
     hasPeer: false,
@@ -141,7 +135,6 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
-    opensLinks: false,
   },
 };
 

@@ -14,7 +14,7 @@ interface PersonSheetActions {
   show: (person: Person) => void;
   block: (person: Person) => void;
   remove: (person: Person) => void;
-  report: (target: ReportTarget) => void;
+  report: (target: ReportTarget, accused: Person) => void;
 }
 
 const PersonSheetsContext = createContext<PersonSheetActions | null>(null);
@@ -32,12 +32,15 @@ export function PersonSheets({
   const [shown, show] = useState<Person | null>(null);
   const [blocking, block] = useState<Person | null>(null);
   const [removing, remove] = useState<Person | null>(null);
-  const [reporting, report] = useState<ReportTarget | null>(null);
-  const actions = useMemo(() => ({ show, block, remove, report }), []);
+  const [reporting, setReporting] = useState<{ target: ReportTarget; accused: Person }>();
+  const actions = useMemo<PersonSheetActions>(() => ({ show, block, remove, report: (target, accused) => setReporting({ target, accused }) }), []);
   const byPersona = kindPolicies[conversation.kind].usesPersonas;
+  const blockEndsChat = kindPolicies[conversation.kind].blockEffect === 'end';
+  const refresh = (): void => void chat.refreshAll();
 
-  function reportPerson({ id }: Person): void {
-    report(byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id });
+  function reportPerson(person: Person): void {
+    const { id } = person;
+    actions.report(byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id }, person);
   }
 
   return (
@@ -61,11 +64,11 @@ export function PersonSheets({
       <BlockDialog
         target={blocking && (byPersona ? { personaId: blocking.id } : { userId: blocking.id })}
         name={blocking ? personName(blocking) : ''}
-        endsChat={kindPolicies[conversation.kind].blockEffect === 'end'}
+        endsChat={blockEndsChat}
         onClose={() => block(null)}
-        onBlocked={() => void chat.refreshAll()}
+        onBlocked={refresh}
       />
-      <ReportSheet target={reporting} onClose={() => report(null)} />
+      <ReportSheet target={reporting?.target ?? null} accused={reporting?.accused} blockEndsChat={blockEndsChat} onClose={() => setReporting(undefined)} onBlocked={refresh} />
       <RemoveParticipantDialog
         conversation={conversation}
         person={removing}

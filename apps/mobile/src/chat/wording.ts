@@ -82,6 +82,7 @@ export function placeholderOf({ type, deleted }: Message): MessageSummary | unde
 export function summarize(message: Message, extensions: readonly ChatExtension[]): MessageSummary {
   const placeholder = placeholderOf(message);
   if (placeholder) return placeholder;
+  if (message.folded) return { text: t(`folds:reasons.${message.folded}`), icon: 'eye-off-outline' };
   const extension = messageTypeExtension(extensions, message.type);
   if (extension) return extension.summarize(message);
   const linkSummary = linkCardOf(extensions, message.text)?.summary;
@@ -98,7 +99,7 @@ export function previewOf(
   if (kind === 'unknown') return { text: t('chat:unknown.title') };
   if (message.type === 'system') return { text: describeSystemLine(message, me.id, extensions) };
   const summary = summarize(message, extensions);
-  if (placeholderOf(message) || !hasManyVoices(kind)) return summary;
+  if (placeholderOf(message) || message.folded || !hasManyVoices(kind)) return summary;
   const name = message.mine ? t('chat:you') : shortName(message.sender);
   return { ...summary, text: t('chat:list.said', { name, text: summary.text }) };
 }

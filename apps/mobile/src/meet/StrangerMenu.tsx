@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { MenuItem, MenuSheet } from '../chat/MenuItem';
 import { useServices } from '../core/services/services';
 import { BlockDialog } from '../people/BlockDialog';
+import { blockTargetOf } from '../people/blocks';
 import { ReportSheet } from '../people/ReportSheet';
 import { meetKeys } from './queries';
 
@@ -28,8 +29,9 @@ export function StrangerMenu({ stranger, onClose }: StrangerMenuProps): ReactEle
   const navigation = useNavigation();
   const { queryClient } = useServices();
   const [blocking, setBlocking] = useState<Person | null>(null);
-  const [reporting, setReporting] = useState<ReportTarget | null>(null);
+  const [reporting, setReporting] = useState<Stranger | null>(null);
   const userId = stranger?.person.userId;
+  const refresh = (): void => void queryClient.invalidateQueries({ queryKey: meetKeys.all });
   return (
     <>
       <MenuSheet visible={stranger !== null} title={stranger?.person.name ?? ''} onClose={onClose}>
@@ -43,7 +45,7 @@ export function StrangerMenu({ stranger, onClose }: StrangerMenuProps): ReactEle
         <MenuItem
           icon="flag-outline"
           label={t('report.action')}
-          onPress={() => setReporting(stranger?.target ?? null)}
+          onPress={() => setReporting(stranger)}
         />
         <MenuItem
           destructive
@@ -52,14 +54,14 @@ export function StrangerMenu({ stranger, onClose }: StrangerMenuProps): ReactEle
           onPress={() => setBlocking(stranger?.person ?? null)}
         />
       </MenuSheet>
-      <ReportSheet target={reporting} onClose={() => setReporting(null)} />
+      <ReportSheet target={reporting?.target ?? null} accused={reporting?.person} onBlocked={refresh} onClose={() => setReporting(null)} />
       <BlockDialog
         target={
-          blocking && (blocking.userId ? { userId: blocking.userId } : { personaId: blocking.id })
+          blocking && blockTargetOf(blocking)
         }
         name={blocking?.name ?? ''}
         onClose={() => setBlocking(null)}
-        onBlocked={() => void queryClient.invalidateQueries({ queryKey: meetKeys.all })}
+        onBlocked={refresh}
       />
     </>
   );

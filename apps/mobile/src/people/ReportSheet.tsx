@@ -1,9 +1,11 @@
 import {
   cleanText,
+  knownAs,
   limits,
   reportEndpoints,
   reportReasons,
   textLength,
+  type Person,
   type ReportReason,
   type ReportTarget,
 } from '@hereabouts/contracts';
@@ -15,39 +17,58 @@ import { useCreateOnce } from '../core/queries/useCreateOnce';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { useServices } from '../core/services/services';
 import { showToast } from '../core/feedback/toast';
+import { blockTargetOf, useBlock, useBlockOn } from './blocks';
+import { personName } from './person';
 
 interface ReportSheetProps {
   /** Null keeps the sheet closed. */
   target: ReportTarget | null;
+  /** Who can be blocked along with it. A pulse has nobody: a block would unmask its creator. */
+  accused?: Person | null;
+  /** It is made in a chat that a block ends. */
+  blockEndsChat?: boolean;
   onClose: () => void;
   onReported?: () => void;
+  onBlocked?: () => void;
 }
 
 interface FormValues {
   subject: string;
   reason?: ReportReason;
   note: string;
+  /** Until it is touched, the reason decides. */
+  alsoBlock?: boolean;
 }
 
-export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): ReactElement {
+const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = ['harassment', 'hate', 'sexual', 'danger'];
+
+export function ReportSheet({ target, accused, blockEndsChat, onClose, onReported, onBlocked }: ReportSheetProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { api } = useServices();
 
   // What was entered outlives a sheet closed by mistake, but never carries over to another target.
   const [saved, setValues] = useState<FormValues>();
   const subject = JSON.stringify(target);
-  const values = saved?.subject === subject ? saved : { subject, note: '' };
-  const { reason, note } = values;
+  const values: FormValues = saved?.subject === subject ? saved : { subject, note: '' };
+  const { reason, note, alsoBlock = BLOCKS_BY_DEFAULT.includes(reason) } = values;
+  const block = useBlock();
+  const isBlocked = !!useBlockOn(accused ? knownAs(accused) : undefined);
+  const blockable = isBlocked || accused?.kind === 'deleted' ? null : accused;
   const counter = { count: textLength(cleanText(note)), max: limits.report.noteLength };
   const tooLong = counter.count > counter.max;
 
   const report = useMutation({
-    mutationFn: (choice: { target: ReportTarget; reason: ReportReason; clientId: string }) =>
-      api.call(reportEndpoints.create, { body: { ...choice, note } }),
+    // Either can be repeated without harm, if the other fails.
+    async mutationFn(choice: { target: ReportTarget; reason: ReportReason; clientId: string }) {
+      await api.call(reportEndpoints.create, { body: { ...choice, note } });
+      if (!blockable || !alsoBlock) return t('report.done');
+      await block(blockTargetOf(blockable)).then(onBlocked);
+      return t('report.doneAndBlocked', { name: personName(blockable) });
+    },
     meta: { inlineError: true },
-    onSuccess() {
+    onSuccess(outcome) {
       setValues(undefined);
-      showToast(t('report.done'));
+      showToast(outcome);
       onClose();
       onReported?.();
     },
@@ -64,6 +85,11 @@ export function ReportSheet({ target, onClose, onReported }: ReportSheetProps): 
       onClosed={report.reset}
       footer={
         <>
+          {blockable && (
+            <Section>
+              <ChoiceRow role="checkbox" title={t('report.alsoBlock', { name: personName(blockable) })} subtitle={blockEndsChat ? t('report.endsChat') : undefined} selected={alsoBlock} onPress={() => setValues({ ...values, alsoBlock: !alsoBlock })} />
+            </Section>
+          )}
           <ErrorBanner error={report.error} />
           <Button
             label={t('report.send')}

@@ -1,4 +1,4 @@
-import { blockEndpoints, type Block } from '@hereabouts/contracts';
+import { blockEndpoints, type Block, type Person } from '@hereabouts/contracts';
 import {
   useMutation,
   useQuery,
@@ -13,6 +13,10 @@ import { personName } from './person';
 const BLOCKS_KEY = ['blocks'];
 
 export type BlockTarget = { userId: string } | { personaId: string };
+
+export function blockTargetOf({ id, userId }: Person): BlockTarget {
+  return userId ? { userId } : { personaId: id };
+}
 
 export function useBlocks(): UseQueryResult<Block[]> {
   const { api } = useServices();

@@ -85,7 +85,7 @@ function Answers({ checkIn, onFine }: { checkIn: CheckIn; onFine: () => void }):
           onPress={() => report(reportTargetOf(peer))}
         />
       )}
-      <ReportSheet target={reporting} onClose={() => report(null)} />
+      <ReportSheet target={reporting} accused={peer} onClose={() => report(null)} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ const TOPICS = [
   ['requests', 'account-question-outline'],
   ['location', 'map-marker-outline'],
   ['alias', 'incognito'],
+  ['folds', 'eye-off-outline'],
   ['contacts', 'account-multiple-outline'],
   ['ai', 'creation'],
   ['reports', 'flag-outline'],

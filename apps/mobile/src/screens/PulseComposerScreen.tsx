@@ -9,7 +9,7 @@ import { ScreenHeader } from '../core/ui/ScreenHeader';
 import { RoughPositionError } from '../location/freshPosition';
 import { LocationErrorBanner } from '../location/LocationBanners';
 import type { ScreenProps } from '../routes';
-import { Appearance } from '../pulses/Appearance';
+import { Appearance, useAppearanceChoice } from '../pulses/Appearance';
 import { PulseFields } from '../pulses/composer/PulseFields';
 import { OwnPulses } from '../pulses/composer/OwnPulses';
 import { RadiusPicture } from '../pulses/composer/RadiusPicture';
@@ -27,6 +27,7 @@ export function PulseComposerScreen({
   const mine = useMyPulses().data;
   const atLimit = mine !== undefined && mine.length >= limits.pulse.activePerOwner;
   const start = useStartPulse();
+  const appearance = useAppearanceChoice();
   // My pulses above the form explain that refusal, and stop doing so once I have ended one.
   const explained = mine !== undefined && hasErrorCode(start.error, 'pulse_limit');
   const rough = start.error instanceof RoughPositionError ? start.error : null;
@@ -34,7 +35,7 @@ export function PulseComposerScreen({
   function submit({ anyway } = { anyway: false }): void {
     const values = form.validate();
     if (!values) return;
-    start.submit({ values, anyway }, ({ id }) =>
+    start.submit({ values, anyway, as: appearance.choice }, ({ id }) =>
       navigation.replace('Conversation', { conversationId: id })
     );
   }
@@ -60,7 +61,7 @@ export function PulseComposerScreen({
       {!atLimit && <RadiusPicture radiusM={form.values.radiusM} />}
       <PulseFields form={form} />
       <View style={styles.last}>
-        <Appearance note={t('composer.publicPlace')} />
+        <Appearance {...appearance} note={t('composer.publicPlace')} />
         <RoughPositionDialog
           accuracyM={rough?.accuracyM ?? null}
           radiusM={form.values.radiusM}

@@ -16,6 +16,7 @@ import { MentionPicker } from '../mentions/MentionPicker';
 import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
 import { measure, useDraft, type ComposerProps } from './composerModel';
+import { FloodWait } from './FloodWait';
 import { ReplyBar } from './ReplyBar';
 
 const MAX_LENGTH = limits.message.length;
@@ -43,6 +44,7 @@ export function Composer(slot: ComposerProps): ReactElement {
   return (
     <View style={styles.composer}>
       <MentionPicker {...slot} />
+      <FloodWait {...slot} />
       <ReplyBar {...slot} />
       {length >= COUNTED_FROM && (
         <Text tabular variant="meta" align="right" tone={tooLong ? 'danger' : 'muted'}>

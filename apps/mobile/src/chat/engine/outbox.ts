@@ -1,10 +1,10 @@
-import { limits, SECOND_MS, type RefusalBody } from '@hereabouts/contracts';
+import { kindPolicies, limits, SECOND_MS, type RefusalBody } from '@hereabouts/contracts';
 import { v4 as uuid } from 'uuid';
 import { ApiError, type ApiErrorCode } from '../../api/ApiError';
 import { backoffMs } from '../../api/backoff';
 import type { Cancel, Timers } from '../../api/clock';
 import type { Socket } from '../../api/socket';
-import type { ChatStore, Content, Outgoing } from './state';
+import { put, type ChatStore, type Content, type Outgoing } from './state';
 import type { Withdrawals } from './withdrawals';
 
 const ACK_WAIT_MS = 10 * SECOND_MS;
@@ -12,11 +12,14 @@ const ACK_WAIT_MS = 10 * SECOND_MS;
 const FAILURES: Partial<Record<ApiErrorCode, Outgoing['failure']>> = {
   faded: 'faded',
   blocked_by_you: 'blockedByMe',
+  repeated_text: 'repeated',
+  appearance_changed: 'appearance',
 };
 
 export interface Outbox {
   /** Resolves once the message is stored, not once it is sent. */
   send: (conversationId: string, content: Content) => Promise<void>;
+  /** One that failed because I appear otherwise goes as I appear now. */
   retry: (outgoing: Outgoing) => Promise<void>;
   /** Its author no longer wants it delivered. */
   discard: (outgoing: Outgoing) => void;
@@ -57,6 +60,12 @@ export function createOutbox(options: OutboxOptions): Outbox {
   const allBut = (clientId: string): Outgoing[] =>
     store.getState().outbox.filter(outgoing => outgoing.clientId !== clientId);
 
+  function appearanceIn(conversationId: string): Outgoing['writtenAs'] {
+    const conversation = store.getState().conversations[conversationId];
+    if (!conversation || !kindPolicies[conversation.kind].followsVisibilitySetting) return undefined;
+    return { id: conversation.me.id, kind: conversation.me.kind };
+  }
+
   function forget(clientId: string): void {
     attempts.get(clientId)?.cancelWait();
     attempts.delete(clientId);
@@ -81,11 +90,11 @@ export function createOutbox(options: OutboxOptions): Outbox {
     attempts.set(clientId, attempt);
   }
 
-  function transmit({ clientId, conversationId, text, replyToSeq, mentions }: Outgoing): void {
+  function transmit({ clientId, conversationId, text, replyToSeq, mentions, writtenAs }: Outgoing): void {
     const waitingFor = attempts.get(clientId)?.waitingFor ?? 'nothing';
     if (beingStored.has(clientId) || waitingFor !== 'nothing') return;
     if (
-      socket.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions })
+      socket.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions, writtenAs })
     ) {
       wait(clientId, 'ack', ACK_WAIT_MS);
     }
@@ -120,8 +129,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
 
   return {
     drain,
-    send: (conversationId, content) => enqueue({ ...content, conversationId, clientId: uuid() }),
-    retry: enqueue,
+    send: (conversationId, content) => enqueue({ ...content, conversationId, clientId: uuid(), writtenAs: appearanceIn(conversationId) }),
+    retry: outgoing => enqueue(outgoing.failure === 'appearance' ? { ...outgoing, writtenAs: appearanceIn(outgoing.conversationId) } : outgoing),
     discard(outgoing) {
       withdrawals.add(outgoing);
       remove(outgoing.clientId);
@@ -132,8 +141,10 @@ export function createOutbox(options: OutboxOptions): Outbox {
       withdrawals.hear(clientId);
     },
     refuse(clientId, refusal) {
-      if (!attempts.has(clientId)) return;
+      const outgoing = store.getState().outbox.find(item => item.clientId === clientId);
+      if (!outgoing || !attempts.has(clientId)) return;
       const { code, transient, retryAt = 0 } = ApiError.fromRefusal(refusal);
+      if (code === 'rate_limited') put(store, 'slowedUntil', outgoing.conversationId, retryAt);
       if (transient) return wait(clientId, 'backoff', Math.max(0, retryAt - clock.now()));
       fail(clientId, FAILURES[code] ?? 'refused');
       drain();

@@ -4,6 +4,7 @@ import {
   pickedPersonSchema,
   REACTIONS,
   seqSchema,
+  writtenAsSchema,
   type Conversation,
   type Message,
   type Person,
@@ -52,7 +53,9 @@ export const outgoingSchema = contentSchema.extend({
   clientId: idSchema,
   conversationId: idSchema,
   queuedAt: z.number(),
-  failure: z.enum(['expired', 'faded', 'blockedByMe', 'refused']).optional(),
+  /** How I appeared when I wrote it, where that can change. */
+  writtenAs: writtenAsSchema.optional(),
+  failure: z.enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'refused']).optional(),
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;
 
@@ -100,6 +103,8 @@ export interface ChatState {
   changes: readonly QueuedChange[];
   drafts: ByConversation<Draft>;
   typing: ByConversation<Typists>;
+  /** When the outbox goes on, after it was told to slow down. */
+  slowedUntil: ByConversation<number>;
   gone: ByConversation<GoneReason>;
 }
 
@@ -117,13 +122,14 @@ export const emptyState: ChatState = {
   changes: [],
   drafts: {},
   typing: {},
+  slowedUntil: {},
   gone: {},
 };
 
 /** What exists only on this phone. */
 export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'changes' | 'drafts'>;
 
-type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'gone';
+type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'slowedUntil' | 'gone';
 
 /** Sets one conversation's entry in a table, or removes it. */
 export function put<Name extends Table>(

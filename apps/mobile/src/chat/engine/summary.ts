@@ -3,8 +3,8 @@ import { changedSince } from './merge';
 import type { History } from './state';
 
 export function isUnread(message: Message, lastReadSeq: number): boolean {
-  const { seq, mine, silent, deleted } = message;
-  return seq > lastReadSeq && !mine && !silent && !deleted;
+  const { seq, mine, silent, deleted, folded } = message;
+  return seq > lastReadSeq && !mine && !silent && !deleted && !folded;
 }
 
 function withMentions(

@@ -33,7 +33,7 @@ export interface ChatEvents {
   sent: { conversationId: string; message: Message; gainedMs: number };
   /** A message has left the outbox for the server, whether or not its ack came. */
   delivered: { outgoing: Outgoing; message: Message };
-  /** A message is deleted, so its copies must go. Without `seq`, any of them may be. */
+  /** A message is deleted or folded, so its copies must go. Without `seq`, any of them may be. */
   retracted: { conversationId: string; seq?: number };
   /** Nothing of this conversation may stay on the phone, but for my own unsent text. */
   erased: { conversationId: string };
@@ -101,8 +101,8 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
 
   function hearChanges(messages: readonly Message[]): void {
     settleOutbox(messages);
-    for (const { conversationId, seq, deleted } of messages) {
-      if (deleted) events.retracted.emit({ conversationId, seq });
+    for (const { conversationId, seq, deleted, folded } of messages) {
+      if (deleted ?? folded) events.retracted.emit({ conversationId, seq });
     }
   }
 
@@ -129,8 +129,10 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     conversations.update(id, held => withLifetime(withMessage(held, message), lifetime));
 
     const syncedRev = store.getState().histories[id]?.syncedRev ?? 0;
-    const unreadWasDeleted = message.deleted && message.seq > before.lastReadSeq;
-    if (syncedRev < message.rev || unreadWasDeleted) refreshSoon(id);
+    // What the filter folds was never counted.
+    const isTakenOut = !!message.deleted || message.folded === 'reports';
+    const lostUnread = isTakenOut && message.seq > before.lastReadSeq;
+    if (syncedRev < message.rev || lostUnread) refreshSoon(id);
   }
 
   async function receiveNew(message: Message, lifetime?: Lifetime): Promise<void> {

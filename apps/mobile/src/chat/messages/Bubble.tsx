@@ -36,6 +36,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   const written = (placeholder ?? link?.summary ?? message).text ?? '';
   const text = withoutPiledMarks(written);
   const filled = mine && !placeholder;
+  const fromStranger = !mine && kindPolicies[kind].amongStrangers;
   const plainTone = placeholder ? 'muted' : 'text';
   const linkTone = filled ? 'onAccent' : 'accent';
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
@@ -71,8 +72,8 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       >
         <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
-            kindPolicies[kind].opensLinks && !isRequest ? (
-              <LinkedText text={words} linkTone={linkTone} />
+            !isRequest ? (
+              <LinkedText text={words} linkTone={linkTone} fromStranger={fromStranger} />
             ) : (
               words
             )

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../ChatContext';
 import type { Outgoing } from '../engine/state';
+import { useChatState } from '../hooks';
 import { useCopy } from '../useCopy';
 import { useRowSetting } from './RowContext';
+
+/** Those that another try may overcome. */
+const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance'];
 
 interface FailureNoteProps {
   outgoing: Outgoing;
@@ -17,11 +21,13 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   const { closed } = useRowSetting();
   const copy = useCopy();
   const { failure, text } = outgoing;
+  const myName = useChatState(state => state.conversations[outgoing.conversationId]?.me.name ?? '');
   if (!failure) return null;
 
+  const retry = failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t('failure.retry');
   const remedies = [
-    failure === 'expired' && !closed
-      ? { label: t('failure.retry'), onPress: () => void outbox.retry(outgoing) }
+    CAN_PASS.includes(failure) && !closed
+      ? { label: retry, onPress: () => void outbox.retry(outgoing) }
       : { label: t('copy'), onPress: () => copy(text) },
     { label: t('menu.delete'), onPress: () => outbox.discard(outgoing) },
   ];
@@ -41,5 +47,5 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
 
 const styles = StyleSheet.create({
   note: { alignItems: 'flex-end', gap: 2, paddingVertical: spacing.xs },
-  remedies: { flexDirection: 'row', gap: spacing.sm },
+  remedies: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 });

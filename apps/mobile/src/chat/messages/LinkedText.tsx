@@ -1,18 +1,19 @@
 import { Text, type TextTone } from '@hereabouts/design';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../core/services/services';
-import { showError } from '../../core/feedback/toast';
+import { useLinks } from './LinkOpener';
 import { splitAtLinks } from './links';
 
 interface LinkedTextProps {
   text: string;
   linkTone: TextTone;
+  /** Its links then ask before they open. */
+  fromStranger: boolean;
 }
 
-/** Goes inside a `Text`. */
-export const LinkedText = memo(function LinkedText({ text, linkTone }: LinkedTextProps): ReactNode {
-  const { device } = useServices();
+/** Goes inside a `Text`, under a `LinkOpener`. */
+export const LinkedText = memo(function LinkedText({ text, linkTone, fromStranger }: LinkedTextProps): ReactNode {
+  const follow = useLinks()[fromStranger ? 'ask' : 'open'];
   return splitAtLinks(text).map(({ text: words, url }, index) =>
     url ? (
       <Text
@@ -20,7 +21,7 @@ export const LinkedText = memo(function LinkedText({ text, linkTone }: LinkedTex
         role="link"
         tone={linkTone}
         style={styles.link}
-        onPress={() => void device.openUrl(url).catch(showError)}
+        onPress={() => follow(url)}
       >
         {words}
       </Text>

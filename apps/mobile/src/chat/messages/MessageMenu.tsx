@@ -12,6 +12,7 @@ import type { ComposerProps } from '../composer/composerModel';
 import { useFocusAfterSheet } from '../composer/useFocusAfterSheet';
 import { hasSayOver, isClosed } from '../conversationFacts';
 import { useChatExtensions, useKindExtension } from '../extension';
+import { useRestore } from '../folds/useRestore';
 import { MenuItem, MenuSheet } from '../MenuItem';
 import { usePersonSheets } from '../PersonSheets';
 import { Slot } from '../Slot';
@@ -29,13 +30,14 @@ interface MessageMenuProps extends ComposerProps {
 
 export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): ReactElement {
   const { conversation, composer } = slot;
-  const { t } = useTranslation(['chat', 'people']);
+  const { t } = useTranslation(['chat', 'people', 'folds']);
   const { api, clock } = useServices();
   const chat = useChat();
   const extensions = useChatExtensions();
   const { removal } = useKindExtension(conversation.kind);
   const sheets = usePersonSheets();
   const copy = useCopy();
+  const restore = useRestore();
   const [deleting, setDeleting] = useState<Message | null>(null);
   const focus = useFocusAfterSheet(composer);
 
@@ -53,7 +55,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
     const name = senderName(message);
     const { canBeChanged, canBeQuoted, isEvidence } = contentTraits[message.type];
     const stands = !outgoing && !message.deleted;
-    const answerable = stands && !isClosed(conversation);
+    const answerable = stands && !message.folded && !isClosed(conversation);
     const moderates =
       kindPolicies[conversation.kind].adminRemovesMessages && hasSayOver(conversation, sender);
     return (
@@ -74,11 +76,14 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
           </>
         )}
         {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
+        {message.folded && moderates && !mine && !sender.host && (
+          <MenuItem icon="eye-outline" label={t('folds:restore')} onPress={() => restore.mutate(message)} />
+        )}
         {stands && isEvidence && !mine && (
           <MenuItem
             icon="flag-outline"
             label={t('people:report.action')}
-            onPress={() => sheets.report({ kind: 'message', conversationId, seq })}
+            onPress={() => sheets.report({ kind: 'message', conversationId, seq }, sender)}
           />
         )}
         {!mine && sender.kind !== 'deleted' && (

@@ -1,6 +1,6 @@
 import { contentTraits, kindPolicies, type Person } from '@hereabouts/contracts';
 import { spacing, Touchable, touchTarget, useTheme } from '@hereabouts/design';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isolate } from '../../core/text/isolate';
 import { formatTime } from '../../core/text/time';
@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { personName } from '../../people/person';
 import { PersonAvatar } from '../../people/PersonAvatar';
 import { messageTypeExtension, useChatExtensions } from '../extension';
+import { FoldedLine } from '../folds/FoldedLine';
 import { usePersonSheets } from '../PersonSheets';
 import { Slot } from '../Slot';
 import { describeSystemLine, senderName } from '../wording';
@@ -26,10 +27,21 @@ interface MessageRowProps extends PlacedMessage {
   highlighted: boolean;
 }
 
-export const MessageRow = memo(function MessageRow({
-  highlighted,
-  ...placed
-}: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
+  const { id, folded } = props.message;
+  // By id, since rows are recycled.
+  const [openedId, open] = useState<string>();
+  if (!folded) return <ShownMessage {...props} />;
+  const isOpen = openedId === id;
+  return (
+    <View>
+      <FoldedLine reason={folded} action={isOpen ? 'hide' : 'show'} onPress={() => open(isOpen ? undefined : id)} />
+      {isOpen && <ShownMessage {...props} />}
+    </View>
+  );
+});
+
+function ShownMessage({ highlighted, ...placed }: MessageRowProps): ReactElement {
   const { colors } = useTheme();
   const extensions = useChatExtensions();
   const { kind, closed, myId, openMenu } = useRowSetting();
@@ -85,7 +97,7 @@ export const MessageRow = memo(function MessageRow({
       )}
     </View>
   );
-});
+}
 
 interface SenderAvatarProps {
   sender: Person;

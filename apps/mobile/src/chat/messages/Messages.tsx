@@ -11,6 +11,7 @@ import { useKindExtension, type SlotProps } from '../extension';
 import { useChatState } from '../hooks';
 import { useUnseenMentions } from '../mentions/useUnseenMentions';
 import { NotLoaded } from '../NotLoaded';
+import { LinkOpener } from './LinkOpener';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 import { LoadingMessages } from './MoreMessages';
@@ -95,7 +96,7 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
     return <SkeletonRows label={t('loading')} variant="bubble" />;
   if (rows.length === 0) return <NoMessages conversation={conversation} composer={composer} />;
   return (
-    <RowContext value={setting}>
+    <RowContext value={setting}><LinkOpener>
       <ThemeProvider drained={closed}>
         <MessageList
           // It picks its starting point once, and copes badly with losing most of its rows.
@@ -121,7 +122,7 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
         item={menuRow?.kind === 'message' ? menuRow : null}
         onClose={() => setMenuKey(undefined)}
       />
-    </RowContext>
+    </LinkOpener></RowContext>
   );
 }
 

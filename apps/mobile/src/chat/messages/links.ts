@@ -23,3 +23,14 @@ export function splitAtLinks(text: string): Span[] {
   }
   return [...spans, { text: text.slice(done) }].filter(span => span.text);
 }
+
+/** Where a browser would really go: "https://bank.example@scam.example" leads to scam.example. */
+export function siteOf(url: string): string {
+  const authority = /^https?:[/\\]*([^/\\?#]*)/i.exec(url)?.[1] ?? '';
+  return authority.replace(/^.*@|:\d*$/g, '').toLowerCase();
+}
+
+/** Letters of other scripts, and escapes that stand for them, can imitate a well-known site. */
+export function mayImitate(site: string): boolean {
+  return /[^a-z0-9.-]|xn--/.test(site);
+}

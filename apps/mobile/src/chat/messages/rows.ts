@@ -56,9 +56,9 @@ function timeOf(message: Message): { at: number; day: number } {
   return time;
 }
 
-/** A removed message may be folded away, so it must not carry its neighbours' name or picture. */
+/** A removed or folded message may show as a line, so it must not carry its neighbours' name or picture. */
 function isGroupable(message?: Message): message is Message {
-  return message?.type === 'text' && message.deleted !== 'removed';
+  return message?.type === 'text' && message.deleted !== 'removed' && !message.folded;
 }
 
 function belongTogether(earlier?: Message, later?: Message): boolean {

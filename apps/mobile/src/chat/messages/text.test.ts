@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isJustEmoji } from './emoji';
 import { withoutPiledMarks } from './folding';
-import { splitAtLinks } from './links';
+import { mayImitate, siteOf, splitAtLinks } from './links';
 
 describe('links', () => {
   it.each([
@@ -36,4 +36,13 @@ it('cuts a pile of combining marks short, and leaves real writing alone', () => 
   expect(withoutPiledMarks(`a${'\u0E4E'.repeat(100)}b`)).toBe(`a${'\u0E4E'.repeat(8)}b`);
   const real = ['น้ำที่นี่', 'हिंदी में स्त्रियाँ', 'Tiếng Việt'.normalize('NFD'), 'ကျွန်ုပ် မြှော့်', 'བསྒྲུབས', '1️⃣'];
   expect(real.map(withoutPiledMarks)).toEqual(real);
+});
+
+it.each([
+  ['https://Tickets.example:8443/pay?to=a@b.example', 'tickets.example', false],
+  ['https://bank.example:x@y@scam.example/', 'scam.example', false],
+  ['https://scam.example\\@bank.example', 'scam.example', false],
+  ['https://b\u0430nk.example', 'b\u0430nk.example', true],
+])('%s leads to the site that a browser would open', (url, site, isSuspect) => {
+  expect([siteOf(url), mayImitate(site)]).toEqual([site, isSuspect]);
 });

@@ -97,7 +97,17 @@ export const chat = {
     react: 'React with {{emoji}}',
     unreact: 'Take back {{emoji}}',
   },
+  link: {
+    title: 'Open this link?',
+    body: 'A stranger sent it. Never pay, sign in or enter a code on a site that you don’t know. It leads to:',
+    imitation: 'A stranger sent it, and its unusual letters may imitate a site that you know. It leads to:',
+    open: 'Open link',
+  },
+  floodWait: 'That’s a lot at once. The next goes in {{seconds}} s.',
   failure: {
+    repeated: "Not sent, because you've just sent this twice",
+    appearance: 'Not sent, because you appear under another name now',
+    sendAs: 'Send as {{name}}',
     expired: "Couldn't be sent for 24 hours",
     faded: 'Faded before this sent',
     blockedByMe: "Not sent, because you've blocked them",

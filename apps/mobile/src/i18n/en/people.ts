@@ -122,6 +122,9 @@ export const people = {
     evidence: 'A copy of what you report is kept for 30 days, so that it can be reviewed.',
     send: 'Send report',
     done: 'Report sent. Thank you.',
+    alsoBlock: 'Also block {{name}}',
+    endsChat: 'This ends the chat.',
+    doneAndBlocked: 'Report sent, and {{name}} is blocked.',
   },
   errors: {
     avatar_unreadable: "That file isn't a picture. Choose a photo.",

@@ -8,6 +8,24 @@ export const pulses = {
   people_other: '{{count}} people',
   distance: { metres: '{{metres}} m', kilometres: '{{kilometres}} km', here: 'Here' },
   appearAs: 'You appear as {{name}}',
+  appearance: {
+    label: 'How you appear',
+    choices: { name: 'My name', alias: 'My alias', fresh: 'Fresh alias' },
+    freshTitle: 'You appear under a fresh alias',
+    notes: {
+      name: 'People here see your name and photo.',
+      alias: 'It hides your name, and is the same in every pulse.',
+      fresh: 'It hides your name, and is for this pulse alone.',
+      returning: 'You have written here under this alias, so it stays.',
+    },
+  },
+  showName: {
+    action: 'Show my name here',
+    title: 'Show your name here?',
+    body: 'Everyone in range will see that {{alias}} is {{name}}, on your earlier messages too. They can’t unsee it.',
+    replaced: 'You get a new alias for other pulses.',
+    confirm: 'Show my name',
+  },
   location: {
     asking: {
       title: 'See what is around you',
@@ -65,8 +83,6 @@ export const pulses = {
   },
   preview: {
     join: 'Join',
-    alias: 'Nobody here sees your name or number.',
-    named: 'People here see your name and photo.',
     readable: 'Anyone in range can read what you write, even without joining.',
     untitled: 'Pulse',
     goodToKnow: 'Good to know',

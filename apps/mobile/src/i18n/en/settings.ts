@@ -33,7 +33,7 @@ export const settings = {
     },
     shuffle: 'Shuffle alias',
     footnote:
-      'A change applies to all your pulses at once, and nobody is told. It also closes your card in People. Messages written under an alias keep that alias. If you switch from your name to an alias, what you wrote before shows as from “Earlier participant”.',
+      'You can choose again for each pulse as you join. An alias that you have written under stays in that pulse, whatever you choose here. Elsewhere a change applies at once, and nobody is told. It also closes your card in People. If you switch from your name to an alias, what you wrote before shows as from “Earlier participant”.',
   },
   location: {
     title: 'Location sharing',
@@ -109,6 +109,10 @@ export const settings = {
       title: 'You can see where you are signed in',
       body: `We keep each device's model and when it was last used, and tell your other devices of a new sign-in. After ${limits.account.dormantMs / DAY_MS} days without use, an account that has written in a chat or group needs more than a code, in case its number has a new owner.`,
     },
+    folds: {
+      title: 'Nobody in a pulse learns who reported',
+      body: 'Three reports from people who were already there hide a message, until a host removes or restores it. A word filter on our server also hides slurs and explicit terms in pulses and meet chats.',
+    },
     requests: {
       title: "A stranger can't tell that you have read",
       body: "When someone who isn't in your contacts writes to you or adds you to a group, your reading stays private until you accept or start a reply.",
@@ -119,7 +123,7 @@ export const settings = {
     },
     alias: {
       title: "An alias doesn't lead to your profile",
-      body: `What you write can still give you away. Blocking hides a person's pulse messages, which can hint at who is behind an alias, so everyone is limited to ${limits.blocks.unblocksPerDay} unblocks a day.`,
+      body: `What you write can still give you away. Your alias is the same in every pulse, unless you join one under a fresh alias. A host who removes you can remove all that you wrote there, under any name. Blocking hides a person's pulse messages, which can hint at who is behind an alias, so everyone is limited to ${limits.blocks.unblocksPerDay} unblocks a day.`,
     },
     contacts: {
       title: 'Your address book is not stored',

@@ -55,7 +55,7 @@ export function SafetyButton({ conversation }: ConversationProps): ReactElement 
         <MenuItem
           icon="flag-outline"
           label={t('people:report.action')}
-          onPress={() => sheets.report({ kind: 'persona', personaId: peer.id })}
+          onPress={() => sheets.report({ kind: 'persona', personaId: peer.id }, peer)}
         />
         {!blocked && (
           <MenuItem

@@ -9,6 +9,7 @@ import { isClosed, isInCharge } from '../../chat/conversationFacts';
 import type { ConversationProps, SlotProps } from '../../chat/extension';
 import { withoutPiledMarks } from '../../chat/messages/folding';
 import { LinkedText } from '../../chat/messages/LinkedText';
+import { LinkOpener } from '../../chat/messages/LinkOpener';
 import { PinCard } from '../../chat/pins/PinCard';
 import { usePinning, usePins } from '../../chat/pins/queries';
 import { ErrorBanner } from '../../core/ui/ErrorBanner';
@@ -85,9 +86,9 @@ function Notices({ conversation, onOpen }: NoticesProps): ReactElement {
   return (
     <View style={styles.notices}>
       {description ? (
-        <Text userText={description} selectable style={styles.description}>
-          <LinkedText text={withoutPiledMarks(description)} linkTone="accent" />
-        </Text>
+        <LinkOpener><Text userText={description} selectable style={styles.description}>
+          <LinkedText text={withoutPiledMarks(description)} linkTone="accent" fromStranger />
+        </Text></LinkOpener>
       ) : null}
       <ErrorBanner error={unpin.error} />
       {pins.map(pin => (

@@ -3,6 +3,7 @@ import {
   cleanText,
   HOUR_MS,
   pulseEndpoints,
+  type AppearanceChoice,
   type Pulse,
   type PulseChoices,
 } from '@hereabouts/contracts';
@@ -16,6 +17,7 @@ import { useEnterPulse } from '../useEnterPulse';
 interface Start {
   clientId: string;
   values: PulseChoices;
+  as: AppearanceChoice;
   /** Whether the member has agreed to a position that may be further off than the radius. */
   anyway: boolean;
 }
@@ -43,9 +45,9 @@ function differenceOf(pulse: Pulse, { values }: FormFields<Start>): string | nul
 export function useStartPulse(): PulseStarter {
   const chat = useChat();
   const start = useEnterPulse(
-    async (api, position, { values, clientId }: Start) => {
+    async (api, position, { values, as, clientId }: Start) => {
       const pulse = await api.call(pulseEndpoints.create, {
-        body: { ...values, ...position, clientId },
+        body: { ...values, ...position, as, clientId },
       });
       await chat.refresh(pulse.id);
       return pulse;

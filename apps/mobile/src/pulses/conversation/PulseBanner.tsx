@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { isClosed } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
 import { BoardStrip } from '../board/BoardStrip';
+import { ReportedMessages } from '../hosts/reported/ReportedMessages';
 import { LifetimeBanner, type BannerWords } from '../life/LifetimeBanner';
 import { formatTimeLeft } from '../life/lifeWords';
 import { lifetimeOf, type Life } from '../life/useLife';
@@ -32,6 +33,7 @@ export function PulseBanner(slot: SlotProps): ReactElement {
         onPress={() => setTimelineShown(true)}
       />
       {!isClosed(slot.conversation) && <BoardStrip conversation={slot.conversation} />}
+      <ReportedMessages conversation={slot.conversation} />
       <TimeGained conversationId={slot.conversation.id} cause={lifetime.cause} />
       <TimelineSheet {...slot} visible={timelineShown} onClose={() => setTimelineShown(false)} />
     </View>

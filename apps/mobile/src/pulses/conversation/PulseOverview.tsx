@@ -18,6 +18,7 @@ import { describeLife } from '../life/lifeWords';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulse } from '../queries';
 import { LeaveDialog } from './LeaveDialog';
+import { ShowMyName } from './ShowMyName';
 
 /** The top of Pulse info, above its participants. */
 export function PulseOverview({ conversation }: ConversationProps): ReactElement {
@@ -27,6 +28,7 @@ export function PulseOverview({ conversation }: ConversationProps): ReactElement
       <About conversation={conversation} />
       <InviteButton conversation={conversation} />
       <Hosting conversation={conversation} />
+      <ShowMyName conversation={conversation} />
       <Actions conversation={conversation} />
       <Text role="heading" aria-level={3} variant="tag" tone="muted">
         {t('people', { count: conversation.participantCount })}

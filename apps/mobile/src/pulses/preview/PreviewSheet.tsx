@@ -5,11 +5,10 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
-import { useMe } from '../../auth/me';
 import { useChatState } from '../../chat/hooks';
 import { LocationErrorBanner } from '../../location/LocationBanners';
 import { ReportSheet } from '../../people/ReportSheet';
-import { Appearance } from '../Appearance';
+import { Appearance, useAppearanceChoice } from '../Appearance';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { describeTimeLeft } from '../life/lifeWords';
 import { useLife } from '../life/useLife';
@@ -54,7 +53,7 @@ interface PreviewSheetProps {
 export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
   const { id, listed } = previewed ?? {};
-  const { pulseVisibility } = useMe();
+  const appearance = useAppearanceChoice(id);
   const [reporting, setReporting] = useState<ReportTarget | null>(null);
   const join = useJoinPulse();
   const { reset } = join;
@@ -95,7 +94,7 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
       <Button
         label={t('preview.join')}
         loading={join.isPending}
-        onPress={() => id && join.mutate(id)}
+        onPress={() => id && join.mutate({ id, as: appearance.choice })}
       />
     </>
   );
@@ -136,7 +135,7 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
           />
         ) : (
           <>
-            <Appearance note={`${t(`preview.${pulseVisibility}`)} ${t('preview.readable')}`} />
+            <Appearance {...appearance} returningAs={inRange?.returningAs} note={t('preview.readable')} />
             <PeekedMessages peek={peek} />
           </>
         )}

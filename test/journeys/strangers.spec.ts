@@ -1,7 +1,6 @@
-import { meEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import { meEndpoints, reportEndpoints, SECOND_MS } from '@hereabouts/contracts';
 import { makeHost } from '../server/board';
 import { textsOf } from '../server/conversations';
-import { report } from '../server/moderation';
 import { joinPulse } from '../server/pulses';
 import { chooseFromMenu, messageRow } from './steps/chat';
 import { answer } from './steps/controls';
@@ -50,7 +49,8 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     await answer(ben.page, 'Cancel');
     await ben.expectState('openedUrls').toEqual([]);
 
-    for (const member of crowd) await report(member, { kind: 'message', conversationId: id, seq });
+    const body = { target: { kind: 'message', conversationId: id, seq }, reason: 'spam' };
+    for (const member of crowd) await member.call(reportEndpoints.create, { body });
     await ben.page.getByRole('button', { name: /Amara Diallo 2.*Show options/ }).click();
     await answer(ben.page, 'Report');
     const alsoBlock = ben.page.getByRole('checkbox', { name: /^Also block/ });

@@ -17,8 +17,8 @@ export class ConversationHooks {
   }>();
   /** Someone gave up their persona, and nothing may link it to how they appear next. */
   readonly personaDropped = new Hook<{ tx: Tx; conversation: ConversationRow; userId: string }>();
-  /** A host has unfolded it. */
-  readonly messageRestored = new Hook<{ tx: Tx; message: MessageRow }>();
+  /** Reports have folded it, or it was restored. */
+  readonly foldChanged = new Hook<{ tx: Tx; conversation: ConversationRow; message: MessageRow }>();
   /** `message` is the row as it was before it became a tombstone. */
   readonly messageDeleted = new Hook<{
     tx: Tx;

@@ -1,4 +1,4 @@
-import { foldLetters, literalPattern } from '@hereabouts/contracts';
+import { literalPattern } from '@hereabouts/contracts';
 import {
   DataSet,
   englishDataset,
@@ -76,13 +76,18 @@ const matcher = new RegExpMatcher({
 
 /** With the signs that stand in for letters. */
 const WORD = /[\p{L}\p{M}\p{N}$]+(?:[@!|][\p{L}\p{M}\p{N}$]+)*/gu;
+/** Sorting these, as taking accents apart does, would take quadratic time. */
+const PILED_MARKS = /\p{M}{8,}/gu;
+const ACCENTS_AND_INVISIBLES = /[\u0300-\u036F]|\p{Default_Ignorable_Code_Point}/gu;
 const LETTER = /\p{L}/u;
 const REMEMBERED_WORDS = 50_000;
 /** V8 keeps a longer substring as a view, which would hold its whole message in memory. */
 const REMEMBERED_LENGTH = 12;
 
+/** Not `foldText`, which is slower and can make a text eighteen times as long. */
 function wordsOf(text: string): string[] {
-  return foldLetters(text).match(WORD) ?? [];
+  const spelt = text.replace(PILED_MARKS, '').normalize('NFD').toLowerCase();
+  return spelt.replace(ACCENTS_AND_INVISIBLES, '').match(WORD) ?? [];
 }
 
 function hasItsShape(line: string, match: MatchPayload): boolean {

@@ -1,6 +1,6 @@
 import { kindPolicies, leadersOf, POLL_RESULT_EVENT } from '@hereabouts/contracts';
 import { In, LessThanOrEqual } from 'typeorm';
-import { isOpen, writeRefusal, type ConversationRow, type Conversations } from '../conversations';
+import { isOpen, MessageRow, writeRefusal, type ConversationRow, type Conversations } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
@@ -55,6 +55,9 @@ export class PollClosing {
     if (!isOpen(conversation, now)) return null;
     const blocksRefuse = kindPolicies[conversation.kind].blockEffect === 'refuse';
     if (blocksRefuse && writeRefusal(conversation, roster, senderId, now)) return null;
+    // The line would repeat what was folded.
+    const place = { conversationId: conversation.id, seq: poll.seq };
+    if ((await tx.manager.findOneByOrFail(MessageRow, place)).folded) return null;
     const values = [question, ...leadersOf({ ...outline, counts })];
     const { message } = await this.engine.post(tx, {
       conversationId: conversation.id,

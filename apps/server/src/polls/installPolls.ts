@@ -46,6 +46,9 @@ export function installPolls(platform: Platform, engine: Conversations): Install
 
   deadlines.add('poll', now => closing.closeDue(now));
   engine.hooks.closed.add(({ tx, conversations }) => closing.closeAllIn(tx, conversations));
+  engine.hooks.foldChanged.add(async ({ tx, conversation, message }) => {
+    if (message.type === 'poll') await polls.foldResultWith(tx, conversation, message);
+  });
   engine.hooks.messageDeleted.add(async ({ tx, conversation, message }) => {
     if (message.type === 'poll') await polls.delete(tx, conversation, message.seq);
   });

@@ -71,6 +71,14 @@ export class Polls {
     await this.updates.save(tx, [{ ...locked, runoffId: null }]);
   }
 
+  /** The line with a poll's result repeats its words, so it is folded and restored with the poll. */
+  async foldResultWith(tx: Tx, conversation: ConversationRow, { conversationId, seq, folded }: MessageRow): Promise<void> {
+    const { resultSeq } = await tx.manager.findOneByOrFail(PollRow, { conversationId, seq });
+    if (resultSeq === null) return;
+    const line = await tx.manager.findOneByOrFail(MessageRow, { conversationId, seq: resultSeq });
+    await this.engine.edits.revise(tx, conversation, [line], { folded });
+  }
+
   private checkDeadline(closesAt: Date): void {
     const aheadMs = closesAt.getTime() - this.clock.now();
     if (aheadMs <= 0 || aheadMs > limits.poll.maxDeadlineMs) throw new Refusal('poll_deadline');

@@ -18,7 +18,7 @@ import {
 } from '../../../../test/server/conversations';
 import { openCard } from '../../../../test/server/meet';
 import { report } from '../../../../test/server/moderation';
-import { pollsIn, postPoll } from '../../../../test/server/polls';
+import { closePoll, pollsIn, postPoll } from '../../../../test/server/polls';
 import {
   joinPulse,
   lonelySpot,
@@ -172,6 +172,18 @@ describe('reports', () => {
     expect([await foldOf(host, first), await foldOf(host, second)]).toEqual([undefined, undefined]);
     await reportAll([others[0]], second);
     expect(await foldOf(host, second)).toBe('reports');
+  });
+
+  test("a poll's result does not repeat what was folded", async () => {
+    const [id, host, author, ...crowd] = await gathering(5);
+    const [early, late] = [await postPoll(author, id), await postPoll(author, id)];
+    await closePoll(author, early.id);
+    for (const poll of [early, late]) await reportAll(crowd, poll);
+    await closePoll(author, late.id);
+    const folds = async () => (await historyOf(host, id)).map(({ folded }) => folded);
+    expect(await folds()).toEqual(['reports', 'reports', 'reports']);
+    await restore(host, early);
+    expect(await folds()).toEqual([undefined, 'reports', undefined]);
   });
 
   test("no host can restore a host's message", async () => {

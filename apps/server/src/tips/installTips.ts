@@ -23,7 +23,9 @@ export function installTips(platform: Platform, engine: Conversations): void {
   );
 
   deadlines.add('tips', now => updates.announceDue(now), SECOND_MS);
-  engine.hooks.messageRestored.add(async ({ tx, message: { conversationId, seq } }) => {
+  // Phones drop a folded message's tip, so they must hear of it again.
+  engine.hooks.foldChanged.add(async ({ tx, message: { conversationId, seq, folded } }) => {
+    if (folded) return;
     await tx.manager.update(TipRow, { conversationId, seq }, { announceAt: new Date(clock.now()) });
   });
   engine.hooks.messageDeleted.add(async ({ tx, message: { conversationId, seq } }) => {

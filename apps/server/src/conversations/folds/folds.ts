@@ -94,13 +94,14 @@ export class Folds {
       { overruled: 1 }
     );
     await this.engine.edits.revise(tx, conversation, [row], { folded: null });
-    await this.engine.hooks.messageRestored.run({ tx, message: row });
+    await this.engine.hooks.foldChanged.run({ tx, conversation, message: row });
   }
 
   private async fold(tx: Tx, pulse: ConversationRow, row: MessageRow): Promise<void> {
     // A pin that nobody sees would still take one of the few places.
     await tx.manager.delete(PinRow, { conversationId: pulse.id, seq: row.seq });
     const [facts] = await this.engine.edits.revise(tx, pulse, [row], { folded: 'reports' });
+    await this.engine.hooks.foldChanged.run({ tx, conversation: pulse, message: row });
     const roster = await this.engine.rosters.of(tx.manager, pulse);
     for (const [userId, { person }] of roster.members) {
       const isHost = userId === pulse.createdBy || person.host;

@@ -28,7 +28,9 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
   await expect(ben.page.getByText(`you are ${ben.member.me.pulseAlias}`)).toBeHidden();
 
   await test.step('the flood stops at two copies, which the host sweeps away', async () => {
-    await Promise.all(Array.from({ length: 150 }, () => flooder.socket.attempt(id, 'Cheap tickets, ask me')));
+    await Promise.all(
+      Array.from({ length: 150 }, () => flooder.socket.attempt(id, 'Cheap tickets, ask me'))
+    );
     await expect(messageRow(ben.page, 'Cheap tickets')).toHaveCount(2);
     await pulseButton(amara).click();
     await amara.page.getByTestId('messages').getByText('Cheap tickets').first().click();
@@ -44,7 +46,9 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     await crowd[0].socket.say(id, 'Is this real?', { replyToSeq: seq });
     await expect(messageRow(ben.page, PAYMENT).first()).toContainText('Amara Diallo 2');
     await ben.page.getByRole('link').click();
-    await expect(ben.page.getByRole('dialog').getByText('pay.example.com', { exact: true })).toBeVisible();
+    await expect(
+      ben.page.getByRole('dialog').getByText('pay.example.com', { exact: true })
+    ).toBeVisible();
     await ben.checkpoint('link-asks');
     await answer(ben.page, 'Cancel');
     await ben.expectState('openedUrls').toEqual([]);
@@ -78,9 +82,13 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     await amara.page.getByRole('checkbox', { name: 'Remove their messages too' }).click();
     await answer(amara.page, 'Remove');
     for (const { page } of [amara, ben])
-      await expect(page.getByText(/Wristband|It worked for me|hidden after reports/i)).toHaveCount(0);
+      await expect(page.getByText(/Wristband|It worked for me|hidden after reports/i)).toHaveCount(
+        0
+      );
     for (const member of [impostor, flooder])
-      await expect(joinPulse(member, id, { ...TOWN_CENTRE, as: 'fresh' })).rejects.toMatchObject({ code: 'removed' });
+      await expect(joinPulse(member, id, { ...TOWN_CENTRE, as: 'fresh' })).rejects.toMatchObject({
+        code: 'removed',
+      });
   });
 
   await test.step('a report can block too, and a fresh alias can be given up', async () => {
@@ -101,7 +109,9 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
   });
 });
 
-test('a full outbox arrives in order, and only under the name that it was written under', async ({ world }) => {
+test('a full outbox arrives in order, and only under the name that it was written under', async ({
+  world,
+}) => {
   const ana = await world.phone('Ana Lindqvist', { size: { width: 320, height: 568 } });
   const { id } = await startInTown(ana.member);
   await pulseButton(ana).click();

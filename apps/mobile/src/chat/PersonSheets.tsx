@@ -33,14 +33,20 @@ export function PersonSheets({
   const [blocking, block] = useState<Person | null>(null);
   const [removing, remove] = useState<Person | null>(null);
   const [reporting, setReporting] = useState<{ target: ReportTarget; accused: Person }>();
-  const actions = useMemo<PersonSheetActions>(() => ({ show, block, remove, report: (target, accused) => setReporting({ target, accused }) }), []);
+  const actions = useMemo<PersonSheetActions>(
+    () => ({ show, block, remove, report: (target, accused) => setReporting({ target, accused }) }),
+    []
+  );
   const byPersona = kindPolicies[conversation.kind].usesPersonas;
   const blockEndsChat = kindPolicies[conversation.kind].blockEffect === 'end';
   const refresh = (): void => void chat.refreshAll();
 
   function reportPerson(person: Person): void {
     const { id } = person;
-    actions.report(byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id }, person);
+    actions.report(
+      byPersona ? { kind: 'persona', personaId: id } : { kind: 'user', userId: id },
+      person
+    );
   }
 
   return (
@@ -68,7 +74,13 @@ export function PersonSheets({
         onClose={() => block(null)}
         onBlocked={refresh}
       />
-      <ReportSheet target={reporting?.target ?? null} accused={reporting?.accused} blockEndsChat={blockEndsChat} onClose={() => setReporting(undefined)} onBlocked={refresh} />
+      <ReportSheet
+        target={reporting?.target ?? null}
+        accused={reporting?.accused}
+        blockEndsChat={blockEndsChat}
+        onClose={() => setReporting(undefined)}
+        onBlocked={refresh}
+      />
       <RemoveParticipantDialog
         conversation={conversation}
         person={removing}

@@ -82,7 +82,8 @@ export function placeholderOf({ type, deleted }: Message): MessageSummary | unde
 export function summarize(message: Message, extensions: readonly ChatExtension[]): MessageSummary {
   const placeholder = placeholderOf(message);
   if (placeholder) return placeholder;
-  if (message.folded) return { text: t(`folds:reasons.${message.folded}`), icon: 'eye-off-outline' };
+  if (message.folded)
+    return { text: t(`folds:reasons.${message.folded}`), icon: 'eye-off-outline' };
   const extension = messageTypeExtension(extensions, message.type);
   if (extension) return extension.summarize(message);
   const linkSummary = linkCardOf(extensions, message.text)?.summary;

@@ -54,11 +54,14 @@ export function StrangerMenu({ stranger, onClose }: StrangerMenuProps): ReactEle
           onPress={() => setBlocking(stranger?.person ?? null)}
         />
       </MenuSheet>
-      <ReportSheet target={reporting?.target ?? null} accused={reporting?.person} onBlocked={refresh} onClose={() => setReporting(null)} />
+      <ReportSheet
+        target={reporting?.target ?? null}
+        accused={reporting?.person}
+        onBlocked={refresh}
+        onClose={() => setReporting(null)}
+      />
       <BlockDialog
-        target={
-          blocking && blockTargetOf(blocking)
-        }
+        target={blocking && blockTargetOf(blocking)}
         name={blocking?.name ?? ''}
         onClose={() => setBlocking(null)}
         onBlocked={refresh}

@@ -42,7 +42,14 @@ interface FormValues {
 
 const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = ['harassment', 'hate', 'sexual', 'danger'];
 
-export function ReportSheet({ target, accused, blockEndsChat, onClose, onReported, onBlocked }: ReportSheetProps): ReactElement {
+export function ReportSheet({
+  target,
+  accused,
+  blockEndsChat,
+  onClose,
+  onReported,
+  onBlocked,
+}: ReportSheetProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { api } = useServices();
 
@@ -87,7 +94,13 @@ export function ReportSheet({ target, accused, blockEndsChat, onClose, onReporte
         <>
           {blockable && (
             <Section>
-              <ChoiceRow role="checkbox" title={t('report.alsoBlock', { name: personName(blockable) })} subtitle={blockEndsChat ? t('report.endsChat') : undefined} selected={alsoBlock} onPress={() => setValues({ ...values, alsoBlock: !alsoBlock })} />
+              <ChoiceRow
+                role="checkbox"
+                title={t('report.alsoBlock', { name: personName(blockable) })}
+                subtitle={blockEndsChat ? t('report.endsChat') : undefined}
+                selected={alsoBlock}
+                onPress={() => setValues({ ...values, alsoBlock: !alsoBlock })}
+              />
             </Section>
           )}
           <ErrorBanner error={report.error} />

@@ -34,7 +34,11 @@ export function SafetySection({ userId, name }: SafetySectionProps): ReactElemen
         onPress={() => setAsking('report')}
       />
       <BlockDialog target={asking === 'block' ? { userId } : null} name={name} onClose={close} />
-      <ReportSheet target={asking === 'report' ? { kind: 'user', userId } : null} accused={{ id: userId, userId, name, kind: 'named' }} onClose={close} />
+      <ReportSheet
+        target={asking === 'report' ? { kind: 'user', userId } : null}
+        accused={{ id: userId, userId, name, kind: 'named' }}
+        onClose={close}
+      />
     </Section>
   );
 }

@@ -34,13 +34,18 @@ interface AppearanceProps extends Choosing {
 export function Appearance({ choice, onChoose, note, returningAs }: AppearanceProps): ReactElement {
   const { t } = useTranslation('pulses');
   const me = useMe();
-  const chosen = choice === 'fresh' ? undefined : pulsePerson(me, choice === 'name' ? 'named' : 'alias');
+  const chosen =
+    choice === 'fresh' ? undefined : pulsePerson(me, choice === 'name' ? 'named' : 'alias');
   const person = returningAs ?? chosen;
   return (
     <Card padding="md" style={styles.card}>
       <View style={styles.line}>
         <View style={styles.picture}>
-          {person ? <PersonAvatar person={person} size={AVATAR_SIZE} /> : <Icon name="shuffle-variant" tone="accent" />}
+          {person ? (
+            <PersonAvatar person={person} size={AVATAR_SIZE} />
+          ) : (
+            <Icon name="shuffle-variant" tone="accent" />
+          )}
         </View>
         <View style={styles.words}>
           <Text variant="secondary" weight="bold">
@@ -54,7 +59,10 @@ export function Appearance({ choice, onChoose, note, returningAs }: AppearancePr
       {!returningAs && (
         <SegmentedControl
           label={t('appearance.label')}
-          options={APPEARANCE_CHOICES.map(value => ({ value, label: t(`appearance.choices.${value}`) }))}
+          options={APPEARANCE_CHOICES.map(value => ({
+            value,
+            label: t(`appearance.choices.${value}`),
+          }))}
           value={choice}
           onChange={onChoose}
         />

@@ -12,7 +12,8 @@ import type { AppFeature } from './AppFeature';
 
 /** Good to know, with its pins and tips, and the hosts who look after it. */
 export const boardFeature: AppFeature = {
-  start: services => together([startPins(services), startTips(services), startReportAlerts(services)]),
+  start: services =>
+    together([startPins(services), startTips(services), startReportAlerts(services)]),
   screens: {
     PulseEditor: { component: PulseEditorScreen, options: { animation: 'slide_from_bottom' } },
   },

@@ -1,6 +1,12 @@
 import { kindPolicies, leadersOf, POLL_RESULT_EVENT } from '@hereabouts/contracts';
 import { In, LessThanOrEqual } from 'typeorm';
-import { isOpen, MessageRow, writeRefusal, type ConversationRow, type Conversations } from '../conversations';
+import {
+  isOpen,
+  MessageRow,
+  writeRefusal,
+  type ConversationRow,
+  type Conversations,
+} from '../conversations';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';

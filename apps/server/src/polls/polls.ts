@@ -72,7 +72,11 @@ export class Polls {
   }
 
   /** The line with a poll's result repeats its words, so it is folded and restored with the poll. */
-  async foldResultWith(tx: Tx, conversation: ConversationRow, { conversationId, seq, folded }: MessageRow): Promise<void> {
+  async foldResultWith(
+    tx: Tx,
+    conversation: ConversationRow,
+    { conversationId, seq, folded }: MessageRow
+  ): Promise<void> {
     const { resultSeq } = await tx.manager.findOneByOrFail(PollRow, { conversationId, seq });
     if (resultSeq === null) return;
     const line = await tx.manager.findOneByOrFail(MessageRow, { conversationId, seq: resultSeq });

@@ -10,7 +10,9 @@ import { useChatState } from '../hooks';
 /** Says why my messages are waiting, when I have sent more than the server takes at once. */
 export function FloodWait({ conversation: { id } }: ConversationProps): ReactElement | null {
   const until = useChatState(({ outbox, slowedUntil }) =>
-    outbox.some(({ conversationId, failure }) => conversationId === id && !failure) ? slowedUntil[id] : undefined
+    outbox.some(({ conversationId, failure }) => conversationId === id && !failure)
+      ? slowedUntil[id]
+      : undefined
   );
   return until ? <Countdown until={until} /> : null;
 }

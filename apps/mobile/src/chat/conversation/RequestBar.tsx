@@ -64,7 +64,11 @@ export function RequestBar({ conversation, from }: RequestBarProps): ReactElemen
         ]}
       />
       <BlockDialog target={asking === 'block' ? { userId } : null} name={name} onClose={close} />
-      <ReportSheet target={asking === 'report' ? { kind: 'user', userId } : null} accused={from} onClose={close} />
+      <ReportSheet
+        target={asking === 'report' ? { kind: 'user', userId } : null}
+        accused={from}
+        onClose={close}
+      />
       <ConfirmRequest
         subject={asking === 'leave' ? id : null}
         title={t('people:group.leaveTitle', { title: conversationTitle(conversation) })}

@@ -29,7 +29,9 @@ export function canShow(history: History | undefined, seq: number): boolean {
 
 // Deleting a message does not revise its replies, so their copies of its text are dropped here.
 function withoutDeletedQuotes(messages: Message[], arrived: readonly Message[]): Message[] {
-  const deleted = new Set(arrived.filter(message => message.deleted ?? message.folded).map(({ seq }) => seq));
+  const deleted = new Set(
+    arrived.filter(message => message.deleted ?? message.folded).map(({ seq }) => seq)
+  );
   if (deleted.size === 0) return messages;
   return messages.map(message =>
     message.quote?.sender && deleted.has(message.quote.seq)

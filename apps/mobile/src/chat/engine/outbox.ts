@@ -62,7 +62,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
 
   function appearanceIn(conversationId: string): Outgoing['writtenAs'] {
     const conversation = store.getState().conversations[conversationId];
-    if (!conversation || !kindPolicies[conversation.kind].followsVisibilitySetting) return undefined;
+    if (!conversation || !kindPolicies[conversation.kind].followsVisibilitySetting)
+      return undefined;
     return { id: conversation.me.id, kind: conversation.me.kind };
   }
 
@@ -90,11 +91,26 @@ export function createOutbox(options: OutboxOptions): Outbox {
     attempts.set(clientId, attempt);
   }
 
-  function transmit({ clientId, conversationId, text, replyToSeq, mentions, writtenAs }: Outgoing): void {
+  function transmit({
+    clientId,
+    conversationId,
+    text,
+    replyToSeq,
+    mentions,
+    writtenAs,
+  }: Outgoing): void {
     const waitingFor = attempts.get(clientId)?.waitingFor ?? 'nothing';
     if (beingStored.has(clientId) || waitingFor !== 'nothing') return;
     if (
-      socket.send({ type: 'message.send', conversationId, clientId, text, replyToSeq, mentions, writtenAs })
+      socket.send({
+        type: 'message.send',
+        conversationId,
+        clientId,
+        text,
+        replyToSeq,
+        mentions,
+        writtenAs,
+      })
     ) {
       wait(clientId, 'ack', ACK_WAIT_MS);
     }
@@ -129,8 +145,19 @@ export function createOutbox(options: OutboxOptions): Outbox {
 
   return {
     drain,
-    send: (conversationId, content) => enqueue({ ...content, conversationId, clientId: uuid(), writtenAs: appearanceIn(conversationId) }),
-    retry: outgoing => enqueue(outgoing.failure === 'appearance' ? { ...outgoing, writtenAs: appearanceIn(outgoing.conversationId) } : outgoing),
+    send: (conversationId, content) =>
+      enqueue({
+        ...content,
+        conversationId,
+        clientId: uuid(),
+        writtenAs: appearanceIn(conversationId),
+      }),
+    retry: outgoing =>
+      enqueue(
+        outgoing.failure === 'appearance'
+          ? { ...outgoing, writtenAs: appearanceIn(outgoing.conversationId) }
+          : outgoing
+      ),
     discard(outgoing) {
       withdrawals.add(outgoing);
       remove(outgoing.clientId);

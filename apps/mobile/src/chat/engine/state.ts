@@ -55,7 +55,9 @@ export const outgoingSchema = contentSchema.extend({
   queuedAt: z.number(),
   /** How I appeared when I wrote it, where that can change. */
   writtenAs: writtenAsSchema.optional(),
-  failure: z.enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'refused']).optional(),
+  failure: z
+    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'refused'])
+    .optional(),
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;
 
@@ -129,7 +131,8 @@ export const emptyState: ChatState = {
 /** What exists only on this phone. */
 export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'changes' | 'drafts'>;
 
-type Table = 'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'slowedUntil' | 'gone';
+type Table =
+  'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'slowedUntil' | 'gone';
 
 /** Sets one conversation's entry in a table, or removes it. */
 export function put<Name extends Table>(

@@ -24,7 +24,8 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   const myName = useChatState(state => state.conversations[outgoing.conversationId]?.me.name ?? '');
   if (!failure) return null;
 
-  const retry = failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t('failure.retry');
+  const retry =
+    failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t('failure.retry');
   const remedies = [
     CAN_PASS.includes(failure) && !closed
       ? { label: retry, onPress: () => void outbox.retry(outgoing) }

@@ -12,17 +12,15 @@ interface LinkedTextProps {
 }
 
 /** Goes inside a `Text`, under a `LinkOpener`. */
-export const LinkedText = memo(function LinkedText({ text, linkTone, fromStranger }: LinkedTextProps): ReactNode {
+export const LinkedText = memo(function LinkedText({
+  text,
+  linkTone,
+  fromStranger,
+}: LinkedTextProps): ReactNode {
   const follow = useLinks()[fromStranger ? 'ask' : 'open'];
   return splitAtLinks(text).map(({ text: words, url }, index) =>
     url ? (
-      <Text
-        key={index}
-        role="link"
-        tone={linkTone}
-        style={styles.link}
-        onPress={() => follow(url)}
-      >
+      <Text key={index} role="link" tone={linkTone} style={styles.link} onPress={() => follow(url)}>
         {words}
       </Text>
     ) : (

@@ -77,7 +77,11 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
         )}
         {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
         {message.folded && moderates && !mine && !sender.host && (
-          <MenuItem icon="eye-outline" label={t('folds:restore')} onPress={() => restore.mutate(message)} />
+          <MenuItem
+            icon="eye-outline"
+            label={t('folds:restore')}
+            onPress={() => restore.mutate(message)}
+          />
         )}
         {stands && isEvidence && !mine && (
           <MenuItem

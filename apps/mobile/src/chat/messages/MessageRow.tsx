@@ -35,7 +35,11 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const isOpen = openedId === id;
   return (
     <View>
-      <FoldedLine reason={folded} action={isOpen ? 'hide' : 'show'} onPress={() => open(isOpen ? undefined : id)} />
+      <FoldedLine
+        reason={folded}
+        action={isOpen ? 'hide' : 'show'}
+        onPress={() => open(isOpen ? undefined : id)}
+      />
       {isOpen && <ShownMessage {...props} />}
     </View>
   );

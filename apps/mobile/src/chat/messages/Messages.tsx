@@ -96,33 +96,35 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
     return <SkeletonRows label={t('loading')} variant="bubble" />;
   if (rows.length === 0) return <NoMessages conversation={conversation} composer={composer} />;
   return (
-    <RowContext value={setting}><LinkOpener>
-      <ThemeProvider drained={closed}>
-        <MessageList
-          // It picks its starting point once, and copes badly with losing most of its rows.
-          key={`${cuts}/${leap ? `leap ${leap.count}` : unread?.seq}`}
-          leap={leap}
-          onJumpToLatest={goToEnd}
-          ref={list}
-          conversationId={id}
-          rows={rows}
-          fromSeq={shown?.fromSeq ?? 0}
-          toSeq={shown?.toSeq}
-          seen={seen}
-          onSeen={onSeen}
-          mentionCount={mentionSeqs.length}
-          onJumpToMention={goToMention}
-          highlightedSeq={highlightedSeq}
+    <RowContext value={setting}>
+      <LinkOpener>
+        <ThemeProvider drained={closed}>
+          <MessageList
+            // It picks its starting point once, and copes badly with losing most of its rows.
+            key={`${cuts}/${leap ? `leap ${leap.count}` : unread?.seq}`}
+            leap={leap}
+            onJumpToLatest={goToEnd}
+            ref={list}
+            conversationId={id}
+            rows={rows}
+            fromSeq={shown?.fromSeq ?? 0}
+            toSeq={shown?.toSeq}
+            seen={seen}
+            onSeen={onSeen}
+            mentionCount={mentionSeqs.length}
+            onJumpToMention={goToMention}
+            highlightedSeq={highlightedSeq}
+          />
+        </ThemeProvider>
+        {!!awaited.seq && <LoadingMessages side="earlier" />}
+        <MessageMenu
+          conversation={conversation}
+          composer={composer}
+          item={menuRow?.kind === 'message' ? menuRow : null}
+          onClose={() => setMenuKey(undefined)}
         />
-      </ThemeProvider>
-      {!!awaited.seq && <LoadingMessages side="earlier" />}
-      <MessageMenu
-        conversation={conversation}
-        composer={composer}
-        item={menuRow?.kind === 'message' ? menuRow : null}
-        onClose={() => setMenuKey(undefined)}
-      />
-    </LinkOpener></RowContext>
+      </LinkOpener>
+    </RowContext>
   );
 }
 

@@ -100,7 +100,8 @@ export const chat = {
   link: {
     title: 'Open this link?',
     body: 'A stranger sent it. Never pay, sign in or enter a code on a site that you don’t know. It leads to:',
-    imitation: 'A stranger sent it, and its unusual letters may imitate a site that you know. It leads to:',
+    imitation:
+      'A stranger sent it, and its unusual letters may imitate a site that you know. It leads to:',
     open: 'Open link',
   },
   floodWait: 'That’s a lot at once. The next goes in {{seconds}} s.',

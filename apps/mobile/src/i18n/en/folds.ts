@@ -10,7 +10,8 @@ export const folds = {
   waiting_other: '{{count}} messages hidden after reports',
   review: {
     title: 'Hidden after reports',
-    subtitle: 'Nobody is told who reported. If you restore a message, its reporters stop counting in this pulse.',
+    subtitle:
+      'Nobody is told who reported. If you restore a message, its reporters stop counting in this pulse.',
     remove: 'Remove',
     removeAuthor: 'Remove author',
   },

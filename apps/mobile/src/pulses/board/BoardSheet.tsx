@@ -86,9 +86,11 @@ function Notices({ conversation, onOpen }: NoticesProps): ReactElement {
   return (
     <View style={styles.notices}>
       {description ? (
-        <LinkOpener><Text userText={description} selectable style={styles.description}>
-          <LinkedText text={withoutPiledMarks(description)} linkTone="accent" fromStranger />
-        </Text></LinkOpener>
+        <LinkOpener>
+          <Text userText={description} selectable style={styles.description}>
+            <LinkedText text={withoutPiledMarks(description)} linkTone="accent" fromStranger />
+          </Text>
+        </LinkOpener>
       ) : null}
       <ErrorBanner error={unpin.error} />
       {pins.map(pin => (

@@ -42,10 +42,23 @@ export function ShowMyName({ conversation }: ConversationProps): ReactElement {
     <>
       {isAlias && data?.canShowName && (
         <Section label={t('appearance.label')}>
-          <ListRow icon="account-eye-outline" title={t('showName.action')} subtitle={t('appearAs', { name: me.name })} onPress={ask} />
+          <ListRow
+            icon="account-eye-outline"
+            title={t('showName.action')}
+            subtitle={t('appearAs', { name: me.name })}
+            onPress={ask}
+          />
         </Section>
       )}
-      <ConfirmRequest subject={warning} destructive={false} title={t('showName.title')} body={warning ?? ''} confirmLabel={t('showName.confirm')} request={showName} onClose={() => warn(null)} />
+      <ConfirmRequest
+        subject={warning}
+        destructive={false}
+        title={t('showName.title')}
+        body={warning ?? ''}
+        confirmLabel={t('showName.confirm')}
+        request={showName}
+        onClose={() => warn(null)}
+      />
     </>
   );
 }

@@ -135,7 +135,11 @@ export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps
           />
         ) : (
           <>
-            <Appearance {...appearance} returningAs={inRange?.returningAs} note={t('preview.readable')} />
+            <Appearance
+              {...appearance}
+              returningAs={inRange?.returningAs}
+              note={t('preview.readable')}
+            />
             <PeekedMessages peek={peek} />
           </>
         )}

@@ -35,14 +35,37 @@ export function ReportedMessages({ conversation }: ConversationProps): ReactElem
   return (
     <>
       {reported.length > 0 && (
-        <Banner pinned oneLine tone="warning" icon="flag-outline" title={t('waiting', { count: reported.length })} onPress={() => setReviewing(true)} style={styles.strip} />
+        <Banner
+          pinned
+          oneLine
+          tone="warning"
+          icon="flag-outline"
+          title={t('waiting', { count: reported.length })}
+          onPress={() => setReviewing(true)}
+          style={styles.strip}
+        />
       )}
-      <Sheet visible={reviewing && !unwanted} title={t('review.title')} subtitle={t('review.subtitle')} closeLabel={t('common:close')} onClose={() => setReviewing(false)}>
+      <Sheet
+        visible={reviewing && !unwanted}
+        title={t('review.title')}
+        subtitle={t('review.subtitle')}
+        closeLabel={t('common:close')}
+        onClose={() => setReviewing(false)}
+      >
         {reported.map(message => (
-          <ReportedCard key={message.id} message={message} onOpen={() => open(message)} onRemoveAuthor={() => setUnwanted(message.sender)} />
+          <ReportedCard
+            key={message.id}
+            message={message}
+            onOpen={() => open(message)}
+            onRemoveAuthor={() => setUnwanted(message.sender)}
+          />
         ))}
       </Sheet>
-      <RemoveParticipantDialog conversation={conversation} person={unwanted} onClose={() => setUnwanted(null)} />
+      <RemoveParticipantDialog
+        conversation={conversation}
+        person={unwanted}
+        onClose={() => setUnwanted(null)}
+      />
     </>
   );
 }
@@ -60,7 +83,8 @@ function ReportedCard({ message, onOpen, onRemoveAuthor }: ReportedCardProps): R
   const { conversationId: id, seq, sender, createdAt } = message;
   const restore = useRestore({ inlineError: true });
   const remove = useMutation({
-    mutationFn: async () => chat.receive(await api.call(messageEndpoints.remove, { params: { id, seq } })),
+    mutationFn: async () =>
+      chat.receive(await api.call(messageEndpoints.remove, { params: { id, seq } })),
     meta: { inlineError: true },
   });
   const button = { size: 'small', disabled: restore.isPending || remove.isPending } as const;
@@ -77,9 +101,24 @@ function ReportedCard({ message, onOpen, onRemoveAuthor }: ReportedCardProps): R
     >
       <ErrorBanner error={restore.error ?? remove.error} />
       <View style={styles.buttons}>
-        <Button {...button} variant="secondary" label={t('restore')} onPress={() => restore.mutate(message)} />
-        <Button {...button} variant="secondaryDanger" label={t('review.remove')} onPress={() => remove.mutate()} />
-        <Button {...button} variant="secondaryDanger" label={t('review.removeAuthor')} onPress={onRemoveAuthor} />
+        <Button
+          {...button}
+          variant="secondary"
+          label={t('restore')}
+          onPress={() => restore.mutate(message)}
+        />
+        <Button
+          {...button}
+          variant="secondaryDanger"
+          label={t('review.remove')}
+          onPress={() => remove.mutate()}
+        />
+        <Button
+          {...button}
+          variant="secondaryDanger"
+          label={t('review.removeAuthor')}
+          onPress={onRemoveAuthor}
+        />
       </View>
     </NoticeCard>
   );

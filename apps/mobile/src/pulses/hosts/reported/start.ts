@@ -23,7 +23,8 @@ export function startReportAlerts(services: ChatServices): Unsubscribe {
     replaceAnswer(queryClient, reportedKey(id), reported);
     const news = reported.filter(message => !known.has(message.id));
     for (const message of news) known.add(message.id);
-    if (news.length === 0 || muted || chat.watched.has(id) || !preferences.getState().notifications) return;
+    if (news.length === 0 || muted || chat.watched.has(id) || !preferences.getState().notifications)
+      return;
     await notifications.show({
       id: notificationId(id),
       channel: 'messages',
@@ -51,6 +52,8 @@ export function startReportAlerts(services: ChatServices): Unsubscribe {
     socket.on('message.updated', ({ message }) => {
       if (!message.folded) settle(message);
     }),
-    chat.events.erased.subscribe(({ conversationId }) => void notifications.cancel(notificationId(conversationId))),
+    chat.events.erased.subscribe(
+      ({ conversationId }) => void notifications.cancel(notificationId(conversationId))
+    ),
   ]);
 }

@@ -51,6 +51,7 @@ test('reports that arrive together are each stored, and an outsider is refused a
 test('everyone hears once that a message was read, however many read it', async () => {
   const [host, ...guests] = await server.members(5);
   const conversationId = await groupChat(host, guests);
+  for (const guest of guests) await accept(guest, conversationId);
   const { seq } = await host.socket.say(conversationId, 'Welcome');
 
   for (const guest of guests) guest.socket.send({ type: 'read', conversationId, seq });
@@ -65,6 +66,7 @@ test('everyone hears once that a message was read, however many read it', async 
 test('a message does not wait for the read report before it', async () => {
   const [ana, ben] = await server.members(2);
   const conversationId = await directChat(ana, ben);
+  await accept(ben, conversationId);
   const { seq } = await ana.socket.say(conversationId, 'Coming?');
 
   await server.db.transact(async ({ manager }) => {
@@ -85,6 +87,7 @@ test('typing names the typist', async () => {
 test('a full group is no crowd: its read state is shared', async () => {
   const [admin, ...others] = await server.members(limits.group.maxOthers + 1);
   const conversationId = await groupChat(admin, others);
+  await accept(others[0], conversationId);
   const { seq } = await admin.socket.say(conversationId, 'Welcome');
 
   others[0].socket.send({ type: 'read', conversationId, seq });

@@ -1,6 +1,6 @@
 import { limits, SECOND_MS } from '@hereabouts/contracts';
 import { z } from 'zod';
-import type { AiInput, AiLine, AiProvider, SummaryTask } from '../provider';
+import type { AiInput, AiProvider, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
 import { draftsIn } from './draftForms';
 import { draftPrompt } from './draftPrompt';
@@ -43,15 +43,13 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   const quick = runner(lanes.quick, timeoutMs);
   const slow = runner(lanes.summaries, Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS));
 
-  /** A long backlog is summarised stretch by stretch, and then those summaries are. */
-  async function summarise({ input }: SummaryTask, signal: AbortSignal): Promise<string> {
-    const lines: AiLine[] = [];
-    for (const prompt of summaryPrompts({ input }, context)) {
+  async function summarise(task: SummaryTask, signal: AbortSignal): Promise<string> {
+    const sentences: string[] = [];
+    for (const prompt of summaryPrompts(task, context)) {
       const { summary } = await complete(prompt, signal);
-      lines.push({ speaker: `Part ${lines.length + 1}`, text: summary });
+      sentences.push(summary.trim().replace(/[\p{L}\p{N}]$/u, '$&.'));
     }
-    if (lines.length > 1) return summarise({ input: { ...input, lines } }, signal);
-    return lines[0]?.text ?? '';
+    return [...new Set(sentences)].join(' ');
   }
 
   return {

@@ -18,6 +18,7 @@ interface Framing {
   examples: Example[];
   /** What follows the transcript in the last turn. */
   request: string;
+  numbered?: boolean;
 }
 
 /**
@@ -44,8 +45,11 @@ function labelOf(speaker: string | null): string {
   return /^(you|your text|fact|chat)?$/i.test(name) ? 'Someone' : name;
 }
 
-export function renderLine({ speaker, text }: AiLine, length: number): string {
-  return `${labelOf(speaker)}: ${quote(truncate(text, length))}`;
+function renderLines({ numbered }: Framing, lines: AiLine[], length: number): string[] {
+  return lines.map(({ speaker, text }, index) => {
+    const row = `${labelOf(speaker)}: ${quote(truncate(text, length))}`;
+    return numbered ? `${index + 1} ${row}` : row;
+  });
 }
 
 function firstThatFit(rows: string[], tokens: number): string[] {
@@ -89,7 +93,7 @@ export function composeTurns(framing: Framing, input: AiInput, tokens: number): 
   const { fixed, head, room } = frame(framing, input, tokens);
   let rows: string[] = [];
   for (const length of LINE_LENGTHS) {
-    rows = firstThatFit(input.lines.map(line => renderLine(line, length)).reverse(), room);
+    rows = firstThatFit(renderLines(framing, input.lines, length).reverse(), room);
     if (rows.length === input.lines.length) break;
   }
   const content = [...head, ...rows.reverse(), framing.request].join('\n');
@@ -97,12 +101,18 @@ export function composeTurns(framing: Framing, input: AiInput, tokens: number): 
 }
 
 /** Cuts the input into stretches from which `composeTurns` drops no message. */
-export function splitToFit(framing: Framing, input: AiInput, tokens: number): AiInput[] {
+export function splitToFit(
+  framing: Framing,
+  input: AiInput,
+  tokens: number,
+  maxLines: number
+): AiInput[] {
   const { room } = frame(framing, input, tokens);
-  const rows = input.lines.map(line => renderLine(line, SHORTEST_LINE));
+  const rows = renderLines(framing, input.lines, SHORTEST_LINE);
+  const evenShare = Math.ceil(rows.length / Math.ceil(rows.length / maxLines));
   const parts: AiInput[] = [];
   for (let start = 0, end; start < rows.length; start = end) {
-    end = start + Math.max(firstThatFit(rows.slice(start), room).length, 1);
+    end = start + Math.max(firstThatFit(rows.slice(start, start + evenShare), room).length, 1);
     parts.push({ ...input, lines: input.lines.slice(start, end) });
   }
   return parts;

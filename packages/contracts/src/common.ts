@@ -23,6 +23,11 @@ export function oneOfNumbers<Value extends number>(values: readonly Value[]): z.
   return z.literal(values).meta({ enum: values });
 }
 
+/** Reads a value from a newer server as `fallback`. The OpenAPI generator cannot describe `catch`. */
+function lenient<Value>(schema: z.ZodType<Value>, fallback: Value): z.ZodType<Value> {
+  return z.preprocess(value => (schema.safeParse(value).success ? value : fallback), schema);
+}
+
 /** A number in a path or query. Unlike plain coercion, it does not read a blank as zero. */
 export function numberParam(schema: z.ZodNumber): z.ZodType<number, number> {
   return z.preprocess(
@@ -37,7 +42,7 @@ export type SessionEnd = z.infer<typeof sessionEndSchema>;
 
 const suspensionNoticeSchema = z.object({
   /** Null if none was recorded. */
-  reason: z.enum(reportReasons).nullable().catch(null),
+  reason: lenient(z.enum(reportReasons).nullable(), null),
   /** Null if it is for good. */
   endsAt: timeSchema.nullable(),
   /** To be quoted in an appeal. */
@@ -56,7 +61,7 @@ export const refusalSchema = z
     /** Why a conversation that was mine is not found. */
     reason: z.enum(['left', 'removed']).optional(),
     /** Why a token that was mine is `unauthorized`. */
-    sessionEnd: sessionEndSchema.optional().catch(undefined),
+    sessionEnd: lenient(sessionEndSchema.optional(), undefined).optional(),
     /** The suspension behind `account_suspended` or an ended session, while it is in force. */
     suspension: suspensionNoticeSchema.optional(),
   })

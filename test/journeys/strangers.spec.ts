@@ -7,7 +7,8 @@ import { answer } from './steps/controls';
 import { expectText, openNearby, press, pulseButton, startInTown, write } from './steps/pulses';
 import { expect, test, TOWN_CENTRE } from './support';
 
-const PAYMENT = 'Wristband top-ups: https://festival.example@pay.example.com/now';
+const FLOOD = 'Cheap tickets, ask me';
+const LINK = 'https://pay.example.com/festival';
 
 test('a host and a crowd are rid of a flooder and an impersonator', async ({ world }) => {
   const named = (name: string) => world.member(name, { pulseVisibility: 'named' });
@@ -28,23 +29,21 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
   await expect(ben.page.getByText(`you are ${ben.member.me.pulseAlias}`)).toBeHidden();
 
   await test.step('the flood stops at two copies, which the host sweeps away', async () => {
-    await Promise.all(
-      Array.from({ length: 150 }, () => flooder.socket.attempt(id, 'Cheap tickets, ask me'))
-    );
-    await expect(messageRow(ben.page, 'Cheap tickets')).toHaveCount(2);
+    await Promise.all(Array.from({ length: 150 }, () => flooder.socket.attempt(id, FLOOD)));
+    await expect(messageRow(ben.page, FLOOD)).toHaveCount(2);
     await pulseButton(amara).click();
-    await amara.page.getByTestId('messages').getByText('Cheap tickets').first().click();
+    await amara.page.getByTestId('messages').getByText(FLOOD).first().click();
     await amara.page.getByRole('button', { name: /^Remove .* from pulse/ }).click();
     await amara.page.getByRole('checkbox', { name: 'Remove their messages too' }).click();
     await answer(amara.page, 'Remove');
-    await expect(messageRow(ben.page, 'Cheap tickets')).toHaveCount(0);
+    await expect(messageRow(ben.page, FLOOD)).toHaveCount(0);
     await press(amara, 'Back');
   });
 
   await test.step("the impersonator's link asks first, and three reports hide it", async () => {
-    const { seq } = await impostor.socket.say(id, PAYMENT);
+    const { seq } = await impostor.socket.say(id, `Wristband top-ups: ${LINK}`);
     await crowd[0].socket.say(id, 'Is this real?', { replyToSeq: seq });
-    await expect(messageRow(ben.page, PAYMENT).first()).toContainText('Amara Diallo 2');
+    await expect(messageRow(ben.page, LINK)).toContainText('Amara Diallo 2');
     await ben.page.getByRole('link').click();
     await expect(
       ben.page.getByRole('dialog').getByText('pay.example.com', { exact: true })
@@ -55,7 +54,7 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
 
     const body = { target: { kind: 'message', conversationId: id, seq }, reason: 'spam' };
     for (const member of crowd) await member.call(reportEndpoints.create, { body });
-    await ben.page.getByRole('button', { name: /Amara Diallo 2.*Show options/ }).click();
+    await messageRow(ben.page, LINK).getByText('Amara Diallo 2').click();
     await answer(ben.page, 'Report');
     const alsoBlock = ben.page.getByRole('checkbox', { name: /^Also block/ });
     await ben.page.getByRole('radio', { name: 'Hate speech' }).click();
@@ -67,7 +66,7 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     await expect(ben.page.getByText('Wristband')).toHaveCount(0);
     await ben.checkpoint('folded');
     await press(ben, 'Hidden after reports · Show');
-    await expect(messageRow(ben.page, PAYMENT)).toBeVisible();
+    await expect(messageRow(ben.page, LINK)).toBeVisible();
   });
 
   await test.step('the host is alerted, and removes what they wrote under any name', async () => {

@@ -47,7 +47,7 @@ const COLLECTED: { what: string; use: string; kept: string }[] = [
   },
   {
     what: 'Reports and moderation',
-    use: 'A report copies what the reporter saw, with a few messages around it. Moderators see that copy, the account’s age and earlier actions on it, and nothing else of your chats.',
+    use: 'A report copies what the reporter saw, with a few messages around it. Moderators see that copy, the account’s age and earlier actions on it, and nothing else of your chats. Three reports hide a pulse message; its author and the hosts never learn who reported.',
     kept: `reports for ${days(limits.report.evidenceMs)}, even if the content or account is deleted. The log of actions, with the reported name, the conversation’s title and the moderator’s note, for ${days(limits.moderation.logMs)}. A keyed hash of a suspended number, until the suspension ends.`,
   },
 ];

@@ -5,11 +5,15 @@ import type { RateLimiter } from '../../platform/rateLimits';
 import { Refusal } from '../../platform/refusal';
 import type { NewMessage } from './newMessage';
 
-const REMEMBERED_TEXTS = 50_000;
+const REMEMBERED_WRITERS = 20_000;
+/** As many as one writer can send in the time for which copies count. */
+const REMEMBERED_TEXTS = limits.flood.burst + limits.flood.copiesWithinMs / limits.flood.gapMs;
+
 const INVISIBLES = /\p{Default_Ignorable_Code_Point}/gu;
 const ODD_SPACING = /\s{2,}|[^\S ]/g;
 
-interface Copy {
+interface SentText {
+  fingerprint: number;
   clientId: string;
   sentAt: number;
 }
@@ -20,14 +24,14 @@ function isShort(text: string): boolean {
 }
 
 /** Case, spacing and invisible characters make no new text. */
-function fingerprint(text: string): number {
+function fingerprintOf(text: string): number {
   return crc32(text.toLowerCase().replace(INVISIBLES, '').replace(ODD_SPACING, ' '));
 }
 
 /** Holds each account to `limits.flood` in each pulse. Like every rate limit, it counts in memory. */
 export class FloodGuard {
-  /** By pulse, account and text, oldest first. */
-  private readonly copies = new LRUCache<string, Copy[]>({ max: REMEMBERED_TEXTS });
+  /** By pulse and account, oldest first. */
+  private readonly sent = new LRUCache<string, SentText[]>({ max: REMEMBERED_WRITERS });
 
   constructor(private readonly limiter: RateLimiter) {}
 
@@ -41,15 +45,22 @@ export class FloodGuard {
       this.limiter.refusal('member', writer, 'pulse message');
     if (isShort(text)) return tooFast();
 
-    const key = `${writer}${fingerprint(text)}`;
+    const fingerprint = fingerprintOf(text);
+    const sent = this.sent.get(writer) ?? [];
     // A message whose transaction failed comes again, and is no copy of itself.
-    const earlier = (this.copies.get(key) ?? []).filter(
-      copy => now - copy.sentAt < limits.flood.copiesWithinMs && copy.clientId !== clientId
+    const copies = sent.filter(
+      other =>
+        other.fingerprint === fingerprint &&
+        now - other.sentAt < limits.flood.copiesWithinMs &&
+        other.clientId !== clientId
     );
-    if (earlier.length >= this.limiter.limits['pulse copy'].burst)
+    if (copies.length >= this.limiter.limits['pulse copy'].burst)
       return new Refusal('repeated_text');
     const refusal = tooFast();
-    if (!refusal) this.copies.set(key, [...earlier, { clientId, sentAt: now }]);
-    return refusal;
+    if (refusal) return refusal;
+
+    if (sent.push({ fingerprint, clientId, sentAt: now }) > REMEMBERED_TEXTS) sent.shift();
+    this.sent.set(writer, sent);
+    return undefined;
   }
 }

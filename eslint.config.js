@@ -37,7 +37,7 @@ const importZones = [
       ['meet'],
       ['pulses', 'polls', 'calls', 'groups'],
       ['search'],
-      ['tips', 'hosts'],
+      ['tips', 'hosts', 'photos'],
       ['conversations'],
       ['blocks'],
       ['auth'],

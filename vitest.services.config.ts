@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-/** The production build against throwaway instances of MariaDB, Redis and Kannel. */
+/** The production build against throwaway instances of MariaDB, Redis, Kannel and Garage. */
 export default defineConfig({
   test: {
     include: ['{apps,test}/**/*.services.test.ts'],

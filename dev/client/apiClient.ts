@@ -66,10 +66,11 @@ export class ApiClient {
     return fetch(this.baseUrl + pathOf(endpoint, input), {
       method: endpoint.method.toUpperCase(),
       headers: {
-        'content-type': 'application/json',
+        'content-type': endpoint.bodyMediaType ?? 'application/json',
         ...(this.token && { authorization: `Bearer ${this.token}` }),
       },
-      body: JSON.stringify(input.body),
+      body:
+        input.body instanceof Uint8Array ? new Uint8Array(input.body) : JSON.stringify(input.body),
       signal,
     });
   }

@@ -15,7 +15,10 @@ import { ApiRefusal } from './apiClient';
 const PATIENCE_MS = 20 * SECOND_MS;
 
 type SendOptions = Partial<
-  Pick<ClientEventOf<'message.send'>, 'clientId' | 'replyToSeq' | 'mentions' | 'writtenAs'>
+  Pick<
+    ClientEventOf<'message.send'>,
+    'clientId' | 'replyToSeq' | 'mentions' | 'photoId' | 'writtenAs'
+  >
 >;
 
 /** The public socket from Node. It keeps every event, checked against the contracts. */

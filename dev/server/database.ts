@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { createConnection } from 'mysql2/promise';
 import { connectDatabase } from '../../apps/server/src/app';
 import { connectionOptions } from '../../apps/server/src/db/address';
@@ -40,6 +42,17 @@ export async function prepareDatabase(url: string): Promise<Database> {
   return db;
 }
 
-export function dropDatabase(url: string): Promise<void> {
-  return administer(url, 'DROP DATABASE IF EXISTS ??');
+/** Each database has a folder of its own, which is dropped with it. */
+export function photoFolderOf(database: string): string {
+  return fileURLToPath(
+    new URL(`../../data/dev/${encodeURIComponent(database)}.photos`, import.meta.url)
+  );
+}
+
+export async function dropDatabase(url: string): Promise<void> {
+  await administer(url, 'DROP DATABASE IF EXISTS ??');
+  await rm(photoFolderOf(String(connectionOptions(url).database)), {
+    recursive: true,
+    force: true,
+  });
 }

@@ -1,10 +1,12 @@
 import { createApp, type App } from '../../apps/server/src/app';
 import type { Database } from '../../apps/server/src/db/database';
 import { LocalBus } from '../../apps/server/src/bus/bus';
+import { folderStore } from '../../apps/server/src/photos/stores/folderStore';
 import { createLogger, type Logger } from '../../apps/server/src/platform/log';
 import { scaledRateLimits } from '../../apps/server/src/platform/rateLimits';
 import { found } from '../../apps/server/src/platform/refusal';
 import { cannedAi } from '../ai/cannedAi';
+import { photoFolderOf } from './database';
 import { devEndpoints } from './endpoints';
 import { LOOPBACK, openRedis } from './lifecycle';
 import { LoggedSms } from './loggedSms';
@@ -35,6 +37,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     log,
     sms,
+    files: folderStore(photoFolderOf(String(db.source.options.database))),
     bus: redis ?? new LocalBus(),
     ai: settings.model ?? cannedAi,
     ice: settings.ice,

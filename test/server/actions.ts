@@ -57,7 +57,7 @@ export function actionsOf(server: TestServer): Action[] {
   ];
 }
 
-/** Made-up values, one for each alternative. Optional fields are left out, unless they are ids. */
+/** Made-up values, one for each alternative. Optional fields are left out, but for ids and a text. */
 function samples(schema: JsonSchema, id: string): unknown[] {
   const alternatives = schema.oneOf ?? schema.anyOf;
   if (alternatives) return alternatives.flatMap(alternative => samples(alternative, id));
@@ -66,11 +66,13 @@ function samples(schema: JsonSchema, id: string): unknown[] {
     case 'object':
       return Object.entries((schema.properties ?? {}) as Record<string, JsonSchema>)
         .filter(
-          ([key, field]) => schema.required?.includes(key) || /"uuid"/.test(JSON.stringify(field))
+          ([key, field]) =>
+            schema.required?.includes(key) || key === 'text' || /"uuid"/.test(JSON.stringify(field))
         )
         .reduce<object[]>(
           (objects, [key, field]) => {
             const values = samples(field, key === 'clientId' ? randomUUID() : id);
+            if (key === 'photoId') values.unshift(undefined);
             return objects.flatMap(object => values.map(value => ({ ...object, [key]: value })));
           },
           [{}]

@@ -8,10 +8,16 @@ import { User } from '../../apps/server/src/people/entities';
 import { indexName } from '../../apps/server/src/people/nameIndex';
 import { newUser } from '../../apps/server/src/people/newUser';
 import { LocalBus } from '../../apps/server/src/bus/bus';
+import { folderStore } from '../../apps/server/src/photos/stores/folderStore';
 import { createLogger } from '../../apps/server/src/platform/log';
 import { ApiClient } from '../../dev/client/apiClient';
 import { SocketClient } from '../../dev/client/socketClient';
-import { devDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/server/database';
+import {
+  devDatabaseUrl,
+  dropDatabase,
+  photoFolderOf,
+  prepareDatabase,
+} from '../../dev/server/database';
 import { directCalls } from '../../dev/server/directCalls';
 import { LoggedSms } from '../../dev/server/loggedSms';
 import { MovableClock } from '../../dev/server/movableClock';
@@ -44,6 +50,8 @@ export class TestServer {
   readonly sms = new LoggedSms();
   readonly logLines: string[] = [];
   readonly databaseUrl = devDatabaseUrl(`hereabouts_test_${randomBytes(6).toString('hex')}`);
+  readonly photoFolder = photoFolderOf(new URL(this.databaseUrl).pathname.slice(1));
+  readonly files = folderStore(this.photoFolder);
   db!: Database;
   app!: App;
   private port = 0;
@@ -123,6 +131,7 @@ export class TestServer {
       bus: new LocalBus(),
       log: createLogger('debug', { write: line => void this.logLines.push(line) }),
       sms: this.sms,
+      files: this.files,
       ice: directCalls,
       secret: 'a secret that only the tests know of',
       operatorContact: 'help@hereabouts.example',

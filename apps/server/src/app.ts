@@ -36,6 +36,8 @@ import { servePageAssets } from './pages/assets';
 import { AccountHooks } from './people/accountHooks';
 import { peopleEntities } from './people/entities';
 import { installPeople } from './people/installPeople';
+import { installPhotos } from './photos/installPhotos';
+import type { FileStore } from './photos/stores/fileStore';
 import type { Bus } from './bus/bus';
 import type { Clock } from './platform/clock';
 import { Deadlines } from './platform/deadlines';
@@ -69,6 +71,7 @@ export interface AppDependencies extends CodeSettings, AdmissionSettings {
   log: Logger;
   operatorContact: string;
   ice: IcePolicy;
+  files: FileStore;
   ai?: AiProvider;
   links?: LinkSettings;
   /** The operator's additions to the word filter. */
@@ -136,6 +139,7 @@ export function createApp(dependencies: AppDependencies): App {
   );
   const conversations = installConversations(platform, accountHooks, blocks);
   const search = installSearch(platform);
+  installPhotos(platform, accountHooks, conversations, dependencies.files);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations, search);
   serveInvitationPage(platform);

@@ -5,6 +5,7 @@ import { createApp } from './app';
 import { kannelSender } from './auth/kannelSender';
 import { coturnPolicy } from './calls/ice';
 import { LocalBus } from './bus/bus';
+import { openStore } from './photos/stores/openStore';
 import { systemClock } from './platform/clock';
 import { createLogger } from './platform/log';
 import { scaledRateLimits } from './platform/rateLimits';
@@ -30,6 +31,10 @@ await runEntry(async () => {
   if (!config.OPERATOR_NAME) log.warn('OPERATOR_NAME is not set, so the legal pages name nobody');
 
   const db = await openMigratedDatabase(config.DATABASE_URL);
+  const files = await blaming(
+    config.PHOTOS_S3_URL ? 'PHOTOS_S3_URL' : 'PHOTOS_DIR',
+    openStore(config)
+  );
   const channel = new URL(config.DATABASE_URL).pathname.slice(1);
   const redisBus = config.REDIS_URL
     ? await blaming('REDIS_URL', RedisBus.connect({ url: config.REDIS_URL, channel }, log))
@@ -38,6 +43,7 @@ await runEntry(async () => {
   const app = createApp({
     db,
     log,
+    files,
     clock: systemClock,
     bus: redisBus ?? new LocalBus(),
     ai: modelProviderFromEnv(process.env),

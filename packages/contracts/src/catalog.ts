@@ -13,6 +13,7 @@ import { hostErrors } from './hosts';
 import { meetErrors, meetServerEvents } from './meet';
 import { messageClientEvents, messageServerEvents } from './messages';
 import { peopleErrors, peopleServerEvents } from './people';
+import { photoErrors } from './photos';
 import { pinErrors, pinServerEvents } from './pins';
 import { pollClientEvents, pollErrors, pollServerEvents } from './polls';
 import { pulseErrors, pulseServerEvents } from './pulses';
@@ -29,6 +30,7 @@ export const errorCatalog = {
   ...pulseErrors,
   ...hostErrors,
   ...pinErrors,
+  ...photoErrors,
   ...foldErrors,
   ...tipErrors,
   ...meetErrors,

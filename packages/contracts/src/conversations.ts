@@ -51,6 +51,8 @@ export const conversationSchema = z
     epoch: seqSchema,
     /** Set until I accept, where someone who is not my contact opened this chat or added me. */
     request: z.object({ from: personSchema }).optional(),
+    /** Set in a pulse whose creator has switched photos off. */
+    photosOff: z.boolean().optional(),
     /** Pulses and meet chats only. */
     lifetime: lifetimeSchema.nullable(),
   })

@@ -11,6 +11,8 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Set, in place of `body`, where the body is a file's bytes. */
+  bodyMediaType?: string;
   /** For the few bodies that may be larger than `limits.transport.jsonBytes`. */
   maxBodyBytes?: number;
   /** Without one, the answer is an empty 204. */
@@ -21,15 +23,17 @@ export interface Endpoint {
 
 type Part = 'params' | 'query' | 'body';
 
+type FileBody<E> = E extends { bodyMediaType: string } ? { body: Uint8Array } : unknown;
+
 /** What a caller hands in. */
 export type EndpointInput<E extends Endpoint> = {
   [P in Part & keyof E]: z.input<E[P]>;
-};
+} & FileBody<E>;
 
 /** What a handler receives, after validation. */
 export type EndpointRequest<E extends Endpoint> = {
   [P in Part & keyof E]: z.output<E[P]>;
-};
+} & FileBody<E>;
 
 export type EndpointResponse<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E['response']>

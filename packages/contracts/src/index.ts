@@ -25,6 +25,7 @@ export * from './messages';
 export * from './people';
 export * from './person';
 export * from './phone';
+export * from './photos';
 export * from './pins';
 export * from './pollRules';
 export * from './polls';

@@ -37,6 +37,7 @@ interface KindPolicy {
   foldsOnReports: boolean;
   fadesWhenQuiet: boolean;
   allowsCalls: boolean;
+  allowsPhotos: boolean;
 }
 
 /** How each kind of conversation behaves. Rules ask here instead of comparing kinds. */
@@ -59,6 +60,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: true,
+    allowsPhotos: true,
   },
   group: {
     hasPeer: false,
@@ -78,6 +80,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
+    allowsPhotos: true,
   },
   pulse: {
     hasPeer: false,
@@ -97,6 +100,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: true,
     fadesWhenQuiet: true,
     allowsCalls: false,
+    allowsPhotos: true,
   },
   meet: {
     hasPeer: true,
@@ -116,6 +120,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
+    allowsPhotos: false,
   },
   unknown: {
     hasPeer: false,
@@ -135,6 +140,7 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     foldsOnReports: false,
     fadesWhenQuiet: false,
     allowsCalls: false,
+    allowsPhotos: false,
   },
 };
 
@@ -144,4 +150,11 @@ export function isAmongStrangers({
   request,
 }: Pick<Conversation, 'kind' | 'request'>): boolean {
   return kindPolicies[kind].amongStrangers || request !== undefined;
+}
+
+export function allowsPhotos(conversation: {
+  kind: ConversationKind;
+  photosOff?: boolean | 0 | 1;
+}): boolean {
+  return kindPolicies[conversation.kind].allowsPhotos && !conversation.photosOff;
 }

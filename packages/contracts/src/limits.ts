@@ -64,6 +64,14 @@ export const limits = {
     listRefreshMs: MINUTE_MS,
   },
   message: { length: 4000, quoteLength: 120, mentions: 5, queuedMs: DAY_MS },
+  photo: {
+    bytes: 20 * 1024 * 1024,
+    /** In pixels. It fills a phone's screen, and still gets through on one bar of signal. */
+    longestSide: 1600,
+    perDay: 200,
+    /** An upload outlasts the message that waits in an outbox. */
+    unsentMs: DAY_MS + HOUR_MS,
+  },
   /** For one account in one pulse. */
   flood: {
     burst: 20,

@@ -14,6 +14,7 @@ import { lifetimeSchema } from './fading';
 import { limits } from './limits';
 import { mentionSchema, pickedPersonSchema } from './mentions';
 import { personSchema } from './person';
+import { photoSchema, UNCAPTIONED_TEXT, type Photo } from './photos';
 import { pollOutlineSchema } from './polls';
 import { textSchema } from './text';
 
@@ -60,7 +61,7 @@ export const messageEnvelopeSchema = z.object({
 
 /** Deleting a message takes its content away. A new type needs its row in `contentTraits`. */
 const knownMessageSchema = z.discriminatedUnion('type', [
-  messageEnvelopeSchema.extend({ type: z.literal('text') }),
+  messageEnvelopeSchema.extend({ type: z.literal('text'), photo: photoSchema.optional() }),
   messageEnvelopeSchema.extend({
     type: z.literal('poll'),
     pollId: idSchema.optional(),
@@ -87,6 +88,15 @@ export type MessageOf<Type extends Message['type']> = Extract<Message, { type: T
 export type ContentType = KnownMessage['type'];
 
 export const messageSchema: z.ZodType<Message> = knownMessageSchema.meta({ id: 'Message' });
+
+export function photoOf(message: Message): Photo | undefined {
+  return message.type === 'text' ? message.photo : undefined;
+}
+
+/** What its sender typed, which for a photo may be nothing. */
+export function captionOf(message: Message): string {
+  return photoOf(message) && message.text === UNCAPTIONED_TEXT ? '' : (message.text ?? '');
+}
 
 export const messageParams = idParams.extend({ seq: numberParam(seqSchema) });
 
@@ -165,17 +175,24 @@ export const messageEndpoints = {
 export const writtenAsSchema = personSchema.pick({ id: true, kind: true });
 
 export const messageClientEvents = [
-  z.object({
-    type: z.literal('message.send'),
-    conversationId: idSchema,
-    clientId: idSchema,
-    text: textSchema(1, limits.message.length),
-    replyToSeq: seqSchema.optional(),
-    /** The text holds an "@name" for each. */
-    mentions: z.array(pickedPersonSchema).max(limits.message.mentions).optional(),
-    /** How I appeared when I wrote it. It is refused if I now appear otherwise. */
-    writtenAs: writtenAsSchema.optional(),
-  }),
+  z
+    .object({
+      type: z.literal('message.send'),
+      conversationId: idSchema,
+      clientId: idSchema,
+      text: textSchema(0, limits.message.length).optional(),
+      /** With it, `text` is a caption and may be left out. */
+      photoId: idSchema.optional(),
+      replyToSeq: seqSchema.optional(),
+      /** The text holds an "@name" for each. */
+      mentions: z.array(pickedPersonSchema).max(limits.message.mentions).optional(),
+      /** How I appeared when I wrote it. It is refused if I now appear otherwise. */
+      writtenAs: writtenAsSchema.optional(),
+    })
+    .refine(({ text, photoId }) => text || photoId, {
+      path: ['text'],
+      error: 'Give a text or a photoId',
+    }),
 ] as const;
 
 export const messageServerEvents = [

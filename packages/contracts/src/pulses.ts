@@ -69,7 +69,10 @@ export const pulseChoicesSchema = z.object({
 export type PulseChoices = z.infer<typeof pulseChoicesSchema>;
 
 /** What its creator can change later. What is left out stays as it is. */
-const pulseEditSchema = pulseChoicesSchema.pick({ title: true, description: true }).partial();
+const pulseEditSchema = pulseChoicesSchema
+  .pick({ title: true, description: true })
+  .extend({ photosOff: z.boolean() })
+  .partial();
 export type PulseEdit = z.infer<typeof pulseEditSchema>;
 
 const positionQuerySchema = z.object({
@@ -206,6 +209,7 @@ export const pulseServerEvents = [
   z.object({
     type: z.literal('pulse.edited'),
     ...pulseSchema.pick({ conversationId: true, title: true, description: true }).shape,
+    photosOff: z.boolean().optional(),
   }),
 ] as const;
 

@@ -1,4 +1,4 @@
-import type { CallLog, ContentType, Mention, PollOutline } from '@hereabouts/contracts';
+import type { CallLog, ContentType, Mention, Photo, PollOutline } from '@hereabouts/contracts';
 import type { MessageRow } from './entities';
 
 export interface SystemLine {
@@ -15,7 +15,7 @@ export type StoredMention = Mention & { userId: string };
 
 /** What each type of message keeps in its row's `text` and `details`. */
 interface StoredFields {
-  text: { text: string; details?: { mentions?: StoredMention[] } };
+  text: { text: string; details?: { mentions?: StoredMention[]; photo?: Photo } };
   poll: { text: string; details: { pollId: string; poll: PollOutline } };
   call: { text?: undefined; details: { call: CallLog } };
   system: { text?: string; details: { system: SystemLine } };

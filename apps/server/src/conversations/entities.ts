@@ -33,6 +33,7 @@ export class ConversationRow {
   @Column({ type: 'int' }) activityCount!: number;
   /** See `logMessage`. Null except in a pulse that has had a message. */
   @Column({ type: 'varchar', length: 500, nullable: true }) activityLog!: string | null;
+  @Column({ type: 'tinyint', default: 0 }) photosOff!: Bit;
   /** Null, like the times below, where the conversation is permanent. */
   @TimeColumn({ nullable: true }) expiresAt!: Date | null;
   @TimeColumn({ nullable: true }) lastActivityAt!: Date | null;
@@ -159,6 +160,25 @@ export class PendingRevision {
   @Column({ type: 'int' }) rev!: number;
 }
 
+/** One for each file in the store. No foreign key: it must stay until its file has been deleted. */
+@Entity('photos')
+@Index('photos_message', ['conversationId', 'seq'])
+@Index('photos_userId', ['userId'])
+@Index('photos_deleteAt', ['deleteAt'])
+export class PhotoRow {
+  @IdColumn({ primary: true }) id!: string;
+  @IdColumn() userId!: string;
+  /** Null until its file is written. */
+  @IdColumn({ nullable: true }) conversationId!: string | null;
+  /** Its message. Null until it is sent. */
+  @Column({ type: 'int', nullable: true }) seq!: number | null;
+  @Column({ type: 'int' }) width!: number;
+  @Column({ type: 'int' }) height!: number;
+  @Column({ type: 'varchar', length: 40 }) thumbHash!: string;
+  /** Null for as long as a message shows it. */
+  @TimeColumn({ nullable: true }) deleteAt!: Date | null;
+}
+
 export const conversationEntities = [
   ConversationRow,
   ParticipantRow,
@@ -168,5 +188,6 @@ export const conversationEntities = [
   MessageRow,
   Reaction,
   MentionRow,
+  PhotoRow,
   PendingRevision,
 ];

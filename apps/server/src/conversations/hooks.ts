@@ -8,6 +8,8 @@ export class ConversationHooks {
   readonly changed = new Hook<{ tx: AfterCommit; conversations: ConversationRow[] }>();
   /** They faded or were ended. */
   readonly closed = new Hook<{ tx: Tx; conversations: ConversationRow[] }>();
+  /** Their last rows are about to be deleted. */
+  readonly purged = new Hook<{ tx: Tx; ids: string[] }>();
   /** Someone left or, with `removedBy`, was removed. */
   readonly left = new Hook<{
     tx: Tx;

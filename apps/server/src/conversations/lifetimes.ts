@@ -109,6 +109,7 @@ export class Lifetimes {
       );
       if (affectedRows === PURGE_ROWS) return;
     }
+    await this.hooks.purged.run({ tx, ids });
     await tx.manager.delete(ConversationRow, ids);
   };
 }

@@ -68,6 +68,7 @@ export class Participants {
       participantCount: 0,
       activityCount: 0,
       activityLog: null,
+      photosOff: 0,
       expiresAt: lifetimeMs ? new Date(now + lifetimeMs) : null,
       lastActivityAt: lifetimeMs ? new Date(now) : null,
       endedAt: null,

@@ -16,7 +16,10 @@ export function expectedBytes(request: IncomingMessage, maxBytes: number): numbe
   return bytes;
 }
 
-async function* bodyChunks(request: IncomingMessage, maxBytes: number): AsyncGenerator<Buffer> {
+export async function* bodyChunks(
+  request: IncomingMessage,
+  maxBytes: number
+): AsyncGenerator<Buffer> {
   let bytesLeft = expectedBytes(request, maxBytes);
   // The connection must outlive a refusal, which is sent over it.
   for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {

@@ -17,13 +17,14 @@ export function openApiDocument(endpoints: Endpoint[]): object {
   const registry = api.openAPIRegistry;
   registry.registerComponent('securitySchemes', 'token', { type: 'http', scheme: 'bearer' });
   for (const endpoint of endpoints) {
-    const { method, summary, params, query, body } = endpoint;
+    const { method, summary, params, query, body, bodyMediaType } = endpoint;
+    const content = bodyMediaType ? { [bodyMediaType]: { schema: {} } } : body && json(body);
     registry.registerPath({
       method,
       summary,
       path: endpoint.path.replace(/:(\w+)/g, '{$1}'),
       security: endpoint.access === 'public' ? [] : [{ token: [] }],
-      request: { params, query, body: body && { required: true, content: json(body) } },
+      request: { params, query, body: content && { required: true, content } },
       responses: {
         ...success(endpoint),
         default: { description: 'Refused', content: json(z.object({ error: refusalSchema })) },

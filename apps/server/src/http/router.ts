@@ -16,7 +16,7 @@ import { Hook } from '../platform/hook';
 import { asRefusal, type Logger } from '../platform/log';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
-import { expectedBytes, jsonChunks, parseJsonBody, readAll } from './body';
+import { bodyChunks, expectedBytes, jsonChunks, parseJsonBody, readAll } from './body';
 import { openApiDocument } from './openApi';
 import { Uploads } from './uploads';
 
@@ -106,8 +106,9 @@ export class Router {
         return endpoint.response ? this.json(result) : this.respond(null, 204);
       };
       const request = context.env.incoming;
-      if (!endpoint.body) return answer();
-      const chunks = jsonChunks(request, maxBodyBytes ?? limits.transport.jsonBytes);
+      if (!endpoint.body && !endpoint.bodyMediaType) return answer();
+      const chunksOf = endpoint.body ? jsonChunks : bodyChunks;
+      const chunks = chunksOf(request, maxBodyBytes ?? limits.transport.jsonBytes);
       if (!maxBodyBytes) return readAll(chunks).then(answer);
       const { userId } = found(context.get('caller'));
       const bytes = expectedBytes(request, maxBodyBytes);
@@ -165,7 +166,7 @@ function readRequest(endpoint: Endpoint, context: Context<Env>, bytes?: Buffer):
     address: context.get('address'),
     params: params && parseInput(params, context.req.param()),
     query: query && parseInput(query, withoutBlanks(context.req.query())),
-    body: body && bytes && parseInput(body, parseJsonBody(bytes)),
+    body: body && bytes ? parseInput(body, parseJsonBody(bytes)) : bytes,
     // Made only when asked for: it costs more than most handlers do.
     get signal() {
       return context.req.raw.signal;

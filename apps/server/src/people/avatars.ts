@@ -15,7 +15,8 @@ export async function withoutAvatar({ id }: User, { manager }: Tx): Promise<Part
 export function installAvatars({ http, db, images }: Platform, accounts: Accounts): void {
   http.route(meEndpoints.setAvatar, async ({ userId, body }) => {
     const side = limits.profile.avatarPixels;
-    const jpeg = await images.convert(userId, Buffer.from(body.base64, 'base64'), picture =>
+    const file = Buffer.from(body.base64, 'base64');
+    const jpeg = await images.convert(userId, file, 'avatar_unreadable', picture =>
       picture.resize(side, side).flatten({ background: 'white' }).jpeg().toBuffer()
     );
     return accounts.change(userId, async ({ avatarId }, { manager }) => {

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@hereabouts/contracts';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from './refusal';
@@ -42,7 +43,8 @@ export class Images {
    */
   convert<Result>(
     userId: string,
-    file: Buffer,
+    file: Uint8Array,
+    ifUnreadable: ErrorCode,
     encode: (picture: Sharp) => Promise<Result>
   ): Promise<Result> {
     return this.perMember.take(userId, async () => {
@@ -60,7 +62,7 @@ export class Images {
         const inTurn = memoryToDecode(header) > MEMORY_BYTES.ordinary ? this.costly : this.ordinary;
         return await inTurn(() => encode(picture));
       } catch (error) {
-        throw error instanceof Refusal ? error : new Refusal('avatar_unreadable');
+        throw error instanceof Refusal ? error : new Refusal(ifUnreadable);
       }
     });
   }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { modelSettingsSchema } from '../ai/model/settings';
 import { turnSettingsSchema } from '../calls/ice';
 import { legalSettingsSchema } from '../legal/legalSettings';
+import { storeSettingsSchema } from '../photos/stores/openStore';
 import { linkSettingsSchema } from '../pulses/invitations/linkSettings';
 import { OperatorProblem } from './entry';
 
@@ -59,6 +60,7 @@ const configSchema = databaseSchema.extend({
     )
     .optional(),
 
+  ...storeSettingsSchema.shape,
   ...turnSettingsSchema.shape,
   ...linkSettingsSchema.shape,
   ...legalSettingsSchema.shape,

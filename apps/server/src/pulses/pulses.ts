@@ -105,11 +105,18 @@ export class Pulses {
 
       const { title = found(membership.title), description: typed = pulse.description } = changes;
       const description = typed || null;
-      await tx.manager.update(ConversationRow, id, { title });
+      const photosOff = changes.photosOff ?? Boolean(membership.photosOff);
+      await tx.manager.update(ConversationRow, id, { title, photosOff: photosOff ? 1 : 0 });
       await tx.manager.update(PulseRow, id, { description });
       tx.afterCommit(() => this.nearby.announce([{ edited: { id, title, description } }]));
       await announce(tx, this.platform.sockets, [
-        { type: 'pulse.edited', conversationId: id, title, description },
+        {
+          type: 'pulse.edited',
+          conversationId: id,
+          title,
+          description,
+          photosOff: photosOff || undefined,
+        },
       ]);
       return { ...this.present(pulse, membership), title, description };
     });

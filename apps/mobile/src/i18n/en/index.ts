@@ -10,6 +10,7 @@ import { folds } from './folds';
 import { invitations } from './invitations';
 import { meet } from './meet';
 import { people } from './people';
+import { photos } from './photos';
 import { polls } from './polls';
 import { pulses } from './pulses';
 import { search } from './search';
@@ -26,6 +27,7 @@ const errors = {
   ...board.errors,
   ...folds.errors,
   ...meet.errors,
+  ...photos.errors,
   ...polls.errors,
   ...calls.errors,
   ...ai.errors,
@@ -46,6 +48,7 @@ export const en = {
   invitations,
   watch,
   meet,
+  photos,
   polls,
   calls,
   ai,

@@ -15,6 +15,7 @@ import { lockStatement, saveStatement } from '../rows';
 import { loadFacts } from '../view/facts';
 import { messageView, type MessageFacts } from '../view/messageView';
 import { ADVANCED_COLUMNS, place, placeRefusal, type NewMessage, type Placed } from './newMessage';
+import { photoWrites, resolvePhotos } from './attachedPhotos';
 import { fanOut, type Broadcast } from './fanOut';
 import { FloodGuard } from './floodGuard';
 
@@ -101,6 +102,7 @@ export class Appender {
     const conversations = new Map(locked.map(row => [row.id, row]));
     const stored = new Map(earlier.map(row => [retryKey(row), row]));
     const now = this.platform.clock.now();
+    const withPhoto = await resolvePhotos(tx.manager, newMessages, now);
 
     return newMessages.map(newMessage => {
       const conversation = conversations.get(newMessage.conversationId);
@@ -122,7 +124,9 @@ export class Appender {
         );
       const refusal = this.refusal(newMessage, conversation, roster, now);
       if (refusal) return refusal;
-      const placed = place(storable, conversation, roster, now);
+      const complete = withPhoto(storable);
+      if (!complete) return new Refusal('photo_missing');
+      const placed = place(complete, conversation, roster, now);
       if (this.isOffensive(newMessage, conversation)) placed.row.folded = 'words';
       stored.set(retryKey(newMessage), placed.row);
       return { newMessage, conversation, roster, isNew: true, ...placed };
@@ -166,6 +170,7 @@ function writesFor(added: MessageFacts[], conversations: ConversationRow[]): Sta
   return [
     ['INSERT INTO messages (??) VALUES ?', [Object.keys(rows[0]), rows.map(Object.values)]],
     ...mentionWrites(added),
+    ...photoWrites(rows),
     saveStatement(conversations, ADVANCED_COLUMNS),
   ];
 }

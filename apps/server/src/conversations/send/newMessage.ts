@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   afterActivity,
+  allowsPhotos,
   contentTraits,
   fadesAt,
   kindPolicies,
@@ -29,6 +30,8 @@ export interface Envelope {
   replyToSeq?: number;
   /** Those whom a text names after an "@". */
   mentions?: PickedPerson[];
+  /** An upload of the sender's, whose caption the text is. */
+  photoId?: string;
   /** Counts as unread for nobody. Left out, its type decides. */
   silent?: boolean;
   /** The persona to write under, where it is not the sender's current one. */
@@ -71,7 +74,7 @@ export const ADVANCED_COLUMNS: (keyof ConversationRow)[] = [
 
 /** Why a message cannot take a place in this conversation, if so. */
 export function placeRefusal(
-  { type, senderId, personId, replyToSeq = 0, writtenAs }: NewMessage,
+  { type, senderId, personId, replyToSeq = 0, writtenAs, photoId }: NewMessage,
   conversation: ConversationRow,
   roster: Roster,
   now: number
@@ -83,6 +86,7 @@ export function placeRefusal(
   if (!personId && !sender) return 'not_found';
   if (writtenAs && (writtenAs.id !== sender?.id || writtenAs.kind !== sender.kind))
     return 'appearance_changed';
+  if (photoId && !allowsPhotos(conversation)) return 'photos_off';
   return replyToSeq > conversation.lastSeq ? 'invalid_request' : undefined;
 }
 

@@ -69,7 +69,7 @@ export class SendQueue {
   ) {}
 
   push(event: ClientEventOf<'message.send'>, connection: Connection): void {
-    const { conversationId, clientId, text, replyToSeq, mentions, writtenAs } = event;
+    const { conversationId, clientId, text = '', photoId, replyToSeq, mentions, writtenAs } = event;
     const lane = found(this.lanes[parseInt(conversationId.slice(-2), 16) % LANES]);
     if (lane.countAhead(conversationId) >= MAX_WAITING) throw new Refusal('unavailable');
     const { userId: senderId, id: connectionId } = connection;
@@ -81,6 +81,7 @@ export class SendQueue {
         senderId,
         clientId,
         text,
+        photoId,
         replyToSeq,
         mentions,
         writtenAs,

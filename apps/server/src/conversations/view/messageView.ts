@@ -3,6 +3,7 @@ import {
   excerptOf,
   limits,
   REACTIONS,
+  UNCAPTIONED_TEXT,
   type ContentType,
   type MentioningText,
   type Message,
@@ -34,7 +35,7 @@ export interface MessageFacts {
 
 /** A message that the viewer may see, less the quote and reactions that they may not. */
 export function messageView(facts: MessageFacts, viewer: Viewer): Message {
-  const { row, sender, named } = facts;
+  const { row, sender } = facts;
   const isAddressed = addresseesOf(facts).some(({ userId }) => userId === viewer.userId);
   const mine = row.senderId === viewer.userId;
   return {
@@ -42,7 +43,7 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
     conversationId: row.conversationId,
     seq: row.seq,
     rev: row.rev,
-    text: named?.text ?? row.text,
+    text: textView(facts),
     mentions: mentionsView(facts),
     sender,
     mine,
@@ -58,6 +59,11 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
   };
 }
 
+/** Only a photo is stored with an empty text. */
+function textView({ row, named }: MessageFacts): Message['text'] {
+  return row.text === '' ? UNCAPTIONED_TEXT : (named?.text ?? row.text);
+}
+
 type ContentView = {
   [Type in ContentType]: { type: Type } & Partial<MessageOf<Type>>;
 }[ContentType];
@@ -66,7 +72,7 @@ function contentView(facts: MessageFacts, viewer: Viewer): ContentView {
   const { type } = facts.row;
   switch (type) {
     case 'text':
-      return { type };
+      return { type, photo: detailsOf(facts.row, type)?.photo };
     case 'poll':
     case 'call':
       return { type, ...detailsOf(facts.row, type) };
@@ -89,8 +95,9 @@ function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
   if (!quoted) return undefined;
   const { row, sender } = quoted;
   const isShown = contentTraits[row.type].canBeQuoted && canSeeElsewhere(viewer, row);
-  if (row.text === null || !isShown) return { seq: row.seq };
-  const whole = { text: quoted.named?.text ?? row.text, mentions: mentionsView(quoted) };
+  const text = textView(quoted);
+  if (text === null || !isShown) return { seq: row.seq };
+  const whole = { text, mentions: mentionsView(quoted) };
   return { seq: row.seq, sender, ...excerptOf(whole, limits.message.quoteLength) };
 }
 

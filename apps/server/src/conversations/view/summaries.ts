@@ -57,6 +57,7 @@ function summarise(membership: Membership, previews: Previews, now: number): Con
     peer,
     me,
     request,
+    photosOff: membership.photosOff ? true : undefined,
     role: membership.role,
     muted: membership.alerts === 'none',
     alerts: membership.alerts ?? undefined,

@@ -20,6 +20,7 @@ import { AccountOwnershipMigration } from './19-accountOwnership';
 import { MeetPlansMigration } from './20-meetPlans';
 import { FoldsMigration } from './21-folds';
 import { ModeratorsMigration } from './22-moderators';
+import { PhotosMigration } from './23-photos';
 
 export const migrations = [
   AccountsMigration,
@@ -44,4 +45,5 @@ export const migrations = [
   MeetPlansMigration,
   FoldsMigration,
   ModeratorsMigration,
+  PhotosMigration,
 ];

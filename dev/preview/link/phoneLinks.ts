@@ -8,6 +8,8 @@ import { Link } from './link';
 
 const LINK_PATH = /^\/link\/([\w-]+)/;
 const CONTROL_PATH = /^\/link-control\/([\w-]+)\/(conditions|code-request)$/;
+/** What the server's own pages lead to, once a phone has opened one through its link. */
+const SERVER_PAGES = '^/(terms|privacy|child-safety|delete-account|assets/(inter.woff2|icon.svg))';
 /** A browser repeats a request that got no byte back, so a lost answer must start to arrive. */
 const CUT_OFF_ANSWER = 'HTTP/1.1 200 OK\r\ncontent-length: 1\r\n\r\n';
 
@@ -88,7 +90,7 @@ export function phoneLinks(serverUrl: string): Plugin {
     async config() {
       await once(relay.unref().listen(0, '127.0.0.1'), 'listening');
       const target = `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
-      return { server: { proxy: { '/link/': { ...throughLink, target }, '/dev/': serverUrl } } };
+      return { server: { proxy: { '/link/': { ...throughLink, target }, '/dev/': serverUrl, [SERVER_PAGES]: serverUrl } } };
     },
     configureServer: attach,
     configurePreviewServer: attach,

@@ -7,6 +7,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
   type SessionEnd,
+  type SuspensionNotice,
 } from '@hereabouts/contracts';
 import axios, { AxiosError, isCancel, type AxiosResponse, type GenericAbortSignal } from 'axios';
 import { z } from 'zod';
@@ -47,6 +48,8 @@ interface ApiOptions {
   clock: Clock;
   token: () => string | null;
   onSessionEnded?: (reason?: SessionEnd) => void;
+  /** My own account was refused as suspended. If that ends the session, this is called first. */
+  onSuspended?: (suspension: SuspensionNotice) => void;
 }
 
 function fillPath(path: string, params: RequestParts['params']): string {
@@ -67,7 +70,7 @@ function refusalOf({ data, status }: AxiosResponse<unknown>, now: number): ApiEr
   return new ApiError(status >= 500 ? 'unavailable' : 'bad_response');
 }
 
-export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOptions): Api {
+export function createApi({ serverUrl, clock, token, onSessionEnded, onSuspended }: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
     validateStatus: null,
@@ -98,8 +101,10 @@ export function createApi({ serverUrl, clock, token, onSessionEnded }: ApiOption
 
     if (response.status >= 300) {
       const refusal = refusalOf(response, clock.now());
-      if (bearer && refusal.code === 'unauthorized') {
-        onSessionEnded?.(errorBodySchema.parse(response.data).error.sessionEnd);
+      if (refusal.code === (bearer ? 'unauthorized' : 'account_suspended')) {
+        const { sessionEnd, suspension } = errorBodySchema.parse(response.data).error;
+        if (suspension) onSuspended?.(suspension);
+        if (bearer) onSessionEnded?.(sessionEnd);
       }
       throw refusal;
     }

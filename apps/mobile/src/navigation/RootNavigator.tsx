@@ -6,6 +6,7 @@ import { useServices } from '../core/services/services';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { DormantAccountScreen } from '../screens/DormantAccountScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { SuspendedScreen } from '../screens/SuspendedScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import type { SessionServices } from '../wiring/AppFeature';
 import { MemberNavigator } from './MemberNavigator';
@@ -22,6 +23,7 @@ function SignedIn({ session }: RootNavigatorProps): ReactElement | null {
 
 export function RootNavigator({ session }: RootNavigatorProps): ReactElement {
   const token = useStore(useServices().session.token);
+  const suspension = useStore(useServices().session.suspension);
   if (token) {
     return (
       <MeProvider>
@@ -29,6 +31,7 @@ export function RootNavigator({ session }: RootNavigatorProps): ReactElement {
       </MeProvider>
     );
   }
+  if (suspension) return <SuspendedScreen {...suspension} />;
   return (
     <ThemedNavigation>
       <Stack.Navigator screenOptions={screenOptions}>

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { CommunityRules } from '../settings/CommunityRules';
+import { LegalLinks } from '../settings/LegalLinks';
 import { PhotoPicker } from '../settings/PhotoPicker';
 import { useProfileForm } from '../settings/useProfileForm';
 import { SignOutDialog } from '../settings/SignOutDialog';
@@ -45,6 +46,7 @@ export function ProfileSetupScreen(): ReactElement {
           <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
             {t('auth:setup.agreement')}
           </Text>
+          <LegalLinks />
           <Button label={t('auth:setup.finish')} loading={form.saving} onPress={finish} />
         </>
       }

@@ -10,6 +10,7 @@ import { AccountSection } from '../settings/account/AccountSection';
 import { AppearanceRow } from '../settings/AppearanceRow';
 import { ContactRow } from '../settings/ContactRow';
 import { FeatureRows } from '../settings/FeatureRows';
+import { LegalSection } from '../settings/LegalLinks';
 import { NotificationsRow } from '../settings/NotificationsRow';
 import { PrivacySection } from '../settings/PrivacySection';
 import { SignOutDialog } from '../settings/SignOutDialog';
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
         />
         <ContactRow />
       </Section>
+      <LegalSection />
       <Section>
         <ListRow icon="logout" title={t('signOut.action')} onPress={() => setSigningOut(true)} />
         <ListRow

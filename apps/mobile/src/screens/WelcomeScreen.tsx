@@ -6,9 +6,10 @@ import { PhoneForm } from '../auth/PhoneForm';
 import { useRequestCode } from '../auth/session';
 import { WelcomeArt } from '../auth/WelcomeArt';
 import type { ScreenProps } from '../routes';
+import { LegalLinks } from '../settings/LegalLinks';
 
 /** The picture takes the height that the words and the form leave over. */
-const ART = { smallest: 150, largest: 290, otherContent: 430 };
+const ART = { smallest: 150, largest: 290, otherContent: 462 };
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -30,6 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
             {t('welcome.promise')}
           </Text>
+          <LegalLinks />
         </View>
       }
     >

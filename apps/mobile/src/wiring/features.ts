@@ -8,6 +8,7 @@ import { meetFeature } from './meet';
 import { peopleFeature } from './people';
 import { pollsFeature } from './polls';
 import { pulsesFeature } from './pulses';
+import { reportsFeature } from './reports';
 import { searchFeature } from './search';
 import { settingsFeature } from './settings';
 import { watchFeature } from './watch';
@@ -26,4 +27,5 @@ export const features: readonly AppFeature[] = [
   callsFeature,
   aiFeature,
   settingsFeature,
+  reportsFeature,
 ];

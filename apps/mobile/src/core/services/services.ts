@@ -1,4 +1,4 @@
-import type { SessionEnd } from '@hereabouts/contracts';
+import type { SessionEnd, SuspensionNotice } from '@hereabouts/contracts';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { StoreApi } from 'zustand';
@@ -15,6 +15,8 @@ export type EndReason = 'signedOut' | SessionEnd;
 
 interface Session {
   token: StoreApi<string | null>;
+  /** Why there can be no token, from when the server says so until the member has read it. */
+  suspension: StoreApi<SuspensionNotice | null>;
   begin: (token: string) => Promise<void>;
   /** Wipes the phone. These services are spent afterwards, and the app starts again on new ones. */
   end: (reason?: EndReason) => Promise<void>;

@@ -1,3 +1,4 @@
+import type { SuspensionNotice } from '@hereabouts/contracts';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { together } from '../../api/signal';
@@ -22,13 +23,15 @@ export interface Runtime {
 export function startRuntime(device: Device, run: (services: Services) => Unsubscribe): Runtime {
   const state = createStore<RuntimeState>(() => ({ phase: 'starting' }));
 
-  async function start(lastEndReason?: EndReason): Promise<void> {
+  async function start(lastEndReason?: EndReason, suspension: SuspensionNotice | null = null): Promise<void> {
     state.setState({ phase: 'starting' }, true);
-    const services = await startServices(device, reason => {
+    const services = await startServices(device, (reason, notice) => {
       stop();
-      void start(reason);
+      // A suspension has a screen of its own, in place of a word about the reason.
+      void start(notice ? undefined : reason, notice);
     }).catch(() => undefined);
     if (!services) return state.setState({ phase: 'failed' });
+    services.session.suspension.setState(suspension);
     const stop = together([followPhone(services), run(services)]);
     state.setState({ phase: 'running', services, lastEndReason });
   }

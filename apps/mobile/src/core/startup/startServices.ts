@@ -1,4 +1,4 @@
-import { meEndpoints } from '@hereabouts/contracts';
+import { meEndpoints, type SuspensionNotice } from '@hereabouts/contracts';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -31,7 +31,7 @@ async function loadClock(storage: Storage): Promise<Clock> {
  */
 export async function startServices(
   device: Device,
-  onEnded: (reason: EndReason) => void
+  onEnded: (reason: EndReason, suspension: SuspensionNotice | null) => void
 ): Promise<Services> {
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
@@ -52,14 +52,19 @@ export async function startServices(
   adoptTimeSettings(device);
 
   const token = createStore(() => storedToken);
+  const suspension = createStore<SuspensionNotice | null>(() => null);
   const onSessionEnded = (reason?: EndReason): void =>
     void services.session.end(reason).catch(showError);
-  const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded });
+  const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded, onSuspended: suspension.setState });
   const socket = createSocket({
     serverUrl,
     clock,
     openWebSocket: (url, protocols) => new WebSocket(url, protocols) as WebSocketLike,
-    onSessionEnded,
+    onSessionEnded(reason, suspension.getState()) {
+      if (reason !== 'suspended') return onSessionEnded(reason);
+      // A close frame has no room for why and until when. The refusal of any request has.
+      void api.call(meEndpoints.get).catch(() => undefined).then(() => onSessionEnded(reason));
+    },
     // If the token was the reason, this is refused too, which ends the session.
     onFailedToOpen: () => void api.call(meEndpoints.get).catch(() => undefined),
   });
@@ -90,6 +95,7 @@ export async function startServices(
     foreground: createStore(() => AppState.currentState !== 'background'),
     session: {
       token,
+      suspension,
       begin,
       end: (reason = 'signedOut') => (ending ??= end(reason)),
     },

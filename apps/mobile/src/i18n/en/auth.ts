@@ -35,8 +35,27 @@ export const auth = {
   },
   setup: {
     title: 'Set up your profile',
-    agreement: 'By continuing, you agree to the community rules.',
+    agreement: 'By continuing, you accept these rules and the terms of use, and confirm that you are 18 or over.',
     finish: 'Continue',
+  },
+  suspended: {
+    title: 'Your account is suspended',
+    reasons: {
+      spam: 'Moderators found spam or a scam.',
+      harassment: 'Moderators found harassment or bullying.',
+      hate: 'Moderators found hate speech.',
+      sexual: 'Moderators found unwanted sexual content.',
+      danger: 'Moderators found violence, or a danger to someone.',
+      childSafety: 'Moderators found a breach of the child safety standards.',
+      underage: 'Moderators believe that you are under 18.',
+      other: 'Moderators found a breach of the terms of use.',
+    },
+    until: 'You can sign in again at {{time}}.',
+    forGood: 'The suspension has no end date.',
+    appealTitle: 'If this is a mistake',
+    appeal: 'Write to us, and quote the reference {{reference}}.',
+    over: 'Your suspension is over',
+    signIn: 'Sign in',
   },
   errors: {
     code_wrong: "That code isn't right. Check it and try again.",

@@ -74,6 +74,12 @@ export const settings = {
     footnote:
       'This reaches the people who run this service. If someone is in danger, call the emergency services first.',
   },
+  legal: {
+    title: 'Legal',
+    terms: { title: 'Terms of use', short: 'Terms' },
+    privacy: { title: 'Privacy policy', short: 'Privacy' },
+    childSafety: { title: 'Child safety standards', short: 'Child safety' },
+  },
   rules: {
     title: 'Community rules',
     kind: {

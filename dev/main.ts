@@ -6,7 +6,7 @@ import { devDatabaseUrl } from './server/database';
 import { startDevServer } from './server/devServer';
 import { LOOPBACK, openDatabase, requireFreePort, runEntry } from './server/lifecycle';
 import { readSettings } from './server/settings';
-import { CAST, TEST_LOGINS } from './town/cast';
+import { CAST, MODERATOR, TEST_LOGINS } from './town/cast';
 import { loadClock, saveClock } from './town/keptClock';
 import { installTownRoutes, topUpTown } from './town/town';
 
@@ -18,8 +18,9 @@ function welcome(previewUrl: string, serverUrl: string): string {
   return `
   Hereabouts is running.
 
-    App   ${previewUrl}
-    API   ${serverUrl}
+    App          ${previewUrl}
+    API          ${serverUrl}
+    Moderation   ${serverUrl}/moderation   (sign in as ${CAST[MODERATOR].phone})
 
   Test logins. Any other number signs up. Codes appear on the phone and here.
 

@@ -40,6 +40,8 @@ export const CAST_NAMES = Object.keys(CAST) as CastName[];
 /** The first has the most to look at. */
 export const TEST_LOGINS: CastName[] = ['maya', 'jonas', 'priya'];
 
+export const MODERATOR: CastName = 'maya';
+
 export const RESIDENTS = CAST_NAMES.filter(
   name => !TEST_LOGINS.includes(name) && !(name in EXTRAS)
 );

@@ -11,6 +11,7 @@ import { townEndpoints } from './endpoints';
 import { Member } from './member';
 import type { Cast, Happening } from './part';
 import { townParts } from './parts';
+import { reports } from './reports';
 
 /** A number gets ten codes a day, which restarts and the panel must not use up. */
 async function sessionWithoutCode(server: DevServer, name: CastName): Promise<string | undefined> {
@@ -66,7 +67,7 @@ export async function topUpTown(server: DevServer): Promise<string[]> {
   await server.platform.deadlines.runDue();
   const cast = await gatherCast(server);
   try {
-    const happenings = await Promise.all(townParts.map(part => part(cast)));
+    const happenings = await Promise.all([...townParts.map(part => part(cast)), reports(server, cast)]);
     return await actOut(server, happenings.flat());
   } finally {
     await Promise.all(Object.values(cast).map(member => member.call(authEndpoints.signOut)));

@@ -45,8 +45,8 @@ export class Backend {
     return `http://127.0.0.1:${(this.site.httpServer.address() as AddressInfo).port}`;
   }
 
-  command<Name extends keyof ServerCommands>(name: Name) {
-    if (this.child.connected) this.child.send(name);
+  command<Name extends keyof ServerCommands>(name: Name, words?: string[]) {
+    if (this.child.connected) this.child.send({ name, words });
     return nextAnswer<Awaited<ReturnType<ServerCommands[Name]>>>(this.child);
   }
 

@@ -1,6 +1,7 @@
 // A worker's dev server. It is a process of its own because Playwright's compiler cannot read
 // TypeORM's decorators. `Backend` starts it and sends the commands.
 import { randomBytes } from 'node:crypto';
+import { findCommand } from '../../../apps/server/src/moderation/commands';
 import { createLogger } from '../../../apps/server/src/platform/log';
 import { devDatabaseUrl, dropDatabase } from '../../../dev/server/database';
 import { startDevServer, type DevServer } from '../../../dev/server/devServer';
@@ -60,6 +61,7 @@ const commands = {
     const groups = await db.manager.query("SELECT id FROM conversations WHERE kind = 'group'");
     for (const { id } of groups) await appendMessages(db, id, lines);
   },
+  moderate: (words: string[]) => findCommand(words)(db, clock.now()),
   takeErrors: async () => errors.splice(0),
 };
 
@@ -71,8 +73,8 @@ async function leave() {
   process.exit();
 }
 
-process.on('message', async (command: keyof ServerCommands) => {
-  process.send?.({ result: await commands[command]() });
+process.on('message', async ({ name, words }: { name: keyof ServerCommands; words: string[] }) => {
+  process.send?.({ result: await commands[name](words) });
 });
 process.once('disconnect', leave).once('SIGINT', leave).once('SIGTERM', leave);
 process.send?.({ result: await commands.start() });

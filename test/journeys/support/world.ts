@@ -53,6 +53,20 @@ export class World {
     return page;
   }
 
+  /** One of the server's own pages, in a browser of a phone's size. */
+  async serverPage(path: string) {
+    const page = await this.browser.newPage({ viewport: { width: 360, height: 740 } });
+    this.pages.push(page);
+    this.problems.watch(page);
+    await page.goto(this.backend.serverUrl + path);
+    return page;
+  }
+
+  /** Runs one of the operator's commands. */
+  moderate(...words: string[]) {
+    return this.backend.command('moderate', words);
+  }
+
   async codeFor(phone: string) {
     return (await this.visitor.call(devEndpoints.code, { params: { phone } })).code;
   }

@@ -60,7 +60,7 @@ export async function startServices(
     serverUrl,
     clock,
     openWebSocket: (url, protocols) => new WebSocket(url, protocols) as WebSocketLike,
-    onSessionEnded(reason, suspension.getState()) {
+    onSessionEnded(reason) {
       if (reason !== 'suspended') return onSessionEnded(reason);
       // A close frame has no room for why and until when. The refusal of any request has.
       void api.call(meEndpoints.get).catch(() => undefined).then(() => onSessionEnded(reason));
@@ -79,7 +79,7 @@ export async function startServices(
 
   function end(reason: EndReason): Promise<void> {
     socket.stop();
-    return wipePhone(device, storage).finally(() => onEnded(reason));
+    return wipePhone(device, storage).finally(() => onEnded(reason, suspension.getState()));
   }
 
   let ending: Promise<void> | undefined;

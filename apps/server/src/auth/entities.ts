@@ -26,7 +26,8 @@ export class Session {
 export class EndedSession {
   @IdColumn({ primary: true }) id!: string;
   @AsciiColumn(64) tokenHash!: string;
-  @IdColumn() userId!: string;
+  /** Set only by a suspension, whose terms the device is told. */
+  @IdColumn({ nullable: true }) suspendedId!: string | null;
   @EnumColumn(sessionEndSchema.options) reason!: SessionEnd;
   @TimeColumn() forgetAt!: Date;
 }

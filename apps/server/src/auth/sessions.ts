@@ -110,13 +110,8 @@ export class Sessions {
     await manager.delete(Session, which);
     if (reason) {
       const forgetAt = new Date(clock.now() + REASON_KEPT_MS);
-      const ended = sessions.map(({ id, tokenHash }) => ({
-        id,
-        tokenHash,
-        userId,
-        reason,
-        forgetAt,
-      }));
+      const shared = { reason, forgetAt, suspendedId: reason === 'suspended' ? userId : null };
+      const ended = sessions.map(({ id, tokenHash }) => ({ id, tokenHash, ...shared }));
       await manager.insert(EndedSession, ended);
     }
     tx.afterCommit(() => {
@@ -130,8 +125,8 @@ export class Sessions {
     const { db, clock } = this.platform;
     const ended = await db.manager.findOneBy(EndedSession, { tokenHash });
     const suspension =
-      ended?.reason === 'suspended'
-        ? await noticeInForce(db.manager, [{ userId: ended.userId }], clock.now())
+      ended?.suspendedId
+        ? await noticeInForce(db.manager, [{ userId: ended.suspendedId }], clock.now())
         : undefined;
     return new Refusal('unauthorized', { sessionEnd: ended?.reason, suspension });
   }

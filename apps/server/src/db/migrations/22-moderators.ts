@@ -63,7 +63,7 @@ export class ModeratorsMigration extends TablesMigration {
        ADD KEY suspensions_endsAt (endsAt)`
     );
     await runner.query(
-      `ALTER TABLE ended_sessions ADD userId ${ID} NOT NULL,
+      `ALTER TABLE ended_sessions ADD suspendedId ${ID} NULL,
        MODIFY reason ENUM('accountDeleted', 'signedOutElsewhere', 'suspended') NOT NULL`
     );
     await runner.query(
@@ -88,7 +88,7 @@ export class ModeratorsMigration extends TablesMigration {
     await runner.query(
       'ALTER TABLE reports DROP KEY reports_case, DROP KEY reports_notice, DROP caseId, DROP notice'
     );
-    await runner.query('ALTER TABLE ended_sessions DROP userId');
+    await runner.query('ALTER TABLE ended_sessions DROP suspendedId');
     await runner.query('ALTER TABLE suspensions DROP reason, DROP endsAt');
     await super.down(runner);
   }

@@ -76,6 +76,7 @@ test('metrics are served on their own port only', async () => {
   const [, port] = await server.prints(/"metricsPort":(\d+)/);
   const metrics = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
   expect(metrics).toContain('duration_seconds_count{route="get /ready",status="200"} 1');
+  expect(metrics).toContain('hereabouts_oldest_open_report_age_seconds 0');
   expect(await server.stop('SIGTERM')).toBe(0);
 });
 

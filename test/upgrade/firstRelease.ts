@@ -13,7 +13,7 @@ export const oldPhone: { writtenAt: string; token: string; storage: Record<strin
 export const oldAnswers: Record<string, object> = JSON.parse(read('answers.json'));
 
 /** Creates the database as 1.0.0 left it. It is not migrated. */
-export async function restoreOldDatabase(url: string) {
+export async function restoreOldDatabase(url: string, moreRows = '') {
   const { database, ...server } = connectionOptions(url);
   const connection = await createConnection({ ...server, multipleStatements: true });
   try {
@@ -23,7 +23,7 @@ export async function restoreOldDatabase(url: string) {
       'CREATE DATABASE ?? CHARACTER SET utf8mb4 COLLATE utf8mb4_bin; USE ??; SET foreign_key_checks = 0',
       [database, database]
     );
-    await connection.query(read(`tables.${engine}.sql`) + read('rows.sql'));
+    await connection.query(read(`tables.${engine}.sql`) + read('rows.sql') + moreRows);
   } finally {
     await connection.end();
   }

@@ -5,17 +5,22 @@ import { SocketClient } from '../../../../dev/client/socketClient';
 import { vote } from '../../../../dev/client/vote';
 import { TOWN_CENTRE } from '../../../../dev/town/places';
 import { chatsOf, textsOf } from '../../../../test/server/conversations';
-import { moderate } from '../../../../test/server/moderation';
+import { moderate, newModerator, report } from '../../../../test/server/moderation';
 import { pollOf, pollsIn } from '../../../../test/server/polls';
 import { joinPulse } from '../../../../test/server/pulses';
 import { answersTo, textsFound } from '../../../../test/server/search';
 import { signIn } from '../../../../test/server/signIn';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { oldAnswers, oldPhone, restoreOldDatabase } from '../../../../test/upgrade/firstRelease';
+import { Report } from '../moderation/entities';
+import { User } from '../people/entities';
+
+const SUSPEND_REX = `INSERT INTO suspensions (phoneKey, userId, createdAt)
+  SELECT SHA2(phone, 256), id, createdAt FROM users WHERE displayName = 'Rex Dalton'`;
 
 // Before the server's own start, which runs every migration that 1.0.0 lacks.
 beforeAll(async () => {
-  await restoreOldDatabase(server.databaseUrl);
+  await restoreOldDatabase(server.databaseUrl, SUSPEND_REX);
   server.clock.advance(Date.parse(oldPhone.writtenAt) - server.clock.now());
 });
 const server = useServer();
@@ -26,6 +31,17 @@ test('a database of 1.0.0 gives every answer that it gave then, to the same toke
     const response = await fetch(server.url + path, { headers });
     expect.soft(await response.json(), path).toMatchObject(answer);
   }
+});
+
+test('its report is a case that new reports join, and its suspension holds', async () => {
+  const [{ target, accusedId }] = await server.db.manager.find(Report);
+  await report(new ApiClient(server.url, oldPhone.token), target);
+  const maya = await newModerator(server);
+  expect((await maya.get('/moderation')).html).toMatch(/Open 1.*2 reports.*Answer me right now.*Keeps writing/s);
+
+  expect((await maya.get('/moderation/suspended')).html).toContain('For good');
+  const { phone } = await server.db.manager.findOneByOrFail(User, { id: accusedId });
+  await expectRefusal(signIn(server, phone), 'account_suspended');
 });
 
 test('its poll, block, report and pulse go on working, up to the purge', async () => {

@@ -14,6 +14,7 @@ export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = 
   children,
 }) => {
   const { lead, reports, earlierActions, accountMadeAt, messageState } = file;
+  const reporters = file.reporterCount === 1 ? 'reporter' : 'reporters';
   const facts = [
     accountMadeAt ? `Account made ${formatAge(accountMadeAt, now)} ago` : 'Account deleted',
     `${counted(file.reportCount, 'report')} from ${counted(file.reporterCount, 'person', 'people')}`,
@@ -45,7 +46,7 @@ export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = 
       )}
 
       <div class="caption">
-        <h3 class="tag">What the {file.reporterCount === 1 ? 'reporter' : 'reporters'} saw</h3>
+        <h3 class="tag">What the {reporters} saw</h3>
         <span class="facts">
           <ReasonTag reason={lead.reason} />
           {dateAndTime.format(lead.createdAt)}
@@ -63,7 +64,7 @@ export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = 
 
       {remarks.length > 0 && (
         <>
-          <h3 class="tag">What they said</h3>
+          <h3 class="tag">What the {reporters} said</h3>
           <ul class="remarks">
             {remarks.map(({ reason, note }) => (
               <li>

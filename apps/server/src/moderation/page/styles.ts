@@ -66,6 +66,7 @@ ${avatars.join('\n')}
 }
 .evidence + .evidence { margin-top: ${sm}px; }
 .evidence dl { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: ${xs}px ${lg}px; margin: ${xs}px 0; }
+.evidence dd { margin: 0; }
 .evidence dt { color: var(--muted); }
 .photo { width: 128px; height: 128px; border-radius: ${radius.card}px; }
 .bubble {
@@ -83,6 +84,9 @@ ${avatars.join('\n')}
 .remarks li { display: flex; align-items: baseline; gap: ${sm}px; }
 
 .verdicts { display: flex; flex-wrap: wrap; justify-content: end; gap: 10px; }
+/* The second half of a double click must not settle the next case. */
+.verdicts { animation: unpressable 600ms; }
+@keyframes unpressable { from, to { pointer-events: none; } }
 .verdicts > :first-child { margin-right: auto; }
 .joined { position: relative; display: flex; gap: 1px; }
 .joined > button { flex: 1; border-radius: ${radius.button}px 0 0 ${radius.button}px; }

@@ -9,16 +9,20 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@hereabouts/contracts';
-import { Button, ChoiceRow, Section, Sheet, TextField } from '@hereabouts/design';
+import { Button, ChoiceRow, Section, Sheet, spacing, Text, TextField } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useCreateOnce } from '../core/queries/useCreateOnce';
+import { EmergencyCall } from '../core/ui/EmergencyCall';
 import { ErrorBanner } from '../core/ui/ErrorBanner';
 import { useServices } from '../core/services/services';
 import { showToast } from '../core/feedback/toast';
 import { blockTargetOf, useBlock, useBlockOn } from './blocks';
 import { personName } from './person';
+
+const EMERGENCIES: ReportReason[] = ['danger', 'childSafety'];
 
 interface ReportSheetProps {
   /** Null keeps the sheet closed. */
@@ -40,7 +44,7 @@ interface FormValues {
   alsoBlock?: boolean;
 }
 
-const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = ['harassment', 'hate', 'sexual', 'danger'];
+const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = ['harassment', 'hate', 'sexual', 'danger', 'childSafety'];
 
 export function ReportSheet({
   target,
@@ -115,12 +119,13 @@ export function ReportSheet({
     >
       <Section role="radiogroup" label={t('report.reasonLabel')}>
         {reportReasons.map(option => (
-          <ChoiceRow
-            key={option}
+<View key={option}><ChoiceRow
             title={t(`report.reasons.${option}`)}
             selected={option === reason}
             onPress={() => setValues({ ...values, reason: option })}
           />
+{option === reason && EMERGENCIES.includes(reason) && (
+<View style={styles.emergency}><Text variant="secondary" tone="muted">{t('report.notEmergency')}</Text><EmergencyCall /></View>)}</View>
         ))}
       </Section>
       <TextField
@@ -135,3 +140,7 @@ export function ReportSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  emergency: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -33,7 +33,7 @@ test('a database of 1.0.0 gives every answer that it gave then, to the same toke
   }
 });
 
-test('its report is a case that new reports join, and its suspension holds', async () => {
+test('its report is a case that new reports join, and its suspension holds until lifted', async () => {
   const [{ target, accusedId }] = await server.db.manager.find(Report);
   await report(new ApiClient(server.url, oldPhone.token), target);
   const maya = await newModerator(server);
@@ -42,6 +42,8 @@ test('its report is a case that new reports join, and its suspension holds', asy
   expect((await maya.get('/moderation/suspended')).html).toContain('For good');
   const { phone } = await server.db.manager.findOneByOrFail(User, { id: accusedId });
   await expectRefusal(signIn(server, phone), 'account_suspended');
+  await moderate(server, 'restore', accusedId);
+  expect(await moderate(server, 'suspended')).toBe('Nobody is suspended.');
 });
 
 test('its poll, block, report and pulse go on working, up to the purge', async () => {

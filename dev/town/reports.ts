@@ -20,16 +20,26 @@ const STRANGERS_NUMBERS = '+4477009008';
 /** Out of the town centre's range, so that the trouble shows only on the moderation page. */
 const CAMPSITE = walk({ northM: 7000 });
 
-function report(member: Member, target: ReportTarget, reason: ReportReason, note?: string): Promise<void> {
+function report(
+  member: Member,
+  target: ReportTarget,
+  reason: ReportReason,
+  note?: string
+): Promise<void> {
   return member.call(reportEndpoints.create, { body: { target, reason, note } });
 }
 
 function startPulse(member: Member, title: string, description?: string): Promise<{ id: string }> {
-  return member.call(pulseEndpoints.create, { body: { ...CAMPSITE, title, description, radiusM: 500, lifetimeH: 6 } });
+  return member.call(pulseEndpoints.create, {
+    body: { ...CAMPSITE, title, description, radiusM: 500, lifetimeH: 6 },
+  });
 }
 
 /** Appoints the moderator and, if no case is open, tells how four come about. */
-export async function reports({ platform: { db }, clock, url }: DevServer, cast: Cast): Promise<Happening[]> {
+export async function reports(
+  { platform: { db }, clock, url }: DevServer,
+  cast: Cast
+): Promise<Happening[]> {
   await db.transact(tx => grantModerator(tx, clock.now(), cast[MODERATOR].id));
   if (await db.manager.exists(Case)) return [];
   const { mei, zara, emil, yusuf, ada } = cast;
@@ -41,7 +51,11 @@ export async function reports({ platform: { db }, clock, url }: DevServer, cast:
   }
 
   async function tout(): Promise<void> {
-    const { id } = await startPulse(await stranger('Dex'), 'Selling two wristbands', 'Cash only, at the back fence');
+    const { id } = await startPulse(
+      await stranger('Dex'),
+      'Selling two wristbands',
+      'Cash only, at the back fence'
+    );
     await report(emil, { kind: 'pulse', pulseId: id }, 'other', 'Resale isn’t allowed here');
   }
 
@@ -51,7 +65,8 @@ export async function reports({ platform: { db }, clock, url }: DevServer, cast:
     const { id } = await pest.call(meetEndpoints.open, {
       body: { ...CAMPSITE, intent: 'anything', line, minutes: 60, listed: true, adult: true },
     });
-    for (const member of [mei, ada]) await report(member, { kind: 'card', cardId: id }, 'harassment');
+    for (const member of [mei, ada])
+      await report(member, { kind: 'card', cardId: id }, 'harassment');
   }
 
   async function spam(): Promise<void> {
@@ -73,7 +88,12 @@ export async function reports({ platform: { db }, clock, url }: DevServer, cast:
     await pest.socket.say(id, 'Why did you walk off?');
     await zara.socket.say(id, 'Please leave me alone');
     const { seq } = await pest.socket.say(id, 'I can see you by the food trucks');
-    await report(zara, { kind: 'message', conversationId: id, seq }, 'danger', 'He is following me');
+    await report(
+      zara,
+      { kind: 'message', conversationId: id, seq },
+      'danger',
+      'He is following me'
+    );
   }
 
   return [

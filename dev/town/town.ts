@@ -67,7 +67,10 @@ export async function topUpTown(server: DevServer): Promise<string[]> {
   await server.platform.deadlines.runDue();
   const cast = await gatherCast(server);
   try {
-    const happenings = await Promise.all([...townParts.map(part => part(cast)), reports(server, cast)]);
+    const happenings = await Promise.all([
+      ...townParts.map(part => part(cast)),
+      reports(server, cast),
+    ]);
     return await actOut(server, happenings.flat());
   } finally {
     await Promise.all(Object.values(cast).map(member => member.call(authEndpoints.signOut)));

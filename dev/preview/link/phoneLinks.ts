@@ -90,7 +90,15 @@ export function phoneLinks(serverUrl: string): Plugin {
     async config() {
       await once(relay.unref().listen(0, '127.0.0.1'), 'listening');
       const target = `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
-      return { server: { proxy: { '/link/': { ...throughLink, target }, '/dev/': serverUrl, [SERVER_PAGES]: serverUrl } } };
+      return {
+        server: {
+          proxy: {
+            '/link/': { ...throughLink, target },
+            '/dev/': serverUrl,
+            [SERVER_PAGES]: serverUrl,
+          },
+        },
+      };
     },
     configureServer: attach,
     configurePreviewServer: attach,

@@ -70,7 +70,13 @@ function refusalOf({ data, status }: AxiosResponse<unknown>, now: number): ApiEr
   return new ApiError(status >= 500 ? 'unavailable' : 'bad_response');
 }
 
-export function createApi({ serverUrl, clock, token, onSessionEnded, onSuspended }: ApiOptions): Api {
+export function createApi({
+  serverUrl,
+  clock,
+  token,
+  onSessionEnded,
+  onSuspended,
+}: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
     validateStatus: null,

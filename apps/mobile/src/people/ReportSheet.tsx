@@ -44,7 +44,13 @@ interface FormValues {
   alsoBlock?: boolean;
 }
 
-const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = ['harassment', 'hate', 'sexual', 'danger', 'childSafety'];
+const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = [
+  'harassment',
+  'hate',
+  'sexual',
+  'danger',
+  'childSafety',
+];
 
 export function ReportSheet({
   target,
@@ -119,13 +125,21 @@ export function ReportSheet({
     >
       <Section role="radiogroup" label={t('report.reasonLabel')}>
         {reportReasons.map(option => (
-<View key={option}><ChoiceRow
-            title={t(`report.reasons.${option}`)}
-            selected={option === reason}
-            onPress={() => setValues({ ...values, reason: option })}
-          />
-{option === reason && EMERGENCIES.includes(reason) && (
-<View style={styles.emergency}><Text variant="secondary" tone="muted">{t('report.notEmergency')}</Text><EmergencyCall /></View>)}</View>
+          <View key={option}>
+            <ChoiceRow
+              title={t(`report.reasons.${option}`)}
+              selected={option === reason}
+              onPress={() => setValues({ ...values, reason: option })}
+            />
+            {option === reason && EMERGENCIES.includes(reason) && (
+              <View style={styles.emergency}>
+                <Text variant="secondary" tone="muted">
+                  {t('report.notEmergency')}
+                </Text>
+                <EmergencyCall />
+              </View>
+            )}
+          </View>
         ))}
       </Section>
       <TextField

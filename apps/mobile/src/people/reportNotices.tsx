@@ -38,7 +38,13 @@ export function ReportNotice(): ReactElement | null {
       icon="shield-check-outline"
       title={t('report.handled.title')}
       subtitle={t(`report.handled.${notice.outcome}`, { what, time })}
-      trailing={<IconButton icon="close" label={t('report.handled.dismiss')} onPress={() => dismiss.mutate(notice.id)} />}
+      trailing={
+        <IconButton
+          icon="close"
+          label={t('report.handled.dismiss')}
+          onPress={() => dismiss.mutate(notice.id)}
+        />
+      }
     />
   );
 }

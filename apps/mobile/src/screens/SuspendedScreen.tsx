@@ -17,13 +17,24 @@ export function SuspendedScreen({ reason, endsAt, reference }: SuspensionNotice)
   if (endsAt && Date.parse(endsAt) <= now) {
     return (
       <Screen>
-        <EmptyState icon="account-check-outline" title={t('suspended.over')} action={{ label: t('suspended.signIn'), onPress: close }} />
+        <EmptyState
+          icon="account-check-outline"
+          title={t('suspended.over')}
+          action={{ label: t('suspended.signIn'), onPress: close }}
+        />
       </Screen>
     );
   }
-  const term = endsAt ? t('suspended.until', { time: formatDayAndTime(endsAt, now) }) : t('suspended.forGood');
+  const term = endsAt
+    ? t('suspended.until', { time: formatDayAndTime(endsAt, now) })
+    : t('suspended.forGood');
   return (
-    <Screen scroll header={<Header title="" back={{ icon: 'close', label: t('common:close'), onPress: close }} />}>
+    <Screen
+      scroll
+      header={
+        <Header title="" back={{ icon: 'close', label: t('common:close'), onPress: close }} />
+      }
+    >
       <EmptyState
         compact
         tone="danger"

@@ -1,5 +1,13 @@
 import { legalPaths, type LegalDocument } from '@hereabouts/contracts';
-import { Icon, ListRow, pinnedTextScale, Section, spacing, Text, Touchable } from '@hereabouts/design';
+import {
+  Icon,
+  ListRow,
+  pinnedTextScale,
+  Section,
+  spacing,
+  Text,
+  Touchable,
+} from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

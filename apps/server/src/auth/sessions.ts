@@ -124,10 +124,9 @@ export class Sessions {
   private async refusalOf(tokenHash: string): Promise<Refusal> {
     const { db, clock } = this.platform;
     const ended = await db.manager.findOneBy(EndedSession, { tokenHash });
-    const suspension =
-      ended?.suspendedId
-        ? await noticeInForce(db.manager, [{ userId: ended.suspendedId }], clock.now())
-        : undefined;
+    const suspension = ended?.suspendedId
+      ? await noticeInForce(db.manager, [{ userId: ended.suspendedId }], clock.now())
+      : undefined;
     return new Refusal('unauthorized', { sessionEnd: ended?.reason, suspension });
   }
 

@@ -37,7 +37,9 @@ test('its report is a case that new reports join, and its suspension holds until
   const [{ target, accusedId }] = await server.db.manager.find(Report);
   await report(new ApiClient(server.url, oldPhone.token), target);
   const maya = await newModerator(server);
-  expect((await maya.get('/moderation')).html).toMatch(/Open 1.*2 reports.*Answer me right now.*Keeps writing/s);
+  expect((await maya.get('/moderation')).html).toMatch(
+    /Open 1.*2 reports.*Answer me right now.*Keeps writing/s
+  );
 
   expect((await maya.get('/moderation/suspended')).html).toContain('For good');
   const { phone } = await server.db.manager.findOneByOrFail(User, { id: accusedId });

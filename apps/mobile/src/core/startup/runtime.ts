@@ -23,7 +23,10 @@ export interface Runtime {
 export function startRuntime(device: Device, run: (services: Services) => Unsubscribe): Runtime {
   const state = createStore<RuntimeState>(() => ({ phase: 'starting' }));
 
-  async function start(lastEndReason?: EndReason, suspension: SuspensionNotice | null = null): Promise<void> {
+  async function start(
+    lastEndReason?: EndReason,
+    suspension: SuspensionNotice | null = null
+  ): Promise<void> {
     state.setState({ phase: 'starting' }, true);
     const services = await startServices(device, (reason, notice) => {
       stop();

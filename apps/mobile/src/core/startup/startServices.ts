@@ -55,7 +55,13 @@ export async function startServices(
   const suspension = createStore<SuspensionNotice | null>(() => null);
   const onSessionEnded = (reason?: EndReason): void =>
     void services.session.end(reason).catch(showError);
-  const api = createApi({ serverUrl, clock, token: token.getState, onSessionEnded, onSuspended: suspension.setState });
+  const api = createApi({
+    serverUrl,
+    clock,
+    token: token.getState,
+    onSessionEnded,
+    onSuspended: suspension.setState,
+  });
   const socket = createSocket({
     serverUrl,
     clock,
@@ -63,7 +69,10 @@ export async function startServices(
     onSessionEnded(reason) {
       if (reason !== 'suspended') return onSessionEnded(reason);
       // A close frame has no room for why and until when. The refusal of any request has.
-      void api.call(meEndpoints.get).catch(() => undefined).then(() => onSessionEnded(reason));
+      void api
+        .call(meEndpoints.get)
+        .catch(() => undefined)
+        .then(() => onSessionEnded(reason));
     },
     // If the token was the reason, this is refused too, which ends the session.
     onFailedToOpen: () => void api.call(meEndpoints.get).catch(() => undefined),

@@ -35,7 +35,8 @@ export const auth = {
   },
   setup: {
     title: 'Set up your profile',
-    agreement: 'By continuing, you accept these rules and the terms of use, and confirm that you are 18 or over.',
+    agreement:
+      'By continuing, you accept these rules and the terms of use, and confirm that you are 18 or over.',
     finish: 'Continue',
   },
   suspended: {

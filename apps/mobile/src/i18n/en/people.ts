@@ -125,8 +125,16 @@ export const people = {
     handled: {
       title: 'Your report was handled',
       acted: 'Moderators acted on the {{what}} that you reported at {{time}}. Thank you.',
-      dismissed: 'Moderators reviewed the {{what}} that you reported at {{time}}, and took no action.',
-      about: { message: 'message', pulse: 'pulse', user: 'account', persona: 'account', card: 'card', wave: 'wave' },
+      dismissed:
+        'Moderators reviewed the {{what}} that you reported at {{time}}, and took no action.',
+      about: {
+        message: 'message',
+        pulse: 'pulse',
+        user: 'account',
+        persona: 'account',
+        card: 'card',
+        wave: 'wave',
+      },
       dismiss: 'Dismiss this notice',
     },
     done: 'Report sent. Thank you.',

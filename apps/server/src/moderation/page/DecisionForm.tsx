@@ -24,7 +24,9 @@ export const DecisionForm: FC<{ file: CaseFile; action: string; note?: string }>
   const effects = removals
     .filter(removal => !isInPulse || removal !== 'remove-messages')
     .map(removal => ALSO_TAKES[removal]);
-  const closed = ['the report', 'both reports'][file.reportCount - 1] ?? `all ${counted(file.reportCount, 'report')}`;
+  const closed =
+    ['the report', 'both reports'][file.reportCount - 1] ??
+    `all ${counted(file.reportCount, 'report')}`;
   return (
     <form class="decision" method="post" action={action}>
       <input type="hidden" name="urgentSeen" value={file.urgentCount} />
@@ -69,8 +71,7 @@ export const DecisionForm: FC<{ file: CaseFile; action: string; note?: string }>
         )}
       </div>
       <p class="hint">
-        Each of these closes{' '}
-        {closed}.
+        Each of these closes {closed}.
         {canSuspend &&
           ` Suspending ${allOf.format([...effects, 'takes their messages out of every pulse'])}.`}
       </p>

@@ -8,6 +8,7 @@ import {
   conversationErrors,
   conversationServerEvents,
 } from './conversations';
+import { editErrors } from './editing';
 import { foldErrors, foldServerEvents } from './folds';
 import { hostErrors } from './hosts';
 import { meetErrors, meetServerEvents } from './meet';
@@ -17,6 +18,7 @@ import { photoErrors } from './photos';
 import { pinErrors, pinServerEvents } from './pins';
 import { pollClientEvents, pollErrors, pollServerEvents } from './polls';
 import { pulseErrors, pulseServerEvents } from './pulses';
+import { readerServerEvents } from './readers';
 import { reportErrors, reportServerEvents } from './reports';
 import { serviceClientEvents, serviceErrors, serviceServerEvents } from './service';
 import { tipErrors, tipServerEvents } from './tips';
@@ -27,6 +29,7 @@ export const errorCatalog = {
   ...peopleErrors,
   ...blockErrors,
   ...conversationErrors,
+  ...editErrors,
   ...pulseErrors,
   ...hostErrors,
   ...pinErrors,
@@ -57,6 +60,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...peopleServerEvents,
   ...messageServerEvents,
   ...conversationServerEvents,
+  ...readerServerEvents,
   ...pulseServerEvents,
   ...pinServerEvents,
   ...foldServerEvents,

@@ -9,6 +9,7 @@ interface ContentTraits {
   countsAsUnread: boolean;
   canBeQuoted: boolean;
   canBeTip: boolean;
+  canBeEdited: boolean;
   /** It can be reacted to and deleted. */
   canBeChanged: boolean;
   /** Somebody wrote it, so it can be reported. */
@@ -23,6 +24,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     countsAsUnread: true,
     canBeQuoted: true,
     canBeTip: true,
+    canBeEdited: true,
     canBeChanged: true,
     isEvidence: true,
   },
@@ -32,6 +34,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     countsAsUnread: true,
     canBeQuoted: true,
     canBeTip: false,
+    canBeEdited: false,
     canBeChanged: true,
     isEvidence: true,
   },
@@ -41,6 +44,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     countsAsUnread: true,
     canBeQuoted: false,
     canBeTip: false,
+    canBeEdited: false,
     canBeChanged: false,
     isEvidence: false,
   },
@@ -50,6 +54,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     countsAsUnread: false,
     canBeQuoted: false,
     canBeTip: false,
+    canBeEdited: false,
     canBeChanged: false,
     isEvidence: false,
   },
@@ -59,6 +64,7 @@ export const contentTraits: Readonly<Record<Message['type'], ContentTraits>> = {
     countsAsUnread: true,
     canBeQuoted: false,
     canBeTip: false,
+    canBeEdited: false,
     canBeChanged: false,
     isEvidence: false,
   },

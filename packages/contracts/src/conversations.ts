@@ -16,6 +16,15 @@ const KINDS = ['direct', 'group', 'pulse', 'meet'] as const;
 export type ConversationKind = (typeof KINDS)[number] | 'unknown';
 const kindSchema: z.ZodType<ConversationKind> = z.enum(KINDS);
 
+/** How I have arranged a conversation in my list. Nobody else is told. */
+const arrangementSchema = z.object({
+  pinned: z.boolean().optional(),
+  /** It is archived until it has a message after this one. */
+  archivedSeq: seqSchema.nullable().optional(),
+  /** A reminder, which leaves my read position where it is. */
+  markedUnread: z.boolean().optional(),
+});
+
 /** A conversation as one of its participants sees it. */
 export const conversationSchema = z
   .object({
@@ -46,6 +55,9 @@ export const conversationSchema = z
     lastReadSeq: seqSchema,
     /** The furthest that anyone else has read; 0 in a crowd. */
     othersReadSeq: seqSchema,
+    /** Nobody else has anything left to read up to here. Left out where there is a `peer`, or if 0. */
+    allReadSeq: seqSchema.optional(),
+    ...arrangementSchema.shape,
     rev: seqSchema,
     /** Changes when cached history is no longer right: a block, a new name, a deleted account. */
     epoch: seqSchema,
@@ -114,6 +126,14 @@ export const conversationEndpoints = {
     summary: 'Choose which of its messages alert me',
     params: idParams,
     body: z.object({ alerts: alertLevelSchema }),
+    response: conversationSchema,
+  },
+  arrange: {
+    method: 'patch',
+    path: '/conversations/:id/arrangement',
+    summary: 'Pin, archive or mark it unread in my list. What is left out stays as it is',
+    params: idParams,
+    body: arrangementSchema,
     response: conversationSchema,
   },
   mentions: {

@@ -29,6 +29,10 @@ interface KindPolicy {
   adminRemovesMessages: boolean;
   /** Its admin and hosts can pin messages. */
   allowsPins: boolean;
+  /** Not among strangers, where an edit would outrun reports and tips. */
+  allowsEdits: boolean;
+  /** An author can see who has read their message. */
+  namesReaders: boolean;
   /** A persona that reads like an earlier one gets a number. */
   numbersNamesakes: boolean;
   /** `limits.flood` applies. */
@@ -55,6 +59,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsRoles: false,
     adminRemovesMessages: false,
     allowsPins: false,
+    allowsEdits: true,
+    namesReaders: false,
     numbersNamesakes: false,
     limitsFloods: false,
     foldsOnReports: false,
@@ -74,7 +80,9 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsEarlierMessages: false,
     showsRoles: true,
     adminRemovesMessages: false,
-    allowsPins: false,
+    allowsPins: true,
+    allowsEdits: true,
+    namesReaders: true,
     numbersNamesakes: false,
     limitsFloods: false,
     foldsOnReports: false,
@@ -95,6 +103,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsRoles: false,
     adminRemovesMessages: true,
     allowsPins: true,
+    allowsEdits: false,
+    namesReaders: false,
     numbersNamesakes: true,
     limitsFloods: true,
     foldsOnReports: true,
@@ -115,6 +125,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsRoles: false,
     adminRemovesMessages: false,
     allowsPins: false,
+    allowsEdits: false,
+    namesReaders: false,
     numbersNamesakes: false,
     limitsFloods: false,
     foldsOnReports: false,
@@ -135,6 +147,8 @@ export const kindPolicies: Readonly<Record<ConversationKind, KindPolicy>> = {
     showsRoles: false,
     adminRemovesMessages: false,
     allowsPins: false,
+    allowsEdits: false,
+    namesReaders: false,
     numbersNamesakes: false,
     limitsFloods: false,
     foldsOnReports: false,

@@ -39,6 +39,8 @@ export const messageEnvelopeSchema = z.object({
   /** Someone else's message that replies to me or mentions me. */
   forMe: z.literal(true).optional(),
   createdAt: timeSchema,
+  /** When its author last changed the text. */
+  editedAt: timeSchema.optional(),
   /** On my own messages only. */
   clientId: idSchema.optional(),
   /** A tombstone: taken back by its author, or removed by someone else. */
@@ -54,6 +56,7 @@ export const messageEnvelopeSchema = z.object({
       sender: personSchema.optional(),
       text: z.string().optional(),
       mentions: mentionsSchema,
+      editedAt: timeSchema.optional(),
     })
     .optional(),
   reactions: z.array(z.object({ emoji: z.string(), count: z.int(), mine: z.boolean() })).optional(),

@@ -26,14 +26,14 @@ export const pinEndpoints = {
   add: {
     method: 'put',
     path: '/conversations/:id/pins/:seq',
-    summary: 'As a host, pin a message',
+    summary: 'As a host or admin, pin a message',
     params: messageParams,
     response: pageOf(pinSchema),
   },
   remove: {
     method: 'delete',
     path: '/conversations/:id/pins/:seq',
-    summary: 'As a host, unpin a message',
+    summary: 'As a host or admin, unpin a message',
     params: messageParams,
     response: pageOf(pinSchema),
   },

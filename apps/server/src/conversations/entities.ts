@@ -60,6 +60,10 @@ export class ParticipantRow {
   @Column({ type: 'tinyint' }) listed!: Bit;
   /** Null until they choose. */
   @EnumColumn([...ALERT_LEVELS], { nullable: true }) alerts!: AlertLevel | null;
+  /** These three are how they have arranged it in their list. */
+  @Column({ type: 'tinyint', default: 0 }) pinned!: Bit;
+  @Column({ type: 'int', nullable: true }) archivedSeq!: number | null;
+  @Column({ type: 'tinyint', default: 0 }) markedUnread!: Bit;
   /** The non-contact who opened the chat or added them, until they accept. */
   @IdColumn({ nullable: true }) requestFrom!: string | null;
   /** They see messages after this one. */
@@ -133,6 +137,15 @@ export class MessageRow {
   @TimeColumn() createdAt!: Date;
 }
 
+/** What a message said at revision `rev`, before an edit. It is kept for reports. */
+@Entity('earlier_texts')
+export class EarlierText {
+  @IdColumn({ primary: true, references: 'conversations' }) conversationId!: string;
+  @Column({ type: 'int', primary: true }) seq!: number;
+  @Column({ type: 'int', primary: true }) rev!: number;
+  @Column({ type: 'text' }) text!: string;
+}
+
 /** Purged in batches, as messages are. */
 @Entity('reactions')
 export class Reaction {
@@ -186,6 +199,7 @@ export const conversationEntities = [
   PinRow,
   FoldReport,
   MessageRow,
+  EarlierText,
   Reaction,
   MentionRow,
   PhotoRow,

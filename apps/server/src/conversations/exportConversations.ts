@@ -21,6 +21,12 @@ export function exportConversations(data: DataExport): void {
     `SELECT r.conversationId, r.seq, r.emoji FROM participants p
      JOIN reactions r USING (conversationId, userId) WHERE p.userId = ?`
   );
+  data.addQuery(
+    'textsBeforeEditing',
+    `SELECT e.conversationId, e.seq, e.text FROM participants p
+     JOIN earlier_texts e USING (conversationId) JOIN messages m USING (conversationId, seq)
+     WHERE p.userId = ? AND m.senderId = p.userId ORDER BY e.conversationId, e.seq, e.rev`
+  );
   data.addFiles(async function* () {
     // The sender's index holds these two, so this reads no message.
     const keys = await data.manager.query<MessageKey[]>(

@@ -35,6 +35,7 @@ export { writeRefusal } from './send/newMessage';
 export { recentActivityOf } from './activityLog';
 export { detailsOf } from './content';
 export { readUnreadMentions } from './mentions/unreadMentions';
+export { earlierTextsOf } from './editing/earlierTexts';
 export { exportConversations } from './exportConversations';
 export { readPins } from './pins/readPins';
 export { loadFacts } from './view/facts';

@@ -3,9 +3,11 @@ import type { AccountHooks } from '../people/accountHooks';
 import type { Platform } from '../service/platform';
 import { AccountChanges } from './accountChanges';
 import { Conversations } from './conversations';
+import { installEditing } from './editing/installEditing';
 import { installFolds } from './folds/installFolds';
 import { installMentions } from './mentions/installMentions';
 import { installPins } from './pins/installPins';
+import { installReaders } from './readers/installReaders';
 import { installConversationRoutes, installMessageRoutes } from './routes';
 
 export function installConversations(
@@ -16,6 +18,8 @@ export function installConversations(
   const engine = new Conversations(platform);
   installConversationRoutes(platform, engine);
   installMessageRoutes(platform, engine);
+  installEditing(platform, engine);
+  installReaders(platform, engine);
   installMentions(platform, engine);
   installPins(platform, engine);
   installFolds(platform, engine);

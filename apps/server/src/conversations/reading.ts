@@ -3,6 +3,7 @@ import { Lane, RowsBusy, type LockClause } from '../platform/lane';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
 import { isGone } from './life';
+import { AllRead } from './readers/allRead';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
 import { SELECT_ALL_MEMBERSHIPS, type Membership } from './rows';
@@ -45,11 +46,13 @@ export class Reading {
   });
   /** The furthest that each participant has been told that anyone else has read. */
   private told = new WeakMap<Roster, Map<string, number>>();
+  private readonly allRead: AllRead;
 
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters
   ) {
+    this.allRead = new AllRead(platform);
     platform.bus.onGap(() => {
       this.told = new WeakMap();
     });
@@ -101,6 +104,7 @@ export class Reading {
       const isPrivate = memberships.get(membershipKey(move))?.requestFrom;
       this.announce(move, isPrivate ? undefined : rosters.get(move.conversationId));
     }
+    await this.allRead.announce([...rosters.values()]);
   }
 
   private async store(moves: ReadReport[], lock: LockClause): Promise<void> {

@@ -1,3 +1,4 @@
+import { kindPolicies } from '@hereabouts/contracts';
 import { In } from 'typeorm';
 import type { Tx } from '../db/database';
 import { Contact, type User } from '../people/entities';
@@ -47,7 +48,8 @@ export class Requests {
 
     // They may not know that an empty chat was opened.
     if (conversation.lastSeq === 0) return;
-    sockets.sendOnCommit(tx, [userId], { type: 'conversation.changed', conversationId });
+    const changed = { type: 'conversation.changed', conversationId } as const;
+    sockets.sendOnCommit(tx, [userId], changed);
     const { lastReadSeq: seq, afterSeq } = await requireMembership(
       tx.manager,
       userId,
@@ -55,7 +57,11 @@ export class Requests {
       clock.now()
     );
     const read = { type: 'read', conversationId, seq, mine: false } as const;
-    if (seq > afterSeq) sockets.sendOnCommit(tx, roster.watchersOf(userId), read);
+    if (seq <= afterSeq) return;
+    const watchers = roster.watchersOf(userId);
+    sockets.sendOnCommit(tx, watchers, read);
+    // Theirs may be the last reading that `allReadSeq` waited for.
+    if (!kindPolicies[conversation.kind].hasPeer) sockets.sendOnCommit(tx, watchers, changed);
   }
 
   async acceptAllFrom(tx: Tx, userId: string, fromIds: string[]): Promise<void> {

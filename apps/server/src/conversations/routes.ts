@@ -2,7 +2,6 @@ import {
   conversationEndpoints,
   kindPolicies,
   messageEndpoints,
-  type AlertLevel,
   type Conversation,
 } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
@@ -36,23 +35,29 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     }
   });
 
-  async function setAlerts(
+  /** Saves what a member has chosen for themselves, and tells their other devices. */
+  async function choose(
     userId: string,
     conversationId: string,
-    alerts: AlertLevel | null
+    choices: Partial<ParticipantRow>
   ): Promise<Conversation> {
-    await db.manager.update(ParticipantRow, { conversationId, userId }, { alerts });
+    if (Object.values<unknown>(choices).some(choice => choice !== undefined))
+ await db.manager.update(ParticipantRow, { conversationId, userId }, choices);
     const conversation = await engine.describe(userId, conversationId);
     platform.sockets.send([userId], { type: 'conversation.changed', conversationId });
     return conversation;
   }
 
   http.route(conversationEndpoints.setAlerts, ({ userId, params, body }) =>
-    setAlerts(userId, params.id, body.alerts)
+    choose(userId, params.id, { alerts: body.alerts })
   );
 
   http.route(conversationEndpoints.mute, ({ userId, params, body }) =>
-    setAlerts(userId, params.id, body.muted ? 'none' : null)
+    choose(userId, params.id, { alerts: body.muted ? 'none' : null })
+  );
+
+  http.route(conversationEndpoints.arrange, ({ userId, params, body }) =>
+    choose(userId, params.id, { pinned: asBit(body.pinned), archivedSeq: body.archivedSeq, markedUnread: asBit(body.markedUnread) })
   );
 
   http.route(conversationEndpoints.read, ({ userId, params, body }) =>
@@ -144,6 +149,11 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   sockets.on('read', ({ conversationId, seq }, { userId, id }) =>
     engine.reading.report({ conversationId, userId, seq, connectionId: id })
   );
+}
+
+function asBit(flag: boolean | undefined): 0 | 1 | undefined {
+  if (flag === undefined) return undefined;
+  return flag ? 1 : 0;
 }
 
 /** Any persona that someone has had in a pulse leads to them. */

@@ -18,7 +18,7 @@ const COLLECTED: { what: string; use: string; kept: string }[] = [
   {
     what: 'Messages, polls, votes and reactions',
     use: 'We store them to deliver them and to let you search them. They are not end-to-end encrypted, so the people who run the server could read them. Anyone in range of a pulse can read and search it, even without joining.',
-    kept: 'in pulses and meet chats, until a day after they fade or end. In other chats, until the last participant leaves. The text of a message that you delete is erased at once.',
+    kept: 'in pulses and meet chats, until a day after they fade or end. In other chats, until the last participant leaves. What a message said before you edited it stays with the message, and moderators see it only in a report. The text of a message that you delete is erased at once, with its earlier versions.',
   },
   {
     what: 'Your location',

@@ -3,6 +3,7 @@ import type { EntityManager } from 'typeorm';
 import {
   ConversationRow,
   directChatOf,
+  earlierTextsOf,
   findMemberships,
   isGone,
   knownPersona,
@@ -24,15 +25,17 @@ const COPIED_MESSAGES = 10;
 /** A reported person's words are looked for among this many of the newest messages. */
 const SEARCHED_MESSAGES = 500;
 
-function transcript(newestFirst: Message[]): CopiedMessage[] {
-  return newestFirst.toReversed().map(message => ({
+function transcript(manager: EntityManager, newestFirst: Message[]): Promise<CopiedMessage[]> {
+  const copies = newestFirst.toReversed().map(async message => ({
     seq: message.seq,
     createdAt: message.createdAt,
     from: message.sender.name,
     text: message.text,
     poll: message.type === 'poll' ? message.poll : undefined,
     deleted: message.deleted,
+    earlierTexts: await earlierTextsOf(manager, message),
   }));
+  return Promise.all(copies);
 }
 
 export function evidenceCollectors(clock: Clock): Collectors {
@@ -48,7 +51,7 @@ export function evidenceCollectors(clock: Clock): Collectors {
     const newest = await readMessages(manager, viewerForReport(membership), range);
     const theirs = newest.filter(({ sender }) => sender.id === personId);
     const { kind, title } = membership;
-    return { conversationId, kind, title, messages: transcript(theirs.slice(0, COPIED_MESSAGES)) };
+    return { conversationId, kind, title, messages: await transcript(manager, theirs.slice(0, COPIED_MESSAGES)) };
   }
 
   return {
@@ -61,7 +64,7 @@ export function evidenceCollectors(clock: Clock): Collectors {
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
       const { kind, title } = membership;
-      return { accusedId: senderId, seen: { kind, title, messages: transcript(messages) } };
+      return { accusedId: senderId, seen: { kind, title, messages: await transcript(manager, messages) } };
     },
 
     // Anyone who knows a pulse's id can read this much of it.

@@ -2,6 +2,8 @@ import type { CardDetails, ConversationKind, Message, PollOutline } from '@herea
 
 export interface CopiedMessage extends Pick<Message, 'seq' | 'createdAt' | 'text' | 'deleted'> {
   from: string;
+  /** What it said before each edit, oldest first. */
+  earlierTexts?: string[];
   /** Its question is the `text`. */
   poll?: PollOutline | null;
 }

@@ -6,6 +6,7 @@ import { board } from './board';
 import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
+import { everyday } from './everyday';
 import { folds } from './folds';
 import { invitations } from './invitations';
 import { meet } from './meet';
@@ -23,6 +24,7 @@ const errors = {
   ...auth.errors,
   ...people.errors,
   ...chat.errors,
+  ...everyday.errors,
   ...pulses.errors,
   ...board.errors,
   ...folds.errors,
@@ -41,6 +43,7 @@ export const en = {
   requests,
   settings,
   chat,
+  everyday,
   pulses,
   board,
   folds,

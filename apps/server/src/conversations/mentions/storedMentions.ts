@@ -58,3 +58,16 @@ export function mentionWrites(added: MessageFacts[]): Statement[] {
   // A message may name the same person twice.
   return [['INSERT IGNORE INTO mentions (conversationId, userId, seq, personId) VALUES ?', [rows]]];
 }
+
+/** After an edit, which may have changed whom a message names. */
+export async function refileMentions(manager: EntityManager, facts: MessageFacts): Promise<void> {
+  const { conversationId, seq } = facts.row;
+  // By way of the participants, since the table's key has the addressee before the message.
+  await manager.query(
+    `DELETE t FROM participants p STRAIGHT_JOIN mentions t
+       ON t.conversationId = p.conversationId AND t.userId = p.userId AND t.seq = ?
+     WHERE p.conversationId = ?`,
+    [seq, conversationId]
+  );
+  for (const write of mentionWrites([facts])) await manager.query(...write);
+}

@@ -49,6 +49,7 @@ export function messageView(facts: MessageFacts, viewer: Viewer): Message {
     mine,
     forMe: isAddressed && !mine ? true : undefined,
     createdAt: row.createdAt.toISOString(),
+    editedAt: detailsOf(row, 'text')?.editedAt,
     clientId: mine ? row.clientId : undefined,
     deleted: row.deleted ?? undefined,
     folded: row.folded ?? undefined,
@@ -98,7 +99,8 @@ function quoteView({ quoted }: MessageFacts, viewer: Viewer): Message['quote'] {
   const text = textView(quoted);
   if (text === null || !isShown) return { seq: row.seq };
   const whole = { text, mentions: mentionsView(quoted) };
-  return { seq: row.seq, sender, ...excerptOf(whole, limits.message.quoteLength) };
+  const editedAt = detailsOf(row, 'text')?.editedAt;
+  return { seq: row.seq, sender, editedAt, ...excerptOf(whole, limits.message.quoteLength) };
 }
 
 /** Without the accounts. Alike for every viewer, or a block would show whose alias is mentioned. */

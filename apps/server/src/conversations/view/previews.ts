@@ -1,4 +1,4 @@
-import { excerptOf, limits, type Conversation, type Message } from '@hereabouts/contracts';
+import { excerptOf, limits, shownAsReadSeq, type Conversation, type Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blockedReach } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
@@ -15,6 +15,7 @@ interface Preview extends Pick<
   Conversation,
   'me' | 'peer' | 'request' | 'lastMessage' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
 > {
+  allReadSeq: number;
   version: string;
 }
 
@@ -26,8 +27,9 @@ function versionOf({ rev, rosterStamp, lastReadSeq }: Membership): string {
   return `${rev} ${rosterStamp} ${lastReadSeq}`;
 }
 
-function awaitsReaders({ participantCount, lastSeq }: Membership, othersReadSeq = 0): boolean {
-  return participantCount <= limits.conversation.crowd && othersReadSeq < lastSeq;
+function awaitsReaders({ kind, participantCount, lastSeq }: Membership, known?: Preview): boolean {
+  const readSeq = known ? shownAsReadSeq({ ...known, kind }) : 0;
+  return participantCount <= limits.conversation.crowd && readSeq < lastSeq;
 }
 
 function cutShort(message: Message): Message {
@@ -51,14 +53,14 @@ export async function readPreviews(
   }
   const changed = memberships.filter(membership => !previews.has(membership.id));
   const awaiting = memberships.filter(membership =>
-    awaitsReaders(membership, previews.get(membership.id)?.othersReadSeq)
+    awaitsReaders(membership, previews.get(membership.id))
   );
   if (changed.length + awaiting.length === 0) return previews;
 
   const visibility = await Visibility.of(manager, userId);
   const viewers = changed.map(membership => visibility.viewer(membership));
   const queries = new SummaryQueries(manager, userId);
-  const [lastMessages, unreadCounts, mentionSeqs, peers, othersReadSeqs] = await Promise.all([
+  const [lastMessages, unreadCounts, mentionSeqs, peers, readSeqs] = await Promise.all([
     queries.lastMessages(viewers),
     queries.unreadCounts(viewers),
     unreadMentionSeqs(
@@ -66,7 +68,7 @@ export async function readPreviews(
       viewers.filter(viewer => viewer.lastSeq > viewer.lastReadSeq)
     ),
     queries.peers(viewers),
-    queries.othersReadSeqs(awaiting.map(membership => visibility.viewer(membership))),
+    queries.readSeqs(awaiting.map(membership => visibility.viewer(membership))),
   ]);
   const personOf = await loadPeople(manager, [
     ...changed,
@@ -86,13 +88,14 @@ export async function readPreviews(
       peer: peer ? personOf(peer.personId) : null,
       request: viewer.requestFrom ? { from: personOf(viewer.requestFrom) } : undefined,
       lastMessage: last ? cutShort(messageView(plainFacts(last, personOf), viewer)) : null,
-      unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id) ?? 0),
+      unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id)?.unreadCount ?? 0),
       mentionSeqs: reach === 'blocked_by_you' ? undefined : mentionSeqs.get(viewer.id),
       othersReadSeq: 0,
+      allReadSeq: 0,
     });
   }
-  for (const [id, othersReadSeq] of othersReadSeqs) {
-    previews.set(id, { ...found(previews.get(id)), othersReadSeq });
+  for (const [id, { othersReadSeq, allReadSeq }] of readSeqs) {
+    previews.set(id, { ...found(previews.get(id)), othersReadSeq, allReadSeq: allReadSeq ?? 0 });
   }
   return previews;
 }

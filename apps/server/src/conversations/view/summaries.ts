@@ -1,4 +1,4 @@
-import type { Conversation } from '@hereabouts/contracts';
+import { kindPolicies, type Conversation } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
 import type { Bus } from '../../bus/bus';
@@ -47,7 +47,7 @@ export async function describeConversation(
 }
 
 function summarise(membership: Membership, previews: Previews, now: number): Conversation {
-  const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq } = found(
+  const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq, allReadSeq } = found(
     previews.get(membership.id)
   );
   return {
@@ -70,6 +70,10 @@ function summarise(membership: Membership, previews: Previews, now: number): Con
     mentionSeqs,
     lastReadSeq: membership.lastReadSeq,
     othersReadSeq,
+    allReadSeq: allReadSeq > 0 && !kindPolicies[membership.kind].hasPeer ? allReadSeq : undefined,
+    pinned: membership.pinned ? true : undefined,
+    archivedSeq: membership.archivedSeq ?? undefined,
+    markedUnread: membership.markedUnread ? true : undefined,
     rev: membership.rev,
     epoch: epochOf(membership),
     lifetime: lifetimeOf(membership, now),

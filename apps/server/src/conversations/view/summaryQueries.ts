@@ -8,6 +8,12 @@ import { canSee, IS_UNFOLDED, visibleWhere, type Viewer } from './visibility';
 type Entry = Membership & Viewer;
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
 
+interface ReadSeqs {
+  othersReadSeq: number;
+  /** Null for someone who is alone there. */
+  allReadSeq: number | null;
+}
+
 function byConversation<Row extends { conversationId: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.conversationId, row]));
 }
@@ -48,7 +54,7 @@ export class SummaryQueries {
     return newest;
   }
 
-  unreadCounts(entries: Entry[]): Promise<Map<string, number>> {
+  unreadCounts(entries: Entry[]): Promise<Map<string, { unreadCount: number }>> {
     const unread = entries.filter(entry => entry.lastSeq > entry.lastReadSeq);
     return this.tally(unread, (alike, ignored) => {
       const ranges = alike.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
@@ -58,7 +64,7 @@ export class SummaryQueries {
         lastSeq,
       ]);
       return [
-        `SELECT conversationId, SUM(senderId NOT IN (?)) AS figure FROM messages m FORCE INDEX (PRIMARY)
+        `SELECT conversationId, SUM(senderId NOT IN (?)) AS unreadCount FROM messages m FORCE INDEX (PRIMARY)
          WHERE NOT silent AND deleted IS NULL AND ${IS_UNFOLDED} AND (${ranges})
          GROUP BY conversationId`,
         [ignored, ...bounds],
@@ -78,33 +84,37 @@ export class SummaryQueries {
     );
   }
 
-  othersReadSeqs(entries: Entry[]): Promise<Map<string, number>> {
+  /** The second figure follows the rule of `seqKnownTo`. */
+  readSeqs(entries: Entry[]): Promise<Map<string, ReadSeqs>> {
     return this.tally(entries, (alike, ignored) => [
-      `SELECT conversationId, MAX(IF(userId IN (?), 0, lastReadSeq)) AS figure
-       FROM participants FORCE INDEX (PRIMARY)
-       WHERE conversationId IN (?) AND lastReadSeq > afterSeq AND requestFrom IS NULL
-       GROUP BY conversationId`,
-      [ignored, alike.map(({ id }) => id)],
+      `SELECT conversationId,
+         MAX(IF(userId IN (?) OR requestFrom IS NOT NULL OR lastReadSeq <= afterSeq, 0, lastReadSeq))
+           AS othersReadSeq,
+         MIN(CASE WHEN userId = ? OR leftAt IS NOT NULL THEN NULL
+           WHEN userId IN (?) OR requestFrom IS NOT NULL THEN afterSeq ELSE lastReadSeq END)
+           AS allReadSeq
+       FROM participants FORCE INDEX (PRIMARY) WHERE conversationId IN (?) GROUP BY conversationId`,
+      [ignored, this.userId, ignored, alike.map(({ id }) => id)],
     ]);
   }
 
-  /** A figure for each conversation, which ignores the member and those hidden from them there. */
-  private async tally(
+  /** Figures for each conversation, which ignore the member and those hidden from them there. */
+  private async tally<Figures>(
     subjects: Entry[],
     statementFor: (alike: Membership[], ignoredIds: string[]) => Statement
-  ): Promise<Map<string, number>> {
+  ): Promise<Map<string, Figures>> {
     const parts = [...new Set(subjects.map(entry => entry.hidden))].map(hidden =>
       statementFor(
         subjects.filter(entry => entry.hidden === hidden),
         [this.userId, ...hidden]
       )
     );
-    const rows = await this.select<{ conversationId: string; figure: number }>(
+    const rows = await this.select<Figures & { conversationId: string }>(
       parts,
       parts.map(([sql]) => sql).join(' UNION ALL '),
       parts.flatMap(([, values]) => values)
     );
-    return new Map(rows.map(({ conversationId, figure }) => [conversationId, figure]));
+    return byConversation(rows);
   }
 
   private async select<Row>(subjects: unknown[], sql: string, values: unknown[]): Promise<Row[]> {

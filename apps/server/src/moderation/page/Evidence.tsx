@@ -50,6 +50,12 @@ const Bubble: FC<{ message: CopiedMessage; isReported: boolean }> = ({ message, 
         {isReported && <span> · reported</span>}
       </p>
       <Content message={message} />
+      {message.earlierTexts?.map((text, index) => (
+        <p class="words">
+          <i class="muted">{index === 0 ? 'Edited. It first said: ' : 'Then: '}</i>
+          <bdi>{text}</bdi>
+        </p>
+      ))}
       <time datetime={message.createdAt} title={dateAndTime.format(sentAt)}>
         {clockTime.format(sentAt)}
       </time>

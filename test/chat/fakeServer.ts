@@ -2,6 +2,7 @@ import {
   clientEventSchema,
   conversationEndpoints,
   errorCatalog,
+  editEndpoints,
   messageEndpoints,
   tolerant,
   type ClientEvent,
@@ -114,9 +115,10 @@ export class FakeServer {
       Object.assign(conversation.facts, body, { muted: body?.alerts === 'none' });
       return conversation.summary();
     }
-    if (endpoint === messageEndpoints.react) {
+    if (endpoint === messageEndpoints.react || endpoint === editEndpoints.edit) {
       const message = conversation.messages.find(({ seq }) => seq === params?.seq);
       if (!message || message.deleted) throw new ApiError('not_found');
+      if (endpoint === editEndpoints.edit) return conversation.change(message, { ...body, editedAt: new Date().toISOString() });
       const reactions = body?.emoji ? [{ emoji: body.emoji, count: 1, mine: true }] : undefined;
       return conversation.change(message, { reactions });
     }

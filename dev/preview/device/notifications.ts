@@ -52,6 +52,10 @@ export function createNotifications(
     checkPermission: () => permissions.check('notifications'),
     requestPermission: () => permissions.request('notifications'),
     show: async notification => show(notification),
+    rewrite: async notification =>
+      store.setState(({ notifications }) => ({
+        notifications: notifications.map(shown => (shown.id === notification.id ? notification : shown)),
+      })),
     async schedule(notification, atMs) {
       cancel(notification.id);
       if (!isAllowed()) return;

@@ -13,5 +13,6 @@ export function startAi({ chat, queryClient }: ChatServices): Unsubscribe {
       forgetSuggestions(queryClient, retraction.conversationId);
       redactCatchUp(queryClient, retraction);
     }),
+    chat.events.edited.subscribe(message => redactCatchUp(queryClient, message)),
   ]);
 }

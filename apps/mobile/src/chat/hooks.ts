@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useChat } from './ChatContext';
 import { latestFirst, type ChatState } from './engine/state';
 import type { ChatEvents } from './engine/sync';
+import { isArchived } from './list/arrangement';
 
 export function useChatState<Selected>(select: (state: ChatState) => Selected): Selected {
   return useStore(useChat().view, select);
@@ -20,14 +21,14 @@ export function useConversation(id: string): Conversation | undefined {
 
 function alertingCount(conversation: Conversation): number {
   const counts = { all: conversation.unreadCount, mentions: conversation.mentionCount, none: 0 };
-  return counts[alertLevelOf(conversation)];
+  return Math.max(counts[alertLevelOf(conversation)], conversation.markedUnread ? 1 : 0);
 }
 
-/** The unread messages that I would be alerted to. */
+/** The unread messages that I would be alerted to. A chat marked unread counts as one. */
 export function useUnreadTotal(): number {
   return useChatState(({ conversations }) =>
     Object.values(conversations).reduce(
-      (total, conversation) => total + alertingCount(conversation),
+      (total, conversation) => total + (isArchived(conversation) ? 0 : alertingCount(conversation)),
       0
     )
   );

@@ -2,6 +2,7 @@ import type { Message } from '@hereabouts/contracts';
 import type { QueryKey } from '@tanstack/react-query';
 import { together, type Unsubscribe } from '../api/signal';
 import { patchAnswer } from '../core/queries/queryClient';
+import { withEditedQuote } from './engine/merge';
 import { messageWithPeople } from './engine/peopleUpdates';
 import type { ChatServices } from './start';
 
@@ -33,6 +34,9 @@ export function followMessageCopies(
         return held.quote?.seq === seq ? { ...held, quote: { seq } } : held;
       });
     }),
+    chat.events.edited.subscribe(edited =>
+      rewrite(edited.conversationId, held => (held.seq === edited.seq ? edited : withEditedQuote(held, edited)))
+    ),
     socket.on('people.updated', update =>
       rewrite(update.conversationId, held => messageWithPeople(held, update))
     ),

@@ -129,6 +129,8 @@ export interface DeviceNotifications {
   requestPermission(): Promise<'granted' | 'denied'>;
   /** Does nothing without permission, like `schedule`. */
   show(notification: LocalNotification): Promise<void>;
+  /** Changes the words of one that is still shown, without alerting again. */
+  rewrite(notification: LocalNotification): Promise<void>;
   /** `atMs` is on the phone's own clock. A time that has passed shows it now. */
   schedule(notification: LocalNotification, atMs: number): Promise<void>;
   /** Each way of cancelling covers both shown and scheduled notifications. */

@@ -7,6 +7,7 @@ import { List } from '../core/ui/List';
 import { QueryState } from '../core/ui/QueryState';
 import { useContacts, useMemberSearch } from './directory';
 import { finderRows } from './finderRows';
+import { NobodyFound } from './NobodyFound';
 
 interface PeopleFinderProps {
   /** Shown above the contacts while nothing is being searched for. */
@@ -32,7 +33,6 @@ export function PeopleFinder({
   );
   const query = searching ? search : contacts;
   const partial = rows.length > 0 && query.data === undefined && query.isPaused;
-  const nobody = searching ? 'noResults' : 'noContacts';
 
   return (
     <>
@@ -75,12 +75,12 @@ export function PeopleFinder({
           ) : (
             <QueryState compact query={query}>
               {() =>
-                rows.length === 0 && (
+                rows.length === 0 && (searching ? <NobodyFound /> :
                   <EmptyState
                     compact
                     icon="account-search-outline"
-                    title={t(`finder.${nobody}.title`)}
-                    body={t(`finder.${nobody}.body`)}
+                    title={t('finder.noContacts.title')}
+                    body={t('finder.noContacts.body')}
                   />
                 )
               }

@@ -28,7 +28,7 @@ const SEARCH_OPTIONS = {
     query?.queryKey.at(-1) ? previous : undefined,
 };
 
-/** Results mix conversations, so they must go by themselves when a message in them does. */
+/** Results mix conversations, so they must go by themselves when a message in them goes or changes. */
 function useForgetRetracted(queryKey: QueryKey, shown: Message[] | undefined): void {
   const { queryClient } = useServices();
   function forget({ conversationId, seq }: { conversationId: string; seq?: number }): void {
@@ -40,6 +40,7 @@ function useForgetRetracted(queryKey: QueryKey, shown: Message[] | undefined): v
       void queryClient.resetQueries({ queryKey });
   }
   useChatEvent('retracted', forget);
+  useChatEvent('edited', forget);
   useChatEvent('erased', forget);
 }
 

@@ -1,5 +1,7 @@
 import { useUnreadTotal } from '../chat/hooks';
+import { PinStrip } from '../chat/pins/PinStrip';
 import { startChat } from '../chat/start';
+import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import type { AppFeature } from './AppFeature';
@@ -8,5 +10,6 @@ export const chatFeature: AppFeature = {
   start: startChat,
   tabs: { Chats: ChatsScreen },
   tabBadges: { Chats: useUnreadTotal },
-  screens: { Conversation: { component: ConversationScreen } },
+  screens: { Conversation: { component: ConversationScreen }, ArchivedChats: { component: ArchivedChatsScreen } },
+  chat: { kinds: { group: { Banner: PinStrip } } },
 };

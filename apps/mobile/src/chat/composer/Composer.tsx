@@ -2,6 +2,7 @@ import { limits } from '@hereabouts/contracts';
 import {
   IconButton,
   spacing,
+  TapGuard,
   Text,
   textDirection,
   touchTarget,
@@ -12,6 +13,7 @@ import {
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { EditBar } from '../editing/EditBar';
 import { MentionPicker } from '../mentions/MentionPicker';
 import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
@@ -25,18 +27,21 @@ const MOST_LINES = 5;
 
 export function Composer(slot: ComposerProps): ReactElement {
   const { composer } = slot;
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'everyday']);
   const { colors, scheme } = useTheme();
   const field = useRef<TextFieldRef>(null);
   const [focused, setFocused] = useState(false);
+  const [savedEdits, setSavedEdits] = useState(0);
   const text = useDraft(composer, draft => draft.text);
   const { length, sendable } = measure(text);
+  const editedSeq = useDraft(composer, composer.getEditedSeq);
   const tooLong = length > MAX_LENGTH;
   const outline = focused ? colors.accent : colors.line;
 
   useEffect(() => composer.focusWanted.subscribe(() => field.current?.focus()), [composer]);
 
   function send(): void {
+    if (editedSeq) setSavedEdits(savedEdits + 1);
     composer.send();
     composer.focus();
   }
@@ -45,14 +50,14 @@ export function Composer(slot: ComposerProps): ReactElement {
     <View style={styles.composer}>
       <MentionPicker {...slot} />
       <FloodWait {...slot} />
-      <ReplyBar {...slot} />
+      {editedSeq ? <EditBar {...slot} seq={editedSeq} /> : <ReplyBar {...slot} />}
       {length >= COUNTED_FROM && (
         <Text tabular variant="meta" align="right" tone={tooLong ? 'danger' : 'muted'}>
           {t(tooLong ? 'composer.tooLong' : 'composer.count', { length, max: MAX_LENGTH })}
         </Text>
       )}
       <View style={styles.line}>
-        <ComposerMenu {...slot} />
+        {!editedSeq && <ComposerMenu {...slot} />}
         <View
           style={[
             styles.box,
@@ -75,18 +80,20 @@ export function Composer(slot: ComposerProps): ReactElement {
             style={[styles.field, { color: colors.text, writingDirection: textDirection(text) }]}
           />
           <View style={styles.buttons}>
-            <Slot name="ComposerButton" {...slot} />
+            {!editedSeq && <Slot name="ComposerButton" {...slot} />}
           </View>
         </View>
         <IconButton
           variant="filled"
-          icon="arrow-up"
+          icon={editedSeq ? 'check' : 'arrow-up'}
           tone={sendable ? 'accent' : undefined}
-          label={t('composer.send')}
+          label={t(editedSeq ? 'everyday:edit.save' : 'composer.send')}
           disabled={!sendable}
           onPress={send}
         />
       </View>
+      {/* Saving puts the draft's Send under the finger. */}
+      {savedEdits > 0 && <TapGuard key={savedEdits} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { cleanText, limits, textLength, type PickedPerson } from '@hereabouts/contracts';
+import { cleanText, limits, textLength, type Message, type PickedPerson } from '@hereabouts/contracts';
 import { useSyncExternalStore } from 'react';
 import { createSignal, type Signal } from '../../api/signal';
 import type { Chat } from '../engine/chat';
@@ -14,6 +14,7 @@ import {
 
 /** What is being written. It lives outside React, so that a keystroke redraws only the field. */
 interface ComposerModel extends ComposerHandle {
+  /** What the field holds: the edit under way, or else the draft. */
   getDraft: () => Draft;
   focusWanted: Signal;
   /** Sets the text, and tells the others that I am typing. */
@@ -21,7 +22,12 @@ interface ComposerModel extends ComposerHandle {
   getNameBeingTyped: () => string | undefined;
   /** Puts this person in place of the name being typed. */
   mention: (person: PickedPerson) => void;
+  /** Sends the draft, or saves the edit under way. */
   send: () => void;
+  /** Lends the field to a message of mine. The draft comes back afterwards. */
+  edit: (message: Message) => void;
+  getEditedSeq: () => number | undefined;
+  stopEditing: () => void;
 }
 
 export interface ComposerProps extends ConversationProps {
@@ -41,9 +47,22 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
   const { drafts } = chat;
   const focusWanted = createSignal();
   const sent = createSignal();
-  const getDraft = (): Draft => drafts.get(conversationId);
-  const change = (parts: Partial<Draft>): void =>
-    drafts.set(conversationId, { ...getDraft(), ...parts });
+  const stored = (): Draft => drafts.get(conversationId);
+  const getDraft = (): Draft => stored().edit ?? stored();
+  const setEdit = (edit: Draft['edit']): void => drafts.set(conversationId, { ...stored(), edit });
+
+  function change(parts: Partial<Draft>): void {
+    const { edit } = stored();
+    if (edit) setEdit({ ...edit, ...parts });
+    else drafts.set(conversationId, { ...stored(), ...parts });
+  }
+
+  function saveEdit(edit: NonNullable<Draft['edit']>): void {
+    const content = { text: cleanText(edit.text), mentions: stillMentioned(edit) };
+    chat.changes.add({ kind: 'edit', conversationId, seq: edit.seq, ...content });
+    setEdit(undefined);
+  }
+
   let lastEdit = { text: '', caret: 0 };
 
   return {
@@ -67,7 +86,7 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
       const draft = getDraft();
       lastEdit = { text, caret: caretAfterEdit(draft.text, text) };
       change({ text, mentions: stillMentioned({ ...draft, text }) });
-      if (text) chat.announceTyping(conversationId);
+      if (text && !stored().edit) chat.announceTyping(conversationId);
     },
     getNameBeingTyped: () =>
       getDraft().text === lastEdit.text ? nameBeingTyped(getDraft(), lastEdit.caret) : undefined,
@@ -75,9 +94,17 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
       if (getDraft().text === lastEdit.text) change(withPicked(getDraft(), lastEdit.caret, person));
       focusWanted.emit();
     },
+    edit({ seq, text, mentions }) {
+      const content = { text: text ?? '', mentions };
+      setEdit({ ...content, seq, mentions: stillMentioned(content) });
+    },
+    getEditedSeq: () => stored().edit?.seq,
+    stopEditing: () => setEdit(undefined),
     send() {
       const { text, replyToSeq, asTip } = getDraft();
       if (!measure(text).sendable) return;
+      const { edit } = stored();
+      if (edit) return saveEdit(edit);
       const mentions = stillMentioned(getDraft());
       void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq, mentions, asTip });
       drafts.clear(conversationId);

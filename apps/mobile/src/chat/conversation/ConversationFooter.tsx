@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockOn, useUnblock } from '../../people/blocks';
 import { Composer } from '../composer/Composer';
-import type { ComposerProps } from '../composer/composerModel';
+import { useDraft, type ComposerProps } from '../composer/composerModel';
 import { conversationTitle, isClosed } from '../conversationFacts';
 import { useKindExtension } from '../extension';
 import { Slot } from '../Slot';
@@ -19,6 +19,7 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
   const { ClosingCard } = useKindExtension(conversation.kind);
   const block = useBlockOn(conversation.peer ? knownAs(conversation.peer) : undefined);
   const unblock = useUnblock();
+  const editedSeq = useDraft(slot.composer, slot.composer.getEditedSeq);
 
   if (isClosed(conversation)) {
     return (
@@ -68,9 +69,9 @@ export function ConversationFooter(slot: ComposerProps): ReactElement {
         {conversation.request && (
           <RequestBar conversation={conversation} from={conversation.request.from} />
         )}
-        <Slot name="ComposerPanel" {...slot} />
+        {!editedSeq && <Slot name="ComposerPanel" {...slot} />}
       </Panels>
-      <Slot name="ComposerDock" {...slot} />
+      {!editedSeq && <Slot name="ComposerDock" {...slot} />}
       <Composer {...slot} />
     </>
   );

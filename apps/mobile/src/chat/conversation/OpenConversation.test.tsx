@@ -36,7 +36,7 @@ async function show(
   const { clock, socket } = phone;
   const queryClient = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
   const foreground = createStore<boolean>(() => true);
-  const services = { clock, socket, queryClient, foreground, ticker: createTicker(clock) };
+  const services = { device: { region: 'GB' }, clock, socket, queryClient, foreground, ticker: createTicker(clock) };
   const screen = await renderThemed(
     <ServicesContext value={services as Services}>
       <QueryClientProvider client={queryClient}>
@@ -151,6 +151,24 @@ it("asks before opening a stranger's link", async () => {
   room.say('Look at https://example.com');
   await screen.getByRole('link').click();
   await expect.element(screen.getByRole('dialog')).toHaveTextContent('It leads to:example.com');
+});
+
+it('reads 2,000 unread messages only as far as they were on screen', async () => {
+  const server = new FakeServer();
+  const room = server.add({ kind: 'pulse', lastReadSeq: 100 });
+  for (let n = 1; n <= 2100; n += 1) room.store(`Line ${n}.`);
+  const { screen, phone } = await show(server, room);
+  const held = () => phone.state.conversations[room.id];
+  await expect.element(screen.getByText('Line 101.')).toBeInViewport();
+  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBeGreaterThan(100);
+  room.say('One more');
+  await expect.poll(() => held().lastMessage.seq).toBe(2101);
+
+  await expect.element(screen.getByText(`Line ${held().lastReadSeq}.`)).toBeInViewport();
+  expect(held().unreadCount).toBe(2101 - held().lastReadSeq);
+
+  await screen.getByRole('button', { name: 'Jump to latest' }).click();
+  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBe(2101);
 });
 
 it('leaves messages unread until they have loaded', async () => {

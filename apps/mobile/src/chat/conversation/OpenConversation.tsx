@@ -11,7 +11,6 @@ import { PersonSheets } from '../PersonSheets';
 import { usePaced } from '../usePaced';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
-import { useReading } from './useReading';
 
 interface OpenConversationProps extends ConversationProps {
   destination: Destination;
@@ -21,7 +20,6 @@ export function OpenConversation({
   conversation,
   destination,
 }: OpenConversationProps): ReactElement {
-  useReading(conversation);
   // Every message changes the conversation. The rows follow at full speed, the rest need not.
   return <Layout conversation={usePaced(conversation)} destination={destination} />;
 }

@@ -1,5 +1,6 @@
 import {
   conversationEndpoints,
+  editEndpoints,
   messageEndpoints,
   type Conversation,
   type Message,
@@ -10,6 +11,7 @@ import type { Api } from '../../api/client';
 import type { Cancel, Timers } from '../../api/clock';
 import { coalesce } from '../../core/timing/pacing';
 import type { Conversations } from './conversations';
+import type { Outbox } from './outbox';
 import type { ChatStore, QueuedChange } from './state';
 
 /** Choices that show at once, and wait on the phone until the server has them. */
@@ -24,6 +26,7 @@ interface ChangesOptions {
   api: Pick<Api, 'call'>;
   clock: Timers;
   conversations: Conversations;
+  outbox: Pick<Outbox, 'keepRefusedEdit'>;
   receive: (message: Message) => void;
   persist: () => Promise<void>;
   onChangeRefused: (change: QueuedChange, error: unknown) => void;
@@ -36,8 +39,18 @@ function subjectOf(change: QueuedChange): string {
 
 /** The conversation as it will be once the server has this change. */
 export function withChange(conversation: Conversation, change: QueuedChange): Conversation {
-  if (change.conversationId !== conversation.id || change.kind !== 'alerts') return conversation;
-  return { ...conversation, alerts: change.alerts, muted: change.alerts === 'none' };
+  if (change.conversationId !== conversation.id) return conversation;
+  switch (change.kind) {
+    case 'alerts':
+      return { ...conversation, alerts: change.alerts, muted: change.alerts === 'none' };
+    case 'place':
+      return { ...conversation, pinned: change.pinned, archivedSeq: change.archivedSeq };
+    case 'unreadMark':
+      return { ...conversation, markedUnread: change.markedUnread };
+    case 'reaction':
+    case 'edit':
+      return conversation;
+  }
 }
 
 export function createChanges(options: ChangesOptions): Changes {
@@ -60,6 +73,16 @@ export function createChanges(options: ChangesOptions): Changes {
           params: { id, seq: change.seq },
           body: { emoji: change.emoji },
         });
+      case 'edit':
+        return api.call(editEndpoints.edit, {
+          params: { id, seq: change.seq },
+          body: { text: change.text, mentions: change.mentions ?? [] },
+        });
+      case 'place':
+      case 'unreadMark': {
+        const { kind, conversationId, ...body } = change;
+        return api.call(conversationEndpoints.arrange, { params: { id }, body });
+      }
     }
   }
 
@@ -81,6 +104,8 @@ export function createChanges(options: ChangesOptions): Changes {
         cancelRetry ??= clock.after(backoffMs(failures++), resume);
         return;
       }
+      if (change.kind === 'edit' && store.getState().changes.includes(change))
+        options.outbox.keepRefusedEdit(change.conversationId, change);
       finish(change);
       options.onChangeRefused(change, error);
       void conversations.refresh(change.conversationId);

@@ -58,6 +58,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     pinned: createSignal(),
     sent: createSignal(),
     delivered: createSignal(),
+    edited: createSignal(),
     retracted: createSignal(),
     erased: createSignal(),
   };
@@ -75,6 +76,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     ...dependencies,
     store,
     conversations,
+    outbox,
     receive,
     persist: unsent.flush,
   });
@@ -96,11 +98,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
   ];
 
   const listen = (): Unsubscribe[] => [
-    events.message.subscribe(({ conversation: { id }, message }) => {
-      typing.finish(id, message.sender);
-      // At once, so that no badge ever counts a message that is on screen.
-      if (watched.has(id)) sync.markRead(id, message.seq);
-    }),
+    events.message.subscribe(({ conversation, message }) => typing.finish(conversation.id, message.sender)),
     socket.on('typing', typing.hear),
     socket.onResync(outbox.resume),
     socket.onResync(changes.resume),

@@ -19,7 +19,7 @@ export function createDrafts(store: ChatStore): Drafts {
     clear: id => put(store, 'drafts', id, undefined),
     set(id, draft) {
       const isBlank =
-        !draft.text && !draft.replyToSeq && !draft.asTip && !draft.suggestion?.replaced.text;
+        !draft.text && !draft.edit && !draft.replyToSeq && !draft.asTip && !draft.suggestion?.replaced.text;
       put(store, 'drafts', id, isBlank ? undefined : draft);
     },
   };
@@ -41,5 +41,5 @@ export function ownContent({ suggestion, ...shown }: Draft): Content {
 
 /** What is worth keeping of a draft that can't be sent. Empty if nothing is. */
 export function ownText(draft: Draft | undefined): string {
-  return draft ? cleanText(ownContent(draft).text) : '';
+  return draft ? cleanText(joined(ownContent(draft), draft.edit).text) : '';
 }

@@ -1,4 +1,4 @@
-import type { Message } from '@hereabouts/contracts';
+import { excerptOf, limits, type Message } from '@hereabouts/contracts';
 import type { History, MessageWindow } from './state';
 import { covers, isInside, windowAt } from './windows';
 
@@ -27,17 +27,25 @@ export function canShow(history: History | undefined, seq: number): boolean {
   return !!message && !message.deleted && isInside(history, seq);
 }
 
-// Deleting a message does not revise its replies, so their copies of its text are dropped here.
-function withoutDeletedQuotes(messages: Message[], arrived: readonly Message[]): Message[] {
-  const deleted = new Set(
-    arrived.filter(message => message.deleted ?? message.folded).map(({ seq }) => seq)
-  );
-  if (deleted.size === 0) return messages;
-  return messages.map(message =>
-    message.quote?.sender && deleted.has(message.quote.seq)
-      ? { ...message, quote: { seq: message.quote.seq } }
-      : message
-  );
+/** A reply, quoting its original as that reads after an edit. */
+export function withEditedQuote(reply: Message, { seq, text, mentions, editedAt }: Message): Message {
+  const { quote } = reply;
+  if (quote?.seq !== seq || !quote.sender || text === null) return reply;
+  if ((editedAt ?? '') <= (quote.editedAt ?? '')) return reply;
+  const excerpt = excerptOf({ text, mentions }, limits.message.quoteLength);
+  return { ...reply, quote: { ...quote, ...excerpt, editedAt } };
+}
+
+// Deleting or editing a message does not revise its replies, so their copies of it follow here.
+function withCurrentQuotes(messages: Message[], arrived: readonly Message[]): Message[] {
+  const changed = arrived.filter(message => message.deleted ?? message.folded ?? message.editedAt);
+  if (changed.length === 0) return messages;
+  const originals = new Map(changed.map(message => [message.seq, message]));
+  return messages.map(message => {
+    const original = message.quote?.sender && originals.get(message.quote.seq);
+    if (!original) return message;
+    return (original.deleted ?? original.folded) ? { ...message, quote: { seq: original.seq } } : withEditedQuote(message, original);
+  });
 }
 
 /** The higher revision of a message wins, so the order of arrival never matters. */
@@ -50,7 +58,7 @@ function mergeInto(window: MessageWindow, arrived: readonly Message[]): MessageW
     if (held?.id !== message.id) messages.splice(place, 0, message);
     else if (message.rev > held.rev) messages[place] = message;
   }
-  return { ...window, messages: withoutDeletedQuotes(messages, arrived) };
+  return { ...window, messages: withCurrentQuotes(messages, arrived) };
 }
 
 export function mergeMessages(history: History, arrived: readonly Message[]): History {

@@ -27,6 +27,7 @@ async function notifyingPhone(fields?: Partial<Conversation>, switchedOn = true)
       describe: (_, { sender, text }) => ({ title: sender.name, body: text ?? '' }),
       notifications: {
         show,
+        rewrite: shown => Promise.resolve(void (tray.has(shown.id) && tray.set(shown.id, shown))),
         cancel: id => Promise.resolve(void tray.delete(id)),
         cancelGroup(group) {
           for (const shown of tray.values()) if (shown.group === group) tray.delete(shown.id);
@@ -50,6 +51,16 @@ describe('message notifications', () => {
       { body: 'Hello', data: notificationLink('Conversation', { conversationId: begun.id }) },
     ]);
     expect(new Set(tray().map(({ group }) => group)).size).toBe(2);
+  });
+
+  it('take an edited text without alerting again, even if it now mentions me', async () => {
+    const { room, show, tray } = await notifyingPhone();
+    const message = room.say('At 7');
+    await pass();
+    room.change(message, { text: 'At 8', forMe: true, editedAt: new Date().toISOString() });
+    await pass(MINUTE_MS);
+    expect(tray()).toMatchObject([{ body: 'At 8' }]);
+    expect(show).toHaveBeenCalledOnce();
   });
 
   it.each(['muted', 'switched off', 'open', 'silent', 'mine'])('stay silent when %s', async why => {

@@ -100,10 +100,15 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
       if (deservesAlert(conversation, message)) raiseOrdinary(conversation, message);
     }),
     followMentions(options, (conversation, message) => {
-      if (deservesAlert(conversation, message)) raise({ reason: 'forMe', conversation, message });
+      // An edit can add a mention to a message that has had its alert.
+      if (deservesAlert(conversation, message) && !tray.holds(message)) raise({ reason: 'forMe', conversation, message });
     }),
     chat.events.pinned.subscribe(pinned => {
       if (alertLevelOf(pinned.conversation) !== 'none') raise({ reason: 'pin', ...pinned });
+    }),
+    chat.events.edited.subscribe(message => {
+      const conversation = chat.view.getState().conversations[message.conversationId];
+      if (conversation) tray.rewrite(conversation, message);
     }),
     chat.events.retracted.subscribe(retract),
     chat.events.erased.subscribe(({ conversationId }) => clear(conversationId)),

@@ -21,6 +21,8 @@ export interface Outbox {
   send: (conversationId: string, content: Content) => Promise<void>;
   /** One that failed because I appear otherwise goes as I appear now. */
   retry: (outgoing: Outgoing) => Promise<void>;
+  /** Keeps the text of a refused edit as a failed message, to be sent as a new one or deleted. */
+  keepRefusedEdit: (conversationId: string, content: Content) => void;
   /** Its author no longer wants it delivered. */
   discard: (outgoing: Outgoing) => void;
   /** The server has it. */
@@ -158,6 +160,10 @@ export function createOutbox(options: OutboxOptions): Outbox {
           ? { ...outgoing, writtenAs: appearanceIn(outgoing.conversationId) }
           : outgoing
       ),
+    keepRefusedEdit(conversationId, { text, mentions }) {
+      const kept = { conversationId, text, mentions, clientId: uuid(), queuedAt: clock.now() };
+      store.setState(({ outbox }) => ({ outbox: [...outbox, { ...kept, failure: 'edit' }] }));
+    },
     discard(outgoing) {
       withdrawals.add(outgoing);
       remove(outgoing.clientId);

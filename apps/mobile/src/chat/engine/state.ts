@@ -42,7 +42,12 @@ const contentSchema = z.object({
 });
 export type Content = z.infer<typeof contentSchema>;
 
+/** The new text for a message of mine. */
+const editSchema = contentSchema.pick({ text: true, mentions: true }).extend({ seq: seqSchema });
+
 export const draftSchema = contentSchema.extend({
+  /** While there is one it has the composer, and the rest of the draft waits. */
+  edit: editSchema.optional(),
   /** A suggestion as it entered the composer, and my own words that it took the place of. */
   suggestion: contentSchema.extend({ replaced: contentSchema }).optional(),
 });
@@ -56,7 +61,7 @@ export const outgoingSchema = contentSchema.extend({
   /** How I appeared when I wrote it, where that can change. */
   writtenAs: writtenAsSchema.optional(),
   failure: z
-    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'refused'])
+    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'edit', 'refused'])
     .optional(),
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;
@@ -78,6 +83,9 @@ export const queuedChangeSchema = z.discriminatedUnion('kind', [
     seq: seqSchema,
     emoji: z.enum(REACTIONS).nullable(),
   }),
+  editSchema.extend({ kind: z.literal('edit'), conversationId: idSchema }),
+  z.object({ kind: z.literal('place'), conversationId: idSchema, pinned: z.boolean(), archivedSeq: seqSchema.nullable() }),
+  z.object({ kind: z.literal('unreadMark'), conversationId: idSchema, markedUnread: z.boolean() }),
 ]);
 export type QueuedChange = z.infer<typeof queuedChangeSchema>;
 

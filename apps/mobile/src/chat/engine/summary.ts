@@ -39,14 +39,21 @@ export function withMessage(conversation: Conversation, message: Message): Conve
   };
 }
 
+/** Each place that the phone does not hold is taken for an unread message, since most are. */
+function unreadAfter(seq: number, { lastMessage, unreadCount }: Conversation, history?: History): number {
+  const held = history?.messages.filter(message => message.seq > seq) ?? [];
+  const heldFrom = Math.max(seq + 1, history?.fromSeq ?? 0);
+  const placesHeld = Math.max(0, (held.at(-1)?.seq ?? 0) - heldFrom + 1);
+  const placesLeft = Math.max(0, (lastMessage?.seq ?? 0) - seq - placesHeld);
+  return Math.min(unreadCount, placesLeft + held.filter(message => isUnread(message, seq)).length);
+}
+
 export function withRead(conversation: Conversation, seq: number, history?: History): Conversation {
   if (seq <= conversation.lastReadSeq) return conversation;
-  const readAll = seq >= (conversation.lastMessage?.seq ?? 0);
-  const left = readAll ? [] : history?.messages.filter(message => isUnread(message, seq));
   return {
     ...withMentions(conversation, seqs => seqs.filter(later => later > seq)),
     lastReadSeq: seq,
-    unreadCount: left?.length ?? conversation.unreadCount,
+    unreadCount: unreadAfter(seq, conversation, history),
   };
 }
 
@@ -67,8 +74,9 @@ export function reconciled(
 ): Conversation {
   if (held?.kind !== fetched.kind) return fetched;
   const othersReadSeq = Math.max(fetched.othersReadSeq, held.othersReadSeq);
+  const { allReadSeq } = (held.allReadSeq ?? 0) > (fetched.allReadSeq ?? 0) ? held : fetched;
   const timed = withLifetime(
-    { ...fetched, othersReadSeq, lifetime: held.lifetime },
+    { ...fetched, othersReadSeq, allReadSeq, lifetime: held.lifetime },
     fetched.lifetime
   );
   const current = changedSince(history, fetched.rev)

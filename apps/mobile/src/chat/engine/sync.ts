@@ -33,6 +33,8 @@ export interface ChatEvents {
   sent: { conversationId: string; message: Message; gainedMs: number };
   /** A message has left the outbox for the server, whether or not its ack came. */
   delivered: { outgoing: Outgoing; message: Message };
+  /** A message has a new text, which its copies must take. */
+  edited: Message;
   /** A message is deleted or folded, so its copies must go. Without `seq`, any of them may be. */
   retracted: { conversationId: string; seq?: number };
   /** Nothing of this conversation may stay on the phone, but for my own unsent text. */
@@ -68,6 +70,8 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     onFetched,
     onErased: conversationId => events.erased.emit({ conversationId }),
   });
+  /** An edited message comes again with each reaction to it. */
+  const heardEdits = new Map<Message['id'], string>();
   const joining = createJoining(conversations, histories, clock);
 
   const conversationOf = (id: string): Conversation | undefined =>
@@ -101,8 +105,12 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
 
   function hearChanges(messages: readonly Message[]): void {
     settleOutbox(messages);
-    for (const { conversationId, seq, deleted, folded } of messages) {
+    for (const message of messages) {
+      const { id, conversationId, seq, deleted, folded, editedAt } = message;
       if (deleted ?? folded) events.retracted.emit({ conversationId, seq });
+      if (!editedAt || editedAt <= (heardEdits.get(id) ?? '')) continue;
+      heardEdits.set(id, editedAt);
+      events.edited.emit(message);
     }
   }
 
@@ -188,6 +196,9 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
         seq > held.othersReadSeq ? { ...held, othersReadSeq: seq } : held
       );
     }),
+    socket.on('read.all', ({ conversationId, seq }) =>
+      conversations.update(conversationId, held => (seq > (held.allReadSeq ?? 0) ? { ...held, allReadSeq: seq } : held))
+    ),
     socket.on('conversation.changed', event => joining.refreshOnChange(event.conversationId)),
     socket.on('people.updated', update => {
       if (!applyPeopleUpdate(store, update)) refreshSoon(update.conversationId);

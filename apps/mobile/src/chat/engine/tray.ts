@@ -1,8 +1,9 @@
 import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import type { Timers } from '../../api/clock';
 import { throttle } from '../../core/timing/pacing';
-import type { DeviceNotifications } from '../../native/device';
+import type { DeviceNotifications, LocalNotification } from '../../native/device';
 import { notificationLink } from '../../routes/notificationLink';
+import { isUnread } from './summary';
 
 /** A busy conversation alerts at most this often. */
 const ALERT_EVERY_MS = 2 * SECOND_MS;
@@ -18,7 +19,7 @@ export interface Alert {
 
 export interface TrayOptions {
   clock: Timers;
-  notifications: Pick<DeviceNotifications, 'show' | 'cancel' | 'cancelGroup'>;
+  notifications: Pick<DeviceNotifications, 'show' | 'rewrite' | 'cancel' | 'cancelGroup'>;
   describe: (
     conversation: Conversation,
     message: Message,
@@ -29,6 +30,10 @@ export interface TrayOptions {
 /** Paces the notifications of conversations, and knows which of them holds which message. */
 interface Tray {
   add: (alert: Alert) => void;
+  /** Whether a message has had an ordinary alert. */
+  holds: (message: Message) => boolean;
+  /** Puts an edited message in place of what it was, without alerting. */
+  rewrite: (conversation: Conversation, message: Message) => void;
   remove: (conversationId: string, seq: number, wasRead: boolean) => void;
   clear: (conversationId: string) => void;
   /** Clears all but replies and mentions, and returns those. */
@@ -77,18 +82,22 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
     void notifications.cancelGroup(groupOf(id));
   }
 
+  function notificationOf(alert: Alert, id: string): LocalNotification {
+    const { conversation, message, reason } = alert;
+    const seq = isImportant(alert) ? message.seq : undefined;
+    return {
+      ...describe(conversation, message, reason),
+      id,
+      channel: 'messages',
+      group: groupOf(conversation.id),
+      data: notificationLink('Conversation', { conversationId: conversation.id, seq }),
+    };
+  }
+
   const showNext = throttle(clock, ALERT_EVERY_MS, (conversationId: string) => {
     const alert = due.get(conversationId)?.shift();
     if (!alert) return void due.delete(conversationId);
-    const { conversation, message, reason } = alert;
-    const seq = isImportant(alert) ? message.seq : undefined;
-    void notifications.show({
-      ...describe(conversation, message, reason),
-      id: takeSlot(alert),
-      channel: 'messages',
-      group: groupOf(conversationId),
-      data: notificationLink('Conversation', { conversationId, seq }),
-    });
+    void notifications.show(notificationOf(alert, takeSlot(alert)));
     if (due.get(conversationId)?.length) showNext(conversationId);
   });
 
@@ -101,6 +110,18 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
         ...waiting.filter(other => !isImportant(other)).slice(-1),
       ]);
       showNext(id);
+    },
+    holds: ({ conversationId, seq }) => seqInSharedSlot.get(sharedSlot(conversationId, seq)) === seq,
+    rewrite(conversation, message) {
+      const { conversationId: id, seq, forMe } = message;
+      const alerts = [due, inOwnSlots].flatMap(held => held.get(id) ?? []).filter(alert => alert.message.seq === seq);
+      for (const alert of alerts) alert.message = message;
+      const inSlot = (slot: string, reason: Alert['reason']): void =>
+        void notifications.rewrite(notificationOf({ reason, conversation, message }, slot));
+      // As in `remove`, either slot may hold it from an earlier run.
+      inSlot(ownSlot(id, seq), alerts.at(-1)?.reason ?? (forMe ? 'forMe' : 'pin'));
+      const slot = sharedSlot(id, seq);
+      if (isUnread(message, conversation.lastReadSeq) && (seqInSharedSlot.get(slot) ?? seq) === seq) inSlot(slot, 'message');
     },
     remove(id, seq, wasRead) {
       drop(id, ({ message }) => message.seq === seq);

@@ -6,7 +6,6 @@ import {
   spacing,
   Tag,
   Text,
-  Touchable,
   useRoom,
 } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
@@ -20,20 +19,25 @@ import { ConversationPicture } from '../ConversationPicture';
 import { ownText } from '../engine/drafts';
 import { useKindExtension, type ConversationProps } from '../extension';
 import { useChatState } from '../hooks';
+import { PressOrHold } from './PressOrHold';
 import { RowPreview } from './RowPreview';
+
+export const PICTURE_SIZE = 52;
 
 interface ChatRowProps extends ConversationProps {
   activeAt: number;
+  onOptions: (conversationId: string) => void;
 }
 
 export const ChatRow = memo(function ChatRow({
   conversation,
   activeAt,
+  onOptions,
 }: ChatRowProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'everyday']);
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  const { id, kind, muted, unreadCount, mentionCount } = conversation;
+  const { id, kind, muted, pinned, markedUnread, unreadCount, mentionCount } = conversation;
   const { rowTag } = useKindExtension(kind);
   const hasUndeliverable = useChatState(
     ({ outbox, drafts }) =>
@@ -45,12 +49,12 @@ export const ChatRow = memo(function ChatRow({
   const tag = rowTag && <Tag label={rowTag()} tone={isClosed(conversation) ? 'muted' : 'accent'} />;
 
   return (
-    <Touchable
-      feedback="highlight"
+    <PressOrHold
+ onOptions={() => onOptions(id)}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={styles.row}
     >
-      <ConversationPicture key={id} conversation={conversation} size={52} />
+      <ConversationPicture key={id} conversation={conversation} size={PICTURE_SIZE} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
@@ -73,6 +77,8 @@ export const ChatRow = memo(function ChatRow({
           {hasUndeliverable && (
             <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />
           )}
+          {pinned && <Icon name="pin" size={17} tone="muted" label={t('everyday:arrange.pinned')} />}
+          {markedUnread && unreadCount === 0 && <Icon name="circle" size={17} tone="accent" label={t('everyday:arrange.markedUnread')} />}
           <Badge
             prefix="@"
             count={mentionCount}
@@ -85,7 +91,7 @@ export const ChatRow = memo(function ChatRow({
           />
         </View>
       </View>
-    </Touchable>
+    </PressOrHold>
   );
 });
 

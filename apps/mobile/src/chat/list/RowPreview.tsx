@@ -1,4 +1,4 @@
-import { cleanLine, deletesAt, type Conversation } from '@hereabouts/contracts';
+import { cleanLine, deletesAt, shownAsReadSeq, type Conversation } from '@hereabouts/contracts';
 import { Icon, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ function usePreview(conversation: Conversation, now: number): Preview {
   if (!lastMessage) return { text: t('list.noMessages') };
   const preview = previewOf(conversation, lastMessage, extensions);
   const status =
-    lastMessage.type === 'text' && statusOfSent(lastMessage, conversation.othersReadSeq);
+    lastMessage.type === 'text' && statusOfSent(lastMessage, shownAsReadSeq(conversation));
   return status ? { ...preview, ...markOf(status) } : preview;
 }
 

@@ -11,6 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../core/text/time';
+import { t } from '../../i18n';
 import { personName, personSeed } from '../../people/person';
 import { hasManyVoices } from '../conversationFacts';
 import { linkCardOf, useChatExtensions } from '../extension';
@@ -41,7 +42,8 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   const linkTone = filled ? 'onAccent' : 'accent';
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
   const sharesLastLine = textDirection(text) === 'ltr';
-  const timeAndStatus = { time: formatTime(message.createdAt), status };
+  const time = formatTime(message.createdAt);
+  const timeAndStatus = { time: message.editedAt ? t('everyday:edit.time', { time }) : time, status };
   const showMenu = (): void => openMenu(message);
 
   return (
@@ -73,7 +75,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
             !isRequest ? (
-              <LinkedText text={words} linkTone={linkTone} fromStranger={fromStranger} />
+              <LinkedText text={words} linkTone={linkTone} fromStranger={fromStranger} dialsNumbers={!kindPolicies[kind].amongStrangers} />
             ) : (
               words
             )

@@ -3,6 +3,7 @@ import { spacing, Touchable } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isolate } from '../../core/text/isolate';
 import { linkCardOf, useChatExtensions } from '../extension';
 import { senderName } from '../wording';
 import { Quote } from './Quote';
@@ -12,8 +13,9 @@ export function BubbleQuote({
   seq,
   sender,
   text: quoted,
+  editedAt,
 }: NonNullable<Message['quote']>): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'everyday']);
   const { myId, goTo } = useRowSetting();
   const text = linkCardOf(useChatExtensions(), quoted)?.summary?.text ?? quoted;
   if (!sender || !text) {
@@ -23,7 +25,8 @@ export function BubbleQuote({
       </View>
     );
   }
-  const name = senderName({ sender, mine: sender.id === myId });
+  const author = senderName({ sender, mine: sender.id === myId });
+  const name = editedAt ? t('everyday:edit.quoted', { name: isolate(author) }) : author;
   return (
     <Touchable
       aria-label={t('message.quote', { name, text })}

@@ -9,7 +9,7 @@ import { useCopy } from '../useCopy';
 import { useRowSetting } from './RowContext';
 
 /** Those that another try may overcome. */
-const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance'];
+const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance', 'edit'];
 
 interface FailureNoteProps {
   outgoing: Outgoing;
@@ -25,7 +25,7 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   if (!failure) return null;
 
   const retry =
-    failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t('failure.retry');
+    failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t(failure === 'edit' ? 'failure.sendAsNew' : 'failure.retry');
   const remedies = [
     CAN_PASS.includes(failure) && !closed
       ? { label: retry, onPress: () => void outbox.retry(outgoing) }

@@ -2,7 +2,6 @@ import { spacing } from '@hereabouts/design';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StoreApi } from 'zustand';
 import { List } from '../../core/ui/List';
 import { useChat } from '../ChatContext';
 import type { MessageWindow } from '../engine/state';
@@ -30,8 +29,6 @@ interface MessageListProps extends Omit<MessageWindow, 'messages'> {
   /** Without one, the list starts at the unread divider or else at its end. */
   leap: Leap | undefined;
   highlightedSeq: number | undefined;
-  /** The newest message that has been on screen. */
-  seen: StoreApi<number>;
   onSeen: (seqs: number[]) => void;
   onJumpToLatest: () => void;
   /** The replies and mentions that have yet to be on screen. */
@@ -47,7 +44,6 @@ export const MessageList = memo(function MessageList({
   toSeq,
   leap,
   highlightedSeq,
-  seen,
   onSeen,
   onJumpToLatest,
   mentionCount,
@@ -110,7 +106,7 @@ export const MessageList = memo(function MessageList({
       <View style={styles.jumps}>
         <JumpToMention count={mentionCount} onPress={onJumpToMention} />
         {!following && (
-          <JumpToLatest conversationId={conversationId} seen={seen} onPress={onJumpToLatest} />
+          <JumpToLatest conversationId={conversationId} onPress={onJumpToLatest} />
         )}
       </View>
     </>

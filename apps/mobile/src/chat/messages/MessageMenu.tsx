@@ -1,4 +1,4 @@
-import { contentTraits, kindPolicies, messageEndpoints, type Message } from '@hereabouts/contracts';
+import { contentTraits, editRefusal, kindPolicies, knownAs, messageEndpoints, type Message } from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,16 @@ import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
 import { isolate } from '../../core/text/isolate';
 import { useServices } from '../../core/services/services';
 import { formatDayAndTime } from '../../core/text/time';
+import { useBlockOn } from '../../people/blocks';
 import { useChat } from '../ChatContext';
-import type { ComposerProps } from '../composer/composerModel';
+import { useDraft, type ComposerProps } from '../composer/composerModel';
 import { useFocusAfterSheet } from '../composer/useFocusAfterSheet';
 import { hasSayOver, isClosed } from '../conversationFacts';
 import { useChatExtensions, useKindExtension } from '../extension';
 import { useRestore } from '../folds/useRestore';
 import { MenuItem, MenuSheet } from '../MenuItem';
 import { usePersonSheets } from '../PersonSheets';
+import { ReadersSheet } from '../readers/ReadersSheet';
 import { Slot } from '../Slot';
 import { useCopy } from '../useCopy';
 import { senderName, summarize } from '../wording';
@@ -30,7 +32,7 @@ interface MessageMenuProps extends ComposerProps {
 
 export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): ReactElement {
   const { conversation, composer } = slot;
-  const { t } = useTranslation(['chat', 'people', 'folds']);
+  const { t } = useTranslation(['chat', 'people', 'folds', 'everyday']);
   const { api, clock } = useServices();
   const chat = useChat();
   const extensions = useChatExtensions();
@@ -39,7 +41,17 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
   const copy = useCopy();
   const restore = useRestore();
   const [deleting, setDeleting] = useState<Message | null>(null);
+  const [askedAbout, setAskedAbout] = useState<Message | null>(null);
   const focus = useFocusAfterSheet(composer);
+  const { peer } = conversation;
+  const canWrite = !useBlockOn(peer ? knownAs(peer) : undefined) && peer?.kind !== 'deleted';
+  // Whatever else would use the composer waits until the edit is saved or cancelled.
+  const isEditing = !!useDraft(composer, composer.getEditedSeq);
+
+  function edit(message: Message): void {
+    composer.edit(message);
+    focus.request();
+  }
 
   function reply({ seq }: Message): void {
     composer.replyTo(seq);
@@ -69,11 +81,17 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
           />
         </View>
         {answerable && canBeChanged && <ReactionPicker message={message} onChosen={onClose} />}
-        {answerable && canBeQuoted && (
+        {answerable && canBeQuoted && !isEditing && (
           <>
             <MenuItem icon="reply-outline" label={t('menu.reply')} onPress={() => reply(message)} />
             <Slot name="MessageMenuItems" {...slot} message={message} />
           </>
+        )}
+        {stands && !isEditing && canWrite && !editRefusal(message, conversation.kind, clock.now()) && (
+          <MenuItem icon="pencil-outline" label={t('everyday:edit.action')} onPress={() => edit(message)} />
+        )}
+        {stands && mine && kindPolicies[conversation.kind].namesReaders && (
+          <MenuItem icon="check-all" label={t('everyday:readers.title')} onPress={() => setAskedAbout(message)} />
         )}
         {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
         {message.folded && moderates && !mine && !sender.host && (
@@ -129,6 +147,7 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
       >
         {item && renderMenu(item)}
       </MenuSheet>
+      <ReadersSheet message={askedAbout} onClose={() => setAskedAbout(null)} />
       <ConfirmRequest
         subject={deleting}
         title={t(`${words}.title`)}

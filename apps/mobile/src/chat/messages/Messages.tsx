@@ -1,9 +1,9 @@
+import { shownAsReadSeq } from '@hereabouts/contracts';
 import { EmptyState, SkeletonRows, ThemeProvider } from '@hereabouts/design';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { createStore } from 'zustand/vanilla';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import { conversationTitle, hasManyVoices, isClosed } from '../conversationFacts';
@@ -18,7 +18,8 @@ import { LoadingMessages } from './MoreMessages';
 import { RowContext, type RowSetting } from './RowContext';
 import { buildRows, rowKey, type Row } from './rows';
 import { useJumps, type Destination } from './useJumps';
-import { useWithPendingReactions } from './useReact';
+import { useQueuedChanges } from './useQueuedChanges';
+import { useReading } from './useReading';
 import { useUnreadMark } from './useUnreadMark';
 
 /** How often the older part of the history has been let go. */
@@ -36,38 +37,37 @@ interface MessagesProps extends ComposerProps {
 /** The body of a conversation, in whichever state it is. */
 export function Messages({ conversation, composer, destination }: MessagesProps): ReactElement {
   const { t } = useTranslation();
-  const { id, kind, me, othersReadSeq } = conversation;
+  const { id, kind, me } = conversation;
+  const readSeq = shownAsReadSeq(conversation);
   const closed = isClosed(conversation);
   const history = useChatState(state => state.histories[id]);
   const unsent = useChatState(
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
-  const unread = useUnreadMark({ conversation, composer }, history);
+  const { mark: unread, skipsAhead } = useUnreadMark({ conversation, composer }, history);
   const [readAtOpening] = useState(conversation.lastReadSeq);
-  // The end may have been on screen for a moment, before the first unread message was found.
-  const seen = useMemo(
-    () => createStore(() => unread?.seq ?? readAtOpening),
-    [readAtOpening, unread]
-  );
   const list = useRef<FlashListRef<Row>>(null);
   const jumps = useJumps({ conversationId: id, listRef: list, destination, startSeq: unread?.seq });
   const { leap, highlightedSeq, awaited, goTo, goToEnd } = jumps;
-  const shown = useWithPendingReactions(id, jumps.shown);
+  const { shown, unsavedSeqs } = useQueuedChanges(id, jumps.shown);
   const cuts = useCutCount(shown?.fromSeq);
   const rows = useMemo(
-    () => buildRows({ history, shown, unsent, unread, me, othersReadSeq }),
-    [history, shown, unsent, unread, me, othersReadSeq]
+    () => buildRows({ history, shown, unsent, unread, me, readSeq, unsavedSeqs }),
+    [history, shown, unsent, unread, me, readSeq, unsavedSeqs]
   );
   useEffect(() => composer.sent.subscribe(goToEnd), [composer, goToEnd]);
 
   const { seqs: mentionSeqs, markSeen } = useUnseenMentions(id, readAtOpening);
   const [nextMention] = mentionSeqs;
+  const readUpTo = useReading(id);
+  // The end may stand in for unread messages that have yet to load. Only going there reads past them.
+  const isStandIn = skipsAhead && !leap;
   const onSeen = useCallback(
     (seqs: number[]) => {
-      seen.setState(last => Math.max(last, ...seqs));
+      if (!isStandIn) readUpTo(Math.max(0, ...seqs));
       markSeen(seqs);
     },
-    [markSeen, seen]
+    [isStandIn, markSeen, readUpTo]
   );
   const goToMention = useCallback(() => {
     if (!nextMention) return;
@@ -109,7 +109,6 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
             rows={rows}
             fromSeq={shown?.fromSeq ?? 0}
             toSeq={shown?.toSeq}
-            seen={seen}
             onSeen={onSeen}
             mentionCount={mentionSeqs.length}
             onJumpToMention={goToMention}

@@ -22,7 +22,7 @@ const unsent = (text: string, minutes: number, failure?: Outgoing['failure']): O
 /** Brackets mark where a group of bubbles starts and ends. */
 function sketch(messages: Message[], rest?: Partial<Parameters<typeof buildRows>[0]>, fromSeq = 0) {
   const history = { messages, fromSeq, syncedRev: 0, epoch: 0 };
-  return buildRows({ history, unsent: [], me, othersReadSeq: 0, ...rest })
+  return buildRows({ history, unsent: [], me, readSeq: 0, ...rest })
     .map(row => {
       if (row.kind === 'removed') return `removed:${row.count}`;
       if (row.kind !== 'message') return row.kind;
@@ -36,7 +36,7 @@ describe('rows', () => {
   it('group one sender until a pause, another voice or a new day', () => {
     const mine = { mine: true };
     const messages = [said(1, 0), said(2, 1), said(3, 9), said(4, 19, mine), said(5, 21, mine)];
-    expect(sketch(messages, { othersReadSeq: 4 })).toBe('day [1 2] [3] [4:read] day [5:sent]');
+    expect(sketch(messages, { readSeq: 4 })).toBe('day [1 2] [3] [4:read] day [5:sent]');
   });
 
   it('part a group at the unread divider', () => {

@@ -35,7 +35,11 @@ export interface UnreadMark {
   count: number;
 }
 
-interface RowSources extends Pick<Conversation, 'me' | 'othersReadSeq'> {
+interface RowSources extends Pick<Conversation, 'me'> {
+  /** My messages up to this one show as read. */
+  readSeq: number;
+  /** Those whose edit is queued. */
+  unsavedSeqs?: number[];
   history: History | undefined;
   /** The newest window, unless another is given. */
   shown?: MessageWindow;
@@ -105,8 +109,9 @@ function itemsOf(sources: RowSources): MessageItem[] {
   return items;
 }
 
-function statusOf({ message, outgoing }: MessageItem, othersReadSeq: number): Status | undefined {
-  return outgoing ? statusOfUnsent(outgoing) : statusOfSent(message, othersReadSeq);
+function statusOf({ message, outgoing }: MessageItem, { readSeq, unsavedSeqs }: RowSources): Status | undefined {
+  if (outgoing) return statusOfUnsent(outgoing);
+  return unsavedSeqs?.includes(message.seq) ? 'queued' : statusOfSent(message, readSeq);
 }
 
 /** The same before and after the server accepts a message of mine. */
@@ -124,7 +129,7 @@ function removedIn(row?: Row): number {
 }
 
 export function buildRows(sources: RowSources): Row[] {
-  const { history, shown = history, unread, othersReadSeq } = sources;
+  const { history, shown = history, unread } = sources;
   const items = itemsOf(sources);
   // A row's height depends on the message before it. Until that one is loaded the oldest is left
   // out, so that no row changes under the reader when an earlier page arrives.
@@ -154,7 +159,7 @@ export function buildRows(sources: RowSources): Row[] {
       key: rowKey(message),
       message,
       outgoing,
-      status: statusOf(item, othersReadSeq),
+      status: statusOf(item, sources),
       startsGroup: startsUnread || !belongTogether(items[index - 1]?.message, message),
       endsGroup: next?.seq === unread?.seq || !belongTogether(message, next),
     });

@@ -12,9 +12,9 @@ export const STATUS_ICONS = {
 /** How far a message of mine has come. */
 export type Status = keyof typeof STATUS_ICONS;
 
-export function statusOfSent(message: Message, othersReadSeq: number): Status | undefined {
+export function statusOfSent(message: Message, readSeq: number): Status | undefined {
   if (!message.mine || message.deleted) return undefined;
-  return message.seq <= othersReadSeq ? 'read' : 'sent';
+  return message.seq <= readSeq ? 'read' : 'sent';
 }
 
 export function statusOfUnsent({ failure }: Outgoing): Status {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isJustEmoji } from './emoji';
 import { withoutPiledMarks } from './folding';
-import { mayImitate, siteOf, splitAtLinks } from './links';
+import { mayImitate, siteOf, splitAtLinks, splitAtNumbers } from './links';
 
 describe('links', () => {
   it.each([
@@ -45,4 +45,13 @@ it.each([
   ['https://b\u0430nk.example', 'b\u0430nk.example', true],
 ])('%s leads to the site that a browser would open', (url, site, isSuspect) => {
   expect([siteOf(url), mayImitate(site)]).toEqual([site, isSuspect]);
+});
+
+it.each([
+  ['Ring 020 7946 0958, or +1 (202) 555-0142.', ['tel:+442079460958', 'tel:+12025550142']],
+  ['On 08/01/2027 or 2027-01-09, 10.30-11.45, for 1,250,000', []],
+])('finds the phone numbers in "%s"', (text, urls) => {
+  const spans = splitAtNumbers(text, 'GB');
+  expect(spans.flatMap(({ url }) => url ?? [])).toEqual(urls);
+  expect(spans.map(span => span.text).join('')).toBe(text);
 });

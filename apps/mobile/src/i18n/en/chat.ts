@@ -73,6 +73,9 @@ export const chat = {
   changeRefused: {
     alerts: "Your choice of alerts wasn't saved.",
     reaction: "Your reaction wasn't saved.",
+    edit: "Your edit wasn't saved.",
+    place: "The chat wasn't moved.",
+    unreadMark: "The chat wasn't marked.",
   },
   jumpToLatest: 'Jump to latest',
   earlier: { loading: 'Loading earlier messages', retry: 'Load earlier messages' },
@@ -113,6 +116,8 @@ export const chat = {
     faded: 'Faded before this sent',
     blockedByMe: "Not sent, because you've blocked them",
     refused: "Couldn't be delivered",
+    edit: "This edit wasn't saved",
+    sendAsNew: 'Send as new',
     notSent: 'Not sent',
     retry: 'Retry',
     notStored: "Couldn't save to this phone. Keep the app open until your message is sent.",

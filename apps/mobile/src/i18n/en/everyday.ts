@@ -6,6 +6,7 @@ export const everyday = {
   edit: {
     action: 'Edit',
     heading: 'Editing your message',
+    earlier: 'An earlier message',
     cancel: 'Cancel editing',
     save: 'Save edit',
     time: 'edited {{time}}',
@@ -36,8 +37,7 @@ export const everyday = {
   },
   readers: {
     title: 'Read by',
-    count: '{{read}} of {{all}}',
-    read: 'Read',
+    read: 'Read · {{read}} of {{all}}',
     unread: 'Not yet',
     nobody: 'Everyone who was sent this has left the group.',
   },

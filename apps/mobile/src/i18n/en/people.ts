@@ -22,7 +22,9 @@ export const people = {
     },
     noResults: {
       title: 'Nobody found',
-      body: 'Check the spelling, or try their full phone number.',
+      body: 'Check the spelling, or try their full phone number. They may not have the app yet.',
+      invite: 'Invite to Hereabouts',
+      invitation: "Let's chat on Hereabouts. Install the app, then find me by my number: {{phone}}",
     },
   },
   matching: {

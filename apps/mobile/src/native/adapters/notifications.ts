@@ -36,6 +36,15 @@ async function post(notification: LocalNotification, atMs: number): Promise<void
   }
 }
 
+async function rewrite(notification: LocalNotification): Promise<void> {
+  const shown = await notifee.getDisplayedNotifications();
+  if (!shown.some(entry => entry.notification.id === notification.id)) return;
+  const content = toNativeNotification(notification, Platform.OS);
+  if (content.android) content.android.onlyAlertOnce = true;
+  if (content.ios) content.ios = { threadId: content.ios.threadId, interruptionLevel: 'passive' };
+  await notifee.displayNotification(content);
+}
+
 async function cancelGroup(group: string): Promise<void> {
   const shown = await notifee.getDisplayedNotifications();
   const scheduled = await notifee.getTriggerNotifications();
@@ -55,6 +64,7 @@ export function createNotifications(): DeviceNotifications {
       return (await checkPermission()) === 'granted' ? 'granted' : 'denied';
     },
     show: notification => inTurn(() => post(notification, Date.now())),
+    rewrite: notification => inTurn(() => rewrite(notification)),
     schedule: (notification, atMs) => inTurn(() => post(notification, atMs)),
     cancel: id => inTurn(() => notifee.cancelNotification(id)),
     cancelGroup: group => inTurn(() => cancelGroup(group)),

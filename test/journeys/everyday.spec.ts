@@ -99,8 +99,8 @@ test('six friends on a trip edit, pin, see who has read, and tidy their chats', 
   await test.step('a search that finds nobody offers to invite them', async () => {
     await press(page, 'Back');
     await press(page, 'New chat');
-    await page.getByRole('searchbox').fill('Zbigniew');
+    await page.getByRole('textbox', { name: 'Search' }).fill('Zbigniew');
     await press(page, 'Invite to Hereabouts');
-    await ana.expectState('shared').toEqual([expect.stringContaining(ana.member.phone)]);
+    await ana.expectState('shares').toEqual([expect.stringContaining(ana.member.phone)]);
   });
 });

@@ -118,7 +118,8 @@ export class FakeServer {
     if (endpoint === messageEndpoints.react || endpoint === editEndpoints.edit) {
       const message = conversation.messages.find(({ seq }) => seq === params?.seq);
       if (!message || message.deleted) throw new ApiError('not_found');
-      if (endpoint === editEndpoints.edit) return conversation.change(message, { ...body, editedAt: new Date().toISOString() });
+      if (endpoint === editEndpoints.edit)
+        return conversation.change(message, { ...body, editedAt: new Date().toISOString() });
       const reactions = body?.emoji ? [{ emoji: body.emoji, count: 1, mine: true }] : undefined;
       return conversation.change(message, { reactions });
     }

@@ -1,10 +1,21 @@
 import { conversationEndpoints, editEndpoints, pinEndpoints } from '@hereabouts/contracts';
 import { accept, chatOf, directChat, groupChat, textsOf } from '../server/conversations';
-import { chatRow, chooseFromMenu, composer, expectRows, expectStatus, messageRow, openChat, send } from './steps/chat';
+import {
+  chatRow,
+  chooseFromMenu,
+  composer,
+  expectRows,
+  expectStatus,
+  messageRow,
+  openChat,
+  send,
+} from './steps/chat';
 import { press } from './steps/controls';
 import { expect, test } from './support';
 
-test('six friends on a trip edit, pin, see who has read, and tidy their chats', async ({ world }) => {
+test('six friends on a trip edit, pin, see who has read, and tidy their chats', async ({
+  world,
+}) => {
   const names = ['Ben Okafor', 'Noor Haddad', 'Cy Tanaka', 'Dee Walsh', 'Eli Novak'];
   const friends = await Promise.all(names.map(name => world.member(name)));
   const [ben, noor] = friends;
@@ -47,7 +58,9 @@ test('six friends on a trip edit, pin, see who has read, and tidy their chats', 
     const read = friend => friend.call(conversationEndpoints.read, { params: { id }, body });
     await Promise.all([ben, noor].map(read));
     await chooseFromMenu(page, 'I have the tickest', 'Read by');
-    await expect(page.getByRole('dialog', { name: 'Read by' })).toContainText(/2 of 5.*Ben.*Noor.*Not yet.*Cy/);
+    await expect(page.getByRole('dialog', { name: 'Read by' })).toContainText(
+      /2 of 5.*Ben.*Noor.*Not yet.*Cy/
+    );
     await ana.checkpoint('read-by');
     await page.keyboard.press('Escape');
     await expectStatus(page, 'I have the tickest', 'Sent');
@@ -76,14 +89,19 @@ test('six friends on a trip edit, pin, see who has read, and tidy their chats', 
       await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
     }
     await arrange('Noor Haddad', 'Pin to top');
-    await expectRows(page.getByRole('button', { name: /Noor Haddad|Lake weekend/ }), ['Noor Haddad', 'Lake weekend']);
+    await expectRows(page.getByRole('button', { name: /Noor Haddad|Lake weekend/ }), [
+      'Noor Haddad',
+      'Lake weekend',
+    ]);
     await arrange('Lake weekend', 'Archive');
     await expect(chatRow(page, 'Lake weekend')).toBeHidden();
     await page.getByRole('button', { name: 'Chat options' }).press('Enter');
     await ana.checkpoint('chat-options');
     await press(page, 'Mark as unread');
     await ana.goOnline();
-    await expect.poll(() => chatOf(ana.member, direct)).toMatchObject({ pinned: true, markedUnread: true });
+    await expect
+      .poll(() => chatOf(ana.member, direct))
+      .toMatchObject({ pinned: true, markedUnread: true });
     await expect.poll(() => textsOf(ben, id)).toContain('I have the tickets');
     await ana.checkpoint('chats-arranged');
 

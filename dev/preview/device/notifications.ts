@@ -54,7 +54,9 @@ export function createNotifications(
     show: async notification => show(notification),
     rewrite: async notification =>
       store.setState(({ notifications }) => ({
-        notifications: notifications.map(shown => (shown.id === notification.id ? notification : shown)),
+        notifications: notifications.map(shown =>
+          shown.id === notification.id ? notification : shown
+        ),
       })),
     async schedule(notification, atMs) {
       cancel(notification.id);

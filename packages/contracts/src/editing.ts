@@ -38,7 +38,8 @@ export function editRefusal(
   kind: ConversationKind,
   now: number
 ): 'forbidden' | 'not_found' | 'edit_too_late' | undefined {
-  if (!mine || !contentTraits[type].canBeEdited || !kindPolicies[kind].allowsEdits) return 'forbidden';
+  if (!mine || !contentTraits[type].canBeEdited || !kindPolicies[kind].allowsEdits)
+    return 'forbidden';
   if (deleted) return 'not_found';
   return now - Date.parse(createdAt) > limits.message.editableMs ? 'edit_too_late' : undefined;
 }

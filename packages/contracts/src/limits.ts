@@ -63,7 +63,14 @@ export const limits = {
     crowdReadReportMs: 10 * SECOND_MS,
     listRefreshMs: MINUTE_MS,
   },
-  message: { length: 4000, quoteLength: 120, mentions: 5, queuedMs: DAY_MS, editableMs: DAY_MS, edits: 10 },
+  message: {
+    length: 4000,
+    quoteLength: 120,
+    mentions: 5,
+    queuedMs: DAY_MS,
+    editableMs: DAY_MS,
+    edits: 10,
+  },
   photo: {
     bytes: 20 * 1024 * 1024,
     /** In pixels. It fills a phone's screen, and still gets through on one bar of signal. */

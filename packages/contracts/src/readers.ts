@@ -25,6 +25,10 @@ export const readerServerEvents = [
 ] as const;
 
 /** My messages up to this one show as read: somebody has read them, and nobody has yet to. */
-export function shownAsReadSeq({ kind, othersReadSeq, allReadSeq = 0 }: Pick<Conversation, 'kind' | 'othersReadSeq' | 'allReadSeq'>): number {
+export function shownAsReadSeq({
+  kind,
+  othersReadSeq,
+  allReadSeq = 0,
+}: Pick<Conversation, 'kind' | 'othersReadSeq' | 'allReadSeq'>): number {
   return kindPolicies[kind].hasPeer ? othersReadSeq : Math.min(othersReadSeq, allReadSeq);
 }

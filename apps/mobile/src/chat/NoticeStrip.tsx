@@ -1,5 +1,13 @@
 import { limits, truncate } from '@hereabouts/contracts';
-import { Card, Icon, pinnedTextScale, spacing, Text, useRoom, type IconName } from '@hereabouts/design';
+import {
+  Card,
+  Icon,
+  pinnedTextScale,
+  spacing,
+  Text,
+  useRoom,
+  type IconName,
+} from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -18,7 +26,12 @@ export function NoticeStrip({ icon, title, text, onPress }: NoticeStripProps): R
   const headline = truncate(text, limits.message.quoteLength).replace(/\s+/g, ' ');
   const line = { numberOfLines: 1, maxFontSizeMultiplier: pinnedTextScale };
   return (
-    <Card padding="none" aria-label={`${title}: ${headline}`} onPress={onPress} style={styles.strip}>
+    <Card
+      padding="none"
+      aria-label={`${title}: ${headline}`}
+      onPress={onPress}
+      style={styles.strip}
+    >
       <Icon name={icon} size={20} tone="accent" />
       <View style={styles.words}>
         {!folded && (

@@ -35,7 +35,9 @@ export function followMessageCopies(
       });
     }),
     chat.events.edited.subscribe(edited =>
-      rewrite(edited.conversationId, held => (held.seq === edited.seq ? edited : withEditedQuote(held, edited)))
+      rewrite(edited.conversationId, held =>
+        held.seq === edited.seq ? edited : withEditedQuote(held, edited)
+      )
     ),
     socket.on('people.updated', update =>
       rewrite(update.conversationId, held => messageWithPeople(held, update))

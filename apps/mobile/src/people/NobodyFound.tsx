@@ -10,7 +10,8 @@ export function NobodyFound(): ReactElement {
   const { t } = useTranslation('people');
   const { device } = useServices();
   const { phone } = useMe();
-  const invite = (): void => void device.share(t('finder.noResults.invitation', { phone })).catch(showError);
+  const invite = (): void =>
+    void device.share(t('finder.noResults.invitation', { phone })).catch(showError);
   return (
     <EmptyState
       compact

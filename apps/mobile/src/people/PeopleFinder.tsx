@@ -75,14 +75,17 @@ export function PeopleFinder({
           ) : (
             <QueryState compact query={query}>
               {() =>
-                rows.length === 0 && (searching ? <NobodyFound /> :
+                rows.length === 0 &&
+                (searching ? (
+                  <NobodyFound />
+                ) : (
                   <EmptyState
                     compact
                     icon="account-search-outline"
                     title={t('finder.noContacts.title')}
                     body={t('finder.noContacts.body')}
                   />
-                )
+                ))
               }
             </QueryState>
           )

@@ -11,7 +11,15 @@ export function ArchivedChatsScreen(): ReactElement {
   const hasAny = useChatState(state => Object.values(state.conversations).some(isArchived));
   return (
     <Screen header={<ScreenHeader title={t('archive.title')} />}>
-      {hasAny ? <ChatList archived /> : <EmptyState icon="archive-outline" title={t('archive.emptyTitle')} body={t('archive.emptyBody')} />}
+      {hasAny ? (
+        <ChatList archived />
+      ) : (
+        <EmptyState
+          icon="archive-outline"
+          title={t('archive.emptyTitle')}
+          body={t('archive.emptyBody')}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,9 @@ export const chatFeature: AppFeature = {
   start: startChat,
   tabs: { Chats: ChatsScreen },
   tabBadges: { Chats: useUnreadTotal },
-  screens: { Conversation: { component: ConversationScreen }, ArchivedChats: { component: ArchivedChatsScreen } },
+  screens: {
+    Conversation: { component: ConversationScreen },
+    ArchivedChats: { component: ArchivedChatsScreen },
+  },
   chat: { kinds: { group: { Banner: PinStrip } } },
 };

@@ -15,7 +15,10 @@ export type StoredMention = Mention & { userId: string };
 
 /** What each type of message keeps in its row's `text` and `details`. */
 interface StoredFields {
-  text: { text: string; details?: { mentions?: StoredMention[]; photo?: Photo; editedAt?: string } };
+  text: {
+    text: string;
+    details?: { mentions?: StoredMention[]; photo?: Photo; editedAt?: string };
+  };
   poll: { text: string; details: { pollId: string; poll: PollOutline } };
   call: { text?: undefined; details: { call: CallLog } };
   system: { text?: string; details: { system: SystemLine } };

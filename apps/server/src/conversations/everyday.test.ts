@@ -1,6 +1,26 @@
-import { conversationEndpoints, DAY_MS, editEndpoints, groupEndpoints, limits, messageEndpoints, pinEndpoints, readerEndpoints, reportEndpoints, searchEndpoints, shownAsReadSeq } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  DAY_MS,
+  editEndpoints,
+  groupEndpoints,
+  limits,
+  messageEndpoints,
+  pinEndpoints,
+  readerEndpoints,
+  reportEndpoints,
+  searchEndpoints,
+  shownAsReadSeq,
+} from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { accept, block, chatOf, chatsOf, directChat, groupChat, historyOf } from '../../../../test/server/conversations';
+import {
+  accept,
+  block,
+  chatOf,
+  chatsOf,
+  directChat,
+  groupChat,
+  historyOf,
+} from '../../../../test/server/conversations';
 import { pulseWith } from '../../../../test/server/pulses';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
@@ -37,7 +57,10 @@ test('mentions move with the text, and are counted only for those it still names
   const [ana, ben, cy] = await server.members(3);
   const id = await groupChat(ana, [ben, cy]);
   const [b, c] = [(await chatOf(ben, id)).me, (await chatOf(cy, id)).me];
-  const counts = async () => [(await chatOf(ben, id)).mentionCount, (await chatOf(cy, id)).mentionCount];
+  const counts = async () => [
+    (await chatOf(ben, id)).mentionCount,
+    (await chatOf(cy, id)).mentionCount,
+  ];
   const said = await ana.socket.say(id, `@${b.name} drives`, { mentions: [b] });
 
   const moved = await edit(ana, said, `So @${b.name} drives`);
@@ -102,7 +125,8 @@ test('how I arrange a chat reaches my other devices, and nobody else', async () 
   const tablet = await ana.connect();
   const arrange = body => ana.call(conversationEndpoints.arrange, { params: { id }, body });
 
-  for (const body of [{ pinned: true, archivedSeq: 0 }, { markedUnread: true }, {}]) await arrange(body);
+  for (const body of [{ pinned: true, archivedSeq: 0 }, { markedUnread: true }, {}])
+    await arrange(body);
 
   await tablet.next('conversation.changed');
   expect(await chatsOf(ana)).toMatchObject([{ pinned: true, archivedSeq: 0, markedUnread: true }]);

@@ -42,7 +42,7 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
     choices: Partial<ParticipantRow>
   ): Promise<Conversation> {
     if (Object.values<unknown>(choices).some(choice => choice !== undefined))
- await db.manager.update(ParticipantRow, { conversationId, userId }, choices);
+      await db.manager.update(ParticipantRow, { conversationId, userId }, choices);
     const conversation = await engine.describe(userId, conversationId);
     platform.sockets.send([userId], { type: 'conversation.changed', conversationId });
     return conversation;
@@ -57,7 +57,11 @@ export function installConversationRoutes(platform: Platform, engine: Conversati
   );
 
   http.route(conversationEndpoints.arrange, ({ userId, params, body }) =>
-    choose(userId, params.id, { pinned: asBit(body.pinned), archivedSeq: body.archivedSeq, markedUnread: asBit(body.markedUnread) })
+    choose(userId, params.id, {
+      pinned: asBit(body.pinned),
+      archivedSeq: body.archivedSeq,
+      markedUnread: asBit(body.markedUnread),
+    })
   );
 
   http.route(conversationEndpoints.read, ({ userId, params, body }) =>

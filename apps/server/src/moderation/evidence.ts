@@ -51,7 +51,12 @@ export function evidenceCollectors(clock: Clock): Collectors {
     const newest = await readMessages(manager, viewerForReport(membership), range);
     const theirs = newest.filter(({ sender }) => sender.id === personId);
     const { kind, title } = membership;
-    return { conversationId, kind, title, messages: await transcript(manager, theirs.slice(0, COPIED_MESSAGES)) };
+    return {
+      conversationId,
+      kind,
+      title,
+      messages: await transcript(manager, theirs.slice(0, COPIED_MESSAGES)),
+    };
   }
 
   return {
@@ -64,7 +69,10 @@ export function evidenceCollectors(clock: Clock): Collectors {
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
       const { kind, title } = membership;
-      return { accusedId: senderId, seen: { kind, title, messages: await transcript(manager, messages) } };
+      return {
+        accusedId: senderId,
+        seen: { kind, title, messages: await transcript(manager, messages) },
+      };
     },
 
     // Anyone who knows a pulse's id can read this much of it.

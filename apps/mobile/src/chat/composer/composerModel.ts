@@ -1,4 +1,11 @@
-import { cleanText, limits, textLength, type Message, type PickedPerson } from '@hereabouts/contracts';
+import {
+  captionOf,
+  cleanText,
+  limits,
+  textLength,
+  type Message,
+  type PickedPerson,
+} from '@hereabouts/contracts';
 import { useSyncExternalStore } from 'react';
 import { createSignal, type Signal } from '../../api/signal';
 import type { Chat } from '../engine/chat';
@@ -94,9 +101,9 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
       if (getDraft().text === lastEdit.text) change(withPicked(getDraft(), lastEdit.caret, person));
       focusWanted.emit();
     },
-    edit({ seq, text, mentions }) {
-      const content = { text: text ?? '', mentions };
-      setEdit({ ...content, seq, mentions: stillMentioned(content) });
+    edit(message) {
+      const content = { text: captionOf(message), mentions: message.mentions };
+      setEdit({ ...content, seq: message.seq, mentions: stillMentioned(content) });
     },
     getEditedSeq: () => stored().edit?.seq,
     stopEditing: () => setEdit(undefined),

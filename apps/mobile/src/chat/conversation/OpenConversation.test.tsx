@@ -36,7 +36,14 @@ async function show(
   const { clock, socket } = phone;
   const queryClient = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
   const foreground = createStore<boolean>(() => true);
-  const services = { device: { region: 'GB' }, clock, socket, queryClient, foreground, ticker: createTicker(clock) };
+  const services = {
+    device: { region: 'GB' },
+    clock,
+    socket,
+    queryClient,
+    foreground,
+    ticker: createTicker(clock),
+  };
   const screen = await renderThemed(
     <ServicesContext value={services as Services}>
       <QueryClientProvider client={queryClient}>

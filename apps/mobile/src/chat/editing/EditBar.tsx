@@ -24,7 +24,12 @@ export function EditBar({ conversation, composer, seq }: EditBarProps): ReactEle
         heading={t('edit.heading')}
         text={original ? summarize(original, extensions).text : t('edit.earlier')}
       />
-      <IconButton icon="close" tone="muted" label={t('edit.cancel')} onPress={composer.stopEditing} />
+      <IconButton
+        icon="close"
+        tone="muted"
+        label={t('edit.cancel')}
+        onPress={composer.stopEditing}
+      />
     </View>
   );
 }

@@ -98,7 +98,9 @@ export function createChat(dependencies: ChatDependencies): Chat {
   ];
 
   const listen = (): Unsubscribe[] => [
-    events.message.subscribe(({ conversation, message }) => typing.finish(conversation.id, message.sender)),
+    events.message.subscribe(({ conversation, message }) =>
+      typing.finish(conversation.id, message.sender)
+    ),
     socket.on('typing', typing.hear),
     socket.onResync(outbox.resume),
     socket.onResync(changes.resume),

@@ -19,7 +19,11 @@ export function createDrafts(store: ChatStore): Drafts {
     clear: id => put(store, 'drafts', id, undefined),
     set(id, draft) {
       const isBlank =
-        !draft.text && !draft.edit && !draft.replyToSeq && !draft.asTip && !draft.suggestion?.replaced.text;
+        !draft.text &&
+        !draft.edit &&
+        !draft.replyToSeq &&
+        !draft.asTip &&
+        !draft.suggestion?.replaced.text;
       put(store, 'drafts', id, isBlank ? undefined : draft);
     },
   };

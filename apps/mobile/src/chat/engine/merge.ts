@@ -28,7 +28,10 @@ export function canShow(history: History | undefined, seq: number): boolean {
 }
 
 /** A reply, quoting its original as that reads after an edit. */
-export function withEditedQuote(reply: Message, { seq, text, mentions, editedAt }: Message): Message {
+export function withEditedQuote(
+  reply: Message,
+  { seq, text, mentions, editedAt }: Message
+): Message {
   const { quote } = reply;
   if (quote?.seq !== seq || !quote.sender || text === null) return reply;
   if ((editedAt ?? '') <= (quote.editedAt ?? '')) return reply;
@@ -44,7 +47,9 @@ function withCurrentQuotes(messages: Message[], arrived: readonly Message[]): Me
   return messages.map(message => {
     const original = message.quote?.sender && originals.get(message.quote.seq);
     if (!original) return message;
-    return (original.deleted ?? original.folded) ? { ...message, quote: { seq: original.seq } } : withEditedQuote(message, original);
+    return (original.deleted ?? original.folded)
+      ? { ...message, quote: { seq: original.seq } }
+      : withEditedQuote(message, original);
   });
 }
 

@@ -101,7 +101,8 @@ export function startNotifier(options: NotifierOptions): Unsubscribe {
     }),
     followMentions(options, (conversation, message) => {
       // An edit can add a mention to a message that has had its alert.
-      if (deservesAlert(conversation, message) && !tray.holds(message)) raise({ reason: 'forMe', conversation, message });
+      if (deservesAlert(conversation, message) && !tray.holds(message))
+        raise({ reason: 'forMe', conversation, message });
     }),
     chat.events.pinned.subscribe(pinned => {
       if (alertLevelOf(pinned.conversation) !== 'none') raise({ reason: 'pin', ...pinned });

@@ -84,7 +84,12 @@ export const queuedChangeSchema = z.discriminatedUnion('kind', [
     emoji: z.enum(REACTIONS).nullable(),
   }),
   editSchema.extend({ kind: z.literal('edit'), conversationId: idSchema }),
-  z.object({ kind: z.literal('place'), conversationId: idSchema, pinned: z.boolean(), archivedSeq: seqSchema.nullable() }),
+  z.object({
+    kind: z.literal('place'),
+    conversationId: idSchema,
+    pinned: z.boolean(),
+    archivedSeq: seqSchema.nullable(),
+  }),
   z.object({ kind: z.literal('unreadMark'), conversationId: idSchema, markedUnread: z.boolean() }),
 ]);
 export type QueuedChange = z.infer<typeof queuedChangeSchema>;

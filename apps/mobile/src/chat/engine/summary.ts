@@ -40,7 +40,11 @@ export function withMessage(conversation: Conversation, message: Message): Conve
 }
 
 /** Each place that the phone does not hold is taken for an unread message, since most are. */
-function unreadAfter(seq: number, { lastMessage, unreadCount }: Conversation, history?: History): number {
+function unreadAfter(
+  seq: number,
+  { lastMessage, unreadCount }: Conversation,
+  history?: History
+): number {
   const held = history?.messages.filter(message => message.seq > seq) ?? [];
   const heldFrom = Math.max(seq + 1, history?.fromSeq ?? 0);
   const placesHeld = Math.max(0, (held.at(-1)?.seq ?? 0) - heldFrom + 1);

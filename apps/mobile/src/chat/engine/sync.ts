@@ -197,7 +197,9 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       );
     }),
     socket.on('read.all', ({ conversationId, seq }) =>
-      conversations.update(conversationId, held => (seq > (held.allReadSeq ?? 0) ? { ...held, allReadSeq: seq } : held))
+      conversations.update(conversationId, held =>
+        seq > (held.allReadSeq ?? 0) ? { ...held, allReadSeq: seq } : held
+      )
     ),
     socket.on('conversation.changed', event => joining.refreshOnChange(event.conversationId)),
     socket.on('people.updated', update => {

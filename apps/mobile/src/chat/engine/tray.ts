@@ -111,17 +111,21 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
       ]);
       showNext(id);
     },
-    holds: ({ conversationId, seq }) => seqInSharedSlot.get(sharedSlot(conversationId, seq)) === seq,
+    holds: ({ conversationId, seq }) =>
+      seqInSharedSlot.get(sharedSlot(conversationId, seq)) === seq,
     rewrite(conversation, message) {
       const { conversationId: id, seq, forMe } = message;
-      const alerts = [due, inOwnSlots].flatMap(held => held.get(id) ?? []).filter(alert => alert.message.seq === seq);
+      const alerts = [due, inOwnSlots]
+        .flatMap(held => held.get(id) ?? [])
+        .filter(alert => alert.message.seq === seq);
       for (const alert of alerts) alert.message = message;
       const inSlot = (slot: string, reason: Alert['reason']): void =>
         void notifications.rewrite(notificationOf({ reason, conversation, message }, slot));
       // As in `remove`, either slot may hold it from an earlier run.
       inSlot(ownSlot(id, seq), alerts.at(-1)?.reason ?? (forMe ? 'forMe' : 'pin'));
       const slot = sharedSlot(id, seq);
-      if (isUnread(message, conversation.lastReadSeq) && (seqInSharedSlot.get(slot) ?? seq) === seq) inSlot(slot, 'message');
+      if (isUnread(message, conversation.lastReadSeq) && (seqInSharedSlot.get(slot) ?? seq) === seq)
+        inSlot(slot, 'message');
     },
     remove(id, seq, wasRead) {
       drop(id, ({ message }) => message.seq === seq);

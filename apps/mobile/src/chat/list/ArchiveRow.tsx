@@ -10,14 +10,20 @@ export function ArchiveRow({ count, mentionCount, hasFailure }: ArchiveSummary):
   const { t } = useTranslation(['chat', 'everyday']);
   const navigation = useNavigation();
   return (
-    <Touchable feedback="highlight" onPress={() => navigation.navigate('ArchivedChats')} style={styles.row}>
+    <Touchable
+      feedback="highlight"
+      onPress={() => navigation.navigate('ArchivedChats')}
+      style={styles.row}
+    >
       <View style={styles.picture}>
         <Icon name="archive-outline" tone="muted" />
       </View>
       <Text weight="semiBold" style={styles.title}>
         {t('everyday:archive.title')}
       </Text>
-      {hasFailure && <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />}
+      {hasFailure && (
+        <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />
+      )}
       <Badge prefix="@" count={mentionCount} label={t('mentions.count', { count: mentionCount })} />
       <Text variant="meta" tone="muted">
         {count}
@@ -27,7 +33,12 @@ export function ArchiveRow({ count, mentionCount, hasFailure }: ArchiveSummary):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   picture: { width: PICTURE_SIZE, alignItems: 'center' },
   title: { flex: 1 },
 });

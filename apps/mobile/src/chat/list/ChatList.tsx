@@ -35,7 +35,10 @@ export function ChatList({ archived }: ChatListProps): ReactElement {
   return <Rows {...usePaced(sources)} archived={archived} />;
 }
 
-const Rows = memo(function Rows({ archived, ...sources }: ListSources & ChatListProps): ReactElement {
+const Rows = memo(function Rows({
+  archived,
+  ...sources
+}: ListSources & ChatListProps): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
   const [menuId, setMenuId] = useState('');
   useScrollToTop(list);
@@ -43,20 +46,24 @@ const Rows = memo(function Rows({ archived, ...sources }: ListSources & ChatList
   const renderRow = useCallback(({ item }: ListRenderItemInfo<ListItem>) => {
     if (item.kind === 'stranded') return <StrandedRow conversationId={item.id} text={item.text} />;
     if (item.kind === 'archive') return <ArchiveRow {...item} />;
-    return <ChatRow conversation={item.conversation} activeAt={item.activeAt} onOptions={setMenuId} />;
+    return (
+      <ChatRow conversation={item.conversation} activeAt={item.activeAt} onOptions={setMenuId} />
+    );
   }, []);
 
-  return (<>
-    <List
-      ref={list}
-      data={archived ? archivedItems(sources) : listItems(sources)}
-      keyExtractor={({ id }) => id}
-      getItemType={item => (item.kind === 'conversation' ? item.conversation : item).kind}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      ListHeaderComponent={archived ? undefined : ListHeader}
-    />
-<ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} /></>
+  return (
+    <>
+      <List
+        ref={list}
+        data={archived ? archivedItems(sources) : listItems(sources)}
+        keyExtractor={({ id }) => id}
+        getItemType={item => (item.kind === 'conversation' ? item.conversation : item).kind}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        ListHeaderComponent={archived ? undefined : ListHeader}
+      />
+      <ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} />
+    </>
   );
 });
 

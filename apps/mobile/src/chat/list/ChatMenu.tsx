@@ -47,17 +47,37 @@ function Choices({ conversation }: ConversationProps): ReactElement {
 
   return (
     <>
-      <ListRow strong title={conversationTitle(conversation)} leading={<ConversationPicture conversation={conversation} size={40} />} />
-      <MenuItem icon={pinned ? 'pin-off-outline' : 'pin-outline'} label={t(pinned ? 'arrange.unpin' : 'arrange.pin')} onPress={() => place(!pinned)} />
+      <ListRow
+        strong
+        title={conversationTitle(conversation)}
+        leading={<ConversationPicture conversation={conversation} size={40} />}
+      />
+      <MenuItem
+        icon={pinned ? 'pin-off-outline' : 'pin-outline'}
+        label={t(pinned ? 'arrange.unpin' : 'arrange.pin')}
+        onPress={() => place(!pinned)}
+      />
       {unreadCount > 0 || markedUnread ? (
         <MenuItem icon="message-check-outline" label={t('arrange.markRead')} onPress={markRead} />
       ) : (
-        <MenuItem icon="message-badge-outline" label={t('arrange.markUnread')} onPress={() => mark(true)} />
+        <MenuItem
+          icon="message-badge-outline"
+          label={t('arrange.markUnread')}
+          onPress={() => mark(true)}
+        />
       )}
       {isArchived(conversation) ? (
-        <MenuItem icon="archive-arrow-up-outline" label={t('arrange.unarchive')} onPress={() => place(false)} />
+        <MenuItem
+          icon="archive-arrow-up-outline"
+          label={t('arrange.unarchive')}
+          onPress={() => place(false)}
+        />
       ) : (
-        <MenuItem icon="archive-arrow-down-outline" label={t('arrange.archive')} onPress={archive} />
+        <MenuItem
+          icon="archive-arrow-down-outline"
+          label={t('arrange.archive')}
+          onPress={archive}
+        />
       )}
     </>
   );

@@ -1,13 +1,5 @@
 import { alertLevelOf, MINUTE_MS } from '@hereabouts/contracts';
-import {
-  Badge,
-  Icon,
-  pinnedTextScale,
-  spacing,
-  Tag,
-  Text,
-  useRoom,
-} from '@hereabouts/design';
+import { Badge, Icon, pinnedTextScale, spacing, Tag, Text, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +42,7 @@ export const ChatRow = memo(function ChatRow({
 
   return (
     <PressOrHold
- onOptions={() => onOptions(id)}
+      onOptions={() => onOptions(id)}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={styles.row}
     >
@@ -77,8 +69,17 @@ export const ChatRow = memo(function ChatRow({
           {hasUndeliverable && (
             <Icon name="alert-circle" size={22} tone="danger" label={t('failure.notSent')} />
           )}
-          {pinned && <Icon name="pin" size={17} tone="muted" label={t('everyday:arrange.pinned')} />}
-          {markedUnread && unreadCount === 0 && <Icon name="circle" size={17} tone="accent" label={t('everyday:arrange.markedUnread')} />}
+          {pinned && (
+            <Icon name="pin" size={17} tone="muted" label={t('everyday:arrange.pinned')} />
+          )}
+          {markedUnread && unreadCount === 0 && (
+            <Icon
+              name="circle"
+              size={17}
+              tone="accent"
+              label={t('everyday:arrange.markedUnread')}
+            />
+          )}
           <Badge
             prefix="@"
             count={mentionCount}

@@ -31,8 +31,18 @@ export function PressOrHold({ onOptions, ...row }: PressOrHoldProps): ReactEleme
         onAccessibilityAction={onOptions}
         style={[row.style, styles.main]}
       />
-      <View onFocus={() => setFocused(true)} onBlur={() => setFocused(false)} style={hovered || focused ? styles.shown : styles.tuckedAway}>
-        <IconButton icon="dots-vertical" size="small" tone="muted" label={label} onPress={onOptions} />
+      <View
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={hovered || focused ? styles.shown : styles.tuckedAway}
+      >
+        <IconButton
+          icon="dots-vertical"
+          size="small"
+          tone="muted"
+          label={label}
+          onPress={onOptions}
+        />
       </View>
     </View>
   );

@@ -39,7 +39,9 @@ function inOrder(conversations: Conversation[], { outbox }: ListSources): ListIt
     return { kind: 'conversation', id, conversation, activeAt } as const;
   });
   const rank = ({ pinned }: Conversation): number => Number(!!pinned);
-  return items.sort((a, b) => rank(b.conversation) - rank(a.conversation) || b.activeAt - a.activeAt);
+  return items.sort(
+    (a, b) => rank(b.conversation) - rank(a.conversation) || b.activeAt - a.activeAt
+  );
 }
 
 function archiveItem({ conversations, outbox }: ListSources): ListItem[] {

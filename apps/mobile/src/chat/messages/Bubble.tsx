@@ -43,7 +43,10 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
   const sharesLastLine = textDirection(text) === 'ltr';
   const time = formatTime(message.createdAt);
-  const timeAndStatus = { time: message.editedAt ? t('everyday:edit.time', { time }) : time, status };
+  const timeAndStatus = {
+    time: message.editedAt ? t('everyday:edit.time', { time }) : time,
+    status,
+  };
   const showMenu = (): void => openMenu(message);
 
   return (
@@ -75,7 +78,12 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
         <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
           {words =>
             !isRequest ? (
-              <LinkedText text={words} linkTone={linkTone} fromStranger={fromStranger} dialsNumbers={!kindPolicies[kind].amongStrangers} />
+              <LinkedText
+                text={words}
+                linkTone={linkTone}
+                fromStranger={fromStranger}
+                dialsNumbers={!kindPolicies[kind].amongStrangers}
+              />
             ) : (
               words
             )

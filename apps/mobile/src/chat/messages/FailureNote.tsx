@@ -25,7 +25,9 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   if (!failure) return null;
 
   const retry =
-    failure === 'appearance' ? t('failure.sendAs', { name: myName }) : t(failure === 'edit' ? 'failure.sendAsNew' : 'failure.retry');
+    failure === 'appearance'
+      ? t('failure.sendAs', { name: myName })
+      : t(failure === 'edit' ? 'failure.sendAsNew' : 'failure.retry');
   const remedies = [
     CAN_PASS.includes(failure) && !closed
       ? { label: retry, onPress: () => void outbox.retry(outgoing) }

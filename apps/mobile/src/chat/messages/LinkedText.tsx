@@ -18,10 +18,14 @@ interface LinkedTextProps {
 export const LinkedText = memo(function LinkedText({
   text,
   linkTone,
-  fromStranger, dialsNumbers }: LinkedTextProps): ReactNode {
+  fromStranger,
+  dialsNumbers,
+}: LinkedTextProps): ReactNode {
   const follow = useLinks()[fromStranger ? 'ask' : 'open'];
   const { device } = useServices();
-  const spans = splitAtLinks(text).flatMap(span => (dialsNumbers && !span.url ? splitAtNumbers(span.text, device.region) : span));
+  const spans = splitAtLinks(text).flatMap(span =>
+    dialsNumbers && !span.url ? splitAtNumbers(span.text, device.region) : span
+  );
   return spans.map(({ text: words, url }, index) =>
     url ? (
       <Text key={index} role="link" tone={linkTone} style={styles.link} onPress={() => follow(url)}>

@@ -105,9 +105,7 @@ export const MessageList = memo(function MessageList({
       )}
       <View style={styles.jumps}>
         <JumpToMention count={mentionCount} onPress={onJumpToMention} />
-        {!following && (
-          <JumpToLatest conversationId={conversationId} onPress={onJumpToLatest} />
-        )}
+        {!following && <JumpToLatest conversationId={conversationId} onPress={onJumpToLatest} />}
       </View>
     </>
   );

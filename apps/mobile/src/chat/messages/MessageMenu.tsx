@@ -1,4 +1,11 @@
-import { contentTraits, editRefusal, kindPolicies, knownAs, messageEndpoints, type Message } from '@hereabouts/contracts';
+import {
+  contentTraits,
+  editRefusal,
+  kindPolicies,
+  knownAs,
+  messageEndpoints,
+  type Message,
+} from '@hereabouts/contracts';
 import { spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,11 +94,22 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
             <Slot name="MessageMenuItems" {...slot} message={message} />
           </>
         )}
-        {stands && !isEditing && canWrite && !editRefusal(message, conversation.kind, clock.now()) && (
-          <MenuItem icon="pencil-outline" label={t('everyday:edit.action')} onPress={() => edit(message)} />
-        )}
+        {stands &&
+          !isEditing &&
+          canWrite &&
+          !editRefusal(message, conversation.kind, clock.now()) && (
+            <MenuItem
+              icon="pencil-outline"
+              label={t('everyday:edit.action')}
+              onPress={() => edit(message)}
+            />
+          )}
         {stands && mine && kindPolicies[conversation.kind].namesReaders && (
-          <MenuItem icon="check-all" label={t('everyday:readers.title')} onPress={() => setAskedAbout(message)} />
+          <MenuItem
+            icon="check-all"
+            label={t('everyday:readers.title')}
+            onPress={() => setAskedAbout(message)}
+          />
         )}
         {text && <MenuItem icon="content-copy" label={t('copy')} onPress={() => copy(text)} />}
         {message.folded && moderates && !mine && !sender.host && (

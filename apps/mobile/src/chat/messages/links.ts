@@ -16,7 +16,10 @@ const NUMBER_LIKE = /(?:\p{Nd}[\p{Zs}\p{P}]{0,2}){7}/u;
 export function splitAtLinks(text: string): Span[] {
   const searched = ADDRESS_LIKE.test(text) && !DISGUISE.test(text);
   const links = searched ? find(text, 'url', { defaultProtocol: 'https' }) : [];
-  return splitAt(text, links.filter(({ href }) => /^https?:\/\//i.test(href)));
+  return splitAt(
+    text,
+    links.filter(({ href }) => /^https?:\/\//i.test(href))
+  );
 }
 
 /** Splits text at its phone numbers. One without a country code is read as `region`'s. */
@@ -24,7 +27,14 @@ export function splitAtNumbers(text: string, region: string | null): Span[] {
   const country = region && isSupportedCountry(region) ? region : undefined;
   const searched = NUMBER_LIKE.test(text) && !DISGUISE.test(text);
   const numbers = searched ? findPhoneNumbersInText(text, country) : [];
-  return splitAt(text, numbers.map(({ startsAt, endsAt, number }) => ({ start: startsAt, end: endsAt, href: `tel:${number.number}` })));
+  return splitAt(
+    text,
+    numbers.map(({ startsAt, endsAt, number }) => ({
+      start: startsAt,
+      end: endsAt,
+      href: `tel:${number.number}`,
+    }))
+  );
 }
 
 function splitAt(text: string, links: { start: number; end: number; href: string }[]): Span[] {

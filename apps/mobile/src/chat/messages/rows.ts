@@ -109,7 +109,10 @@ function itemsOf(sources: RowSources): MessageItem[] {
   return items;
 }
 
-function statusOf({ message, outgoing }: MessageItem, { readSeq, unsavedSeqs }: RowSources): Status | undefined {
+function statusOf(
+  { message, outgoing }: MessageItem,
+  { readSeq, unsavedSeqs }: RowSources
+): Status | undefined {
   if (outgoing) return statusOfUnsent(outgoing);
   return unsavedSeqs?.includes(message.seq) ? 'queued' : statusOfSent(message, readSeq);
 }

@@ -21,10 +21,15 @@ function withQueued(message: Message, change: Extract<QueuedChange, { seq: numbe
 export function useQueuedChanges(id: string, shown: MessageWindow | undefined): AsChanged {
   const changes = useChatState(state => state.changes);
   return useMemo(() => {
-    const queued = changes.flatMap(change => ('seq' in change && change.conversationId === id ? change : []));
+    const queued = changes.flatMap(change =>
+      'seq' in change && change.conversationId === id ? change : []
+    );
     if (!shown || queued.length === 0) return { shown };
     return {
-      shown: { ...shown, messages: shown.messages.map(message => queued.reduce(withQueued, message)) },
+      shown: {
+        ...shown,
+        messages: shown.messages.map(message => queued.reduce(withQueued, message)),
+      },
       unsavedSeqs: queued.flatMap(({ kind, seq }) => (kind === 'edit' ? seq : [])),
     };
   }, [id, shown, changes]);

@@ -15,16 +15,24 @@ interface Unread {
 }
 
 /** The oldest unread message that the phone holds, and whether older ones may be missing. */
-function firstHeld(history: History, lastReadSeq: number): { message: Message; afterGap: boolean } | undefined {
+function firstHeld(
+  history: History,
+  lastReadSeq: number
+): { message: Message; afterGap: boolean } | undefined {
   const { messages, fromSeq } = windowAt(history, lastReadSeq + 1);
-  const message = [...messages, ...history.messages].find(held => isUnread(held, Math.max(fromSeq, lastReadSeq)));
+  const message = [...messages, ...history.messages].find(held =>
+    isUnread(held, Math.max(fromSeq, lastReadSeq))
+  );
   if (!message) return undefined;
   // A live message can come before those that were missed have been fetched.
   const followsOn = message.seq === lastReadSeq + 1 || message.rev <= (history.syncedRev ?? 0);
   return { message, afterGap: fromSeq > lastReadSeq || !followsOn };
 }
 
-export function useUnreadMark({ conversation, composer }: ComposerProps, history: History | undefined): Unread {
+export function useUnreadMark(
+  { conversation, composer }: ComposerProps,
+  history: History | undefined
+): Unread {
   const { histories } = useChat();
   const [{ id, lastReadSeq, unreadCount }] = useState(conversation);
   const [outOfReach, setOutOfReach] = useState(false);
@@ -39,6 +47,7 @@ export function useUnreadMark({ conversation, composer }: ComposerProps, history
 
   const first = !reached && history ? firstHeld(history, lastReadSeq) : undefined;
   if (first && !first.afterGap) setReached(true);
-  if (first && !mark && (!first.afterGap || outOfReach)) setMark({ seq: first.message.seq, count: unreadCount });
+  if (first && !mark && (!first.afterGap || outOfReach))
+    setMark({ seq: first.message.seq, count: unreadCount });
   return answered ? { mark: undefined, skipsAhead: false } : { mark, skipsAhead: !!first };
 }

@@ -34,13 +34,28 @@ export function PinStrip({ conversation }: ConversationProps): ReactElement {
   return (
     <>
       {latest && (
-        <NoticeStrip icon="pin-outline" title={t('pins.count', { count: pins.length })} text={latest.message.text ?? ''} onPress={() => setOpen(true)} />
+        <NoticeStrip
+          icon="pin-outline"
+          title={t('pins.count', { count: pins.length })}
+          text={latest.message.text ?? ''}
+          onPress={() => setOpen(true)}
+        />
       )}
-      <Sheet visible={isOpen} title={t('pins.title')} closeLabel={t('common:close')} onClose={close}>
+      <Sheet
+        visible={isOpen}
+        title={t('pins.title')}
+        closeLabel={t('common:close')}
+        onClose={close}
+      >
         <View style={styles.pins}>
           <ErrorBanner error={unpin.error} />
           {pins.map(pin => (
-            <PinCard key={pin.message.seq} pin={pin} onOpen={() => goTo(pin.message)} onUnpin={isInCharge(conversation) ? () => unpin.mutate(pin.message) : undefined} />
+            <PinCard
+              key={pin.message.seq}
+              pin={pin}
+              onOpen={() => goTo(pin.message)}
+              onUnpin={isInCharge(conversation) ? () => unpin.mutate(pin.message) : undefined}
+            />
           ))}
         </View>
       </Sheet>

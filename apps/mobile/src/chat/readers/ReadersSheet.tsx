@@ -22,13 +22,21 @@ interface ReadersSheetProps {
 export function ReadersSheet({ message, onClose }: ReadersSheetProps): ReactElement {
   const { t } = useTranslation(['everyday', 'common']);
   return (
-    <Sheet visible={message !== null} title={t('readers.title')} closeLabel={t('common:close')} onClose={onClose}>
+    <Sheet
+      visible={message !== null}
+      title={t('readers.title')}
+      closeLabel={t('common:close')}
+      onClose={onClose}
+    >
       {message && <Readers conversationId={message.conversationId} seq={message.seq} />}
     </Sheet>
   );
 }
 
-function Readers({ conversationId: id, seq }: Pick<Message, 'conversationId' | 'seq'>): ReactElement {
+function Readers({
+  conversationId: id,
+  seq,
+}: Pick<Message, 'conversationId' | 'seq'>): ReactElement {
   const { t } = useTranslation('everyday');
   const { api } = useServices();
   const query = useQuery({
@@ -44,7 +52,10 @@ function Readers({ conversationId: id, seq }: Pick<Message, 'conversationId' | '
         return (
           <View style={styles.sections}>
             {items.length === 0 && <Text tone="muted">{t('readers.nobody')}</Text>}
-            <People label={t('readers.read', { read: read.length, all: items.length })} people={read} />
+            <People
+              label={t('readers.read', { read: read.length, all: items.length })}
+              people={read}
+            />
             <People label={t('readers.unread')} people={items.filter(reader => !reader.hasRead)} />
           </View>
         );
@@ -58,7 +69,11 @@ function People({ label, people }: { label: string; people: Reader[] }): ReactEl
   return (
     <Section role="group" label={label}>
       {people.map(person => (
-        <ListRow key={person.id} title={personName(person)} leading={<PersonAvatar person={person} size={32} />} />
+        <ListRow
+          key={person.id}
+          title={personName(person)}
+          leading={<PersonAvatar person={person} size={32} />}
+        />
       ))}
     </Section>
   );

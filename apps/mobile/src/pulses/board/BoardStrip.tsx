@@ -20,5 +20,12 @@ export function BoardStrip({ conversation: { id } }: ConversationProps): ReactEl
   if (!first) return null;
   const title = notices.length > 0 ? t('titleWithCount', { count: notices.length }) : t('title');
   const otherIcon: IconName = notices.length > 0 ? 'lightbulb-outline' : 'text';
-  return <NoticeStrip icon={pins.length > 0 ? 'pin-outline' : otherIcon} title={title} text={first} onPress={open} />;
+  return (
+    <NoticeStrip
+      icon={pins.length > 0 ? 'pin-outline' : otherIcon}
+      title={title}
+      text={first}
+      onPress={open}
+    />
+  );
 }

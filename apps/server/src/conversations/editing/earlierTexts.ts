@@ -8,6 +8,9 @@ export async function earlierTextsOf(
   { conversationId, seq, editedAt }: Message
 ): Promise<string[] | undefined> {
   if (!editedAt) return undefined;
-  const rows = await manager.find(EarlierText, { where: { conversationId, seq }, order: { rev: 'ASC' } });
+  const rows = await manager.find(EarlierText, {
+    where: { conversationId, seq },
+    order: { rev: 'ASC' },
+  });
   return rows.map(({ text }) => text).filter(Boolean);
 }

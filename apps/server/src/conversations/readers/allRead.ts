@@ -15,7 +15,9 @@ export class AllRead {
 
   /** Call it after the commit: of two readers on different processes, the later then sees both. */
   async announce(rosters: Roster[]): Promise<void> {
-    const ofSeveral = rosters.filter(({ conversation }) => !kindPolicies[conversation.kind].hasPeer);
+    const ofSeveral = rosters.filter(
+      ({ conversation }) => !kindPolicies[conversation.kind].hasPeer
+    );
     const ids = ofSeveral.map(({ conversation }) => conversation.id);
     const positions = await readPositions(this.platform.db.manager, ids);
     for (const roster of ofSeveral) this.tell(roster, positions.get(roster.conversation.id) ?? []);

@@ -10,7 +10,8 @@ export function installReaders({ http, db }: Platform, engine: Conversations): v
     const membership = await engine.membershipOf(userId, id);
     if (!kindPolicies[membership.kind].namesReaders) throw new Refusal('forbidden');
     const mine = { conversationId: id, seq, senderId: userId };
-    if (seq <= membership.afterSeq || !(await db.manager.existsBy(MessageRow, mine))) throw new Refusal('not_found');
+    if (seq <= membership.afterSeq || !(await db.manager.existsBy(MessageRow, mine)))
+      throw new Refusal('not_found');
 
     const roster = await engine.rosters.of(db.manager, membership);
     const positions = (await readPositions(db.manager, [id])).get(id) ?? [];

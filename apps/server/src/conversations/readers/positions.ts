@@ -2,10 +2,16 @@ import type { EntityManager } from 'typeorm';
 import type { ParticipantRow } from '../entities';
 import type { Roster } from '../roster';
 
-export type Position = Pick<ParticipantRow, 'conversationId' | 'userId' | 'afterSeq' | 'lastReadSeq' | 'requestFrom'>;
+export type Position = Pick<
+  ParticipantRow,
+  'conversationId' | 'userId' | 'afterSeq' | 'lastReadSeq' | 'requestFrom'
+>;
 
 /** How far each participant has read, by conversation. */
-export async function readPositions(manager: EntityManager, conversationIds: string[]): Promise<Map<string, Position[]>> {
+export async function readPositions(
+  manager: EntityManager,
+  conversationIds: string[]
+): Promise<Map<string, Position[]>> {
   const positions = new Map(conversationIds.map(id => [id, [] as Position[]]));
   if (positions.size === 0) return positions;
   const rows = await manager.query<Position[]>(

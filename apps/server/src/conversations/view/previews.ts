@@ -1,4 +1,10 @@
-import { excerptOf, limits, shownAsReadSeq, type Conversation, type Message } from '@hereabouts/contracts';
+import {
+  excerptOf,
+  limits,
+  shownAsReadSeq,
+  type Conversation,
+  type Message,
+} from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { blockedReach } from '../../blocks/rules';
 import { found } from '../../platform/refusal';

@@ -47,9 +47,8 @@ export async function describeConversation(
 }
 
 function summarise(membership: Membership, previews: Previews, now: number): Conversation {
-  const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq, allReadSeq } = found(
-    previews.get(membership.id)
-  );
+  const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq, allReadSeq } =
+    found(previews.get(membership.id));
   return {
     id: membership.id,
     kind: membership.kind,

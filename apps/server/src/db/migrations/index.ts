@@ -21,7 +21,7 @@ import { MeetPlansMigration } from './20-meetPlans';
 import { FoldsMigration } from './21-folds';
 import { ModeratorsMigration } from './22-moderators';
 import { PhotosMigration } from './23-photos';
-import { EverydayChatMigration } from './23-everydayChat';
+import { EverydayChatMigration } from './24-everydayChat';
 
 export const migrations = [
   AccountsMigration,

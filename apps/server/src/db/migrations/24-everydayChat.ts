@@ -2,7 +2,7 @@ import type { QueryRunner } from 'typeorm';
 import { cascade, ID, TablesMigration } from './tablesMigration';
 
 export class EverydayChatMigration extends TablesMigration {
-  readonly name = 'EverydayChat1799280000023';
+  readonly name = 'EverydayChat1799280000024';
   protected readonly tables = {
     earlier_texts: `
       conversationId ${ID} NOT NULL,

@@ -2,6 +2,7 @@ import type { DraftSteer } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { DraftTask } from '../provider';
 import { isQuestion } from '../reading/awaiting';
+import { detectLanguage } from '../reading/language';
 import type { Prompt } from './completions';
 import { FORMS, type Form } from './draftForms';
 import { composeTurns, languageName, quote, type Example } from './transcript';
@@ -151,7 +152,7 @@ function examplesFor({ mode, steer, note, amongStrangers }: DraftTask): Example[
 function requestFor({ mode, steer, typed, emoji, input: { language } }: DraftTask): string {
   const manners = [steer && MANNERS[steer], emoji && 'with an emoji'];
   if (mode === 'rework')
-    return `Your text: ${quote(typed)}\n${cue(language, REWRITING, ...manners)}`;
+    return `Your text: ${quote(typed)}\n${cue(detectLanguage([typed]), REWRITING, ...manners)}`;
   return mode === 'opener' ? cue(language ?? 'en', OPENING, ...manners) : cue(language, ...manners);
 }
 

@@ -12,7 +12,6 @@ import {
 import { ApiError } from '../../api/ApiError';
 import type { Unsubscribe } from '../../api/signal';
 import type { storedQueries } from './storedQueries';
-import { showError } from '../feedback/toast';
 
 const QUERY_RETRIES = 1;
 
@@ -85,7 +84,7 @@ export function onAnswersChanged(
   });
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(showError: (error: unknown) => void): QueryClient {
   return new QueryClient({
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation) {

@@ -35,7 +35,7 @@ export async function startServices(
 ): Promise<Services> {
   const { serverUrl } = device;
   const storage = createStorage(device.storage);
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(showError);
   const [storedToken, clock, preferences] = await Promise.all([
     device.keychain.getToken(),
     loadClock(storage),

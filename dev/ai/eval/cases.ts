@@ -38,7 +38,7 @@ export function readJson<Value>(path: string | URL, schema: z.ZodType<Value>): V
 }
 
 /** A whole number under `below` that nobody chose, and that is the same on every run. */
-export function drawn(seed: string, below: number): number {
+function drawn(seed: string, below: number): number {
   return createHash('sha256').update(seed).digest().readUInt32BE() % below;
 }
 

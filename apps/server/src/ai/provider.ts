@@ -19,7 +19,7 @@ export interface AiInput {
   language: string | null;
 }
 
-export interface ScreenTask {
+interface ScreenTask {
   input: AiInput;
   text: string;
 }

@@ -21,6 +21,7 @@ import { pulseErrors, pulseServerEvents } from './pulses';
 import { readerServerEvents } from './readers';
 import { reportErrors, reportServerEvents } from './reports';
 import { serviceClientEvents, serviceErrors, serviceServerEvents } from './service';
+import { skimmingClientEvents, skimmingServerEvents } from './skimming';
 import { tipErrors, tipServerEvents } from './tips';
 
 export const errorCatalog = {
@@ -48,6 +49,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
   ...serviceClientEvents,
   ...messageClientEvents,
   ...conversationClientEvents,
+  ...skimmingClientEvents,
   ...pollClientEvents,
   ...callClientEvents,
 ]);
@@ -64,6 +66,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...pulseServerEvents,
   ...pinServerEvents,
   ...foldServerEvents,
+  ...skimmingServerEvents,
   ...tipServerEvents,
   ...meetServerEvents,
   ...pollServerEvents,

@@ -39,6 +39,7 @@ export * from './reports';
 export * from './search';
 export * from './searchText';
 export * from './service';
+export * from './skimming';
 export * from './text';
 export * from './tips';
 export * from './tolerant';

@@ -88,6 +88,8 @@ export const limits = {
     /** A shorter text can be repeated freely. */
     copyMinLength: 12,
   },
+  /** A device that skims a busy conversation hears of it once in `digestMs`. */
+  skimming: { digestMs: 15 * SECOND_MS, conversations: 200 },
   fold: { reports: 3, listed: 50 },
   pulse: {
     minTitleLength: 3,

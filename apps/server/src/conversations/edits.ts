@@ -2,6 +2,7 @@ import { contentTraits, type ErrorCode, type Message } from '@hereabouts/contrac
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
+import type { Treatment } from '../realtime/skim';
 import { moderatesMessages } from './authority';
 import { ConversationRow, MessageRow, Reaction } from './entities';
 import type { ConversationHooks } from './hooks';
@@ -67,7 +68,8 @@ export class Edits {
     tx: Tx,
     conversation: ConversationRow,
     rows: MessageRow[],
-    changes: Partial<MessageRow>
+    changes: Partial<MessageRow>,
+    ifSkimmed?: Treatment
   ): Promise<MessageFacts[]> {
     const conversationId = conversation.id;
     for (const row of rows) {
@@ -80,7 +82,11 @@ export class Edits {
     const allFacts = await loadFacts(tx.manager, rows);
     const delivery = fanOut(
       await this.rosters.of(tx.manager, conversation),
-      allFacts.map(facts => ({ facts, toEvent: message => ({ type: 'message.updated', message }) }))
+      allFacts.map(facts => ({
+        facts,
+        ifSkimmed,
+        toEvent: message => ({ type: 'message.updated', message }),
+      }))
     );
     tx.afterCommit(() => this.platform.sockets.deliver([delivery]));
     return allFacts;

@@ -45,7 +45,7 @@ export async function peopleUpdates(
     return people.filter(person => person.kind === 'earlier' || person.kind === 'deleted');
   }
 
-  const audiences = new Map<string, string[]>();
+  const deliveries = new Map<string, Delivery & { userIds: string[] }>();
   for (const recipient of recipients) {
     const conversation = found(byId.get(recipient.conversationId));
     const event = JSON.stringify({
@@ -55,9 +55,14 @@ export async function peopleUpdates(
       rev: conversation.rev,
       epoch: conversation.epoch + recipient.ownEpoch,
     } satisfies ServerEventOf<'people.updated'>);
-    const audience = audiences.get(event) ?? [];
-    audience.push(recipient.userId);
-    audiences.set(event, audience);
+    const delivery = deliveries.get(event) ?? {
+      events: [event],
+      userIds: [],
+      // It must not overtake a digest, which may show the old name.
+      skimming: { conversationId: conversation.id, treatments: ['send'] },
+    };
+    delivery.userIds.push(recipient.userId);
+    deliveries.set(event, delivery);
   }
-  return [...audiences].map(([event, userIds]) => ({ events: [event], userIds }));
+  return [...deliveries.values()];
 }

@@ -105,7 +105,7 @@ export class Reactions {
       const gapMs = Math.ceil(participantCount * REVISION_GAP_MS.perParticipant);
       this.justRevised.set(id, true, { ttl: Math.max(gapMs, REVISION_GAP_MS.least) });
     }
-    await this.engine.edits.revise(tx, conversation, rows, { hasReactions: 1 });
+    await this.engine.edits.revise(tx, conversation, rows, { hasReactions: 1 }, 'drop');
   }
 
   private async revisePending(): Promise<boolean> {

@@ -1,5 +1,6 @@
 import { limits, type ServerEvent } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
+import type { Delivery } from '../realtime/delivery';
 import type { Platform } from '../service/platform';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
@@ -12,6 +13,10 @@ const MAX_CROWDS = 10_000;
 interface CrowdTyping {
   lastTypedAt: Map<string, number>;
   announcedAt: number;
+}
+
+function unlessSkimmed(conversationId: string): Pick<Delivery, 'skimming'> {
+  return { skimming: { conversationId, treatments: ['drop'] } };
 }
 
 /** Tells a conversation who is typing in it. */
@@ -30,7 +35,11 @@ export class Typing {
     if (writeRefusal(membership, roster, userId, clock.now())) return;
     if (participantCount > crowd) return this.countTypist(userId, roster, clock.now());
     const person = roster.members.get(userId)?.person;
-    sockets.send(roster.watchersOf(userId), { type: 'typing', conversationId, person });
+    sockets.send(
+      roster.watchersOf(userId),
+      { type: 'typing', conversationId, person },
+      unlessSkimmed(conversationId)
+    );
   }
 
   /** A crowd hears a number, and no more often than one typist would be heard. */
@@ -58,7 +67,12 @@ export class Typing {
       return { userIds: [id], index: 0, event: count > 0 ? serialise(count) : null };
     });
     this.platform.sockets.deliver([
-      { events: [serialise(typists.length)], userIds: roster.userIds, variants },
+      {
+        events: [serialise(typists.length)],
+        userIds: roster.userIds,
+        variants,
+        ...unlessSkimmed(conversationId),
+      },
     ]);
   }
 }

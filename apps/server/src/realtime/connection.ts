@@ -5,6 +5,7 @@ import { WebSocket } from 'ws';
 import type { Caller } from '../platform/caller';
 import { encodeFrame } from './frames';
 import { corkUntilFlush } from './outflow';
+import { Skim } from './skim';
 
 /** How much may wait for one member to read it. Their sockets get equal parts. */
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
@@ -18,6 +19,8 @@ export class Connection {
   readonly sessionId: string;
   /** Set once the server has asked the device to go. */
   dismissed = false;
+  /** By conversation. Absent until the device asks for less of any. */
+  skims?: ReadonlyMap<string, Skim>;
 
   constructor(
     caller: Caller,
@@ -40,6 +43,15 @@ export class Connection {
     if (this.socket.readyState !== WebSocket.OPEN) return;
     if (this.stream.writableCorked === 0) corkUntilFlush(this.stream);
     this.stream.write(frames);
+  }
+
+  /** Replaces the conversations that this device skims. */
+  skim(conversationIds: string[]): void {
+    const before = this.skims;
+    this.skims = new Map(
+      conversationIds.map(id => [id, before?.get(id) ?? new Skim(digest => this.send(digest))])
+    );
+    for (const [id, skim] of before ?? []) if (!this.skims.has(id)) skim.flush();
   }
 
   /** A device that is dropped catches up from the database when it reconnects. */

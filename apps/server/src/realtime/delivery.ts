@@ -1,5 +1,6 @@
 import type { Connection } from './connection';
 import { encodeFrame } from './frames';
+import type { Skim, Treatment } from './skim';
 
 /** Some members' own version of one event of a delivery. */
 export interface Variant {
@@ -9,6 +10,8 @@ export interface Variant {
   event: string | null;
   /** A connection that needs no copy. */
   except?: string;
+  /** It is from them or for them, so it waits for no digest. */
+  personal?: true;
 }
 
 /** Serialised events, and whose devices get them. */
@@ -16,6 +19,8 @@ export interface Delivery {
   events: string[];
   userIds: readonly string[];
   variants?: Variant[];
+  /** For the devices that skim this conversation, what becomes of each event. */
+  skimming?: { conversationId: string; treatments: Treatment[] };
   /** Connection ids. */
   only?: string;
   except?: string;
@@ -35,7 +40,7 @@ function variantsByUser(variants: Variant[]): Map<string, Variant[]> {
 
 /** Gives each connection its share of a delivery. No connection gets a copy of its own. */
 export function writeDelivery(
-  { events, userIds, variants = [], only, except }: Delivery,
+  { events, userIds, variants = [], skimming, only, except }: Delivery,
   connectionsByUser: ReadonlyMap<string, Connection[]>
 ): void {
   const frames = new Map<string, Buffer>();
@@ -45,11 +50,14 @@ export function writeDelivery(
     return frame;
   }
 
-  function writeOwn(connection: Connection, own: Variant[]): void {
+  function writeOwn(connection: Connection, own?: Variant[], skim?: Skim): void {
     events.forEach((common, index) => {
-      const variant = own[index];
+      const variant = own?.[index];
       const event = variant ? variant.event : common;
-      if (event !== null && variant?.except !== connection.id) connection.write(frameOf(event));
+      if (event === null) return;
+      const treatment = variant?.personal ? 'send' : (skimming?.treatments[index] ?? 'send');
+      if (skim && !skim.admits(event, treatment)) return;
+      if (variant?.except !== connection.id) connection.write(frameOf(event));
     });
   }
 
@@ -61,7 +69,8 @@ export function writeDelivery(
     const own = ownVersions.get(userId);
     for (const connection of connections) {
       if (connection.id === except || (only && connection.id !== only)) continue;
-      if (own) writeOwn(connection, own);
+      const skim = skimming && connection.skims?.get(skimming.conversationId);
+      if (own || skim) writeOwn(connection, own, skim);
       else connection.write((forCrowd ??= Buffer.concat(events.map(frameOf))));
     }
   }

@@ -10,7 +10,7 @@ const SESSION_ENDED = 4401;
 
 type Handler<Event> = (event: Event, connection: Connection) => Promise<void> | void;
 
-type Devices = Pick<Delivery, 'only' | 'except'>;
+type Devices = Pick<Delivery, 'only' | 'except' | 'skimming'>;
 
 interface Disconnection {
   userId: string;
@@ -47,6 +47,7 @@ export class Sockets {
     this.on('ping', (_, connection) => {
       connection.send({ type: 'pong', now: this.time() });
     });
+    this.on('skim', ({ conversationIds }, connection) => connection.skim(conversationIds));
   }
 
   /** A connection's events are handled in order: the next waits for a returned promise. See `Inbox`. */

@@ -154,9 +154,11 @@ export class Appender {
   private broadcast(added: Accepted[], factsOf: FactsOf): void {
     const byRoster = new Map<Roster, Broadcast[]>(added.map(({ roster }) => [roster, []]));
     for (const entry of added) {
+      const { seq, silent, folded } = entry.row;
       byRoster.get(entry.roster)?.push({
         facts: factsOf(entry),
         connectionId: entry.newMessage.connectionId,
+        ifSkimmed: { seq, isUnread: !silent && !folded },
         toEvent: message => ({ type: 'message.new', message, lifetime: entry.lifetime }),
       });
     }

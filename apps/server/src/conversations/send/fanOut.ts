@@ -1,5 +1,6 @@
 import type { Message, ServerEvent } from '@hereabouts/contracts';
 import type { Delivery, Variant } from '../../realtime/delivery';
+import type { Treatment } from '../../realtime/skim';
 import { addresseesOf } from '../mentions/storedMentions';
 import type { Roster } from '../roster';
 import { messageView, type MessageFacts } from '../view/messageView';
@@ -14,6 +15,8 @@ export interface Broadcast {
   actorId?: string;
   /** The sender's connection, which gets an ack instead. */
   connectionId?: string;
+  /** What a device that skims the conversation gets. Without it, the event at once. */
+  ifSkimmed?: Treatment;
 }
 
 /** Serialises each message once for the crowd, and once more for each distinct other view. */
@@ -22,6 +25,10 @@ export function fanOut(roster: Roster, broadcasts: Broadcast[]): Delivery {
     userIds: roster.userIds,
     events: broadcasts.map(broadcast => serialise(broadcast, BYSTANDER)),
     variants: broadcasts.flatMap((broadcast, index) => variantsOf(roster, broadcast, index)),
+    skimming: {
+      conversationId: roster.conversation.id,
+      treatments: broadcasts.map(({ ifSkimmed = 'send' }) => ifSkimmed),
+    },
   };
 }
 
@@ -57,6 +64,7 @@ function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Varian
       index,
       event: canSee(viewer, row) ? serialise(broadcast, viewer) : null,
       except: isSender ? broadcast.connectionId : undefined,
+      personal: singledOut.includes(userId) || undefined,
     };
     variant.userIds.push(userId);
     variants.set(view, variant);

@@ -153,12 +153,13 @@ describe('reports', () => {
     expect(await foldOf(host, message)).toBeUndefined();
   });
 
-  test('a restored message stays, its tip returns, and its reporters stop counting', async () => {
+  test('a restored message stays, its tip and quotes return, and its reporters stop counting', async () => {
     const [id, host, author, ...crowd] = await gathering(8);
     const [gang, others] = [crowd.slice(0, 3), crowd.slice(3)];
     const first = await author.socket.say(id, 'Water is by the gate');
     const second = await author.socket.say(id, 'It is free');
     await answerTip(host, first);
+    await host.socket.say(id, 'So it is', { replyToSeq: first.seq });
     await Promise.all(gang.map(member => reportAll([member], first)));
     expect(await foldOf(host, first)).toBe('reports');
     await author.socket.settle();
@@ -167,6 +168,7 @@ describe('reports', () => {
     await Promise.all([restore(host, first), restore(host, first)]);
     await server.advance(1000);
     expect(await author.socket.next('tip.updated')).toMatchObject({ tip: { confirmations: 1 } });
+    expect(author.socket.all('message.updated').at(-1).message.quote.text).toBe(first.text);
     await reportAll(others, first);
     await reportAll([...gang, ...others.slice(1)], second);
     expect([await foldOf(host, first), await foldOf(host, second)]).toEqual([undefined, undefined]);

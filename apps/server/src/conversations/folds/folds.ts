@@ -5,7 +5,7 @@ import {
   type Message,
   type ReportTarget,
 } from '@hereabouts/contracts';
-import type { EntityManager } from 'typeorm';
+import { MoreThan, type EntityManager } from 'typeorm';
 import type { Tx } from '../../db/database';
 import { found, Refusal } from '../../platform/refusal';
 import type { Platform } from '../../service/platform';
@@ -17,6 +17,9 @@ import { loadFacts } from '../view/facts';
 import { viewMessages } from '../view/history';
 import { messageView } from '../view/messageView';
 import { canSee, viewerOf, visibleWhere, withFolded, type Viewer } from '../view/visibility';
+
+/** Nobody can write in the pulse meanwhile. The rest come with the next fetch of their page. */
+const REFILLED_QUOTES = 20;
 
 type Place = Pick<MessageRow, 'conversationId' | 'seq'>;
 
@@ -95,6 +98,12 @@ export class Folds {
     );
     await this.engine.edits.revise(tx, conversation, [row], { folded: null });
     await this.engine.hooks.foldChanged.run({ tx, conversation, message: row });
+    // Phones have emptied its quotes, and a new revision fills them again.
+    const replies = await tx.manager.find(MessageRow, {
+      where: { conversationId: conversation.id, seq: MoreThan(row.seq), replyToSeq: row.seq },
+      take: REFILLED_QUOTES,
+    });
+    if (replies.length > 0) await this.engine.edits.revise(tx, conversation, replies, {});
   }
 
   private async fold(tx: Tx, pulse: ConversationRow, row: MessageRow): Promise<void> {

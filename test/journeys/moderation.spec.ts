@@ -31,7 +31,7 @@ test('a report goes from the app, through the page, to both phones', async ({ wo
     await pulseButton(ada, 'Main stage').click();
     await chooseFromMenu(ada.page, THREAT, 'Report');
     await ada.page.getByRole('radio', { name: 'Violence, or someone in danger' }).click();
-    await expect(ada.page.getByRole('button', { name: /^Call / })).toBeVisible();
+    await expect(ada.page.getByRole('button', { name: 'Emergency call' })).toBeVisible();
     await ada.checkpoint('report-danger');
     await ada.page.getByRole('textbox', { name: /Anything to add/ }).fill('He is following me');
     // A block would hide the message before any moderator did.

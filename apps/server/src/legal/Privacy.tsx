@@ -33,7 +33,7 @@ const COLLECTED: { what: string; use: string; kept: string }[] = [
   {
     what: 'Meet cards, waves and plans',
     use: 'Only if you switch on meeting people. People nearby see your card, with its interests, languages and optional age band.',
-    kept: 'a card or wave for a few hours at most, and whom you passed on for 7 days. A plan goes with its chat.',
+    kept: 'a card or wave for a few hours at most, and whom you passed on for 7 days. A plan until it is cancelled, or 12 hours after its time.',
   },
   {
     what: 'Calls',

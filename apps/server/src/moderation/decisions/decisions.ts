@@ -1,7 +1,6 @@
 import { DAY_MS, type ReportReason, type ReportTarget } from '@hereabouts/contracts';
 import type { Tx } from '../../db/database';
 import { lockAccount } from '../../people/locks';
-import { Refusal } from '../../platform/refusal';
 import type { Platform } from '../../service/platform';
 import {
   countUrgent,

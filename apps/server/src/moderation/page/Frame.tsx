@@ -11,7 +11,7 @@ import { REASONS } from './wording';
 /** Rows in one page of a list. */
 export const PAGE_SIZE = 30;
 
-export const NOTICES = {
+const NOTICES = {
   settled: 'Case settled. Its reporters will hear that it was handled.',
   gone: 'That case is already settled. The log says how.',
   changed: 'Nothing was done, because this case changed while you were reading. Look again.',

@@ -12,6 +12,10 @@ export type LocationSignal = 'precise' | 'approximate' | 'searching' | 'timedOut
 /** All of a pretend phone that lies outside the app. It survives a reload. */
 export interface PhoneState {
   linkId: string;
+  /** An iPhone cannot stay connected. */
+  system: 'android' | 'ios';
+  staysConnected: boolean;
+  batteryLimited: boolean;
   region: string;
   online: boolean;
   poorSignal: boolean;
@@ -41,6 +45,9 @@ export function phoneStateKey(phoneName: string): string {
 function newPhone(): PhoneState {
   return {
     linkId: crypto.randomUUID(),
+    system: 'android',
+    staysConnected: false,
+    batteryLimited: true,
     region: 'GB',
     online: true,
     poorSignal: false,

@@ -41,7 +41,7 @@ function SystemDialog({ title, actions, children }: SystemDialogProps): ReactEle
 export function SystemDialogs({ phone }: { phone: BrowserPhone }): ReactElement | null {
   const { store, ui } = phone;
   const { prompts, settingsOpen, sharing, dialling } = useStore(ui);
-  const { permissions, locationSignal } = useStore(store);
+  const { permissions, locationSignal, batteryLimited } = useStore(store);
   const [prompt] = prompts;
 
   function returnToApp(): void {
@@ -75,6 +75,14 @@ export function SystemDialogs({ phone }: { phone: BrowserPhone }): ReactElement 
             onChange={({ target }) =>
               store.setState({ locationSignal: target.checked ? 'precise' : 'servicesOff' })
             }
+          />
+        </label>
+        <label>
+          Unrestricted battery use
+          <input
+            type="checkbox"
+            checked={!batteryLimited}
+            onChange={({ target }) => store.setState({ batteryLimited: !target.checked })}
           />
         </label>
         <h3>Allow Hereabouts to use</h3>

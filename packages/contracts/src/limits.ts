@@ -11,6 +11,8 @@ export const limits = {
     jsonBytes: 64 * 1024,
     frameBytes: 64 * 1024,
     heartbeatMs: 20 * SECOND_MS,
+    /** The time between heartbeats, and between other regular work, of an app in the background. */
+    restingMs: 4 * MINUTE_MS,
     /** How long the app waits for the answer to a heartbeat. */
     heartbeatGraceMs: 8 * SECOND_MS,
   },

@@ -15,7 +15,7 @@ export interface PhoneOptions extends Partial<Circumstances> {
   size?: { width: number; height: number };
   /** How far ahead the phone's own clock is. Give it, even as 0, to use `advanceClock`. */
   clockSkewMs?: number;
-  /** What an earlier run of the app stored, by key. */
+  /** What an earlier run of the app stored, by key. By default, that Stay connected was declined. */
   storage?: Record<string, unknown>;
 }
 
@@ -28,7 +28,7 @@ export async function openPage(browser: Browser, origin: string, options: PageOp
     size,
     clockSkewMs,
     permissions,
-    storage = {},
+    storage = { preferences: { format: 1, value: { stayConnected: false } } },
     ...circumstances
   } = options;
   const state: Partial<PhoneState> = {

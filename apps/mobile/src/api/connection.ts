@@ -39,6 +39,7 @@ interface ConnectionHandlers {
 export function watchConnection(
   webSocket: WebSocketLike,
   clock: Clock,
+  heartbeatMs: () => number,
   handlers: ConnectionHandlers
 ): Connection {
   // An event that nobody asked for was sent at some time since the connection began.
@@ -76,7 +77,7 @@ export function watchConnection(
   }
 
   webSocket.onopen = () => {
-    setTimer(limits.transport.heartbeatMs, probe);
+    setTimer(heartbeatMs(), probe);
     handlers.onOpen();
   };
   webSocket.onclose = ({ code, reason }) => lose(code, reason);
@@ -88,7 +89,7 @@ export function watchConnection(
     if (event.type === 'pong') {
       awaitedPong?.(event.now);
       awaitedPong = undefined;
-      setTimer(limits.transport.heartbeatMs, probe);
+      setTimer(heartbeatMs(), probe);
     }
     handlers.onEvent(event);
   };

@@ -82,6 +82,19 @@ test('keeps a connection that answers its heartbeat, and replaces one that swall
   expect(onResync).toHaveBeenCalledTimes(2);
 });
 
+test('at rest its heartbeats are minutes apart, and waking checks the line at once', () => {
+  const { socket, line } = started();
+  socket.setResting(true);
+  line().onopen?.();
+  vi.advanceTimersByTime(limits.transport.restingMs - 1);
+  expect(line().send).not.toHaveBeenCalled();
+
+  socket.setResting(false);
+  line().receive({ type: 'pong', now: new Date().toISOString() });
+  vi.advanceTimersByTime(heartbeatMs);
+  expect(line().send).toHaveBeenCalledTimes(2);
+});
+
 test('waits longer after each failure, up to a limit, even if the server accepts before dropping', () => {
   const { line } = started();
   const waits = Array.from({ length: 7 }, () => {

@@ -1,4 +1,5 @@
 import {
+  limits,
   sessionEndSchema,
   type ClientEvent,
   type ServerEvent,
@@ -30,6 +31,8 @@ export interface Socket {
   /** Checks an open connection now, or cuts short the wait for the next try. */
   probe: () => void;
   setOnline: (online: boolean) => void;
+  /** At rest, heartbeats are minutes apart. Waking checks the connection at once. */
+  setResting: (resting: boolean) => void;
   start: (token: string) => void;
   stop: () => void;
 }
@@ -53,11 +56,13 @@ export function createSocket(options: SocketOptions): Socket {
 
   let token: string | undefined;
   let online = true;
+  let resting = false;
   let failures = 0;
   let connection: Connection | undefined;
   let cancelRetry: Cancel | undefined;
 
   const isOpen = (): boolean => status.getState() === 'open';
+  const heartbeatMs = (): number => limits.transport[resting ? 'restingMs' : 'heartbeatMs'];
 
   function reconnect(): void {
     cancelRetry?.();
@@ -66,7 +71,7 @@ export function createSocket(options: SocketOptions): Socket {
     if (!token) return status.setState('stopped');
     if (!online) return status.setState('offline');
     const webSocket = options.openWebSocket(url, ['bearer', token]);
-    connection = watchConnection(webSocket, clock, { onOpen, onEvent, onLost });
+    connection = watchConnection(webSocket, clock, heartbeatMs, { onOpen, onEvent, onLost });
     status.setState('connecting');
   }
 
@@ -123,6 +128,10 @@ export function createSocket(options: SocketOptions): Socket {
       online = next;
       failures = 0;
       reconnect();
+    },
+    setResting(next) {
+      if (resting && !next) probe();
+      resting = next;
     },
     start(sessionToken) {
       token = sessionToken;

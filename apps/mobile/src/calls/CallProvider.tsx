@@ -1,5 +1,5 @@
 import { touchTarget } from '@hereabouts/design';
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -7,15 +7,10 @@ import { CoveredContext } from '../core/ui/covered';
 import { Toasts } from '../core/ui/Toasts';
 import { CallBar } from './CallBar';
 import { CallContext, type Calls } from './CallContext';
-import { SHOWN_MS } from './engine/patience';
-import { isActive, type CallState } from './engine/state';
+import { callInBar } from './engine/callScreen';
+import { isActive } from './engine/state';
 import { CallScreen } from './screen/CallScreen';
 import type { CallServices } from './start';
-
-/** An ending that passes by itself is no reason to cover what the member is reading. */
-function fitsInBar(state: CallState): boolean {
-  return isActive(state) || (state.phase === 'ended' && state.ending in SHOWN_MS);
-}
 
 /** Shows a call over the whole app or, once minimised, as a bar above it. */
 export function CallProvider({
@@ -25,20 +20,19 @@ export function CallProvider({
   const machine = services.callMachine;
   const insets = useSafeAreaInsets();
   const state = useStore(machine.store);
-  const [minimisedId, setMinimisedId] = useState<string>();
-  const inBar = state.phase !== 'idle' && state.call.callId === minimisedId && fitsInBar(state);
+  const inBar = callInBar(state, useStore(machine.minimisedId));
   const onScreen = inBar || state.phase === 'idle' ? undefined : state;
 
   const calls = useMemo<Calls>(
     () => ({
       machine,
       dial(whom) {
-        setMinimisedId(undefined);
+        machine.minimisedId.setState(null);
         machine.dial(whom);
       },
       minimise() {
         const now = machine.store.getState();
-        if (isActive(now)) setMinimisedId(now.call.callId);
+        if (isActive(now)) machine.minimisedId.setState(now.call.callId);
         else machine.dismiss();
       },
     }),
@@ -50,7 +44,7 @@ export function CallProvider({
   return (
     <CallContext value={calls}>
       <View style={styles.fill}>
-        {inBar && <CallBar state={state} onPress={() => setMinimisedId(undefined)} />}
+        {inBar && <CallBar state={inBar} onPress={() => machine.minimisedId.setState(null)} />}
         <SafeAreaInsetsContext value={insetsBeneath}>
           <CoveredContext value={onScreen !== undefined}>{children}</CoveredContext>
         </SafeAreaInsetsContext>

@@ -1,6 +1,8 @@
 import { together, type Unsubscribe } from '../api/signal';
 import { showError } from '../core/feedback/toast';
 import type { Services } from '../core/services/services';
+import { followCallScreen } from './engine/callScreen';
+import { pauseCameraWhileAway } from './engine/cameraPause';
 import type { CallMachine } from './engine/machine';
 import { startNotices } from './engine/notices';
 import { startSounds } from './engine/sounds';
@@ -17,6 +19,9 @@ export function startCalls({
 }: CallServices): Unsubscribe {
   return together([
     callMachine.start(),
+    // Before the notices, since the one for a ring opens the app on a locked phone.
+    followCallScreen(callMachine, isUp => device.calls.setOverLockScreen(isUp)),
+    ...(device.calls.media.filmsInBackground ? [] : [pauseCameraWhileAway(callMachine, foreground)]),
     ...startSounds(callMachine, device.calls.audio),
     ...startNotices(callMachine, {
       foreground,

@@ -4,6 +4,7 @@ import { askToNotify } from '../core/services/askToNotify';
 import type { Services } from '../core/services/services';
 import { conversationTitle } from './conversationFacts';
 import type { Chat } from './engine/chat';
+import { obeyButtons } from './engine/notificationButtons';
 import { startNotifier } from './engine/notifier';
 import type { ChatExtension } from './extension';
 import { describeAlert } from './wording';
@@ -44,6 +45,7 @@ export function startChat(services: ChatServices): Unsubscribe {
         body: describeAlert({ conversation, message, reason }, services.chatExtensions),
       }),
     }),
+    obeyButtons({ ...services, notifications: services.device.notifications }),
     chat.start(),
     foreground.subscribe(chat.checkpoint),
     chat.events.erased.subscribe(({ conversationId }) =>

@@ -15,7 +15,7 @@ import { t } from '../i18n';
 import { personName } from '../people/person';
 import { hasManyVoices } from './conversationFacts';
 import type { Typists } from './engine/state';
-import type { Alert } from './engine/tray';
+import type { Alert } from './engine/alertRule';
 import {
   linkCardOf,
   messageTypeExtension,

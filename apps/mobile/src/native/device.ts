@@ -17,6 +17,8 @@ export interface Device {
   contacts: DeviceContacts;
   notifications: DeviceNotifications;
   calls: DeviceCalls;
+  /** Null on iOS, which lets no app hold a connection in the background. */
+  stayConnected: DeviceStayConnected | null;
   clipboard: { copy(text: string): void };
   /** Opens the system's share sheet. Dismissing it is not an error. */
   share(text: string): Promise<void>;
@@ -57,6 +59,14 @@ export interface DeviceKeychain {
 export interface DeviceNetwork {
   /** Calls the listener soon with the present state, then on every change of network. */
   subscribe(listener: (online: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceStayConnected {
+  /** Keeps the app running, also after the phone restarts. It takes hold only from the front. */
+  setOn(on: boolean): void;
+  /** Whether the system may still stop the app to save battery. */
+  isBatteryLimited(): Promise<boolean>;
+  openBatterySettings(): Promise<void>;
 }
 
 export interface LocationFix {
@@ -107,9 +117,16 @@ export interface DeviceContacts {
 }
 
 /** Android lets a member silence each channel apart. `reminders` is for fading, watching and plans. */
-type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'calls';
+type NotificationChannel = 'messages' | 'waves' | 'reminders' | 'incoming-call';
 
 export type NotificationData = Record<string, string>;
+
+interface NotificationButton {
+  id: string;
+  title: string;
+  /** Makes it ask for text, with this in the empty field. */
+  placeholder?: string;
+}
 
 export interface LocalNotification {
   /** Replaces the notification, shown or scheduled, that has the same id. */
@@ -121,6 +138,11 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: NotificationData;
+  /**
+   * Android only. A press leaves the app where it is, and adds the button's id to the data as
+   * `action`, and what was typed as `input`.
+   */
+  buttons?: NotificationButton[];
 }
 
 export interface DeviceNotifications {

@@ -1,5 +1,6 @@
 import { aiFeature } from './ai';
 import type { AppFeature } from './AppFeature';
+import { backgroundFeature } from './background';
 import { boardFeature } from './board';
 import { callsFeature } from './calls';
 import { chatFeature } from './chat';
@@ -26,6 +27,7 @@ export const features: readonly AppFeature[] = [
   meetFeature,
   callsFeature,
   aiFeature,
+  backgroundFeature,
   settingsFeature,
   reportsFeature,
 ];

@@ -33,7 +33,7 @@ function startSession(session: SessionServices, token: string): Unsubscribe {
     ...features.flatMap(feature => feature.start?.(session) ?? []),
     device.notifications.onPress(data => {
       const link = parseJson(data.link ?? '', linkSchema);
-      if (link) pendingLink.setState(link, true);
+      if (link && !data.action) pendingLink.setState(link, true);
     }),
     socket.stop,
   ]);

@@ -45,6 +45,7 @@ export function createBrowserCalls(permissions: Permissions): BrowserCalls {
     probe,
     media: {
       VideoView,
+      filmsInBackground: true,
       openMicrophone: () => open('microphone', captureMicrophone),
       openCamera: facing => open('camera', () => captureCamera(facing)),
       release: (track: MediaStreamTrack) => track.stop(),
@@ -58,6 +59,8 @@ export function createBrowserCalls(permissions: Permissions): BrowserCalls {
     },
     audio: {
       setSpeaker,
+      // A browser has neither a proximity sensor nor a lock screen.
+      setVideo: () => undefined,
       setRingback: createTone(425),
       setRinging(ringing) {
         probe.ringing = ringing;
@@ -69,6 +72,7 @@ export function createBrowserCalls(permissions: Permissions): BrowserCalls {
         player.srcObject = null;
       },
     },
+    setOverLockScreen: () => undefined,
     setNotice: async notice => void (probe.notice = notice),
   };
 }

@@ -5,6 +5,8 @@ import { pass } from '../../../../../test/chat/testPhone';
 import { createSignal } from '../../api/signal';
 import type { CallNotice, DeviceCallAudio } from '../../native/calls';
 import type { NotificationData } from '../../native/device';
+import { followCallScreen } from './callScreen';
+import { pauseCameraWhileAway } from './cameraPause';
 import { startNotices } from './notices';
 import { startSounds } from './sounds';
 
@@ -76,4 +78,37 @@ test('a press that starts the app waits for its ring', async () => {
   watchNotices().press({ callId: 'theirs', action: 'decline' });
   await phone.hearRing();
   expect(phone.requests).toEqual([{ type: 'call.decline', callId: 'theirs' }]);
+});
+
+test('a locked phone shows the app from the ring, but not once the call is minimised or over', async () => {
+  const shown: boolean[] = [];
+  followCallScreen(phone.machine, isUp => shown.push(isUp));
+  await phone.hearRing();
+  expect(shown).toEqual([true]);
+  phone.machine.accept();
+  await pass(0);
+  phone.machine.minimisedId.setState(phone.callId);
+  phone.machine.minimisedId.setState(null);
+  phone.machine.hangUp();
+  phone.machine.dismiss();
+  expect(shown).toEqual([true, false, true, false]);
+});
+
+test('a camera that would freeze behind another app reads as off, and returns only if it was on', async () => {
+  const foreground = createStore(() => true);
+  pauseCameraWhileAway(phone.machine, foreground);
+  const heard = listen();
+  await phone.connectAsCaller();
+  async function cameraAfter(inFront: boolean) {
+    foreground.setState(inFront);
+    await pass(0);
+    return phone.signals('status').at(-1);
+  }
+  expect(await cameraAfter(false)).toMatchObject({ cameraOn: false });
+  expect(await cameraAfter(true)).toMatchObject({ cameraOn: true });
+  expect(heard.slice(-2)).toEqual(['setVideo(false)', 'setVideo(true)']);
+
+  phone.session.setCameraOn(false);
+  await cameraAfter(false);
+  expect(await cameraAfter(true)).toMatchObject({ cameraOn: false });
 });

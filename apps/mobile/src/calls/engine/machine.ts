@@ -30,6 +30,8 @@ interface MachineOptions {
 /** This device's one call, from the first ring to the end. */
 export class CallMachine {
   readonly store = createStore<CallState>(() => ({ phase: 'idle' }));
+  /** The call that the member has put away in the bar. */
+  readonly minimisedId = createStore<string | null>(() => null);
   private cancelTimer?: Cancel;
   /** The call before, whose ring may come late, and whose goodbye may have been lost. */
   private previous?: { callId: string; goodbye?: ClientEvent };

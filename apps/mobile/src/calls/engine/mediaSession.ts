@@ -19,7 +19,7 @@ export interface MediaState {
   theirVideo?: Track;
 }
 
-export type Hardware = Omit<DeviceMedia, 'VideoView'>;
+export type Hardware = Omit<DeviceMedia, 'VideoView' | 'filmsInBackground'>;
 
 interface SessionOptions {
   hardware: Hardware;

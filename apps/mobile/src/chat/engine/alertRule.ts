@@ -1,6 +1,13 @@
 import { alertLevelOf, type Conversation, type Message } from '@hereabouts/contracts';
 import { isUnread } from './summary';
 
+export interface Alert {
+  /** Any but `message` is important: it goes first, and no ordinary alert takes its place. */
+  reason: 'message' | 'forMe' | 'pin';
+  conversation: Conversation;
+  message: Message;
+}
+
 /** The line is silent for the rest of the group. */
 function addsMe({ me, lastReadSeq }: Conversation, message: Message): boolean {
   if (message.type !== 'system' || message.mine || message.seq <= lastReadSeq) return false;

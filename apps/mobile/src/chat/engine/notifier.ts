@@ -5,12 +5,12 @@ import {
   type Message,
 } from '@hereabouts/contracts';
 import { together, type Unsubscribe } from '../../api/signal';
-import { deservesAlert } from './alertRule';
+import { deservesAlert, type Alert } from './alertRule';
 import type { Chat } from './chat';
 import { followMentions, type MentionFeedOptions } from './mentionFeed';
 import type { ChatState } from './state';
 import type { ChatEvents } from './sync';
-import { createTray, type Alert, type TrayOptions } from './tray';
+import { createTray, type TrayOptions } from './tray';
 
 interface NotifierOptions extends TrayOptions, MentionFeedOptions {
   chat: Pick<Chat, 'view' | 'events' | 'watched'>;

@@ -2,20 +2,14 @@ import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contract
 import type { Timers } from '../../api/clock';
 import { throttle } from '../../core/timing/pacing';
 import type { DeviceNotifications, LocalNotification } from '../../native/device';
-import { notificationLink } from '../../routes/notificationLink';
+import type { Alert } from './alertRule';
+import { actionsFor } from './notificationButtons';
 import { isUnread } from './summary';
 
 /** A busy conversation alerts at most this often. */
 const ALERT_EVERY_MS = 2 * SECOND_MS;
 /** Older notifications of a conversation are replaced, since the system caps an app's total. */
 const SHOWN_PER_CONVERSATION = 5;
-
-export interface Alert {
-  /** Any but `message` is important: it goes first, and no ordinary alert takes its place. */
-  reason: 'message' | 'forMe' | 'pin';
-  conversation: Conversation;
-  message: Message;
-}
 
 export interface TrayOptions {
   clock: Timers;
@@ -84,13 +78,12 @@ export function createTray({ clock, notifications, describe }: TrayOptions): Tra
 
   function notificationOf(alert: Alert, id: string): LocalNotification {
     const { conversation, message, reason } = alert;
-    const seq = isImportant(alert) ? message.seq : undefined;
     return {
       ...describe(conversation, message, reason),
       id,
       channel: 'messages',
       group: groupOf(conversation.id),
-      data: notificationLink('Conversation', { conversationId: conversation.id, seq }),
+      ...actionsFor(alert),
     };
   }
 

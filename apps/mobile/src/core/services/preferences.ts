@@ -6,6 +6,8 @@ import { showError } from '../feedback/toast';
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
   notifications: z.boolean().default(true),
+  /** Left out until the member has answered the offer. */
+  stayConnected: z.boolean().optional(),
 });
 
 const storedPreferences = { key: 'preferences', schema: preferencesSchema };

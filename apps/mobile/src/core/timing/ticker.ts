@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@hereabouts/contracts';
+import { limits, SECOND_MS } from '@hereabouts/contracts';
 import type { Cancel, Clock } from '../../api/clock';
 import type { Unsubscribe } from '../../native/device';
 
@@ -7,15 +7,18 @@ export interface Ticker {
   subscribe: (listener: () => void) => Unsubscribe;
   /** Ticks now: after time passed in which no timer ran. */
   tick: () => void;
+  /** At rest, ticks are minutes apart. */
+  setResting: (resting: boolean) => void;
 }
 
 export function createTicker(clock: Clock): Ticker {
   const listeners = new Set<() => void>();
   let cancel: Cancel | undefined;
+  let periodMs: number = SECOND_MS;
 
   function schedule(): void {
     cancel?.();
-    if (listeners.size > 0) cancel = clock.after(SECOND_MS - (clock.now() % SECOND_MS), tick);
+    if (listeners.size > 0) cancel = clock.after(periodMs - (clock.now() % periodMs), tick);
   }
 
   function tick(): void {
@@ -26,6 +29,10 @@ export function createTicker(clock: Clock): Ticker {
   clock.onJump(tick);
   return {
     tick,
+    setResting(resting) {
+      periodMs = resting ? limits.transport.restingMs : SECOND_MS;
+      schedule();
+    },
     subscribe(listener) {
       listeners.add(listener);
       if (listeners.size === 1) schedule();

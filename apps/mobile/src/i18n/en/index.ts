@@ -2,6 +2,7 @@ import type { ErrorCode } from '@hereabouts/contracts';
 import { account } from './account';
 import { ai } from './ai';
 import { auth } from './auth';
+import { background } from './background';
 import { board } from './board';
 import { calls } from './calls';
 import { chat } from './chat';
@@ -42,6 +43,7 @@ export const en = {
   people,
   requests,
   settings,
+  background,
   chat,
   everyday,
   pulses,

@@ -10,6 +10,7 @@ import {
 } from 'react-native-webrtc';
 import type { DeviceMedia, VideoViewProps } from '../calls';
 import type { Track } from '../webRtc';
+import { askForLocalNetwork } from './localNetwork';
 
 type Constraints = Parameters<typeof mediaDevices.getUserMedia>[0];
 
@@ -45,11 +46,16 @@ function VideoView({ track, mirrored, inset }: VideoViewProps): ReactElement {
 export const callMedia: DeviceMedia = {
   async openMicrophone() {
     const track = await open({ audio: true });
-    // Without this, Android hides Bluetooth headsets. The call goes on whatever the answer.
-    if (track && Platform.OS === 'android') await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    // Without these, Android hides Bluetooth headsets and phones on the same Wi-Fi. The call goes on
+    // whatever the answer.
+    if (track && Platform.OS === 'android') {
+      await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+      await askForLocalNetwork();
+    }
     return track;
   },
   openCamera: facingMode => open({ video: { facingMode } }),
+  filmsInBackground: Platform.OS === 'android',
   // `track.stop()` would only pause the capture.
   release: track => streams.get(track)?.release(),
   connect: ice => new RTCPeerConnection({ ...ice, bundlePolicy: 'max-bundle' }),

@@ -2,6 +2,7 @@ import { limits } from '@hereabouts/contracts';
 import notifee, {
   AndroidCategory,
   AndroidForegroundServiceType as ServiceType,
+  AndroidImportance,
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
@@ -12,8 +13,18 @@ import { createTurns } from '../mapping/turns';
 
 const IDS = { incoming: 'call:incoming', ongoing: 'call:ongoing' };
 
+/** The channel's ringtone does the ringing, since Android 17 mutes an app in the background. */
+const RINGING: NotificationAndroid = {
+  fullScreenAction: { id: 'default' },
+  loopSound: true,
+  timeoutAfter: limits.call.ringMs,
+  // For Android 7, which has no channels.
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
 function contentOf({ callId, kind, title, body }: CallNotice): Notification {
-  const notification = { id: IDS[kind], channel: 'calls', title, body, data: { callId } } as const;
+  const notification = { id: IDS[kind], channel: 'incoming-call', title, body, data: { callId } } as const;
   return toNativeNotification(notification, Platform.OS);
 }
 
@@ -34,12 +45,12 @@ async function showOnAndroid(notice: CallNotice): Promise<void> {
     category: AndroidCategory.CALL,
     ongoing: true,
     autoCancel: false,
-    // Only a press that opens the app is heard: see notificationPresses.ts.
+    // Only an app in front may open the microphone.
     actions: notice.actions.map(({ id, title }) => ({
       title,
-      pressAction: { id, launchActivity: 'default' },
+      pressAction: id === 'accept' ? { id, launchActivity: 'default' } : { id },
     })),
-    ...(notice.kind === 'ongoing' ? asService(notice) : { timeoutAfter: limits.call.ringMs }),
+    ...(notice.kind === 'ongoing' ? asService(notice) : RINGING),
   };
   await notifee.displayNotification({ ...content, android });
 }

@@ -9,10 +9,13 @@ import { createCallNotice } from './callNotice';
 import { contacts } from './contacts';
 import { images } from './images';
 import { keychain } from './keychain';
+import { askIfServerIsLocal } from './localNetwork';
 import { location } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { watchOpenedUrls } from './openedUrls';
+import { backgroundAndroid } from './specs/NativeBackgroundAndroid';
+import { stayConnected } from './stayConnected';
 import { createStorage } from './storage';
 
 function modelName(): string {
@@ -22,6 +25,7 @@ function modelName(): string {
 }
 
 export function createDevice(serverUrl: string): Device {
+  askIfServerIsLocal(serverUrl);
   return {
     serverUrl,
     region: getCountry(),
@@ -34,7 +38,8 @@ export function createDevice(serverUrl: string): Device {
     images,
     contacts,
     notifications: createNotifications(),
-    calls: { media: callMedia, audio: createCallAudio(), setNotice: createCallNotice() },
+    calls: { media: callMedia, audio: createCallAudio(), setNotice: createCallNotice(), setOverLockScreen: on => backgroundAndroid?.setOverLockScreen(on) },
+    stayConnected: Platform.OS === 'android' ? stayConnected : null,
     clipboard: { copy: text => Clipboard.setString(text) },
     async share(message) {
       await Share.share({ message });

@@ -1,36 +1,21 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import notifee, { EventType, type Event } from '@notifee/react-native';
-import { AppState, Platform } from 'react-native';
 import type { NotificationData } from '../device';
-import { dataOf } from '../mapping/notificationContent';
+import { toPress } from '../mapping/notificationContent';
 
-type OnPress = (data: NotificationData) => void;
+/** Long enough to start the session, connect, and send what a button asked for. */
+const TIME_TO_ACT_MS = 30 * SECOND_MS;
 
-/**
- * Notifee finds Android's JavaScript runtime through a flag that React Native has removed, so none
- * of its events arrive there. It also keeps each press until asked, and a press focuses the app.
- */
-function watchOnAndroid(onPress: OnPress): void {
-  async function collect(): Promise<void> {
-    const press = await notifee.getInitialNotification();
-    // An answer with no action only repeats the intent that the activity was started with.
-    if (press?.pressAction)
-      onPress({ ...dataOf(press.notification), action: press.pressAction.id });
-  }
-  AppState.addEventListener('focus', () => void collect());
-  // An open sheet or call screen is a window of its own, which takes the focus in the app's place.
-  AppState.addEventListener('change', state => state === 'active' && void collect());
-  void collect();
+const isPress = ({ type }: Event): boolean =>
+  type === EventType.PRESS || type === EventType.ACTION_PRESS;
+
+/** The press that launched the app comes as an event too. Android needs our patch of Notifee. */
+export function watchPresses(onPress: (data: NotificationData) => void): void {
+  notifee.onForegroundEvent(event => isPress(event) && onPress(toPress(event.detail)));
+  notifee.onBackgroundEvent(async event => {
+    if (!isPress(event)) return;
+    onPress(toPress(event.detail));
+    // With no screen up, Android runs timers only until this handler is done.
+    await new Promise<void>(resolve => setTimeout(resolve, TIME_TO_ACT_MS));
+  });
 }
-
-/** The press that launched the app comes as an event too. */
-function watchOnIos(onPress: OnPress): void {
-  async function onEvent({ type, detail }: Event): Promise<void> {
-    if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
-    onPress({ ...dataOf(detail.notification ?? {}), action: detail.pressAction?.id ?? 'default' });
-  }
-  notifee.onForegroundEvent(onEvent);
-  notifee.onBackgroundEvent(onEvent);
-}
-
-export const watchPresses: (onPress: OnPress) => void =
-  Platform.OS === 'ios' ? watchOnIos : watchOnAndroid;

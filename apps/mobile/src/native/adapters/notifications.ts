@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import notifee, { TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type {
   DeviceNotifications,
@@ -32,6 +32,8 @@ async function post(notification: LocalNotification, atMs: number): Promise<void
     await notifee.createTriggerNotification(content, {
       type: TriggerType.TIMESTAMP,
       timestamp: atMs,
+      // Android's Doze defers the default, WorkManager. This kind of alarm needs no permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
   }
 }
@@ -52,7 +54,7 @@ async function cancelGroup(group: string): Promise<void> {
 }
 
 export function createNotifications(): DeviceNotifications {
-  const presses = createInbox<NotificationData>();
+  const presses = createInbox<NotificationData>(press => 'action' in press);
   watchPresses(presses.deliver);
   // Each change takes several native calls, and a cancellation must not overtake what it cancels.
   const inTurn = createTurns();

@@ -32,3 +32,12 @@ it('passes presses straight on, then holds the latest once the listener has left
   expect(first).toHaveBeenCalledExactlyOnceWith({ id: '1' });
   expect(second).toHaveBeenCalledExactlyOnceWith({ id: '3' });
 });
+
+it('loses no reply that is typed while the app starts', async () => {
+  const inbox = createInbox<string>(press => press.startsWith('reply'));
+  ['reply 1', 'open 1', 'reply 2', 'open 2'].forEach(inbox.deliver);
+  const heard: string[] = [];
+  inbox.subscribe(press => heard.push(press));
+  await Promise.resolve();
+  expect(heard).toEqual(['reply 1', 'reply 2', 'open 2']);
+});

@@ -5,21 +5,22 @@ interface Inbox<Item> {
   subscribe: (listener: (item: Item) => void) => Unsubscribe;
 }
 
-/** Holds the latest press or link while nobody listens, as when it is what starts the app. */
-export function createInbox<Item>(): Inbox<Item> {
+/**
+ * Holds presses or links while nobody listens, as when one is what starts the app. Each takes the
+ * place of those before it, except those that must be kept.
+ */
+export function createInbox<Item>(mustKeep: (item: Item) => boolean = () => false): Inbox<Item> {
   const listeners = new Set<(item: Item) => void>();
-  let waiting: Item | undefined;
+  let waiting: Item[] = [];
 
   function flush(): void {
-    const item = waiting;
-    if (!item || listeners.size === 0) return;
-    waiting = undefined;
-    listeners.forEach(listener => listener(item));
+    if (listeners.size === 0) return;
+    for (const item of waiting.splice(0)) listeners.forEach(listener => listener(item));
   }
 
   return {
     deliver(item) {
-      waiting = item;
+      waiting = [...waiting.filter(mustKeep), item];
       flush();
     },
     subscribe(listener) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { LocalNotification } from '../device';
-import { dataOf, idsInGroup, toNativeNotification } from './notificationContent';
+import { idsInGroup, toNativeNotification, toPress } from './notificationContent';
 
 const message: LocalNotification = {
   id: 'm1',
@@ -28,7 +28,8 @@ it('leaves the text alone on iOS, and stacks by group', () => {
 
 describe.each(['android', 'ios'] as const)('on %s', os => {
   it('gives a press exactly the data that was shown', () => {
-    expect(dataOf(toNativeNotification(message, os))).toEqual(message.data);
+    const notification = toNativeNotification(message, os);
+    expect(toPress({ notification, pressAction: { id: 'default' } })).toEqual(message.data);
   });
 
   it('finds a group among other notifications, the system’s own included', () => {

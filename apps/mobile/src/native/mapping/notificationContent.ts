@@ -1,4 +1,4 @@
-import type { Notification } from '@notifee/react-native';
+import type { EventDetail, Notification } from '@notifee/react-native';
 import type { PlatformOSType } from 'react-native';
 import type { LocalNotification, NotificationData } from '../device';
 
@@ -11,7 +11,7 @@ function escapeHtml(text: string): string {
 }
 
 export function toNativeNotification(
-  { id, channel, group, title, body, data }: LocalNotification,
+  { id, channel, group, title, body, data, buttons = [] }: LocalNotification,
   os: PlatformOSType
 ): Notification {
   const shared = { id, data: group ? { ...data, [GROUP_KEY]: group } : data };
@@ -22,13 +22,27 @@ export function toNativeNotification(
     ...shared,
     title: escapeHtml(title),
     body: escapeHtml(body),
-    android: { channelId: channel, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: { channelId: channel, smallIcon: 'ic_notification', pressAction: { id: 'default' },
+      actions: buttons.map(({ id, title, placeholder }) => ({
+        title,
+        pressAction: { id },
+        ...(placeholder && { input: { placeholder } }),
+      })),
+    },
   };
 }
 
-export function dataOf({ data = {} }: Notification): NotificationData {
+function dataOf({ data = {} }: Notification): NotificationData {
   const { [GROUP_KEY]: _group, ...own } = data;
   return Object.fromEntries(Object.entries(own).map(([key, value]) => [key, String(value)]));
+}
+
+export function toPress({ notification = {}, pressAction, input }: EventDetail): NotificationData {
+  return {
+    ...dataOf(notification),
+    ...(pressAction && pressAction.id !== 'default' && { action: pressAction.id }),
+    ...(input && { input }),
+  };
 }
 
 export function idsInGroup(entries: { notification: Notification }[], group: string): string[] {

@@ -55,7 +55,7 @@ const importZones = [
       ['navigation'],
       ['wiring'],
       ['screens'],
-      ['search', 'meet'],
+      ['search', 'meet', 'background'],
       ['polls', 'calls'],
       ['pulses', 'ai'],
       ['location'],
@@ -111,6 +111,19 @@ const bareSpace = {
     ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
   message: 'On a phone, a string outside a Text is an error.',
 };
+
+const swallowsFirstTap = {
+  selector:
+    'JSXOpeningElement[name.name="ScrollView"]:not(:has(> JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+  message: 'Set keyboardShouldPersistTaps, or on a phone the first tap only closes the keyboard.',
+};
+
+const bareLiveRegion = {
+  selector: 'JSXAttribute[name.name="aria-live"]',
+  message: 'VoiceOver ignores aria-live. Use useLiveRegion.',
+};
+
+const brokenOnPhones = [bareSpace, swallowsFirstTap, bareLiveRegion];
 
 const outsideTheTables = {
   selector: 'BinaryExpression > Literal[value=/^(direct|group|pulse|meet|text|poll|call|system)$/]',
@@ -199,13 +212,13 @@ export default defineConfig(
   {
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace] },
+    rules: { 'no-restricted-syntax': ['error', ...outsideTheTokens, ...brokenOnPhones] },
   },
   {
     files: [`${APP}/chat/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: {
-      'no-restricted-syntax': ['error', ...outsideTheTokens, bareSpace, anotherFeaturesName],
+      'no-restricted-syntax': ['error', ...outsideTheTokens, ...brokenOnPhones, anotherFeaturesName],
     },
   },
   {

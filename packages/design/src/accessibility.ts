@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, type Role } from 'react-native';
+import { AccessibilityInfo, Platform, type Role } from 'react-native';
 
 type GraphicProps =
   { accessible: true; role: Role; 'aria-label': string } | { 'aria-hidden': true };
@@ -14,4 +14,13 @@ export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+}
+
+/** Props for an element whose words are spoken as they change. iOS ignores `aria-live`. */
+export function useLiveRegion(words: string | undefined): { 'aria-live': 'polite' } {
+  useEffect(() => {
+    if (words && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  }, [words]);
+  return { 'aria-live': 'polite' };
 }

@@ -1,4 +1,4 @@
-export { useAnnouncement } from './accessibility';
+export { useAnnouncement, useLiveRegion } from './accessibility';
 export { Avatar } from './content/Avatar';
 export { Badge } from './content/Badge';
 export { Banner } from './content/Banner';

@@ -32,7 +32,6 @@ function CountryList({ onPick }: CountryListProps): ReactElement {
         key={query}
         data={matches}
         keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState compact icon="earth" title={t('country.none')} body={t('country.noneHint')} />
         }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { Icon, pinnedTextScale, radius, spacing, Text, useTheme } from '@hereabouts/design';
+import { Icon, pinnedTextScale, radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,12 +15,15 @@ export function ConnectionBanner(): ReactElement | null {
   const status = useSocketStatus();
   const down = status === 'offline' || status === 'connecting';
   const lasting = useHasLasted(PATIENCE_MS, down);
+  const words = down && (status === 'offline' || lasting) ? t(`connection.${status}`) : undefined;
+  // Screens beneath this one have a banner too.
+  const live = useLiveRegion(useIsFocused() ? words : undefined);
 
-  if (!down || (status === 'connecting' && !lasting)) return null;
+  if (!words) return null;
   return (
     <View
       role="status"
-      aria-live="polite"
+      {...live}
       style={[styles.strip, { backgroundColor: colors.tint.muted }]}
     >
       <Icon name={status === 'offline' ? 'cloud-off-outline' : 'sync'} size={16} tone="muted" />
@@ -30,7 +34,7 @@ export function ConnectionBanner(): ReactElement | null {
         maxFontSizeMultiplier={pinnedTextScale}
         style={styles.words}
       >
-        {t(`connection.${status}`)}
+        {words}
       </Text>
     </View>
   );

@@ -64,7 +64,6 @@ export function ParticipantList({
         )}
         onEndReached={loadMoreOf(query)}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={<>{header}</>}
         ListFooterComponent={

@@ -50,7 +50,6 @@ export function PeopleFinder({
         data={rows}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         // Hidden rather than unmounted, so that matching goes on during a search.
         ListHeaderComponent={<View style={searching && styles.hidden}>{actions}</View>}

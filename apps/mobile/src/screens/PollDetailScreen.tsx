@@ -48,7 +48,7 @@ function Detail({ conversation, pollId }: DetailProps): ReactElement {
   function show(poll: Poll): ReactElement {
     const overview = <PollOverview poll={poll} faded={isClosed(conversation)} />;
     return poll.anonymous ? (
-      <ScrollView>{overview}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">{overview}</ScrollView>
     ) : (
       <VoterList poll={poll} header={overview} />
     );

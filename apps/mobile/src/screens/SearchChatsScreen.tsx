@@ -36,7 +36,6 @@ export function SearchChatsScreen({ route }: ScreenProps<'SearchChats'>): ReactE
         onEndReached={loadMoreOf(query)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         ListFooterComponent={<ShowMore query={query} label={t('chats.more')} />}
       />
     );

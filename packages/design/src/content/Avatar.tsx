@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
@@ -50,6 +50,7 @@ export function Avatar({
       {uri ? (
         <View style={[StyleSheet.absoluteFill, drained && styles.drained]}>
           <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+          {drained && Platform.OS === 'ios' && <View style={[StyleSheet.absoluteFill, styles.greyWash]} />}
         </View>
       ) : null}
     </View>
@@ -64,4 +65,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   drained: { filter: 'grayscale(1)' },
+  // iOS has no such filter, so there the photo takes the saturation of a grey laid over it.
+  greyWash: { backgroundColor: 'grey', mixBlendMode: 'saturation' },
 });

@@ -1,5 +1,5 @@
 import type { Drafts } from '@hereabouts/contracts';
-import { pinnedTextScale, spacing, Text } from '@hereabouts/design';
+import { pinnedTextScale, spacing, Text, useLiveRegion } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shortName } from '../../chat/wording';
@@ -23,13 +23,14 @@ export function describeSuggestions({ mode, target }: Drafts, typed?: string): H
 }
 
 export function SuggestionsHeading({ title, detail }: HeadingProps): ReactElement {
+  const live = useLiveRegion(title);
   const line = {
     variant: 'meta',
     numberOfLines: 1,
     maxFontSizeMultiplier: pinnedTextScale,
   } as const;
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <View {...live} style={styles.heading}>
       <Text {...line} weight="bold">
         {title}
       </Text>

@@ -19,6 +19,7 @@ import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
 import { measure, useDraft, type ComposerProps } from './composerModel';
 import { FloodWait } from './FloodWait';
+import { raiseKeyboard } from './raiseKeyboard';
 import { ReplyBar } from './ReplyBar';
 
 const MAX_LENGTH = limits.message.length;
@@ -38,7 +39,7 @@ export function Composer(slot: ComposerProps): ReactElement {
   const tooLong = length > MAX_LENGTH;
   const outline = focused ? colors.accent : colors.line;
 
-  useEffect(() => composer.focusWanted.subscribe(() => field.current?.focus()), [composer]);
+  useEffect(() => composer.focusWanted.subscribe(() => raiseKeyboard(field.current)), [composer]);
 
   function send(): void {
     if (editedSeq) setSavedEdits(savedEdits + 1);

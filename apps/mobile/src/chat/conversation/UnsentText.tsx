@@ -66,7 +66,7 @@ export function UnsentTexts({ conversationId: id }: UnsentProps): ReactElement |
   );
   if (unsent.length === 0 && !hasDraft) return null;
   return (
-    <ScrollView
+    <ScrollView keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       style={styles.list}
       contentContainerStyle={styles.cards}

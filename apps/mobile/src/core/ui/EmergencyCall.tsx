@@ -1,4 +1,4 @@
-import { Button, spacing, Text } from '@hereabouts/design';
+import { Button, spacing, Text, useLiveRegion } from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,8 @@ export function EmergencyCall(): ReactElement {
   });
   // The region is a setting of the phone, and does not follow a traveller.
   const hint = number === INTERNATIONAL_EMERGENCY_NUMBER ? 'hint' : 'hintAbroad';
+  const advice = t(`emergency.${dial.isError ? 'failed' : hint}`, { number, abroad: INTERNATIONAL_EMERGENCY_NUMBER });
+  const live = useLiveRegion(dial.isError ? advice : undefined);
   return (
     <View style={styles.call}>
       <Button
@@ -26,15 +28,12 @@ export function EmergencyCall(): ReactElement {
         onPress={dial.mutate}
       />
       <Text
-        aria-live="polite"
+        {...live}
         variant="meta"
         tone={dial.isError ? 'danger' : 'muted'}
         align="center"
       >
-        {t(`emergency.${dial.isError ? 'failed' : hint}`, {
-          number,
-          abroad: INTERNATIONAL_EMERGENCY_NUMBER,
-        })}
+        {advice}
       </Text>
     </View>
   );

@@ -17,6 +17,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <FlashList
       drawDistance={useDrawDistance()}
+      keyboardShouldPersistTaps="handled"
       {...props}
       overrideProps={A_SCREENFUL_AT_ONCE}
       // A spare cell can be left holding an index past the new end. A cell that leaves as another

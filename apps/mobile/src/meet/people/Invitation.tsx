@@ -35,7 +35,7 @@ function Neighbourhood({ pictureSize }: { pictureSize: number }): ReactElement {
 /** What People shows to someone without an open card. */
 export function Invitation({ title, body, pictureSize, children }: InvitationProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       {pictureSize !== undefined && <Neighbourhood pictureSize={pictureSize} />}
       <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="heading" align="center">

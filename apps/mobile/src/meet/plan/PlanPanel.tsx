@@ -6,17 +6,7 @@ import {
   type Plan,
   type PlanStage,
 } from '@hereabouts/contracts';
-import {
-  Card,
-  Icon,
-  pinnedTextScale,
-  Ring,
-  spacing,
-  Text,
-  useRoom,
-  type IconName,
-  type Tone,
-} from '@hereabouts/design';
+import { Card, Icon, pinnedTextScale, Ring, spacing, Text, useLiveRegion, useRoom, type IconName, type Tone } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -72,7 +62,7 @@ export function PlanPanel(props: PlanProps): ReactElement | null {
         <Summary {...props} stage={stage} now={now} whole={open} />
       </FoldHeading>
       {open && (
-        <ScrollView
+        <ScrollView keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={{ maxHeight }}
           contentContainerStyle={styles.actions}
@@ -95,13 +85,16 @@ function Summary({ conversation: { peer }, plan, stage, now, whole }: SummaryPro
   const { t } = useTranslation('meet');
   const { cramped } = useRoom();
   const name = isolate(peer ? shortName(peer) : '');
-  const news = stage === 'near' && plan.theirArrival;
+  const heading = t(stage === 'proposed' && !plan.mine ? 'plan.asked' : `plan.stages.${stage}`);
+  const arrival = stage === 'near' && plan.theirArrival;
+  const news = arrival ? t(`arrivals.${arrival}.theirs`, { name }) : undefined;
+  const live = useLiveRegion(news ?? heading);
   return (
     <View style={styles.summary}>
       {!cramped && <Countdown plan={plan} stage={stage} now={now} />}
-      <View aria-live="polite" style={styles.words}>
+      <View {...live} style={styles.words}>
         <Text variant="tag" tone={LOOKS[stage].tone} maxFontSizeMultiplier={pinnedTextScale}>
-          {t(stage === 'proposed' && !plan.mine ? 'plan.asked' : `plan.stages.${stage}`)}
+          {heading}
         </Text>
         <Text
           userText
@@ -118,7 +111,7 @@ function Summary({ conversation: { peer }, plan, stage, now, whole }: SummaryPro
           </Text>
           {news && (
             <Text variant="meta" weight="semiBold" maxFontSizeMultiplier={pinnedTextScale}>
-              {t(`arrivals.${news}.theirs`, { name })}
+              {news}
             </Text>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { HOUR_MS, limits, MINUTE_MS } from '@hereabouts/contracts';
-import { Card, Chip, ChipGroup, FieldLabel, IconButton, spacing, Text } from '@hereabouts/design';
+import { Card, Chip, ChipGroup, FieldLabel, IconButton, spacing, Text, useLiveRegion } from '@hereabouts/design';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +33,8 @@ export function TimeChooser({ time, onChange }: TimeChooserProps): ReactElement 
       to: tomorrow.set({ hour }).toMillis(),
     })),
   ];
+  const chosen = formatPlanTime(time, now);
+  const live = useLiveRegion(chosen);
   return (
     <View style={styles.chooser}>
       <FieldLabel label={t('plan.time')} />
@@ -43,8 +45,8 @@ export function TimeChooser({ time, onChange }: TimeChooserProps): ReactElement 
           disabled={time - STEP_MS <= now}
           onPress={() => onChange(time - STEP_MS)}
         />
-        <Text aria-live="polite" variant="rowTitle" align="center" tabular style={styles.time}>
-          {formatPlanTime(time, now)}
+        <Text {...live} variant="rowTitle" align="center" tabular style={styles.time}>
+          {chosen}
         </Text>
         <IconButton
           icon="plus"

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
-import { Chip, ChipGroup, FieldLabel, spacing, Text } from '@hereabouts/design';
+import { Chip, ChipGroup, FieldLabel, spacing, Text, useLiveRegion } from '@hereabouts/design';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +36,8 @@ export function DeadlineField({
     [t('deadline.choose'), deadline.kind === 'at' ? deadline : { kind: 'at', time: roundHour }],
   ];
 
+  const closing = closesAt ? t('deadline.at', { time: formatDayAndTime(closesAt, now) }) : t('deadline.untilClosed');
+  const live = useLiveRegion(closing);
   return (
     <View style={styles.field}>
       <FieldLabel label={t('deadline.label')} />
@@ -59,10 +61,8 @@ export function DeadlineField({
           />
         </View>
       )}
-      <Text aria-live="polite" variant="meta" tone="muted">
-        {closesAt
-          ? t('deadline.at', { time: formatDayAndTime(closesAt, now) })
-          : t('deadline.untilClosed')}
+      <Text {...live} variant="meta" tone="muted">
+        {closing}
         {fades && ` ${t('deadline.fades')}`}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { limits, MINUTE_MS, SECOND_MS, type Lifetime } from '@hereabouts/contracts';
-import { radius, spacing, Text, useTheme } from '@hereabouts/design';
+import { radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -39,16 +39,18 @@ export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactEle
     ]);
   }, [gain, clock]);
 
-  if (!gain) return null;
   // Where the quiet hours come first, the countdown starts again rather than gaining 30 min.
   const words = cause === 'quiet' ? 'reset' : 'gained';
-  const time = formatDuration(cause === 'quiet' ? limits.fading.quietMs : gain.gainedMs);
+  const time = formatDuration(cause === 'quiet' ? limits.fading.quietMs : (gain?.gainedMs ?? 0));
+  const spoken = gain ? t(`banner.${words}Spoken`, { time }) : undefined;
+  const live = useLiveRegion(spoken);
+  if (!gain) return null;
   return (
     <Animated.View
       accessible
       role="status"
-      aria-live="polite"
-      aria-label={t(`banner.${words}Spoken`, { time })}
+      {...live}
+      aria-label={spoken}
       style={[styles.pill, { backgroundColor: colors.success }, rising]}
     >
       <Text variant="meta" weight="bold" tone="onAccent">

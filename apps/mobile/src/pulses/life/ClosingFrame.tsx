@@ -1,5 +1,5 @@
 import { deletesAt, MINUTE_MS, type Lifetime } from '@hereabouts/contracts';
-import { Card, pinnedTextScale, spacing, Text } from '@hereabouts/design';
+import { Card, pinnedTextScale, spacing, Text, useLiveRegion } from '@hereabouts/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,6 +27,7 @@ export function ClosingFrame({
   const { t } = useTranslation('pulses');
   const deletion = deletesAt(Date.parse(lifetime.fadesAt));
   const time = formatDayAndTime(deletion, useNow(MINUTE_MS));
+  const live = useLiveRegion(title);
   const rising = useRising(true);
   const [open, setOpen] = useState(true);
   return (
@@ -36,7 +37,7 @@ export function ClosingFrame({
           <Text
             role="heading"
             aria-level={2}
-            aria-live="polite"
+            {...live}
             variant="heading"
             maxFontSizeMultiplier={pinnedTextScale}
           >

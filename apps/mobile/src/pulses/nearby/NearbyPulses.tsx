@@ -94,7 +94,6 @@ function Results({ choose, ...props }: ResultsProps): ReactElement {
         onEndReached={canRefresh ? loadMoreOf(query) : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ListStatus {...props} />}
         ListFooterComponent={

@@ -12,7 +12,7 @@ export function followPhone(services: Services): Unsubscribe {
   // Queries that waited for a network go on when it returns, even with no screen up.
   queryClient.mount();
   // No list is polled out of focus, and Android can start the app that way.
-  focusManager.setFocused(foreground.getState());
+  if (!foreground.getState()) focusManager.setFocused(false);
   const stopRevoking = revokeRetired(device, clock);
   const stopWatchingNetwork = device.network.subscribe(online => {
     onlineManager.setOnline(online);

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { PermissionState } from '../../native/device';
+import { permissionKey } from './askToNotify';
 import { useServices } from './services';
-
-const queryKey = ['notificationPermission'];
 
 interface NotificationPermission {
   /** Checked again on every return, such as from the phone's settings. */
@@ -14,7 +13,7 @@ interface NotificationPermission {
 export function useNotificationPermission(): NotificationPermission {
   const { device, queryClient } = useServices();
   const { data: state } = useQuery({
-    queryKey,
+    queryKey: permissionKey,
     queryFn: () => device.notifications.checkPermission(),
     enabled: useIsFocused(),
     networkMode: 'always',
@@ -23,7 +22,7 @@ export function useNotificationPermission(): NotificationPermission {
 
   async function request(): Promise<PermissionState> {
     const answer = await device.notifications.requestPermission();
-    queryClient.setQueryData(queryKey, answer);
+    queryClient.setQueryData(permissionKey, answer);
     return answer;
   }
 

@@ -61,7 +61,7 @@ export const settings = {
     hint: 'Messages, calls, waves and pulses about to fade',
     denied: "Your phone's settings don't allow notifications from Hereabouts.",
     footnote:
-      "Notifications come from the app itself. Once your phone has put it to sleep, you'll see what you missed when you next open it.",
+      "Notifications come from the app itself, while it's running. If your phone puts it to sleep, you'll see what you missed when you next open it.",
   },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   contact: {

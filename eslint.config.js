@@ -218,7 +218,12 @@ export default defineConfig(
     files: [`${APP}/chat/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: {
-      'no-restricted-syntax': ['error', ...outsideTheTokens, ...brokenOnPhones, anotherFeaturesName],
+      'no-restricted-syntax': [
+        'error',
+        ...outsideTheTokens,
+        ...brokenOnPhones,
+        anotherFeaturesName,
+      ],
     },
   },
   {

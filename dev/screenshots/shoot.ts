@@ -32,6 +32,7 @@ export class Shoot {
     const location = page.getByRole('radiogroup', { name: 'Location permission' });
     await location.getByRole('radio', { name: 'Allow' }).click({ timeout: 120_000 });
     await page.frames()[1]?.addStyleTag({ content: '.banner { display: none; }' });
+    await shoot.press('No thanks');
     return shoot;
   }
 

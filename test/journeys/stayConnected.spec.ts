@@ -1,7 +1,9 @@
 import { directChat } from '../server/conversations';
 import { expect, test } from './support';
 
-test('Stay connected is offered once and switched in Settings, and an iPhone says what cannot arrive', async ({ world }) => {
+test('Stay connected is offered once and switched in Settings, and an iPhone says what cannot arrive', async ({
+  world,
+}) => {
   const noor = await world.member('Noor Haddad');
   const phone = await world.phone('Sam Rivera', { storage: {} });
   const { page } = phone;

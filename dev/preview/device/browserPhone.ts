@@ -92,11 +92,14 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
     },
     notifications: createNotifications(store, ui, permissions),
     calls: createBrowserCalls(permissions),
-    stayConnected: store.getState().system === 'ios' ? null : {
-      setOn: staysConnected => store.setState({ staysConnected }),
-      isBatteryLimited: async () => store.getState().batteryLimited,
-      openBatterySettings: () => device.openSettings(),
-    },
+    stayConnected:
+      store.getState().system === 'ios'
+        ? null
+        : {
+            setOn: staysConnected => store.setState({ staysConnected }),
+            isBatteryLimited: async () => store.getState().batteryLimited,
+            openBatterySettings: () => device.openSettings(),
+          },
     clipboard: {
       copy(clipboard) {
         store.setState({ clipboard });

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@hereabouts/contracts';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { BrowserPhone } from '../device/browserPhone';
+import { NotificationButtons } from './NotificationButtons';
 
 const NOTIFICATION_SHOWN_MS = 5 * SECOND_MS;
 const ICONS = { sms: 'message', notification: 'access-point' } as const;
@@ -13,9 +14,10 @@ interface BannerProps {
   body: string;
   onPress: () => void;
   onDismiss: () => void;
+  children?: ReactNode;
 }
 
-function Banner({ kind, title, body, onPress, onDismiss }: BannerProps): ReactElement {
+function Banner({ kind, title, body, onPress, onDismiss, children }: BannerProps): ReactElement {
   return (
     <div className={`banner ${kind}`} role="status">
       <button className="banner-content" onClick={onPress}>
@@ -30,6 +32,7 @@ function Banner({ kind, title, body, onPress, onDismiss }: BannerProps): ReactEl
       <button className="banner-dismiss" aria-label="Dismiss banner" onClick={onDismiss}>
         ×
       </button>
+      {children}
     </div>
   );
 }
@@ -38,10 +41,14 @@ export function Banners({ phone }: { phone: BrowserPhone }): ReactElement | null
   const { device, store, ui } = phone;
   const { notification, textedCode } = useStore(ui);
   const enabled = useStore(store, state => state.banners);
+  const hiding = useRef<number>(undefined);
 
   useEffect(() => {
-    const timer = setTimeout(() => ui.setState({ notification: null }), NOTIFICATION_SHOWN_MS);
-    return () => clearTimeout(timer);
+    hiding.current = window.setTimeout(
+      () => ui.setState({ notification: null }),
+      NOTIFICATION_SHOWN_MS
+    );
+    return () => clearTimeout(hiding.current);
   }, [notification, ui]);
 
   if (!enabled) return null;
@@ -63,7 +70,14 @@ export function Banners({ phone }: { phone: BrowserPhone }): ReactElement | null
           body={notification.body}
           onPress={() => device.notifications.press(notification)}
           onDismiss={() => ui.setState({ notification: null })}
-        />
+        >
+          <NotificationButtons
+            key={notification.id}
+            notification={notification}
+            onPress={device.notifications.press}
+            onTyping={() => clearTimeout(hiding.current)}
+          />
+        </Banner>
       )}
     </>
   );

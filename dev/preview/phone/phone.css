@@ -31,6 +31,7 @@
   right: 8px;
   z-index: 100000;
   display: flex;
+  flex-wrap: wrap;
   border-radius: 16px;
   font-size: 13px;
   line-height: 17px;
@@ -63,6 +64,23 @@
   min-width: 0;
   padding: 8px 0 8px 10px;
   text-align: start;
+}
+
+.banner-buttons {
+  display: flex;
+  flex-basis: 100%;
+  gap: 4px;
+  padding: 0 10px 6px 44px;
+  font-weight: 600;
+
+  > * {
+    padding: 6px 8px;
+  }
+
+  input {
+    flex: 1;
+    min-width: 0;
+  }
 }
 
 .banner-icon {

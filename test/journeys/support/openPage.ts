@@ -3,7 +3,7 @@ import { phoneStateKey, type PhoneState } from '../../../dev/preview/device/phon
 
 type Circumstances = Pick<
   PhoneState,
-  'position' | 'locationSignal' | 'contacts' | 'region' | 'appMounted' | 'online'
+  'position' | 'locationSignal' | 'contacts' | 'region' | 'appMounted' | 'online' | 'system'
 >;
 
 export interface PhoneOptions extends Partial<Circumstances> {

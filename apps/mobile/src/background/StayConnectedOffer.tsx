@@ -44,7 +44,9 @@ export function StayConnectedOffer(): ReactElement | null {
     <QuestionCard
       title={t('impossible.title')}
       body={t('impossible.body')}
-      answers={[{ variant: 'secondary', label: t('impossible.seen'), onPress: () => choose(false) }]}
+      answers={[
+        { variant: 'secondary', label: t('impossible.seen'), onPress: () => choose(false) },
+      ]}
     />
   );
 }

@@ -26,7 +26,12 @@ export function StayConnectedRow(): ReactElement {
         <SwitchRow title={t('title')} subtitle={t('hint')} value={on} onValueChange={choose} />
       </Section>
       {on && !notifies && (
-        <Banner role="status" tone="warning" icon="bell-off-outline" title={t('needsNotifications')} />
+        <Banner
+          role="status"
+          tone="warning"
+          icon="bell-off-outline"
+          title={t('needsNotifications')}
+        />
       )}
       {on && notifies && battery.isBatteryLimited && (
         <>

@@ -21,7 +21,9 @@ export function startCalls({
     callMachine.start(),
     // Before the notices, since the one for a ring opens the app on a locked phone.
     followCallScreen(callMachine, isUp => device.calls.setOverLockScreen(isUp)),
-    ...(device.calls.media.filmsInBackground ? [] : [pauseCameraWhileAway(callMachine, foreground)]),
+    ...(device.calls.media.filmsInBackground
+      ? []
+      : [pauseCameraWhileAway(callMachine, foreground)]),
     ...startSounds(callMachine, device.calls.audio),
     ...startNotices(callMachine, {
       foreground,

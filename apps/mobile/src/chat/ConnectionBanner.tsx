@@ -1,5 +1,13 @@
 import { SECOND_MS } from '@hereabouts/contracts';
-import { Icon, pinnedTextScale, radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
+import {
+  Icon,
+  pinnedTextScale,
+  radius,
+  spacing,
+  Text,
+  useLiveRegion,
+  useTheme,
+} from '@hereabouts/design';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +29,7 @@ export function ConnectionBanner(): ReactElement | null {
 
   if (!words) return null;
   return (
-    <View
-      role="status"
-      {...live}
-      style={[styles.strip, { backgroundColor: colors.tint.muted }]}
-    >
+    <View role="status" {...live} style={[styles.strip, { backgroundColor: colors.tint.muted }]}>
       <Icon name={status === 'offline' ? 'cloud-off-outline' : 'sync'} size={16} tone="muted" />
       <Text
         variant="meta"

@@ -50,7 +50,9 @@ export function Avatar({
       {uri ? (
         <View style={[StyleSheet.absoluteFill, drained && styles.drained]}>
           <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-          {drained && Platform.OS === 'ios' && <View style={[StyleSheet.absoluteFill, styles.greyWash]} />}
+          {drained && Platform.OS === 'ios' && (
+            <View style={[StyleSheet.absoluteFill, styles.greyWash]} />
+          )}
         </View>
       ) : null}
     </View>

@@ -4,7 +4,10 @@ import { SHOWN_MS } from './patience';
 import { isActive, type ActiveCall, type CallState, type EndedCall } from './state';
 
 /** An ending that passes by itself is no reason to cover what the member is reading. */
-export function callInBar(state: CallState, minimisedId: string | null): ActiveCall | EndedCall | undefined {
+export function callInBar(
+  state: CallState,
+  minimisedId: string | null
+): ActiveCall | EndedCall | undefined {
   const fits = isActive(state) || (state.phase === 'ended' && state.ending in SHOWN_MS);
   return fits && state.call.callId === minimisedId ? state : undefined;
 }

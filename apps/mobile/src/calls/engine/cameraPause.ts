@@ -4,7 +4,10 @@ import { during, openSession } from './during';
 import type { CallMachine } from './machine';
 
 /** The other person is told that my camera is off, rather than left with a frozen picture. */
-export function pauseCameraWhileAway(machine: CallMachine, foreground: StoreApi<boolean>): Unsubscribe {
+export function pauseCameraWhileAway(
+  machine: CallMachine,
+  foreground: StoreApi<boolean>
+): Unsubscribe {
   return during(machine, openSession, session => {
     let wasOn = false;
     return foreground.subscribe(inFront => {

@@ -21,7 +21,12 @@ export function Portrait({ state, overVideo = false, children }: PortraitProps):
   const { phase, call } = state;
   const isOver = phase === 'ended';
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.frame} contentContainerStyle={styles.portrait}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.portrait}
+    >
       <Picture state={state} />
       <Name role="heading" variant="title" align="center" numberOfLines={2}>
         {personName(call.peer)}

@@ -66,7 +66,8 @@ export function UnsentTexts({ conversationId: id }: UnsentProps): ReactElement |
   );
   if (unsent.length === 0 && !hasDraft) return null;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled"
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       style={styles.list}
       contentContainerStyle={styles.cards}

@@ -25,7 +25,8 @@ async function notifiedPhone() {
   await pass();
   const conversation = () => chat.view.getState().conversations[scene.id]!;
   const alert = { reason: 'message', conversation: conversation(), message } as const;
-  const press = (button: NotificationData) => presses.emit({ ...actionsFor(alert).data, ...button });
+  const press = (button: NotificationData) =>
+    presses.emit({ ...actionsFor(alert).data, ...button });
   return { ...scene, alert, conversation, press, titles: () => [...tray.values()] };
 }
 

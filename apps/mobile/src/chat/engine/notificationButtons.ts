@@ -21,11 +21,18 @@ const targetSchema = z.object({
 });
 
 /** Where a message's notification leads, and what can be done without opening it. */
-export function actionsFor({ reason, conversation, message }: Alert): Pick<LocalNotification, 'data' | 'buttons'> {
+export function actionsFor({
+  reason,
+  conversation,
+  message,
+}: Alert): Pick<LocalNotification, 'data' | 'buttons'> {
   const { conversationId, seq } = message;
   const target = { conversationId, seq, replyToSeq: reason === 'forMe' ? seq : undefined };
   const data = {
-    ...notificationLink('Conversation', { conversationId, seq: reason === 'message' ? undefined : seq }),
+    ...notificationLink('Conversation', {
+      conversationId,
+      seq: reason === 'message' ? undefined : seq,
+    }),
     target: JSON.stringify(target),
   };
   // A reply would accept a request, which is decided where Block and Report are in view.
@@ -84,7 +91,8 @@ export function obeyButtons({ chat, clock, notifications }: ButtonOptions): Unsu
   }
 
   function endWarningOnceSent({ outbox }: ChatState): void {
-    if (repliedIn.size === 0 || outbox.some(({ conversationId }) => repliedIn.has(conversationId))) return;
+    if (repliedIn.size === 0 || outbox.some(({ conversationId }) => repliedIn.has(conversationId)))
+      return;
     repliedIn.clear();
     cancelWarning?.();
     cancelWarning = undefined;

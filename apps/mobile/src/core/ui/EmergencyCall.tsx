@@ -17,7 +17,10 @@ export function EmergencyCall(): ReactElement {
   });
   // The region is a setting of the phone, and does not follow a traveller.
   const hint = number === INTERNATIONAL_EMERGENCY_NUMBER ? 'hint' : 'hintAbroad';
-  const advice = t(`emergency.${dial.isError ? 'failed' : hint}`, { number, abroad: INTERNATIONAL_EMERGENCY_NUMBER });
+  const advice = t(`emergency.${dial.isError ? 'failed' : hint}`, {
+    number,
+    abroad: INTERNATIONAL_EMERGENCY_NUMBER,
+  });
   const live = useLiveRegion(dial.isError ? advice : undefined);
   return (
     <View style={styles.call}>
@@ -27,12 +30,7 @@ export function EmergencyCall(): ReactElement {
         label={t('emergency.call', { number })}
         onPress={dial.mutate}
       />
-      <Text
-        {...live}
-        variant="meta"
-        tone={dial.isError ? 'danger' : 'muted'}
-        align="center"
-      >
+      <Text {...live} variant="meta" tone={dial.isError ? 'danger' : 'muted'} align="center">
         {advice}
       </Text>
     </View>

@@ -22,5 +22,8 @@ export const background = {
     seen: 'Got it',
   },
   buttons: { reply: 'Reply', placeholder: 'Message', markRead: 'Mark read' },
-  replyUnsent: { title: "Your reply hasn't been sent", body: "It's kept. Open Hereabouts to send it." },
+  replyUnsent: {
+    title: "Your reply hasn't been sent",
+    body: "It's kept. Open Hereabouts to send it.",
+  },
 } as const;

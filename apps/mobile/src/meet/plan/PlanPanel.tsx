@@ -6,7 +6,18 @@ import {
   type Plan,
   type PlanStage,
 } from '@hereabouts/contracts';
-import { Card, Icon, pinnedTextScale, Ring, spacing, Text, useLiveRegion, useRoom, type IconName, type Tone } from '@hereabouts/design';
+import {
+  Card,
+  Icon,
+  pinnedTextScale,
+  Ring,
+  spacing,
+  Text,
+  useLiveRegion,
+  useRoom,
+  type IconName,
+  type Tone,
+} from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -62,7 +73,8 @@ export function PlanPanel(props: PlanProps): ReactElement | null {
         <Summary {...props} stage={stage} now={now} whole={open} />
       </FoldHeading>
       {open && (
-        <ScrollView keyboardShouldPersistTaps="handled"
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={{ maxHeight }}
           contentContainerStyle={styles.actions}

@@ -1,5 +1,14 @@
 import { HOUR_MS, limits, MINUTE_MS } from '@hereabouts/contracts';
-import { Card, Chip, ChipGroup, FieldLabel, IconButton, spacing, Text, useLiveRegion } from '@hereabouts/design';
+import {
+  Card,
+  Chip,
+  ChipGroup,
+  FieldLabel,
+  IconButton,
+  spacing,
+  Text,
+  useLiveRegion,
+} from '@hereabouts/design';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

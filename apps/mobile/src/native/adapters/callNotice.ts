@@ -24,7 +24,13 @@ const RINGING: NotificationAndroid = {
 };
 
 function contentOf({ callId, kind, title, body }: CallNotice): Notification {
-  const notification = { id: IDS[kind], channel: 'incoming-call', title, body, data: { callId } } as const;
+  const notification = {
+    id: IDS[kind],
+    channel: 'incoming-call',
+    title,
+    body,
+    data: { callId },
+  } as const;
   return toNativeNotification(notification, Platform.OS);
 }
 

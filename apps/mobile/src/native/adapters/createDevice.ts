@@ -38,7 +38,12 @@ export function createDevice(serverUrl: string): Device {
     images,
     contacts,
     notifications: createNotifications(),
-    calls: { media: callMedia, audio: createCallAudio(), setNotice: createCallNotice(), setOverLockScreen: on => backgroundAndroid?.setOverLockScreen(on) },
+    calls: {
+      media: callMedia,
+      audio: createCallAudio(),
+      setNotice: createCallNotice(),
+      setOverLockScreen: on => backgroundAndroid?.setOverLockScreen(on),
+    },
     stayConnected: Platform.OS === 'android' ? stayConnected : null,
     clipboard: { copy: text => Clipboard.setString(text) },
     async share(message) {

@@ -7,7 +7,11 @@ const voice = { media: 'audio', hasVideo: false, hasHeadset: false } as const;
 it('gives a video call back to the headset when Speaker is switched off', () => {
   const hasHeadset = listsHeadset('["EARPIECE","BLUETOOTH","SPEAKER_PHONE"]');
   const choices = [undefined, true, false];
-  expect(choices.map(speaker => forcedSpeaker({ ...video, hasHeadset, speaker }))).toEqual([null, true, null]);
+  expect(choices.map(speaker => forcedSpeaker({ ...video, hasHeadset, speaker }))).toEqual([
+    null,
+    true,
+    null,
+  ]);
   expect(choices.map(speaker => forcedSpeaker({ ...video, speaker }))).toEqual([null, true, false]);
   expect(choices.map(speaker => forcedSpeaker({ ...voice, speaker }))).toEqual([null, true, null]);
 });

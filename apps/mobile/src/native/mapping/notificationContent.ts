@@ -22,7 +22,10 @@ export function toNativeNotification(
     ...shared,
     title: escapeHtml(title),
     body: escapeHtml(body),
-    android: { channelId: channel, smallIcon: 'ic_notification', pressAction: { id: 'default' },
+    android: {
+      channelId: channel,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
       actions: buttons.map(({ id, title, placeholder }) => ({
         title,
         pressAction: { id },

@@ -36,7 +36,9 @@ export function DeadlineField({
     [t('deadline.choose'), deadline.kind === 'at' ? deadline : { kind: 'at', time: roundHour }],
   ];
 
-  const closing = closesAt ? t('deadline.at', { time: formatDayAndTime(closesAt, now) }) : t('deadline.untilClosed');
+  const closing = closesAt
+    ? t('deadline.at', { time: formatDayAndTime(closesAt, now) })
+    : t('deadline.untilClosed');
   const live = useLiveRegion(closing);
   return (
     <View style={styles.field}>

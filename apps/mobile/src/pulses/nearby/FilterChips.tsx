@@ -13,7 +13,12 @@ function labelOf({ choice, count, orMore }: FilterOption): string {
 export function FilterChips({ options, chosen, choose }: FilteredNearby): ReactElement | null {
   if (options.length === 0) return null;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+    >
       <ChipGroup role="radiogroup" label={t('pulses:nearby.filters.label')} style={styles.chips}>
         {options.map(option => (
           <Chip

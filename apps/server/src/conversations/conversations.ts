@@ -72,6 +72,20 @@ export class Conversations {
     return this.turns.take(conversationId, () => this.platform.db.transact(work));
   }
 
+  /** Runs `work` for each of these that still exists, locked in a transaction of its own. */
+  async inEach(
+    conversations: { id: string }[],
+    work: (tx: Tx, locked: ConversationRow) => Promise<void>
+  ): Promise<void> {
+    await Promise.all(
+      conversations.map(({ id }) =>
+        this.transact(id, async tx => {
+          for (const locked of await lockConversations(tx, [id])) await work(tx, locked);
+        })
+      )
+    );
+  }
+
   /** Runs `work` for a participant, with their conversation locked. */
   withMembership<Result>(
     userId: string,

@@ -20,7 +20,6 @@ export {
   findMemberships,
   lockConversations,
   requireMembership,
-  throwIfSkipped,
   type Membership,
 } from './rows';
 
@@ -28,6 +27,7 @@ export {
 export { announce } from './announce';
 export { announcePersona } from './announcePersona';
 export { isInCharge, moderatesMessages } from './authority';
+export { Batches } from './batches';
 export { fanOut, type Broadcast } from './send/fanOut';
 export { writeRefusal } from './send/newMessage';
 

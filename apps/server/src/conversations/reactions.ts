@@ -1,13 +1,13 @@
-import { limits, type Message } from '@hereabouts/contracts';
+import { limits, type ErrorCode, type Message } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import { In, IsNull } from 'typeorm';
 import type { Tx } from '../db/database';
-import { found, Refusal } from '../platform/refusal';
+import { found } from '../platform/refusal';
 import type { Platform } from '../service/platform';
+import { Batches } from './batches';
 import type { Conversations } from './conversations';
 import { changeRefusal } from './edits';
 import { MessageRow, PendingRevision, type ConversationRow, type Reaction } from './entities';
-import { lockConversations } from './rows';
 import { writeRefusal } from './send/newMessage';
 import { loadFacts } from './view/facts';
 import { messageView } from './view/messageView';
@@ -21,65 +21,45 @@ interface Choice extends Pick<Reaction, 'seq' | 'userId'> {
   emoji: string | null;
 }
 
-interface Waiting extends Choice {
-  resolve: (message: Message) => void;
-  reject: (error: unknown) => void;
-}
-
 /**
  * Stores each reaction at once, but gives a crowd's messages a new revision only a few times a
  * second. So n people reacting cost each phone a few events rather than n, and since every
  * revision is announced, no phone sees a gap and fetches.
  */
 export class Reactions {
-  /** By conversation. Reactions that arrive during a commit share the next one. */
-  private readonly queues = new Map<string, Waiting[]>();
+  private readonly batches: Batches<Choice, Message>;
   private readonly justRevised = new LRUCache<string, true>({ max: MAX_CROWDS });
 
   constructor(
     private readonly platform: Platform,
     private readonly engine: Conversations
   ) {
+    this.batches = new Batches(engine, (...batch) => this.apply(...batch));
     platform.deadlines.add('reactions', () => this.revisePending());
   }
 
   set(conversationId: string, choice: Choice): Promise<Message> {
-    return new Promise((resolve, reject) => {
-      const waiting = { ...choice, resolve, reject };
-      const queue = this.queues.get(conversationId);
-      if (queue) queue.push(waiting);
-      else void this.drain(conversationId, [waiting]);
-    });
+    return this.batches.add(conversationId, choice);
   }
 
-  private async drain(id: string, queue: Waiting[]): Promise<void> {
-    this.queues.set(id, queue);
-    while (queue.length > 0) {
-      const batch = queue.splice(0);
-      try {
-        await this.engine.transact(id, tx => this.apply(tx, id, batch));
-      } catch (error) {
-        for (const { reject } of batch) reject(error);
-      }
-    }
-    this.queues.delete(id);
-  }
-
-  /** A refused reaction fails alone. */
-  private async apply(tx: Tx, id: string, batch: Waiting[]): Promise<void> {
-    const conversation = await this.engine.lock(tx, id);
+  private async apply(
+    tx: Tx,
+    conversation: ConversationRow,
+    choices: Choice[]
+  ): Promise<(Message | ErrorCode)[]> {
+    const { id } = conversation;
     const roster = await this.engine.rosters.of(tx.manager, conversation);
-    const rows = await messagesAt(tx, id, batch);
+    const rows = await messagesAt(tx, id, choices);
     const now = this.platform.clock.now();
-    const accepted = batch.filter(({ userId, seq, reject }) => {
+    const refusals = choices.map(({ userId, seq }) => {
       const row = rows.find(candidate => candidate.seq === seq);
-      const refusal =
+      return (
         writeRefusal(conversation, roster, userId, now) ??
-        (row ? changeRefusal(roster.viewer(userId), row) : 'not_found');
-      if (refusal) tx.afterCommit(() => reject(new Refusal(refusal)));
-      return !refusal;
+        (row ? changeRefusal(roster.viewer(userId), row) : 'not_found')
+      );
     });
-    if (accepted.length === 0) return;
+    const accepted = choices.filter((_, at) => !refusals[at]);
+    if (accepted.length === 0) return refusals.flatMap(refusal => refusal ?? []);
 
     const changedSeqs = await storeChoices(tx, id, accepted);
     const changed = rows.filter(({ seq }) => changedSeqs.has(seq));
@@ -90,13 +70,11 @@ export class Reactions {
 
     const viewers = accepted.map(({ userId }) => roster.viewer(userId));
     const facts = await loadFacts(tx.manager, rows, viewers);
-    for (const { userId, seq, resolve } of accepted) {
-      const message = messageView(
-        found(facts.find(({ row }) => row.seq === seq)),
-        roster.viewer(userId)
-      );
-      tx.afterCommit(() => resolve(message));
-    }
+    return choices.map(
+      ({ userId, seq }, at) =>
+        refusals[at] ??
+        messageView(found(facts.find(({ row }) => row.seq === seq)), roster.viewer(userId))
+    );
   }
 
   private async revise(tx: Tx, conversation: ConversationRow, rows: MessageRow[]): Promise<void> {
@@ -113,15 +91,13 @@ export class Reactions {
       'SELECT DISTINCT conversationId AS id FROM pending_revisions'
     );
     const due = pending.filter(({ id }) => !this.justRevised.has(id));
-    await Promise.all(
-      due.map(({ id }) => this.engine.transact(id, tx => this.revisePendingIn(tx, id)))
-    );
+    await this.engine.inEach(due, (tx, conversation) => this.revisePendingIn(tx, conversation));
     return false;
   }
 
-  private async revisePendingIn(tx: Tx, conversationId: string): Promise<void> {
-    const [conversation] = await lockConversations(tx, [conversationId]);
-    if (!conversation || this.justRevised.has(conversationId)) return;
+  private async revisePendingIn(tx: Tx, conversation: ConversationRow): Promise<void> {
+    const conversationId = conversation.id;
+    if (this.justRevised.has(conversationId)) return;
     const pending = await tx.manager.findBy(PendingRevision, { conversationId });
     await tx.manager.delete(PendingRevision, { conversationId });
     const rows = await messagesAt(tx, conversationId, pending);

@@ -1,5 +1,5 @@
 import { SECOND_MS, tipEndpoints } from '@hereabouts/contracts';
-import { viewerOf, type Conversations } from '../conversations';
+import { Batches, viewerOf, type Conversations } from '../conversations';
 import { Refusal } from '../platform/refusal';
 import type { Platform } from '../service/platform';
 import { TipAnswers } from './answers';
@@ -11,6 +11,7 @@ export function installTips(platform: Platform, engine: Conversations): void {
   const { db, clock, http, deadlines } = platform;
   const updates = new TipUpdates(platform, engine);
   const answers = new TipAnswers(platform, engine.rosters, updates);
+  const batches = new Batches(engine, answers.enter.bind(answers));
 
   http.route(tipEndpoints.list, async ({ userId, params }) => {
     const membership = await engine.membershipOf(userId, params.id);
@@ -19,7 +20,7 @@ export function installTips(platform: Platform, engine: Conversations): void {
     return { items: await readTips(db.manager, viewer, clock.now()), nextCursor: null };
   });
   http.route(tipEndpoints.answer, ({ userId, params: { id, seq }, body: { stillTrue } }) =>
-    answers.give({ conversationId: id, seq, userId, stillTrue })
+    batches.add(id, { conversationId: id, seq, userId, stillTrue })
   );
 
   deadlines.add('tips', now => updates.announceDue(now), SECOND_MS);

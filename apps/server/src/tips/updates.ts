@@ -2,9 +2,9 @@ import { In, IsNull, LessThanOrEqual, type EntityManager } from 'typeorm';
 import {
   fanOut,
   loadFacts,
-  lockConversations,
   MessageRow,
   type Broadcast,
+  type ConversationRow,
   type Conversations,
   type MessageFacts,
   type Roster,
@@ -59,18 +59,16 @@ export class TipUpdates {
       'SELECT DISTINCT conversationId AS id FROM tips WHERE announceAt <= ?',
       [new Date(now)]
     );
-    await Promise.all(
-      pulses.map(({ id }) => this.engine.transact(id, tx => this.announceDueIn(tx, id, now)))
-    );
+    await this.engine.inEach(pulses, (tx, pulse) => this.announceDueIn(tx, pulse, now));
     return false;
   }
 
-  private async announceDueIn(tx: Tx, conversationId: string, now: number): Promise<void> {
+  private async announceDueIn(tx: Tx, pulse: ConversationRow, now: number): Promise<void> {
     const { manager } = tx;
-    const [pulse] = await lockConversations(tx, [conversationId]);
+    const conversationId = pulse.id;
     const due = { conversationId, announceAt: LessThanOrEqual(new Date(now)) };
     const tips = await manager.findBy(TipRow, due);
-    if (!pulse || tips.length === 0) return;
+    if (tips.length === 0) return;
     await manager.update(TipRow, due, { announceAt: null });
     const roster = await this.engine.rosters.of(manager, pulse);
     this.announce(tx, roster, tips, await tipMessages(manager, conversationId, tips));

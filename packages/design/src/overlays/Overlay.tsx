@@ -17,6 +17,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { labelledAs } from '../accessibility';
 import { useTheme } from '../theme/ThemeProvider';
 import { createStage } from './stage';
+import { TapGuard } from './TapGuard';
 
 /** Several times what a dismissal takes. */
 const DISMISSAL_TIMEOUT_MS = 1500;
@@ -113,6 +114,8 @@ export function Overlay({
             onPress={() => onClose()}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />
+          {/* Or a double tap would open the overlay and close it again. */}
+          <TapGuard />
           <LayerContext value={{ stage: innerStage, showing }}>
             <LastContent frozen={!visible}>{children}</LastContent>
           </LayerContext>

@@ -6,6 +6,7 @@ import { renderThemed } from '../../../../test/components/renderThemed';
 
 const sheet = page.getByRole('dialog', { name: 'Plan' });
 const dialog = page.getByRole('dialog', { name: 'Discard it?' });
+const isScrimExposed = () => document.elementFromPoint(20, 20).hasAttribute('tabindex');
 
 function Plan(props: Partial<ComponentProps<typeof Sheet>>) {
   return <Sheet visible title="Plan" closeLabel="Close" onClose={vi.fn()} {...props} />;
@@ -45,6 +46,7 @@ it('asks to close a sheet from its button, the scrim, the back key and a pull', 
   expect(onClose).not.toHaveBeenCalled();
 
   await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect.poll(isScrimExposed).toBe(true);
   await sheet.click({ position: { x: 20, y: 20 } });
   await userEvent.keyboard('{Escape}');
   await userEvent.dragAndDrop(sheet.getByRole('heading'), sheet.getByText('North gate'));

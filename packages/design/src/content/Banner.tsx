@@ -13,6 +13,8 @@ import { radius, spacing, touchTarget } from '../tokens/layout';
 import { pinnedTextScale } from '../tokens/typography';
 
 const WORDS_WIDTH = { title: 170, withSubtitle: 210 };
+/** The least width at which a countdown's longest line fits at full size, with its chevron. */
+const WHOLE_LINE_FROM = 390;
 
 interface BannerProps {
   title: string;
@@ -51,7 +53,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(role && title);
-  const { cramped, narrow } = useRoom();
+  const { cramped, narrow, width } = useRoom();
+  const snug = oneLine && width < WHOLE_LINE_FROM;
   const wordsOnly = oneLine && narrow;
   const main = [
     styles.main,
@@ -65,13 +68,7 @@ export function Banner({
       {!wordsOnly && leading}
       {icon && !cramped && <Icon name={icon} size={20} tone={tone} />}
       <View style={[styles.words, oneLine && styles.line]}>
-        <Text
-          {...growth}
-          variant={wordsOnly ? 'meta' : 'secondary'}
-          weight="bold"
-          tone={tone}
-          tabular
-        >
+        <Text {...growth} variant={snug ? 'meta' : 'secondary'} weight="bold" tone={tone} tabular>
           {title}
         </Text>
         <Subtitle {...growth} text={subtitle} />
@@ -87,7 +84,7 @@ export function Banner({
       {onPress ? (
         <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={main}>
           {message}
-          {!trailing && !wordsOnly && <Icon name="chevron-right" size={20} tone="muted" />}
+          {!trailing && !snug && <Icon name="chevron-right" size={20} tone="muted" />}
         </Touchable>
       ) : (
         <View style={main}>{message}</View>
@@ -114,7 +111,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
-  slim: { gap: spacing.sm, paddingVertical: 2 },
+  slim: { gap: spacing.sm, paddingVertical: 2, paddingEnd: spacing.xs },
   tight: { paddingStart: 10, paddingEnd: 0 },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },

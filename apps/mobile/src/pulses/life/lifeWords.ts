@@ -23,17 +23,11 @@ export function stageName({ stage, cause }: Life): string {
   return t(`pulses:stage.${stage}`);
 }
 
-/** "Going quiet · 18 min left", or "Faded". */
+/** "Going quiet · 18 min left", or "Faded". Never "Lively", which an empty pulse would be too. */
 export function describeLife(life: Life): string {
+  if (life.stage === 'lively') return t('pulses:life.timeLeft', { time: formatTimeLeft(life) });
   const stage = stageName(life);
   return isCountingDown(life)
     ? t('pulses:life.left', { stage, time: formatTimeLeft(life) })
     : stage;
-}
-
-/** For a pulse seen from outside, where "Lively" would say that of an empty one too. */
-export function describeTimeLeft(life: Life): string {
-  return life.stage === 'lively'
-    ? t('pulses:life.timeLeft', { time: formatTimeLeft(life) })
-    : describeLife(life);
 }

@@ -9,7 +9,7 @@ import { Highlighted } from '../../core/ui/Highlighted';
 import { t } from '../../i18n';
 import { formatDistance } from '../distance';
 import { CountdownRing } from '../life/LifeRing';
-import { describeTimeLeft, stageName } from '../life/lifeWords';
+import { describeLife, stageName } from '../life/lifeWords';
 import { useLife } from '../life/useLife';
 import { useOpenPulse } from '../preview/PreviewProvider';
 import { PulseFacts } from '../PulseFacts';
@@ -54,7 +54,7 @@ export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProp
     formatDistance(pulse.distanceM),
     t('pulses:people', { count: pulse.participantCount }),
     activity.text,
-    describeTimeLeft(life),
+    describeLife(life),
     joined && t('pulses:nearby.filters.joined'),
   ];
 

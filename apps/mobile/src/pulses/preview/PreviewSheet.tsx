@@ -10,7 +10,7 @@ import { LocationErrorBanner } from '../../location/LocationBanners';
 import { ReportSheet } from '../../people/ReportSheet';
 import { Appearance, useAppearanceChoice } from '../Appearance';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
-import { describeTimeLeft } from '../life/lifeWords';
+import { describeLife } from '../life/lifeWords';
 import { useLife } from '../life/useLife';
 import { PulseFacts } from '../PulseFacts';
 import { useJoinPulse } from '../useJoinPulse';
@@ -170,7 +170,7 @@ function Outline({ pulse, distanceM }: OutlineProps): ReactElement {
         </LifeRing>
         <View style={styles.words}>
           <Text variant="rowTitle" tone={life.tone} tabular>
-            {describeTimeLeft(life)}
+            {describeLife(life)}
           </Text>
           <PulseFacts
             distanceM={distanceM}

@@ -1,4 +1,4 @@
-import { messageEndpoints } from '@hereabouts/contracts';
+import { messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
 import { answerTip } from '../server/board';
 import { directChat, groupChat } from '../server/conversations';
 import { joinPulse, north } from '../server/pulses';
@@ -8,6 +8,7 @@ import { openNearby, startInTown } from './steps/pulses';
 import { expect, test, TOWN_CENTRE } from './support';
 
 const TIP = 'Free water refill behind the big wheel, no queue';
+const LONG_QUESTION = 'Does anyone around here sell ponchos, wellies or even just bin bags?';
 const ADDRESS = 'Łukasz has the key, the door code is 4711';
 
 test('a visitor asks the place for water, and finds a message 5,000 back in their chats', async ({
@@ -28,7 +29,9 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     await Promise.all([noor, jonas].map(({ socket }) => socket.say(stage.id, `Song ${song}!`)));
   }
   const question = await jonas.socket.say(lost.id, 'Any water on this side of the field?');
-  await noor.socket.say(lost.id, 'Next to the first aid tent', { replyToSeq: question.seq });
+  const reply = await noor.socket.say(lost.id, 'Next to the first aid tent', {
+    replyToSeq: question.seq,
+  });
   await noor.socket.say(await groupChat(noor, [ana, jonas], 'Weekend trip'), ADDRESS);
   await backend.command('lengthenGroups');
   const gossip = await jonas.socket.say(
@@ -36,7 +39,7 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     'Is Lukasz always this late?'
   );
 
-  const phone = await world.phone(ana);
+  const phone = await world.phone(ana, { clockSkewMs: 0 });
   const { page } = phone;
   const result = (text: string) => page.getByRole('button').filter({ hasText: text });
 
@@ -52,6 +55,12 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     await phone.checkpoint('ask-this-place');
   });
 
+  await test.step('a deleted answer leaves the screen of someone who has not joined', async () => {
+    await noor.call(messageEndpoints.remove, { params: { id: lost.id, seq: reply.seq } });
+    await phone.advanceClock(MINUTE_MS);
+    await expect(result('first aid tent')).toBeHidden();
+  });
+
   await test.step('a result opens at its message, through the preview', async () => {
     await result(TIP).click();
     await press(page, 'Join');
@@ -65,6 +74,13 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     await press(page, /^Ask in .*Main stage.* 3 people/);
     await expect(composer(page)).toHaveValue('Who sells ponchos?');
     await press(page, 'Back');
+  });
+
+  await test.step('a question that is too long for a title is kept as the description', async () => {
+    await page.getByRole('textbox', { name: 'Ask this place' }).fill(LONG_QUESTION);
+    await press(page, 'Start a pulse about it');
+    await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(LONG_QUESTION);
+    await press(page, 'Close');
     await press(page, 'Cancel');
   });
 

@@ -1,4 +1,5 @@
 import {
+  limits,
   searchEndpoints,
   type Message,
   type Page,
@@ -62,6 +63,8 @@ export function usePlaceAnswers(
             { signal }
           )
       : skipToken,
+    // Nothing tells a passer-by that a message was deleted, or that its pulse is over.
+    refetchInterval: q !== '' && limits.pulse.refreshMs,
   });
   useForgetRetracted(
     queryKey,

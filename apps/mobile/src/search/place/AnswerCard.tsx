@@ -12,6 +12,9 @@ import { LifeRing } from '../../pulses/life/LifeRing';
 import { useLife } from '../../pulses/life/useLife';
 import { useOpenPulse } from '../../pulses/preview/PreviewProvider';
 
+/** So that a line wraps between facts, and never inside "2 min ago". */
+const unbroken = (fact: string): string => fact.replaceAll(' ', '\u00A0');
+
 interface AnswerCardProps {
   answer: PlaceAnswer;
   pulse: NearbyPulse;
@@ -32,8 +35,7 @@ export function AnswerCard({
   const question = message.quote?.text;
   const isConfirmed = tip !== undefined && Date.parse(tip.fadesAt) > now;
   const [reaction] = [...(message.reactions ?? [])].sort((a, b) => b.count - a.count);
-  const source = [
-    isolate(pulse.title),
+  const facts = [
     formatDistance(pulse.distanceM),
     !isConfirmed && formatAgo(message.createdAt, now),
     reaction && `${reaction.emoji} ${reaction.count.toLocaleString()}`,
@@ -75,7 +77,9 @@ export function AnswerCard({
       <View style={styles.line}>
         <LifeRing life={life} size={16} />
         <Text variant="meta" tone="muted" style={styles.source}>
-          {source.filter(Boolean).join(' · ')}
+          {[isolate(pulse.title), ...facts.flatMap(fact => (fact ? unbroken(fact) : []))].join(
+            ' · '
+          )}
         </Text>
         <Icon name="chevron-right" size={18} tone="muted" />
       </View>

@@ -94,7 +94,8 @@ function AskPeople({
   const { t } = useTranslation(['search', 'pulses']);
   const navigation = useNavigation();
   const open = useOpenPulse();
-  const preset = { title: truncate(question, limits.pulse.titleLength) };
+  const title = truncate(question, limits.pulse.titleLength);
+  const preset = { title, description: title === question ? undefined : question };
   return (
     <View style={styles.actions}>
       {busiest && (

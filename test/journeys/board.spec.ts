@@ -1,5 +1,5 @@
 import { messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
-import { answerTip, pin } from '../server/board';
+import { answerTip, makeHost, pin } from '../server/board';
 import { joinPulse } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow } from './steps/chat';
 import { answer } from './steps/controls';
@@ -48,9 +48,21 @@ test('tips reach Good to know once confirmed, and fade unless they are still tru
   const headliner = await di.socket.say(id, 'Headliner moved to 22:15');
   await pin(host, headliner);
 
-  await test.step('answers keep a tip, or end it', async () => {
+  await test.step('the board opens offline, also after someone there has changed', async () => {
+    await expect(strip(ben)).toContainText('Headliner moved');
+    await press(ben, 'Back');
+    await makeHost(host, await host.socket.say(id, 'Welcome'));
+    await host.socket.say(id, 'Enjoy the show');
+    await expect.poll(async () => JSON.stringify(await ben.storage())).toContain('Enjoy the show');
+    await ben.goOffline();
+    await ben.openApp();
+    await pulseButton(ben, 'Main stage').click();
     await expect(strip(ben)).toContainText('Good to know · 5Headliner moved');
-    await strip(ben).click();
+    await ben.goOnline();
+  });
+
+  await test.step('answers keep a tip, or end it', async () => {
+    await strip(ben).dblclick();
     await expect(card(ben, 'Headliner')).toContainText('Pinned by the host');
     await expect(card(ben, 'Toilets')).toContainText(/Fades in [67] min · 1 confirmed/);
     await answerCard(ben, 'Free water', 'Still true');
@@ -101,6 +113,11 @@ test('a creator steps forward as host, edits the pulse and appoints a co-host', 
   await impostor.socket.say(id, 'Pay me here');
   await world.advance(6 * MINUTE_MS);
   for (const phone of [amara, ben]) await pulseButton(phone).click();
+  for (const width of [390, 360, 320]) {
+    await ben.page.setViewportSize({ width, height: 568 });
+    const line = ben.page.getByText('unless someone writes').locator('..');
+    await expect.poll(async () => (await line.boundingBox()).height).toBeLessThan(30);
+  }
   await chooseFromMenu(amara.page, 'Doors at nine', 'Pin');
   await expect(strip(ben)).toContainText('Doors at nine');
   await expect(messageRow(ben.page, 'Doors at nine')).not.toContainText('Host');

@@ -25,7 +25,8 @@ export function followMessageCopies(
   }
 
   return together([
-    chat.events.retracted.subscribe(({ conversationId, seq }) => {
+    chat.events.retracted.subscribe(({ conversationId, seq, onlyNames }) => {
+      if (onlyNames) return;
       // A list on screen is fetched again by the resync that comes with a block or a lost signal.
       if (!seq)
         return queryClient.removeQueries({ queryKey: keyOf(conversationId), type: 'inactive' });

@@ -14,10 +14,14 @@ async function groupThatShowsPeer() {
   server.requests.length = 0;
 
   let { name } = peer;
-  function rename(to: string) {
+  function rename(to: string, kind = peer.kind) {
     room.messages = JSON.parse(JSON.stringify(room.messages).replaceAll(name, to));
     name = to;
-    const update = { people: [{ ...peer, name }], rev: room.facts.rev, epoch: ++room.facts.epoch };
+    const update = {
+      people: [{ ...peer, name, kind }],
+      rev: room.facts.rev,
+      epoch: ++room.facts.epoch,
+    };
     server.emit({ type: 'people.updated', conversationId: id, ...update });
   }
   return { ...scene, rename };
@@ -31,6 +35,19 @@ it('puts a new name into messages, quotes, system lines and the list, and fetche
   expect(phone.state.histories[id]).toMatchObject({ epoch: 2, messages: room.messages });
   expect(phone.everythingStored).not.toContain(peer.name);
   expect(server.requests).toEqual([]);
+});
+
+it('calls for dropping copies only when a name is withdrawn, or a change was missed', async () => {
+  const { phone, room, id, rename } = await groupThatShowsPeer();
+  const retractions = [];
+  phone.chat.events.retracted.subscribe(retraction => retractions.push(retraction));
+  rename('Robin');
+  expect(retractions).toEqual([]);
+  rename('Deleted user', 'deleted');
+  room.facts.epoch++;
+  rename('Kim');
+  await pass(5 * SECOND_MS);
+  expect(retractions).toEqual([{ conversationId: id, onlyNames: true }, { conversationId: id }]);
 });
 
 it.each([

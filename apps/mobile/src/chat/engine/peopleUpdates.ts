@@ -8,7 +8,7 @@ import {
 } from '@hereabouts/contracts';
 import { put, type ChatStore, type History, type MessageWindow } from './state';
 
-type PeopleUpdate = ServerEventOf<'people.updated'>;
+export type PeopleUpdate = ServerEventOf<'people.updated'>;
 
 /** Puts new names and photos into what is held. False if an earlier change was missed. */
 export function applyPeopleUpdate(store: ChatStore, update: PeopleUpdate): boolean {

@@ -14,7 +14,7 @@ import { createConversations, type Conversations } from './conversations';
 import { createHistories, type Histories } from './histories';
 import { createJoining, type Joining } from './joining';
 import type { Outbox } from './outbox';
-import { applyPeopleUpdate } from './peopleUpdates';
+import { applyPeopleUpdate, type PeopleUpdate } from './peopleUpdates';
 import { retractedUnseen } from './retractions';
 import { latestFirst, type ChatStore, type Outgoing } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
@@ -35,8 +35,11 @@ export interface ChatEvents {
   delivered: { outgoing: Outgoing; message: Message };
   /** A message has a new text, which its copies must take. */
   edited: Message;
-  /** A message is deleted or folded, so its copies must go. Without `seq`, any of them may be. */
-  retracted: { conversationId: string; seq?: number };
+  /**
+   * A message is deleted or folded, so its copies must go. Without `seq`, any of them may be. With
+   * `onlyNames`, a name is withdrawn, and copies that follow `people.updated` can stay.
+   */
+  retracted: { conversationId: string; seq?: number; onlyNames?: true };
   /** Nothing of this conversation may stay on the phone, but for my own unsent text. */
   erased: { conversationId: string };
 }
@@ -73,6 +76,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   /** An edited message comes again with each reaction to it. */
   const heardEdits = new Map<Message['id'], string>();
   const joining = createJoining(conversations, histories, clock);
+  let latestPeopleUpdate: PeopleUpdate | undefined;
 
   const conversationOf = (id: string): Conversation | undefined =>
     store.getState().conversations[id];
@@ -151,6 +155,16 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     if (conversation) events.message.emit({ conversation, message });
   }
 
+  function receivePeople(update: PeopleUpdate): void {
+    const { conversationId, people } = update;
+    latestPeopleUpdate = update;
+    if (!applyPeopleUpdate(store, update)) refreshSoon(conversationId);
+    // A page that is on its way may still show the old names.
+    else if (histories.isKept(conversationId)) void histories.sync(conversationId);
+    if (people.some(({ kind }) => kind === 'earlier' || kind === 'deleted'))
+      events.retracted.emit({ conversationId, onlyNames: true });
+  }
+
   function moveReadPosition(id: string, seq: number): void {
     conversations.update(id, held => withRead(held, seq, store.getState().histories[id]));
   }
@@ -167,7 +181,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
 
   const listen = (): Unsubscribe[] => [
     store.subscribe((state, previous) => {
-      for (const { id } of retractedUnseen(state, previous)) {
+      for (const { id } of retractedUnseen(state, previous, latestPeopleUpdate)) {
         events.retracted.emit({ conversationId: id });
       }
     }),
@@ -202,11 +216,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       )
     ),
     socket.on('conversation.changed', event => joining.refreshOnChange(event.conversationId)),
-    socket.on('people.updated', update => {
-      if (!applyPeopleUpdate(store, update)) refreshSoon(update.conversationId);
-      // A page that is on its way may still show the old names.
-      else if (histories.isKept(update.conversationId)) void histories.sync(update.conversationId);
-    }),
+    socket.on('people.updated', receivePeople),
     socket.on('conversation.gone', event =>
       conversations.erase(event.conversationId, event.reason)
     ),

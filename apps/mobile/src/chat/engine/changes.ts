@@ -2,6 +2,7 @@ import {
   conversationEndpoints,
   editEndpoints,
   messageEndpoints,
+  MINUTE_MS,
   type Conversation,
   type Message,
 } from '@hereabouts/contracts';
@@ -14,12 +15,20 @@ import type { Conversations } from './conversations';
 import type { Outbox } from './outbox';
 import type { ChatStore, QueuedChange } from './state';
 
+/** For so long, a message that the server doesn't know may still be on its way there. */
+const IN_TRANSIT_MS = 15 * MINUTE_MS;
+
 /** Choices that show at once, and wait on the phone until the server has them. */
 export interface Changes {
   add: (change: QueuedChange) => void;
+  /** The server has this message of mine, so a withdrawal that was too early can go now. */
+  hearArrival: (clientId: string) => void;
   resume: () => void;
   stop: () => void;
 }
+
+/** A withdrawal is never reported as refused: usually its message had not arrived. */
+export type RefusedChange = Exclude<QueuedChange, { kind: 'withdrawal' }>;
 
 interface ChangesOptions {
   store: ChatStore;
@@ -29,11 +38,12 @@ interface ChangesOptions {
   outbox: Pick<Outbox, 'keepRefusedEdit'>;
   receive: (message: Message) => void;
   persist: () => Promise<void>;
-  onChangeRefused: (change: QueuedChange, error: unknown) => void;
+  onChangeRefused: (change: RefusedChange, error: unknown) => void;
 }
 
 /** Of several changes to one thing, only the latest needs sending. */
 function subjectOf(change: QueuedChange): string {
+  if (change.kind === 'withdrawal') return change.clientId;
   return [change.kind, change.conversationId, 'seq' in change && change.seq].join();
 }
 
@@ -49,6 +59,7 @@ export function withChange(conversation: Conversation, change: QueuedChange): Co
       return { ...conversation, markedUnread: change.markedUnread };
     case 'reaction':
     case 'edit':
+    case 'withdrawal':
       return conversation;
   }
 }
@@ -78,6 +89,8 @@ export function createChanges(options: ChangesOptions): Changes {
           params: { id, seq: change.seq },
           body: { text: change.text, mentions: change.mentions ?? [] },
         });
+      case 'withdrawal':
+        return api.call(messageEndpoints.withdraw, { params: { id, clientId: change.clientId } });
       case 'place':
       case 'unreadMark': {
         const { kind, conversationId, ...body } = change;
@@ -104,6 +117,10 @@ export function createChanges(options: ChangesOptions): Changes {
         cancelRetry ??= clock.after(backoffMs(failures++), resume);
         return;
       }
+      if (change.kind === 'withdrawal') {
+        if (clock.now() > change.discardedAt + IN_TRANSIT_MS) finish(change);
+        return;
+      }
       if (change.kind === 'edit' && store.getState().changes.includes(change))
         options.outbox.keepRefusedEdit(change.conversationId, change);
       finish(change);
@@ -120,6 +137,7 @@ export function createChanges(options: ChangesOptions): Changes {
 
   return {
     resume,
+    hearArrival: clientId => void send(clientId),
     add(change) {
       const subject = subjectOf(change);
       const others = store.getState().changes.filter(queued => subjectOf(queued) !== subject);

@@ -6,19 +6,18 @@ import { createSignal, type Unsubscribe } from '../../api/signal';
 import type { Socket } from '../../api/socket';
 import type { Storage } from '../../core/storage/storage';
 import { createCache } from './cache';
-import { createChanges, type Changes } from './changes';
+import { createChanges, type Changes, type RefusedChange } from './changes';
 import type { Conversations } from './conversations';
 import { createDeadlines } from './deadlines';
 import { createDrafts, type Drafts } from './drafts';
 import type { Histories } from './histories';
 import type { Joining } from './joining';
 import { createOutbox, type Outbox } from './outbox';
-import { emptyState, type ChatStore, type QueuedChange } from './state';
+import { emptyState, type ChatStore } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
 import { createUnsentStore } from './unsentStore';
 import { createView } from './view';
-import { createWithdrawals } from './withdrawals';
 
 interface ChatDependencies {
   api: Pick<Api, 'call'>;
@@ -27,7 +26,7 @@ interface ChatDependencies {
   storage: Storage;
   /** Queued messages are still sent, but would not outlast a restart. */
   onOutboxNotStored: () => void;
-  onChangeRefused: (change: QueuedChange, error: unknown) => void;
+  onChangeRefused: (change: RefusedChange, error: unknown) => void;
 }
 
 export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refreshOnChange'> {
@@ -63,13 +62,16 @@ export function createChat(dependencies: ChatDependencies): Chat {
     erased: createSignal(),
   };
   const cache = createCache({ ...dependencies, store });
-  const unsent = createUnsentStore({ ...dependencies, store, onReadLate: () => outbox.resume() });
-  const withdrawals = createWithdrawals({
-    ...dependencies,
+  const unsent = createUnsentStore({ ...dependencies, store, onReadLate: resume });
+  const outbox = createOutbox({
     store,
-    onWithdrawn: tombstone => sync.receive(tombstone),
+    clock,
+    socket,
+    persist: unsent.flush,
+    onDiscarded: ({ conversationId, clientId }) =>
+      changes.add({ kind: 'withdrawal', conversationId, clientId, discardedAt: clock.now() }),
+    onSettled: clientId => changes.hearArrival(clientId),
   });
-  const outbox = createOutbox({ store, clock, socket, withdrawals, persist: unsent.flush });
   const sync = createSync({ ...dependencies, store, outbox, events });
   const { conversations, receive } = sync;
   const changes = createChanges({
@@ -83,6 +85,11 @@ export function createChat(dependencies: ChatDependencies): Chat {
   const deadlines = createDeadlines({ store, clock, conversations, outbox });
   const watched = new Set<string>();
   const typing = createTyping(store, clock, socket);
+
+  function resume(): void {
+    outbox.resume();
+    changes.resume();
+  }
 
   const saveNow = (): void => [unsent, cache].forEach(part => void part.flush());
 
@@ -102,8 +109,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
       typing.finish(conversation.id, message.sender)
     ),
     socket.on('typing', typing.hear),
-    socket.onResync(outbox.resume),
-    socket.onResync(changes.resume),
+    socket.onResync(resume),
     ...sync.listen(),
   ];
 
@@ -133,8 +139,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
       });
       saveNow();
       subscriptions.push(...listen());
-      outbox.resume();
-      changes.resume();
+      resume();
     }
 
     void restoreList();

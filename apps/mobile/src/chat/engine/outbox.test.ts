@@ -176,7 +176,7 @@ describe('the outbox', () => {
     server.setReachable(true);
     await pass(MINUTE_MS);
     expect(room.texts).toEqual(texts);
-    expect(phone.state.withdrawals).toEqual([]);
+    expect(phone.state.changes).toEqual([]);
   });
 
   it('tells how much time an accepted message gained', async () => {

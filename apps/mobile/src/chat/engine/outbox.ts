@@ -5,7 +5,6 @@ import { backoffMs } from '../../api/backoff';
 import type { Cancel, Timers } from '../../api/clock';
 import type { Socket } from '../../api/socket';
 import { put, type ChatStore, type Content, type Outgoing } from './state';
-import type { Withdrawals } from './withdrawals';
 
 const ACK_WAIT_MS = 10 * SECOND_MS;
 
@@ -39,7 +38,8 @@ interface OutboxOptions {
   store: ChatStore;
   clock: Timers;
   socket: Pick<Socket, 'send' | 'probe'>;
-  withdrawals: Withdrawals;
+  onDiscarded: (outgoing: Outgoing) => void;
+  onSettled: (clientId: string) => void;
   persist: () => Promise<void>;
 }
 
@@ -55,7 +55,7 @@ export function expiryOf({ queuedAt }: Outgoing): number {
 }
 
 export function createOutbox(options: OutboxOptions): Outbox {
-  const { store, clock, socket, withdrawals, persist } = options;
+  const { store, clock, socket, persist } = options;
   const attempts = new Map<string, Attempt>();
   const beingStored = new Set<string>();
 
@@ -165,13 +165,13 @@ export function createOutbox(options: OutboxOptions): Outbox {
       store.setState(({ outbox }) => ({ outbox: [...outbox, { ...kept, failure: 'edit' }] }));
     },
     discard(outgoing) {
-      withdrawals.add(outgoing);
+      options.onDiscarded(outgoing);
       remove(outgoing.clientId);
       void persist();
     },
     settle(clientId) {
       remove(clientId);
-      withdrawals.hear(clientId);
+      options.onSettled(clientId);
     },
     refuse(clientId, refusal) {
       const outgoing = store.getState().outbox.find(item => item.clientId === clientId);
@@ -187,11 +187,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
         if (attempt.waitingFor === 'ack') attempt.waitingFor = 'nothing';
       }
       drain();
-      withdrawals.resume();
     },
-    stop() {
-      [...attempts.keys()].forEach(forget);
-      withdrawals.stop();
-    },
+    stop: () => [...attempts.keys()].forEach(forget),
   };
 }

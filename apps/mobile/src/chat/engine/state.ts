@@ -66,14 +66,6 @@ export const outgoingSchema = contentSchema.extend({
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;
 
-/** A message that I deleted before its ack, and that the server may have all the same. */
-export const withdrawalSchema = z.object({
-  clientId: idSchema,
-  conversationId: idSchema,
-  discardedAt: z.number(),
-});
-type Withdrawal = z.infer<typeof withdrawalSchema>;
-
 /** A choice of mine that the server has yet to hear of. */
 export const queuedChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('alerts'), conversationId: idSchema, alerts: alertLevelSchema }),
@@ -89,6 +81,13 @@ export const queuedChangeSchema = z.discriminatedUnion('kind', [
     conversationId: idSchema,
     pinned: z.boolean(),
     archivedSeq: seqSchema.nullable(),
+  }),
+  // A message that I deleted before its ack, and that the server may have all the same.
+  z.object({
+    kind: z.literal('withdrawal'),
+    conversationId: idSchema,
+    clientId: idSchema,
+    discardedAt: z.number(),
   }),
   z.object({ kind: z.literal('unreadMark'), conversationId: idSchema, markedUnread: z.boolean() }),
 ]);
@@ -114,7 +113,6 @@ export interface ChatState {
   histories: ByConversation<History>;
   historyErrors: ByConversation<unknown>;
   outbox: readonly Outgoing[];
-  withdrawals: readonly Withdrawal[];
   changes: readonly QueuedChange[];
   drafts: ByConversation<Draft>;
   typing: ByConversation<Typists>;
@@ -133,7 +131,6 @@ export const emptyState: ChatState = {
   histories: {},
   historyErrors: {},
   outbox: [],
-  withdrawals: [],
   changes: [],
   drafts: {},
   typing: {},
@@ -142,7 +139,7 @@ export const emptyState: ChatState = {
 };
 
 /** What exists only on this phone. */
-export type Unsent = Pick<ChatState, 'outbox' | 'withdrawals' | 'changes' | 'drafts'>;
+export type Unsent = Pick<ChatState, 'outbox' | 'changes' | 'drafts'>;
 
 type Table =
   'conversations' | 'histories' | 'historyErrors' | 'drafts' | 'typing' | 'slowedUntil' | 'gone';

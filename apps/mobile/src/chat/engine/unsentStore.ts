@@ -2,23 +2,11 @@ import { z } from 'zod';
 import type { StoredItem } from '../../core/storage/storage';
 import { createAutosave, type Autosave, type AutosaveOptions } from './autosave';
 import { joined } from './drafts';
-import {
-  draftSchema,
-  outgoingSchema,
-  queuedChangeSchema,
-  withdrawalSchema,
-  type Draft,
-  type Unsent,
-} from './state';
+import { draftSchema, outgoingSchema, queuedChangeSchema, type Draft, type Unsent } from './state';
 
 const storedOutbox: StoredItem<Unsent['outbox']> = {
   key: 'chat.outbox',
   schema: z.array(outgoingSchema),
-};
-
-const storedWithdrawals: StoredItem<Unsent['withdrawals']> = {
-  key: 'chat.withdrawals',
-  schema: z.array(withdrawalSchema),
 };
 
 const storedChanges: StoredItem<Unsent['changes']> = {
@@ -44,14 +32,13 @@ interface UnsentStoreOptions extends AutosaveOptions {
 }
 
 /** Puts what an earlier run left unsent ahead of what has been written since this one began. */
-function withLateUnsent({ outbox, withdrawals, changes, drafts }: Unsent, found: Unsent): Unsent {
+function withLateUnsent({ outbox, changes, drafts }: Unsent, found: Unsent): Unsent {
   const foundDrafts = Object.entries(found.drafts).map(([id, draft]): [string, Draft] => [
     id,
     { ...draft, ...drafts[id], ...joined(draft, drafts[id]) },
   ]);
   return {
     outbox: [...found.outbox, ...outbox],
-    withdrawals: [...found.withdrawals, ...withdrawals],
     changes: [...found.changes, ...changes],
     drafts: { ...drafts, ...Object.fromEntries(foundDrafts) },
   };
@@ -59,12 +46,7 @@ function withLateUnsent({ outbox, withdrawals, changes, drafts }: Unsent, found:
 
 export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
   const { store, storage, onOutboxNotStored } = options;
-  const unread = new Set<StoredItem<unknown>>([
-    storedOutbox,
-    storedWithdrawals,
-    storedChanges,
-    storedDrafts,
-  ]);
+  const unread = new Set<StoredItem<unknown>>([storedOutbox, storedChanges, storedDrafts]);
   const written = new Map<StoredItem<unknown>, unknown>();
   let warnedOf: Unsent['outbox'] | undefined;
 
@@ -81,13 +63,12 @@ export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
   }
 
   async function read(): Promise<Unsent> {
-    const [outbox, withdrawals, changes, drafts] = await Promise.all([
+    const [outbox, changes, drafts] = await Promise.all([
       readOnce(storedOutbox, []),
-      readOnce(storedWithdrawals, []),
       readOnce(storedChanges, []),
       readOnce(storedDrafts, {}),
     ]);
-    return { outbox, withdrawals, changes, drafts };
+    return { outbox, changes, drafts };
   }
 
   async function readAgain(): Promise<void> {
@@ -112,12 +93,11 @@ export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
 
   const autosave = createAutosave(options, async () => {
     if (autosave.isFollowing() && unread.size > 0) await readAgain();
-    const { outbox, withdrawals, changes, drafts } = store.getState();
+    const { outbox, changes, drafts } = store.getState();
     // A message moves from draft to outbox to withdrawal, and is safe in the next before it leaves.
-    await write(storedWithdrawals, withdrawals).catch(() => undefined);
+    await write(storedChanges, changes).catch(() => undefined);
     await write(storedOutbox, outbox).catch(onOutboxNotStored);
     await write(storedDrafts, drafts).catch(() => undefined);
-    await write(storedChanges, changes).catch(() => undefined);
   });
 
   return { ...autosave, read };

@@ -92,6 +92,7 @@ export const conversationEndpoints = {
     path: '/conversations',
     summary: 'All my conversations, latest first',
     response: pageOf(conversationSchema),
+    tagged: true,
   },
   create: {
     method: 'post',

@@ -17,6 +17,8 @@ export interface Endpoint {
   maxBodyBytes?: number;
   /** Without one, the answer is an empty 204. */
   response?: z.ZodType;
+  /** Set for a list that apps fetch again and again: it has an ETag, and can come as a delta. */
+  tagged?: true;
   /** Set where the answer is a file of this media type. */
   mediaType?: string;
 }

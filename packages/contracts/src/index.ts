@@ -18,6 +18,7 @@ export * from './invitations';
 export * from './kindPolicies';
 export * from './legal';
 export * from './limits';
+export * from './listDelta';
 export * from './meet';
 export * from './meetCards';
 export * from './mentions';

@@ -132,6 +132,7 @@ export const pulseEndpoints = {
     summary: 'A page of the active pulses that reach me, nearest first, then by latest activity',
     query: nearbyQuerySchema,
     response: pageOf(nearbyPulseSchema),
+    tagged: true,
   },
   mine: {
     method: 'get',

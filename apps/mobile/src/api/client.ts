@@ -13,6 +13,7 @@ import axios, { AxiosError, isCancel, type AxiosResponse, type GenericAbortSigna
 import { z } from 'zod';
 import { ApiError } from './ApiError';
 import type { Clock } from './clock';
+import { createHeldLists } from './heldLists';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -79,9 +80,11 @@ export function createApi({
 }: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
+    headers: { Accept: 'application/json' },
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
   });
+  const revalidate = createHeldLists();
 
   async function call(
     endpoint: Endpoint,
@@ -90,16 +93,18 @@ export function createApi({
   ): Promise<unknown> {
     const bearer = endpoint.access === 'public' ? null : token();
     const correctClock = clock.expectReading();
+    const held = endpoint.tagged && revalidate(endpoint.path, query);
     const response = await http
       .request<unknown>({
         method: endpoint.method,
         url: fillPath(endpoint.path, params),
         params: query,
         data: body,
-        headers: bearer ? { Authorization: `Bearer ${bearer}` } : {},
+        headers: { ...held?.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) },
         timeout: timeoutMs,
         signal,
       })
+      .then(received => held?.complete(received) ?? received)
       .catch((error: unknown) => {
         throw transportError(error);
       });

@@ -70,13 +70,17 @@ test('a digest shows and counts only what the list would, and never brings an ol
     await ana.call(meEndpoints.update, { body: { displayName: 'Annabel' } });
   });
 
-  expect(heard.slice(0, 3)).toEqual(['message.new Line 0', 'message.digest Line 4', 'people.updated']);
-  const { lastMessage, lifetime, unreadCount } = await chatOf(ben, id);
+  expect(heard.slice(0, 3)).toEqual([
+    'message.new Line 0',
+    'message.digest Line 4',
+    'people.updated',
+  ]);
+  const { lastMessage, unreadCount } = await chatOf(ben, id);
   const { seq } = lastMessage;
   expect(unreadCount).toBe(4);
   expect(await ben.socket.next('message.digest')).toMatchObject({
     message: { seq },
-    lifetime,
+    lifetime: ana.socket.all('message.status').at(-1).lifetime,
     unread: [
       { from: seq - 3, to: seq - 2 },
       { from: seq, to: seq },

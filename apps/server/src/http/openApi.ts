@@ -27,6 +27,7 @@ export function openApiDocument(endpoints: Endpoint[]): object {
       request: { params, query, body: content && { required: true, content } },
       responses: {
         ...success(endpoint),
+        ...(endpoint.tagged && { 304: { description: 'The same as under `If-None-Match`' } }),
         default: { description: 'Refused', content: json(z.object({ error: refusalSchema })) },
       },
     });

@@ -7,6 +7,8 @@ import {
   type Endpoint,
   type EndpointRequest,
   type EndpointResponse,
+  type Identified,
+  type Page,
 } from '@hereabouts/contracts';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
@@ -18,6 +20,8 @@ import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Admission } from './admission';
 import { bodyChunks, expectedBytes, jsonChunks, parseJsonBody, readAll } from './body';
 import { openApiDocument } from './openApi';
+import { compressed, type Reply } from './reply';
+import { taggedList } from './taggedList';
 import { Uploads } from './uploads';
 
 interface Env {
@@ -67,7 +71,8 @@ export class Router {
     let document: string | undefined;
     this.hono.get('/openapi.json', context => {
       admission.admitVisitor(context.env.incoming);
-      return this.respond((document ??= JSON.stringify(openApiDocument(this.endpoints))), 200);
+      document ??= JSON.stringify(openApiDocument(this.endpoints));
+      return this.respond(compressed({ status: 200, json: document }, context));
     });
     this.hono.notFound(() => this.refuse(new Refusal('not_found')));
     this.hono.onError((error, context) => {
@@ -103,7 +108,11 @@ export class Router {
       const answer = async (body?: Buffer): Promise<Response> => {
         const result = await handler(readRequest(endpoint, context, body) as HandlerRequest<E>);
         if (endpoint.mediaType) return result as Response;
-        return endpoint.response ? this.json(result) : this.respond(null, 204);
+        if (!endpoint.response) return this.respond({ status: 204 });
+        const reply = endpoint.tagged
+          ? taggedList(result as Page<Identified>, request.headers)
+          : { status: 200, json: JSON.stringify(result) };
+        return this.respond(compressed(reply, context));
       };
       const request = context.env.incoming;
       if (!endpoint.body && !endpoint.bodyMediaType) return answer();
@@ -129,7 +138,10 @@ export class Router {
   }
 
   private refuse(refusal: Refusal): Response {
-    const response = this.json({ error: refusal.body }, errorCatalog[refusal.code].status);
+    const response = this.respond({
+      status: errorCatalog[refusal.code].status,
+      json: JSON.stringify({ error: refusal.body }),
+    });
     if (refusal.retryAt !== undefined) {
       const seconds = Math.ceil((refusal.retryAt - this.clock.now()) / SECOND_MS);
       response.headers.set('retry-after', String(Math.max(seconds, 0)));
@@ -137,15 +149,12 @@ export class Router {
     return response;
   }
 
-  private json(value: unknown, status = 200): Response {
-    return this.respond(JSON.stringify(value), status);
-  }
-
-  private respond(json: string | null, status: number): Response {
+  private respond({ status, json, headers }: Reply<string | Buffer<ArrayBuffer>>): Response {
     return new Response(json, {
       status,
       headers: {
         ...(json && { 'content-type': 'application/json' }),
+        ...headers,
         'cache-control': 'no-store',
         'x-content-type-options': 'nosniff',
         [SERVER_TIME_HEADER]: new Date(this.clock.now()).toISOString(),

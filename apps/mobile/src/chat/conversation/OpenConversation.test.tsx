@@ -176,6 +176,14 @@ it('reads 2,000 unread messages only as far as they were on screen', async () =>
 
   await screen.getByRole('button', { name: 'Jump to latest' }).click();
   await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBe(2101);
+
+  // What came while the phone was out of reach is not skipped either.
+  for (let n = 1; n <= 60; n += 1)
+    room.store(`Missed ${n}.`, { createdAt: new Date(Date.now() + n * 1000).toISOString() });
+  await phone.chat.refreshAll();
+  await expect.element(screen.getByText('Missed 1.')).toBeInViewport();
+  await expect.poll(() => held().lastReadSeq).toBeGreaterThan(2101);
+  expect(held().unreadCount).toBeGreaterThan(30);
 });
 
 it('leaves messages unread until they have loaded', async () => {

@@ -30,6 +30,7 @@ interface MessageListProps extends Omit<MessageWindow, 'messages'> {
   leap: Leap | undefined;
   highlightedSeq: number | undefined;
   onSeen: (seqs: number[]) => void;
+  onBacklog: (() => void) | undefined;
   onJumpToLatest: () => void;
   /** The replies and mentions that have yet to be on screen. */
   mentionCount: number;
@@ -45,6 +46,7 @@ export const MessageList = memo(function MessageList({
   leap,
   highlightedSeq,
   onSeen,
+  onBacklog,
   onJumpToLatest,
   mentionCount,
   onJumpToMention,
@@ -58,6 +60,7 @@ export const MessageList = memo(function MessageList({
     reachesNewest: toSeq === undefined,
     startsAtEnd: startIndex < 0,
     onSeen,
+    onBacklog,
   });
 
   const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;

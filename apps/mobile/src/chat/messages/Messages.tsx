@@ -44,11 +44,15 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   const unsent = useChatState(
     useShallow(state => state.outbox.filter(({ conversationId }) => conversationId === id))
   );
-  const { mark: unread, skipsAhead } = useUnreadMark({ conversation, composer }, history);
+  const {
+    mark: unread,
+    skipsAhead,
+    markBacklog,
+  } = useUnreadMark({ conversation, composer }, history);
   const [readAtOpening] = useState(conversation.lastReadSeq);
   const list = useRef<FlashListRef<Row>>(null);
   const jumps = useJumps({ conversationId: id, listRef: list, destination, startSeq: unread?.seq });
-  const { leap, highlightedSeq, awaited, goTo, goToEnd } = jumps;
+  const { leap, highlightedSeq, awaited, goTo, goToEnd, forgetLeap } = jumps;
   const { shown, unsavedSeqs } = useQueuedChanges(id, jumps.shown);
   const cuts = useCutCount(shown?.fromSeq);
   const rows = useMemo(
@@ -69,6 +73,10 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
     },
     [isStandIn, markSeen, readUpTo]
   );
+  const stopAtBacklog = useCallback(() => {
+    markBacklog?.();
+    forgetLeap();
+  }, [forgetLeap, markBacklog]);
   const goToMention = useCallback(() => {
     if (!nextMention) return;
     goTo(nextMention);
@@ -110,6 +118,7 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
             fromSeq={shown?.fromSeq ?? 0}
             toSeq={shown?.toSeq}
             onSeen={onSeen}
+            onBacklog={markBacklog && stopAtBacklog}
             mentionCount={mentionSeqs.length}
             onJumpToMention={goToMention}
             highlightedSeq={highlightedSeq}

@@ -45,6 +45,8 @@ interface Jumps {
   awaited: Destination;
   goTo: (seq: number) => void;
   goToEnd: () => void;
+  /** Puts the reader back at `startSeq`. */
+  forgetLeap: () => void;
 }
 
 function isNearby(list: FlashListRef<Row>, index: number): boolean {
@@ -126,5 +128,7 @@ export function useJumps({ conversationId, listRef, destination, startSeq }: Jum
     else leapTo();
   }, [inNewest, leapTo, listRef, setAwaited]);
 
-  return { shown, leap, highlightedSeq, awaited, goTo, goToEnd };
+  const forgetLeap = useCallback(() => setLeap(undefined), []);
+
+  return { shown, leap, highlightedSeq, awaited, goTo, goToEnd, forgetLeap };
 }

@@ -13,12 +13,12 @@ export function useReading(id: string): (seq: number) => void {
   const focused = useIsFocused();
   const covered = useContext(CoveredContext);
   const watching = useForeground() && focused && !covered;
-  const furthest = useRef(0);
+  const onScreen = useRef(0);
 
   useEffect(() => {
     if (!watching) return undefined;
     chat.watched.add(id);
-    chat.markRead(id, furthest.current);
+    chat.markRead(id, onScreen.current);
     if (chat.view.getState().conversations[id]?.markedUnread)
       chat.changes.add({ kind: 'unreadMark', conversationId: id, markedUnread: false });
     return () => void chat.watched.delete(id);
@@ -26,7 +26,7 @@ export function useReading(id: string): (seq: number) => void {
 
   return useCallback(
     seq => {
-      furthest.current = Math.max(furthest.current, seq);
+      onScreen.current = seq;
       if (chat.watched.has(id)) chat.markRead(id, seq);
     },
     [chat, id]

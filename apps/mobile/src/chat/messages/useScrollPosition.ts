@@ -20,6 +20,8 @@ interface ScrollOptions {
   startsAtEnd: boolean;
   /** Is told of messages that have been on screen. */
   onSeen: (seqs: number[]) => void;
+  /** Given while a backlog is unread. It is called if that came upon a reader who had kept up. */
+  onBacklog: (() => void) | undefined;
 }
 
 const seqOf = (row?: Row): number => (row?.kind === 'message' ? row.message.seq : 0);
@@ -35,13 +37,14 @@ function isNearEnd(list: FlashListRef<Row> | null): boolean {
 export function useScrollPosition(
   list: RefObject<FlashListRef<Row> | null>,
   rows: Row[],
-  { reachesNewest, startsAtEnd, onSeen }: ScrollOptions
+  { reachesNewest, startsAtEnd, onSeen, onBacklog }: ScrollOptions
 ): ScrollPosition {
   const [following, setFollowing] = useState(startsAtEnd && reachesNewest);
   const [topKey, setTopKey] = useState<string>();
   const [bottomKey, setBottomKey] = useState<string>();
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
+  const keptUp = useRef(false);
   const [placed, setPlaced] = useState(false);
   // The list would paint its starting row alone. Given its data anew, it first fills the room above.
   const data = useMemo(() => (placed ? rows : [...rows]), [placed, rows]);
@@ -55,8 +58,10 @@ export function useScrollPosition(
 
   // The list reports no row that was on screen only briefly, as the end is for a quick reader.
   useEffect(() => {
-    if (following) onSeen([seqOf(rows.findLast(seqOf))]);
-  }, [following, onSeen, rows]);
+    if (following && keptUp.current && onBacklog) onBacklog();
+    else if (following) onSeen([seqOf(rows.findLast(seqOf))]);
+    keptUp.current = following && !onBacklog;
+  }, [following, onBacklog, onSeen, rows]);
 
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({

@@ -1,24 +1,45 @@
-import type { Message } from '@hereabouts/contracts';
-import { useEffect, useState } from 'react';
+import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
+import { useCallback, useEffect, useState } from 'react';
+import { useForeground } from '../../core/services/hooks';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import type { History } from '../engine/state';
 import { isUnread } from '../engine/summary';
 import { windowAt } from '../engine/windows';
+import { useChatState } from '../hooks';
 import type { UnreadMark } from './rows';
 
+/** More messages than any screen shows. */
+const BACKLOG = 25;
+/** As many within this time are a busy moment, which the reader follows. */
+const BURST_MS = 2 * SECOND_MS;
+
 interface Unread {
-  /** Where the unread messages began when the conversation was opened. It stays until I write. */
+  /** Where the unread messages began. It stays until I write. */
   mark: UnreadMark | undefined;
   /** The first of them have yet to load, and the list shows later ones in their place. */
   skipsAhead: boolean;
+  /** Given while a backlog is unread. It moves the mark there, as opening again would. */
+  markBacklog: (() => void) | undefined;
+}
+
+/** The search for the first message that was unread at one moment. */
+interface Search extends Pick<Conversation, 'lastReadSeq' | 'unreadCount'> {
+  outOfReach?: boolean;
+  mark?: UnreadMark;
+  isOver: boolean;
+}
+
+function searchFrom({ lastReadSeq, unreadCount }: Conversation): Search {
+  return { lastReadSeq, unreadCount, isOver: unreadCount === 0 };
 }
 
 /** The oldest unread message that the phone holds, and whether older ones may be missing. */
 function firstHeld(
-  history: History,
+  history: History | undefined,
   lastReadSeq: number
 ): { message: Message; afterGap: boolean } | undefined {
+  if (!history) return undefined;
   const { messages, fromSeq } = windowAt(history, lastReadSeq + 1);
   const message = [...messages, ...history.messages].find(held =>
     isUnread(held, Math.max(fromSeq, lastReadSeq))
@@ -29,25 +50,51 @@ function firstHeld(
   return { message, afterGap: fromSeq > lastReadSeq || !followsOn };
 }
 
+function useHasBacklog(id: string): boolean {
+  const inFront = useForeground();
+  return useChatState(({ conversations: { [id]: conversation }, histories }) => {
+    if (!conversation?.lastMessage || conversation.unreadCount < BACKLOG) return false;
+    const first = firstHeld(histories[id], conversation.lastReadSeq);
+    if (!inFront || !first || first.afterGap) return true;
+    return (
+      Date.parse(conversation.lastMessage.createdAt) - Date.parse(first.message.createdAt) >
+      BURST_MS
+    );
+  });
+}
+
 export function useUnreadMark(
   { conversation, composer }: ComposerProps,
   history: History | undefined
 ): Unread {
-  const { histories } = useChat();
-  const [{ id, lastReadSeq, unreadCount }] = useState(conversation);
-  const [outOfReach, setOutOfReach] = useState(false);
-  const [mark, setMark] = useState<UnreadMark>();
-  const [reached, setReached] = useState(unreadCount === 0);
-  const [answered, setAnswered] = useState(false);
+  const { histories, view } = useChat();
+  const { id } = conversation;
+  const [search, setSearch] = useState(() => searchFrom(conversation));
+  const { lastReadSeq, unreadCount, outOfReach, mark } = search;
 
-  useEffect(() => composer.sent.subscribe(() => setAnswered(true)), [composer]);
+  useEffect(
+    () =>
+      composer.sent.subscribe(() =>
+        setSearch(held => ({ ...held, mark: undefined, isOver: true }))
+      ),
+    [composer]
+  );
   useEffect(() => {
-    if (unreadCount > 0) histories.open(id, lastReadSeq + 1).catch(() => setOutOfReach(true));
+    if (unreadCount === 0) return;
+    histories
+      .open(id, lastReadSeq + 1)
+      .catch(() => setSearch(held => ({ ...held, outOfReach: true })));
   }, [histories, id, lastReadSeq, unreadCount]);
 
-  const first = !reached && history ? firstHeld(history, lastReadSeq) : undefined;
-  if (first && !first.afterGap) setReached(true);
-  if (first && !mark && (!first.afterGap || outOfReach))
-    setMark({ seq: first.message.seq, count: unreadCount });
-  return answered ? { mark: undefined, skipsAhead: false } : { mark, skipsAhead: !!first };
+  const first = search.isOver ? undefined : firstHeld(history, lastReadSeq);
+  if (first && (!first.afterGap || (outOfReach && !mark))) {
+    const found = { seq: first.message.seq, count: unreadCount };
+    setSearch({ ...search, mark: mark ?? found, isOver: !first.afterGap });
+  }
+
+  const searchAgain = useCallback(() => {
+    const current = view.getState().conversations[id];
+    if (current) setSearch(searchFrom(current));
+  }, [id, view]);
+  return { mark, skipsAhead: !!first, markBacklog: useHasBacklog(id) ? searchAgain : undefined };
 }

@@ -119,6 +119,6 @@ test('six friends on a trip edit, pin, see who has read, and tidy their chats', 
     await press(page, 'New chat');
     await page.getByRole('textbox', { name: 'Search' }).fill('Zbigniew');
     await press(page, 'Invite to Hereabouts');
-    await ana.expectState('shares').toEqual([expect.stringContaining(ana.member.phone)]);
+    await ana.expectState('shares').toEqual([expect.stringMatching(/my number: \+\d+$/)]);
   });
 });

@@ -139,7 +139,7 @@ export function createApp(dependencies: AppDependencies): App {
   );
   const conversations = installConversations(platform, accountHooks, blocks);
   const search = installSearch(platform);
-  installPhotos(platform, accountHooks, conversations, dependencies.files);
+  const photos = installPhotos(platform, accountHooks, conversations, dependencies.files);
   installGroups(platform, conversations);
   installPulses(platform, accountHooks, conversations, search);
   serveInvitationPage(platform);
@@ -158,6 +158,7 @@ export function createApp(dependencies: AppDependencies): App {
   ai.addContext(meetContext(platform));
   ai.addContext(pollContext(platform));
   installModeration(platform, accounts, conversations, auth, {
+    photos,
     sms: dependencies.sms,
     publicUrl: about.publicUrl,
   });

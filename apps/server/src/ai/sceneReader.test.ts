@@ -2,6 +2,7 @@ import { meEndpoints, messageEndpoints } from '@hereabouts/contracts';
 import { describe, expect, it } from 'vitest';
 import { catchUpFor, draftsFor, optionsFor, useWatchedAi } from '../../../../test/server/ai';
 import { block, directChat, groupChat, textsOf } from '../../../../test/server/conversations';
+import { sendPhoto } from '../../../../test/server/photos';
 import { pulseWith } from '../../../../test/server/pulses';
 import type { Member } from '../../../../test/server/testServer';
 import { useServer } from '../../../../test/server/useServer';
@@ -28,6 +29,16 @@ async function everythingFor(member: Member, id: string, targetSeq?: number) {
 }
 
 describe('the provider is never sent', () => {
+  it('more of a photo than its caption, and that there was one', async () => {
+    const { me, priya, jonas } = await people();
+    const id = await groupChat(me, [priya, jonas]);
+    const { message } = await sendPhoto(priya, id, 'Is this your tent?');
+
+    const all = await everythingFor(me, id);
+    expect(all).toContain('(photo) Is this your tent?');
+    for (const secret of [message.photo.id, message.photo.thumbHash]) expect(all).not.toContain(secret);
+  });
+
   it.each(['I blocked them', 'they blocked me'])(
     'a blocked person’s text when %s, even quoted',
     async who => {

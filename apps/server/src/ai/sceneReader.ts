@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { kindPolicies, MINUTE_MS, type Message } from '@hereabouts/contracts';
+import { captionOf, kindPolicies, MINUTE_MS, photoOf, type Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
   lifetimeOf,
@@ -22,8 +22,10 @@ interface Stretch {
   limit: number;
 }
 
-/** What a poll, a call or a system line amounts to. */
+/** A message in words. Of a photo, that is only its caption and that there was one. */
 function describe(message: Message): string {
+  if (photoOf(message)) return `(photo) ${captionOf(message)}`.trimEnd();
+  if (message.type === 'text') return message.text ?? '';
   if (message.type === 'poll' && message.poll) {
     return `(asks in a poll: ${message.text ?? ''} ${message.poll.options.join(' / ')})`;
   }
@@ -36,14 +38,13 @@ function describe(message: Message): string {
 
 function saidOf(message: Message, { personId }: Membership): Said {
   const { seq, sender, mine, forMe, quote } = message;
-  const written = message.type === 'text';
   return {
     seq,
     sender,
     mine,
     forMe,
-    written,
-    text: written ? (message.text ?? '') : describe(message),
+    written: message.type === 'text' && captionOf(message) !== '',
+    text: describe(message),
     repliesTo: quote && { seq: quote.seq, mine: quote.sender?.id === personId },
   };
 }

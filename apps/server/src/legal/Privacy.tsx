@@ -21,6 +21,11 @@ const COLLECTED: { what: string; use: string; kept: string }[] = [
     kept: 'in pulses and meet chats, until a day after they fade or end. In other chats, until the last participant leaves. What a message said before you edited it stays with the message, and moderators see it only in a report. The text of a message that you delete is erased at once, with its earlier versions.',
   },
   {
+    what: 'Photos that you send',
+    use: 'Only those who can see the message can fetch its photo. We remove its metadata, such as where it was taken. Like messages, photos are not end-to-end encrypted. No language model is shown them.',
+    kept: 'until the message, its conversation or your account is deleted. One that is uploaded but never sent is deleted after 25 hours.',
+  },
+  {
     what: 'Your location',
     use: 'With your permission, the app sends your position to find, join or start a pulse, or to meet people. Others see only rounded distances, though a determined person could work out where a pulse was started. A spot that you watch is stored only on your phone.',
     kept: 'not at all, with two exceptions. A pulse keeps the spot where it was started. An open meet card keeps a square at least 500 m wide.',
@@ -105,7 +110,7 @@ export const Privacy: FC<{ operator: Operator; hasAi: boolean }> = ({ operator, 
       </li>
       <li>
         You can delete your account in Settings, or <a href={DELETE_ACCOUNT_PATH}>on this site</a>.
-        Your profile, number, contacts and pulses go at once. Your messages in other conversations
+        Your profile, number, contacts, photos and pulses go at once. Your messages in other conversations
         stay, under “Deleted user”, as do votes, reactions, blocks and settings, without your name
         or number.
       </li>

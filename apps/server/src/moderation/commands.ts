@@ -5,7 +5,8 @@ import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
 import { phoneOwner } from '../people/phoneOwners';
 import { found, parseInput, Refusal } from '../platform/refusal';
-import { Report, type Action } from './entities';
+import { Report, type Action, ReportedPhoto } from './entities';
+import { photoIdsOf } from './reportedPhotos';
 import { queueAction } from './actionQueue';
 import { readCases } from './cases/queue';
 import { headlineOf } from './cases/readReports';
@@ -81,7 +82,9 @@ async function showReport({ manager }: Database, id: string): Promise<string> {
 }
 
 async function savePhoto({ manager }: Database, id: string, file: string): Promise<string> {
-  const { photo } = found(await manager.findOneBy(Report, { id }));
+  const report = found(await manager.findOneBy(Report, { id }));
+  const sent = await manager.findOneBy(ReportedPhoto, { id: photoIdsOf(report).at(-1) ?? '' });
+  const photo = report.photo ?? sent?.jpeg;
   if (!photo) throw new Refusal('not_found', { message: 'That report has no photo.' });
   await writeFile(file, photo, { flag: 'wx', mode: 0o600 }).catch((error: unknown) => {
     throw new Refusal('invalid_request', { message: `Not saved: ${(error as Error).message}` });

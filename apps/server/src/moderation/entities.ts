@@ -34,6 +34,15 @@ export class Report {
   @TimeColumn() deleteAt!: Date;
 }
 
+/** A message's photo, under the same id. Its reports share the copy, which goes with the last. */
+@Entity('reported_photos')
+@Index('reported_photos_deleteAt', ['deleteAt'])
+export class ReportedPhoto {
+  @IdColumn({ primary: true }) id!: string;
+  @Column({ type: 'mediumblob' }) jpeg!: Buffer;
+  @TimeColumn() deleteAt!: Date;
+}
+
 /** The open reports of one target, counted ahead so that the queue reads only what it shows. */
 @Entity('moderation_cases')
 @Index('moderation_cases_queue', ['isUrgent', 'reporterCount', 'openedAt'])
@@ -128,6 +137,7 @@ export class ModeratorSession {
 
 export const moderationEntities = [
   Report,
+  ReportedPhoto,
   Case,
   QueuedAction,
   Sweep,

@@ -1,4 +1,4 @@
-import type { Message } from '@hereabouts/contracts';
+import { photoOf, type Message } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import {
   ConversationRow,
@@ -32,6 +32,7 @@ function transcript(manager: EntityManager, newestFirst: Message[]): Promise<Cop
     from: message.sender.name,
     text: message.text,
     poll: message.type === 'poll' ? message.poll : undefined,
+    photoId: photoOf(message)?.id,
     deleted: message.deleted,
     earlierTexts: await earlierTextsOf(manager, message),
   }));

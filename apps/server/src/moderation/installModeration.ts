@@ -4,13 +4,14 @@ import type { SmsSender } from '../auth/smsSender';
 import type { Conversations } from '../conversations';
 import { Cards } from '../meet/cards/cards';
 import type { Accounts } from '../people/accounts';
+import type { Photos } from '../photos/photos';
 import { deleteDue } from '../platform/deleteDue';
 import type { Platform } from '../service/platform';
 import { runQueuedActions } from './actionQueue';
 import { expireReports } from './cases/cases';
 import { Decisions } from './decisions/decisions';
 import { runSweeps } from './decisions/sweeps';
-import { LogEntry } from './entities';
+import { LogEntry, ReportedPhoto } from './entities';
 import { evidenceCollectors } from './evidence';
 import { OPERATOR } from './log';
 import { sendAlerts } from './moderators/alerts';
@@ -25,7 +26,7 @@ export function installModeration(
   accounts: Accounts,
   conversations: Conversations,
   auth: Auth,
-  { sms, publicUrl }: { sms: SmsSender; publicUrl?: string }
+  { photos, sms, publicUrl }: { photos: Photos; sms: SmsSender; publicUrl?: string }
 ): void {
   const { db, deadlines } = platform;
   const { suspensions, codes } = auth;
@@ -33,13 +34,14 @@ export function installModeration(
   const decisions = new Decisions(platform, { accounts, conversations, suspensions, cards });
   const sessions = new ModeratorSessions(platform, auth);
 
-  installReports(platform, evidenceCollectors(platform.clock), conversations);
+  installReports(platform, evidenceCollectors(platform.clock), conversations, photos);
   installNotices(platform);
   serveModerationPage(platform, { decisions, sessions, codes, publicUrl });
   runQueuedActions(platform, (tx, action) => decisions.carryOut(tx, OPERATOR, action));
   runSweeps(platform, conversations);
 
   deadlines.add('reports', expireReports(db), MINUTE_MS);
+  deadlines.add('reported photos', deleteDue(db, ReportedPhoto, 'deleteAt'), MINUTE_MS);
   deadlines.add('moderation log', deleteDue(db, LogEntry, 'deleteAt'), MINUTE_MS);
   deadlines.add('moderators', lapseModerators(db), MINUTE_MS);
   sendAlerts(platform, sms, publicUrl);

@@ -11,10 +11,12 @@ import type { Conversations } from '../conversations';
 import { repeatableId } from '../db/repeatableId';
 import { Avatar } from '../people/entities';
 import { lockAccount } from '../people/locks';
+import type { Photos } from '../photos/photos';
 import type { Platform } from '../service/platform';
 import { caseIdOf, changeReports } from './cases/cases';
 import { Report } from './entities';
 import { alertModerators } from './moderators/alerts';
+import { copyReportedPhotos } from './reportedPhotos';
 import type { Seen } from './seen';
 
 export interface Evidence {
@@ -37,7 +39,8 @@ export type Collectors = { [Target in ReportTarget as Target['kind']]: Collector
 export function installReports(
   platform: Platform,
   collectors: Collectors,
-  { folds }: Conversations
+  { folds }: Conversations,
+  photos: Photos
 ): void {
   const { http, db, clock, quotas } = platform;
   const daily = quotas.define({
@@ -47,11 +50,11 @@ export function installReports(
     refusal: 'report_limit',
   });
 
-  http.route(reportEndpoints.create, ({ userId, body }) =>
-    db.transact(async tx => {
+  http.route(reportEndpoints.create, async ({ userId, body }) => {
+    const { target, reason, note = '', clientId = randomUUID() } = body;
+    const id = repeatableId(userId, clientId + JSON.stringify(target));
+    await db.transact(async tx => {
       const { manager } = tx;
-      const { target, reason, note = '', clientId = randomUUID() } = body;
-      const id = repeatableId(userId, clientId + JSON.stringify(target));
       const caseId = caseIdOf(target);
       const isUrgent = urgentReasons.includes(reason);
       // A double tap's two requests take turns on this lock.
@@ -89,6 +92,7 @@ export function installReports(
       };
       await changeReports(tx, caseId, () => manager.insert(Report, report));
       if (isUrgent) await alertModerators(tx, accusedId);
-    })
-  );
+    });
+    await copyReportedPhotos(db, photos, id);
+  });
 }

@@ -4,6 +4,7 @@ export interface CopiedMessage extends Pick<Message, 'seq' | 'createdAt' | 'text
   from: string;
   /** What it said before each edit, oldest first. */
   earlierTexts?: string[];
+  photoId?: string;
   /** Its question is the `text`. */
   poll?: PollOutline | null;
 }

@@ -1,5 +1,5 @@
 import { photoEndpoints, SECOND_MS } from '@hereabouts/contracts';
-import { In } from 'typeorm';
+import { In, IsNull, Not } from 'typeorm';
 import { detailsOf, type Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { found } from '../platform/refusal';
@@ -36,7 +36,7 @@ export function installPhotos(
   });
   conversations.hooks.purged.add(({ tx, ids }) => photos.erase(tx, { conversationId: In(ids) }));
   // Messages stay without their author's name, but a photo may show who that was.
-  accounts.deleted.add(({ tx, userId }) => photos.erase(tx, { userId }));
+  accounts.deleted.add(({ tx, userId }) => photos.erase(tx, { userId, conversationId: Not(IsNull()) }));
 
   accounts.exported.add(data =>
     data.addFiles(async function* () {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   conversationEndpoints,
   DAY_MS,
+  editEndpoints,
   exportEndpoints,
   limits,
   meEndpoints,
@@ -68,12 +69,14 @@ test('it is a text message, with words in place of a missing caption, and a retr
   ana.socket.send({ type: 'message.send', conversationId, ...sending });
   const { seq } = await ana.socket.say(conversationId, '', sending);
   await ben.socket.say(conversationId, 'Lovely', { replyToSeq: seq });
-  await sendPhoto(ana, conversationId, ' The lake ');
+  const lake = await sendPhoto(ana, conversationId, 'The lkae');
+  const params = { id: conversationId, seq: lake.message.seq };
+  await ana.call(editEndpoints.edit, { params, body: { text: 'The lake' } });
 
   expect(await historyOf(ben, conversationId)).toMatchObject([
     { type: 'text', text: '📷 Photo', photo },
     { quote: { text: '📷 Photo' } },
-    { text: 'The lake', photo: {} },
+    { text: 'The lake', photo: { id: lake.id } },
   ]);
   await expectRefusal(ana.socket.say(conversationId, ' '), 'invalid_request');
 });

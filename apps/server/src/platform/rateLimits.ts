@@ -41,6 +41,7 @@ const RATE_LIMITS: RateLimits = {
   'patch /me': { burst: 100, perSecond: 1 },
   'post /me/alias': { burst: 100, perSecond: 1 },
   'put /me/avatar': { burst: 20, perSecond: 0.1 },
+  'post /conversations/:id/photos': { burst: 60, perSecond: 1 },
   'post /contacts/match': { burst: 50, perSecond: 0.5 },
   'post /conversations': { burst: 600, perSecond: 1 },
   // These reach a whole crowd, or make its roster load again.

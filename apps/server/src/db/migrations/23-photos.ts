@@ -16,6 +16,11 @@ export class PhotosMigration extends TablesMigration {
       KEY photos_message (conversationId, seq),
       KEY photos_userId (userId),
       KEY photos_deleteAt (deleteAt)`,
+    reported_photos: `
+      id ${ID} NOT NULL PRIMARY KEY,
+      jpeg MEDIUMBLOB NOT NULL,
+      deleteAt ${TIME} NOT NULL,
+      KEY reported_photos_deleteAt (deleteAt)`,
   };
 
   override async up(runner: QueryRunner): Promise<void> {

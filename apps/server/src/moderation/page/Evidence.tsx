@@ -1,6 +1,7 @@
 /** @jsxImportSource hono/jsx */
-import type { FC } from 'hono/jsx';
+import type { FC, PropsWithChildren } from 'hono/jsx';
 import type { ReadReport } from '../cases/readReports';
+import { reportedPhotoIds } from '../reportedPhotos';
 import type { CopiedMessage } from '../seen';
 import { paths } from './paths';
 import { clockTime, dateAndTime } from './wording';
@@ -10,6 +11,7 @@ export const Evidence: FC<{ report: ReadReport }> = ({
   report: { id, target, seen, hasPhoto },
 }) => {
   const reportedSeq = target.kind === 'message' ? target.seq : undefined;
+  const copiedIds = reportedPhotoIds(target, seen);
   const fields = Object.entries({
     Name: seen.name,
     Title: target.kind === 'pulse' && seen.title,
@@ -35,13 +37,25 @@ export const Evidence: FC<{ report: ReadReport }> = ({
         </dl>
       )}
       {seen.messages?.map(message => (
-        <Bubble message={message} isReported={message.seq === reportedSeq} />
+        <Bubble message={message} isReported={message.seq === reportedSeq}>
+          {message.photoId && (copiedIds.includes(message.photoId) ? <BlurredPhoto src={paths.sentPhoto(id, message.photoId)} /> : <i class="muted sent">Its photo was not copied</i>)}
+        </Bubble>
       ))}
     </div>
   );
 };
 
-const Bubble: FC<{ message: CopiedMessage; isReported: boolean }> = ({ message, isReported }) => {
+/** A moderator chooses when to see it. The page has no script, so a checkbox lifts the blur. */
+const BlurredPhoto: FC<{ src: string }> = ({ src }) => (
+  <label class="sent blurred">
+    <img src={src} alt="The reported photo" />
+    <span>
+      <input type="checkbox" autocomplete="off" /> Show photo
+    </span>
+  </label>
+);
+
+const Bubble: FC<PropsWithChildren<{ message: CopiedMessage; isReported: boolean }>> = ({ message, isReported, children }) => {
   const sentAt = new Date(message.createdAt);
   return (
     <div class={isReported ? 'bubble reported' : 'bubble'}>
@@ -49,6 +63,7 @@ const Bubble: FC<{ message: CopiedMessage; isReported: boolean }> = ({ message, 
         <bdi>{message.from}</bdi>
         {isReported && <span> · reported</span>}
       </p>
+      {children}
       <Content message={message} />
       {message.earlierTexts?.map((text, index) => (
         <p class="words">

@@ -8,4 +8,5 @@ export const paths = {
   log: `${ROOT}/log`,
   case: (id: string) => `${ROOT}/cases/${id}`,
   photo: (reportId: string) => `${ROOT}/reports/${reportId}/photo`,
+  sentPhoto: (reportId: string, id: string) => `${ROOT}/reports/${reportId}/photos/${id}`,
 };

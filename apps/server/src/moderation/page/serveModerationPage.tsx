@@ -11,9 +11,10 @@ import type { Platform } from '../../service/platform';
 import { readCaseFile } from '../cases/caseFile';
 import { countCases, openTo, readCases } from '../cases/queue';
 import { CaseChanged, type Decisions } from '../decisions/decisions';
-import { LogEntry, Report, verdicts } from '../entities';
+import { LogEntry, Report, ReportedPhoto, verdicts } from '../entities';
 import { subjectsOfSuspensions } from '../log';
 import type { ModeratorSessions, SignedInModerator } from '../moderators/sessions';
+import { photoIdsOf } from '../reportedPhotos';
 import { PAGE_SIZE, type Visit } from './Frame';
 import { LogPage } from './LogPage';
 import { paths } from './paths';
@@ -66,6 +67,7 @@ export function serveModerationPage(
     return next();
   });
   serveCases(desk, platform, decisions);
+  servePhotos(desk, platform);
   serveRecords(desk, platform, decisions);
   desk.all('*', () => Promise.reject(new Refusal('not_found')));
   site.route('/', desk);
@@ -118,12 +120,21 @@ function serveCases(desk: Hono<SignedIn>, { db }: Platform, decisions: Decisions
       return showQueue(context, id, decision.note);
     }
   });
+}
 
-  desk.get('/reports/:id/photo', async context => {
+function servePhotos(desk: Hono<SignedIn>, { db }: Platform): void {
+  async function openReport(context: Context<SignedIn>): Promise<Report> {
     const { id } = parseInput(idParams, context.req.param());
     const where = { id, dismissed: false, ...openTo(context.var.moderator.actorId) };
-    const photo = found((await db.manager.findOneBy(Report, where))?.photo);
-    return context.body(new Uint8Array(photo), 200, { 'content-type': 'image/jpeg' });
+    return found(await db.manager.findOneBy(Report, where));
+  }
+  const asJpeg = (context: Context<SignedIn>, jpeg?: Buffer | null): Response =>
+    context.body(new Uint8Array(found(jpeg)), 200, { 'content-type': 'image/jpeg' });
+
+  desk.get('/reports/:id/photo', async context => asJpeg(context, (await openReport(context)).photo));
+  desk.get('/reports/:id/photos/:photoId', async context => {
+    const id = found(photoIdsOf(await openReport(context)).find(one => one === context.req.param('photoId')));
+    return asJpeg(context, (await db.manager.findOneBy(ReportedPhoto, { id }))?.jpeg);
   });
 }
 

@@ -69,6 +69,14 @@ ${avatars.join('\n')}
 .evidence dd { margin: 0; }
 .evidence dt { color: var(--muted); }
 .photo { width: 128px; height: 128px; border-radius: ${radius.card}px; }
+.sent { grid-column: 1 / -1; }
+.desk .blurred { display: grid; place-items: center; margin: ${xs}px 0; overflow: hidden; border-radius: ${radius.button}px; cursor: pointer; }
+.blurred > * { grid-area: 1 / 1; }
+.blurred img { width: 24rem; max-width: 100%; height: 18rem; object-fit: contain; filter: blur(28px); }
+.blurred span { z-index: 1; display: flex; align-items: center; gap: ${sm}px; padding: ${sm}px ${md}px; color: var(--text); background: var(--surface); border-radius: ${radius.pill}px; }
+.blurred input { width: auto; min-height: 0; margin: 0; }
+.blurred:has(:checked) img { filter: none; }
+.blurred:has(:checked) span { grid-row: 2; margin-top: ${xs}px; }
 .bubble {
   display: grid; grid-template-columns: minmax(0, 1fr) auto; align-items: end; gap: 0 10px;
   max-width: min(100%, 34rem);

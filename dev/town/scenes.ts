@@ -71,9 +71,10 @@ const stage: Scene = (x, y) => {
 };
 
 const SCENES = { sunset, lake, stage };
+export type SceneName = keyof typeof SCENES;
 
 /** A JPEG. It is drawn pixel by pixel, since the server bars SVG from any process that it runs in. */
-export function drawScene(name: keyof typeof SCENES): Promise<Buffer> {
+export function drawScene(name: SceneName): Promise<Buffer> {
   const pixels = new Uint8Array(WIDTH * HEIGHT * 3);
   for (let index = 0; index < WIDTH * HEIGHT; index++) {
     pixels.set(

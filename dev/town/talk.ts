@@ -1,6 +1,7 @@
 import {
   conversationEndpoints,
   messageEndpoints,
+  photoEndpoints,
   pinEndpoints,
   tipEndpoints,
   type Person,
@@ -8,12 +9,15 @@ import {
 } from '@hereabouts/contracts';
 import type { CastName } from './cast';
 import type { Cast, Happening } from './part';
+import { drawScene, type SceneName } from './scenes';
 
 interface Flourishes {
   /** Quotes the line before, or this person's last line. */
   reply?: true | CastName;
   /** Whom the text's "@" stands for. */
   mention?: CastName;
+  /** The text is this photo's caption. */
+  photo?: SceneName;
   reaction?: [emoji: (typeof REACTIONS)[number], ...from: CastName[]];
   /** The speaker, a host, pins it. */
   pin?: true;
@@ -41,13 +45,14 @@ export function talk(cast: Cast, { openedMinutesAgo, open, lines }: Talk): Happe
 
   async function say(line: Line): Promise<void> {
     if (!id) return;
-    const [, who, text, { reply, mention, reaction, pin } = {}] = line;
+    const [, who, text, { reply, mention, photo, reaction, pin } = {}] = line;
     const replyToSeq = said.findLast(earlier => reply === true || reply === earlier.who)?.seq;
     const person = mention && (await appearanceOf(cast, mention, id));
+    const upload = photo && (await cast[who].call(photoEndpoints.upload, { params: { id }, body: await drawScene(photo) }));
     const { seq } = await cast[who].socket.say(
       id,
       person ? text.replace('@', `@${person.name}`) : text,
-      { replyToSeq, mentions: person && [person] }
+      { replyToSeq, mentions: person && [person], photoId: upload?.id }
     );
     said.push({ line, who, seq });
     if (line === lines.findLast(([, speaker]) => speaker === who))

@@ -4,6 +4,7 @@ import {
   errorCatalog,
   editEndpoints,
   messageEndpoints,
+  photoEndpoints,
   tolerant,
   type ClientEvent,
   type ClientEventOf,
@@ -127,6 +128,10 @@ export class FakeServer {
       const sent = conversation.messages.find(({ clientId }) => clientId === params?.clientId);
       if (!sent) throw new ApiError('not_found');
       return conversation.change(sent, { text: null, deleted: 'withdrawn' });
+    }
+    if (endpoint === photoEndpoints.upload) {
+      if (conversation.facts.photosOff) throw new ApiError('photos_off');
+      return { id: crypto.randomUUID(), width: 4, height: 3, thumbHash: '' };
     }
     if (endpoint === messageEndpoints.changes) return conversation.changes(query?.after ?? 0);
     return conversation.history(query);

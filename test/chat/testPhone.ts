@@ -5,6 +5,7 @@ import { createSocket, type Socket } from '../../apps/mobile/src/api/socket';
 import { createChat, type Chat } from '../../apps/mobile/src/chat/engine/chat';
 import type { ChatState } from '../../apps/mobile/src/chat/engine/state';
 import { createStorage } from '../../apps/mobile/src/core/storage/storage';
+import { memoryFolder } from '../device/memory';
 import type { FakeConversation } from './fakeConversation';
 import { FakeServer } from './fakeServer';
 
@@ -18,6 +19,7 @@ export class TestPhone {
   readonly disk = new Map<string, string>();
   readonly onOutboxNotStored = vi.fn<() => void>();
   readonly onChangeRefused = vi.fn<() => void>();
+  readonly photoFolders = { unsent: memoryFolder(), fetched: memoryFolder() };
   diskIsFull = false;
   readonly clock = createClock(systemTimers);
   socket!: Socket;
@@ -51,6 +53,7 @@ export class TestPhone {
     this.socket = socket;
     this.chat = createChat({
       api: server,
+      photoFolders: this.photoFolders,
       socket,
       clock,
       storage,

@@ -1,4 +1,18 @@
 import type { DeviceKeychain, DeviceStorage } from '../../apps/mobile/src/native/device';
+import type { PhotoFolder } from '../../apps/mobile/src/native/photos';
+
+export function memoryFolder(): PhotoFolder {
+  const files = new Map<string, Uint8Array>();
+  return {
+    list: async () => Object.fromEntries([...files.keys()].map(id => [id, `memory:${id}`])),
+    async write(id, bytes) {
+      files.set(id, bytes);
+      return `memory:${id}`;
+    },
+    read: async id => files.get(id) ?? Promise.reject(new Error('No such photo')),
+    remove: async id => void files.delete(id),
+  };
+}
 
 export function memoryStorage(disk = new Map<string, string>()): DeviceStorage {
   return {

@@ -2,7 +2,7 @@ import type { Device } from '../../../apps/mobile/src/native/device';
 import { createInbox } from '../../../apps/mobile/src/native/mapping/inbox';
 import { POOR_SIGNAL } from '../link/conditions';
 import { createBrowserCalls, type BrowserCalls } from './calls/browserCalls';
-import { pickImage } from './images';
+import { createImages } from './images';
 import { createLink, type LinkControl } from './link';
 import { createLocation } from './location';
 import { createNotifications, type PressableNotifications } from './notifications';
@@ -81,8 +81,7 @@ export async function createBrowserPhone(name: string): Promise<BrowserPhone> {
       },
     },
     location: createLocation(store, permissions),
-    // Here the photos are in the browser's own cache, which a page cannot reach.
-    images: { pick: pickImage, clearCache: () => Promise.resolve() },
+    images: createImages(phoneStateKey(name), permissions),
     contacts: {
       checkPermission: () => permissions.check('contacts'),
       async readNumbers() {

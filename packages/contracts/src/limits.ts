@@ -78,6 +78,7 @@ export const limits = {
     /** In pixels. It fills a phone's screen, and still gets through on one bar of signal. */
     longestSide: 1600,
     perDay: 200,
+    pickedAtOnce: 10,
     /** An upload outlasts the message that waits in an outbox. */
     unsentMs: DAY_MS + HOUR_MS,
   },

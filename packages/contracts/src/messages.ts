@@ -97,8 +97,8 @@ export function photoOf(message: Message): Photo | undefined {
 }
 
 /** What its sender typed, which for a photo may be nothing. */
-export function captionOf(message: Message): string {
-  return photoOf(message) && message.text === UNCAPTIONED_TEXT ? '' : (message.text ?? '');
+export function captionOf({ text, photo }: { text: string | null; photo?: object }): string {
+  return photo && text === UNCAPTIONED_TEXT ? '' : (text ?? '');
 }
 
 export const messageParams = idParams.extend({ seq: numberParam(seqSchema) });

@@ -147,6 +147,14 @@ export class Phone {
     });
   }
 
+  /** The ids of the photos that the app holds as files. */
+  photoFiles() {
+    return this.page.evaluate(async () => {
+      const { unsent, fetched } = window.phone.device.images;
+      return Object.keys({ ...(await unsent.list()), ...(await fetched.list()) });
+    });
+  }
+
   /** Every HTTP answer and socket frame that has reached the app, one a line. */
   async received() {
     return (await Promise.all(this.payloads)).join('\n');

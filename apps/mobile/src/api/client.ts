@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { ApiError } from './ApiError';
 import type { Clock } from './clock';
 import { createHeldLists } from './heldLists';
+import { parseJson } from './parseJson';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -22,6 +23,8 @@ const errorBodySchema = z.object({ error: refusalSchema });
 interface CallOptions {
   signal?: GenericAbortSignal;
   timeoutMs?: number;
+  /** Hears what share of the body has left the phone. */
+  onProgress?: (share: number) => void;
 }
 
 type CallArguments<E extends Endpoint> = keyof EndpointInput<E> extends never
@@ -39,7 +42,7 @@ export interface Api {
   call: <E extends Endpoint>(
     endpoint: E,
     ...rest: CallArguments<E>
-  ) => Promise<EndpointResponse<E>>;
+  ) => Promise<E extends { mediaType: string } ? Uint8Array : EndpointResponse<E>>;
   /** The full address of a path on the server, such as an `avatarUrl`. */
   url: (path: string) => string;
 }
@@ -89,7 +92,7 @@ export function createApi({
   async function call(
     endpoint: Endpoint,
     { params, query, body }: RequestParts = {},
-    { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {}
+    { signal, onProgress, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {}
   ): Promise<unknown> {
     const bearer = endpoint.access === 'public' ? null : token();
     const correctClock = clock.expectReading();
@@ -100,7 +103,9 @@ export function createApi({
         url: fillPath(endpoint.path, params),
         params: query,
         data: body,
-        headers: { ...held?.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) },
+        headers: { ...held?.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }), ...(endpoint.bodyMediaType && { 'Content-Type': endpoint.bodyMediaType }) },
+        responseType: endpoint.mediaType ? 'arraybuffer' : undefined,
+        onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         timeout: timeoutMs,
         signal,
       })
@@ -110,6 +115,12 @@ export function createApi({
       });
     correctClock(String(response.headers[SERVER_TIME_HEADER]));
 
+    if (response.data instanceof ArrayBuffer) {
+      const bytes = new Uint8Array(response.data);
+      if (response.headers['content-type'] === endpoint.mediaType) return bytes;
+      // Anything else is a refusal, which is short and in ASCII, or a stranger's page.
+      response.data = parseJson(String.fromCharCode(...bytes.subarray(0, 1024)), errorBodySchema);
+    }
     if (response.status >= 300) {
       const refusal = refusalOf(response, clock.now());
       if (refusal.code === (bearer ? 'unauthorized' : 'account_suspended')) {

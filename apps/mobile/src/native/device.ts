@@ -1,4 +1,5 @@
 import type { DeviceCalls } from './calls';
+import type { DevicePhotos } from './photos';
 
 /** Everything the app needs from the phone. The entry point builds one and hands it to `startApp`. */
 export interface Device {
@@ -100,8 +101,8 @@ export interface DeviceLocation {
 export type ImageOutcome =
   { kind: 'picked'; base64: string; mimeType: string } | { kind: 'cancelled' };
 
-export interface DeviceImages {
-  /** Opens the system's photo picker. Rejects when the chosen photo cannot be read. */
+export interface DeviceImages extends DevicePhotos {
+  /** Opens the system's picker for a profile photo. Rejects when the chosen photo cannot be read. */
   pick(): Promise<ImageOutcome>;
   /** Erases the app's copies of the photos that it has shown or picked. */
   clearCache(): Promise<void>;

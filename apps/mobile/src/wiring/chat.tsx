@@ -4,6 +4,7 @@ import { startChat } from '../chat/start';
 import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
+import { PhotoScreen } from '../screens/PhotoScreen';
 import type { AppFeature } from './AppFeature';
 
 export const chatFeature: AppFeature = {
@@ -12,6 +13,8 @@ export const chatFeature: AppFeature = {
   tabBadges: { Chats: useUnreadTotal },
   screens: {
     Conversation: { component: ConversationScreen },
+    // A swipe there drags the picture.
+    Photo: { component: PhotoScreen, options: { animation: 'fade', gestureEnabled: false } },
     ArchivedChats: { component: ArchivedChatsScreen },
   },
   chat: { kinds: { group: { Banner: PinStrip } } },

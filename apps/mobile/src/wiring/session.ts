@@ -17,6 +17,7 @@ function createSession(services: Services): SessionServices {
     ...services,
     chat: createChat({
       ...services,
+      photoFolders: services.device.images,
       onOutboxNotStored: () => showToast(t('chat:failure.notStored'), 'error'),
       onChangeRefused: ({ kind }, error) =>
         showToast(`${t(`chat:changeRefused.${kind}`)} ${errorText(error)}`, 'error'),

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { EditBar } from '../editing/EditBar';
 import { MentionPicker } from '../mentions/MentionPicker';
+import { DraftPhotos } from '../photos/DraftPhotos';
 import { Slot } from '../Slot';
 import { ComposerMenu } from './ComposerMenu';
 import { measure, useDraft, type ComposerProps } from './composerModel';
@@ -34,7 +35,8 @@ export function Composer(slot: ComposerProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const [savedEdits, setSavedEdits] = useState(0);
   const text = useDraft(composer, draft => draft.text);
-  const { length, sendable } = measure(text);
+  const photos = useDraft(composer, draft => draft.photos);
+  const { length, sendable } = measure({ text, photos });
   const editedSeq = useDraft(composer, composer.getEditedSeq);
   const tooLong = length > MAX_LENGTH;
   const outline = focused ? colors.accent : colors.line;
@@ -52,6 +54,7 @@ export function Composer(slot: ComposerProps): ReactElement {
       <MentionPicker {...slot} />
       <FloodWait {...slot} />
       {editedSeq ? <EditBar {...slot} seq={editedSeq} /> : <ReplyBar {...slot} />}
+      <DraftPhotos {...slot} />
       {length >= COUNTED_FROM && (
         <Text tabular variant="meta" align="right" tone={tooLong ? 'danger' : 'muted'}>
           {t(tooLong ? 'composer.tooLong' : 'composer.count', { length, max: MAX_LENGTH })}
@@ -69,7 +72,7 @@ export function Composer(slot: ComposerProps): ReactElement {
             ref={field}
             multiline
             aria-label={t('composer.label')}
-            placeholder={t('composer.label')}
+            placeholder={t(photos?.length ? 'composer.caption' : 'composer.label')}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
             keyboardAppearance={scheme}

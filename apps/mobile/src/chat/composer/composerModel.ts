@@ -3,6 +3,7 @@ import {
   cleanText,
   limits,
   textLength,
+  UNCAPTIONED_TEXT,
   type Message,
   type PickedPerson,
 } from '@hereabouts/contracts';
@@ -29,6 +30,7 @@ interface ComposerModel extends ComposerHandle {
   getNameBeingTyped: () => string | undefined;
   /** Puts this person in place of the name being typed. */
   mention: (person: PickedPerson) => void;
+  removePhoto: (id: string) => void;
   /** Sends the draft, or saves the edit under way. */
   send: () => void;
   /** Lends the field to a message of mine. The draft comes back afterwards. */
@@ -41,9 +43,9 @@ export interface ComposerProps extends ConversationProps {
   composer: ComposerModel;
 }
 
-export function measure(text: string): { length: number; sendable: boolean } {
+export function measure({ text, photos }: Draft): { length: number; sendable: boolean } {
   const length = textLength(cleanText(text));
-  return { length, sendable: length > 0 && length <= limits.message.length };
+  return { length, sendable: (length > 0 || !!photos?.length) && length <= limits.message.length };
 }
 
 export function useDraft<Part>(composer: ComposerModel, select: (draft: Draft) => Part): Part {
@@ -88,7 +90,8 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
         suggestion: { ...content, replaced: ownContent(getDraft()) },
       }),
     getSuggestion: () => getDraft().suggestion,
-    undoSuggestion: () => drafts.set(conversationId, ownContent(getDraft())),
+    undoSuggestion: () => drafts.set(conversationId, { ...ownContent(getDraft()), photos: stored().photos }),
+    removePhoto: id => change({ photos: stored().photos?.filter(photo => photo.id !== id) }),
     type(text) {
       const draft = getDraft();
       lastEdit = { text, caret: caretAfterEdit(draft.text, text) };
@@ -108,12 +111,16 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     getEditedSeq: () => stored().edit?.seq,
     stopEditing: () => setEdit(undefined),
     send() {
-      const { text, replyToSeq, asTip } = getDraft();
-      if (!measure(text).sendable) return;
+      const { text, replyToSeq, asTip, photos = [] } = getDraft();
+      if (!measure(getDraft()).sendable) return;
       const { edit } = stored();
       if (edit) return saveEdit(edit);
       const mentions = stillMentioned(getDraft());
-      void chat.outbox.send(conversationId, { text: cleanText(text), replyToSeq, mentions, asTip });
+      const words = { text: cleanText(text) || UNCAPTIONED_TEXT, replyToSeq, mentions, asTip };
+      void chat.outbox.send(conversationId, { ...words, photo: photos[0] });
+      for (const photo of photos.slice(1)) {
+        void chat.outbox.send(conversationId, { text: UNCAPTIONED_TEXT, photo });
+      }
       drafts.clear(conversationId);
       sent.emit();
     },

@@ -13,6 +13,7 @@ import { createDrafts, type Drafts } from './drafts';
 import type { Histories } from './histories';
 import type { Joining } from './joining';
 import { createOutbox, type Outbox } from './outbox';
+import { createPhotos, type PhotoFolders, type Photos } from './photos';
 import { emptyState, type ChatStore } from './state';
 import { createSync, type ChatSignals } from './sync';
 import { createTyping } from './typing';
@@ -24,6 +25,7 @@ interface ChatDependencies {
   socket: Socket;
   clock: Clock;
   storage: Storage;
+  photoFolders: PhotoFolders;
   /** Queued messages are still sent, but would not outlast a restart. */
   onOutboxNotStored: () => void;
   onChangeRefused: (change: RefusedChange, error: unknown) => void;
@@ -38,6 +40,7 @@ export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refr
   histories: Omit<Histories, 'receive' | 'isKept' | 'adopt'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
+  photos: Pick<Photos, 'state' | 'keep' | 'fetch'>;
   changes: Pick<Changes, 'add'>;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;
@@ -63,7 +66,9 @@ export function createChat(dependencies: ChatDependencies): Chat {
   };
   const cache = createCache({ ...dependencies, store });
   const unsent = createUnsentStore({ ...dependencies, store, onReadLate: resume });
+  const photos = createPhotos({ ...dependencies, store, events, isUnsentRead: unsent.isRead });
   const outbox = createOutbox({
+    photos,
     store,
     clock,
     socket,
@@ -111,6 +116,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     socket.on('typing', typing.hear),
     socket.onResync(resume),
     ...sync.listen(),
+    photos.follow(),
   ];
 
   function start(): () => void {
@@ -156,6 +162,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
     events,
     outbox,
     changes,
+    photos,
     start,
     watched,
     drafts: createDrafts(store),

@@ -19,7 +19,7 @@ export function createDrafts(store: ChatStore): Drafts {
     clear: id => put(store, 'drafts', id, undefined),
     set(id, draft) {
       const isBlank =
-        !draft.text &&
+        !draft.text && !draft.photos?.length &&
         !draft.edit &&
         !draft.replyToSeq &&
         !draft.asTip &&

@@ -1,10 +1,11 @@
-import { kindPolicies, limits, SECOND_MS, type RefusalBody } from '@hereabouts/contracts';
+import { captionOf, kindPolicies, limits, SECOND_MS, type RefusalBody } from '@hereabouts/contracts';
 import { v4 as uuid } from 'uuid';
-import { ApiError, type ApiErrorCode } from '../../api/ApiError';
+import { ApiError, hasErrorCode, type ApiErrorCode } from '../../api/ApiError';
 import { backoffMs } from '../../api/backoff';
 import type { Cancel, Timers } from '../../api/clock';
 import type { Socket } from '../../api/socket';
-import { put, type ChatStore, type Content, type Outgoing } from './state';
+import type { Photos } from './photos';
+import { put, type ChatStore, type Content, type Outgoing, type UnsentPhoto } from './state';
 
 const ACK_WAIT_MS = 10 * SECOND_MS;
 
@@ -13,11 +14,16 @@ const FAILURES: Partial<Record<ApiErrorCode, Outgoing['failure']>> = {
   blocked_by_you: 'blockedByMe',
   repeated_text: 'repeated',
   appearance_changed: 'appearance',
+  photos_off: 'photosOff',
+  photo_limit: 'photoLimit',
+  photo_unreadable: 'photoUnreadable',
+  photo_missing: 'expired',
+  too_large: 'photoTooLarge',
 };
 
 export interface Outbox {
   /** Resolves once the message is stored, not once it is sent. */
-  send: (conversationId: string, content: Content) => Promise<void>;
+  send: (conversationId: string, content: Content & Pick<Outgoing, 'photo'>) => Promise<void>;
   /** One that failed because I appear otherwise goes as I appear now. */
   retry: (outgoing: Outgoing) => Promise<void>;
   /** Keeps the text of a refused edit as a failed message, to be sent as a new one or deleted. */
@@ -38,6 +44,7 @@ interface OutboxOptions {
   store: ChatStore;
   clock: Timers;
   socket: Pick<Socket, 'send' | 'probe'>;
+  photos: Pick<Photos, 'upload'>;
   onDiscarded: (outgoing: Outgoing) => void;
   onSettled: (clientId: string) => void;
   persist: () => Promise<void>;
@@ -46,7 +53,8 @@ interface OutboxOptions {
 /** The message at the head of a conversation's line, which nothing may overtake. */
 interface Attempt {
   tries: number;
-  waitingFor: 'ack' | 'backoff' | 'nothing';
+  /** A new connection ends the wait for an `ack` or a `signal`, but not the server's `backoff`. */
+  waitingFor: 'upload' | 'signal' | 'ack' | 'backoff' | 'nothing';
   cancelWait: Cancel;
 }
 
@@ -55,7 +63,7 @@ export function expiryOf({ queuedAt }: Outgoing): number {
 }
 
 export function createOutbox(options: OutboxOptions): Outbox {
-  const { store, clock, socket, persist } = options;
+  const { store, clock, socket, photos, persist } = options;
   const attempts = new Map<string, Attempt>();
   const beingStored = new Set<string>();
 
@@ -74,14 +82,14 @@ export function createOutbox(options: OutboxOptions): Outbox {
     attempts.delete(clientId);
   }
 
-  function fail(clientId: string, failure: Outgoing['failure']): void {
+  function endAttempt(clientId: string, outcome: Pick<Outgoing, 'failure' | 'photoId'>): void {
     forget(clientId);
     store.setState(({ outbox }) => ({
-      outbox: outbox.map(item => (item.clientId === clientId ? { ...item, failure } : item)),
+      outbox: outbox.map(item => (item.clientId === clientId ? { ...item, ...outcome } : item)),
     }));
   }
 
-  function wait(clientId: string, waitingFor: 'ack' | 'backoff', atLeastMs: number): void {
+  function wait(clientId: string, waitingFor: Attempt['waitingFor'], atLeastMs: number): void {
     const tries = (attempts.get(clientId)?.tries ?? 0) + Number(waitingFor === 'ack');
     forget(clientId);
     const cancelWait = clock.after(atLeastMs + backoffMs(tries - 1), () => {
@@ -93,27 +101,40 @@ export function createOutbox(options: OutboxOptions): Outbox {
     attempts.set(clientId, attempt);
   }
 
-  function transmit({
-    clientId,
-    conversationId,
-    text,
-    replyToSeq,
-    mentions,
-    writtenAs,
-  }: Outgoing): void {
+  function waitOrFail({ clientId, conversationId }: Outgoing, refusal: ApiError): void {
+    const { code, transient, retryAt = 0 } = refusal;
+    if (code === 'rate_limited') put(store, 'slowedUntil', conversationId, retryAt);
+    if (transient) return wait(clientId, 'backoff', Math.max(0, retryAt - clock.now()));
+    endAttempt(clientId, { failure: FAILURES[code] ?? 'refused' });
+    drain();
+  }
+
+  async function upload(outgoing: Outgoing, photo: UnsentPhoto): Promise<void> {
+    const { clientId, conversationId } = outgoing;
+    const tries = (attempts.get(clientId)?.tries ?? 0) + 1;
+    const request = new AbortController();
+    forget(clientId);
+    attempts.set(clientId, { tries, waitingFor: 'upload', cancelWait: () => request.abort() });
+    try {
+      const photoId = await photos.upload(conversationId, photo, request.signal);
+      if (request.signal.aborted) return;
+      endAttempt(clientId, { photoId });
+      void persist();
+      drain();
+    } catch (error) {
+      if (request.signal.aborted) return;
+      if (hasErrorCode(error, 'offline', 'timeout', 'bad_response')) wait(clientId, 'signal', 0);
+      else waitOrFail(outgoing, error instanceof ApiError ? error : new ApiError('photo_unreadable'));
+    }
+  }
+
+  function transmit(outgoing: Outgoing): void {
+    const { clientId, conversationId, replyToSeq, mentions, writtenAs, photo, photoId } = outgoing;
     const waitingFor = attempts.get(clientId)?.waitingFor ?? 'nothing';
     if (beingStored.has(clientId) || waitingFor !== 'nothing') return;
-    if (
-      socket.send({
-        type: 'message.send',
-        conversationId,
-        clientId,
-        text,
-        replyToSeq,
-        mentions,
-        writtenAs,
-      })
-    ) {
+    if (photo && !photoId) return void upload(outgoing, photo);
+    const content = { text: captionOf(outgoing), photoId, replyToSeq, mentions, writtenAs };
+    if (socket.send({ type: 'message.send', conversationId, clientId, ...content })) {
       wait(clientId, 'ack', ACK_WAIT_MS);
     }
   }
@@ -122,14 +143,15 @@ export function createOutbox(options: OutboxOptions): Outbox {
     const heads = new Map<string, Outgoing>();
     for (const outgoing of store.getState().outbox) {
       if (outgoing.failure) continue;
-      if (clock.now() >= expiryOf(outgoing)) fail(outgoing.clientId, 'expired');
+      if (clock.now() >= expiryOf(outgoing)) endAttempt(outgoing.clientId, { failure: 'expired' });
       else if (!heads.has(outgoing.conversationId)) heads.set(outgoing.conversationId, outgoing);
     }
     heads.forEach(transmit);
   }
 
   async function enqueue(message: Omit<Outgoing, 'queuedAt'>): Promise<void> {
-    const outgoing = { ...message, queuedAt: clock.now(), failure: undefined };
+    // An earlier upload may have been swept by now.
+    const outgoing = { ...message, queuedAt: clock.now(), failure: undefined, photoId: undefined };
     beingStored.add(outgoing.clientId);
     store.setState({ outbox: [...allBut(outgoing.clientId), outgoing] });
     await persist();
@@ -176,15 +198,11 @@ export function createOutbox(options: OutboxOptions): Outbox {
     refuse(clientId, refusal) {
       const outgoing = store.getState().outbox.find(item => item.clientId === clientId);
       if (!outgoing || !attempts.has(clientId)) return;
-      const { code, transient, retryAt = 0 } = ApiError.fromRefusal(refusal);
-      if (code === 'rate_limited') put(store, 'slowedUntil', outgoing.conversationId, retryAt);
-      if (transient) return wait(clientId, 'backoff', Math.max(0, retryAt - clock.now()));
-      fail(clientId, FAILURES[code] ?? 'refused');
-      drain();
+      waitOrFail(outgoing, ApiError.fromRefusal(refusal));
     },
     resume() {
       for (const attempt of attempts.values()) {
-        if (attempt.waitingFor === 'ack') attempt.waitingFor = 'nothing';
+        if (['ack', 'signal'].includes(attempt.waitingFor)) attempt.waitingFor = 'nothing';
       }
       drain();
     },

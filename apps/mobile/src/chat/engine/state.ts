@@ -1,6 +1,7 @@
 import {
   alertLevelSchema,
   idSchema,
+  photoSchema,
   pickedPersonSchema,
   REACTIONS,
   seqSchema,
@@ -45,7 +46,13 @@ export type Content = z.infer<typeof contentSchema>;
 /** The new text for a message of mine. */
 const editSchema = contentSchema.pick({ text: true, mentions: true }).extend({ seq: seqSchema });
 
+/** A photo that is only on this phone. */
+const unsentPhotoSchema = photoSchema.pick({ id: true, width: true, height: true });
+export type UnsentPhoto = z.infer<typeof unsentPhotoSchema>;
+
 export const draftSchema = contentSchema.extend({
+  /** Each becomes a message, and the text is the first one's caption. */
+  photos: z.array(unsentPhotoSchema).optional(),
   /** While there is one it has the composer, and the rest of the draft waits. */
   edit: editSchema.optional(),
   /** A suggestion as it entered the composer, and my own words that it took the place of. */
@@ -58,10 +65,13 @@ export const outgoingSchema = contentSchema.extend({
   clientId: idSchema,
   conversationId: idSchema,
   queuedAt: z.number(),
+  photo: unsentPhotoSchema.optional(),
+  /** The server's id for `photo`, once that is uploaded. */
+  photoId: idSchema.optional(),
   /** How I appeared when I wrote it, where that can change. */
   writtenAs: writtenAsSchema.optional(),
   failure: z
-    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'edit', 'refused'])
+    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'edit', 'photosOff', 'photoLimit', 'photoTooLarge', 'photoUnreadable', 'refused'])
     .optional(),
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;

@@ -220,8 +220,8 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     socket.on('conversation.gone', event =>
       conversations.erase(event.conversationId, event.reason)
     ),
-    socket.on('pulse.edited', ({ conversationId, title }) =>
-      conversations.update(conversationId, held => ({ ...held, title }))
+    socket.on('pulse.edited', ({ conversationId, title, photosOff }) =>
+      conversations.update(conversationId, held => ({ ...held, title, photosOff }))
     ),
     socket.on('pulse.faded', ({ conversationId, lifetime }) =>
       conversations.update(conversationId, held => withLifetime(held, lifetime))

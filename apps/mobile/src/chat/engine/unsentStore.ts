@@ -23,6 +23,7 @@ const storedDrafts: StoredItem<Unsent['drafts']> = {
 interface UnsentStore extends Autosave {
   /** Leaves out what cannot be read now. That is tried again with every save. */
   read: () => Promise<Unsent>;
+  isRead: () => boolean;
 }
 
 interface UnsentStoreOptions extends AutosaveOptions {
@@ -100,5 +101,5 @@ export function createUnsentStore(options: UnsentStoreOptions): UnsentStore {
     await write(storedDrafts, drafts).catch(() => undefined);
   });
 
-  return { ...autosave, read };
+  return { ...autosave, read, isRead: () => unread.size === 0 };
 }

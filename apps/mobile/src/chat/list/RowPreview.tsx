@@ -1,4 +1,4 @@
-import { cleanLine, deletesAt, shownAsReadSeq, type Conversation } from '@hereabouts/contracts';
+import { cleanLine, deletesAt, shownAsReadSeq, UNCAPTIONED_TEXT, type Conversation } from '@hereabouts/contracts';
 import { Icon, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,8 @@ function usePreview(conversation: Conversation, now: number): Preview {
   const extensions = useChatExtensions();
   const { id, kind, lifetime, lastMessage, lastMessageAt, unreadCount } = conversation;
   const typists = useChatState(state => state.typing[id]);
-  const draft = cleanLine(useChatState(state => state.drafts[id]?.text ?? ''));
+  const written = useChatState(state => state.drafts[id]);
+  const draft = cleanLine(written?.text ?? '') || (written?.photos?.length ? UNCAPTIONED_TEXT : '');
   const unsent = useChatState(state => state.outbox.findLast(item => item.conversationId === id));
   const markOf = (status: Status): Partial<Preview> => ({
     icon: STATUS_ICONS[status],

@@ -1,4 +1,4 @@
-import { kindPolicies, type Person } from '@hereabouts/contracts';
+import { captionOf, kindPolicies, photoOf, type Person } from '@hereabouts/contracts';
 import {
   radius,
   spacing,
@@ -17,6 +17,7 @@ import { hasManyVoices } from '../conversationFacts';
 import { linkCardOf, useChatExtensions } from '../extension';
 import { HostBadge } from '../HostBadge';
 import { WithMentions } from '../mentions/WithMentions';
+import { BubblePhoto } from '../photos/BubblePhoto';
 import { placeholderOf, senderName } from '../wording';
 import { BubbleQuote } from './BubbleQuote';
 import { isJustEmoji } from './emoji';
@@ -27,21 +28,22 @@ import { useRowSetting } from './RowContext';
 import type { PlacedMessage } from './rows';
 import { TimeAndStatus, TimeAndStatusSpacer } from './TimeAndStatus';
 
-export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactElement {
+export function Bubble({ message, outgoing, status, startsGroup }: PlacedMessage): ReactElement {
   const { colors } = useTheme();
   const { kind, isRequest, openMenu } = useRowSetting();
   const { mine, forMe, deleted, quote, sender } = message;
 
   const placeholder = placeholderOf(message);
   const link = linkCardOf(useChatExtensions(), isRequest ? undefined : message.text);
-  const written = (placeholder ?? link?.summary ?? message).text ?? '';
+  const written = (placeholder ?? link?.summary)?.text ?? captionOf(outgoing ?? message);
+  const hasPhoto = !!(outgoing?.photo ?? photoOf(message));
   const text = withoutPiledMarks(written);
   const filled = mine && !placeholder;
   const fromStranger = !mine && kindPolicies[kind].amongStrangers;
   const plainTone = placeholder ? 'muted' : 'text';
   const linkTone = filled ? 'onAccent' : 'accent';
   // Right-to-left text ends on the far side from the time, so they cannot share a line.
-  const sharesLastLine = textDirection(text) === 'ltr';
+  const sharesLastLine = !!text && textDirection(text) === 'ltr';
   const time = formatTime(message.createdAt);
   const timeAndStatus = {
     time: message.editedAt ? t('everyday:edit.time', { time }) : time,
@@ -59,6 +61,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
       onLongPress={showMenu}
       style={[
         styles.bubble,
+        hasPhoto && styles.withPhoto,
         mine ? styles.mine : styles.theirs,
         !startsGroup && (mine ? styles.mineContinued : styles.theirsContinued),
         { backgroundColor: filled ? colors.accent : colors.raised },
@@ -67,8 +70,9 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
     >
       {startsGroup && !mine && hasManyVoices(kind) && <SenderName sender={sender} />}
       {quote && !deleted && <BubbleQuote {...quote} />}
+      {hasPhoto && <BubblePhoto message={message} outgoing={outgoing} />}
       {!placeholder && link?.card}
-      <FoldedText
+      {!!text && <FoldedText
         userText={text}
         variant={isJustEmoji(text) ? 'display' : 'body'}
         tone={filled ? 'onAccent' : plainTone}
@@ -89,7 +93,7 @@ export function Bubble({ message, status, startsGroup }: PlacedMessage): ReactEl
             )
           }
         </WithMentions>
-      </FoldedText>
+      </FoldedText>}
       <TimeAndStatus
         {...timeAndStatus}
         sender={senderName(message)}
@@ -136,6 +140,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.bubble,
   },
+  withPhoto: { width: 264 },
   outlined: { borderWidth: 1 },
   sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { captionOf } from '@hereabouts/contracts';
 import { Button, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { useCopy } from '../useCopy';
 import { useRowSetting } from './RowContext';
 
 /** Those that another try may overcome. */
-const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance', 'edit'];
+const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance', 'edit', 'photosOff', 'photoLimit', 'photoTooLarge', 'photoUnreadable'];
 
 interface FailureNoteProps {
   outgoing: Outgoing;
@@ -20,7 +21,8 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   const { outbox } = useChat();
   const { closed } = useRowSetting();
   const copy = useCopy();
-  const { failure, text } = outgoing;
+  const { failure } = outgoing;
+  const text = captionOf(outgoing);
   const myName = useChatState(state => state.conversations[outgoing.conversationId]?.me.name ?? '');
   if (!failure) return null;
 
@@ -31,9 +33,9 @@ export function FailureNote({ outgoing }: FailureNoteProps): ReactElement | null
   const remedies = [
     CAN_PASS.includes(failure) && !closed
       ? { label: retry, onPress: () => void outbox.retry(outgoing) }
-      : { label: t('copy'), onPress: () => copy(text) },
+      : text && { label: t('copy'), onPress: () => copy(text) },
     { label: t('menu.delete'), onPress: () => outbox.discard(outgoing) },
-  ];
+  ].filter(remedy => remedy !== '');
   return (
     <View style={styles.note}>
       <Text role="alert" variant="meta" tone="danger" weight="semiBold" align="right">

@@ -1,4 +1,5 @@
 import {
+  captionOf,
   contentTraits,
   editRefusal,
   kindPolicies,
@@ -70,7 +71,8 @@ export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): React
   }
 
   function renderMenu({ message, outgoing }: MessageItem): ReactElement {
-    const { conversationId, seq, mine, text, sender } = message;
+    const { conversationId, seq, mine, sender } = message;
+    const text = captionOf(outgoing ?? message);
     const name = senderName(message);
     const { canBeChanged, canBeQuoted, isEvidence } = contentTraits[message.type];
     const stands = !outgoing && !message.deleted;

@@ -67,7 +67,7 @@ export const account = {
     title: 'Export my data',
     contents: {
       title: 'What is in the file',
-      body: 'Your profile, settings, contacts, blocked list and devices, the pulses you started, and the messages, votes and reactions of yours that are still kept.',
+      body: 'Your profile, settings, contacts, blocked list and devices, the pulses you started, and the messages, photos, votes and reactions of yours that are still kept.',
     },
     others: {
       title: "Other people's messages are left out",

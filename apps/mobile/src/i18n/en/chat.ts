@@ -115,6 +115,10 @@ export const chat = {
     expired: "Couldn't be sent for 24 hours",
     faded: 'Faded before this sent',
     blockedByMe: "Not sent, because you've blocked them",
+    photosOff: 'Not sent, because photos are switched off here',
+    photoLimit: "You've sent all the photos that you can today",
+    photoTooLarge: 'This photo is too large to send',
+    photoUnreadable: "This photo couldn't be read",
     refused: "Couldn't be delivered",
     edit: "This edit wasn't saved",
     sendAsNew: 'Send as new',
@@ -152,6 +156,7 @@ export const chat = {
     removed: '{{name}} was removed',
   },
   composer: {
+    caption: 'Add a caption',
     label: 'Message',
     send: 'Send',
     add: 'Add to conversation',

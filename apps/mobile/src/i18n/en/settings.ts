@@ -157,7 +157,7 @@ export const settings = {
     title: 'Delete account',
     profile: {
       title: 'Your profile is removed',
-      body: 'So are your number, photo and contacts, and you are signed out everywhere.',
+      body: 'So are your number, your contacts and every photo of yours, and you are signed out everywhere.',
     },
     pulses: {
       title: 'Pulses you started are deleted',

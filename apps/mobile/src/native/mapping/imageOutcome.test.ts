@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { toImageOutcome } from './imageOutcome';
+import { toImageOutcome, toPickedPhotos } from './imageOutcome';
 
 it.each([
   ['image/png', 'image/png'],
@@ -7,6 +7,13 @@ it.each([
 ])('hands on a photo of type %s as %s', (type, mimeType) => {
   const outcome = toImageOutcome({ assets: [{ base64: 'AAAA', type }] });
   expect(outcome).toEqual({ kind: 'picked', base64: 'AAAA', mimeType });
+});
+
+it('hands on photos to send as bytes, and none that could not be measured', () => {
+  const size = { width: 4, height: 3 };
+  expect(toPickedPhotos({ assets: [{ base64: 'AQI=', ...size }] })).toEqual([{ bytes: Uint8Array.of(1, 2), ...size }]);
+  expect(toPickedPhotos({ didCancel: true })).toEqual([]);
+  expect(() => toPickedPhotos({ assets: [{ base64: 'AQI=', width: -1, height: -1 }] })).toThrow();
 });
 
 it('tells closing the picker from a failure', () => {

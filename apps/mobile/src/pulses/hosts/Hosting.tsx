@@ -9,6 +9,7 @@ import { HostBadge } from '../../chat/HostBadge';
 import { ParticipantRow } from '../../chat/ParticipantRow';
 import { ConfirmRequest } from '../../core/ui/ConfirmRequest';
 import { personName } from '../../people/person';
+import { PhotosSwitch } from './PhotosSwitch';
 import { useHosts, useSetHost } from './queries';
 
 /** The part of Pulse info that names the hosts, and holds what a host can do. */
@@ -47,6 +48,7 @@ export function Hosting({ conversation }: ConversationProps): ReactElement | nul
               value={!!me.host}
               onValueChange={shown => setAsking(shown ? 'show' : 'hide')}
             />
+            <PhotosSwitch conversation={conversation} />
             <ListRow
               icon="pencil-outline"
               title={t('edit.row')}

@@ -48,7 +48,12 @@ export function talk(cast: Cast, { openedMinutesAgo, open, lines }: Talk): Happe
     const [, who, text, { reply, mention, photo, reaction, pin } = {}] = line;
     const replyToSeq = said.findLast(earlier => reply === true || reply === earlier.who)?.seq;
     const person = mention && (await appearanceOf(cast, mention, id));
-    const upload = photo && (await cast[who].call(photoEndpoints.upload, { params: { id }, body: await drawScene(photo) }));
+    const upload =
+      photo &&
+      (await cast[who].call(photoEndpoints.upload, {
+        params: { id },
+        body: await drawScene(photo),
+      }));
     const { seq } = await cast[who].socket.say(
       id,
       person ? text.replace('@', `@${person.name}`) : text,

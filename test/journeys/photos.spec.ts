@@ -1,4 +1,10 @@
-import { captionOf, DAY_MS, messageEndpoints, photoOf, pulseEndpoints } from '@hereabouts/contracts';
+import {
+  captionOf,
+  DAY_MS,
+  messageEndpoints,
+  photoOf,
+  pulseEndpoints,
+} from '@hereabouts/contracts';
 import type { Page } from '@playwright/test';
 import { drawScene } from '../../dev/town/scenes';
 import { block, directChat, historyOf } from '../server/conversations';
@@ -12,11 +18,15 @@ async function attach(page: Page, source: 'Photos' | 'Camera', ...buffers: Buffe
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Add to conversation');
   await page.getByRole('dialog').getByRole('button', { name: source }).click();
-  await (await chooser).setFiles(buffers.map(buffer => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+  await (
+    await chooser
+  ).setFiles(buffers.map(buffer => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(buffers.length);
 }
 
-test('photos queued offline outlast a restart and a link that drops, and arrive once and in order', async ({ world }) => {
+test('photos queued offline outlast a restart and a link that drops, and arrive once and in order', async ({
+  world,
+}) => {
   const [lake, sunset] = [await drawScene('lake'), await drawScene('sunset')];
   const ben = await world.member('Ben Okafor');
   const ana = await world.phone('Ana Silva');
@@ -54,14 +64,24 @@ test('photos queued offline outlast a restart and a link that drops, and arrive 
     await ana.goOnline();
     await ben.socket.next('message.new', ({ message }) => message.text === 'Worth the climb');
     const history = await historyOf(ben, chat);
-    expect(history.map(captionOf)).toEqual(['How is the view?', 'Look', 'From the tent', '', 'Worth the climb']);
+    expect(history.map(captionOf)).toEqual([
+      'How is the view?',
+      'Look',
+      'From the tent',
+      '',
+      'Worth the climb',
+    ]);
     const ids = history.flatMap(message => photoOf(message)?.id ?? []).sort();
     expect(ids).toHaveLength(2);
     await expect.poll(async () => (await ana.photoFiles()).sort()).toEqual(ids);
   });
 
   await test.step('the viewer zooms', async () => {
-    await page.getByTestId('message').filter({ hasText: 'From the tent' }).getByRole('button', { name: 'Your photo' }).click();
+    await page
+      .getByTestId('message')
+      .filter({ hasText: 'From the tent' })
+      .getByRole('button', { name: 'Your photo' })
+      .click();
     const picture = page.getByRole('img', { name: 'Photo', exact: true });
     const { x, y, width, height } = await picture.boundingBox();
     await ana.checkpoint('photo-viewer');
@@ -77,14 +97,19 @@ test('photos queued offline outlast a restart and a link that drops, and arrive 
   });
 });
 
-test("a stranger's photo loads on a tap, moves no row, and leaves the phone with its message", async ({ world }) => {
+test("a stranger's photo loads on a tap, moves no row, and leaves the phone with its message", async ({
+  world,
+}) => {
   const sunset = await drawScene('sunset');
   const [ben, noor] = [await world.member('Ben Okafor'), await world.member('Noor Haddad')];
   const ana = await world.phone('Ana Silva');
   const { page } = ana;
   const id = await pulseWith(ana.member, [ben, noor], { title: 'Main stage' });
   await openChat(page, 'Main stage');
-  const rowBoxes = () => page.getByTestId('message').evaluateAll(rows => rows.map(row => row.getBoundingClientRect().toJSON()));
+  const rowBoxes = () =>
+    page
+      .getByTestId('message')
+      .evaluateAll(rows => rows.map(row => row.getBoundingClientRect().toJSON()));
   async function show(photo: { id: string }) {
     await press(page, /^Show photo/);
     await expect.poll(() => ana.photoFiles()).toEqual([photo.id]);

@@ -5,7 +5,11 @@ import type { Permissions } from './permissions';
 import { photoFolder } from './photoFolder';
 
 function chooseFiles(most: number): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', multiple: most > 1 });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: most > 1,
+  });
   return new Promise(resolve => {
     input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? []).slice(0, most));
     input.click();
@@ -47,10 +51,12 @@ export function createImages(prefix: string, permissions: Permissions): DeviceIm
   return {
     pick,
     pickToSend,
-    takeToSend: async () => ((await permissions.request('camera')) === 'granted' ? pickToSend(1) : 'denied'),
+    takeToSend: async () =>
+      (await permissions.request('camera')) === 'granted' ? pickToSend(1) : 'denied',
     unsent: photoFolder(unsent),
     fetched: photoFolder(fetched),
     // Profile photos are in the browser's own cache, which a page cannot reach.
-    clearCache: async () => void (await Promise.all([caches.delete(unsent), caches.delete(fetched)])),
+    clearCache: async () =>
+      void (await Promise.all([caches.delete(unsent), caches.delete(fetched)])),
   };
 }

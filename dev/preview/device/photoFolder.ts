@@ -18,8 +18,12 @@ export function photoFolder(name: string): PhotoFolder {
 
   return {
     async list() {
-      const ids = (await (await caches.open(name)).keys()).map(({ url }) => new URL(url).pathname.slice(1));
-      return Object.fromEntries(await Promise.all(ids.map(async id => [id, await uriOf(id)] as const)));
+      const ids = (await (await caches.open(name)).keys()).map(({ url }) =>
+        new URL(url).pathname.slice(1)
+      );
+      return Object.fromEntries(
+        await Promise.all(ids.map(async id => [id, await uriOf(id)] as const))
+      );
     },
     async write(id, bytes) {
       await (await caches.open(name)).put(`/${id}`, new Response(new Uint8Array(bytes)));

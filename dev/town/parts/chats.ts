@@ -20,7 +20,12 @@ const CHATS: ChatScript[] = [
       [1526, 'hana', 'You are a hero', { reaction: ['❤️', 'jonas', 'priya'] }],
       [1490, 'jonas', 'I’ll bring the big blanket and a power bank'],
       [250, 'tomas', 'Through security. It took about ten minutes'],
-      [248, 'hana', 'The view from our tent', { photo: 'lake', reaction: ['😮', 'jonas', 'priya'] }],
+      [
+        248,
+        'hana',
+        'The view from our tent',
+        { photo: 'lake', reaction: ['😮', 'jonas', 'priya'] },
+      ],
       [246, 'maya', 'If anyone gets lost, we meet at the big oak', { reaction: ['👍', 'tomas'] }],
       [26, 'priya', 'Dinner after the last set? I could eat a tent'],
       [24, 'jonas', 'Thai again, or that new pizza place?'],

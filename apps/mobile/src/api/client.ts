@@ -103,7 +103,11 @@ export function createApi({
         url: fillPath(endpoint.path, params),
         params: query,
         data: body,
-        headers: { ...held?.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }), ...(endpoint.bodyMediaType && { 'Content-Type': endpoint.bodyMediaType }) },
+        headers: {
+          ...held?.headers,
+          ...(bearer && { Authorization: `Bearer ${bearer}` }),
+          ...(endpoint.bodyMediaType && { 'Content-Type': endpoint.bodyMediaType }),
+        },
         responseType: endpoint.mediaType ? 'arraybuffer' : undefined,
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         timeout: timeoutMs,

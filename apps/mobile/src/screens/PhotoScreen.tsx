@@ -34,7 +34,11 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
           />
         }
       >
-        {photo ? <WholePhoto conversationId={conversationId} photo={photo} /> : <EmptyState icon="image-off-outline" title={t('status.gone')} />}
+        {photo ? (
+          <WholePhoto conversationId={conversationId} photo={photo} />
+        ) : (
+          <EmptyState icon="image-off-outline" title={t('status.gone')} />
+        )}
         {!!caption && (
           <Text userText numberOfLines={4} style={styles.caption}>
             {caption}

@@ -36,7 +36,8 @@ describe('the provider is never sent', () => {
 
     const all = await everythingFor(me, id);
     expect(all).toContain('(photo) Is this your tent?');
-    for (const secret of [message.photo.id, message.photo.thumbHash]) expect(all).not.toContain(secret);
+    for (const secret of [message.photo.id, message.photo.thumbHash])
+      expect(all).not.toContain(secret);
   });
 
   it.each(['I blocked them', 'they blocked me'])(

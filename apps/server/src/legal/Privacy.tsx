@@ -110,9 +110,9 @@ export const Privacy: FC<{ operator: Operator; hasAi: boolean }> = ({ operator, 
       </li>
       <li>
         You can delete your account in Settings, or <a href={DELETE_ACCOUNT_PATH}>on this site</a>.
-        Your profile, number, contacts, photos and pulses go at once. Your messages in other conversations
-        stay, under “Deleted user”, as do votes, reactions, blocks and settings, without your name
-        or number.
+        Your profile, number, contacts, photos and pulses go at once. Your messages in other
+        conversations stay, under “Deleted user”, as do votes, reactions, blocks and settings,
+        without your name or number.
       </li>
       <li>
         For any other request about your data, write to <Contact operator={operator} />. You can

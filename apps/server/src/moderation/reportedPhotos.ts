@@ -15,10 +15,15 @@ export function photoIdsOf({ target, evidence }: Report): string[] {
 }
 
 /** It follows the report's commit, since a transaction must not wait for the file store. */
-export async function copyReportedPhotos(db: Database, photos: Photos, reportId: string): Promise<void> {
+export async function copyReportedPhotos(
+  db: Database,
+  photos: Photos,
+  reportId: string
+): Promise<void> {
   const report = await db.manager.findOneByOrFail(Report, { id: reportId });
   for (const id of photoIdsOf(report)) {
-    const jpeg = (await db.manager.findOneBy(ReportedPhoto, { id }))?.jpeg ?? (await photos.read(id));
+    const jpeg =
+      (await db.manager.findOneBy(ReportedPhoto, { id }))?.jpeg ?? (await photos.read(id));
     if (!jpeg) continue;
     await db.transact(({ manager }) =>
       manager.query(

@@ -36,7 +36,9 @@ export function installPhotos(
   });
   conversations.hooks.purged.add(({ tx, ids }) => photos.erase(tx, { conversationId: In(ids) }));
   // Messages stay without their author's name, but a photo may show who that was.
-  accounts.deleted.add(({ tx, userId }) => photos.erase(tx, { userId, conversationId: Not(IsNull()) }));
+  accounts.deleted.add(({ tx, userId }) =>
+    photos.erase(tx, { userId, conversationId: Not(IsNull()) })
+  );
 
   accounts.exported.add(data =>
     data.addFiles(async function* () {

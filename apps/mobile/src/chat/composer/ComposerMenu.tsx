@@ -37,7 +37,12 @@ export const ComposerMenu = memo(function ComposerMenu(slot: SlotProps): ReactEl
         onPress={() => setOpen(true)}
         style={styles.button}
       />
-      <MenuSheet visible={open} title={t('composer.add')} onClose={() => setOpen(false)} onClosed={onClosed}>
+      <MenuSheet
+        visible={open}
+        title={t('composer.add')}
+        onClose={() => setOpen(false)}
+        onClosed={onClosed}
+      >
         {allowsPhotos(conversation) && <PhotoSources onChoose={choose} />}
         <Slot name="ComposerMenuItems" {...slot} />
         {conversation.photosOff && (

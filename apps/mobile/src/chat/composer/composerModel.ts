@@ -90,7 +90,8 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
         suggestion: { ...content, replaced: ownContent(getDraft()) },
       }),
     getSuggestion: () => getDraft().suggestion,
-    undoSuggestion: () => drafts.set(conversationId, { ...ownContent(getDraft()), photos: stored().photos }),
+    undoSuggestion: () =>
+      drafts.set(conversationId, { ...ownContent(getDraft()), photos: stored().photos }),
     removePhoto: id => change({ photos: stored().photos?.filter(photo => photo.id !== id) }),
     type(text) {
       const draft = getDraft();

@@ -19,7 +19,8 @@ export function createDrafts(store: ChatStore): Drafts {
     clear: id => put(store, 'drafts', id, undefined),
     set(id, draft) {
       const isBlank =
-        !draft.text && !draft.photos?.length &&
+        !draft.text &&
+        !draft.photos?.length &&
         !draft.edit &&
         !draft.replyToSeq &&
         !draft.asTip &&

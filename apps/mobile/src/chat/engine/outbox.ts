@@ -1,4 +1,10 @@
-import { captionOf, kindPolicies, limits, SECOND_MS, type RefusalBody } from '@hereabouts/contracts';
+import {
+  captionOf,
+  kindPolicies,
+  limits,
+  SECOND_MS,
+  type RefusalBody,
+} from '@hereabouts/contracts';
 import { v4 as uuid } from 'uuid';
 import { ApiError, hasErrorCode, type ApiErrorCode } from '../../api/ApiError';
 import { backoffMs } from '../../api/backoff';
@@ -124,7 +130,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
     } catch (error) {
       if (request.signal.aborted) return;
       if (hasErrorCode(error, 'offline', 'timeout', 'bad_response')) wait(clientId, 'signal', 0);
-      else waitOrFail(outgoing, error instanceof ApiError ? error : new ApiError('photo_unreadable'));
+      else
+        waitOrFail(outgoing, error instanceof ApiError ? error : new ApiError('photo_unreadable'));
     }
   }
 

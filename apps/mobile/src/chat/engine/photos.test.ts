@@ -46,7 +46,11 @@ it('keeps a refused photo to retry, says why, and lets the rest pass', async () 
   await phone.send(id, 'Next');
   await pass(MINUTE_MS);
   const { outbox } = phone.state;
-  expect(outbox.map(({ failure }) => failure)).toEqual(['photosOff', 'photoTooLarge', 'photoUnreadable']);
+  expect(outbox.map(({ failure }) => failure)).toEqual([
+    'photosOff',
+    'photoTooLarge',
+    'photoUnreadable',
+  ]);
 
   room.facts.photosOff = false;
   assert(outbox[0]);

@@ -61,7 +61,11 @@ export function createPhotos(options: PhotosOptions): Photos {
   const state = createStore<PhotosState>(() => ({ unsent: {}, fetched: {}, progress: {} }));
   let listed: Promise<unknown> = Promise.resolve();
 
-  function note<Table extends keyof PhotosState>(table: Table, id: string, value?: PhotosState[Table][string]): void {
+  function note<Table extends keyof PhotosState>(
+    table: Table,
+    id: string,
+    value?: PhotosState[Table][string]
+  ): void {
     const entries = { ...state.getState()[table], [id]: value };
     if (value === undefined) Reflect.deleteProperty(entries, id);
     state.setState({ [table]: entries });
@@ -105,7 +109,11 @@ export function createPhotos(options: PhotosOptions): Photos {
       const timeoutMs = Math.round(ANSWER_MS + body.length / SLOWEST_BYTES_PER_MS);
       const onProgress = (share: number): void => note('progress', photo.id, share);
       const { id } = await api
-        .call(photoEndpoints.upload, { params: { id: conversationId }, body }, { signal, timeoutMs, onProgress })
+        .call(
+          photoEndpoints.upload,
+          { params: { id: conversationId }, body },
+          { signal, timeoutMs, onProgress }
+        )
         .finally(() => note('progress', photo.id));
       // This only saves fetching my own photo back.
       await write('fetched', id, body).catch(() => undefined);
@@ -114,7 +122,11 @@ export function createPhotos(options: PhotosOptions): Photos {
     async fetch(id, signal) {
       await listed;
       if (state.getState().fetched[id]) return;
-      const bytes = await api.call(photoEndpoints.get, { params: { id } }, { signal, timeoutMs: FETCH_MS });
+      const bytes = await api.call(
+        photoEndpoints.get,
+        { params: { id } },
+        { signal, timeoutMs: FETCH_MS }
+      );
       await write('fetched', id, bytes);
     },
     follow() {

@@ -71,7 +71,19 @@ export const outgoingSchema = contentSchema.extend({
   /** How I appeared when I wrote it, where that can change. */
   writtenAs: writtenAsSchema.optional(),
   failure: z
-    .enum(['expired', 'faded', 'blockedByMe', 'repeated', 'appearance', 'edit', 'photosOff', 'photoLimit', 'photoTooLarge', 'photoUnreadable', 'refused'])
+    .enum([
+      'expired',
+      'faded',
+      'blockedByMe',
+      'repeated',
+      'appearance',
+      'edit',
+      'photosOff',
+      'photoLimit',
+      'photoTooLarge',
+      'photoUnreadable',
+      'refused',
+    ])
     .optional(),
 });
 export type Outgoing = z.infer<typeof outgoingSchema>;

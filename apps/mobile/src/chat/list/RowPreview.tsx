@@ -1,4 +1,10 @@
-import { cleanLine, deletesAt, shownAsReadSeq, UNCAPTIONED_TEXT, type Conversation } from '@hereabouts/contracts';
+import {
+  cleanLine,
+  deletesAt,
+  shownAsReadSeq,
+  UNCAPTIONED_TEXT,
+  type Conversation,
+} from '@hereabouts/contracts';
 import { Icon, spacing, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -72,28 +72,30 @@ export function Bubble({ message, outgoing, status, startsGroup }: PlacedMessage
       {quote && !deleted && <BubbleQuote {...quote} />}
       {hasPhoto && <BubblePhoto message={message} outgoing={outgoing} />}
       {!placeholder && link?.card}
-      {!!text && <FoldedText
-        userText={text}
-        variant={isJustEmoji(text) ? 'display' : 'body'}
-        tone={filled ? 'onAccent' : plainTone}
-        buttonTone={linkTone}
-        ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
-      >
-        <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
-          {words =>
-            !isRequest ? (
-              <LinkedText
-                text={words}
-                linkTone={linkTone}
-                fromStranger={fromStranger}
-                dialsNumbers={!kindPolicies[kind].amongStrangers}
-              />
-            ) : (
-              words
-            )
-          }
-        </WithMentions>
-      </FoldedText>}
+      {!!text && (
+        <FoldedText
+          userText={text}
+          variant={isJustEmoji(text) ? 'display' : 'body'}
+          tone={filled ? 'onAccent' : plainTone}
+          buttonTone={linkTone}
+          ending={sharesLastLine && <TimeAndStatusSpacer {...timeAndStatus} />}
+        >
+          <WithMentions text={written} mentions={message.mentions} tone={linkTone}>
+            {words =>
+              !isRequest ? (
+                <LinkedText
+                  text={words}
+                  linkTone={linkTone}
+                  fromStranger={fromStranger}
+                  dialsNumbers={!kindPolicies[kind].amongStrangers}
+                />
+              ) : (
+                words
+              )
+            }
+          </WithMentions>
+        </FoldedText>
+      )}
       <TimeAndStatus
         {...timeAndStatus}
         sender={senderName(message)}

@@ -10,7 +10,16 @@ import { useCopy } from '../useCopy';
 import { useRowSetting } from './RowContext';
 
 /** Those that another try may overcome. */
-const CAN_PASS: Outgoing['failure'][] = ['expired', 'repeated', 'appearance', 'edit', 'photosOff', 'photoLimit', 'photoTooLarge', 'photoUnreadable'];
+const CAN_PASS: Outgoing['failure'][] = [
+  'expired',
+  'repeated',
+  'appearance',
+  'edit',
+  'photosOff',
+  'photoLimit',
+  'photoTooLarge',
+  'photoUnreadable',
+];
 
 interface FailureNoteProps {
   outgoing: Outgoing;

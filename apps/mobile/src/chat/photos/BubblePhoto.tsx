@@ -39,7 +39,8 @@ function QueuedPhoto({ message, photo }: PhotoProps<UnsentPhoto>): ReactElement 
   const uri = useStore(state, ({ unsent }) => unsent[photo.id]);
   const share = useStore(state, ({ progress }) => progress[photo.id]);
   // Its last bytes leave the app well before they reach the server.
-  const text = share === 1 ? t('finishing') : t('sending', { percent: Math.floor(100 * (share ?? 0)) });
+  const text =
+    share === 1 ? t('finishing') : t('sending', { percent: Math.floor(100 * (share ?? 0)) });
   const showMenu = (): void => openMenu(message);
   return (
     <PhotoFrame

@@ -15,11 +15,29 @@ export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
   const uris = useStore(useChat().photos.state, state => state.unsent);
   if (!photos?.length) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
       {photos.map(({ id }, index) => (
-        <View key={id} style={[styles.photo, { width: side, height: side, backgroundColor: colors.raised }]}>
-          {!!uris[id] && <Image source={{ uri: uris[id] }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
-          <Touchable aria-label={t('remove', { number: index + 1 })} onPress={() => composer.removePhoto(id)} style={styles.remove}>
+        <View
+          key={id}
+          style={[styles.photo, { width: side, height: side, backgroundColor: colors.raised }]}
+        >
+          {!!uris[id] && (
+            <Image
+              source={{ uri: uris[id] }}
+              resizeMethod="resize"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <Touchable
+            aria-label={t('remove', { number: index + 1 })}
+            onPress={() => composer.removePhoto(id)}
+            style={styles.remove}
+          >
             <View style={[styles.disc, { backgroundColor: colors.background }]}>
               <Icon name="close" size={16} tone="text" />
             </View>

@@ -1,4 +1,15 @@
-import { Icon, pinnedTextScale, radius, spacing, Spinner, Text, ThemeProvider, Touchable, useTheme, type IconName } from '@hereabouts/design';
+import {
+  Icon,
+  pinnedTextScale,
+  radius,
+  spacing,
+  Spinner,
+  Text,
+  ThemeProvider,
+  Touchable,
+  useTheme,
+  type IconName,
+} from '@hereabouts/design';
 import { toByteArray } from 'base64-js';
 import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -26,7 +37,10 @@ interface PhotoFrameProps {
 export function PhotoFrame({ photo, uri, label, note, ...presses }: PhotoFrameProps): ReactElement {
   const { colors } = useTheme();
   const { width, height, thumbHash } = photo;
-  const likeness = useMemo(() => thumbHash && thumbHashToDataURL(toByteArray(thumbHash)), [thumbHash]);
+  const likeness = useMemo(
+    () => thumbHash && thumbHashToDataURL(toByteArray(thumbHash)),
+    [thumbHash]
+  );
   const aspectRatio = Math.min(WIDEST, Math.max(TALLEST, width / height));
   return (
     <Touchable
@@ -34,8 +48,17 @@ export function PhotoFrame({ photo, uri, label, note, ...presses }: PhotoFramePr
       aria-label={note ? `${note.text}. ${label}` : label}
       style={[styles.frame, { aspectRatio, backgroundColor: colors.surface }]}
     >
-      {!!likeness && <Image source={{ uri: likeness }} resizeMode="stretch" style={StyleSheet.absoluteFill} />}
-      {!!uri && <Image testID="photo" source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      {!!likeness && (
+        <Image source={{ uri: likeness }} resizeMode="stretch" style={StyleSheet.absoluteFill} />
+      )}
+      {!!uri && (
+        <Image
+          testID="photo"
+          source={{ uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {note && (
         <ThemeProvider scheme="dark">
           <Note {...note} />
@@ -50,7 +73,13 @@ function Note({ text, icon }: PhotoNote): ReactElement {
   return (
     <View aria-hidden style={[styles.note, { backgroundColor: colors.scrim }]}>
       {icon ? <Icon name={icon} size={18} tone="text" /> : <Spinner size="small" tone="text" />}
-      <Text tabular variant="secondary" weight="bold" maxFontSizeMultiplier={pinnedTextScale} style={styles.words}>
+      <Text
+        tabular
+        variant="secondary"
+        weight="bold"
+        maxFontSizeMultiplier={pinnedTextScale}
+        style={styles.words}
+      >
         {text}
       </Text>
     </View>

@@ -19,7 +19,11 @@ export function PhotoSources({ onChoose }: PhotoSourcesProps): ReactElement {
   return (
     <View style={styles.tiles}>
       {SOURCES.map(({ source, icon }) => (
-        <Touchable key={source} onPress={() => onChoose(source)} style={[styles.tile, { backgroundColor: colors.tint.accent }]}>
+        <Touchable
+          key={source}
+          onPress={() => onChoose(source)}
+          style={[styles.tile, { backgroundColor: colors.tint.accent }]}
+        >
           <Icon name={icon} size={28} tone="accent" />
           <Text weight="semiBold" tone="accent" align="center">
             {t(source)}
@@ -31,6 +35,17 @@ export function PhotoSources({ onChoose }: PhotoSourcesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
+  tiles: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+  },
 });

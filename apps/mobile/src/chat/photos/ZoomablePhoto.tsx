@@ -2,7 +2,15 @@ import { IconButton, spacing } from '@hereabouts/design';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { followFingers, keptOnStage, scaleAround, WHOLE, type Point, type Size, type Zoom } from './zoom';
+import {
+  followFingers,
+  keptOnStage,
+  scaleAround,
+  WHOLE,
+  type Point,
+  type Size,
+  type Zoom,
+} from './zoom';
 
 const TAPPED_SCALE = 2.5;
 const DOUBLE_TAP = { ms: 300, distance: 40 };
@@ -30,7 +38,10 @@ export function ZoomablePhoto({ uri, size, label }: ZoomablePhotoProps): ReactEl
 
   function fingersOf({ nativeEvent }: GestureResponderEvent): Point[] {
     const { left, top, width, height } = stage.current;
-    return nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX - left - width / 2, y: pageY - top - height / 2 }));
+    return nativeEvent.touches.map(({ pageX, pageY }) => ({
+      x: pageX - left - width / 2,
+      y: pageY - top - height / 2,
+    }));
   }
 
   const change = (next: (zoom: Zoom) => Zoom): void =>
@@ -42,7 +53,10 @@ export function ZoomablePhoto({ uri, size, label }: ZoomablePhotoProps): ReactEl
     fingers.current = fingersOf(event);
     const { pageX, pageY, timestamp: at } = event.nativeEvent;
     const last = lastTouch.current;
-    const isSecond = last && at - last.at < DOUBLE_TAP.ms && Math.hypot(pageX - last.x, pageY - last.y) < DOUBLE_TAP.distance;
+    const isSecond =
+      last &&
+      at - last.at < DOUBLE_TAP.ms &&
+      Math.hypot(pageX - last.x, pageY - last.y) < DOUBLE_TAP.distance;
     lastTouch.current = isSecond ? undefined : { x: pageX, y: pageY, at };
     if (isSecond) toggle(fingers.current[0] ?? WHOLE);
   }
@@ -70,7 +84,10 @@ export function ZoomablePhoto({ uri, size, label }: ZoomablePhotoProps): ReactEl
           resizeMode="contain"
           // Android would otherwise decode only as many pixels as fit the screen.
           resizeMethod="scale"
-          style={[StyleSheet.absoluteFill, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}
+          style={[
+            StyleSheet.absoluteFill,
+            { transform: [{ translateX: x }, { translateY: y }, { scale }] },
+          ]}
         />
       </View>
       <IconButton

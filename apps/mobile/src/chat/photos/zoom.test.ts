@@ -12,7 +12,10 @@ it('keeps what is between two fingers between them', () => {
 it('drags with one finger as far as the edge, and does not jump when another lands', () => {
   const zoom = { ...WHOLE, scale: 2 };
   const dragged = followFingers(zoom, at(0), [{ x: 900, y: 50 }]);
-  const [picture, stage] = [{ width: 1600, height: 800 }, { width: 400, height: 700 }];
+  const [picture, stage] = [
+    { width: 1600, height: 800 },
+    { width: 400, height: 700 },
+  ];
   expect(keptOnStage(dragged, picture, stage)).toEqual({ scale: 2, x: 200, y: 0 });
   expect(followFingers(zoom, at(0), at(0, 100))).toBe(zoom);
 });

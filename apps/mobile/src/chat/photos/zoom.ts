@@ -18,7 +18,8 @@ export interface Zoom extends Point {
 
 export const WHOLE: Zoom = { x: 0, y: 0, scale: 1 };
 
-const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
+const clamp = (value: number, min: number, max: number): number =>
+  Math.min(max, Math.max(min, value));
 
 /** Grows the picture by `factor`, while the spot that was at `from` moves to `to`. */
 export function scaleAround(zoom: Zoom, factor: number, from: Point, to = from): Zoom {
@@ -42,6 +43,11 @@ export function followFingers(zoom: Zoom, before: Point[], after: Point[]): Zoom
 /** Leaves no gap at an edge that the picture can reach, and centres it along one that it cannot. */
 export function keptOnStage({ x, y, scale }: Zoom, picture: Size, stage: Size): Zoom {
   const fit = Math.min(stage.width / picture.width, stage.height / picture.height);
-  const slack = (side: keyof Size): number => Math.max(0, (picture[side] * fit * scale - stage[side]) / 2);
-  return { scale, x: clamp(x, -slack('width'), slack('width')), y: clamp(y, -slack('height'), slack('height')) };
+  const slack = (side: keyof Size): number =>
+    Math.max(0, (picture[side] * fit * scale - stage[side]) / 2);
+  return {
+    scale,
+    x: clamp(x, -slack('width'), slack('width')),
+    y: clamp(y, -slack('height'), slack('height')),
+  };
 }

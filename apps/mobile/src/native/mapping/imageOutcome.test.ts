@@ -11,7 +11,9 @@ it.each([
 
 it('hands on photos to send as bytes, and none that could not be measured', () => {
   const size = { width: 4, height: 3 };
-  expect(toPickedPhotos({ assets: [{ base64: 'AQI=', ...size }] })).toEqual([{ bytes: Uint8Array.of(1, 2), ...size }]);
+  expect(toPickedPhotos({ assets: [{ base64: 'AQI=', ...size }] })).toEqual([
+    { bytes: Uint8Array.of(1, 2), ...size },
+  ]);
   expect(toPickedPhotos({ didCancel: true })).toEqual([]);
   expect(() => toPickedPhotos({ assets: [{ base64: 'AQI=', width: -1, height: -1 }] })).toThrow();
 });

@@ -38,7 +38,12 @@ export const Evidence: FC<{ report: ReadReport }> = ({
       )}
       {seen.messages?.map(message => (
         <Bubble message={message} isReported={message.seq === reportedSeq}>
-          {message.photoId && (copiedIds.includes(message.photoId) ? <BlurredPhoto src={paths.sentPhoto(id, message.photoId)} /> : <i class="muted sent">Its photo was not copied</i>)}
+          {message.photoId &&
+            (copiedIds.includes(message.photoId) ? (
+              <BlurredPhoto src={paths.sentPhoto(id, message.photoId)} />
+            ) : (
+              <i class="muted sent">Its photo was not copied</i>
+            ))}
         </Bubble>
       ))}
     </div>
@@ -55,7 +60,11 @@ const BlurredPhoto: FC<{ src: string }> = ({ src }) => (
   </label>
 );
 
-const Bubble: FC<PropsWithChildren<{ message: CopiedMessage; isReported: boolean }>> = ({ message, isReported, children }) => {
+const Bubble: FC<PropsWithChildren<{ message: CopiedMessage; isReported: boolean }>> = ({
+  message,
+  isReported,
+  children,
+}) => {
   const sentAt = new Date(message.createdAt);
   return (
     <div class={isReported ? 'bubble reported' : 'bubble'}>

@@ -85,7 +85,10 @@ test('a reported photo outlasts its message, blurred, for as long as its report'
 
   const { html } = await maya.get((await maya.cases())[0]);
   const [, path] = /class="sent blurred"><img src="([^"]+)"/.exec(html);
-  expect(await maya.get(path)).toMatchObject({ status: 200, headers: { 'content-type': 'image/jpeg' } });
+  expect(await maya.get(path)).toMatchObject({
+    status: 200,
+    headers: { 'content-type': 'image/jpeg' },
+  });
   expect((await maya.get(path.replace(reported.id, bystanding.id))).status).toBe(404);
   expect((await new PageVisitor(server).get(path)).status).toBe(303);
 

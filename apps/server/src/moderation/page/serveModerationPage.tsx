@@ -131,9 +131,13 @@ function servePhotos(desk: Hono<SignedIn>, { db }: Platform): void {
   const asJpeg = (context: Context<SignedIn>, jpeg?: Buffer | null): Response =>
     context.body(new Uint8Array(found(jpeg)), 200, { 'content-type': 'image/jpeg' });
 
-  desk.get('/reports/:id/photo', async context => asJpeg(context, (await openReport(context)).photo));
+  desk.get('/reports/:id/photo', async context =>
+    asJpeg(context, (await openReport(context)).photo)
+  );
   desk.get('/reports/:id/photos/:photoId', async context => {
-    const id = found(photoIdsOf(await openReport(context)).find(one => one === context.req.param('photoId')));
+    const id = found(
+      photoIdsOf(await openReport(context)).find(one => one === context.req.param('photoId'))
+    );
     return asJpeg(context, (await db.manager.findOneBy(ReportedPhoto, { id }))?.jpeg);
   });
 }

@@ -134,11 +134,15 @@ test('an empty town offers titles to start with, and tells when a pulse starts',
   world,
 }) => {
   const ana = await world.member('Ana');
-  const ben = await world.phone('Ben', { permissions: { notifications: 'granted' } });
+  const ben = await world.phone('Ben', { size: { width: 320, height: 568 } });
   const tab = (name: string) => ben.page.getByRole('tab', { name, exact: true });
   const dot = tab('Pulse Around Me, a new pulse');
   await openNearby(ben);
   await ben.checkpoint('empty-town');
+  await expect(ben.page.getByText('Tell me when a pulse starts here')).toBeInViewport();
+  await press(ben, 'Tell me when a pulse starts here');
+  await press(ben, 'Stop watching');
+  await expect.poll(() => ben.storage()).not.toHaveProperty(['pulses.watch']);
   await press(ben, 'Tell me when a pulse starts here');
   await expectText(ben, 'while the app runs or stays connected');
   await ben.checkpoint('watching');

@@ -6,6 +6,7 @@ import {
   type PlaceAnswers,
   type Position,
 } from '@hereabouts/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import {
   skipToken,
   useInfiniteQuery,
@@ -63,7 +64,8 @@ export function usePlaceAnswers(
             { signal }
           )
       : skipToken,
-    // Nothing tells a passer-by that a message was deleted, or that its pulse is over.
+    // Nothing tells a passer-by of a deletion, so it asks again each minute, and on coming back.
+    enabled: useIsFocused(),
     refetchInterval: q !== '' && limits.pulse.refreshMs,
   });
   useForgetRetracted(

@@ -39,9 +39,10 @@ export function EmptyState({
   useAnnouncement(tone === 'danger' ? title : undefined);
   const { short, cramped } = useRoom();
   const small = compact || short;
+  const needsAllRoom = short && (cramped || !!(action && children));
   const content = (
     <>
-      {!(short && cramped) && (
+      {!needsAllRoom && (
         <Reach size={small ? 104 : 160} tone={tone}>
           <Icon name={icon} size={small ? 24 : 32} tone={tone} />
         </Reach>

@@ -49,7 +49,7 @@ test('a visitor asks the place for water, and finds a message 5,000 back in thei
     await page.getByRole('textbox', { name: 'Ask this place' }).fill('where is water');
     await expect(result('water')).toHaveText([
       /1 confirmed.*Free water refill.*Main stage/,
-      /Any water on this side.*Next to the first aid tent.*Lost and found.*300 m/,
+      /Any water on this side.*Next to the first aid tent.*Lost and found.*300\sm/,
       /Swim in the lake/,
     ]);
     await phone.checkpoint('ask-this-place');

@@ -6,8 +6,19 @@ export interface Topic<Payload> {
   subscribe(listener: (payload: Payload) => void): void;
 }
 
+/** The other processes. */
+export interface Peers {
+  /** Publishes to them alone and, with a subject, only to those that follow it. Order is kept. */
+  tell(topic: string, payload: unknown, subject?: string): void;
+  /** Once it resolves, whatever is told about `subject` arrives here, or else a gap is reported. */
+  follow(subject: string): Promise<void>;
+  unfollow(subject: string): void;
+}
+
 /** Carries hints between server processes. MySQL stays the truth. */
 export interface Bus {
+  /** Absent when the server is one process. */
+  readonly peers?: Peers;
   topic<Payload>(name: string): Topic<Payload>;
   /** Called when publishes from another process may have been lost. */
   onGap(listener: () => void): void;

@@ -1,11 +1,11 @@
 /** After this many beats without a word, a process is taken for dead or cut off. */
 const SILENT_BEATS = 5;
 
-/** Every batch that a process publishes is numbered, its heartbeats too. */
+/** Every batch that a process publishes to all is numbered, its heartbeats too. */
 export interface BatchHeader {
   from: string;
   seq: number;
-  last: boolean;
+  last?: boolean;
 }
 
 type Trouble = 'lost publish' | 'silent process' | 'cut off';
@@ -30,6 +30,11 @@ export class GapWatch {
     if (seq !== (known?.seq ?? 0) + 1 && !isIntroduction) this.skipped = true;
     if (last) this.processes.delete(from);
     else this.processes.set(from, { seq, heardAtBeat: this.beats });
+  }
+
+  /** For a loss that no number would show. */
+  suspectLoss(): void {
+    this.skipped = true;
   }
 
   /** Reports once a beat at most, since every report makes every device catch up. */

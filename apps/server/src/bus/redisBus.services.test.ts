@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:tls';
-import { deviceEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import { conversationEndpoints, deviceEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
 import { Redis } from 'ioredis';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
@@ -18,6 +18,7 @@ import { signIn } from '../../../../test/server/signIn';
 import { postPoll } from '../../../../test/server/polls';
 import {
   endPulse,
+  joinPulse,
   lonelySpot,
   nearbyOf,
   pulseWith,
@@ -27,6 +28,7 @@ import { Member, TestServer } from '../../../../test/server/testServer';
 import { expectRefusal } from '../../../../test/server/useServer';
 import { freePort, LOOPBACK, usePrograms } from '../../../../test/services/programs';
 import { startMariaDb, startRedis } from '../../../../test/services/stores';
+import { Rosters } from '../conversations/rosters';
 import { createLogger } from '../platform/log';
 import { RedisBus } from './redisBus';
 
@@ -101,6 +103,111 @@ test('publishes arrive once, in order, and only on their channel', async () => {
   expect(heard[0]).toEqual(numbers);
   await expect.poll(() => heard).toEqual([numbers, numbers, []]);
   for (const bus of buses.splice(-all.length)) bus.close();
+});
+
+async function asAdmin(command: string, ...parameters: (string | number)[]) {
+  const admin = new Redis(redis.url);
+  return admin.call(command, ...parameters).finally(() => admin.disconnect());
+}
+
+test('a subject reaches only its followers, in order with all else', async () => {
+  const [teller, ...others] = await Promise.all([connect('few'), connect('few'), connect('few')]);
+  const heard = others.map(bus => {
+    const payloads = [];
+    bus.topic('numbers').subscribe(payload => payloads.push(payload));
+    return payloads;
+  });
+  await others[0].follow('odd');
+  for (const number of [1, 2, 3, 4]) teller.tell('numbers', number, number % 2 ? 'odd' : undefined);
+  await expect.poll(() => heard).toEqual([[1, 2, 3, 4], [2, 4]]);
+  for (const bus of buses.splice(-3)) bus.close();
+});
+
+test.each([
+  ['teller', 'normal'],
+  ['follower', 'pubsub'],
+])('a subject lost to a blip at its %s is a gap', async (_, clientType) => {
+  const own = await startRedis(programs);
+  const join = () => RedisBus.connect({ url: own.url, channel: 'blip' }, log);
+  const [follower, teller] = [await join(), await join()];
+  onTestFinished(() => [teller, follower].forEach(bus => bus.close()));
+  const [onPayload, onGap] = [vi.fn(), vi.fn()];
+  follower.topic('numbers').subscribe(onPayload);
+  follower.onGap(onGap);
+  await follower.follow('odd');
+
+  // The connection is back before the next heartbeat, so no numbered batch is lost.
+  const admin = new Redis(own.url);
+  await admin.client('KILL', 'TYPE', clientType);
+  admin.disconnect();
+  teller.tell('numbers', 1, 'odd');
+  await expect.poll(() => onGap).toHaveBeenCalled();
+  expect(onPayload).not.toHaveBeenCalled();
+});
+
+async function processesHearing(pulseId: string) {
+  const [, count] = await asAdmin('PUBSUB', 'NUMSUB', `hereabouts:${pulseId}`);
+  return count;
+}
+
+test('a pulse is heard only where a participant is connected', async () => {
+  const [ada, ben] = await oneAtEach();
+  const id = await pulseWith(ada, []);
+  await expect.poll(() => processesHearing(id)).toBe(1);
+
+  await joinPulse(ben, id);
+  // The second comes once his process hears the pulse, for whatever was said until then.
+  await expect.poll(() => ben.socket.all('conversation.changed')).toHaveLength(2);
+  await ada.socket.say(id, 'Welcome');
+  await expect.poll(() => liveTexts(ben)).toEqual(['Welcome']);
+
+  await ben.socket.close();
+  await expect.poll(() => processesHearing(id)).toBe(1);
+  ben.socket = await ben.connect();
+  expect(await processesHearing(id)).toBe(2);
+  await ada.socket.say(id, 'Welcome back');
+  await expect.poll(() => liveTexts(ben)).toEqual(['Welcome back']);
+  expect(ben.socket.all('conversation.changed')).toEqual([]);
+
+  await ben.call(conversationEndpoints.leave, { params: { id } });
+  await expect.poll(() => processesHearing(id)).toBe(1);
+});
+
+test('a pulse’s message that crosses late reaches nobody who left, or joined behind a block', async () => {
+  const [[ada, ben], [, leaver], [, blocker]] = [
+    await oneAtEach(),
+    await oneAtEach(),
+    await oneAtEach(),
+  ];
+  await block(blocker, { userId: ada.id });
+  const id = await pulseWith(ada, [ben, leaver]);
+  await leaver.call(conversationEndpoints.leave, { params: { id } });
+  await expect.poll(() => processesHearing(id)).toBe(2);
+
+  const { relay } = here.app.platform.sockets;
+  const held = vi.spyOn(relay, 'pass').mockReturnValue();
+  await ada.socket.say(id, 'Late');
+  const [[delivery]] = held.mock.calls;
+  held.mockRestore();
+  await joinPulse(blocker, id);
+  relay.pass(delivery);
+  await ada.socket.say(await directChat(ada, ben), 'Later');
+
+  await expect.poll(() => liveTexts(ben)).toEqual(['Late', 'Later']);
+  expect([await liveTexts(leaver), await liveTexts(blocker)]).toEqual([[], []]);
+});
+
+test('if who is in a pulse cannot be read, its members are asked to fetch', async () => {
+  const [ada, ben] = await oneAtEach();
+  const id = await pulseWith(ada, [ben]);
+  await expect.poll(() => ben.socket.all('conversation.changed')).toHaveLength(2);
+  vi.spyOn(Rosters.prototype, 'noOlderThan').mockRejectedValueOnce(
+    Object.assign(new Error('Connection lost'), { code: 'PROTOCOL_CONNECTION_LOST', fatal: true })
+  );
+  await ada.socket.say(id, 'Unaddressed');
+  await ada.socket.say(id, 'Addressed');
+  await expect.poll(() => liveTexts(ben)).toEqual(['Addressed']);
+  expect(ben.socket.all('conversation.changed')).toHaveLength(3);
 });
 
 test('messages, typing and read state cross over', async () => {
@@ -194,21 +301,15 @@ test('a pulse fades once, for everyone', async () => {
   }
 });
 
-async function replicaOf(host: string, port: string | number) {
-  const admin = new Redis(redis.url);
-  await admin.replicaof(host, port);
-  admin.disconnect();
-}
-
 async function demote() {
-  await replicaOf(LOOPBACK, await freePort());
+  await asAdmin('REPLICAOF', LOOPBACK, await freePort());
   await expect(connect()).rejects.toThrow('replica');
 }
 
 test.each([
   ['a restart', () => redis.stop(), () => redis.start()],
   ['a hang', () => redis.signal('SIGSTOP'), () => redis.signal('SIGCONT')],
-  ['a failover', demote, () => replicaOf('NO', 'ONE')],
+  ['a failover', demote, () => asAdmin('REPLICAOF', 'NO', 'ONE')],
 ])('after %s of Redis, events cross live again', async (_, fail, recover) => {
   const [ada, ben] = await oneAtEach();
   const chat = await directChat(ada, ben);

@@ -1,5 +1,6 @@
-import type { ServerEvent } from '@hereabouts/contracts';
+import { limits, type ServerEvent } from '@hereabouts/contracts';
 import type { Tx } from '../db/database';
+import type { Delivery } from '../realtime/delivery';
 import type { Sockets } from '../realtime/sockets';
 import type { ParticipantRow } from './entities';
 
@@ -17,9 +18,16 @@ export async function announce(
     [[...audiences.keys()]]
   );
   for (const row of rows) audiences.get(row.conversationId)?.push(row.userId);
-  const deliveries = events.map(event => ({
-    events: [JSON.stringify(event)],
-    userIds: audiences.get(event.conversationId)?.filter(id => id !== exceptUserId) ?? [],
-  }));
+  const deliveries = events.map((event): Delivery => {
+    const userIds = audiences.get(event.conversationId) ?? [];
+    // Only a pulse can be a crowd. Once it is gone, no other process can look up who was in it.
+    const isCrowd = userIds.length > limits.conversation.crowd && event.type !== 'conversation.gone';
+    return {
+      events: [JSON.stringify(event)],
+      userIds,
+      pulse: isCrowd ? { id: event.conversationId, about: [] } : undefined,
+      variants: exceptUserId ? [{ userIds: [exceptUserId], index: 0, event: null }] : undefined,
+    };
+  });
   tx.afterCommit(() => sockets.deliver(deliveries));
 }

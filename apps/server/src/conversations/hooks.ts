@@ -10,6 +10,8 @@ export class ConversationHooks {
   readonly closed = new Hook<{ tx: Tx; conversations: ConversationRow[] }>();
   /** Their last rows are about to be deleted. */
   readonly purged = new Hook<{ tx: Tx; ids: string[] }>();
+  /** It runs before any event that tells of it is queued. */
+  readonly joinedOrLeft = new Hook<{ tx: AfterCommit; userIds: string[] }>();
   /** Someone left or, with `removedBy`, was removed. */
   readonly left = new Hook<{
     tx: Tx;

@@ -28,7 +28,7 @@ export { announce } from './announce';
 export { announcePersona } from './announcePersona';
 export { isInCharge, moderatesMessages } from './authority';
 export { Batches } from './batches';
-export { fanOut, type Broadcast } from './send/fanOut';
+export { fanOut, toViewersOf, type Broadcast } from './send/fanOut';
 export { writeRefusal } from './send/newMessage';
 
 // Reading, as one viewer may.

@@ -8,6 +8,7 @@ import { installFolds } from './folds/installFolds';
 import { installMentions } from './mentions/installMentions';
 import { installPins } from './pins/installPins';
 import { installReaders } from './readers/installReaders';
+import { installRelaying } from './relaying/installRelaying';
 import { installConversationRoutes, installMessageRoutes } from './routes';
 
 export function installConversations(
@@ -23,6 +24,7 @@ export function installConversations(
   installMentions(platform, engine);
   installPins(platform, engine);
   installFolds(platform, engine);
+  installRelaying(platform, engine);
 
   const changes = new AccountChanges(
     platform.sockets,

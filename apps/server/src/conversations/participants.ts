@@ -187,6 +187,7 @@ export class Participants {
     this.rosters.newVersion(conversations, userIds);
     await saveConversations(tx, conversations, ['participantCount', 'rosterStamp']);
     await this.hooks.changed.run({ tx, conversations });
+    await this.hooks.joinedOrLeft.run({ tx, userIds });
     const events = conversations.filter(hearsOfArrivals).map(changedEvent);
     await announce(tx, this.platform.sockets, events);
   }

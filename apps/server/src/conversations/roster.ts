@@ -1,5 +1,6 @@
-import type { Person } from '@hereabouts/contracts';
+import { kindPolicies, type Person } from '@hereabouts/contracts';
 import { hidesIn, otherSide, type BlockEdge } from '../blocks/rules';
+import type { Delivery } from '../realtime/delivery';
 import type { ConversationRow } from './entities';
 import { NOBODY, withFolded, type Viewer } from './view/visibility';
 
@@ -24,6 +25,13 @@ export class Roster {
   /** Hiding goes both ways, so these are also the accounts that cannot see `userId`. */
   hiddenFrom(userId: string): ReadonlySet<string> {
     return this.hidden.get(userId) ?? NOBODY;
+  }
+
+  /** Addresses a delivery to all. Whoever is hidden from an account in `about` needs a variant. */
+  everyone(about: string[] = []): Pick<Delivery, 'userIds' | 'pulse'> {
+    const { id, kind, rosterStamp } = this.conversation;
+    const pulse = kindPolicies[kind].openToJoin ? { id, rosterStamp, about } : undefined;
+    return { userIds: this.userIds, pulse };
   }
 
   /** The others who can see what `userId` does. */

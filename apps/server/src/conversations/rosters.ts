@@ -32,6 +32,7 @@ export class Rosters {
   });
   /** Who has changed since a roster was read. A missed change only means reading all of it. */
   private readonly trails = new WeakMap<Roster, { to: number; userIds: Set<string> }>();
+  private readonly lookups = new Map<string, Promise<Roster | undefined>>();
   private readonly changes: Topic<RosterChange>;
 
   constructor(bus: Bus) {
@@ -54,6 +55,24 @@ export class Rosters {
 
   async of(manager: EntityManager, conversation: ConversationRow): Promise<Roster> {
     return found((await this.ofAll(manager, [conversation])).get(conversation.id));
+  }
+
+  /** For one who has only heard of a version: that one or a later, unless the conversation is gone. */
+  async noOlderThan(
+    manager: EntityManager,
+    { id, rosterStamp }: { id: string; rosterStamp?: number }
+  ): Promise<Roster | undefined> {
+    const cached = this.cache.get(id);
+    if (cached?.conversation.rosterStamp === rosterStamp) return cached;
+    const key = id + String(rosterStamp);
+    const lookup =
+      this.lookups.get(key) ??
+      manager
+        .query<ConversationRow[]>('SELECT * FROM conversations WHERE id = ?', [id])
+        .then(([row]) => row && this.of(manager, row))
+        .finally(() => this.lookups.delete(key));
+    this.lookups.set(key, lookup);
+    return lookup;
   }
 
   async ofAll(manager: EntityManager, rows: ConversationRow[]): Promise<Map<string, Roster>> {

@@ -69,7 +69,7 @@ export class Typing {
     this.platform.sockets.deliver([
       {
         events: [serialise(typists.length)],
-        userIds: roster.userIds,
+        ...roster.everyone(),
         variants,
         ...unlessSkimmed(conversationId),
       },

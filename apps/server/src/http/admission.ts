@@ -16,7 +16,7 @@ export class Admission {
   readonly limiter: RateLimiter;
 
   constructor(
-    private readonly authenticate: Authenticate,
+    readonly authenticate: Authenticate,
     clock: Clock,
     private readonly settings: AdmissionSettings
   ) {

@@ -1,5 +1,5 @@
 import { limits } from '@hereabouts/contracts';
-import { canSee } from '../conversations';
+import { toViewersOf } from '../conversations';
 import type { Tx } from '../db/database';
 import type { Platform } from '../service/platform';
 import { PollRow } from './entities';
@@ -44,10 +44,8 @@ export class PollUpdates {
     const { id: pollId, conversationId, roster } = poll;
     // The state as saved: another process may have counted on since, so these counts aren't final.
     const tally = tallyOf(poll);
-    sockets.send(
-      roster.userIds.filter(userId => canSee(roster.viewer(userId), poll)),
-      { type: 'poll.update', pollId, conversationId, ...tally }
-    );
+    const event = { type: 'poll.update', pollId, conversationId, ...tally } as const;
+    sockets.deliver([toViewersOf(roster, poll, event)]);
 
     const timer = setTimeout(() => {
       this.resume(pause);

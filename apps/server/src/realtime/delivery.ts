@@ -14,10 +14,21 @@ export interface Variant {
   personal?: true;
 }
 
+/** Everyone in a pulse, in few enough bytes to pass to other processes. */
+export interface PulseAudience {
+  id: string;
+  /** Saves the others a query, if they hold that version. */
+  rosterStamp?: number;
+  /** The accounts that the events show, and that a block would hide. */
+  about: string[];
+}
+
 /** Serialised events, and whose devices get them. */
 export interface Delivery {
   events: string[];
   userIds: readonly string[];
+  /** Set when `userIds` is everyone in a pulse. */
+  pulse?: PulseAudience;
   variants?: Variant[];
   /** For the devices that skim this conversation, what becomes of each event. */
   skimming?: { conversationId: string; treatments: Treatment[] };

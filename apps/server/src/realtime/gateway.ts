@@ -42,8 +42,14 @@ export class Gateway {
     stream.on('error', ignore);
     try {
       if (request.url !== '/ws') throw new Refusal('not_found');
-      const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1];
+      const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1] ?? '';
       const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
+      await this.sockets.opening.run({
+        userId: caller.userId,
+        onClose: listener => (stream.destroyed ? listener() : void stream.once('close', listener)),
+      });
+      // A session that ended meanwhile had no socket to close.
+      await this.admission.authenticate(token, 'member');
       stream.off('error', ignore);
       this.server.handleUpgrade(request, stream, head, socket => {
         this.serve(socket, new Connection(caller, socket, stream, this.counterOf(caller.userId)));

@@ -5,6 +5,7 @@ import type { Clock } from '../platform/clock';
 import { Hook } from '../platform/hook';
 import type { Connection } from './connection';
 import { writeDelivery, type Delivery } from './delivery';
+import { Relay } from './relay';
 
 const SESSION_ENDED = 4401;
 
@@ -18,23 +19,29 @@ interface Disconnection {
   reason?: SessionEnd;
 }
 
+interface Opening {
+  userId: string;
+  /** Its listener is called too if the socket never opens. */
+  onClose: (listener: () => void) => void;
+}
+
 /** Reaches members' devices, whichever process holds their sockets. */
 export class Sockets {
+  /** The socket opens only after these listeners, so before the device begins to catch up. */
+  readonly opening = new Hook<Opening>();
   readonly opened = new Hook<Connection>();
   readonly closed = new Hook<Connection>();
+  readonly relay?: Relay;
   private readonly handlers = new Map<string, Handler<ClientEvent>>();
   private readonly byUser = new Map<string, Connection[]>();
-  private readonly deliveries: Topic<Delivery[]>;
   private readonly sessionEnds: Topic<Disconnection>;
 
   constructor(
     bus: Bus,
     private readonly clock: Clock
   ) {
-    this.deliveries = bus.topic('deliveries');
-    this.deliveries.subscribe(deliveries => {
-      for (const delivery of deliveries) writeDelivery(delivery, this.byUser);
-    });
+    if (bus.peers)
+      this.relay = new Relay(bus, bus.peers, delivery => writeDelivery(delivery, this.byUser));
     this.sessionEnds = bus.topic('sessionEnds');
     this.sessionEnds.subscribe(({ userId, sessionId, reason = 'Session ended' }) => {
       for (const connection of this.byUser.get(userId) ?? []) {
@@ -65,7 +72,15 @@ export class Sockets {
   }
 
   deliver(deliveries: Delivery[]): void {
-    if (deliveries.length > 0) this.deliveries.publish(deliveries);
+    for (const delivery of deliveries) {
+      this.relay?.pass(delivery);
+      writeDelivery(delivery, this.byUser);
+    }
+  }
+
+  /** To those of their devices that this process holds. */
+  sendHere(userIds: readonly string[], event: ServerEvent): void {
+    writeDelivery({ events: [JSON.stringify(event)], userIds }, this.byUser);
   }
 
   /** Closes a session's sockets. The close frame carries `reason`. */
@@ -75,9 +90,9 @@ export class Sockets {
 
   /** Tells a member's devices or, without one, all on this process to catch up from the database. */
   resync(userId?: string): void {
-    const events = [JSON.stringify({ type: 'resync', now: this.time() } satisfies ServerEvent)];
-    if (userId) this.deliver([{ events, userIds: [userId] }]);
-    else writeDelivery({ events, userIds: [...this.byUser.keys()] }, this.byUser);
+    const event = { type: 'resync', now: this.time() } as const;
+    if (userId) this.send([userId], event);
+    else this.sendHere([...this.byUser.keys()], event);
   }
 
   /** The sockets that this process holds. */

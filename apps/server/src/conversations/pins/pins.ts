@@ -9,7 +9,7 @@ import { isOpen } from '../life';
 import type { Roster } from '../roster';
 import type { Rosters } from '../rosters';
 import type { Membership } from '../rows';
-import { fanOut } from '../send/fanOut';
+import { fanOut, toViewersOf } from '../send/fanOut';
 import { loadFacts } from '../view/facts';
 import { canSee } from '../view/visibility';
 import { pinView } from './readPins';
@@ -71,8 +71,8 @@ export class Pins {
     const { conversationId, seq } = message;
     const { affected } = await tx.manager.delete(PinRow, { conversationId, seq });
     if (!affected) return;
-    const audience = roster.userIds.filter(userId => canSee(roster.viewer(userId), message));
-    this.platform.sockets.sendOnCommit(tx, audience, { type: 'pin.removed', conversationId, seq });
+    const delivery = toViewersOf(roster, message, { type: 'pin.removed', conversationId, seq });
+    tx.afterCommit(() => this.platform.sockets.deliver([delivery]));
   }
 
   private async requirePinnable(

@@ -21,8 +21,10 @@ export interface Broadcast {
 
 /** Serialises each message once for the crowd, and once more for each distinct other view. */
 export function fanOut(roster: Roster, broadcasts: Broadcast[]): Delivery {
+  const { userIds, pulse } = roster.everyone(broadcasts.flatMap(accountsShown));
   return {
-    userIds: roster.userIds,
+    userIds,
+    pulse,
     events: broadcasts.map(broadcast => serialise(broadcast, BYSTANDER)),
     variants: broadcasts.flatMap((broadcast, index) => variantsOf(roster, broadcast, index)),
     skimming: {
@@ -32,17 +34,35 @@ export function fanOut(roster: Roster, broadcasts: Broadcast[]): Delivery {
   };
 }
 
+/** One event about a message, for all who can see that message. */
+export function toViewersOf(
+  roster: Roster,
+  message: Parameters<typeof canSee>[1],
+  event: ServerEvent
+): Delivery {
+  const unseeing = [...roster.hiddenFrom(message.senderId), ...roster.latecomers].filter(
+    userId => !canSee(roster.viewer(userId), message)
+  );
+  return {
+    ...roster.everyone([message.senderId]),
+    events: [JSON.stringify(event)],
+    variants: [{ userIds: unseeing, index: 0, event: null }],
+  };
+}
+
+function accountsShown({ facts: { row, quoted }, actorId }: Broadcast): string[] {
+  return [row.senderId, quoted?.row.senderId, actorId].filter(userId => userId !== undefined);
+}
+
 function serialise(broadcast: Broadcast, viewer: Viewer): string {
   return JSON.stringify(broadcast.toEvent(messageView(broadcast.facts, viewer), viewer));
 }
 
 /** The few who may not see a message as a bystander does. */
-function involvedIn(roster: Roster, { facts, actorId }: Broadcast): Set<string> {
-  const { row, quoted, reactions } = facts;
-  const authors = [row.senderId, ...(reactions?.emojiOf.keys() ?? [])];
-  if (actorId) authors.push(actorId);
+function involvedIn(roster: Roster, broadcast: Broadcast): Set<string> {
+  const authors = [...accountsShown(broadcast), ...(broadcast.facts.reactions?.emojiOf.keys() ?? [])];
   const involved = new Set([...authors, ...roster.latecomers]);
-  for (const author of quoted ? [...authors, quoted.row.senderId] : authors) {
+  for (const author of authors) {
     for (const userId of roster.hiddenFrom(author)) involved.add(userId);
   }
   return involved;

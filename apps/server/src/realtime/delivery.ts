@@ -2,12 +2,23 @@ import type { Connection } from './connection';
 import { encodeFrame } from './frames';
 import type { Skim, Treatment } from './skim';
 
+/** Serialised only if somebody gets it. Most senders have no second device to tell. */
+export class LazyEvent {
+  private json?: string;
+
+  constructor(private readonly serialise: () => string) {}
+
+  toJSON(): string {
+    return (this.json ??= this.serialise());
+  }
+}
+
 /** Some members' own version of one event of a delivery. */
 export interface Variant {
   userIds: string[];
   index: number;
   /** Null hides the event from them. */
-  event: string | null;
+  event: string | LazyEvent | null;
   /** A connection that needs no copy. */
   except?: string;
   /** It is from them or for them, so it waits for no digest. */
@@ -54,21 +65,22 @@ export function writeDelivery(
   { events, userIds, variants = [], skimming, only, except }: Delivery,
   connectionsByUser: ReadonlyMap<string, Connection[]>
 ): void {
-  const frames = new Map<string, Buffer>();
-  function frameOf(event: string): Buffer {
-    let frame = frames.get(event);
-    if (!frame) frames.set(event, (frame = encodeFrame(event)));
+  const frames = new Map<Variant | number, Buffer>();
+  function frameOf(event: string, key: Variant | number): Buffer {
+    let frame = frames.get(key);
+    if (!frame) frames.set(key, (frame = encodeFrame(event)));
     return frame;
   }
 
   function writeOwn(connection: Connection, own?: Variant[], skim?: Skim): void {
     events.forEach((common, index) => {
       const variant = own?.[index];
-      const event = variant ? variant.event : common;
-      if (event === null) return;
+      if (variant?.except === connection.id) return skim?.flush();
+      const version = variant ? variant.event : common;
+      if (version === null) return;
+      const event = typeof version === 'string' ? version : version.toJSON();
       const treatment = variant?.personal ? 'send' : (skimming?.treatments[index] ?? 'send');
-      if (skim && !skim.admits(event, treatment)) return;
-      if (variant?.except !== connection.id) connection.write(frameOf(event));
+      if (!skim || skim.admits(event, treatment)) connection.write(frameOf(event, variant ?? index));
     });
   }
 

@@ -1,5 +1,5 @@
 import type { Message, ServerEvent } from '@hereabouts/contracts';
-import type { Delivery, Variant } from '../../realtime/delivery';
+import { LazyEvent, type Delivery, type Variant } from '../../realtime/delivery';
 import type { Treatment } from '../../realtime/skim';
 import { addresseesOf } from '../mentions/storedMentions';
 import type { Roster } from '../roster';
@@ -82,7 +82,7 @@ function variantsOf(roster: Roster, broadcast: Broadcast, index: number): Varian
     const variant = variants.get(view) ?? {
       userIds: [],
       index,
-      event: canSee(viewer, row) ? serialise(broadcast, viewer) : null,
+      event: canSee(viewer, row) ? new LazyEvent(() => serialise(broadcast, viewer)) : null,
       except: isSender ? broadcast.connectionId : undefined,
       personal: singledOut.includes(userId) || undefined,
     };

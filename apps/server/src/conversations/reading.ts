@@ -9,6 +9,7 @@ import type { Rosters } from './rosters';
 import { SELECT_ALL_MEMBERSHIPS, type Membership } from './rows';
 
 const MAX_BATCH = 512;
+const GATHER_MS = 100;
 
 interface ReadReport {
   conversationId: string;
@@ -40,6 +41,7 @@ function whereMemberships(reports: ReadReport[]): [string, string[]] {
 export class Reading {
   private readonly lane = new Lane<Pending>({
     maxBatch: MAX_BATCH,
+    gatherMs: GATHER_MS,
     keyOf: membershipKey,
     commit: (batch, lock) => this.settle(batch, lock),
     fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
@@ -100,11 +102,13 @@ export class Reading {
     if (moves.length === 0) return;
     const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
     await this.store(moves, lock);
+    // Both kinds of event are sent in one turn, so that they share a write to each socket.
+    const announceAllRead = await this.allRead.prepare([...rosters.values()]);
     for (const move of moves) {
       const isPrivate = memberships.get(membershipKey(move))?.requestFrom;
       this.announce(move, isPrivate ? undefined : rosters.get(move.conversationId));
     }
-    await this.allRead.announce([...rosters.values()]);
+    announceAllRead();
   }
 
   private async store(moves: ReadReport[], lock: LockClause): Promise<void> {

@@ -11,6 +11,8 @@ export class RowsBusy extends Error {
 
 interface LaneWork<Item> {
   maxBatch: number;
+  /** For work that is in no hurry: while items keep coming, the time for which a batch gathers. */
+  gatherMs?: number;
   /** Names the row that an item needs locked. Items with the same key keep their order. */
   keyOf(item: Item): string;
   /** Locks the batch's rows with `lock`, stores it and answers its items. */
@@ -21,7 +23,7 @@ interface LaneWork<Item> {
 const RETRY_MS = 10;
 
 /**
- * Commits what has gathered, one batch at a time. With no timer, a lone item waits for nothing.
+ * Commits what has gathered, one batch at a time. A lone item waits for nothing.
  * A batch never waits for a lock either: items whose row is busy are set aside, and the rest go on.
  */
 export class Lane<Item> {
@@ -54,7 +56,11 @@ export class Lane<Item> {
     while (this.queue.length > 0) {
       const batch = this.setAside(this.queue.splice(0, this.work.maxBatch));
       const busyKeys = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
-      if (!busyKeys) continue;
+      if (!busyKeys) {
+        const { gatherMs, maxBatch } = this.work;
+        if (gatherMs && this.queue.length > 0 && this.queue.length < maxBatch) await sleep(gatherMs);
+        continue;
+      }
       const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));
       for (const [key, items] of busy) this.aside.set(key, items);
       this.queue = this.setAside(batch).concat(this.queue);

@@ -13,14 +13,19 @@ export class AllRead {
     });
   }
 
-  /** Call it after the commit: of two readers on different processes, the later then sees both. */
-  async announce(rosters: Roster[]): Promise<void> {
+  /**
+   * Gives a function that tells them. Call it after the commit: of two readers on different
+   * processes, the later then sees both.
+   */
+  async prepare(rosters: Roster[]): Promise<() => void> {
     const ofSeveral = rosters.filter(
       ({ conversation }) => !kindPolicies[conversation.kind].hasPeer
     );
     const ids = ofSeveral.map(({ conversation }) => conversation.id);
     const positions = await readPositions(this.platform.db.manager, ids);
-    for (const roster of ofSeveral) this.tell(roster, positions.get(roster.conversation.id) ?? []);
+    return () => {
+      for (const roster of ofSeveral) this.tell(roster, positions.get(roster.conversation.id) ?? []);
+    };
   }
 
   private tell(roster: Roster, positions: Position[]): void {

@@ -1,6 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:tls';
-import { conversationEndpoints, deviceEndpoints, HOUR_MS, meEndpoints } from '@hereabouts/contracts';
+import {
+  conversationEndpoints,
+  deviceEndpoints,
+  HOUR_MS,
+  meEndpoints,
+} from '@hereabouts/contracts';
 import { Redis } from 'ioredis';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
@@ -119,7 +124,12 @@ test('a subject reaches only its followers, in order with all else', async () =>
   });
   await others[0].follow('odd');
   for (const number of [1, 2, 3, 4]) teller.tell('numbers', number, number % 2 ? 'odd' : undefined);
-  await expect.poll(() => heard).toEqual([[1, 2, 3, 4], [2, 4]]);
+  await expect
+    .poll(() => heard)
+    .toEqual([
+      [1, 2, 3, 4],
+      [2, 4],
+    ]);
   for (const bus of buses.splice(-3)) bus.close();
 });
 

@@ -21,7 +21,8 @@ export async function announce(
   const deliveries = events.map((event): Delivery => {
     const userIds = audiences.get(event.conversationId) ?? [];
     // Only a pulse can be a crowd. Once it is gone, no other process can look up who was in it.
-    const isCrowd = userIds.length > limits.conversation.crowd && event.type !== 'conversation.gone';
+    const isCrowd =
+      userIds.length > limits.conversation.crowd && event.type !== 'conversation.gone';
     return {
       events: [JSON.stringify(event)],
       userIds,

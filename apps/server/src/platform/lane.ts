@@ -58,7 +58,8 @@ export class Lane<Item> {
       const busyKeys = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
       if (!busyKeys) {
         const { gatherMs, maxBatch } = this.work;
-        if (gatherMs && this.queue.length > 0 && this.queue.length < maxBatch) await sleep(gatherMs);
+        if (gatherMs && this.queue.length > 0 && this.queue.length < maxBatch)
+          await sleep(gatherMs);
         continue;
       }
       const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));

@@ -80,7 +80,8 @@ export function writeDelivery(
       if (version === null) return;
       const event = typeof version === 'string' ? version : version.toJSON();
       const treatment = variant?.personal ? 'send' : (skimming?.treatments[index] ?? 'send');
-      if (!skim || skim.admits(event, treatment)) connection.write(frameOf(event, variant ?? index));
+      if (!skim || skim.admits(event, treatment))
+        connection.write(frameOf(event, variant ?? index));
     });
   }
 

@@ -42,7 +42,8 @@ export class Gateway {
     stream.on('error', ignore);
     try {
       if (request.url !== '/ws') throw new Refusal('not_found');
-      const token = /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1] ?? '';
+      const token =
+        /^bearer *, *(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1] ?? '';
       const caller = await this.admission.admitCaller(request, 'socket', token, 'member');
       await this.sockets.opening.run({
         userId: caller.userId,

@@ -24,7 +24,8 @@ export class AllRead {
     const ids = ofSeveral.map(({ conversation }) => conversation.id);
     const positions = await readPositions(this.platform.db.manager, ids);
     return () => {
-      for (const roster of ofSeveral) this.tell(roster, positions.get(roster.conversation.id) ?? []);
+      for (const roster of ofSeveral)
+        this.tell(roster, positions.get(roster.conversation.id) ?? []);
     };
   }
 

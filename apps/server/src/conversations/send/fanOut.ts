@@ -60,7 +60,10 @@ function serialise(broadcast: Broadcast, viewer: Viewer): string {
 
 /** The few who may not see a message as a bystander does. */
 function involvedIn(roster: Roster, broadcast: Broadcast): Set<string> {
-  const authors = [...accountsShown(broadcast), ...(broadcast.facts.reactions?.emojiOf.keys() ?? [])];
+  const authors = [
+    ...accountsShown(broadcast),
+    ...(broadcast.facts.reactions?.emojiOf.keys() ?? []),
+  ];
   const involved = new Set([...authors, ...roster.latecomers]);
   for (const author of authors) {
     for (const userId of roster.hiddenFrom(author)) involved.add(userId);

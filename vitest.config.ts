@@ -3,8 +3,8 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 import { reactNativeWeb } from './dev/preview/reactNativeWeb.ts';
 import { chromiumLaunchOptions } from './test/chromium.ts';
 
-// These need programs beyond MySQL and Chromium, so they have a script of their own.
-const exclude = [...defaultExclude, '**/*.services.test.ts'];
+// These need a build, or programs beyond MySQL and Chromium, so they have scripts of their own.
+const exclude = [...defaultExclude, '**/*.{services,phone}.test.ts'];
 
 const NEED_MYSQL = ['{apps/server,dev/server,dev/town}/**/*.test.ts'];
 

@@ -1,17 +1,25 @@
 // `npm run check:phone`: as much of a release build as can be checked without a phone SDK.
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { mkdirSync, rmSync } from 'node:fs';
 import { listLinkedLibraries, listNativeLibraries } from './autolinking';
 import { PLATFORMS, type Platform } from './cli';
-import { buildReleaseBundle } from './releaseBundle';
+import { runCodegen } from './codegen';
+import { BUILD_DIR } from './paths';
+import { buildReleaseBundle, SERVER_URL } from './releaseBundle';
 import { findStraySources } from './straySources';
 
-const SERVER_URL = 'https://hereabouts.example';
+/** What our own Kotlin and Objective-C build on. */
+const GENERATED = {
+  android: ['NativeBackgroundAndroidSpec.java', 'NativePhotoCacheSpec.java'],
+  ios: ['HereaboutsSpec.h'],
+};
 
-function check(platform: Platform, outDir: string): void {
-  const { sources, bytecode } = buildReleaseBundle(platform, SERVER_URL, outDir);
+function check(platform: Platform): void {
+  const generated = runCodegen(platform);
+  const missing = GENERATED[platform].filter(file => !generated.includes(file));
+  assert(missing.length === 0, `${platform}: codegen did not write ${missing.join(', ')}`);
+
+  const { sources, bytecode } = buildReleaseBundle(platform);
   assert(sources.includes('apps/mobile/src/App.tsx'), `${platform}: the source map lacks the app`);
   assert(bytecode.includes(SERVER_URL), `${platform}: the bytecode lacks the server's address`);
 
@@ -29,9 +37,6 @@ function check(platform: Platform, outDir: string): void {
   );
 }
 
-const outDir = mkdtempSync(path.join(tmpdir(), 'hereabouts-phone-'));
-try {
-  for (const platform of PLATFORMS) check(platform, outDir);
-} finally {
-  rmSync(outDir, { recursive: true });
-}
+rmSync(BUILD_DIR, { recursive: true, force: true });
+mkdirSync(BUILD_DIR);
+for (const platform of PLATFORMS) check(platform);

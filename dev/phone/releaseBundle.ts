@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { reactNative, type Platform } from './cli';
-import { ROOT_DIR } from './paths';
+import { BUILD_DIR, ROOT_DIR } from './paths';
 
 export interface ReleaseBundle {
   /** Every file that its source map names, relative to the repository. */
@@ -14,6 +14,9 @@ interface IndexedSourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
+/** No such server exists. The native host sends its requests to the test's own. */
+export const SERVER_URL = 'https://hereabouts.example';
+
 const HERMESC = path.join(
   ROOT_DIR,
   'node_modules/hermes-compiler/hermesc',
@@ -21,13 +24,11 @@ const HERMESC = path.join(
   'hermesc'
 );
 
+export const bundleFile = (platform: Platform): string => path.join(BUILD_DIR, `${platform}.js`);
+
 /** Runs Metro and then the Hermes compiler, as Gradle and Xcode do for a release. */
-export function buildReleaseBundle(
-  platform: Platform,
-  serverUrl: string,
-  outDir: string
-): ReleaseBundle {
-  const out = path.join(outDir, platform);
+export function buildReleaseBundle(platform: Platform): ReleaseBundle {
+  const out = path.join(BUILD_DIR, platform);
   reactNative(
     [
       'bundle',
@@ -35,13 +36,13 @@ export function buildReleaseBundle(
       '--entry-file=index.js',
       '--dev=false',
       '--minify=false',
-      `--bundle-output=${out}.js`,
+      `--bundle-output=${bundleFile(platform)}`,
       `--sourcemap-output=${out}.map`,
       `--assets-dest=${out}`,
     ],
-    { HEREABOUTS_SERVER_URL: serverUrl }
+    { HEREABOUTS_SERVER_URL: SERVER_URL }
   );
-  execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${out}.hbc`, `${out}.js`]);
+  execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${out}.hbc`, bundleFile(platform)]);
 
   const map = JSON.parse(readFileSync(`${out}.map`, 'utf8')) as IndexedSourceMap;
   const files = map.sections.flatMap(section => section.map.sources);

@@ -4,7 +4,10 @@ import path from 'node:path';
 import type { Platform } from './cli';
 import { APP_DIR, BUILD_DIR, ROOT_DIR } from './paths';
 
-const CODEGEN = path.join(ROOT_DIR, 'node_modules/react-native/scripts/generate-codegen-artifacts.js');
+const CODEGEN = path.join(
+  ROOT_DIR,
+  'node_modules/react-native/scripts/generate-codegen-artifacts.js'
+);
 
 /** Writes the native half of every spec, the app's and its libraries'. Returns the files' names. */
 export function runCodegen(platform: Platform): string[] {

@@ -33,8 +33,18 @@ export class Fabric {
   private readonly mounted = new Set<number>();
 
   readonly uiManager = {
-    createNode: (tag: number, name: string, _root: number, props: Props | null, handle: object): View => ({
-      tag, name, props: props ?? {}, children: [], handle,
+    createNode: (
+      tag: number,
+      name: string,
+      _root: number,
+      props: Props | null,
+      handle: object
+    ): View => ({
+      tag,
+      name,
+      props: props ?? {},
+      children: [],
+      handle,
     }),
     cloneNodeWithNewChildren: (view: View): View => ({ ...view, children: [] }),
     cloneNodeWithNewProps: (view: View, props: Props): View => ({
@@ -90,7 +100,8 @@ export class Fabric {
       const [width, height] = sizeOf(view);
       const frame = { x: 0, y: 0, width, height };
       if (view.props.onLayout) this.send(view, 'topLayout', { layout: frame });
-      if (view.name === 'RNCSafeAreaProvider') this.send(view, 'topInsetsChange', { frame, insets: INSETS });
+      if (view.name === 'RNCSafeAreaProvider')
+        this.send(view, 'topInsetsChange', { frame, insets: INSETS });
     }
   }
 }

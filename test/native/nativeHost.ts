@@ -33,7 +33,8 @@ export class NativeHost {
   private readonly calls: { method: string; args: unknown[] }[] = [];
   private readonly onProblem = (problem: string): void => void this.problems.push(problem);
   private readonly runtime = new Runtime(this.onProblem);
-  private readonly emit: Emit = (...args) => this.runtime.call('RCTDeviceEventEmitter', 'emit', ...args);
+  private readonly emit: Emit = (...args) =>
+    this.runtime.call('RCTDeviceEventEmitter', 'emit', ...args);
   private readonly fabric = new Fabric();
   readonly screen = new Screen(this.fabric, () => this.throwIfBroken());
   private readonly network: Network;
@@ -58,7 +59,8 @@ export class NativeHost {
       ...disk.modules,
       ...tray.modules,
     };
-    const onCall = (method: string, args: unknown[]): void => void this.calls.push({ method, args });
+    const onCall = (method: string, args: unknown[]): void =>
+      void this.calls.push({ method, args });
     this.runtime.load(bundleFile(platform), {
       ...animationGlobals,
       nativeModuleProxy: createRegistry({ platform, standIns, onCall, onProblem }),
@@ -86,7 +88,14 @@ export class NativeHost {
     const detail = { notification, input, pressAction: { id: button ?? 'default' } };
     const event = { type: button ? ACTION_PRESS : PRESS, detail };
     if (this.phone.platform === 'ios') this.emit(`${NOTIFEE_EVENT}-background`, event);
-    else this.runtime.call('AppRegistry', 'startHeadlessTask', ++this.lastTaskId, NOTIFEE_EVENT, event);
+    else
+      this.runtime.call(
+        'AppRegistry',
+        'startHeadlessTask',
+        ++this.lastTaskId,
+        NOTIFEE_EVENT,
+        event
+      );
   }
 
   /** The arguments of each call so far to a native method, such as `InCallManager.start`. */

@@ -62,7 +62,9 @@ async function notified(tray: Tray, body: string) {
 }
 
 async function ring(caller: Member, conversationId: string, tray: Tray) {
-  expect(await tell(caller.socket, { type: 'call.invite', conversationId, media: 'audio' })).toBe('ok');
+  expect(await tell(caller.socket, { type: 'call.invite', conversationId, media: 'audio' })).toBe(
+    'ok'
+  );
   return notified(tray, 'Incoming voice call');
 }
 
@@ -81,7 +83,10 @@ const PAYLOADS = {
       category: 'call',
       loopSound: true,
       fullScreenAction: { launchActivity: 'default' },
-      actions: [{ title: 'Decline' }, { title: 'Accept', pressAction: { launchActivity: 'default' } }],
+      actions: [
+        { title: 'Decline' },
+        { title: 'Accept', pressAction: { launchActivity: 'default' } },
+      ],
     },
   },
   ios: {
@@ -91,46 +96,55 @@ const PAYLOADS = {
   },
 };
 
-test.each(PLATFORMS)('%s: signs in, writes in a pulse nearby, and notifies of a message and a call', async platform => {
-  const { phone, app, tray, sam, noor } = await signedUp(platform);
-  const { screen } = app;
-  const pulse = await startPulse(noor, { ...phone.position, title: 'Taco truck queue' });
+test.each(PLATFORMS)(
+  '%s: signs in, writes in a pulse nearby, and notifies of a message and a call',
+  async platform => {
+    const { phone, app, tray, sam, noor } = await signedUp(platform);
+    const { screen } = app;
+    const pulse = await startPulse(noor, { ...phone.position, title: 'Taco truck queue' });
 
-  await screen.press('Pulse Around Me');
-  await screen.press('Taco truck queue');
-  await screen.press('Join');
-  await screen.type('Message', 'How long is the wait?');
-  await screen.press('Send');
-  await expect.poll(() => textsOf(noor, pulse.id)).toContain('How long is the wait?');
+    await screen.press('Pulse Around Me');
+    await screen.press('Taco truck queue');
+    await screen.press('Join');
+    await screen.type('Message', 'How long is the wait?');
+    await screen.press('Send');
+    await expect.poll(() => textsOf(noor, pulse.id)).toContain('How long is the wait?');
 
-  const conversationId = await acceptedChat(noor, sam);
-  app.setAppState('background');
-  await noor.socket.say(conversationId, '<b>Gate 4</b>');
-  const expected = PAYLOADS[platform];
-  const message = await notified(tray, expected.body);
-  expect(message).toMatchObject({ title: 'Noor Haddad', [platform]: expected.message });
-  // The pulse's fade warning.
-  await expect
-    .poll(() => app.callsTo('NotifeeApiModule.createTriggerNotification').at(-1)?.[1])
-    .toMatchObject({ alarmManager: { type: SET_AND_ALLOW_WHILE_IDLE } });
+    const conversationId = await acceptedChat(noor, sam);
+    app.setAppState('background');
+    await noor.socket.say(conversationId, '<b>Gate 4</b>');
+    const expected = PAYLOADS[platform];
+    const message = await notified(tray, expected.body);
+    expect(message).toMatchObject({ title: 'Noor Haddad', [platform]: expected.message });
+    // The pulse's fade warning.
+    await expect
+      .poll(() => app.callsTo('NotifeeApiModule.createTriggerNotification').at(-1)?.[1])
+      .toMatchObject({ alarmManager: { type: SET_AND_ALLOW_WHILE_IDLE } });
 
-  const call = await ring(noor, conversationId, tray);
-  const { callId } = await noor.socket.next('call.ringing');
-  expect(call).toMatchObject({ title: 'Noor Haddad', data: { callId }, [platform]: expected.call });
-  app.pressNotification(call, 'decline');
-  await noor.socket.next('call.ended', ({ reason }) => reason === 'declined');
+    const call = await ring(noor, conversationId, tray);
+    const { callId } = await noor.socket.next('call.ringing');
+    expect(call).toMatchObject({
+      title: 'Noor Haddad',
+      data: { callId },
+      [platform]: expected.call,
+    });
+    app.pressNotification(call, 'decline');
+    await noor.socket.next('call.ended', ({ reason }) => reason === 'declined');
 
-  app.pressNotification(message);
-  app.setAppState('active');
-  await screen.see('Hello');
-});
+    app.pressNotification(message);
+    app.setAppState('active');
+    await screen.see('Hello');
+  }
+);
 
 test('android: with no screen mounted, it gets a message, declines a call, marks read and replies', async () => {
   const { phone, app, tray, sam, noor } = await signedUp('android');
   const conversationId = await acceptedChat(noor, sam);
   await app.screen.press('Stay connected');
   await app.screen.press('Battery settings');
-  await expect.poll(() => app.callsTo('NotifeeApiModule.openBatteryOptimizationSettings')).toHaveLength(1);
+  await expect
+    .poll(() => app.callsTo('NotifeeApiModule.openBatteryOptimizationSettings'))
+    .toHaveLength(1);
   app.kill();
 
   const service = newProcess(phone);

@@ -34,7 +34,8 @@ export class Runtime {
       RN$Bridgeless: true,
       RN$registerCallableModule: (name: string, factory: () => CallableModule) =>
         this.callableModules.set(name, factory),
-      nativeLoggingHook: (line: string, level: number) => level >= ERROR_LEVEL && this.onProblem(line),
+      nativeLoggingHook: (line: string, level: number) =>
+        level >= ERROR_LEVEL && this.onProblem(line),
       setTimeout: (...args: Parameters<typeof setTimeout>) => this.track(setTimeout(...args)),
       setInterval: (...args: Parameters<typeof setInterval>) => this.track(setInterval(...args)),
       requestAnimationFrame: (draw: (time: number) => void) =>

@@ -8,7 +8,10 @@ const LOOK_EVERY_MS = 50;
 export class Screen {
   private edits = 0;
 
-  constructor(private readonly fabric: Fabric, private readonly throwIfBroken: () => void) {}
+  constructor(
+    private readonly fabric: Fabric,
+    private readonly throwIfBroken: () => void
+  ) {}
 
   text(within?: View): string {
     const texts = this.fabric.viewsIn(within).filter(({ name }) => name === 'RCTRawText');
@@ -35,9 +38,15 @@ export class Screen {
   /** The last, since later screens and sheets lie over earlier ones. */
   private async find(label: string, isWanted: (view: View) => boolean): Promise<View> {
     const nameOf = (view: View): string => String(view.props.accessibilityLabel ?? this.text(view));
-    for (const giveUpAt = Date.now() + PATIENCE_MS; Date.now() < giveUpAt; await sleep(LOOK_EVERY_MS)) {
+    for (
+      const giveUpAt = Date.now() + PATIENCE_MS;
+      Date.now() < giveUpAt;
+      await sleep(LOOK_EVERY_MS)
+    ) {
       this.throwIfBroken();
-      const found = this.fabric.viewsIn().findLast(view => isWanted(view) && nameOf(view).includes(label));
+      const found = this.fabric
+        .viewsIn()
+        .findLast(view => isWanted(view) && nameOf(view).includes(label));
       if (found) return found;
     }
     throw new Error(`"${label}" is not on the screen, which says: ${this.text()}`);

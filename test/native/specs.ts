@@ -46,16 +46,23 @@ export function findSpecFiles(platform: Platform): Map<string, string | null> {
   const specs = new Map<string, string | null>();
   for (const file of folders.flatMap(listSpecFiles)) {
     const name = MODULE_NAME.exec(readFileSync(file, 'utf8'))?.[1];
-    if (name) specs.set(name, OTHER_PLATFORM[platform].test(file) ? (specs.get(name) ?? null) : file);
+    if (name)
+      specs.set(name, OTHER_PLATFORM[platform].test(file) ? (specs.get(name) ?? null) : file);
   }
   return specs;
 }
 
 function describe({ name, optional, typeAnnotation }: NativeModulePropertyShape): SpecMethod {
   const { params, returnTypeAnnotation } =
-    typeAnnotation.type === 'NullableTypeAnnotation' ? typeAnnotation.typeAnnotation : typeAnnotation;
+    typeAnnotation.type === 'NullableTypeAnnotation'
+      ? typeAnnotation.typeAnnotation
+      : typeAnnotation;
   const callsBack = params.some(param => param.typeAnnotation.type === 'FunctionTypeAnnotation');
-  return { name, optional, givesNothing: returnTypeAnnotation.type === 'VoidTypeAnnotation' && !callsBack };
+  return {
+    name,
+    optional,
+    givesNothing: returnTypeAnnotation.type === 'VoidTypeAnnotation' && !callsBack,
+  };
 }
 
 /** Reads a spec with the parser that React Native's codegen uses. */

@@ -12,8 +12,12 @@ export const animationGlobals = {
 };
 
 const endsAtOnce = {
-  startAnimatingNode: (_id: number, _node: number, _config: object, end: (result: object) => void) =>
-    setImmediate(end, { finished: true }),
+  startAnimatingNode: (
+    _id: number,
+    _node: number,
+    _config: object,
+    end: (result: object) => void
+  ) => setImmediate(end, { finished: true }),
   getValue: (_node: number, answer: (value: number) => void) => answer(0),
 };
 

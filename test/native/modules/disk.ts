@@ -17,23 +17,33 @@ export class Disk {
 
   readonly modules: StandIns = {
     RNKeychainManager: {
-      getGenericPasswordForOptions: async ({ service }: KeychainOptions) => this.keychain.get(service) ?? false,
-      setGenericPasswordForOptions: async (options: KeychainOptions, username: string, password: string) =>
-        void this.keychain.set(options.service, { ...options, username, password }),
-      resetGenericPasswordForOptions: async ({ service }: KeychainOptions) => this.keychain.delete(service),
+      getGenericPasswordForOptions: async ({ service }: KeychainOptions) =>
+        this.keychain.get(service) ?? false,
+      setGenericPasswordForOptions: async (
+        options: KeychainOptions,
+        username: string,
+        password: string
+      ) => void this.keychain.set(options.service, { ...options, username, password }),
+      resetGenericPasswordForOptions: async ({ service }: KeychainOptions) =>
+        this.keychain.delete(service),
     },
     RNAsyncStorage: {
       getValues: async (name: string, keys: string[]) =>
         keys.map(key => ({ key, value: this.open(name).get(key) ?? null })),
       setValues: async (name: string, entries: Entry[]) =>
         entries.forEach(({ key, value }) => this.open(name).set(key, value)),
-      removeValues: async (name: string, keys: string[]) => keys.forEach(key => this.open(name).delete(key)),
+      removeValues: async (name: string, keys: string[]) =>
+        keys.forEach(key => this.open(name).delete(key)),
       getKeys: async (name: string) => [...this.open(name).keys()],
       clearStorage: async (name: string) => this.open(name).clear(),
     },
     // Every folder is there, and empty.
     FileAccess: {
-      getConstants: () => ({ CacheDir: '/cache', DocumentDir: '/documents', LibraryDir: '/library' }),
+      getConstants: () => ({
+        CacheDir: '/cache',
+        DocumentDir: '/documents',
+        LibraryDir: '/library',
+      }),
       exists: async () => true,
       ls: async () => [],
     },

@@ -17,7 +17,11 @@ export function locationModules({ lat, lng }: Position): StandIns {
     },
     RNFusedLocation: {
       requestAuthorization: async () => grant('ios.permission.LOCATION_WHEN_IN_USE'),
-      getCurrentPosition(_options: object, answer: (fix: object) => void, refuse: (error: object) => void) {
+      getCurrentPosition(
+        _options: object,
+        answer: (fix: object) => void,
+        refuse: (error: object) => void
+      ) {
         if (granted.size === 0) refuse({ code: 1, message: 'Location permission not granted.' });
         else answer({ coords: { latitude: lat, longitude: lng, accuracy: 8 } });
       },

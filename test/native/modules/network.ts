@@ -22,8 +22,13 @@ export class Network {
 
   modulesFor(platform: Platform): StandIns {
     const sendRequest = {
-      android: (method: string, url: string, id: number, headers: [string, string][], data: object) =>
-        void this.request(id, { method, url, headers, data }),
+      android: (
+        method: string,
+        url: string,
+        id: number,
+        headers: [string, string][],
+        data: object
+      ) => void this.request(id, { method, url, headers, data }),
       ios: (request: NativeRequest, tellId: (id: number) => void) => {
         tellId(++this.lastRequestId);
         void this.request(this.lastRequestId, request);
@@ -33,9 +38,11 @@ export class Network {
       Networking: { sendRequest },
       BlobModule: { getConstants: () => ({}) },
       WebSocketModule: {
-        connect: (url: string, protocols: string[], _options: object, id: number) => this.connect(id, url, protocols),
+        connect: (url: string, protocols: string[], _options: object, id: number) =>
+          this.connect(id, url, protocols),
         send: (message: string, id: number) => this.sockets.get(id)?.send(message),
-        close: (code: number, reason: string, id: number) => this.sockets.get(id)?.close(code, reason),
+        close: (code: number, reason: string, id: number) =>
+          this.sockets.get(id)?.close(code, reason),
       },
     };
   }
@@ -68,8 +75,12 @@ export class Network {
     const socket = new WebSocket(this.resolve(url), protocols);
     this.sockets.set(id, socket);
     socket.on('open', () => this.emit('websocketOpen', { id, protocol: socket.protocol }));
-    socket.on('message', data => this.emit('websocketMessage', { id, type: 'text', data: String(data) }));
-    socket.on('close', (code, reason) => this.emit('websocketClosed', { id, code, reason: String(reason) }));
+    socket.on('message', data =>
+      this.emit('websocketMessage', { id, type: 'text', data: String(data) })
+    );
+    socket.on('close', (code, reason) =>
+      this.emit('websocketClosed', { id, code, reason: String(reason) })
+    );
     socket.on('error', ({ message }) => this.emit('websocketFailed', { id, message }));
   }
 }

@@ -11,14 +11,26 @@ const answerNo = (answer: (enabled: boolean) => void): void => answer(false);
 
 const OF_ONE_PLATFORM: Record<Platform, StandIns> = {
   android: {
-    PlatformConstants: { getConstants: () => ({ reactNativeVersion, Version: 37, Manufacturer: 'Google', Model: 'Pixel 9' }) },
+    PlatformConstants: {
+      getConstants: () => ({
+        reactNativeVersion,
+        Version: 37,
+        Manufacturer: 'Google',
+        Model: 'Pixel 9',
+      }),
+    },
     IntentAndroid: { getInitialURL: async () => null },
     AccessibilityInfo: { isReduceMotionEnabled: answerNo, isTouchExplorationEnabled: answerNo },
   },
   ios: {
-    PlatformConstants: { getConstants: () => ({ reactNativeVersion, osVersion: '26.0', interfaceIdiom: 'phone' }) },
+    PlatformConstants: {
+      getConstants: () => ({ reactNativeVersion, osVersion: '26.0', interfaceIdiom: 'phone' }),
+    },
     LinkingManager: { getInitialURL: async () => null },
-    AccessibilityManager: { getCurrentReduceMotionState: answerNo, getCurrentVoiceOverState: answerNo },
+    AccessibilityManager: {
+      getCurrentReduceMotionState: answerNo,
+      getCurrentVoiceOverState: answerNo,
+    },
     AccessibilityInfo: null,
   },
 };
@@ -41,13 +53,24 @@ export function systemModules({ platform, appState, onProblem }: SystemOptions):
     DeviceInfo: { getConstants: () => ({ Dimensions: { window: display, screen: display } }) },
     ExceptionsManager: { reportException: ({ message }: Error) => onProblem(message) },
     I18nManager: { getConstants: () => ({ isRTL: false }) },
-    KeyboardController: { getConstants: () => ({ keyboardBorderRadius: 0 }), viewPositionInWindow: async () => ({ x: 0, y: 0, ...WINDOW }) },
-    NativeIdleCallbacksCxx: { requestIdleCallback: setImmediate, cancelIdleCallback: clearImmediate },
+    KeyboardController: {
+      getConstants: () => ({ keyboardBorderRadius: 0 }),
+      viewPositionInWindow: async () => ({ x: 0, y: 0, ...WINDOW }),
+    },
+    NativeIdleCallbacksCxx: {
+      requestIdleCallback: setImmediate,
+      cancelIdleCallback: clearImmediate,
+    },
     NativeMicrotasksCxx: { queueMicrotask },
-    NativePerformanceCxx: { now: () => performance.now(), timeOrigin: () => performance.timeOrigin },
+    NativePerformanceCxx: {
+      now: () => performance.now(),
+      timeOrigin: () => performance.timeOrigin,
+    },
     RNCNetInfo: { getCurrentState: async () => ({ type: 'wifi', isConnected: true }) },
     RNCSafeAreaContext: { getConstants: () => ({}) },
-    RNGetRandomValues: { getRandomBase64: (count: number) => randomBytes(count).toString('base64') },
+    RNGetRandomValues: {
+      getRandomBase64: (count: number) => randomBytes(count).toString('base64'),
+    },
     RNLocalize: { getCountry: () => 'GB', uses24HourClock: () => true },
     SourceCode: { getConstants: () => ({ scriptURL: 'file:///main.jsbundle' }) },
     StatusBarManager: { getConstants: () => ({ HEIGHT: 24 }) },

@@ -9,7 +9,8 @@ const NOT_DETERMINED = { authorizationStatus: -1 };
 /** Notifee's NotificationType. */
 const [ALL, DISPLAYED, SCHEDULED] = [0, 1, 2];
 
-const list = (shelf: Shelf): object[] => [...shelf].map(([id, notification]) => ({ id, notification }));
+const list = (shelf: Shelf): object[] =>
+  [...shelf].map(([id, notification]) => ({ id, notification }));
 
 /** The system's notifications, as Notifee's JavaScript hands them over after checking them. */
 export class Tray {
@@ -28,8 +29,10 @@ export class Tray {
       cancelDisplayedNotification: async (id: string) => this.cancel([id], DISPLAYED),
       cancelTriggerNotification: async (id: string) => this.cancel([id], SCHEDULED),
       cancelNotification: async (id: string) => this.cancel([id]),
-      cancelAllNotificationsWithIds: async (ids: string[], which?: number) => this.cancel(ids, which),
-      cancelAllNotifications: async () => [this.displayed, this.scheduled].forEach(shelf => shelf.clear()),
+      cancelAllNotificationsWithIds: async (ids: string[], which?: number) =>
+        this.cancel(ids, which),
+      cancelAllNotifications: async () =>
+        [this.displayed, this.scheduled].forEach(shelf => shelf.clear()),
       setNotificationCategories: async () => undefined,
       isBatteryOptimizationEnabled: async () => true,
       openBatteryOptimizationSettings: async () => undefined,

@@ -72,8 +72,9 @@ async function showOnIos(notice: CallNotice): Promise<void> {
 }
 
 export function createCallNotice(): DeviceCalls['setNotice'] {
-  // The service has no work of its own, and runs until it is stopped.
-  notifee.registerForegroundService(() => new Promise(() => undefined));
+  // The service's task has no work of its own, but keeps timers running until it is ended.
+  let endTask: (() => void) | undefined;
+  notifee.registerForegroundService(() => new Promise(resolve => (endTask = resolve)));
   const show = Platform.OS === 'ios' ? showOnIos : showOnAndroid;
   const inTurn = createTurns();
   let shown: CallNotice['kind'] | undefined;
@@ -82,6 +83,7 @@ export function createCallNotice(): DeviceCalls['setNotice'] {
     inTurn(async () => {
       if (shown && shown !== notice?.kind) {
         if (shown === 'ongoing') await notifee.stopForegroundService();
+        endTask?.();
         await notifee.cancelNotification(IDS[shown]);
       }
       shown = notice?.kind;

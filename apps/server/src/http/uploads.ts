@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { MessageChannel } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Refusal } from '../platform/refusal';
 import { Turns } from '../platform/turns';
@@ -30,6 +31,7 @@ export class Uploads {
   private readonly perMember = new Turns(1);
   private readonly inMemory = pLimit(IN_MEMORY_AT_ONCE);
 
+  /** `use` must not keep the body. */
   async receive<Result>(upload: Upload, use: (body: Buffer) => Promise<Result>): Promise<Result> {
     const { userId, bytes, chunks } = upload;
     if (bytes <= SMALL_BYTES) return use(await readAll(chunks));
@@ -39,8 +41,14 @@ export class Uploads {
     try {
       if (this.isOverbooked(userId)) throw new Refusal('unavailable');
       return await withTemporaryFile(async file => {
-        for await (const chunk of chunks) await file.appendFile(chunk);
-        const useInMemory = async (): Promise<Result> => use(await readFromStart(file));
+        for await (const chunk of chunks) {
+          await file.appendFile(chunk);
+          free(chunk);
+        }
+        async function useInMemory(): Promise<Result> {
+          const body = await readFromStart(file);
+          return use(body).finally(() => free(body));
+        }
         return this.perMember.take(userId, () => this.inMemory(useInMemory));
       });
     } finally {
@@ -56,6 +64,18 @@ export class Uploads {
     }
     return own > DISK_BYTES.perMember || total > DISK_BYTES.total;
   }
+}
+
+const { port1: nowhere } = new MessageChannel();
+nowhere.close();
+
+/**
+ * Gives a buffer's memory back now, by transferring it to a closed port. V8 would let well over
+ * 100 MB of them pile up first.
+ */
+function free({ buffer, byteLength }: Buffer): void {
+  const isShared = byteLength < buffer.byteLength;
+  if (!isShared) nowhere.postMessage(null, [buffer as ArrayBuffer]);
 }
 
 async function withTemporaryFile<Result>(

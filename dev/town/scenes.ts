@@ -40,11 +40,11 @@ const lake: Scene = (x, y) => {
   const depth = Math.max(0, y - 0.6);
   const [across, down] = [x + depth * 0.03 * Math.sin(y * 190), y - 2 * depth];
   const sky = mix([74, 148, 222], [222, 238, 246], down / 0.55);
-  const peaks = mix(sky, [112, 140, 176], edge(down - 0.34 - 2 * ridge(x, 2.4)));
+  const peaks = mix(sky, [112, 140, 176], edge(down - 0.34 - 2 * ridge(across, 2.4)));
   const woods = mix(
     peaks,
     [36, 92, 74],
-    edge(down - 0.51 - 0.6 * ridge(x, 5) - 0.008 * Math.sin(x * 260))
+    edge(down - 0.51 - 0.6 * ridge(across, 5) - 0.008 * Math.sin(across * 260))
   );
   return mix(woods, [18, 82, 122], edge(y - 0.6) * (0.3 + depth));
 };

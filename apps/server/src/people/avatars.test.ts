@@ -146,8 +146,8 @@ test("neither one member's many pictures nor others' costly ones hold up a photo
   let finish;
   const slowly = new Promise(resolve => (finish = resolve));
   const waiting = [1, 2, 3].flatMap(number => [
-    images.convert('eager', ordinary, () => slowly),
-    images.convert(`costly ${number}`, costly, () => slowly),
+    images.convert('eager', ordinary, 'avatar_unreadable', () => slowly),
+    images.convert(`costly ${number}`, costly, 'avatar_unreadable', () => slowly),
   ]);
 
   expect((await setPhoto(await server.member(), ordinary)).avatarUrl).toMatch(/^\/avatars\//);

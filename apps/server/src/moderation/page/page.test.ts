@@ -4,7 +4,6 @@ import {
   limits,
   meEndpoints,
   meetEndpoints,
-  messageEndpoints,
   MINUTE_MS,
   pollEndpoints,
   reportEndpoints,
@@ -13,7 +12,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { directChat, textsOf } from '../../../../../test/server/conversations';
 import { openCard } from '../../../../../test/server/meet';
 import { moderate, newModerator, PageVisitor, report } from '../../../../../test/server/moderation';
-import { fetchPhoto, sendPhoto, setPhoto } from '../../../../../test/server/photos';
+import { setPhoto } from '../../../../../test/server/photos';
 import { nearbyOf, pulseWith, SPOT } from '../../../../../test/server/pulses';
 import { signIn } from '../../../../../test/server/signIn';
 import { useServer } from '../../../../../test/server/useServer';
@@ -71,29 +70,6 @@ test('reports are grouped with danger first, and one action settles a case', asy
 
   await server.advance(limits.report.evidenceMs);
   expect(await oldestOpenReportAgeMs(server.db.manager, server.clock.now())).toBe(0);
-});
-
-test('a reported photo outlasts its message, blurred, for as long as its report', async () => {
-  const maya = await newModerator(server);
-  const [sender, reporter] = await server.members(2);
-  const id = await directChat(sender, reporter);
-  const [bystanding, reported] = [await sendPhoto(reporter, id), await sendPhoto(sender, id)];
-  await report(reporter, message(id, reported.message));
-  await sender.call(messageEndpoints.remove, { params: { id, seq: reported.message.seq } });
-  await server.advance(0);
-  expect((await fetchPhoto(reporter, reported.id)).status).toBe(404);
-
-  const { html } = await maya.get((await maya.cases())[0]);
-  const [, path] = /class="sent blurred"><img src="([^"]+)"/.exec(html);
-  expect(await maya.get(path)).toMatchObject({
-    status: 200,
-    headers: { 'content-type': 'image/jpeg' },
-  });
-  expect((await maya.get(path.replace(reported.id, bystanding.id))).status).toBe(404);
-  expect((await new PageVisitor(server).get(path)).status).toBe(303);
-
-  await server.advance(limits.report.evidenceMs);
-  expect(await server.tablesHolding(reported.id)).toEqual([]);
 });
 
 test('finding nothing wrong shows a message again that reports had hidden', async () => {

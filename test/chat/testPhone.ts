@@ -1,5 +1,6 @@
 import { SECOND_MS, type Conversation } from '@hereabouts/contracts';
 import { onTestFinished, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 import { createClock, systemTimers } from '../../apps/mobile/src/api/clock';
 import { createSocket, type Socket } from '../../apps/mobile/src/api/socket';
 import { createChat, type Chat } from '../../apps/mobile/src/chat/engine/chat';
@@ -22,6 +23,7 @@ export class TestPhone {
   readonly photoFolders = { unsent: memoryFolder(), fetched: memoryFolder() };
   diskIsFull = false;
   readonly clock = createClock(systemTimers);
+  readonly foreground = createStore(() => true);
   socket!: Socket;
   chat!: Chat;
   /** Ends the app with no chance to save anything. */
@@ -54,6 +56,7 @@ export class TestPhone {
     this.chat = createChat({
       api: server,
       photoFolders: this.photoFolders,
+      foreground: this.foreground,
       socket,
       clock,
       storage,

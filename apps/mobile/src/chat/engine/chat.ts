@@ -1,5 +1,5 @@
 import type { Message } from '@hereabouts/contracts';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../../api/client';
 import type { Clock } from '../../api/clock';
 import { createSignal, type Unsubscribe } from '../../api/signal';
@@ -23,6 +23,7 @@ import { createView } from './view';
 interface ChatDependencies {
   api: Pick<Api, 'call'>;
   socket: Socket;
+  foreground: StoreApi<boolean>;
   clock: Clock;
   storage: Storage;
   photoFolders: PhotoFolders;
@@ -37,7 +38,7 @@ export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refr
   events: ChatSignals;
   /** The conversations that the member is looking at right now. */
   watched: Set<string>;
-  histories: Omit<Histories, 'receive' | 'isKept' | 'adopt'>;
+  histories: Omit<Histories, 'receive' | 'isHeld' | 'isKept' | 'adopt'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
   photos: Pick<Photos, 'state' | 'keep' | 'fetch'>;

@@ -35,6 +35,7 @@ export interface Histories {
   hold: (id: string) => () => void;
   /** Drops all but the recent messages from memory. */
   forgetOlder: (id: string) => void;
+  isHeld: (id: string) => boolean;
   /** Whether it is on screen or cached. */
   isKept: (id: string) => boolean;
 }
@@ -68,12 +69,13 @@ interface HistoryListeners {
   onFetched: (messages: readonly Message[]) => void;
   /** What brought a history up to date, which may be news. */
   onSynced: (messages: readonly Message[]) => void;
+  onHeldChanged: () => void;
 }
 
 export function createHistories(
   store: ChatStore,
   api: Pick<Api, 'call'>,
-  { onFetched, onSynced }: HistoryListeners
+  { onFetched, onSynced, onHeldChanged }: HistoryListeners
 ): Histories {
   const held: string[] = [];
   const pagesOnTheirWay = new Map<string, Promise<void>>();
@@ -204,6 +206,7 @@ export function createHistories(
       put(store, 'histories', id, asFetched(page));
       onFetched(page.items);
     },
+    isHeld: id => held.includes(id),
     isKept: id => held.includes(id) || historyOf(id) !== undefined,
     receive({ id, epoch, lastMessage }, message) {
       const unfetched = { messages: [], syncedRev: null, epoch, fromSeq: lastMessage?.seq ?? 0 };
@@ -213,9 +216,11 @@ export function createHistories(
     },
     hold(id) {
       held.push(id);
+      onHeldChanged();
       return () => {
         held.splice(held.indexOf(id), 1);
         if (!held.includes(id)) forgetOlder(id);
+        onHeldChanged();
       };
     },
   };

@@ -13,7 +13,8 @@ const changeCount = ({ rev, lastMessage }: Conversation): number => rev - (lastM
 export function retractedUnseen(
   { conversations }: ChatState,
   previous: ChatState,
-  latest: PeopleUpdate | undefined
+  latest: PeopleUpdate | undefined,
+  hearsDeletions: (id: string) => boolean
 ): Conversation[] {
   if (conversations === previous.conversations) return [];
   return Object.values(conversations).filter(conversation => {
@@ -25,6 +26,7 @@ export function retractedUnseen(
       latest.epoch === before.epoch + 1;
     // A block, or a change of name that was missed.
     if (conversation.epoch !== before.epoch && !isExplained) return true;
+    if (hearsDeletions(conversation.id)) return false;
     const history = previous.histories[conversation.id];
     return changeCount(conversation) > changeCount(before) && !canCatchUp(history, conversation);
   });

@@ -1,4 +1,4 @@
-import { type Conversation, type Lifetime, type Message } from '@hereabouts/contracts';
+import { type Conversation, type Lifetime, type Message, type ServerEventOf } from '@hereabouts/contracts';
 import { changedSince } from './merge';
 import type { History } from './state';
 
@@ -37,6 +37,20 @@ export function withMessage(conversation: Conversation, message: Message): Conve
     lastMessageAt: message.createdAt,
     unreadCount: conversation.unreadCount + Number(counts),
   };
+}
+
+/** The same for the messages of a digest, some of which a fetch may have counted already. */
+export function withDigest(
+  conversation: Conversation,
+  { message, unread }: ServerEventOf<'message.digest'>
+): Conversation {
+  if (message.rev <= conversation.rev) return conversation;
+  const counted = Math.max(conversation.lastMessage?.seq ?? 0, conversation.lastReadSeq);
+  const unreadCount = unread.reduce(
+    (sum, { from, to }) => sum + Math.max(0, to - Math.max(from - 1, counted)),
+    conversation.unreadCount
+  );
+  return { ...withMessage(conversation, message), unreadCount };
 }
 
 /** Each place that the phone does not hold is taken for an unread message, since most are. */
@@ -86,5 +100,8 @@ export function reconciled(
   const current = changedSince(history, fetched.rev)
     .sort((a, b) => a.rev - b.rev)
     .reduce(withMessage, timed);
-  return withRead(current, held.lastReadSeq, history);
+  // What was only skimmed is in no history to be replayed from.
+  const { rev, lastMessage, lastMessageAt, unreadCount } = held;
+  const skimmed = held.epoch === current.epoch && rev > current.rev && { rev, lastMessage, lastMessageAt, unreadCount };
+  return withRead({ ...current, ...skimmed }, held.lastReadSeq, history);
 }

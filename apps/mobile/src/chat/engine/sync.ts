@@ -5,6 +5,7 @@ import {
   type Lifetime,
   type Message,
 } from '@hereabouts/contracts';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '../../api/client';
 import type { Timers } from '../../api/clock';
 import type { Signal, Unsubscribe } from '../../api/signal';
@@ -16,6 +17,7 @@ import { createJoining, type Joining } from './joining';
 import type { Outbox } from './outbox';
 import { applyPeopleUpdate, type PeopleUpdate } from './peopleUpdates';
 import { retractedUnseen } from './retractions';
+import { createSkimming } from './skimming';
 import { latestFirst, type ChatStore, type Outgoing } from './state';
 import { withLifetime, withMessage, withRead } from './summary';
 
@@ -60,13 +62,15 @@ interface SyncOptions {
   api: Pick<Api, 'call'>;
   socket: Socket;
   clock: Timers;
+  foreground: StoreApi<boolean>;
   outbox: Outbox;
   events: ChatSignals;
 }
 
 /** The socket is a hint and the server's answers are the truth: any doubt leads to a fetch. */
-export function createSync({ store, api, socket, clock, outbox, events }: SyncOptions): Sync {
-  const histories = createHistories(store, api, { onFetched: settleOutbox, onSynced: hearChanges });
+export function createSync(options: SyncOptions): Sync {
+  const { store, api, socket, clock, foreground, outbox, events } = options;
+  const histories = createHistories(store, api, { onFetched: settleOutbox, onSynced: hearChanges, onHeldChanged: () => skimming.update() });
   const conversations = createConversations({
     store,
     api,
@@ -76,6 +80,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   /** An edited message comes again with each reaction to it. */
   const heardEdits = new Map<Message['id'], string>();
   const joining = createJoining(conversations, histories, clock);
+  const skimming = createSkimming({ ...options, conversations, histories });
   let latestPeopleUpdate: PeopleUpdate | undefined;
 
   const conversationOf = (id: string): Conversation | undefined =>
@@ -128,8 +133,16 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
       if (held.lastReadSeq > lastReadSeq) reportRead(id);
       // The answer was overtaken by someone's new name.
       if (held.epoch < (state.histories[id]?.epoch ?? 0)) refreshSoon(id);
-      if (histories.isKept(id) || prefetched.includes(held)) void histories.sync(id);
+      if (histories.isKept(id) || prefetched.includes(held)) skimming.keepUp(id);
     }
+  }
+
+  const syncedRevOf = (id: string): number => store.getState().histories[id]?.syncedRev ?? 0;
+
+  /** Offline, odd messages out of skimmed talk would read as if nothing were missing between them. */
+  function isOutOfContext(message: Message, { id, lastMessage }: Conversation): boolean {
+    const isNewTalk = message.seq > (lastMessage?.seq ?? 0) && !message.mine && !message.forMe;
+    return isNewTalk && skimming.expectsGaps(id) && syncedRevOf(id) < message.rev - 1;
   }
 
   function receive(message: Message, lifetime?: Lifetime): void {
@@ -137,14 +150,14 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     const before = conversationOf(id);
     hearChanges([message]);
     if (!before) return refreshSoon(id);
-    histories.receive(before, message);
+    if (!isOutOfContext(message, before)) histories.receive(before, message);
     conversations.update(id, held => withLifetime(withMessage(held, message), lifetime));
 
-    const syncedRev = store.getState().histories[id]?.syncedRev ?? 0;
+    const hasGap = syncedRevOf(id) < message.rev && !skimming.expectsGaps(id);
     // What the filter folds was never counted.
     const isTakenOut = !!message.deleted || message.folded === 'reports';
     const lostUnread = isTakenOut && message.seq > before.lastReadSeq;
-    if (syncedRev < message.rev || lostUnread) refreshSoon(id);
+    if (hasGap || lostUnread) refreshSoon(id);
   }
 
   async function receiveNew(message: Message, lifetime?: Lifetime): Promise<void> {
@@ -160,7 +173,7 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
     latestPeopleUpdate = update;
     if (!applyPeopleUpdate(store, update)) refreshSoon(conversationId);
     // A page that is on its way may still show the old names.
-    else if (histories.isKept(conversationId)) void histories.sync(conversationId);
+    else if (histories.isKept(conversationId)) skimming.keepUp(conversationId);
     if (people.some(({ kind }) => kind === 'earlier' || kind === 'deleted'))
       events.retracted.emit({ conversationId, onlyNames: true });
   }
@@ -172,8 +185,9 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
   function refreshRegularly(): Unsubscribe {
     let cancel: Unsubscribe;
     const refresh = (): void => {
-      cancel = clock.after(limits.conversation.listRefreshMs, refresh);
-      void conversations.refreshAll();
+      const inFront = foreground.getState();
+      cancel = clock.after(inFront ? limits.conversation.listRefreshMs : limits.transport.restingMs, refresh);
+      void skimming.refreshList();
     };
     refresh();
     return () => cancel();
@@ -181,12 +195,12 @@ export function createSync({ store, api, socket, clock, outbox, events }: SyncOp
 
   const listen = (): Unsubscribe[] => [
     store.subscribe((state, previous) => {
-      for (const { id } of retractedUnseen(state, previous, latestPeopleUpdate)) {
+      for (const { id } of retractedUnseen(state, previous, latestPeopleUpdate, skimming.expectsGaps)) {
         events.retracted.emit({ conversationId: id });
       }
     }),
+    skimming.listen(),
     refreshRegularly(),
-    socket.onResync(() => void conversations.refreshAll()),
     socket.on('message.new', ({ message, lifetime }) => void receiveNew(message, lifetime)),
     socket.on('message.updated', ({ message }) => receive(message)),
     socket.on('message.status', status => {

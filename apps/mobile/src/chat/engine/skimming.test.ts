@@ -22,7 +22,8 @@ async function inCrowd() {
       const said = Array.from({ length: count }, (_, turn) => room.store(`Line ${turn + 1}`));
       const message = said.at(-1);
       const unread = [{ from: said[0].seq, to: message.seq }];
-      return (lifetime = undefined) => server.emit({ type: 'message.digest', message, unread, lifetime });
+      return (lifetime = undefined) =>
+        server.emit({ type: 'message.digest', message, unread, lifetime });
     },
   };
 }

@@ -48,7 +48,9 @@ export function createSkimming(options: SkimmingOptions): Skimming {
 
   function canSkim(conversation: Conversation): boolean {
     const isShown = foreground.getState() && histories.isHeld(conversation.id);
-    return kindPolicies[conversation.kind].openToJoin && alertLevelOf(conversation) !== 'all' && !isShown;
+    return (
+      kindPolicies[conversation.kind].openToJoin && alertLevelOf(conversation) !== 'all' && !isShown
+    );
   }
 
   function update(): void {

@@ -1,4 +1,9 @@
-import { type Conversation, type Lifetime, type Message, type ServerEventOf } from '@hereabouts/contracts';
+import {
+  type Conversation,
+  type Lifetime,
+  type Message,
+  type ServerEventOf,
+} from '@hereabouts/contracts';
 import { changedSince } from './merge';
 import type { History } from './state';
 
@@ -102,6 +107,7 @@ export function reconciled(
     .reduce(withMessage, timed);
   // What was only skimmed is in no history to be replayed from.
   const { rev, lastMessage, lastMessageAt, unreadCount } = held;
-  const skimmed = held.epoch === current.epoch && rev > current.rev && { rev, lastMessage, lastMessageAt, unreadCount };
+  const skimmed = held.epoch === current.epoch &&
+    rev > current.rev && { rev, lastMessage, lastMessageAt, unreadCount };
   return withRead({ ...current, ...skimmed }, held.lastReadSeq, history);
 }

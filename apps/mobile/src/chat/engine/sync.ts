@@ -70,7 +70,11 @@ interface SyncOptions {
 /** The socket is a hint and the server's answers are the truth: any doubt leads to a fetch. */
 export function createSync(options: SyncOptions): Sync {
   const { store, api, socket, clock, foreground, outbox, events } = options;
-  const histories = createHistories(store, api, { onFetched: settleOutbox, onSynced: hearChanges, onHeldChanged: () => skimming.update() });
+  const histories = createHistories(store, api, {
+    onFetched: settleOutbox,
+    onSynced: hearChanges,
+    onHeldChanged: () => skimming.update(),
+  });
   const conversations = createConversations({
     store,
     api,
@@ -186,7 +190,10 @@ export function createSync(options: SyncOptions): Sync {
     let cancel: Unsubscribe;
     const refresh = (): void => {
       const inFront = foreground.getState();
-      cancel = clock.after(inFront ? limits.conversation.listRefreshMs : limits.transport.restingMs, refresh);
+      cancel = clock.after(
+        inFront ? limits.conversation.listRefreshMs : limits.transport.restingMs,
+        refresh
+      );
       void skimming.refreshList();
     };
     refresh();
@@ -195,7 +202,12 @@ export function createSync(options: SyncOptions): Sync {
 
   const listen = (): Unsubscribe[] => [
     store.subscribe((state, previous) => {
-      for (const { id } of retractedUnseen(state, previous, latestPeopleUpdate, skimming.expectsGaps)) {
+      for (const { id } of retractedUnseen(
+        state,
+        previous,
+        latestPeopleUpdate,
+        skimming.expectsGaps
+      )) {
         events.retracted.emit({ conversationId: id });
       }
     }),

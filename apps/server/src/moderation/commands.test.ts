@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY_MS, meEndpoints } from '@hereabouts/contracts';
 import { expect, onTestFinished, test } from 'vitest';
-import { directChat } from '../../../../test/server/conversations';
+import { directChat, textsOf } from '../../../../test/server/conversations';
 import { moderate, report } from '../../../../test/server/moderation';
 import { setPhoto } from '../../../../test/server/photos';
 import { nearbyOf, pulseWith, SPOT } from '../../../../test/server/pulses';
@@ -64,6 +64,38 @@ test('a suspension closes sockets and bars signing in until it is lifted', async
   await server.advance(DAY_MS);
   const { client } = await signIn(server, member.user.phone);
   expect(await client.call(meEndpoints.get)).toMatchObject({ id: member.id });
+});
+
+test('a command does more than its name says only with a flag', async () => {
+  const [ada, ben, cy, rex] = await server.members(4);
+  const id = await pulseWith(ada, [ben, cy, rex]);
+  const reportAll = async (text: string) => {
+    const { seq } = await rex.socket.say(id, text);
+    for (const member of [ada, ben, cy])
+      await report(member, { kind: 'message', conversationId: id, seq });
+  };
+  const listed = async (...flags: string[]) =>
+    (await moderate(server, 'list', ...flags)).match(/^[\da-f-]{36}/gm) ?? [];
+
+  await reportAll('A poor joke');
+  expect(await moderate(server, 'list', '--cases')).toMatch(/^.* x3 +"A poor joke"$/);
+  const [first, ...others] = await listed();
+  await moderate(server, 'dismiss', first);
+  expect((await listed()).toSorted()).toEqual(others.toSorted());
+  await moderate(server, 'dismiss', others[0], '--case');
+  expect(await listed()).toEqual([]);
+
+  await reportAll('Cheap tickets');
+  expect(await moderate(server, 'suspend', rex.id)).toContain('--remove-messages');
+  await server.advance(0);
+  expect(await textsOf(ada, id)).toEqual(['A poor joke', 'Cheap tickets']);
+  expect(await listed()).toHaveLength(3);
+
+  await expect(moderate(server, 'suspend', rex.id, '--remove')).rejects.toThrow('Usage');
+  await moderate(server, 'suspend', '--remove-messages', rex.id);
+  await server.advance(0);
+  expect(await textsOf(ada, id)).not.toContain('Cheap tickets');
+  expect(await listed()).toEqual([]);
 });
 
 test('a suspension outlasts deleting the account, without keeping the number', async () => {

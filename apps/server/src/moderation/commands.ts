@@ -1,5 +1,12 @@
 import { writeFile } from 'node:fs/promises';
-import { idSchema, normalizePhone, numberParam, seqSchema, truncate } from '@hereabouts/contracts';
+import {
+  idSchema,
+  normalizePhone,
+  numberParam,
+  seqSchema,
+  truncate,
+  urgentReasons,
+} from '@hereabouts/contracts';
 import { z } from 'zod';
 import { Suspension } from '../auth/entities';
 import type { Database } from '../db/database';
@@ -8,13 +15,15 @@ import { found, parseInput, Refusal } from '../platform/refusal';
 import { Report, type Action, ReportedPhoto } from './entities';
 import { photoIdsOf } from './reportedPhotos';
 import { queueAction } from './actionQueue';
+import { changeReports } from './cases/cases';
 import { readCases } from './cases/queue';
-import { headlineOf } from './cases/readReports';
+import { headlineOf, readReports, subjectOf, type ReadReport } from './cases/readReports';
 import { conclude } from './decisions/conclude';
-import { OPERATOR } from './log';
+import { OPERATOR, writeLog } from './log';
 import { grantModerator, revokeModerator } from './moderators/roster';
 
 const LISTED_CHARACTERS = 80;
+const NONE_OPEN = 'No open reports.';
 
 /** Resolves to what is printed. */
 type Run = (db: Database, now: number) => Promise<string>;
@@ -55,20 +64,29 @@ function printable(value: object | string): string {
   );
 }
 
+function reportLine(report: ReadReport, ...more: string[]): string {
+  const { id, createdAt, reason, target, accusedId } = report;
+  const headline = headlineOf(report, urgentReasons.includes(reason));
+  const columns = [
+    id,
+    createdAt.toISOString(),
+    reason.padEnd(10),
+    target.kind.padEnd(7),
+    accusedId,
+  ];
+  return [...columns, ...more, printable(truncate(headline, LISTED_CHARACTERS))].join('  ');
+}
+
+async function listReports({ manager }: Database): Promise<string> {
+  const reports = await readReports(manager, 'dismissed = 0 ORDER BY createdAt', []);
+  return reports.map(report => reportLine(report)).join('\n') || NONE_OPEN;
+}
+
 async function listCases({ manager }: Database): Promise<string> {
-  const lines = (await readCases(manager)).map(
-    ({ lead, openedAt, accusedId, reportCount, isUrgent }) =>
-      [
-        lead.id,
-        openedAt.toISOString(),
-        lead.reason.padEnd(11),
-        lead.target.kind.padEnd(7),
-        accusedId,
-        `x${reportCount}`.padEnd(4),
-        printable(truncate(headlineOf(lead, isUrgent), LISTED_CHARACTERS)),
-      ].join('  ')
+  const lines = (await readCases(manager)).map(({ lead, openedAt, reportCount }) =>
+    reportLine({ ...lead, createdAt: openedAt }, `x${reportCount}`.padEnd(4))
   );
-  return lines.join('\n') || 'No open reports.';
+  return lines.join('\n') || NONE_OPEN;
 }
 
 async function showReport({ manager }: Database, id: string): Promise<string> {
@@ -103,6 +121,25 @@ async function listSuspended({ manager }: Database): Promise<string> {
 }
 
 /** Unlike the other actions it changes nothing that members see, so it needs no running server. */
+function dismissReport(
+  db: Database,
+  { reportId: id }: { reportId: string },
+  now: number
+): Promise<string> {
+  return db.transact(async tx => {
+    const { manager } = tx;
+    const { caseId, accusedId, reason } = found(await manager.findOneBy(Report, { id }));
+    await changeReports(tx, caseId, async () => {
+      const [open] = await readReports(manager, 'id = ? AND dismissed = 0', [id]);
+      if (!open) return;
+      await manager.update(Report, id, { dismissed: true, notice: 'dismissed' });
+      const about = { accusedId, reason, subject: subjectOf(open), closedReports: 1 };
+      await writeLog(tx, now, { ...OPERATOR, action: 'dismiss', ...about });
+    });
+    return 'Dismissed.';
+  });
+}
+
 function dismissCase(
   db: Database,
   { reportId }: { reportId: string },
@@ -114,6 +151,12 @@ function dismissCase(
     if (!dismissed) await conclude(tx, now, { ...OPERATOR, action: 'dismiss' }, cases);
     return 'Dismissed.';
   });
+}
+
+async function suspend(db: Database, { userId }: { userId: string }): Promise<string> {
+  const done = await carryOut(db, { kind: 'suspend', userId });
+  if (!(await db.manager.existsBy(Report, { accusedId: userId, dismissed: false }))) return done;
+  return `${done}\nIts messages and open reports stay. To clear both, repeat with --remove-messages.`;
 }
 
 async function listModerators({ manager }: Database): Promise<string> {
@@ -143,7 +186,8 @@ const ofAccount = { userId: idSchema };
 
 const commands = new Map(
   Object.entries({
-    list: command('List open cases, urgent first, then most reported', {}, listCases),
+    list: command('List open reports, oldest first, with the accused', {}, listReports),
+    'list --cases': command('List open cases, urgent first, then most reported', {}, listCases),
     show: command('Read a report and its evidence', ofReport, (db, { reportId }) =>
       showReport(db, reportId)
     ),
@@ -152,7 +196,12 @@ const commands = new Map(
       { ...ofReport, file: z.string() },
       (db, { reportId, file }) => savePhoto(db, reportId, file)
     ),
-    dismiss: command('Close a report, and the others about the same thing', ofReport, dismissCase),
+    dismiss: command('Take a report off the list', ofReport, dismissReport),
+    'dismiss --case': command(
+      'Close a report, and the others about the same thing',
+      ofReport,
+      dismissCase
+    ),
     'remove-message': command(
       'Remove a message for everyone',
       { conversationId: idSchema, seq: numberParam(seqSchema) },
@@ -161,10 +210,11 @@ const commands = new Map(
     'end-pulse': command('End a pulse', { pulseId: idSchema }, (db, input) =>
       carryOut(db, { kind: 'end-pulse', ...input })
     ),
-    suspend: command(
-      'Suspend an account for good, and remove its messages',
+    suspend: command('Sign an account out and bar its number', ofAccount, suspend),
+    'suspend --remove-messages': command(
+      'Also remove its messages for good, and close its cases',
       ofAccount,
-      (db, input) => carryOut(db, { kind: 'suspend', ...input })
+      (db, input) => carryOut(db, { kind: 'suspend', removesMessages: true, ...input })
     ),
     restore: command('Lift a suspension', ofAccount, (db, input) =>
       carryOut(db, { kind: 'restore', ...input })
@@ -188,8 +238,10 @@ function usage(): string {
 }
 
 /** Reads the operator's command line. */
-export function findCommand([name = '', ...values]: string[]): Run {
-  const chosen = commands.get(name);
+export function findCommand(words: string[]): Run {
+  const flags = words.filter(word => word.startsWith('--'));
+  const [name, ...values] = words.filter(word => !flags.includes(word));
+  const chosen = commands.get([name, ...flags].join(' '));
   if (chosen?.parameters.length === values.length) return chosen.bind(values);
   throw new Refusal('invalid_request', { message: usage() });
 }

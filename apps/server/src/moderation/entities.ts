@@ -62,7 +62,8 @@ export class Case {
 export type Action =
   | { kind: 'remove-message'; conversationId: string; seq: number }
   | { kind: 'end-pulse'; pulseId: string }
-  | { kind: 'suspend' | 'restore' | 'delete-account'; userId: string };
+  | { kind: 'suspend'; userId: string; removesMessages?: boolean }
+  | { kind: 'restore' | 'delete-account'; userId: string };
 
 /** What the operator's command has asked the running server to do. */
 @Entity('moderation_orders')

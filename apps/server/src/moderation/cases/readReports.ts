@@ -5,7 +5,7 @@ import type { Seen } from '../seen';
 /** A report as moderators read it, which is without its reporter. */
 export interface ReadReport extends Pick<
   Report,
-  'id' | 'target' | 'reason' | 'note' | 'createdAt'
+  'id' | 'accusedId' | 'target' | 'reason' | 'note' | 'createdAt'
 > {
   seen: Seen;
   hasPhoto: boolean;
@@ -20,7 +20,7 @@ export async function readReports(
   values: unknown[]
 ): Promise<ReadReport[]> {
   const rows = await manager.query<Row[]>(
-    `SELECT id, target, reason, note, evidence, createdAt, photo IS NOT NULL AS hasPhoto
+    `SELECT id, accusedId, target, reason, note, evidence, createdAt, photo IS NOT NULL AS hasPhoto
      FROM reports WHERE ${clauses}`,
     values
   );

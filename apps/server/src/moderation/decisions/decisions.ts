@@ -11,7 +11,7 @@ import {
 } from '../cases/caseFile';
 import { caseIdOf, lockCase } from '../cases/cases';
 import { readCases, type OpenCase } from '../cases/queue';
-import { conversationsOf } from '../cases/readReports';
+import { conversationsOf, subjectOf } from '../cases/readReports';
 import { Report, type Action, type SuspensionTerm, type Verdict } from '../entities';
 import { subjectsOfSuspensions, type Actor, type Logged } from '../log';
 import { conclude } from './conclude';
@@ -100,15 +100,15 @@ export class Decisions {
       case 'suspend': {
         const accusedId = action.userId;
         const all = await readCases(tx.manager, { where: { accusedId } });
+        const reason = all[0]?.lead.reason ?? null;
+        await this.features.suspensions.suspend(tx, accusedId, { reason, lastsMs: null });
+        if (!action.removesMessages) {
+          const subject = all[0] && subjectOf(all[0].lead);
+          return this.finish(tx, { ...entry, accusedId, reason, subject }, []);
+        }
         // A pulse goes on without its creator, so whether to end it is still to be decided.
         const cases = all.filter(({ lead }) => lead.target.kind !== 'pulse');
-        const terms = { reason: all[0]?.lead.reason ?? null, lastsMs: null };
-        await this.remedies.suspend(
-          tx,
-          accusedId,
-          terms,
-          conversationsOf(cases.map(({ lead }) => lead))
-        );
+        await this.remedies.sweep(tx, accusedId, conversationsOf(cases.map(({ lead }) => lead)));
         return this.finish(tx, { ...entry, accusedId }, cases);
       }
       case 'restore':
@@ -140,7 +140,8 @@ export class Decisions {
         const terms = { reason, lastsMs: TERM_MS[verdict] };
         const rest = removalsFor(file).filter(removal => removal !== 'remove-messages');
         for (const removal of rest) await this.remedies.takeDown(tx, file, removal);
-        return this.remedies.suspend(tx, file.accusedId, terms, reportedIn);
+        await this.features.suspensions.suspend(tx, file.accusedId, terms);
+        return this.remedies.sweep(tx, file.accusedId, reportedIn);
       }
       default:
         await this.remedies.takeDown(tx, file, verdict);

@@ -1,5 +1,5 @@
 import { contentTraits, type ReportTarget } from '@hereabouts/contracts';
-import type { SuspensionTerms, Suspensions } from '../../auth/suspensions';
+import type { Suspensions } from '../../auth/suspensions';
 import { lockConversations, MessageRow, type Conversations } from '../../conversations';
 import type { Tx } from '../../db/database';
 import type { Cards } from '../../meet/cards/cards';
@@ -56,16 +56,10 @@ export class Remedies {
   }
 
   /**
-   * Also removes the account's messages from every pulse, and from where it was reported. Its other
-   * chats stay as they are. Resolves to the conversations that lose its messages.
+   * Removes an account's messages from every pulse, and from where it was reported. Its other chats
+   * stay as they are. Resolves to the conversations that lose its messages.
    */
-  async suspend(
-    tx: Tx,
-    userId: string,
-    terms: SuspensionTerms,
-    reportedIn: string[]
-  ): Promise<string[]> {
-    await this.features.suspensions.suspend(tx, userId, terms);
+  async sweep(tx: Tx, userId: string, reportedIn: string[]): Promise<string[]> {
     const pulses = await tx.manager.query<{ id: string }[]>(
       `SELECT c.id FROM participants p JOIN conversations c ON c.id = p.conversationId
        WHERE p.userId = ? AND c.kind = 'pulse'`,

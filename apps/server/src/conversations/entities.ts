@@ -34,6 +34,8 @@ export class ConversationRow {
   /** See `logMessage`. Null except in a pulse that has had a message. */
   @Column({ type: 'varchar', length: 500, nullable: true }) activityLog!: string | null;
   @Column({ type: 'tinyint', default: 0 }) photosOff!: Bit;
+  /** A meet chat that was written in across a block, from before a block ended one. */
+  @Column({ type: 'tinyint', default: 0 }) blocksHide?: Bit;
   /** Null, like the times below, where the conversation is permanent. */
   @TimeColumn({ nullable: true }) expiresAt!: Date | null;
   @TimeColumn({ nullable: true }) lastActivityAt!: Date | null;

@@ -4,6 +4,8 @@ import { QueryFailedError } from 'typeorm';
 const DUPLICATE_KEY = 1062;
 const DEADLOCK = 1213;
 const LOCK_WAIT_TIMEOUT = 1205;
+/** The column to add is there, the key to add is there, what was to be dropped is gone. */
+const ALREADY_ALTERED = [1060, 1061, 1091];
 /** For the server, for any one user, and for this user. */
 const TOO_MANY_CONNECTIONS = [1040, 1203, 1226];
 /** The server, the transaction, the storage engine. */
@@ -34,6 +36,10 @@ function isInterrupted(error: unknown): boolean {
 /** With `index`, only a clash on the index of that name. */
 export function isDuplicateKey(error: unknown, index = ''): boolean {
   return isAmong(error, DUPLICATE_KEY) && (error as Error).message.endsWith(`${index}'`);
+}
+
+export function isAlreadyAltered(error: unknown): boolean {
+  return isAmong(error, ...ALREADY_ALTERED);
 }
 
 export function isDeadlock(error: unknown): boolean {

@@ -89,7 +89,7 @@ export class Visibility {
   }
 
   viewer(membership: Membership): Membership & Viewer {
-    return { ...membership, hidden: this.hiddenIn(membership.kind) };
+    return { ...membership, hidden: this.hiddenIn(membership) };
   }
 
   /** AI reads nothing of a blocked account, even where the member still can. */
@@ -112,12 +112,13 @@ export class Visibility {
     return rows.flatMap(({ afterSeq, ...row }) => {
       const couldJoin = kindPolicies[row.kind].openToJoin && isOpen(row, now);
       if (afterSeq === null ? !couldJoin : isGone(row, now)) return [];
-      const hidden = this.hiddenIn(row.kind);
+      const hidden = this.hiddenIn(row);
       return { conversationId: row.id, userId, afterSeq: afterSeq ?? 0, hidden };
     });
   }
 
-  private hiddenIn(kind: ConversationKind): ReadonlySet<string> {
+  private hiddenIn({ kind, blocksHide }: ConversationRow): ReadonlySet<string> {
+    if (blocksHide) return this.blocked;
     this.hiddenByKind[kind] ??= this.othersIn(this.blocks.filter(block => hidesIn(kind, block)));
     return this.hiddenByKind[kind];
   }

@@ -1,13 +1,11 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
+import { alterOnce } from './tablesMigration';
 
 export class PollTurnoutMigration implements MigrationInterface {
   readonly name = 'PollTurnout1799280000011';
 
   async up(runner: QueryRunner): Promise<void> {
-    // The column is there already if an earlier run was interrupted.
-    if (!(await runner.hasColumn('polls', 'participantCount'))) {
-      await runner.query('ALTER TABLE polls ADD participantCount INT NULL');
-    }
+    await alterOnce(runner, 'polls', 'ADD participantCount INT NULL');
     // Polls that have closed already keep the number that they show today.
     await runner.query(
       `UPDATE polls p JOIN conversations c ON c.id = p.conversationId

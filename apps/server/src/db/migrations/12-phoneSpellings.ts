@@ -1,18 +1,17 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
-import { ASCII } from './tablesMigration';
+import { alterOnce, ASCII } from './tablesMigration';
 
 /** Makes Mexican, Argentine and Brazilian numbers findable by their other spelling. */
 export class PhoneSpellingsMigration implements MigrationInterface {
   readonly name = 'PhoneSpellings1799280000012';
 
   async up(runner: QueryRunner): Promise<void> {
-    // The column is there already if an earlier run was interrupted.
-    if (!(await runner.hasColumn('users', 'otherPhoneHash'))) {
-      await runner.query(
-        `ALTER TABLE users ADD otherPhoneHash CHAR(64) ${ASCII} NULL,
+    await alterOnce(
+      runner,
+      'users',
+      `ADD otherPhoneHash CHAR(64) ${ASCII} NULL,
          ADD KEY users_otherPhoneHash (otherPhoneHash)`
-      );
-    }
+    );
     await runner.query(
       `UPDATE users SET otherPhoneHash = SHA2(CASE
          WHEN phone REGEXP '^[+]52[0-9]{10}$' THEN INSERT(phone, 4, 0, '1')

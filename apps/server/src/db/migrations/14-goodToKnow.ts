@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { cascade, ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, cascade, ID, TablesMigration, TIME } from './tablesMigration';
 
 export class GoodToKnowMigration extends TablesMigration {
   readonly name = 'GoodToKnow1799280000014';
@@ -40,8 +40,10 @@ export class GoodToKnowMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query(
-      `ALTER TABLE personas ADD host TINYINT NOT NULL DEFAULT 0, ADD number INT NULL,
+    await alterOnce(
+      runner,
+      'personas',
+      `ADD host TINYINT NOT NULL DEFAULT 0, ADD number INT NULL,
        ADD readsAs VARCHAR(191) NULL, ADD KEY personas_readsAs (conversationId, readsAs),
        ADD KEY personas_host (host, conversationId)`
     );

@@ -1,13 +1,14 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
-import { TIME } from './tablesMigration';
+import { alterOnce, TIME } from './tablesMigration';
 
 export class CallTimersMigration implements MigrationInterface {
   readonly name = 'CallTimers1799280000015';
 
   async up(runner: QueryRunner): Promise<void> {
-    await runner.query(
-      `ALTER TABLE calls
-       ADD connectedAt ${TIME} NULL, ADD durationMs BIGINT NULL, ADD lost TINYINT NOT NULL`
+    await alterOnce(
+      runner,
+      'calls',
+      `ADD connectedAt ${TIME} NULL, ADD durationMs BIGINT NULL, ADD lost TINYINT NOT NULL`
     );
   }
 

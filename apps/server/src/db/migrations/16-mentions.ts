@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { ID, TablesMigration } from './tablesMigration';
+import { alterOnce, ID, TablesMigration } from './tablesMigration';
 
 export class MentionsMigration extends TablesMigration {
   readonly name = 'Mentions1799280000016';
@@ -14,17 +14,19 @@ export class MentionsMigration extends TablesMigration {
   };
 
   override async up(runner: QueryRunner): Promise<void> {
+    // Dropping it is the last step.
+    if (!(await runner.hasColumn('participants', 'muted'))) return;
     await super.up(runner);
     await runner.query(
-      `INSERT INTO mentions (conversationId, userId, seq, personId)
+      `REPLACE INTO mentions (conversationId, userId, seq, personId)
        SELECT m.conversationId, quoted.senderId, m.seq, quoted.personId FROM messages m
        JOIN messages quoted ON quoted.conversationId = m.conversationId AND quoted.seq = m.replyToSeq
        JOIN participants p ON p.conversationId = m.conversationId AND p.userId = quoted.senderId
        WHERE m.seq > p.lastReadSeq AND quoted.type IN ('text', 'poll')`
     );
-    await runner.query("ALTER TABLE participants ADD alerts ENUM('all', 'mentions', 'none') NULL");
+    await alterOnce(runner, 'participants', "ADD alerts ENUM('all', 'mentions', 'none') NULL");
     await runner.query("UPDATE participants SET alerts = 'none' WHERE muted");
-    await runner.query('ALTER TABLE participants DROP muted');
+    await alterOnce(runner, 'participants', 'DROP muted');
   }
 
   override async down(runner: QueryRunner): Promise<void> {

@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { cascade, ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, cascade, ID, TablesMigration, TIME } from './tablesMigration';
 
 /** Conversations that exist already count as accepted. */
 export class RequestsMigration extends TablesMigration {
@@ -18,7 +18,7 @@ export class RequestsMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query(`ALTER TABLE participants ADD requestFrom ${ID} NULL`);
+    await alterOnce(runner, 'participants', `ADD requestFrom ${ID} NULL`);
   }
 
   override async down(runner: QueryRunner): Promise<void> {

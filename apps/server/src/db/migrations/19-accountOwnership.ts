@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { ASCII, cascade, ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, ASCII, cascade, ID, TablesMigration, TIME } from './tablesMigration';
 
 export class AccountOwnershipMigration extends TablesMigration {
   readonly name = 'AccountOwnership1799280000019';
@@ -21,19 +21,18 @@ export class AccountOwnershipMigration extends TablesMigration {
   };
 
   override async up(runner: QueryRunner): Promise<void> {
-    // The columns are there already if an earlier run was interrupted.
-    if (!(await runner.hasColumn('sessions', 'deviceName'))) {
-      await runner.query(
-        `ALTER TABLE sessions ADD deviceName VARCHAR(60) NULL, ADD lastUsedAt ${TIME} NULL`
-      );
-    }
-    if (!(await runner.hasColumn('users', 'lastUsedAt'))) {
-      await runner.query(
-        `ALTER TABLE users ADD lastUsedAt ${TIME} NULL, ADD wrongAnswers INT NOT NULL,
+    await alterOnce(
+      runner,
+      'sessions',
+      `ADD deviceName VARCHAR(60) NULL, ADD lastUsedAt ${TIME} NULL`
+    );
+    await alterOnce(
+      runner,
+      'users',
+      `ADD lastUsedAt ${TIME} NULL, ADD wrongAnswers INT NOT NULL,
        ADD formerPhone CHAR(20) ${ASCII} NULL, ADD deleteAt ${TIME} NULL,
        ADD KEY users_deleteAt (deleteAt)`
-      );
-    }
+    );
     // Use was not recorded before. Its last trace is a sign-in, or something that was written.
     await runner.query(
       `UPDATE users u LEFT JOIN (
@@ -45,7 +44,7 @@ export class AccountOwnershipMigration extends TablesMigration {
        ) latest ON latest.userId = u.id
        SET u.lastUsedAt = COALESCE(latest.usedAt, u.createdAt)`
     );
-    await runner.query(`ALTER TABLE users MODIFY lastUsedAt ${TIME} NOT NULL`);
+    await alterOnce(runner, 'users', `MODIFY lastUsedAt ${TIME} NOT NULL`);
     await super.up(runner);
   }
 

@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { cascade, ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, cascade, ID, TablesMigration, TIME } from './tablesMigration';
 
 const ARRIVAL = "ENUM('onMyWay', 'late', 'here', 'met') NULL";
 const APPEARANCES = "'named', 'alias', 'earlier'";
@@ -56,18 +56,22 @@ export class MeetPlansMigration extends TablesMigration {
   };
 
   override async up(runner: QueryRunner): Promise<void> {
+    // Dropping it is the last step.
+    if (!(await runner.hasColumn('meet_sides', 'plan'))) return;
     await super.up(runner);
+    await alterOnce(runner, 'conversations', 'ADD blocksHide TINYINT NOT NULL DEFAULT 0');
     await setAppearances(runner, `${APPEARANCES}, 'firstName'`);
     await endBlockedChats(runner);
     await movePlans(runner);
-    await makeFriendsContacts(runner);
-    await runner.query('ALTER TABLE meet_cards ADD version INT NOT NULL DEFAULT 0');
-    await runner.query('ALTER TABLE meet_sides ADD met TINYINT NOT NULL, DROP plan');
+    await recordFriends(runner);
+    await alterOnce(runner, 'meet_cards', 'ADD version INT NOT NULL DEFAULT 0');
+    await alterOnce(runner, 'meet_sides', 'ADD met TINYINT NOT NULL, DROP plan');
   }
 
   override async down(runner: QueryRunner): Promise<void> {
     await runner.query('ALTER TABLE meet_sides DROP met, ADD plan TEXT NULL AFTER face');
     await runner.query('ALTER TABLE meet_cards DROP version');
+    await runner.query('ALTER TABLE conversations DROP blocksHide');
     for (const table of ['personas', 'blocks']) {
       await runner.query(`UPDATE ${table} SET kind = 'alias' WHERE kind = 'firstName'`);
     }
@@ -82,16 +86,15 @@ async function setAppearances(runner: QueryRunner, kinds: string): Promise<void>
   }
 }
 
-/** A block no longer hides a meet chat's messages, so what was written across one must not surface. */
+/** A block now ends a meet chat and hides nothing, but what was written across one must not surface. */
 async function endBlockedChats(runner: QueryRunner): Promise<void> {
-  await runner.query(
-    `UPDATE messages m JOIN ${BLOCKED_CHATS} USING (conversationId)
-     SET m.deleted = 'removed', m.text = NULL, m.details = NULL WHERE m.createdAt > blockedAt`
-  );
   const chats = `conversations c JOIN ${BLOCKED_CHATS} ON blocked.conversationId = c.id`;
-  await runner.query(`UPDATE ${chats} SET c.epoch = c.epoch + 1`);
   await runner.query(
-    `UPDATE ${chats} SET c.endedAt = blockedAt, c.fadeCheckAt = blockedAt
+    `UPDATE ${chats} SET c.epoch = c.epoch + 1, c.blocksHide =
+       EXISTS (SELECT 1 FROM messages m WHERE m.conversationId = c.id AND m.createdAt > blockedAt)`
+  );
+  await runner.query(
+    `UPDATE ${chats} SET c.endedAt = GREATEST(blockedAt, c.lastActivityAt), c.fadeCheckAt = blockedAt
      WHERE c.purgeAt IS NULL AND blockedAt < c.expiresAt`
   );
 }
@@ -119,22 +122,20 @@ async function movePlans(runner: QueryRunner): Promise<void> {
   );
 }
 
-/** All that remains of an earlier keeping in touch is its line in the direct chat. */
-async function makeFriendsContacts(runner: QueryRunner): Promise<void> {
-  const friends = `meet_members mm
-    JOIN participants a ON a.userId = mm.userId AND a.leftAt IS NULL
-    JOIN conversations c ON c.id = a.conversationId AND c.kind = 'direct'
-    JOIN participants z ON z.conversationId = c.id AND z.leftAt IS NULL
-    JOIN messages m ON m.conversationId = c.id
-    WHERE m.type = 'system' AND m.details = '{"system":{"event":"meet.kept"}}' AND a.userId <> z.userId`;
-  await runner.query(
-    `INSERT IGNORE INTO contacts (ownerId, contactUserId, addedAt)
-     SELECT a.userId, z.userId, m.createdAt FROM ${friends}`
-  );
+/**
+ * All that remains of an earlier keeping in touch is its line in the direct chat. The two agreed to
+ * that chat and no more, so their contacts stay as they are.
+ */
+async function recordFriends(runner: QueryRunner): Promise<void> {
   await runner.query(
     `INSERT IGNORE INTO meet_sides (conversationId, userId, agreed, face)
      SELECT a.conversationId, a.userId, 1,
        JSON_OBJECT('knownAs', a.userId, 'kind', 'named', 'alias', NULL, 'card', NULL)
-     FROM ${friends}`
+     FROM meet_members mm
+     JOIN participants a ON a.userId = mm.userId AND a.leftAt IS NULL
+     JOIN conversations c ON c.id = a.conversationId AND c.kind = 'direct'
+     JOIN participants z ON z.conversationId = c.id AND z.leftAt IS NULL AND z.userId <> a.userId
+     JOIN messages m ON m.conversationId = c.id
+     WHERE m.type = 'system' AND m.details = '{"system":{"event":"meet.kept"}}'`
   );
 }

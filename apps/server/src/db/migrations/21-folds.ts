@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { cascade, ID, TablesMigration } from './tablesMigration';
+import { alterOnce, cascade, ID, TablesMigration } from './tablesMigration';
 
 const DIRECTION_OVERRIDES = '[\u202A-\u202E\u2066-\u2069]';
 
@@ -19,8 +19,8 @@ export class FoldsMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query("ALTER TABLE messages ADD folded ENUM('reports', 'words') NULL");
-    await runner.query('ALTER TABLE participants ADD joinedSeq INT NOT NULL DEFAULT 0');
+    await alterOnce(runner, 'messages', "ADD folded ENUM('reports', 'words') NULL");
+    await alterOnce(runner, 'participants', 'ADD joinedSeq INT NOT NULL DEFAULT 0');
     await runner.query(
       `UPDATE participants p JOIN conversations c ON c.id = p.conversationId
        SET p.joinedSeq = c.lastSeq WHERE c.kind = 'pulse'`

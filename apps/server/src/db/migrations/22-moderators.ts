@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { ASCII, cascade, ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, ASCII, cascade, ID, TablesMigration, TIME } from './tablesMigration';
 
 const REASON =
   "ENUM('spam', 'harassment', 'hate', 'sexual', 'danger', 'childSafety', 'underage', 'other')";
@@ -58,25 +58,33 @@ export class ModeratorsMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query(
-      `ALTER TABLE suspensions ADD reason ${REASON} NULL, ADD endsAt ${TIME} NULL,
+    await alterOnce(
+      runner,
+      'suspensions',
+      `ADD reason ${REASON} NULL, ADD endsAt ${TIME} NULL,
        ADD KEY suspensions_endsAt (endsAt)`
     );
-    await runner.query(
-      `ALTER TABLE ended_sessions ADD suspendedId ${ID} NULL,
+    await alterOnce(
+      runner,
+      'ended_sessions',
+      `ADD suspendedId ${ID} NULL,
        MODIFY reason ENUM('accountDeleted', 'signedOutElsewhere', 'suspended') NOT NULL`
     );
-    await runner.query(
-      `ALTER TABLE reports MODIFY reason ${REASON} NOT NULL, ADD caseId CHAR(64) ${ASCII} NOT NULL,
+    await alterOnce(
+      runner,
+      'reports',
+      `MODIFY reason ${REASON} NOT NULL, ADD caseId CHAR(64) ${ASCII} NOT NULL,
        ADD notice ENUM('acted', 'dismissed') NULL`
     );
     await runner.query('UPDATE reports SET caseId = SHA2(target, 256)');
-    await runner.query(
-      `ALTER TABLE reports ADD KEY reports_case (caseId, dismissed, reason, createdAt, reporterId),
+    await alterOnce(
+      runner,
+      'reports',
+      `ADD KEY reports_case (caseId, dismissed, reason, createdAt, reporterId),
        ADD KEY reports_notice (reporterId, notice)`
     );
     await runner.query(
-      `INSERT INTO moderation_cases
+      `REPLACE INTO moderation_cases
          (id, accusedId, leadReportId, isUrgent, reportCount, reporterCount, openedAt)
        SELECT caseId, MIN(accusedId), COALESCE(MIN(IF(${IS_URGENT}, id, NULL)), MIN(id)),
          MAX(${IS_URGENT}), COUNT(*), COUNT(DISTINCT reporterId), MIN(createdAt)

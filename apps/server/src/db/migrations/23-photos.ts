@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { ID, TablesMigration, TIME } from './tablesMigration';
+import { alterOnce, ID, TablesMigration, TIME } from './tablesMigration';
 
 export class PhotosMigration extends TablesMigration {
   readonly name = 'Photos1799280000023';
@@ -25,7 +25,7 @@ export class PhotosMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query('ALTER TABLE conversations ADD photosOff TINYINT NOT NULL DEFAULT 0');
+    await alterOnce(runner, 'conversations', 'ADD photosOff TINYINT NOT NULL DEFAULT 0');
   }
 
   override async down(runner: QueryRunner): Promise<void> {

@@ -1,5 +1,5 @@
 import type { QueryRunner } from 'typeorm';
-import { cascade, ID, TablesMigration } from './tablesMigration';
+import { alterOnce, cascade, ID, TablesMigration } from './tablesMigration';
 
 export class EverydayChatMigration extends TablesMigration {
   readonly name = 'EverydayChat1799280000024';
@@ -15,8 +15,10 @@ export class EverydayChatMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
-    await runner.query(
-      `ALTER TABLE participants ADD pinned TINYINT NOT NULL DEFAULT 0, ADD archivedSeq INT NULL,
+    await alterOnce(
+      runner,
+      'participants',
+      `ADD pinned TINYINT NOT NULL DEFAULT 0, ADD archivedSeq INT NULL,
        ADD markedUnread TINYINT NOT NULL DEFAULT 0`
     );
   }

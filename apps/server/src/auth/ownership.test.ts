@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import {
   authEndpoints,
+  conversationEndpoints,
   DAY_MS,
   deviceEndpoints,
   exportEndpoints,
@@ -189,6 +190,11 @@ test('the export holds what is mine, unmasks no alias, and its link soon stops w
   await friend.socket.say(await directChat(friend, owner), 'Her words');
   const { sender } = await aliased.socket.say(await pulseWith(owner, [aliased]), 'Their words');
   await block(owner, { personaId: sender.id });
+  const params = { id: await groupChat(friend, [owner, await server.member()]) };
+  const mentions = [{ id: friend.id, name: 'Zoë O’Neil' }];
+  await owner.socket.say(params.id, 'Bye, @Zoë O’Neil', { mentions });
+  await owner.call(conversationEndpoints.leave, { params });
+  await friend.call(groupEndpoints.rename, { params, body: { title: 'Surprise party' } });
 
   const { path } = await owner.call(exportEndpoints.create);
   const archive = unzipSync(new Uint8Array(await (await fetch(server.url + path)).arrayBuffer()));
@@ -197,11 +203,14 @@ test('the export holds what is mine, unmasks no alias, and its link soon stops w
   );
   expect(files).toMatchObject({
     'account.json': { phone: owner.user.phone },
-    'messages.json': [{ text: 'Something private' }],
     'blocked.json': [{ person: { name: sender.name } }],
     'pulses-started.json': [{ radiusM: expect.any(Number) }],
   });
-  expect(files['conversations.json'].map(({ title }) => title)).toContain('Zoë O’Neil');
+  const texts = files['messages.json'].map(({ text }) => text);
+  expect(texts.toSorted()).toEqual(['Bye, @Zoë O’Neil', 'Something private']);
+  const titles = files['conversations.json'].map(({ title }) => title);
+  expect(titles).toContain('Zoë O’Neil');
+  expect(titles).not.toContain('Surprise party');
   const secrets = [aliased.id, 'Hidden Name', friend.user.phone, 'Her words', 'Their words'];
   expect(secrets.filter(secret => JSON.stringify(files).includes(secret))).toEqual([]);
 

@@ -2,14 +2,18 @@ import { contentTypesThat } from '@hereabouts/contracts';
 import type { DataExport } from '../people/dataExport';
 import { detailsOf } from './content';
 import type { MessageRow } from './entities';
+import { loadFacts } from './view/facts';
+import type { MessageFacts } from './view/messageView';
 
 const MESSAGES_PER_QUERY = 500;
 
 /** Where a member takes part, and what they themselves wrote there. */
 export function exportConversations(data: DataExport): void {
+  // One that they have left may have been renamed since.
   data.addQuery(
     'conversations',
-    `SELECT c.id, c.kind, COALESCE(c.title, u.displayName) AS title, p.role, p.joinedAt, p.leftAt
+    `SELECT c.id, c.kind, IF(p.leftAt IS NULL, COALESCE(c.title, u.displayName), NULL) AS title,
+       p.role, p.joinedAt, p.leftAt
      FROM participants p JOIN conversations c ON c.id = p.conversationId
      LEFT JOIN participants peer ON c.title IS NULL AND peer.conversationId = c.id
        AND peer.userId <> p.userId
@@ -52,13 +56,15 @@ async function* messagesAsJson({ manager }: DataExport, keys: MessageKey[]): Asy
       [...page.flatMap(key => [key.conversationId, key.seq]), contentTypesThat('needsPermission')]
     );
     if (rows.length === 0) continue;
-    yield separator + rows.map(row => JSON.stringify(exportedMessage(row))).join(',\n');
+    const messages = await loadFacts(manager, rows, []);
+    yield separator + messages.map(facts => JSON.stringify(exportedMessage(facts))).join(',\n');
     separator = ',\n';
   }
   yield '\n]';
 }
 
-function exportedMessage(row: MessageRow): object {
-  const { conversationId, seq, createdAt, text, replyToSeq } = row;
+function exportedMessage({ row, named }: MessageFacts): object {
+  const { conversationId, seq, createdAt, replyToSeq } = row;
+  const { text } = named ?? row;
   return { conversationId, seq, createdAt, text, replyToSeq, ...detailsOf(row, 'poll') };
 }

@@ -1,5 +1,5 @@
 import { deviceEndpoints } from '@hereabouts/contracts';
-import { Not } from 'typeorm';
+import { Not, type FindOperator } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { AccountHooks } from '../people/accountHooks';
 import type { Sockets } from '../realtime/sockets';
@@ -43,14 +43,21 @@ export function installDevices(
     return { items: items.sort((a, b) => Number(b.current) - Number(a.current)), nextCursor: null };
   });
 
+  function signOutElsewhere(userId: string, id: string | FindOperator<string>): Promise<void> {
+    return db.transact(async tx => {
+      await sessions.end(tx, { userId, id }, 'signedOutElsewhere');
+      await hooks.deviceSignedOut.run({ tx, userId });
+    });
+  }
+
   http.route(deviceEndpoints.signOut, ({ userId, sessionId, params: { id } }) =>
-    db.transact(tx =>
-      sessions.end(tx, { userId, id }, id === sessionId ? undefined : 'signedOutElsewhere')
-    )
+    id === sessionId
+      ? db.transact(tx => sessions.end(tx, { userId, id }))
+      : signOutElsewhere(userId, id)
   );
 
   http.route(deviceEndpoints.signOutOthers, ({ userId, sessionId }) =>
-    db.transact(tx => sessions.end(tx, { userId, id: Not(sessionId) }, 'signedOutElsewhere'))
+    signOutElsewhere(userId, Not(sessionId))
   );
 
   http.route(deviceEndpoints.notices, async ({ sessionId }) => {

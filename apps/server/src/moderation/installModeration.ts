@@ -11,7 +11,7 @@ import { runQueuedActions } from './actionQueue';
 import { expireReports } from './cases/cases';
 import { Decisions } from './decisions/decisions';
 import { runSweeps } from './decisions/sweeps';
-import { LogEntry, ReportedPhoto } from './entities';
+import { LogEntry, ModeratorSession, ReportedPhoto } from './entities';
 import { evidenceCollectors } from './evidence';
 import { OPERATOR } from './log';
 import { sendAlerts } from './moderators/alerts';
@@ -52,6 +52,10 @@ export function installModeration(
       'SELECT reason, note, createdAt FROM reports WHERE reporterId = ?'
     )
   );
+  // A lost phone's browser may hold the page open.
+  accounts.hooks.deviceSignedOut.add(async ({ tx, userId }) => {
+    await tx.manager.delete(ModeratorSession, { userId });
+  });
   accounts.hooks.deleted.add(async ({ tx, userId }) => {
     await forgetModerator(tx, userId);
     await tx.manager.update(LogEntry, { accusedId: userId }, { subject: null });

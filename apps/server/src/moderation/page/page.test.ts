@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   DAY_MS,
+  deviceEndpoints,
   limits,
   meEndpoints,
   meetEndpoints,
@@ -145,12 +146,13 @@ test('a suspension says why and until when, ends by itself, and can be lifted', 
 });
 
 test('every page and action is refused to all but a moderator, and to forms of other sites', async () => {
-  const [maya, revoked, suspended, signedOut] = await Promise.all(
-    [1, 2, 3, 4].map(() => newModerator(server))
+  const [maya, revoked, suspended, signedOut, lost] = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => newModerator(server))
   );
   const [pest, ada] = await server.members(2);
   await setPhoto(pest);
   await report(ada, { kind: 'user', userId: pest.id }, 'A secret note');
+  await lost.member.call(deviceEndpoints.signOutOthers);
   await moderate(server, 'revoke', revoked.member.id);
   await moderate(server, 'suspend', suspended.member.id);
   await Object.assign(new PageVisitor(server), { cookie: signedOut.cookie }).post(
@@ -173,7 +175,7 @@ test('every page and action is refused to all but a moderator, and to forms of o
     ['/moderation/suspended', { lift }],
   ];
   const toSignIn = { status: 303, headers: { location: '/moderation/sign-in' }, html: '' };
-  for (const visitor of [new PageVisitor(server), member, revoked, suspended, signedOut]) {
+  for (const visitor of [new PageVisitor(server), member, revoked, suspended, signedOut, lost]) {
     const bearer = { authorization: `Bearer ${maya.member.token}` };
     for (const path of pages) expect(await visitor.get(path, bearer)).toMatchObject(toSignIn);
     for (const [path, form] of actions)

@@ -1,5 +1,6 @@
 import { messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
 import { answerTip, makeHost, pin } from '../server/board';
+import { block } from '../server/conversations';
 import { joinPulse } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow } from './steps/chat';
 import { answer } from './steps/controls';
@@ -48,9 +49,12 @@ test('tips reach Good to know once confirmed, and fade unless they are still tru
   const headliner = await di.socket.say(id, 'Headliner moved to 22:15');
   await pin(host, headliner);
 
-  await test.step('the board opens offline, also after someone there has changed', async () => {
+  await test.step('the board opens offline, also after a block and a new Host badge', async () => {
     await expect(strip(ben)).toContainText('Headliner moved');
     await press(ben, 'Back');
+    const refetched = ben.page.waitForResponse(/tips$/);
+    await block(ben.member, { userId: (await world.member('Pest')).id });
+    await refetched;
     await makeHost(host, await host.socket.say(id, 'Welcome'));
     await host.socket.say(id, 'Enjoy the show');
     await expect.poll(async () => JSON.stringify(await ben.storage())).toContain('Enjoy the show');

@@ -3,25 +3,29 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { conversationKey } from '../../core/queries/conversationKey';
 import { replaceAnswer } from '../../core/queries/queryClient';
-import { useServices } from '../../core/services/services';
+import { useServices, type Services } from '../../core/services/services';
 
 export function pinsKey(conversationId: string): string[] {
   return conversationKey(conversationId, 'pins');
 }
 
-export function usePins(id: string): UseQueryResult<Pin[]> {
-  const { api } = useServices();
-  return useQuery({
+export function pinsQuery({ api }: Services, id: string): UseQueryOptions<Pin[]> {
+  return {
     queryKey: pinsKey(id),
     queryFn: async () => (await api.call(pinEndpoints.list, { params: { id } })).items,
     staleTime: Infinity,
     gcTime: Infinity,
     meta: { live: true, persist: 'pins' },
-  });
+  };
+}
+
+export function usePins(id: string): UseQueryResult<Pin[]> {
+  return useQuery(pinsQuery(useServices(), id));
 }
 
 export function usePinning(

@@ -3,7 +3,7 @@ import { together, type Unsubscribe } from '../../api/signal';
 import { patchAnswer } from '../../core/queries/queryClient';
 import { followMessageCopies } from '../messageCopies';
 import type { ChatServices } from '../start';
-import { pinsKey } from './queries';
+import { pinsKey, pinsQuery } from './queries';
 
 const without = (pins: Pin[], seq: number): Pin[] => pins.filter(pin => pin.message.seq !== seq);
 
@@ -14,7 +14,7 @@ export function startPins(services: ChatServices): Unsubscribe {
     patchAnswer(queryClient, pinsKey(conversationId), change);
 
   return together([
-    followMessageCopies(services, pinsKey),
+    followMessageCopies(services, pinsQuery),
     socket.on('pin.added', ({ pin }) =>
       patch(pin.message.conversationId, pins => [pin, ...without(pins, pin.message.seq)])
     ),

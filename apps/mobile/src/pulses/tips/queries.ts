@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { conversationKey } from '../../core/queries/conversationKey';
@@ -16,22 +17,24 @@ interface Answer {
   stillTrue: boolean;
 }
 
-export function tipsKey(conversationId: string): string[] {
+function tipsKey(conversationId: string): string[] {
   return conversationKey(conversationId, 'tips');
+}
+
+export function tipsQuery({ api }: Services, id: string): UseQueryOptions<Tip[]> {
+  return {
+    queryKey: tipsKey(id),
+    queryFn: async () => (await api.call(tipEndpoints.list, { params: { id } })).items,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    meta: { live: true, persist: 'tips' },
+  };
 }
 
 /** A pulse's live tips, best first. */
 export function useTips(id: string): UseQueryResult<Tip[]> {
-  const { api } = useServices();
   const now = useNow(SECOND_MS);
-  return useQuery({
-    queryKey: tipsKey(id),
-    queryFn: async () => (await api.call(tipEndpoints.list, { params: { id } })).items,
-    select: tips => liveTips(tips, now),
-    staleTime: Infinity,
-    gcTime: Infinity,
-    meta: { live: true, persist: 'tips' },
-  });
+  return useQuery({ ...tipsQuery(useServices(), id), select: tips => liveTips(tips, now) });
 }
 
 export function hearTip({ queryClient, clock }: Services, tip: Tip): void {

@@ -7,7 +7,7 @@ import type { ChatServices } from '../../chat/start';
 import { errorText } from '../../core/feedback/errorText';
 import { showToast } from '../../core/feedback/toast';
 import { t } from '../../i18n';
-import { answerTip, hearTip, tipsKey } from './queries';
+import { answerTip, hearTip, tipsQuery } from './queries';
 
 const RETRIES = 5;
 
@@ -30,7 +30,7 @@ export function startTips(services: ChatServices): Unsubscribe {
   }
 
   return together([
-    followMessageCopies(services, tipsKey),
+    followMessageCopies(services, tipsQuery),
     socket.on('tip.updated', ({ tip }) => hearTip(services, tip)),
     chat.events.delivered.subscribe(({ outgoing, message }) => {
       if (outgoing.asTip) makeTip(message);

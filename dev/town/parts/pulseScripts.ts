@@ -127,7 +127,7 @@ const goingQuiet: PulseScript = {
   lines: [
     [134, 'leo', 'Is it worth joining now, or should I wait?'],
     [130, 'noor', 'About ten minutes from the flag'],
-    [118, 'kofi', 'The mushroom ones are the best thing here', { reaction: ['👍', 'noor'] }],
+    [118, 'kofi', 'The mushroom ones are the best food here', { reaction: ['👍', 'noor'] }],
     [102, 'leo', 'Confirmed. Mild or hot salsa next time?'],
   ],
 };

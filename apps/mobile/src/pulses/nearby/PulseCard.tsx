@@ -41,12 +41,14 @@ interface PulseCardProps {
 export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProps): ReactElement {
   const open = useOpenPulse();
   const now = useNow(MINUTE_MS);
-  const narrow = useRoom().width < TAG_BESIDE_TITLE_FROM;
+  const { width, cramped } = useRoom();
+  const narrow = width < TAG_BESIDE_TITLE_FROM;
   const joined = useConversation(pulse.id);
   const life = useLife(joined?.lifetime ?? pulse);
   const activity = activityStatus(pulse, now);
   const status: Status =
     life.stage === 'lively' ? activity : { text: stageName(life), tone: life.tone };
+  const bars = barsAt(pulse.activity?.bars ?? [], Date.parse(pulse.lastActivityAt), now);
   const description = cleanLine(pulse.description ?? '');
   const joinedTag = joined && <Tag label={t('pulses:nearby.filters.joined')} />;
   const spoken = [
@@ -73,9 +75,7 @@ export const PulseCard = memo(function PulseCard({ pulse, words }: PulseCardProp
             {pulse.title}
           </Highlighted>
           {!narrow && joinedTag}
-          <ActivityBars
-            bars={barsAt(pulse.activity?.bars ?? [], Date.parse(pulse.lastActivityAt), now)}
-          />
+          {!cramped && <ActivityBars bars={bars} />}
         </View>
         {description !== '' && (
           <Highlighted words={words} variant="secondary" tone="muted" numberOfLines={1}>

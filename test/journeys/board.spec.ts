@@ -1,4 +1,4 @@
-import { messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
+import { hostEndpoints, messageEndpoints, MINUTE_MS } from '@hereabouts/contracts';
 import { answerTip, makeHost, pin } from '../server/board';
 import { block } from '../server/conversations';
 import { joinPulse } from '../server/pulses';
@@ -49,13 +49,15 @@ test('tips reach Good to know once confirmed, and fade unless they are still tru
   const headliner = await di.socket.say(id, 'Headliner moved to 22:15');
   await pin(host, headliner);
 
-  await test.step('the board opens offline, also after a block and a new Host badge', async () => {
+  await test.step('the board opens offline, also after a block and a change of badge', async () => {
     await expect(strip(ben)).toContainText('Headliner moved');
     await press(ben, 'Back');
     const refetched = ben.page.waitForResponse(/tips$/);
     await block(ben.member, { userId: (await world.member('Pest')).id });
     await refetched;
-    await makeHost(host, await host.socket.say(id, 'Welcome'));
+    const welcome = await host.socket.say(id, 'Welcome');
+    await makeHost(host, welcome);
+    await host.call(hostEndpoints.remove, { params: { id, personId: welcome.sender.id } });
     await host.socket.say(id, 'Enjoy the show');
     await expect.poll(async () => JSON.stringify(await ben.storage())).toContain('Enjoy the show');
     await ben.goOffline();

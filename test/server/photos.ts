@@ -3,10 +3,7 @@ import { meEndpoints, photoEndpoints } from '@hereabouts/contracts';
 import type { ApiClient } from '../../dev/client/apiClient';
 import type { SocketClient } from '../../dev/client/socketClient';
 
-export const ONE_PIXEL_GIF = Buffer.from(
-  'R0lGODlhAQABAIAAAP8AAAAAACwAAAAAAQABAAACAkQBADs=',
-  'base64'
-);
+const ONE_PIXEL_GIF = Buffer.from('R0lGODlhAQABAIAAAP8AAAAAACwAAAAAAQABAAACAkQBADs=', 'base64');
 
 export function uploadPhoto(member: ApiClient, id: string, body: Uint8Array = ONE_PIXEL_GIF) {
   return member.call(photoEndpoints.upload, { params: { id }, body });

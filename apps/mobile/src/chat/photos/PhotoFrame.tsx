@@ -19,7 +19,7 @@ import { thumbHashToDataURL } from 'thumbhash';
 const [TALLEST, WIDEST] = [3 / 4, 3];
 
 /** With no icon, it has a spinner. */
-export interface PhotoNote {
+interface PhotoNote {
   text: string;
   icon?: IconName;
 }

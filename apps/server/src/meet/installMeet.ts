@@ -96,7 +96,7 @@ function installWaves({ http, db }: Platform, waves: Waves): void {
 }
 
 function installChats(platform: Platform, engine: Conversations): Endings {
-  const { http, db, clock } = platform;
+  const { http, db, clock, words } = platform;
   const meetings = new Meetings(platform, engine);
   const plans = new Plans(engine, meetings);
   const endings = new Endings(clock, engine, meetings, plans);
@@ -110,7 +110,11 @@ function installChats(platform: Platform, engine: Conversations): Endings {
 
   const { get, propose, confirm, cancel, arrive, keep, end } = meetChatEndpoints;
   http.route(get, ({ userId, params }) => meetings.get(userId, params.id));
-  http.route(propose, call => change(call, meeting => plans.propose(meeting, call.body)));
+  http.route(propose, call => {
+    // The place stands above the chat, where it cannot be folded.
+    words.requireClean(call.body.place);
+    return change(call, meeting => plans.propose(meeting, call.body));
+  });
   http.route(confirm, call => change(call, meeting => plans.confirm(meeting, call.body.planId)));
   http.route(cancel, call => change(call, meeting => plans.cancel(meeting, call.query.planId)));
   http.route(arrive, call =>

@@ -115,6 +115,7 @@ describe('a plan', () => {
   test('needs a place, and a time within two days', async () => {
     const { ana, id } = await acquaintances(server);
     await expectRefusal(propose(ana, id, ' '), 'invalid_request');
+    await expectRefusal(propose(ana, id, 'My place, slut'), 'offensive_words');
     await expectRefusal(propose(ana, id, 'Here', -1), 'plan_time');
     await expectRefusal(propose(ana, id, 'Here', 2 * DAY_MS + 1), 'plan_time');
   });

@@ -5,7 +5,7 @@ test('Stay connected is offered once and switched in Settings, and an iPhone say
   world,
 }) => {
   const noor = await world.member('Noor Haddad');
-  const phone = await world.phone('Sam Rivera', { storage: {} });
+  const phone = await world.phone('Sam Rivera', { storage: {}, banners: true });
   const { page } = phone;
   const button = (name: string | RegExp) => page.getByRole('button', { name });
   const offer = page.getByRole('group', { name: 'Get messages and calls in your pocket?' });
@@ -14,8 +14,12 @@ test('Stay connected is offered once and switched in Settings, and an iPhone say
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await expect(offer).toBeHidden();
   await noor.socket.say(await directChat(phone.member, noor), 'Ring me when you get here');
-  await expect(offer).toBeVisible();
+  await button('Reply').click();
+  await page.getByRole('textbox', { name: 'Reply' }).fill('Will do');
   await phone.checkpoint('stay-connected-offer');
+  await page.getByRole('textbox', { name: 'Reply' }).press('Enter');
+  await noor.socket.next('message.new', ({ message }) => message.text === 'Will do');
+  await expect(offer).toBeVisible();
   await button('Stay connected').click();
   await phone.expectState('staysConnected').toBe(true);
   await button('Skip').click();

@@ -92,6 +92,7 @@ export const deviceEndpoints = {
     method: 'get',
     path: '/auth/notices',
     summary: 'The sign-ins on other devices that this one has yet to dismiss, latest first',
+    batched: true,
     response: pageOf(signInNoticeSchema),
   },
   dismissNotice: {

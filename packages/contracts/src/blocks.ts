@@ -14,6 +14,7 @@ export const blockEndpoints = {
     method: 'get',
     path: '/blocks',
     summary: 'The people I have blocked',
+    batched: true,
     response: pageOf(blockSchema),
   },
   create: {

@@ -212,6 +212,7 @@ export const groupEndpoints = {
     method: 'get',
     path: '/groups/invitations',
     summary: 'The groups that I left and have been invited back to',
+    batched: true,
     response: pageOf(groupInvitationSchema),
   },
   rejoin: {

@@ -19,6 +19,8 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Set for a list that apps fetch again and again: it has an ETag, and can come as a delta. */
   tagged?: true;
+  /** Set for a small GET without input, which may also be asked for through `batchEndpoint`. */
+  batched?: true;
   /** Set where the answer is a file of this media type. */
   mediaType?: string;
 }

@@ -2,6 +2,7 @@ export * from './ai';
 export * from './alerts';
 export * from './aliases';
 export * from './auth';
+export * from './batch';
 export * from './blocks';
 export * from './calls';
 export * from './catalog';

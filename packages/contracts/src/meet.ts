@@ -99,6 +99,7 @@ export const meetEndpoints = {
     method: 'get',
     path: '/meet',
     summary: 'My card, my waves and my open meet chats',
+    batched: true,
     response: meetStatusSchema,
   },
   settings: {

@@ -36,6 +36,7 @@ export const reportEndpoints = {
     method: 'get',
     path: '/reports/notices',
     summary: 'My reports that have been handled, until I dismiss them, oldest first',
+    batched: true,
     response: pageOf(
       z.object({
         id: idSchema,

@@ -2,7 +2,6 @@ import {
   refusalSchema,
   SECOND_MS,
   SERVER_TIME_HEADER,
-  tolerant,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
@@ -12,6 +11,7 @@ import {
 import axios, { AxiosError, isCancel, type AxiosResponse, type GenericAbortSignal } from 'axios';
 import { z } from 'zod';
 import { ApiError } from './ApiError';
+import { batching, readAnswer } from './batching';
 import type { Clock } from './clock';
 import { createHeldLists } from './heldLists';
 import { parseJson } from './parseJson';
@@ -89,7 +89,7 @@ export function createApi({
   });
   const revalidate = createHeldLists();
 
-  async function call(
+  async function request(
     endpoint: Endpoint,
     { params, query, body }: RequestParts = {},
     { signal, onProgress, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {}
@@ -135,10 +135,12 @@ export function createApi({
       throw refusal;
     }
     if (!endpoint.response && response.status === 204) return undefined;
-    const answer = endpoint.response && tolerant(endpoint.response).safeParse(response.data);
-    if (!answer?.success) throw new ApiError('bad_response');
-    return answer.data;
+    return readAnswer(endpoint, response.data);
   }
+
+  const inBatch = batching(request);
+  const call: typeof request = (endpoint, ...rest) =>
+    endpoint.batched ? inBatch(endpoint) : request(endpoint, ...rest);
 
   return { call: call as Api['call'], url: path => http.getUri({ url: path }) };
 }

@@ -1,5 +1,6 @@
 import type { RequestListener } from 'node:http';
 import {
+  batchEndpoint,
   errorCatalog,
   limits,
   SECOND_MS,
@@ -54,6 +55,8 @@ export class Router {
   readonly served = new Hook<{ route: string; status: number; ms: number }>();
   private readonly hono = new Hono<Env>();
   private readonly uploads = new Uploads();
+  /** The handlers of `batched` endpoints, by path. */
+  private readonly batched = new Map<string, (caller: Caller) => unknown>();
 
   constructor(
     private readonly admission: Admission,
@@ -74,6 +77,14 @@ export class Router {
       document ??= JSON.stringify(openApiDocument(this.endpoints));
       return this.respond(compressed({ status: 200, json: document }, context));
     });
+    this.route(batchEndpoint, async request => {
+      const paths = [...new Set(request.query.paths.split(','))];
+      const handlers = paths.map(path => found(this.batched.get(path)));
+      const items = await Promise.all(
+        handlers.map(async (handle, place) => ({ id: String(place), answer: await handle(request) }))
+      );
+      return { items, nextCursor: null };
+    });
     this.hono.notFound(() => this.refuse(new Refusal('not_found')));
     this.hono.onError((error, context) => {
       // A body cut short by its sender is no failure of ours.
@@ -92,6 +103,7 @@ export class Router {
     const { method, path, maxBodyBytes, access = 'member' } = endpoint;
     const route = `${method} ${path}`;
     this.endpoints.push(endpoint);
+    if (endpoint.batched) this.batched.set(path, caller => handler(caller as HandlerRequest<E>));
 
     this.hono.on(method, path, async (context, next) => {
       const { incoming } = context.env;

@@ -1,9 +1,9 @@
-import { conversationEndpoints, pulseEndpoints, SERVER_TIME_HEADER } from '@hereabouts/contracts';
+import { batchEndpoint, blockEndpoints, meEndpoints, meetEndpoints, conversationEndpoints, pulseEndpoints, SERVER_TIME_HEADER } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { appClientOf } from '../../../../test/server/appClient';
 import { chatsOf, directChat } from '../../../../test/server/conversations';
 import { pulseWith, SPOT } from '../../../../test/server/pulses';
-import { useServer } from '../../../../test/server/useServer';
+import { expectRefusal, useServer } from '../../../../test/server/useServer';
 
 const server = useServer();
 
@@ -67,4 +67,26 @@ test("the app's client rebuilds each list from deltas, as chats come, move and g
   ).json();
   const neighbours = ids.slice(1).filter(id => id.at(-1) === ids[0].at(-1));
   expect(delta.items.flatMap(item => item.id ?? []).sort()).toEqual(neighbours.sort());
+});
+
+test('small calls that the app makes together share a request, which reaches no other route', async () => {
+  const [ana, ben] = await server.members(2);
+  const api = appClientOf(server, ana);
+  const served = [];
+  server.app.platform.http.served.add(({ route, status }) => void served.push([route, status]));
+  const askAll = caller =>
+    Promise.all([meetEndpoints.status, meEndpoints.get, blockEndpoints.list].map(endpoint => caller.call(endpoint)));
+  async function expectOneRequest(status) {
+    const expected = await askAll(ana);
+    served.length = 0;
+    expect(await askAll(api)).toEqual(expected);
+    expect(served).toEqual([['get /batch', status]]);
+  }
+
+  await expectOneRequest(200);
+  await expectOneRequest(304);
+  await ana.call(blockEndpoints.create, { body: { userId: ben.id } });
+  await expectOneRequest(226);
+  const query = { paths: '/me,/conversations' };
+  await expectRefusal(ana.call(batchEndpoint, { query }), 'not_found');
 });

@@ -179,6 +179,7 @@ test('what only a newer app can show asks for an update, and the rest is drawn',
   for (const text of ['Look at this', 'A sticker']) await noor.socket.say(id, text);
   await page.route(/\/conversations/, async route => {
     const response = await route.fetch();
+    if (response.status() === 304) return route.fulfill({ response });
     const json = JSON.parse(await response.text(), (_, value) => {
       if (value?.title === 'Announcements') return { ...value, kind: 'channel' };
       return value?.text === 'A sticker' ? { ...value, type: 'sticker' } : value;

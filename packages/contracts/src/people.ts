@@ -47,7 +47,14 @@ export type Profile = z.infer<typeof profileSchema>;
 const phoneHashSchema = z.hash('sha256').toLowerCase();
 
 export const meEndpoints = {
-  get: { method: 'get', path: '/me', summary: 'My account', access: 'session', response: meSchema, batched: true },
+  get: {
+    method: 'get',
+    path: '/me',
+    summary: 'My account',
+    access: 'session',
+    response: meSchema,
+    batched: true,
+  },
   update: {
     method: 'patch',
     path: '/me',

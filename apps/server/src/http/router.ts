@@ -81,7 +81,10 @@ export class Router {
       const paths = [...new Set(request.query.paths.split(','))];
       const handlers = paths.map(path => found(this.batched.get(path)));
       const items = await Promise.all(
-        handlers.map(async (handle, place) => ({ id: String(place), answer: await handle(request) }))
+        handlers.map(async (handle, place) => ({
+          id: String(place),
+          answer: await handle(request),
+        }))
       );
       return { items, nextCursor: null };
     });

@@ -1,4 +1,12 @@
-import { batchEndpoint, blockEndpoints, meEndpoints, meetEndpoints, conversationEndpoints, pulseEndpoints, SERVER_TIME_HEADER } from '@hereabouts/contracts';
+import {
+  batchEndpoint,
+  blockEndpoints,
+  meEndpoints,
+  meetEndpoints,
+  conversationEndpoints,
+  pulseEndpoints,
+  SERVER_TIME_HEADER,
+} from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { appClientOf } from '../../../../test/server/appClient';
 import { chatsOf, directChat } from '../../../../test/server/conversations';
@@ -75,7 +83,11 @@ test('small calls that the app makes together share a request, which reaches no 
   const served = [];
   server.app.platform.http.served.add(({ route, status }) => void served.push([route, status]));
   const askAll = caller =>
-    Promise.all([meetEndpoints.status, meEndpoints.get, blockEndpoints.list].map(endpoint => caller.call(endpoint)));
+    Promise.all(
+      [meetEndpoints.status, meEndpoints.get, blockEndpoints.list].map(endpoint =>
+        caller.call(endpoint)
+      )
+    );
   async function expectOneRequest(status) {
     const expected = await askAll(ana);
     served.length = 0;

@@ -63,19 +63,24 @@ export async function lockConversations(
 }
 
 /** For a lane: tells the conversations that were skipped from those that do not exist. */
-export async function throwIfSkipped(
+export async function skippedAmong(
   tx: Tx,
   ids: string[],
   locked: ConversationRow[]
-): Promise<void> {
+): Promise<Set<string>> {
   const missing = new Set(ids);
   for (const { id } of locked) missing.delete(id);
-  if (missing.size === 0) return;
+  if (missing.size === 0) return missing;
   const skipped = await tx.manager.query<Pick<ConversationRow, 'id'>[]>(
     'SELECT id FROM conversations WHERE id IN (?)',
     [[...missing]]
   );
-  if (skipped.length > 0) throw new RowsBusy(skipped.map(({ id }) => id));
+  return new Set(skipped.map(({ id }) => id));
+}
+
+export async function throwIfSkipped(...among: Parameters<typeof skippedAmong>): Promise<void> {
+  const skipped = await skippedAmong(...among);
+  if (skipped.size > 0) throw new RowsBusy([...skipped]);
 }
 
 /** An upsert must name these, though it only ever updates here. */

@@ -10,7 +10,8 @@ test('whichever rows are busy, each item commits once, in order, and one key wai
     fc.asyncProperty(
       fc.array(fc.array(keys)),
       fc.array(fc.uniqueArray(keys)),
-      async (arrivals, busyAtEachTry) => {
+      fc.boolean(),
+      async (arrivals, busyAtEachTry, goesOnWithout) => {
         const pushed = [];
         const committed = [];
         const failures = [];
@@ -25,8 +26,9 @@ test('whichever rows are busy, each item commits once, in order, and one key wai
             await nextTurn();
             if (waits) waiters--;
             const busy = (busyAtEachTry.shift() ?? []).filter(key => own.includes(key));
-            if (busy.length > 0) throw new RowsBusy(busy);
-            committed.push(...batch);
+            if (busy.length > 0 && !goesOnWithout) throw new RowsBusy(busy);
+            committed.push(...batch.filter(({ key }) => !busy.includes(key)));
+            return batch.filter(({ key }) => busy.includes(key));
           },
           fail: (_, error) => failures.push(error),
         });

@@ -15,9 +15,17 @@ interface LaneWork<Item> {
   gatherMs?: number;
   /** Names the row that an item needs locked. Items with the same key keep their order. */
   keyOf(item: Item): string;
-  /** Locks the batch's rows with `lock`, stores it and answers its items. */
-  commit(batch: Item[], lock: LockClause): Promise<void>;
+  /**
+   * Locks the batch's rows with `lock`, stores it and answers its items. If some rows are busy, it
+   * either throws `RowsBusy`, or goes on without their items and gives those back.
+   */
+  commit(batch: Item[], lock: LockClause): Promise<Item[]> | Promise<void>;
   fail(batch: Item[], error: unknown): void;
+}
+
+interface Leftover<Item> {
+  unanswered: Item[];
+  busyKeys: string[];
 }
 
 const RETRY_MS = 10;
@@ -55,8 +63,8 @@ export class Lane<Item> {
     await new Promise(setImmediate);
     while (this.queue.length > 0) {
       const batch = this.setAside(this.queue.splice(0, this.work.maxBatch));
-      const busyKeys = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
-      if (!busyKeys) {
+      const { unanswered, busyKeys } = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
+      if (unanswered.length === 0) {
         const { gatherMs, maxBatch } = this.work;
         if (gatherMs && this.queue.length > 0 && this.queue.length < maxBatch)
           await sleep(gatherMs);
@@ -64,7 +72,7 @@ export class Lane<Item> {
       }
       const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));
       for (const [key, items] of busy) this.aside.set(key, items);
-      this.queue = this.setAside(batch).concat(this.queue);
+      this.queue = this.setAside(unanswered).concat(this.queue);
       for (const [key, items] of busy) {
         const detour = this.detour(key, items).finally(() => this.detours.delete(detour));
         this.detours.add(detour);
@@ -90,7 +98,7 @@ export class Lane<Item> {
     } else {
       this.isWaitingForLock = true;
       const batch = items.splice(0, this.work.maxBatch);
-      if (await this.attempt(batch, 'FOR UPDATE')) items.unshift(...batch);
+      items.unshift(...(await this.attempt(batch, 'FOR UPDATE')).unanswered);
       this.isWaitingForLock = false;
     }
     this.aside.delete(key);
@@ -98,14 +106,14 @@ export class Lane<Item> {
     this.draining ??= this.drain();
   }
 
-  /** Either answers the whole batch, or none of it, and then resolves to the keys that were busy. */
-  private async attempt(batch: Item[], lock: LockClause): Promise<string[] | undefined> {
+  private async attempt(batch: Item[], lock: LockClause): Promise<Leftover<Item>> {
+    let unanswered: Item[] = [];
     try {
-      if (batch.length > 0) await this.work.commit(batch, lock);
+      if (batch.length > 0) unanswered = (await this.work.commit(batch, lock)) ?? [];
     } catch (error) {
-      if (error instanceof RowsBusy) return error.keys;
+      if (error instanceof RowsBusy) return { unanswered: batch, busyKeys: error.keys };
       this.work.fail(batch, error);
     }
-    return undefined;
+    return { unanswered, busyKeys: unanswered.map(item => this.work.keyOf(item)) };
   }
 }

@@ -5,7 +5,7 @@ import { asRefusal } from '../../platform/log';
 import type { Platform } from '../../service/platform';
 import { found, Refusal } from '../../platform/refusal';
 import type { Connection } from '../../realtime/connection';
-import { throwIfSkipped } from '../rows';
+import { skippedAmong } from '../rows';
 import type { Appender, Sent } from './appender';
 import type { NewMessage } from './newMessage';
 
@@ -17,6 +17,10 @@ const MAX_WAITING = 20_000;
 interface Pending {
   newMessage: NewMessage;
   connection: Connection;
+}
+
+function conversationOf({ newMessage }: Pending): string {
+  return newMessage.conversationId;
 }
 
 function statusOf(clientId: string, outcome: Sent | Refusal): ServerEventOf<'message.status'> {
@@ -51,8 +55,8 @@ export class SendQueue {
     () =>
       new Lane<Pending>({
         maxBatch: MAX_BATCH,
-        keyOf: ({ newMessage }) => newMessage.conversationId,
-        commit: async (batch, lock) => answer(batch, await this.store(batch, lock)),
+        keyOf: conversationOf,
+        commit: (batch, lock) => this.commit(batch, lock),
         fail: (batch, error) => {
           const refusal = asRefusal(error, this.platform.log, 'message.send');
           answer(
@@ -94,19 +98,27 @@ export class SendQueue {
     for (const lane of this.lanes) await lane.idle();
   }
 
-  private async store(batch: Pending[], lock: LockClause): Promise<(Sent | Refusal)[]> {
-    const newMessages = batch.map(({ newMessage }) => newMessage);
-    const ids = newMessages.map(({ conversationId }) => conversationId);
-    const append = this.appender.append(newMessages, lock);
-    const decide: typeof append.decide = async (tx, rows) => {
-      await throwIfSkipped(tx, ids, rows[0]);
-      return append.decide(tx, rows);
+  /**
+   * Gives back the sends whose conversation was busy. With several processes most large batches hold
+   * one, so starting again without it would mostly meet another.
+   */
+  private async commit(batch: Pending[], lock: LockClause): Promise<Pending[]> {
+    const appendOf = (sends: Pending[]): ReturnType<Appender['append']> =>
+      this.appender.append(sends.map(({ newMessage }) => newMessage), lock);
+    const whole = appendOf(batch);
+    let busy = new Set<string>();
+    const isFree = (send: Pending): boolean => !busy.has(conversationOf(send));
+    const decide: typeof whole.decide = async (tx, rows) => {
+      busy = await skippedAmong(tx, batch.map(conversationOf), rows[0]);
+      return (busy.size > 0 ? appendOf(batch.filter(isFree)) : whole).decide(tx, rows);
     };
     try {
-      return await this.platform.db.transactExpress({ ...append, decide });
+      const outcomes = await this.platform.db.transactExpress({ ...whole, decide });
+      answer(batch.filter(isFree), outcomes);
+      return batch.filter(send => !isFree(send));
     } catch (error) {
       // One clientId was sent to two conversations at once. The next try sees the row.
-      if (isDuplicateKey(error, 'messages_clientId')) return this.store(batch, lock);
+      if (isDuplicateKey(error, 'messages_clientId')) return this.commit(batch, lock);
       throw error;
     }
   }

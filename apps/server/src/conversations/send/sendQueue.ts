@@ -104,7 +104,10 @@ export class SendQueue {
    */
   private async commit(batch: Pending[], lock: LockClause): Promise<Pending[]> {
     const appendOf = (sends: Pending[]): ReturnType<Appender['append']> =>
-      this.appender.append(sends.map(({ newMessage }) => newMessage), lock);
+      this.appender.append(
+        sends.map(({ newMessage }) => newMessage),
+        lock
+      );
     const whole = appendOf(batch);
     let busy = new Set<string>();
     const isFree = (send: Pending): boolean => !busy.has(conversationOf(send));

@@ -34,6 +34,6 @@ export function openApiDocument(endpoints: Endpoint[]): object {
   }
   return api.getOpenAPI31Document({
     openapi: '3.1.0',
-    info: { title: 'Hereabouts', version: '1.0.0' },
+    info: { title: 'Hereabouts', version: '1.1.0' },
   });
 }

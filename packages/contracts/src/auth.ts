@@ -65,6 +65,8 @@ export const authEndpoints = {
       code: codeSchema,
       /** Not needed by an account whose number was taken. */
       currentCode: codeSchema.optional(),
+      /** Takes the number from a long unused account. */
+      takeOver: z.boolean().optional(),
     }),
     response: meSchema,
   },

@@ -2,13 +2,14 @@ import { authEndpoints, phoneSpellings, type EndpointInput } from '@hereabouts/c
 import { Screen, Text } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../api/ApiError';
+import { ApiError, hasErrorCode } from '../api/ApiError';
 import { CodeForm } from '../auth/CodeForm';
 import { formatPhone } from '../auth/countries';
 import { useMe, useMeChange } from '../auth/me';
 import { PhoneForm } from '../auth/PhoneForm';
 import { useRequestCode } from '../auth/session';
 import { showToast } from '../core/feedback/toast';
+import { ConfirmRequest } from '../core/ui/ConfirmRequest';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
 import type { ScreenProps } from '../routes';
 import type { SentCode } from '../routes/auth';
@@ -30,6 +31,7 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
   const [steps, setSteps] = useState<Step[]>([]);
   const step = steps.at(-1);
   const goTo = (next: Step): void => setSteps([...steps, next]);
+  const [takingOver, setTakingOver] = useState<Change | null>(null);
   const request = useRequestCode();
   const change = useMeChange(
     (api, body: Change) => api.call(authEndpoints.changeNumber, { body }),
@@ -37,6 +39,12 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
       meta: { inlineError: true },
     }
   );
+
+  async function finish(body: Change): Promise<void> {
+    await change.mutateAsync(body);
+    showToast(t('number.changed', { phone: formatPhone(body.phone) }));
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   /** Asks for the first code that is missing. The server checks the two together, at the end. */
   async function proceed(entered: Step['entered'], failure?: Error): Promise<void> {
@@ -51,13 +59,13 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
     }
     if (!code) return goTo({ asks: 'code', sent: await request.mutateAsync(phone), entered });
     try {
-      await change.mutateAsync({ phone, code, currentCode });
+      await finish({ phone, code, currentCode });
     } catch (error) {
+      if (hasErrorCode(error, 'account_dormant'))
+        return setTakingOver({ phone, code, currentCode, takeOver: true });
       if (!(error instanceof ApiError && error.code === 'current_code_wrong')) throw error;
       return proceed({ phone, code }, error);
     }
-    showToast(t('number.changed', { phone: formatPhone(phone) }));
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -86,6 +94,14 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
           />
         </>
       )}
+      <ConfirmRequest
+        subject={takingOver}
+        title={t('number.takeOverTitle')}
+        body={t('number.takeOverBody')}
+        confirmLabel={t('number.takeOver')}
+        request={finish}
+        onClose={() => setTakingOver(null)}
+      />
     </Screen>
   );
 }

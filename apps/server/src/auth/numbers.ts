@@ -52,7 +52,7 @@ export class Numbers {
     }));
   }
 
-  async change(userId: string, { phone, code, currentCode = '' }: Change): Promise<Me> {
+  async change(userId: string, { phone, code, currentCode = '', takeOver }: Change): Promise<Me> {
     const { manager } = this.platform.db;
     // A repeat, whose first answer was lost.
     if ((await phoneOwner(manager, phone)) === userId) return this.accounts.read(userId);
@@ -66,6 +66,9 @@ export class Numbers {
       if ((await lockAccount(tx, userId)).phone !== current) throw new Refusal('code_expired');
       const holder = await lockPhoneOwner(tx, phone);
       await this.suspensions.refuseSuspended(tx, phone, holder?.id ?? userId);
+      // It may be the caller's own older account, which would be lost without their knowing.
+      if (!takeOver && holder?.displayName && (await this.dormancy.isLongUnused(tx, holder)))
+        throw new Refusal('account_dormant');
       if (holder) await this.takeFrom(tx, holder);
       return this.accounts.changeIn(tx, userId, () => ({
         ...phoneColumns(phone),

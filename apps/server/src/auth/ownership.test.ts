@@ -184,6 +184,17 @@ test('changing my number takes a code to each, and frees the old one', async () 
   expect((await signIn(server, me.user.phone)).isNew).toBe(true);
 });
 
+test('a change of number takes it from a long unused account only when told to', async () => {
+  const [me, old] = await server.members(2);
+  await server.advance(limits.account.dormantMs + DAY_MS);
+  const { phone } = old.user;
+  const body = { phone, code: await codeFor(phone), currentCode: await codeFor(me.user.phone) };
+  await expectRefusal(me.call(authEndpoints.changeNumber, { body }), 'account_dormant');
+  const changed = await me.call(authEndpoints.changeNumber, { body: { ...body, takeOver: true } });
+  expect(changed).toMatchObject({ phone });
+  expect(await old.call(meEndpoints.get)).toHaveProperty('deleteAt');
+});
+
 test('the export holds what is mine, unmasks no alias, and its link soon stops working', async () => {
   const { owner, friend } = await writer();
   const aliased = await server.member({ displayName: 'Hidden Name' });

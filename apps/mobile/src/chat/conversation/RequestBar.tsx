@@ -13,6 +13,7 @@ import { useChat } from '../ChatContext';
 import { conversationTitle } from '../conversationFacts';
 import type { ConversationProps } from '../extension';
 import { useLeave } from '../useLeave';
+import { shortName } from '../wording';
 
 interface RequestBarProps extends ConversationProps {
   from: Person;
@@ -31,7 +32,7 @@ export function RequestBar({ conversation, from }: RequestBarProps): ReactElemen
     mutationFn: () => api.call(conversationEndpoints.accept, { params: { id } }),
     onSuccess: accepted => chat.adopt(accepted),
   });
-  const { canLeave } = kindPolicies[kind];
+  const { canLeave, hasPeer } = kindPolicies[kind];
   const name = personName(from);
   const userId = from.id;
   const exists = from.kind !== 'deleted';
@@ -41,7 +42,7 @@ export function RequestBar({ conversation, from }: RequestBarProps): ReactElemen
   return (
     <>
       <QuestionCard
-        title={t('title', { name })}
+        title={t('title', { name: hasPeer ? shortName(from) : name })}
         body={t(canLeave ? 'inGroup' : 'inChat')}
         answers={[
           exists &&

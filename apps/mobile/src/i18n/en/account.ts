@@ -22,7 +22,7 @@ export const account = {
     title: 'Devices',
     current: 'This device',
     others: 'Other devices',
-    none: "You aren't signed in anywhere else.",
+    none: "You aren't signed in anywhere else. Whoever gets your number's texts can sign in, so if that isn't only you, change your number.",
     unnamed: 'Unnamed device',
     signedIn: 'Signed in: {{day}}',
     used: 'Last used: {{used}}\nSigned in: {{day}}',
@@ -55,6 +55,10 @@ export const account = {
     same: 'That is your number already.',
     currentCode: 'Confirm your current number',
     code: 'Confirm your new number',
+    takeOverTitle: 'This number has another account',
+    takeOverBody:
+      'Nobody has used it for months. Without its number, it can be reached only from a phone that is still signed in to it, and is otherwise deleted in a year.',
+    takeOver: 'Take number',
     changed: 'Your number is now {{phone}}',
     neededTitle: 'Your account needs a new number',
     neededBody:

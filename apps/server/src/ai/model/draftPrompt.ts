@@ -129,11 +129,16 @@ const EXTRA_EXAMPLES = {
   ]),
 };
 
+const SUM_OF_MONEY = /\p{Sc}\s?\d|\d\s?\p{Sc}/u;
+
 function formsFor({ mode, steer, note, amongStrangers, input }: DraftTask): Form[] {
   if (mode !== 'reply') return [mode];
   if (steer === 'decline') return ['refusal'];
-  const forms: Form[] = ['yesOrNo', 'choice', 'unknown', 'opinion'];
-  if (!isQuestion(input.lines.at(-1)?.text ?? '')) forms.push('reaction');
+  const answered = input.lines.at(-1)?.text ?? '';
+  // Even if the screening saw no harm in it, a stranger's price gets no set that says yes.
+  const mayAgree = !(amongStrangers && SUM_OF_MONEY.test(answered));
+  const forms: Form[] = mayAgree ? ['yesOrNo', 'choice', 'unknown', 'opinion'] : ['unknown'];
+  if (!isQuestion(answered)) forms.push('reaction');
   // A second chance to refuse what the screening let through.
   if (amongStrangers) forms.push('guarded');
   if (note) forms.push('noted');

@@ -66,6 +66,18 @@ describe('a call to the model', () => {
     expect(heard[1]).toEqual([{ text: 'A "big" yes', intent: 'yes' }]);
   });
 
+  it.each(['Just a £40 deposit to hold it', '35 € und es gehört dir'])(
+    'offers a yes to a price from a friend only: %s',
+    async text => {
+      const intentsAmong = async (amongStrangers: boolean) => {
+        const asked = { ...task([{ speaker: 'Priya', text }]), amongStrangers };
+        return (await provider().draft(asked, signal)).map(({ intent }) => intent);
+      };
+      expect(await intentsAmong(false)).toContain('yes');
+      expect(await intentsAmong(true)).not.toContain('yes');
+    }
+  );
+
   it('reports an answer that was cut off as that', async () => {
     model.onCall = call => call.write('{"yes": "Well', 'length');
     await expect(provider().draft(task(), signal)).rejects.toThrow(/cut off/);

@@ -18,8 +18,26 @@ async function pulses(shoot: Shoot): Promise<void> {
   await shoot.press(BACK);
 }
 
+async function crowd(shoot: Shoot): Promise<void> {
+  await shoot.page.emulateMedia({ colorScheme: 'light' });
+  await shoot.press('Pulse Around Me', 'tab');
+  await shoot.snap('within range');
+  await shoot.press('Ask this place');
+  await shoot.app.getByRole('textbox', { name: 'Ask this place' }).fill('where is water');
+  await shoot.snap('Said around here');
+  await shoot.press(/^Cancel$/);
+  await shoot.page.emulateMedia({ colorScheme: 'dark' });
+  await shoot.press('Main stage, left side');
+  await shoot.snap('Good to know');
+  await shoot.press(/^Good to know/);
+  await shoot.snap('Still true');
+  await shoot.closeSheet();
+  await shoot.press(BACK);
+}
+
 async function chats(shoot: Shoot): Promise<void> {
   await shoot.page.emulateMedia({ colorScheme: 'light' });
+  await shoot.press('Chats', 'tab');
   await shoot.snap('Catch up');
   await shoot.press('Catch up');
   await shoot.snap('Waiting for you');
@@ -61,4 +79,4 @@ async function meet(shoot: Shoot): Promise<void> {
 }
 
 /** One picture each. A scene starts where the one before it ended. */
-export const SCENES = { pulses, chats, meet };
+export const SCENES = { pulses, crowd, chats, meet };

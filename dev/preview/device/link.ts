@@ -11,7 +11,7 @@ export interface LinkControl {
 }
 
 export function createLink(id: string): LinkControl {
-  const serverUrl = `${location.origin}/link/${id}`;
+  const serverUrl = `${location.origin}/__link/${id}`;
   const control = (subject: string, body?: string): Promise<Response> =>
     fetch(`/link-control/${id}/${subject}`, { method: 'POST', body });
 

@@ -6,7 +6,8 @@ import type { Connect, Plugin, PreviewServer, ProxyOptions, ViteDevServer } from
 import type { LinkConditions } from './conditions';
 import { Link } from './link';
 
-const LINK_PATH = /^\/link\/([\w-]+)/;
+/** The underscores keep it apart from this folder, whose sources Vite serves at `/link/`. */
+const LINK_PATH = /^\/__link\/([\w-]+)/;
 const CONTROL_PATH = /^\/link-control\/([\w-]+)\/(conditions|code-request)$/;
 /** What the server's own pages lead to, once a phone has opened one through its link. */
 const SERVER_PAGES = '^/(terms|privacy|child-safety|delete-account|assets/(inter.woff2|icon.svg))';
@@ -14,7 +15,7 @@ const SERVER_PAGES = '^/(terms|privacy|child-safety|delete-account|assets/(inter
 const CUT_OFF_ANSWER = 'HTTP/1.1 200 OK\r\ncontent-length: 1\r\n\r\n';
 
 /**
- * Gives each phone a `Link` of its own to the server, at `/link/ID` on the page's origin. Vite's
+ * Gives each phone a `Link` of its own to the server, at `/__link/ID` on the page's origin. Vite's
  * proxy opens a connection to a relay for each request, and the relay hands it to that link.
  */
 export function phoneLinks(serverUrl: string): Plugin {
@@ -93,7 +94,7 @@ export function phoneLinks(serverUrl: string): Plugin {
       return {
         server: {
           proxy: {
-            '/link/': { ...throughLink, target },
+            '/__link/': { ...throughLink, target },
             '/dev/': serverUrl,
             [SERVER_PAGES]: serverUrl,
           },

@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { Tx } from '../db/database';
 import type { Statement } from '../db/transaction';
-import { RowsBusy, type LockClause } from '../platform/lane';
+import type { LockClause } from '../platform/lane';
 import { found } from '../platform/refusal';
 import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
@@ -76,11 +76,6 @@ export async function skippedAmong(
     [[...missing]]
   );
   return new Set(skipped.map(({ id }) => id));
-}
-
-export async function throwIfSkipped(...among: Parameters<typeof skippedAmong>): Promise<void> {
-  const skipped = await skippedAmong(...among);
-  if (skipped.size > 0) throw new RowsBusy([...skipped]);
 }
 
 /** An upsert must name these, though it only ever updates here. */

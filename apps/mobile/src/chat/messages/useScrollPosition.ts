@@ -45,6 +45,7 @@ export function useScrollPosition(
   const lastKey = useRef(rows.at(-1)?.key);
   const lastOffset = useRef(Infinity);
   const keptUp = useRef(false);
+  const isLeavingEnd = useRef(false);
   const [placed, setPlaced] = useState(false);
   // The list would paint its starting row alone. Given its data anew, it first fills the room above.
   const data = useMemo(() => (placed ? rows : [...rows]), [placed, rows]);
@@ -75,10 +76,18 @@ export function useScrollPosition(
       onLayout() {
         if (following) list.current?.scrollToEnd({ animated: false });
       },
+      // The list itself overlooks rows that prove taller than it guessed, just after it has moved.
+      onContentSizeChange() {
+        if (following && !isLeavingEnd.current) list.current?.scrollToEnd({ animated: false });
+      },
       // More rows may have come before a scroll is reported, so only going back counts as leaving.
-      onScroll({ nativeEvent: { contentOffset } }) {
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const wentBack = contentOffset.y < lastOffset.current;
         if (reachesNewest && isNearEnd(list.current)) setFollowing(true);
-        else if (contentOffset.y < lastOffset.current) setFollowing(false);
+        else if (wentBack) setFollowing(false);
+        if (contentSize.height - contentOffset.y - layoutMeasurement.height < 1)
+          isLeavingEnd.current = false;
+        else if (wentBack && lastOffset.current < Infinity) isLeavingEnd.current = true;
         lastOffset.current = contentOffset.y;
       },
       // The end can come into view without a scroll, when the list or its rows change size.

@@ -60,6 +60,15 @@ it('a reply that cannot go out says so, until it has', async () => {
   expect(phone.bubbles(id)).toEqual(['Dinner?', 'Yes', 'At eight']);
 });
 
+it('a message that failed earlier is not taken for the reply', async () => {
+  const { phone, id, press, titles } = await notifiedPhone();
+  phone.chat.outbox.keepRefusedEdit(id, { text: 'Too late' });
+  await pass(SECOND_MS);
+  press({ action: 'reply', input: 'Yes' });
+  await pass(10 * SECOND_MS);
+  expect(titles()).toEqual([]);
+});
+
 it('a request has no buttons', async () => {
   const { alert } = await notifiedPhone();
   const conversation = { ...alert.conversation, request: { from: peer } };

@@ -8,7 +8,7 @@ import type { DeviceNotifications, LocalNotification, NotificationData } from '.
 import { notificationLink } from '../../routes/notificationLink';
 import type { Alert } from './alertRule';
 import type { Chat } from './chat';
-import type { ChatState } from './state';
+import type { ChatState, Outgoing } from './state';
 
 /** Android may freeze the app soon after a press, so the warning cannot wait longer. */
 const UNSENT_AFTER_MS = 5 * SECOND_MS;
@@ -57,7 +57,8 @@ interface ButtonOptions {
 export function obeyButtons({ chat, clock, notifications }: ButtonOptions): Unsubscribe {
   /** A press that starts the app comes before its chats have been read from storage. */
   const waiting: NotificationData[] = [];
-  const repliedIn = new Set<string>();
+  /** By conversation. What was queued there before, and may have failed, is not the reply. */
+  const firstRepliedAt = new Map<string, number>();
   let cancelWarning: Cancel | undefined;
 
   function obey({ action, target = '', input = '' }: NotificationData): void {
@@ -69,8 +70,8 @@ export function obeyButtons({ chat, clock, notifications }: ButtonOptions): Unsu
     chat.markRead(conversationId, Math.max(seq, newestSeq));
     const text = cleanText(input);
     if (!text) return;
+    if (!firstRepliedAt.has(conversationId)) firstRepliedAt.set(conversationId, clock.now());
     void chat.outbox.send(conversationId, { text, replyToSeq });
-    repliedIn.add(conversationId);
     cancelWarning ??= clock.after(UNSENT_AFTER_MS, warn);
   }
 
@@ -91,9 +92,10 @@ export function obeyButtons({ chat, clock, notifications }: ButtonOptions): Unsu
   }
 
   function endWarningOnceSent({ outbox }: ChatState): void {
-    if (repliedIn.size === 0 || outbox.some(({ conversationId }) => repliedIn.has(conversationId)))
-      return;
-    repliedIn.clear();
+    const isReply = ({ conversationId, queuedAt }: Outgoing): boolean =>
+      queuedAt >= (firstRepliedAt.get(conversationId) ?? Infinity);
+    if (firstRepliedAt.size === 0 || outbox.some(isReply)) return;
+    firstRepliedAt.clear();
     cancelWarning?.();
     cancelWarning = undefined;
     void notifications.cancel(UNSENT_ID);

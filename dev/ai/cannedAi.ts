@@ -126,9 +126,9 @@ function quoteProposals({ text }: AiLine): string[] {
   return choice?.split(/,? or |, /i) ?? PROPOSAL.exec(text)?.slice(1) ?? [];
 }
 
-/** A message with `#fail` in it shows what the app does when the model is down. */
+/** A message that ends in `#fail` shows what the app does when the model is down. */
 function unlessToldToFail<Answer>({ lines }: AiInput, answer: Answer): Promise<Answer> {
-  return lines.at(-1)?.text.includes('#fail')
+  return lines.at(-1)?.text.endsWith('#fail')
     ? Promise.reject(new Error('The canned AI was told to fail'))
     : Promise.resolve(answer);
 }

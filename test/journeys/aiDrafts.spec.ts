@@ -1,4 +1,4 @@
-import { aiEndpoints, HOUR_MS, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
+import { aiEndpoints, editEndpoints, HOUR_MS, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
 import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
 import { pulseWith } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';
@@ -106,13 +106,18 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await press('Undo');
   await expect(field).toHaveValue('running late');
 
-  await test.step('a deleted message is gone from suggestions that are opened again', async () => {
+  await test.step('an edited or deleted message is gone from suggestions that are opened again', async () => {
     await field.fill('');
     await press('Cancel reply');
-    const { seq } = await priya.socket.say(id, 'Is my door code 4711?');
-    await expect(messageRow(page, 'Is my door code 4711?')).toBeVisible();
+    const { seq } = await priya.socket.say(id, 'Is my door code 4177?');
+    await expect(messageRow(page, 'Is my door code 4177?')).toBeVisible();
     await press('Back');
     await openChat(page, 'Priya Nair');
+    await press('Suggest replies');
+    await expect(panel).toContainText('4177');
+    const body = { text: 'Is my door code 4711?' };
+    await priya.call(editEndpoints.edit, { params: { id, seq }, body });
+    await expect(panel).toBeHidden();
     await press('Suggest replies');
     await expect(panel).toContainText('4711');
     await press('Close suggestions');

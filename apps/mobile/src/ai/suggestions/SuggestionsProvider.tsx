@@ -53,12 +53,15 @@ export function SuggestionsProvider({
   const answeredMyself = asked !== null && lastSeq > asked.lastSeq && lastMessage?.mine;
   if (isOpen && answeredMyself) setOpen(false);
   useEffect(() => composer.sent.subscribe(() => setOpen(false)), [composer]);
-  useChatEvent('retracted', event => {
-    if (event.conversationId !== conversationId) return;
+  useChatEvent('retracted', forget);
+  useChatEvent('edited', forget);
+
+  function forget(changed: { conversationId: string }): void {
+    if (changed.conversationId !== conversationId) return;
     if (isOpen) showToast(t('ai:suggestions.retracted'), 'info');
     setOpen(false);
     setAsked(null);
-  });
+  }
 
   /** A suggestion that I haven't touched is not my text. */
   function myText(): string {

@@ -1,4 +1,10 @@
-import { aiEndpoints, editEndpoints, HOUR_MS, meEndpoints, messageEndpoints } from '@hereabouts/contracts';
+import {
+  aiEndpoints,
+  editEndpoints,
+  HOUR_MS,
+  meEndpoints,
+  messageEndpoints,
+} from '@hereabouts/contracts';
 import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
 import { pulseWith } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';

@@ -10,7 +10,8 @@ import { messageParams, messageSchema, type Message } from './messages';
 import { textSchema } from './text';
 
 const editSchema = z.object({
-  text: textSchema(1, limits.message.length),
+  /** Only a photo's caption can be empty. */
+  text: textSchema(0, limits.message.length),
   /** Left out, it goes on mentioning those whom the new text still names. */
   mentions: z.array(pickedPersonSchema).max(limits.message.mentions).optional(),
 });

@@ -79,6 +79,11 @@ test('it is a text message, with words in place of a missing caption, and a retr
     { text: 'The lake', photo: { id: lake.id } },
   ]);
   await expectRefusal(ana.socket.say(conversationId, ' '), 'invalid_request');
+
+  const empty = (member, seq) =>
+    member.call(editEndpoints.edit, { params: { ...params, seq }, body: { text: ' ' } });
+  expect(await empty(ana, params.seq)).toMatchObject({ text: '📷 Photo', photo: { id: lake.id } });
+  await expectRefusal(empty(ben, seq + 1), 'invalid_request');
 });
 
 test('an upload serves one message, of its uploader, in its conversation, and is swept if unsent', async () => {

@@ -35,8 +35,8 @@ export function Composer(slot: ComposerProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const [savedEdits, setSavedEdits] = useState(0);
   const text = useDraft(composer, draft => draft.text);
-  const photos = useDraft(composer, draft => draft.photos);
-  const { length, sendable } = measure({ text, photos });
+  const isCaption = useDraft(composer, composer.isCaption);
+  const { length, sendable } = measure(text, isCaption);
   const editedSeq = useDraft(composer, composer.getEditedSeq);
   const tooLong = length > MAX_LENGTH;
   const outline = focused ? colors.accent : colors.line;
@@ -72,7 +72,7 @@ export function Composer(slot: ComposerProps): ReactElement {
             ref={field}
             multiline
             aria-label={t('composer.label')}
-            placeholder={t(photos?.length ? 'composer.caption' : 'composer.label')}
+            placeholder={t(isCaption ? 'composer.caption' : 'composer.label')}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
             keyboardAppearance={scheme}

@@ -2,6 +2,7 @@ import {
   captionOf,
   cleanText,
   limits,
+  photoOf,
   textLength,
   UNCAPTIONED_TEXT,
   type Message,
@@ -31,6 +32,8 @@ interface ComposerModel extends ComposerHandle {
   /** Puts this person in place of the name being typed. */
   mention: (person: PickedPerson) => void;
   removePhoto: (id: string) => void;
+  /** Whether the text goes with a photo, and so may be empty. */
+  isCaption: () => boolean;
   /** Sends the draft, or saves the edit under way. */
   send: () => void;
   /** Lends the field to a message of mine. The draft comes back afterwards. */
@@ -43,9 +46,9 @@ export interface ComposerProps extends ConversationProps {
   composer: ComposerModel;
 }
 
-export function measure({ text, photos }: Draft): { length: number; sendable: boolean } {
+export function measure(text: string, isCaption: boolean): { length: number; sendable: boolean } {
   const length = textLength(cleanText(text));
-  return { length, sendable: (length > 0 || !!photos?.length) && length <= limits.message.length };
+  return { length, sendable: (length > 0 || isCaption) && length <= limits.message.length };
 }
 
 export function useDraft<Part>(composer: ComposerModel, select: (draft: Draft) => Part): Part {
@@ -72,10 +75,16 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     setEdit(undefined);
   }
 
+  function isCaption(): boolean {
+    const { edit, photos } = stored();
+    return Boolean(edit ? edit.isCaption : photos?.length);
+  }
+
   let lastEdit = { text: '', caret: 0 };
 
   return {
     getDraft,
+    isCaption,
     focusWanted,
     sent,
     subscribe: drafts.subscribe,
@@ -107,13 +116,14 @@ export function createComposer(chat: Chat, conversationId: string): ComposerMode
     },
     edit(message) {
       const content = { text: captionOf(message), mentions: message.mentions };
-      setEdit({ ...content, seq: message.seq, mentions: stillMentioned(content) });
+      const mentions = stillMentioned(content);
+      setEdit({ ...content, mentions, seq: message.seq, isCaption: !!photoOf(message) });
     },
     getEditedSeq: () => stored().edit?.seq,
     stopEditing: () => setEdit(undefined),
     send() {
       const { text, replyToSeq, asTip, photos = [] } = getDraft();
-      if (!measure(getDraft()).sendable) return;
+      if (!measure(text, isCaption()).sendable) return;
       const { edit } = stored();
       if (edit) return saveEdit(edit);
       const mentions = stillMentioned(getDraft());

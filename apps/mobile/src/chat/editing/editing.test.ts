@@ -34,6 +34,18 @@ it('keeps a refused edit as a failed message, which can be sent as a new one', a
   expect(room.messages.at(-1).text).toBe('At 8');
 });
 
+it('an edit can empty a caption, but not a message', async () => {
+  const { phone, message, composer } = await editingOffline();
+  composer().type(' ');
+  composer().send();
+  expect(composer().getEditedSeq()).toBe(message.seq);
+  composer().edit({ ...message, photo: { id: message.id, width: 4, height: 3, thumbHash: '' } });
+  composer().type(' ');
+  composer().send();
+  await pass();
+  expect(phone.state.changes).toMatchObject([{ kind: 'edit', text: '' }]);
+});
+
 it('keeps an unfinished edit and the draft behind it when the conversation goes', async () => {
   const { phone, id } = await editingOffline();
   phone.chat.erase(id, 'removed');

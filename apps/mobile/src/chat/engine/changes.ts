@@ -121,7 +121,7 @@ export function createChanges(options: ChangesOptions): Changes {
         if (clock.now() > change.discardedAt + IN_TRANSIT_MS) finish(change);
         return;
       }
-      if (change.kind === 'edit' && store.getState().changes.includes(change))
+      if (change.kind === 'edit' && change.text && store.getState().changes.includes(change))
         options.outbox.keepRefusedEdit(change.conversationId, change);
       finish(change);
       options.onChangeRefused(change, error);

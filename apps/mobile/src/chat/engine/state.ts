@@ -54,7 +54,7 @@ export const draftSchema = contentSchema.extend({
   /** Each becomes a message, and the text is the first one's caption. */
   photos: z.array(unsentPhotoSchema).optional(),
   /** While there is one it has the composer, and the rest of the draft waits. */
-  edit: editSchema.optional(),
+  edit: editSchema.extend({ isCaption: z.boolean().optional() }).optional(),
   /** A suggestion as it entered the composer, and my own words that it took the place of. */
   suggestion: contentSchema.extend({ replaced: contentSchema }).optional(),
 });

@@ -1,4 +1,4 @@
-import { locateMentions, type Message } from '@hereabouts/contracts';
+import { locateMentions, UNCAPTIONED_TEXT, type Message } from '@hereabouts/contracts';
 import { useMemo } from 'react';
 import type { MessageWindow, QueuedChange } from '../engine/state';
 import { useChatState } from '../hooks';
@@ -14,7 +14,11 @@ function withQueued(message: Message, change: Extract<QueuedChange, { seq: numbe
   if (change.seq !== message.seq || message.deleted) return message;
   if (change.kind === 'reaction') return withMyReaction(message, change.emoji);
   const { text, mentions } = change;
-  return { ...message, text, mentions: mentions && locateMentions(text, mentions) };
+  return {
+    ...message,
+    text: text || UNCAPTIONED_TEXT,
+    mentions: mentions && locateMentions(text, mentions),
+  };
 }
 
 /** A reaction or an edit shows at once this way, and goes by itself if it is refused. */

@@ -1,8 +1,10 @@
 import {
+  captionOf,
   editEndpoints,
   editRefusal,
   limits,
   locateMentions,
+  photoOf,
   type Edit,
   type Message,
 } from '@hereabouts/contracts';
@@ -35,7 +37,10 @@ export function installEditing({ http, clock }: Platform, engine: Conversations)
 
     const refusal =
       editRefusal(current, kind, now) ?? writeRefusal(membership, roster, userId, now);
-    const changesNothing = text === current.text && idsOf(mentions) === idsOf(current.mentions);
+    const changesNothing =
+      !current.deleted &&
+      text === captionOf(current) &&
+      idsOf(mentions) === idsOf(current.mentions);
     // An edit whose answer was lost was still made, however late it is repeated.
     if (changesNothing && refusal !== 'forbidden') return current;
     if (refusal) throw new Refusal(refusal);
@@ -49,7 +54,7 @@ export function installEditing({ http, clock }: Platform, engine: Conversations)
       mentions,
     };
     const storable = (await resolveMentions(tx.manager, [written]))(written);
-    if (!storable) throw new Refusal('invalid_request');
+    if (!storable || !(text || photoOf(current))) throw new Refusal('invalid_request');
     await keepEarlierText(tx, row);
     const details = {
       ...detailsOf(row, 'text'),

@@ -95,6 +95,14 @@ test('a chat opens at its first unread, and a quote leads back to its original',
   await press(page, 'Go to the original');
   await expect(messageRow(page, line(5))).toBeInViewport();
 
+  await test.step('Read more at the end keeps my place', async () => {
+    const list = `To bring:${'\nsocks'.repeat(80)}`;
+    await send(page, list);
+    await expect(page.getByRole('button', { name: 'Read more' })).toBeInViewport();
+    await press(page, 'Read more');
+    expect(await restingTop(page, list)).toBeGreaterThan(0);
+  });
+
   const params = { id, personId: ana.member.id };
   await noor.call(conversationEndpoints.removeParticipant, { params });
   await expect(page.getByText('You were removed from this conversation')).toBeVisible();

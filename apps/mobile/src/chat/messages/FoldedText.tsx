@@ -1,8 +1,9 @@
 import { spacing, Text, Touchable, type TextTone } from '@hereabouts/design';
-import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { FOLDED_LINES, needsFolding } from './folding';
+import { StopFollowingContext } from './useScrollPosition';
 
 /** "Read more" takes a line of its own, so text that wraps onto just one more is left whole. */
 const TALLEST_WHOLE_TEXT = `${'\n'.repeat(FOLDED_LINES)}\u00A0`;
@@ -32,6 +33,7 @@ export function FoldedText(props: FoldedTextProps): ReactElement {
 
 function LongText({ ending, buttonTone, children, ...text }: FoldedTextProps): ReactElement {
   const { t } = useTranslation('chat');
+  const stopFollowing = useContext(StopFollowingContext);
   const [opened, setOpened] = useState(false);
   const [tooLong, setTooLong] = useState(needsFolding(text.userText) === 'yes');
   const heights = useRef({ text: 0, ruler: Infinity });
@@ -43,6 +45,11 @@ function LongText({ ending, buttonTone, children, ...text }: FoldedTextProps): R
     // A screen that is covered by another can report no size at all.
     if (nativeEvent.layout.height > 0) heights.current[part] = nativeEvent.layout.height;
     if (heights.current.text > heights.current.ruler + ROUNDING) setTooLong(true);
+  }
+
+  function open(): void {
+    stopFollowing();
+    setOpened(true);
   }
 
   return (
@@ -61,7 +68,7 @@ function LongText({ ending, buttonTone, children, ...text }: FoldedTextProps): R
         </Text>
       )}
       {folded && (
-        <Touchable hitSlop={spacing.md} onPress={() => setOpened(true)} style={styles.button}>
+        <Touchable hitSlop={spacing.md} onPress={open} style={styles.button}>
           <Text weight="bold" tone={buttonTone}>
             {t('message.readMore')}
             {ending}

@@ -12,7 +12,7 @@ import { MessageRow } from './MessageRow';
 import { MoreMessages } from './MoreMessages';
 import { indexOfMessage, type Row } from './rows';
 import type { Leap } from './useJumps';
-import { useScrollPosition } from './useScrollPosition';
+import { StopFollowingContext, useScrollPosition } from './useScrollPosition';
 
 /** A reader who follows a busy chat for long would otherwise gather rows without end. */
 const MOST_ROWS_FOLLOWED = 800;
@@ -56,12 +56,13 @@ export const MessageList = memo(function MessageList({
     if (!leap) return rows.findIndex(row => row.kind === 'unread');
     return leap.seq ? indexOfMessage(rows, leap.seq) : -1;
   });
-  const { atTop, atBottom, following, data, listProps } = useScrollPosition(ref, rows, {
+  const position = useScrollPosition(ref, rows, {
     reachesNewest: toSeq === undefined,
     startsAtEnd: startIndex < 0,
     onSeen,
     onBacklog,
   });
+  const { atTop, atBottom, following, stopFollowing, data, listProps } = position;
 
   const overgrown = following && rows.length > MOST_ROWS_FOLLOWED;
   useEffect(() => {
@@ -80,7 +81,7 @@ export const MessageList = memo(function MessageList({
   );
 
   return (
-    <>
+    <StopFollowingContext value={stopFollowing}>
       <List
         {...listProps}
         ref={ref}
@@ -110,7 +111,7 @@ export const MessageList = memo(function MessageList({
         <JumpToMention count={mentionCount} onPress={onJumpToMention} />
         {!following && <JumpToLatest conversationId={conversationId} onPress={onJumpToLatest} />}
       </View>
-    </>
+    </StopFollowingContext>
   );
 });
 

@@ -1,14 +1,18 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { createContext, useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { Row } from './rows';
 
 /** Within this share of the list's height from its end, the reader is following along. */
 const NEAR_END = 0.25;
 
+/** A row calls this before it grows at the reader's wish, so that they keep their place in it. */
+export const StopFollowingContext = createContext<() => void>(() => undefined);
+
 interface ScrollPosition {
   atTop: boolean;
   atBottom: boolean;
   following: boolean;
+  stopFollowing: () => void;
   /** The rows, as the list is to be given them. */
   data: Row[];
   listProps: Partial<FlashListProps<Row>>;
@@ -104,10 +108,16 @@ export function useScrollPosition(
     [following, list, onSeen, reachesNewest]
   );
 
+  const stopFollowing = useCallback(() => {
+    isLeavingEnd.current = true;
+    setFollowing(false);
+  }, []);
+
   return {
     atTop: topKey === rows[0]?.key,
     atBottom: bottomKey === rows.at(-1)?.key,
     following,
+    stopFollowing,
     data,
     listProps,
   };

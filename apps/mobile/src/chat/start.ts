@@ -48,6 +48,7 @@ export function startChat(services: ChatServices): Unsubscribe {
     obeyButtons({ ...services, notifications: services.device.notifications }),
     chat.start(),
     foreground.subscribe(chat.checkpoint),
+    foreground.subscribe(inFront => inFront && void chat.photos.forgetEvicted()),
     chat.events.erased.subscribe(({ conversationId }) =>
       queryClient.removeQueries({ queryKey: conversationKey(conversationId) })
     ),

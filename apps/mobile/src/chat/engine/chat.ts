@@ -41,7 +41,7 @@ export interface Chat extends Omit<Conversations, 'update'>, Omit<Joining, 'refr
   histories: Omit<Histories, 'receive' | 'isHeld' | 'isKept' | 'adopt'>;
   outbox: Pick<Outbox, 'send' | 'retry' | 'discard'>;
   drafts: Drafts;
-  photos: Pick<Photos, 'state' | 'keep' | 'fetch'>;
+  photos: Omit<Photos, 'upload' | 'follow'>;
   changes: Pick<Changes, 'add'>;
   receive: (message: Message) => void;
   markRead: (id: string, seq: number) => void;

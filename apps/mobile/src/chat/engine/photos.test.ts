@@ -59,6 +59,21 @@ it('keeps a refused photo to retry, says why, and lets the rest pass', async () 
   expect(room.texts).toEqual(['Next', 'Look']);
 });
 
+it('forgets a photo that the system took out of its cache, so that it loads again', async () => {
+  const { phone, room } = await connectedPhone();
+  const [evicted, spared] = [crypto.randomUUID(), crypto.randomUUID()];
+  for (const id of [evicted, spared]) {
+    room.say('Look', { photo: { id, width: 4, height: 3, thumbHash: '' } });
+    await phone.photoFolders.fetched.write(id, new Uint8Array(8));
+  }
+  await pass(MINUTE_MS);
+  await phone.restart();
+  await pass();
+  await phone.photoFolders.fetched.remove(evicted);
+  await phone.chat.photos.forgetEvicted();
+  expect(Object.keys(phone.chat.photos.state.getState().fetched)).toEqual([spared]);
+});
+
 it("keeps a draft's photo across a restart, and deletes one that a kill left behind", async () => {
   const { phone, id } = await connectedPhone();
   const photo = await keep(phone);

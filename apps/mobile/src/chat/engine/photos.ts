@@ -29,6 +29,8 @@ export interface Photos {
   /** Resolves to the server's id for it. */
   upload: (conversationId: string, photo: UnsentPhoto, signal: AbortSignal) => Promise<string>;
   fetch: (id: string, signal: AbortSignal) => Promise<void>;
+  /** The system may empty its cache while the app runs behind others. Those photos load again. */
+  forgetEvicted: () => Promise<void>;
   /** Deletes each file once no draft, queued message or held message shows it. */
   follow: () => Unsubscribe;
 }
@@ -128,6 +130,11 @@ export function createPhotos(options: PhotosOptions): Photos {
         { signal, timeoutMs: FETCH_MS }
       );
       await write('fetched', id, bytes);
+    },
+    async forgetEvicted() {
+      const known = state.getState().fetched;
+      const left = await photoFolders.fetched.list().catch(() => known);
+      erase('fetched', id => id in known && !(id in left));
     },
     follow() {
       let cancel: Cancel | undefined;

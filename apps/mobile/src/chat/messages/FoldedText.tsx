@@ -1,5 +1,12 @@
 import { spacing, Text, Touchable, type TextTone } from '@hereabouts/design';
-import { useContext, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { FOLDED_LINES, needsFolding } from './folding';

@@ -1,5 +1,13 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { createContext, useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { Row } from './rows';
 
 /** Within this share of the list's height from its end, the reader is following along. */

@@ -11,13 +11,19 @@ export function photoFolder(folder: string): PhotoFolder & { clear(): Promise<vo
   const unlinkAll = (names: string[]): Promise<unknown> =>
     Promise.all(names.map(name => FileSystem.unlink(`${folder}/${name}`)));
 
-  async function prepare(): Promise<void> {
-    // Android refuses to make a folder that exists.
+  /** Android refuses to make a folder that exists. */
+  async function makeFolder(): Promise<void> {
     if (!(await FileSystem.exists(folder))) await FileSystem.mkdir(folder);
+  }
+
+  async function prepare(): Promise<void> {
+    await makeFolder();
     await unlinkAll((await FileSystem.ls(folder)).filter(name => !name.endsWith(EXTENSION)));
   }
   let preparing: Promise<void> | undefined;
-  const prepared = (): Promise<void> => (preparing ??= prepare());
+  /** Clearing the app's cache deletes the folder itself, at any time. */
+  const prepared = (): Promise<void> =>
+    (preparing = preparing ? preparing.then(makeFolder, prepare) : prepare());
 
   return {
     async list() {

@@ -56,10 +56,10 @@ interface WholePhotoProps {
 
 function WholePhoto({ conversationId, photo }: WholePhotoProps): ReactElement {
   const { t } = useTranslation('photos');
-  const { uri, status } = usePhoto(conversationId, photo.id, true);
+  const { uri, status, retry } = usePhoto(conversationId, photo.id, true);
   if (uri) return <ZoomablePhoto uri={uri} size={photo} label={t('photo')} />;
   if (status === 'loading') return <Spinner label={t('status.loading')} style={styles.waiting} />;
-  return <EmptyState icon="image-off-outline" title={t('status.gone')} />;
+  return <EmptyState icon="image-off-outline" title={t(status === 'offline' ? 'status.offline' : 'status.gone')} action={status === 'failed' ? { label: t('status.failed'), onPress: retry } : undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -50,6 +50,8 @@ test('dev serves the preview, prints test logins, and keeps its clock over a res
   const first = await run('dev/main.ts');
   expect(first.output).toContain('+447700900001');
   expect(await (await fetch(first.url)).text()).toContain('<title>Hereabouts</title>');
+  // The journeys use a build, so only this shows that the proxy leaves the page's sources alone.
+  expect(await (await fetch(`${first.url}/link/conditions.ts`)).text()).toContain('POOR_SIGNAL');
   await new ApiClient(first.url).call(devEndpoints.advanceClock, { body: { advanceMs: DAY_MS } });
   await first.stop();
 

@@ -31,7 +31,6 @@ test('a crowded pulse and a full group give true counts, ticks and lines', async
 
   const others = guests.slice(0, limits.group.maxOthers - 1);
   const params = { id: await groupChat(admin, [ana.member, ...others]) };
-  await block(ana.member, { userId: admin.id });
   await admin.call(groupEndpoints.rename, { params, body: { title: 'Brunch' } });
   await ana.page.getByRole('button', { name: 'Brunch' }).click();
   await write(ana, 'Eleven?');
@@ -39,9 +38,16 @@ test('a crowded pulse and a full group give true counts, ticks and lines', async
     'message.new',
     ({ message }) => message.text === 'Eleven?'
   );
-  await accept(others[0], params.id);
-  await others[0].call(conversationEndpoints.read, { params, body: { seq: message.seq } });
+  await Promise.all(
+    [admin, ...others].map(async reader => {
+      await accept(reader, params.id);
+      await reader.call(conversationEndpoints.read, { params, body: { seq: message.seq } });
+    })
+  );
   await expectStatus(ana.page, 'Eleven?', 'Read');
-  await expectText(ana, 'renamed');
+
+  await block(ana.member, { userId: admin.id });
+  await admin.call(groupEndpoints.rename, { params, body: { title: 'Late brunch' } });
+  await expect(ana.page.getByText(/renamed.*Late brunch/).filter({ visible: true })).toBeVisible();
   await ana.checkpoint('full-group');
 });

@@ -3,7 +3,7 @@ import { makeHost } from '../server/board';
 import { textsOf } from '../server/conversations';
 import { joinPulse } from '../server/pulses';
 import { chooseFromMenu, messageRow } from './steps/chat';
-import { answer } from './steps/controls';
+import { answer, choose } from './steps/controls';
 import { expectText, openNearby, press, pulseButton, startInTown, write } from './steps/pulses';
 import { expect, test, TOWN_CENTRE } from './support';
 
@@ -55,7 +55,7 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     const body = { target: { kind: 'message', conversationId: id, seq }, reason: 'spam' };
     for (const member of crowd) await member.call(reportEndpoints.create, { body });
     await messageRow(ben.page, LINK).getByText('Amara Diallo 2').click();
-    await answer(ben.page, 'Report');
+    await choose(ben.page, 'Report');
     const alsoBlock = ben.page.getByRole('checkbox', { name: /^Also block/ });
     await ben.page.getByRole('radio', { name: 'Hate speech' }).click();
     await expect(alsoBlock).toBeChecked();
@@ -77,7 +77,7 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
     await amara.checkpoint('host-alerted');
     await press(amara, '1 message hidden after reports');
     await amara.checkpoint('host-review');
-    await answer(amara.page, 'Remove author');
+    await choose(amara.page, 'Remove author');
     await amara.page.getByRole('checkbox', { name: 'Remove their messages too' }).click();
     await answer(amara.page, 'Remove');
     for (const { page } of [amara, ben])

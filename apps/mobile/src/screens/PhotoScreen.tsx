@@ -59,7 +59,13 @@ function WholePhoto({ conversationId, photo }: WholePhotoProps): ReactElement {
   const { uri, status, retry } = usePhoto(conversationId, photo.id, true);
   if (uri) return <ZoomablePhoto uri={uri} size={photo} label={t('photo')} />;
   if (status === 'loading') return <Spinner label={t('status.loading')} style={styles.waiting} />;
-  return <EmptyState icon="image-off-outline" title={t(status === 'offline' ? 'status.offline' : 'status.gone')} action={status === 'failed' ? { label: t('status.failed'), onPress: retry } : undefined} />;
+  return (
+    <EmptyState
+      icon="image-off-outline"
+      title={t(status === 'offline' ? 'status.offline' : 'status.gone')}
+      action={status === 'failed' ? { label: t('status.failed'), onPress: retry } : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
-import { foldedWords, type NearbyPulse, type RecentActivity } from '@hereabouts/contracts';
+import { foldedWords, type NearbyPulse, type Pulse, type RecentActivity } from '@hereabouts/contracts';
 import { recentActivityOf } from '../../conversations';
 import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
 /** A cached pulse. What is costly to derive is derived when first needed, and kept. */
 export class Listing {
-  private answer: NearbyPulse | null = null;
+  private answer: Pulse | null = null;
   private parsedActivity: RecentActivity | null = null;
   private foldedTitle: string | null = null;
 
@@ -40,8 +40,10 @@ export class Listing {
 
   /** For a pulse that is alive at `now`: until it fades, its answer does not depend on the time. */
   present(now: number, distanceM: number): NearbyPulse {
-    this.answer ??= { ...presentPulse(this.facts, now), activity: this.activity, distanceM };
-    // V8 copies an object far faster when that adds no key to it.
-    return { ...this.answer, distanceM };
+    const pulse = (this.answer ??= presentPulse(this.facts, now));
+    // Spelt out, since V8 builds a literal several times faster than it spreads an object.
+    return {
+      id: pulse.id, conversationId: pulse.conversationId, title: pulse.title, description: pulse.description, radiusM: pulse.radiusM, lifetimeH: pulse.lifetimeH, participantCount: pulse.participantCount, createdAt: pulse.createdAt, state: pulse.state, cause: pulse.cause, expiresAt: pulse.expiresAt, lastActivityAt: pulse.lastActivityAt, fadesAt: pulse.fadesAt, activity: this.activity, distanceM,
+    } satisfies Required<NearbyPulse>;
   }
 }

@@ -21,6 +21,10 @@ interface Rank {
   id: string;
 }
 
+interface Candidate extends Rank {
+  listing: Listing;
+}
+
 function precedes(a: Rank, b: Rank): boolean {
   if (a.distanceM !== b.distanceM) return a.distanceM < b.distanceM;
   if (a.lastActivityAt !== b.lastActivityAt) return a.lastActivityAt > b.lastActivityAt;
@@ -41,7 +45,7 @@ export class PageSearch implements Search {
   readonly origin: Search['origin'];
   reachM = Infinity;
   /** In order. One more than a page, to tell whether another page follows. */
-  private readonly best: (Rank & { listing: Listing })[] = [];
+  private readonly best: Candidate[] = [];
   private readonly words: string[] | null;
   private readonly after: Rank | null;
   private readonly startedAfter: number | null;
@@ -67,10 +71,8 @@ export class PageSearch implements Search {
     const candidate = { distanceM: roundDistance(exactM), lastActivityAt, id, listing };
     if (this.after && !precedes(this.after, candidate)) return;
 
-    const { best } = this;
-    best.splice(this.placeOf(candidate), 0, candidate);
-    if (best.length > nearbyPage + 1) best.pop();
-    const last = best[nearbyPage];
+    this.insert(candidate);
+    const last = this.best[nearbyPage];
     if (last) this.reachM = last.distanceM + distanceStepM / 2;
   }
 
@@ -93,14 +95,13 @@ export class PageSearch implements Search {
     return passesFilter(filter, { activity: listing.activity, joined }, now);
   }
 
-  private placeOf(rank: Rank): number {
-    let low = 0;
-    let high = this.best.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (precedes(rank, this.best[middle] as Rank)) high = middle;
-      else low = middle + 1;
-    }
-    return low;
+  /** By hand, since on a list this short `splice` costs more than the moving does. */
+  private insert(candidate: Candidate): void {
+    const { best } = this;
+    let place = best.length;
+    for (; place > 0 && precedes(candidate, best[place - 1] as Candidate); place--)
+      best[place] = best[place - 1] as Candidate;
+    best[place] = candidate;
+    if (best.length > nearbyPage + 1) best.pop();
   }
 }

@@ -43,7 +43,8 @@ export const IS_GROUP_LINE =
 
 export function canSee(viewer: Viewer, row: Seen): boolean {
   if ('folded' in row && row.folded && !viewer.seesFolded) return false;
-  return row.seq > viewer.afterSeq && (!viewer.hidden.has(row.senderId) || isGroupLine(row));
+  const isHidden = viewer.hidden.size > 0 && viewer.hidden.has(row.senderId);
+  return row.seq > viewer.afterSeq && (!isHidden || isGroupLine(row));
 }
 
 /** `canSee` for a copy away from the message's own place, such as a quote. */

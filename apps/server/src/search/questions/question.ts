@@ -45,11 +45,12 @@ export class Question {
     this.terms = termsOf(typed);
     const stems = this.terms.map(({ word }) => stemOf(word));
     const longWords = this.terms.map(({ word }) => word).filter(isLong);
-    const starts = [
+    const beginnings = new Set([
       ...this.terms.flatMap(({ synonyms }) => synonyms),
       ...stems.filter(mustStartWord),
       ...longWords.map(word => word.slice(0, SURE_LETTERS)),
-    ].sort((a, b) => b.length - a.length);
+    ]);
+    const starts = [...beginnings].sort((a, b) => b.length - a.length);
     const pieces = stems.filter(stem => !mustStartWord(stem));
     this.clues = { starts, pieces };
 

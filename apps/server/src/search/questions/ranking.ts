@@ -16,6 +16,7 @@ const REPEAT_WORTH = 0.75;
 const LENGTH = { full: 60, long: 320 };
 /** A time, a price or a gate's number. */
 const HAS_FIGURE = /\d/;
+const FIGURE_WORTH = 1.1;
 const HALF_LIFE_MS = 3 * HOUR_MS;
 /** When this many are held, all but the best are dropped. */
 const CANDIDATES = { most: 1000, kept: 500 };
@@ -32,6 +33,10 @@ export interface Candidate extends Address {
   score: number;
 }
 
+function approvalOf(approvals: number): number {
+  return 1 + 0.15 * Math.min(4, Math.log2(1 + approvals));
+}
+
 function worthOf(
   [{ approvals, sentAt }, text]: Line,
   role: keyof typeof ROLE_WORTH,
@@ -39,10 +44,9 @@ function worthOf(
 ): number {
   // "same" and "no idea" say little, and a wall of text holds any word by chance.
   const fullness = Math.min(1, text.length / LENGTH.full, LENGTH.long / text.length);
-  const substance = (0.55 + 0.45 * fullness) * (HAS_FIGURE.test(text) ? 1.1 : 1);
-  const approval = 1 + 0.15 * Math.min(4, Math.log2(1 + approvals));
+  const substance = (0.55 + 0.45 * fullness) * (HAS_FIGURE.test(text) ? FIGURE_WORTH : 1);
   const freshness = 0.8 + 0.2 * 0.5 ** (Math.max(0, now - sentAt) / HALF_LIFE_MS);
-  return ROLE_WORTH[role] * substance * approval * freshness;
+  return ROLE_WORTH[role] * substance * approvalOf(approvals) * freshness;
 }
 
 const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score || b.seq - a.seq;
@@ -69,21 +73,24 @@ export class Ranking {
     const { conversationId } = viewer;
     const tips = this.tips.filter(tip => tip.conversationId === conversationId);
     const tipAt = new Map(tips.map(tip => [tip.seq, tip]));
-    const passedOn = new Map<number | null, { fit: Fit; isQuestion: boolean }>();
+    const passedOn = new Map<number | null, { fit: Fit; text: string }>();
 
-    const consider = (line: Line, ownFit: Fit, isQuestion: boolean): void => {
-      const [{ seq, replyToSeq }, text] = line;
+    const consider = (line: Line, ownFit: Fit): void => {
+      const [{ seq, replyToSeq, approvals }, text] = line;
       const parent = passedOn.get(replyToSeq);
-      const share = parent?.isQuestion ? INHERITED.fromQuestion : INHERITED.fromStatement;
-      const role = parent?.isQuestion ? 'answer' : 'statement';
+      const role = parent && asks(parent.text) ? 'answer' : 'statement';
+      const share = role === 'answer' ? INHERITED.fromQuestion : INHERITED.fromStatement;
       const fit = parent
         ? bestOf(
             parent.fit.map(value => value * share),
             ownFit
           )
         : ownFit;
-      const worth = worthOf(line, isQuestion ? 'question' : role, this.now);
       const tip = tipAt.get(seq);
+      // Most could not keep up however they were worded, which spares reading them.
+      const worthAtBest = ROLE_WORTH[role] * FIGURE_WORTH * approvalOf(approvals);
+      if (!tip && !this.hasChance(fit, worthAtBest)) return;
+      const worth = worthOf(line, asks(text) ? 'question' : role, this.now);
       if (!tip && !this.hasChance(fit, worth)) return;
       const repeatKey = parent ? `${conversationId}/${String(replyToSeq)}` : text;
       this.candidates.push({ conversationId, seq, tip, fit, worth, repeatKey, match: 0, score: 0 });
@@ -93,16 +100,16 @@ export class Ranking {
       this.messageCount += block.size;
       for (const line of block.candidates(this.question.clues)) {
         const [entry, text] = line;
-        const fit = canSee(viewer, entry) && this.question.fit(text);
-        if (!fit) continue;
-        fit.forEach((value, term) => (this.holders[term] = (this.holders[term] ?? 0) + value));
-        const isQuestion = asks(text);
-        passedOn.set(entry.seq, { fit, isQuestion });
-        consider(line, fit, isQuestion);
+        const fit = this.question.fit(text);
+        if (!fit || !canSee(viewer, entry)) continue;
+        for (let term = 0; term < fit.length; term++)
+          this.holders[term] = (this.holders[term] ?? 0) + (fit[term] ?? 0);
+        passedOn.set(entry.seq, { fit, text });
+        consider(line, fit);
       }
       for (const line of block.repliesTo(passedOn)) {
         const [entry, text] = line;
-        if (!passedOn.has(entry.seq) && canSee(viewer, entry)) consider(line, [], asks(text));
+        if (!passedOn.has(entry.seq) && canSee(viewer, entry)) consider(line, []);
       }
       if (this.candidates.length > CANDIDATES.most) this.keepBest();
     };
@@ -133,7 +140,11 @@ export class Ranking {
       Math.sqrt(Math.log(1 + (this.messageCount - holders + 0.5) / (holders + 0.5)))
     );
     const total = weights.reduce((sum, weight) => sum + weight, 0);
-    return fit => weights.reduce((sum, weight, term) => sum + weight * (fit[term] ?? 0), 0) / total;
+    return fit => {
+      let sum = 0;
+      for (let term = 0; term < fit.length; term++) sum += (weights[term] ?? 0) * (fit[term] ?? 0);
+      return sum / total;
+    };
   }
 
   private keepBest(): void {

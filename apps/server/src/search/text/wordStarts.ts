@@ -55,9 +55,11 @@ export class WordStarts {
   markLines(start: string, marks: Uint8Array): void {
     const first = keyAt(start, 0);
     const keyCount = 1 << (LETTER_BITS * Math.max(0, LETTERS - start.length));
-    const end = this.placeOf(first + keyCount);
-    for (let place = this.placeOf(first); place < end; place++)
-      marks[(this.sorted[place] as number) & ((1 << LINE_BITS) - 1)] = 1;
+    for (let place = this.placeOf(first); place < this.sorted.length; place++) {
+      const word = this.sorted[place] as number;
+      if (word >>> LINE_BITS >= first + keyCount) return;
+      marks[word & ((1 << LINE_BITS) - 1)] = 1;
+    }
   }
 
   private placeOf(key: number): number {

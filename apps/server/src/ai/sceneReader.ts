@@ -49,6 +49,13 @@ function saidOf(message: Message, { personId }: Membership): Said {
   };
 }
 
+function within<Item extends { conversationId: string }>(
+  { id }: Membership,
+  items: Item[]
+): Item[] {
+  return items.filter(item => item.conversationId === id);
+}
+
 function timeLeft(membership: Membership, now: number): string[] {
   const lifetime = lifetimeOf(membership, now);
   if (!kindPolicies[membership.kind].fadesWhenQuiet || lifetime?.state !== 'active') return [];
@@ -56,18 +63,21 @@ function timeLeft(membership: Membership, now: number): string[] {
   return [`This chat closes in ${minutes} minutes`];
 }
 
+/** The names of the others in each of these that is a group. */
 async function namesBeside(
   manager: EntityManager,
-  { id, kind, userId }: Membership
-): Promise<string[]> {
-  const { hasPeer, usesPersonas } = kindPolicies[kind];
-  if (hasPeer || usesPersonas) return [];
-  const others = await manager.query<{ displayName: string | null }[]>(
-    `SELECT u.displayName FROM participants p JOIN users u ON u.id = p.userId
-     WHERE p.conversationId = ? AND p.leftAt IS NULL AND p.userId <> ?`,
-    [id, userId]
+  userId: string,
+  memberships: Membership[]
+): Promise<{ conversationId: string; name: string }[]> {
+  const groups = memberships.filter(
+    ({ kind }) => !kindPolicies[kind].hasPeer && !kindPolicies[kind].usesPersonas
   );
-  return others.flatMap(({ displayName }) => displayName ?? []);
+  if (groups.length === 0) return [];
+  return manager.query(
+    `SELECT p.conversationId, u.displayName AS name FROM participants p JOIN users u ON u.id = p.userId
+     WHERE p.conversationId IN (?) AND p.leftAt IS NULL AND p.userId <> ? AND u.displayName IS NOT NULL`,
+    [groups.map(({ id }) => id), userId]
+  );
 }
 
 /**
@@ -99,29 +109,38 @@ export class SceneReader {
       kind: membership.kind,
       lifetime: lifetimeOf(membership, now),
     }));
-    const [visibility, personOf, ...contexts] = await Promise.all([
+    const [visibility, personOf, allNames, ...contexts] = await Promise.all([
       Visibility.of(db.manager, asker.id),
       loadPeople(db.manager, memberships),
+      namesBeside(db.manager, asker.id, memberships),
       ...this.sources.map(source => source(asker.id, outlines)),
     ]);
     const allNotes = contexts.flat().filter(note => !visibility.blocked.has(note.authorId ?? ''));
 
-    const scenes = memberships.map(async (membership): Promise<[string, Scene]> => {
+    const readers = memberships.map(membership => ({
+      viewer: { ...membership, ...visibility.viewerForAi(membership) },
+      range: stretchOf(membership),
+    }));
+    const allMessages = await readMessages(db.manager, readers);
+    const leavingUnreadOut = readers
+      .filter(
+        ({ viewer, range }) =>
+          range.from !== undefined && within(viewer, allMessages).length === range.limit
+      )
+      .map(({ viewer }) => viewer);
+    const allForMe = await readUnreadMentions(db.manager, leavingUnreadOut);
+
+    const scenes = memberships.map((membership): [string, Scene] => {
       const viewer = visibility.viewerForAi(membership);
-      const stretch = stretchOf(membership);
-      const messages = await readMessages(db.manager, viewer, stretch);
+      const messages = within(membership, allMessages);
       const oldest = messages.at(-1)?.seq ?? 0;
-      const leavesUnreadOut = stretch.from !== undefined && messages.length === stretch.limit;
-      const forMe = leavesUnreadOut
-        ? await readUnreadMentions(db.manager, [{ ...membership, ...viewer }])
-        : [];
       const oldestFirst = (newestFirst: Message[]): Said[] =>
         newestFirst
           .filter(message => !message.deleted && !message.silent)
           .map(message => saidOf(message, membership))
           .reverse();
       const { amongStrangers, openToJoin } = kindPolicies[membership.kind];
-      const notes = allNotes.filter(note => note.conversationId === membership.id);
+      const notes = within(membership, allNotes);
       const scene: Scene = {
         queueKey: hash('sha256', asker.id),
         kind: membership.kind,
@@ -129,17 +148,17 @@ export class SceneReader {
         title: membership.title,
         myName: personOf(membership.personId).name,
         accountName: asker.displayName ?? '',
-        memberNames: await namesBeside(db.manager, membership),
+        memberNames: within(membership, allNames).map(({ name }) => name),
         facts: [...notes.map(note => note.fact), ...timeLeft(membership, now)],
         openPolls: notes.flatMap(note => note.openPoll ?? []),
         messages: oldestFirst(messages),
-        earlierForMe: oldestFirst(forMe.filter(({ seq }) => seq < oldest)),
+        earlierForMe: oldestFirst(within(membership, allForMe).filter(({ seq }) => seq < oldest)),
         findSource: openToJoin
           ? question => findSource(db.manager, this.search, viewer, question)
           : undefined,
       };
       return [membership.id, scene];
     });
-    return new Map(await Promise.all(scenes));
+    return new Map(scenes);
   }
 }

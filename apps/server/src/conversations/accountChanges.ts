@@ -11,7 +11,7 @@ import type { ConversationHooks } from './hooks';
 import { numberPersona } from './namesakes';
 import type { Participants } from './participants';
 import { peopleUpdates, type ShownIn } from './peopleUpdates';
-import { appearanceAfter, dropsName } from './pulseAppearance';
+import { appearanceAfter, dropsName, lastingAliases } from './pulseAppearance';
 import type { Rosters } from './rosters';
 import { lockConversations, saveConversations } from './rows';
 import { IS_GROUP_LINE } from './view/visibility';
@@ -105,9 +105,14 @@ export class AccountChanges {
   }
 
   private async startPersonas(tx: Tx, before: User, after: User, pulses: Joined[]): Promise<void> {
-    for (const pulse of pulses.filter(({ leftAt }) => !leftAt)) {
-      const persona = await tx.manager.findOneByOrFail(Persona, { id: pulse.personId });
-      const appearance = await appearanceAfter(tx.manager, persona, before, after);
+    const current = pulses.filter(({ leftAt }) => !leftAt);
+    const personas = await tx.manager.findBy(Persona, { id: In(current.map(row => row.personId)) });
+    const changeable = new Map(personas.map(persona => [persona.id, persona]));
+    for (const { id } of await lastingAliases(tx.manager, after.id, idsOf(current)))
+      changeable.delete(id);
+    for (const pulse of current) {
+      const persona = changeable.get(pulse.personId);
+      const appearance = persona && appearanceAfter(persona, before, after);
       if (appearance) await this.participants.reappear(tx, pulse, after, appearance);
     }
   }

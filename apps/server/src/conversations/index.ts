@@ -11,7 +11,7 @@ export { directChatOf, openDirect } from './direct';
 export { isGone, isOpen, lifeOf, lifetimeOf } from './life';
 export { numberPersona } from './namesakes';
 export { knownPersona } from './personas';
-export { chosenAppearance, lastingAlias, unusedAlias } from './pulseAppearance';
+export { chosenAppearance, lastingAliases, unusedAlias } from './pulseAppearance';
 export { broughtBy } from './requests';
 export type { Roster } from './roster';
 export type { Rosters } from './rosters';

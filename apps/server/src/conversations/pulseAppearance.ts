@@ -16,20 +16,19 @@ export function defaultAppearance(user: User): Appearance {
   return user.pulseVisibility === 'alias' ? underAlias(user.pulseAlias) : BY_NAME;
 }
 
-/** The account's latest persona there, if it is an alias that has written. Such an alias stays. */
-export async function lastingAlias(
+/** The account's latest personas there that are aliases and have written. Such an alias stays. */
+export function lastingAliases(
   manager: EntityManager,
   userId: string,
-  conversationId: string
-): Promise<Persona | undefined> {
-  const [persona] = await manager.query<Persona[]>(
+  conversationIds: string[]
+): Promise<Persona[]> {
+  return manager.query(
     `SELECT g.* FROM participants p STRAIGHT_JOIN personas g ON g.id = p.personId
-     WHERE p.conversationId = ? AND p.userId = ? AND g.kind = 'alias' AND EXISTS (
+     WHERE p.conversationId IN (?) AND p.userId = ? AND g.kind = 'alias' AND EXISTS (
        SELECT 1 FROM messages m FORCE INDEX (messages_clientId)
        WHERE m.senderId = p.userId AND m.conversationId = p.conversationId AND m.personId = g.id)`,
-    [conversationId, userId]
+    [conversationIds, userId]
   );
-  return persona;
 }
 
 export async function chosenAppearance(
@@ -64,17 +63,16 @@ export function dropsName(before: User, after: User): boolean {
   return before.pulseVisibility === 'named' && after.pulseVisibility === 'alias';
 }
 
-/** What a change of visibility or alias makes of a current persona, if anything. */
-export async function appearanceAfter(
-  manager: EntityManager,
+/** What a change of visibility or alias makes of a persona that does not last, if anything. */
+export function appearanceAfter(
   persona: Persona,
   before: User,
   after: User
-): Promise<Appearance | undefined> {
+): Appearance | undefined {
   if (persona.alias === null)
     return dropsName(before, after) ? defaultAppearance(after) : undefined;
   const isFresh = persona.alias !== before.pulseAlias;
-  if (isFresh || (await lastingAlias(manager, after.id, persona.conversationId))) return undefined;
+  if (isFresh) return undefined;
   const isShuffle = before.pulseVisibility === after.pulseVisibility;
   return isShuffle ? underAlias(after.pulseAlias) : defaultAppearance(after);
 }

@@ -1,5 +1,5 @@
 import { limits, type Person } from '@hereabouts/contracts';
-import type { EntityManager } from 'typeorm';
+import { In, type EntityManager } from 'typeorm';
 import {
   announcePersona,
   isOpen,
@@ -76,6 +76,14 @@ export class Hosts {
       if (userId === pulse.createdBy || userId === persona.userId)
         await this.setBadge(tx, pulse, { id: persona.id, userId: persona.userId, host: 0 });
     }
+  }
+
+  /** Takes a co-host's badges in these pulses. */
+  async guestLeft(tx: Tx, pulses: ConversationRow[], userId: string): Promise<void> {
+    const conversationId = In(pulses.map(({ id }) => id));
+    const badged = await tx.manager.findBy(Persona, { conversationId, userId, host: 1 });
+    const hosted = pulses.filter(({ id }) => badged.some(persona => persona.conversationId === id));
+    for (const pulse of hosted) await this.standDown(tx, pulse, userId);
   }
 
   private async setBadge(

@@ -23,6 +23,6 @@ export function installHosts(platform: Platform, engine: Conversations): void {
   // A pulse stays its creator's when they leave, and their co-hosts carry on.
   engine.hooks.left.add(async ({ tx, conversations, userId }) => {
     const guestIn = conversations.filter(row => row.kind === 'pulse' && row.createdBy !== userId);
-    for (const pulse of guestIn) await hosts.standDown(tx, pulse, userId);
+    if (guestIn.length > 0) await hosts.guestLeft(tx, guestIn, userId);
   });
 }

@@ -49,7 +49,7 @@ export function evidenceCollectors(clock: Clock): Collectors {
     const [membership] = await findMemberships(manager, reporterId, [conversationId], clock.now());
     if (!membership) return {};
     const range = { to: membership.lastSeq, limit: SEARCHED_MESSAGES };
-    const newest = await readMessages(manager, viewerForReport(membership), range);
+    const newest = await readMessages(manager, [{ viewer: viewerForReport(membership), range }]);
     const theirs = newest.filter(({ sender }) => sender.id === personId);
     const { kind, title } = membership;
     return {
@@ -66,7 +66,9 @@ export function evidenceCollectors(clock: Clock): Collectors {
     async message(manager, reporterId, { conversationId, seq }) {
       const membership = await requireMembership(manager, reporterId, conversationId, clock.now());
       const range = { to: seq, limit: COPIED_MESSAGES };
-      const messages = await readMessages(manager, viewerForReport(membership), range);
+      const messages = await readMessages(manager, [
+        { viewer: viewerForReport(membership), range },
+      ]);
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
       const { kind, title } = membership;

@@ -11,7 +11,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import {
   isOpen,
-  lastingAlias,
+  lastingAliases,
   loadPeople,
   readPins,
   viewMessages,
@@ -65,7 +65,7 @@ async function earlierAlias(
   manager: EntityManager,
   { userId, conversationId }: Viewer
 ): Promise<Person | undefined> {
-  const persona = await lastingAlias(manager, userId, conversationId);
+  const [persona] = await lastingAliases(manager, userId, [conversationId]);
   return persona && (await loadPeople(manager, [{ userId, personId: persona.id }]))(persona.id);
 }
 

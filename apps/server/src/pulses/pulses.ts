@@ -13,7 +13,7 @@ import {
   chosenAppearance,
   ConversationRow,
   isOpen,
-  lastingAlias,
+  lastingAliases,
   lockConversations,
   type Conversations,
 } from '../conversations';
@@ -88,9 +88,8 @@ export class Pulses {
       const conversation = await this.conversations.lock(tx, id);
       if (!isOpen(conversation, this.platform.clock.now())) throw new Refusal('faded');
       if (haversineM(entry, pulse) > pulse.radiusM) throw new Refusal('out_of_range');
-      const appearance =
-        (await lastingAlias(tx.manager, userId, id)) ??
-        (await chosenAppearance(tx.manager, user, entry.as));
+      const [lasting] = await lastingAliases(tx.manager, userId, [id]);
+      const appearance = lasting ?? (await chosenAppearance(tx.manager, user, entry.as));
       await this.conversations.participants.add(tx, conversation, [{ user, appearance }]);
       return this.present(pulse, conversation);
     });

@@ -7,6 +7,7 @@ import {
   type messageEndpoints,
 } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import type { Statement } from '../../db/transaction';
 import type { MessageRow } from '../entities';
 import type { Membership } from '../rows';
 import { loadFacts } from './facts';
@@ -30,34 +31,50 @@ export async function viewMessages(
   });
 }
 
+type Order = 'ASC' | 'DESC';
+
 interface SeqRange {
   from?: number;
   to: number;
   limit: number;
 }
 
+function selectRows(viewer: Viewer, { from = 1, to, limit }: SeqRange, order: Order): Statement {
+  const [visible, values] = visibleWhere([viewer]);
+  return [
+    `SELECT * FROM messages m FORCE INDEX (PRIMARY)
+     WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq ${order} LIMIT ?`,
+    [...values, from, to, limit],
+  ];
+}
+
 async function readRows(
   manager: EntityManager,
   viewer: Viewer,
-  { from = 1, to, limit }: SeqRange,
-  order: 'ASC' | 'DESC'
+  range: SeqRange,
+  order: Order
 ): Promise<MessageRow[]> {
-  if (from > to) return [];
-  const [visible, values] = visibleWhere([viewer]);
-  return manager.query(
-    `SELECT * FROM messages m FORCE INDEX (PRIMARY)
-     WHERE ${visible} AND seq BETWEEN ? AND ? ORDER BY seq ${order} LIMIT ?`,
-    [...values, from, to, limit]
-  );
+  const { from = 1, to } = range;
+  return from > to ? [] : manager.query(...selectRows(viewer, range, order));
 }
 
-/** The newest `limit` messages that the viewer may see in a range of `seq`, newest first. */
+/** The newest `limit` messages that each viewer may see in a range of `seq`, newest first. */
 export async function readMessages(
   manager: EntityManager,
-  viewer: Viewer,
-  range: SeqRange
+  readers: { viewer: Viewer; range: SeqRange }[]
 ): Promise<Message[]> {
-  return viewMessages(manager, [viewer], await readRows(manager, viewer, range, 'DESC'));
+  if (readers.length === 0) return [];
+  const parts = readers.map(({ viewer, range }) => selectRows(viewer, range, 'DESC'));
+  const rows = await manager.query<MessageRow[]>(
+    parts.map(([sql]) => `(${sql})`).join(' UNION ALL '),
+    parts.flatMap(([, values]) => values)
+  );
+  const viewers = readers.map(({ viewer }) => viewer);
+  return viewMessages(
+    manager,
+    viewers,
+    rows.sort((a, b) => b.seq - a.seq)
+  );
 }
 
 /** A page grows both ways from one `seq`: `newer` messages from it on, and `older` ones before it. */

@@ -1,4 +1,9 @@
-import { foldedWords, type NearbyPulse, type Pulse, type RecentActivity } from '@hereabouts/contracts';
+import {
+  foldedWords,
+  type NearbyPulse,
+  type Pulse,
+  type RecentActivity,
+} from '@hereabouts/contracts';
 import { recentActivityOf } from '../../conversations';
 import { presentPulse, type PulseFacts, type PulsePatch, type PulseWords } from '../pulseFacts';
 
@@ -43,7 +48,21 @@ export class Listing {
     const pulse = (this.answer ??= presentPulse(this.facts, now));
     // Spelt out, since V8 builds a literal several times faster than it spreads an object.
     return {
-      id: pulse.id, conversationId: pulse.conversationId, title: pulse.title, description: pulse.description, radiusM: pulse.radiusM, lifetimeH: pulse.lifetimeH, participantCount: pulse.participantCount, createdAt: pulse.createdAt, state: pulse.state, cause: pulse.cause, expiresAt: pulse.expiresAt, lastActivityAt: pulse.lastActivityAt, fadesAt: pulse.fadesAt, activity: this.activity, distanceM,
+      id: pulse.id,
+      conversationId: pulse.conversationId,
+      title: pulse.title,
+      description: pulse.description,
+      radiusM: pulse.radiusM,
+      lifetimeH: pulse.lifetimeH,
+      participantCount: pulse.participantCount,
+      createdAt: pulse.createdAt,
+      state: pulse.state,
+      cause: pulse.cause,
+      expiresAt: pulse.expiresAt,
+      lastActivityAt: pulse.lastActivityAt,
+      fadesAt: pulse.fadesAt,
+      activity: this.activity,
+      distanceM,
     } satisfies Required<NearbyPulse>;
   }
 }

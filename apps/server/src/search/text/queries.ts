@@ -18,12 +18,11 @@ const SEARCHED_TEXT = 'm.text';
 
 const APPROVING: (typeof REACTIONS)[number][] = ['👍', '❤️', '🙏', '🎉'];
 
-const SELECT_ROWS = `SELECT seq, senderId, replyToSeq,
+const ROW_COLUMNS = `seq, senderId, replyToSeq,
     IF(${IS_SEARCHABLE}, ${SEARCHED_TEXT}, NULL) AS text,
     TIMESTAMPDIFF(MICROSECOND, TIMESTAMP '1970-01-01 00:00:00', createdAt) / 1e3 AS sentAt,
     IF(hasReactions, (SELECT COUNT(*) FROM reactions r
-      WHERE r.conversationId = m.conversationId AND r.seq = m.seq AND r.emoji IN (?)), 0) AS approvals
-  FROM messages m`;
+      WHERE r.conversationId = m.conversationId AND r.seq = m.seq AND r.emoji IN (?)), 0) AS approvals`;
 
 export type Head = Pick<ConversationRow, 'id' | 'lastSeq' | 'rev'>;
 export type Address = Pick<MessageRow, 'conversationId' | 'seq'>;
@@ -43,8 +42,22 @@ export function readRange(
   count: number
 ): Promise<SearchRow[]> {
   return manager.query(
-    `${SELECT_ROWS} FORCE INDEX (PRIMARY) WHERE conversationId = ? AND seq >= ? AND seq < ?`,
+    `SELECT ${ROW_COLUMNS} FROM messages m FORCE INDEX (PRIMARY)
+     WHERE conversationId = ? AND seq >= ? AND seq < ?`,
     [APPROVING, conversationId, fromSeq, fromSeq + count]
+  );
+}
+
+/** The messages before `endSeq` in each of these conversations. */
+export function readBeginnings(
+  manager: EntityManager,
+  heads: Head[],
+  endSeq: number
+): Promise<(SearchRow & Address)[]> {
+  return manager.query(
+    `SELECT conversationId, ${ROW_COLUMNS} FROM messages m FORCE INDEX (PRIMARY)
+     WHERE conversationId IN (?) AND seq < ?`,
+    [APPROVING, heads.map(({ id }) => id), endSeq]
   );
 }
 
@@ -54,7 +67,8 @@ export function readChanges(
   afterRev: number
 ): Promise<SearchRow[]> {
   return manager.query(
-    `${SELECT_ROWS} FORCE INDEX (messages_rev) WHERE conversationId = ? AND rev > ?`,
+    `SELECT ${ROW_COLUMNS} FROM messages m FORCE INDEX (messages_rev)
+     WHERE conversationId = ? AND rev > ?`,
     [APPROVING, conversationId, afterRev]
   );
 }

@@ -6,7 +6,7 @@ import type { EntityManager } from 'typeorm';
 import type { Viewer } from '../../conversations';
 import { Turns } from '../../platform/turns';
 import { Block } from './block';
-import { readChanges, readHeads, readRange, type Head } from './queries';
+import { readBeginnings, readChanges, readHeads, readRange, type Head } from './queries';
 
 const BLOCK_MESSAGES = 512;
 const MAX_BYTES = 160 * 1024 * 1024;
@@ -16,6 +16,8 @@ const MAX_REVS_BEHIND = 4096;
 /** Of all searches together, so that they leave connections for other requests. */
 const READS_AT_ONCE = 4;
 const BLOCKS_PER_TURN = 32;
+/** Of short conversations that are read in one query. More would hold up other requests. */
+const BATCH_MESSAGES = 2 * BLOCK_MESSAGES;
 
 interface Held {
   block: Block;
@@ -27,6 +29,17 @@ type ReaderFor = (viewer: Viewer) => (block: Block) => void;
 
 const blockOf = (seq: number): number => Math.floor(seq / BLOCK_MESSAGES);
 const keyOf = ({ id }: Head, index: number): string => `${id}/${index}`;
+
+/** For conversations that are each shorter than a batch. */
+function inBatches(heads: Head[]): Head[][] {
+  const batches: Head[][] = [];
+  let messages = 0;
+  for (const head of heads) {
+    (batches[Math.floor(messages / BATCH_MESSAGES)] ??= []).push(head);
+    messages += head.lastSeq;
+  }
+  return batches;
+}
 
 /**
  * The folded text of conversations that were searched lately. Each search first catches up from
@@ -66,6 +79,7 @@ export class TextCache {
   private async scanNow(viewers: Viewer[], readerFor: ReaderFor): Promise<void> {
     const ids = viewers.map(viewer => viewer.conversationId);
     const heads = await readHeads(this.manager, ids);
+    await this.loadShort([...heads.values()]);
     let scanned = 0;
     await pLimit(READS_AT_ONCE).map(viewers, async viewer => {
       const head = heads.get(viewer.conversationId);
@@ -94,6 +108,20 @@ export class TextCache {
       this.held.set(keyOf(head, index), { block, rev: head.rev });
       return block;
     });
+  }
+
+  /** Most of a member's chats fill less than a block, and are not worth a query each. */
+  private async loadShort(heads: Head[]): Promise<void> {
+    const missing = heads.filter(
+      head => blockOf(head.lastSeq) === 0 && !this.held.has(keyOf(head, 0))
+    );
+    for (const batch of inBatches(missing)) {
+      const rows = await this.reads(() => readBeginnings(this.manager, batch, BLOCK_MESSAGES));
+      for (const head of batch) {
+        const block = Block.EMPTY.with(rows.filter(row => row.conversationId === head.id));
+        this.held.set(keyOf(head, 0), { block, rev: head.rev });
+      }
+    }
   }
 
   private async catchUp(head: Head): Promise<void> {

@@ -108,7 +108,7 @@ export class Ranking {
         consider(line, fit);
       }
       for (const line of block.repliesTo(passedOn)) {
-        const [entry, text] = line;
+        const [entry] = line;
         if (!passedOn.has(entry.seq) && canSee(viewer, entry)) consider(line, []);
       }
       if (this.candidates.length > CANDIDATES.most) this.keepBest();

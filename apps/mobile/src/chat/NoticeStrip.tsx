@@ -16,13 +16,21 @@ interface NoticeStripProps {
   icon: IconName;
   title: string;
   text: string;
+  /** A line of muted text with no card, for something that is not news. */
+  plain?: boolean;
   onPress: () => void;
 }
 
 /** One line above the messages, which opens the notices that it is the first of. */
-export function NoticeStrip({ icon, title, text, onPress }: NoticeStripProps): ReactElement {
+export function NoticeStrip({
+  icon,
+  title,
+  text,
+  plain = false,
+  onPress,
+}: NoticeStripProps): ReactElement {
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
-  const folded = useRoom().short || typing;
+  const folded = useRoom().short || typing || plain;
   const headline = truncate(text, limits.message.quoteLength).replace(/\s+/g, ' ');
   const line = { numberOfLines: 1, maxFontSizeMultiplier: pinnedTextScale };
   return (
@@ -30,16 +38,16 @@ export function NoticeStrip({ icon, title, text, onPress }: NoticeStripProps): R
       padding="none"
       aria-label={`${title}: ${headline}`}
       onPress={onPress}
-      style={styles.strip}
+      style={[styles.strip, plain && styles.plain]}
     >
-      <Icon name={icon} size={20} tone="accent" />
+      <Icon name={icon} size={20} tone={plain ? 'muted' : 'accent'} />
       <View style={styles.words}>
         {!folded && (
           <Text {...line} variant="tag" tone="muted">
             {title}
           </Text>
         )}
-        <Text {...line} userText variant="secondary">
+        <Text {...line} userText variant="secondary" tone={plain ? 'muted' : 'text'}>
           {headline}
         </Text>
       </View>
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md - 1,
     paddingVertical: 6,
   },
+  plain: { marginTop: 0, backgroundColor: 'transparent', borderColor: 'transparent' },
   words: { flex: 1 },
 });

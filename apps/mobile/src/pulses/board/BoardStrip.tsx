@@ -25,6 +25,7 @@ export function BoardStrip({ conversation: { id } }: ConversationProps): ReactEl
       icon={pins.length > 0 ? 'pin-outline' : otherIcon}
       title={title}
       text={first}
+      plain={notices.length === 0}
       onPress={open}
     />
   );

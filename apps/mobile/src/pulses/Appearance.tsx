@@ -1,5 +1,5 @@
 import { APPEARANCE_CHOICES, type AppearanceChoice, type Person } from '@hereabouts/contracts';
-import { Card, Icon, SegmentedControl, spacing, Text } from '@hereabouts/design';
+import { Card, Icon, SegmentedControl, spacing, Text, useRoom } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,19 +34,22 @@ interface AppearanceProps extends Choosing {
 export function Appearance({ choice, onChoose, note, returningAs }: AppearanceProps): ReactElement {
   const { t } = useTranslation('pulses');
   const me = useMe();
+  const { cramped } = useRoom();
   const chosen =
     choice === 'fresh' ? undefined : pulsePerson(me, choice === 'name' ? 'named' : 'alias');
   const person = returningAs ?? chosen;
   return (
     <Card padding="md" style={styles.card}>
       <View style={styles.line}>
-        <View style={styles.picture}>
-          {person ? (
-            <PersonAvatar person={person} size={AVATAR_SIZE} />
-          ) : (
-            <Icon name="shuffle-variant" tone="accent" />
-          )}
-        </View>
+        {!cramped && (
+          <View style={styles.picture}>
+            {person ? (
+              <PersonAvatar person={person} size={AVATAR_SIZE} />
+            ) : (
+              <Icon name="shuffle-variant" tone="accent" />
+            )}
+          </View>
+        )}
         <View style={styles.words}>
           <Text variant="secondary" weight="bold">
             {person ? t('appearAs', { name: person.name }) : t('appearance.freshTitle')}

@@ -73,7 +73,7 @@ function HeldUp({ conversationId, planId, sign, onClose }: HeldUpProps): ReactEl
       <View style={[styles.screen, frame]}>
         <IconButton icon="close" label={t('common:close')} onPress={onClose} style={styles.close} />
         <SignView {...sign} />
-        <Button variant="ink" label={t('arrivals.met.choice')} onPress={found} />
+        <Button pinned variant="ink" label={t('arrivals.met.choice')} onPress={found} />
       </View>
     </ThemeProvider>
   );

@@ -7,6 +7,7 @@ import { ParticipantList } from '../chat/ParticipantList';
 import { ScreenHeader } from '../core/ui/ScreenHeader';
 import type { ScreenProps } from '../routes';
 import { PulseOverview } from '../pulses/conversation/PulseOverview';
+import { SearchRow } from '../search/chats/entrances';
 
 export function PulseInfoScreen({ route }: ScreenProps<'PulseInfo'>): ReactElement {
   const { t } = useTranslation('pulses');
@@ -17,7 +18,12 @@ export function PulseInfoScreen({ route }: ScreenProps<'PulseInfo'>): ReactEleme
     <Screen header={<ScreenHeader title={t('info.title')} />}>
       <ParticipantList
         conversation={conversation}
-        header={<PulseOverview conversation={conversation} />}
+        header={
+          <PulseOverview
+            conversation={conversation}
+            search={<SearchRow conversation={conversation} />}
+          />
+        }
       />
     </Screen>
   );

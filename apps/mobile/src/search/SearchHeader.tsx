@@ -24,6 +24,7 @@ export function SearchHeader(field: SearchHeaderProps): ReactElement {
         style={styles.field}
       />
       <Button
+        pinned
         variant="ghost"
         size="small"
         label={t('cancel')}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { controlHeight, radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -34,6 +35,8 @@ interface ButtonProps extends Action {
   size?: keyof typeof SIZES;
   disabled?: boolean;
   floating?: boolean;
+  /** It can't be scrolled away, so its text grows less. */
+  pinned?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -47,6 +50,7 @@ export function Button({
   size = 'large',
   disabled = false,
   floating = false,
+  pinned = floating,
   'aria-label': spokenLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -72,6 +76,7 @@ export function Button({
         <View style={[styles.content, loading && styles.invisible]}>
           {icon && <Icon name={icon} size={SIZES[size].icon} tone={ink} />}
           <Text
+            {...(pinned && { maxFontSizeMultiplier: pinnedTextScale })}
             variant={SIZES[size].text}
             weight="bold"
             tone={ink}
@@ -96,7 +101,7 @@ const styles = StyleSheet.create({
   },
   face: { justifyContent: 'center', borderRadius: radius.button, paddingVertical: spacing.sm },
   large: { minHeight: controlHeight, paddingHorizontal: spacing.lg + spacing.xs },
-  small: { minHeight: 38, paddingHorizontal: 14 },
+  small: { minHeight: 38, marginVertical: 3, paddingHorizontal: 14 },
   pill: { borderRadius: radius.pill },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   label: { flexShrink: 1 },

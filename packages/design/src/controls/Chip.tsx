@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -13,6 +14,8 @@ interface ChipProps {
   onPress?: () => void;
   role?: 'button' | 'checkbox' | 'radio';
   disabled?: boolean;
+  /** It can't be scrolled away, so its text grows less. */
+  pinned?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +26,7 @@ export function Chip({
   selected = false,
   onPress,
   role = 'button',
+  pinned = false,
   style,
   ...control
 }: ChipProps): ReactElement {
@@ -32,7 +36,13 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="meta" weight="semiBold" tone={tone} style={styles.label}>
+      <Text
+        {...(pinned && { maxFontSizeMultiplier: pinnedTextScale })}
+        variant="meta"
+        weight="semiBold"
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>

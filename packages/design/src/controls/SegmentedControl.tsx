@@ -3,7 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Badge } from '../content/Badge';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
+import { useRoom } from '../theme/useRoom';
 import { radius, spacing } from '../tokens/layout';
+import { pinnedTextScale } from '../tokens/typography';
 import { FieldLabel } from './FieldLabel';
 import { Touchable } from './Touchable';
 
@@ -32,6 +34,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isTabs = role === 'tablist';
+  // Tabs are pinned, so their text grows less. Choices take the width of their words, and wrap.
+  const wraps = useRoom().cramped && !isTabs;
   return (
     <View style={[styles.field, style]}>
       {showLabel && <FieldLabel label={label} />}
@@ -45,15 +50,22 @@ export function SegmentedControl<Value extends string | number>({
           return (
             <Touchable
               key={option.value}
-              {...(role === 'tablist'
+              {...(isTabs
                 ? { role: 'tab', 'aria-selected': selected }
                 : { role: 'radio', 'aria-checked': selected })}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={styles.segment}
+              style={[styles.segment, wraps ? styles.fitted : styles.even]}
             >
-              <View style={[styles.face, selected && { backgroundColor: colors.accent }]}>
+              <View
+                style={[
+                  styles.face,
+                  wraps && styles.padded,
+                  selected && { backgroundColor: colors.accent },
+                ]}
+              >
                 <Text
+                  {...(isTabs && { maxFontSizeMultiplier: pinnedTextScale })}
                   variant="secondary"
                   weight="bold"
                   tone={selected ? 'onAccent' : 'muted'}
@@ -74,8 +86,11 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  track: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.button },
-  segment: { flex: 1, padding: INSET, borderRadius: radius.button },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: radius.button },
+  segment: { padding: INSET, borderRadius: radius.button },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, maxWidth: '100%' },
+  padded: { paddingHorizontal: spacing.sm },
   face: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { Button, Card, spacing, Text } from '@hereabouts/design';
+import { Button, Card, pinnedTextScale, spacing, Text } from '@hereabouts/design';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,18 @@ interface QuestionCardProps {
 export function QuestionCard({ title, body, answers }: QuestionCardProps): ReactElement {
   return (
     <Card role="group" aria-label={title} padding="md" style={styles.card}>
-      <Text variant="rowTitle" numberOfLines={3}>
+      <Text variant="rowTitle" numberOfLines={3} maxFontSizeMultiplier={pinnedTextScale}>
         {title}
       </Text>
-      <Text variant="secondary" tone="muted">
+      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={pinnedTextScale}>
         {body}
       </Text>
       <View style={styles.answers}>
         {answers.map(
           answer =>
-            answer && <Button key={answer.label} size="small" style={styles.answer} {...answer} />
+            answer && (
+              <Button key={answer.label} pinned size="small" style={styles.answer} {...answer} />
+            )
         )}
       </View>
     </Card>

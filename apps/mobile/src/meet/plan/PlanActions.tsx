@@ -27,16 +27,22 @@ interface PlanActionsProps extends PlanProps {
 export function PlanActions(props: PlanActionsProps): ReactElement {
   const { conversation, plan, stage } = props;
   const { t } = useTranslation('meet');
-  const { narrow } = useRoom();
+  const { narrow, short } = useRoom();
   const [second, main] = useButtons(props);
   const canChange = !isClosed(conversation);
   const menu = canChange && <PlanMenu conversation={conversation} plan={plan} />;
-  const look = { size: 'small', style: styles.grow, ...(narrow && { icon: undefined }) } as const;
+  const checkIn = (stage === 'proposed' || stage === 'confirmed') && (
+    <CheckInSwitch conversationId={conversation.id} plan={plan} style={styles.checkIn} />
+  );
+  const look = {
+    size: 'small',
+    pinned: true,
+    style: styles.grow,
+    ...(narrow && { icon: undefined }),
+  } as const;
   return (
     <>
-      {(stage === 'proposed' || stage === 'confirmed') && (
-        <CheckInSwitch conversationId={conversation.id} plan={plan} style={styles.checkIn} />
-      )}
+      {!short && checkIn}
       {stage === 'near' && canChange && (
         <View style={styles.line}>
           <Arrivals conversation={conversation} plan={plan} />
@@ -50,6 +56,8 @@ export function PlanActions(props: PlanActionsProps): ReactElement {
         </View>
         {stage !== 'near' && menu}
       </View>
+      {/* Where the actions scroll, the buttons come first. */}
+      {short && checkIn}
       {stage === 'confirmed' && (
         <Text variant="meta" tone="muted" style={styles.hint}>
           {t('plan.ahead')}
@@ -109,6 +117,7 @@ function Arrivals({ conversation, plan }: PlanProps): ReactElement {
       {ARRIVALS.map(({ arrival, icon }) => (
         <Chip
           key={arrival}
+          pinned
           role="radio"
           icon={arrival === plan.myArrival ? icon : undefined}
           label={t(`arrivals.${arrival}.choice`)}

@@ -58,8 +58,7 @@ export function PlanPanel(props: PlanProps): ReactElement | null {
 
   // Folding lasts until there is something new to do.
   const step = `${props.plan.id} ${stage}`;
-  const needsMe = stage === 'near' || (stage === 'proposed' && !props.plan.mine);
-  const startsOpen = needsMe || (!short && stage !== 'met');
+  const startsOpen = !short && stage !== 'met';
   const open = !typing && (chosen?.step === step ? chosen.open : startsOpen);
 
   function fold(toOpen: boolean): void {

@@ -1,8 +1,8 @@
 import type { Sign } from '@hereabouts/contracts';
-import { Icon, signInk, spacing, Text, useRoom, type IconName } from '@hereabouts/design';
+import { Icon, pinnedTextScale, signInk, spacing, Text, type IconName } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 // prettier-ignore
 const ICONS: Record<Sign['symbol'], IconName> = {
@@ -15,14 +15,14 @@ const ICONS: Record<Sign['symbol'], IconName> = {
 /** The symbol, and the sign in words. It names nobody and no place, since it is held up in public. */
 export function SignView({ color, symbol }: Sign): ReactElement {
   const { t } = useTranslation('meet');
-  const { width, height } = useRoom();
+  const { width, height } = useWindowDimensions();
   return (
     <View style={styles.sign}>
       <Icon name={ICONS[symbol]} size={Math.min(width * 0.7, height * 0.38)} color={signInk} />
       <Text role="heading" aria-level={1} variant="display" color={signInk} align="center">
         {t('sign.name', { color: t(`signColors.${color}`), symbol: t(`signSymbols.${symbol}`) })}
       </Text>
-      <Text weight="medium" color={signInk} align="center">
+      <Text weight="medium" color={signInk} align="center" maxFontSizeMultiplier={pinnedTextScale}>
         {t('sign.how')}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@hereabouts/contracts';
 import { ListRow, Section, Skeleton, spacing, Text } from '@hereabouts/design';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AlertsRow } from '../../chat/AlertsRow';
@@ -20,8 +20,12 @@ import { usePulse } from '../queries';
 import { LeaveDialog } from './LeaveDialog';
 import { ShowMyName } from './ShowMyName';
 
+interface OverviewProps extends ConversationProps {
+  search: ReactNode;
+}
+
 /** The top of Pulse info, above its participants. */
-export function PulseOverview({ conversation }: ConversationProps): ReactElement {
+export function PulseOverview({ conversation, search }: OverviewProps): ReactElement {
   const { t } = useTranslation('pulses');
   return (
     <View style={styles.overview}>
@@ -29,7 +33,7 @@ export function PulseOverview({ conversation }: ConversationProps): ReactElement
       <InviteButton conversation={conversation} />
       <Hosting conversation={conversation} />
       <ShowMyName conversation={conversation} />
-      <Actions conversation={conversation} />
+      <Actions conversation={conversation} search={search} />
       <Text role="heading" aria-level={3} variant="tag" tone="muted">
         {t('people', { count: conversation.participantCount })}
       </Text>
@@ -67,7 +71,7 @@ function About({ conversation }: ConversationProps): ReactElement {
   );
 }
 
-function Actions({ conversation }: ConversationProps): ReactElement {
+function Actions({ conversation, search }: OverviewProps): ReactElement {
   const { t } = useTranslation('pulses');
   const [asking, setAsking] = useState<'report' | 'leave' | 'end' | null>(null);
   const close = (): void => setAsking(null);
@@ -76,6 +80,7 @@ function Actions({ conversation }: ConversationProps): ReactElement {
   return (
     <View>
       <Section>
+        {search}
         {active && <AlertsRow conversation={conversation} />}
         {!mine && (
           <ListRow

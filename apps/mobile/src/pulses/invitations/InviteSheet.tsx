@@ -1,5 +1,5 @@
 import { invitationLink } from '@hereabouts/contracts';
-import { Button, Sheet, spacing, Text } from '@hereabouts/design';
+import { Button, Sheet, spacing, Text, useRoom } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,6 +52,7 @@ interface WaysProps extends ConversationProps {
 function Ways({ conversation, link, onSent }: WaysProps): ReactElement {
   const { t } = useTranslation('invitations');
   const { device } = useServices();
+  const { narrow } = useRoom();
   const radiusM = usePulse(conversation.id).data?.radiusM;
   const [copied, setCopied] = useState(false);
   const [choosingChat, setChoosingChat] = useState(false);
@@ -69,6 +70,11 @@ function Ways({ conversation, link, onSent }: WaysProps): ReactElement {
     setCopied(true);
   }
 
+  const half = {
+    variant: 'secondary',
+    style: styles.half,
+    ...(narrow && { icon: undefined }),
+  } as const;
   return (
     <>
       <QrCode text={link} label={t('code')} />
@@ -80,18 +86,16 @@ function Ways({ conversation, link, onSent }: WaysProps): ReactElement {
       <Button icon="share-variant-outline" label={t('share')} onPress={share} />
       <View style={styles.pair}>
         <Button
-          variant="secondary"
           icon="chat-outline"
           label={t('send')}
           onPress={() => setChoosingChat(true)}
-          style={styles.half}
+          {...half}
         />
         <Button
-          variant="secondary"
           icon={copied ? 'check' : 'content-copy'}
           label={t(copied ? 'copied' : 'copy')}
           onPress={copy}
-          style={styles.half}
+          {...half}
         />
       </View>
       <SendInChat

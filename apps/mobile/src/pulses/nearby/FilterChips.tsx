@@ -23,6 +23,7 @@ export function FilterChips({ options, chosen, choose }: FilteredNearby): ReactE
         {options.map(option => (
           <Chip
             key={option.choice}
+            pinned
             role="radio"
             icon={option.choice === 'busy' ? 'fire' : undefined}
             label={labelOf(option)}

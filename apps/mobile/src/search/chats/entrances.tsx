@@ -1,5 +1,5 @@
 import { kindPolicies } from '@hereabouts/contracts';
-import { IconButton, ListRow } from '@hereabouts/design';
+import { IconButton, ListRow, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,14 @@ import type { ConversationProps } from '../../chat/extension';
 /** A shorter conversation is read sooner than it is searched. */
 const WORTH_SEARCHING = 10;
 
-/** In a conversation's header. Beside two call buttons there is no room, so `SearchRow` serves. */
+/** In a conversation's header. Where it would crowd out the title, `SearchRow` serves. */
 export function SearchButton({ conversation }: ConversationProps): ReactElement | null {
   const { id: conversationId, kind, lastMessage } = conversation;
   const { t } = useTranslation('search');
   const navigation = useNavigation();
-  if (kindPolicies[kind].allowsCalls || (lastMessage?.seq ?? 0) < WORTH_SEARCHING) return null;
+  const { narrow } = useRoom();
+  const crowded = kindPolicies[kind].allowsCalls || (narrow && kind === 'pulse');
+  if (crowded || (lastMessage?.seq ?? 0) < WORTH_SEARCHING) return null;
   return (
     <IconButton
       icon="magnify"

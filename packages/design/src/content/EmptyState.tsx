@@ -73,7 +73,7 @@ export function EmptyState({
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       style={style}
-      contentContainerStyle={[styles.stack, styles.filling]}
+      contentContainerStyle={[styles.stack, styles.filling, needsAllRoom && styles.tight]}
     >
       {content}
     </ScrollView>
@@ -83,6 +83,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   stack: { alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
   filling: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  tight: { gap: spacing.md, paddingVertical: spacing.sm },
   column: { width: '100%', maxWidth: 300, gap: spacing.sm },
   actions: { marginTop: spacing.sm },
 });

@@ -43,7 +43,7 @@ const LOOKS: Record<ShownStage, { tone: Tone; icon?: IconName }> = {
 };
 
 /** With large text the actions scroll, so that the messages and the composer stay in view. */
-const ACTIONS_SHARE = 0.3;
+const ACTIONS_SHARE = 0.27;
 
 /** The one place for a plan, from its proposal until it is over. */
 export function PlanPanel(props: PlanProps): ReactElement | null {

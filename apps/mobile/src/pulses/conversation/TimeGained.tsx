@@ -1,5 +1,5 @@
 import { limits, MINUTE_MS, SECOND_MS, type Lifetime } from '@hereabouts/contracts';
-import { radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
+import { pinnedTextScale, radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -53,7 +53,7 @@ export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactEle
       aria-label={spoken}
       style={[styles.pill, { backgroundColor: colors.success }, rising]}
     >
-      <Text variant="meta" weight="bold" tone="onAccent">
+      <Text maxFontSizeMultiplier={pinnedTextScale} variant="meta" weight="bold" tone="onAccent">
         {t(`banner.${words}`, { time })}
       </Text>
     </Animated.View>

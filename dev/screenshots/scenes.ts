@@ -14,7 +14,7 @@ async function pulses(shoot: Shoot): Promise<void> {
   await shoot.press(BACK);
   await shoot.press('Chats', 'tab');
   await shoot.press('Yoga by the lake');
-  await shoot.snap('lasted');
+  await shoot.snap('This pulse has faded');
   await shoot.press(BACK);
 }
 
@@ -28,7 +28,8 @@ async function crowd(shoot: Shoot): Promise<void> {
   await shoot.press(/^Cancel$/);
   await shoot.page.emulateMedia({ colorScheme: 'dark' });
   await shoot.press('Main stage, left side');
-  await shoot.snap('Good to know');
+  await shoot.press('Jump to latest');
+  await shoot.snap('Yes, until ten');
   await shoot.press(/^Good to know/);
   await shoot.snap('Still true');
   await shoot.closeSheet();

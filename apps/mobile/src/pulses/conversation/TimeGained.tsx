@@ -1,5 +1,12 @@
 import { limits, MINUTE_MS, SECOND_MS, type Lifetime } from '@hereabouts/contracts';
-import { pinnedTextScale, radius, spacing, Text, useLiveRegion, useTheme } from '@hereabouts/design';
+import {
+  pinnedTextScale,
+  radius,
+  spacing,
+  Text,
+  useLiveRegion,
+  useTheme,
+} from '@hereabouts/design';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -39,6 +39,7 @@ async function crowd(shoot: Shoot): Promise<void> {
 async function chats(shoot: Shoot): Promise<void> {
   await shoot.page.emulateMedia({ colorScheme: 'light' });
   await shoot.press('Chats', 'tab');
+  await shoot.app.getByRole('button', { name: 'Catch up' }).scrollIntoViewIfNeeded();
   await shoot.snap('Catch up');
   await shoot.press('Catch up');
   await shoot.snap('Waiting for you');

@@ -10,6 +10,7 @@ import {
   ringingCall,
   tell,
 } from '../../../../test/server/calls';
+import { LinkedBus } from '../../../../test/server/linkedBus';
 import type { Member } from '../../../../test/server/testServer';
 import { useServer } from '../../../../test/server/useServer';
 import { createApp } from '../app';
@@ -17,7 +18,13 @@ import { Session } from '../auth/entities';
 import { newSession } from '../auth/sessions';
 import { CallLine } from './entities';
 
-const server = useServer();
+const buses: LinkedBus[] = [];
+const server = useServer({
+  // A restarted process gets a new one.
+  get bus() {
+    return new LinkedBus(buses);
+  },
+});
 
 async function anotherDevice(member: Member) {
   const { token, session } = newSession(member.id, server.clock.now());
@@ -134,7 +141,7 @@ test('across a restart, a ringing call is missed on time and a connected one goe
 
 test('calls cross processes, and one that is killed leaves nobody busy', async () => {
   const settings = { sms: server.sms, ice: directCalls, secret: 'unused', operatorContact: '' };
-  const other = createApp({ ...server.app.platform, ...settings, files: server.files });
+  const other = createApp({ ...server.app.platform, ...settings, files: server.files, bus: new LinkedBus(buses) });
   const url = `http://127.0.0.1:${await other.listen(0, '127.0.0.1')}`;
   onTestFinished(() => other.close());
   const [ana, ben, cleo, dev] = await server.members(4);

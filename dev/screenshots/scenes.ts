@@ -40,6 +40,8 @@ async function chats(shoot: Shoot): Promise<void> {
   await shoot.page.emulateMedia({ colorScheme: 'light' });
   await shoot.press('Chats', 'tab');
   await shoot.app.getByRole('button', { name: 'Catch up' }).scrollIntoViewIfNeeded();
+  // A second press scrolls to the top.
+  await shoot.press('Chats', 'tab');
   await shoot.snap('Catch up');
   await shoot.press('Catch up');
   await shoot.snap('Waiting for you');

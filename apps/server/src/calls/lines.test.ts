@@ -141,7 +141,12 @@ test('across a restart, a ringing call is missed on time and a connected one goe
 
 test('calls cross processes, and one that is killed leaves nobody busy', async () => {
   const settings = { sms: server.sms, ice: directCalls, secret: 'unused', operatorContact: '' };
-  const other = createApp({ ...server.app.platform, ...settings, files: server.files, bus: new LinkedBus(buses) });
+  const other = createApp({
+    ...server.app.platform,
+    ...settings,
+    files: server.files,
+    bus: new LinkedBus(buses),
+  });
   const url = `http://127.0.0.1:${await other.listen(0, '127.0.0.1')}`;
   onTestFinished(() => other.close());
   const [ana, ben, cleo, dev] = await server.members(4);

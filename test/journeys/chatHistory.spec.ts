@@ -99,6 +99,7 @@ test('a chat opens at its first unread, and a quote leads back to its original',
     const list = `To bring:${'\nsocks'.repeat(80)}`;
     await send(page, list);
     await expect(page.getByRole('button', { name: 'Read more' })).toBeInViewport();
+    await ana.checkpoint('conversation-own-folded');
     await press(page, 'Read more');
     expect(await restingTop(page, list)).toBeGreaterThan(0);
   });

@@ -62,7 +62,8 @@ export function useScrollPosition(
   // The list would paint its starting row alone. Given its data anew, it first fills the room above.
   const data = useMemo(() => (placed ? rows : [...rows]), [placed, rows]);
 
-  // The list's own following gives up for good once new rows have outrun it.
+  // The list's own following is left off: it gives up once new rows outrun it, and jumps past a
+  // message that the reader unfolds. An animation would fall behind a busy chat.
   useEffect(() => {
     const hasGrown = rows.at(-1)?.key !== lastKey.current;
     lastKey.current = rows.at(-1)?.key;
@@ -78,17 +79,12 @@ export function useScrollPosition(
 
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({
-      maintainVisibleContentPosition: {
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: reachesNewest ? NEAR_END : undefined,
-        // An animation falls behind a busy chat, which would count as having scrolled away.
-        animateAutoScrollToBottom: false,
-      },
+      maintainVisibleContentPosition: { startRenderingFromBottom: true },
       // The keyboard or a panel has taken some of the list's height.
       onLayout() {
         if (following) list.current?.scrollToEnd({ animated: false });
       },
-      // The list itself overlooks rows that prove taller than it guessed, just after it has moved.
+      // A row has grown, or has proved taller than the list guessed.
       onContentSizeChange() {
         if (following && !isLeavingEnd.current) list.current?.scrollToEnd({ animated: false });
       },

@@ -74,7 +74,9 @@ export class FakeConversation {
     const mentions = seqs.length > 0 && { mentionCount: seqs.length, mentionSeqs: seqs };
     const last = this.messages.at(-1);
     const lastMessage = last ? { ...last, quote: undefined, forMe: undefined } : null;
-    return { ...this.facts, ...mentions, lastMessage, unreadCount: this.unread.length };
+    const lastMessageWhole = last && !last.quote && !last.forMe ? true : undefined;
+    const unreadCount = this.unread.length;
+    return { ...this.facts, ...mentions, lastMessage, lastMessageWhole, unreadCount };
   }
 
   history({ cursor, newerCursor, around }: HistoryQuery = {}): HistoryPage {

@@ -47,6 +47,8 @@ export const conversationSchema = z
     lastMessageAt: timeSchema,
     /** A preview: long text is cut short, and quotes and reactions are left out. */
     lastMessage: messageSchema.nullable(),
+    /** Set where the preview had nothing to leave out, so that it is the message itself. */
+    lastMessageWhole: z.literal(true).optional(),
     unreadCount: z.int(),
     /** Unread replies to me and mentions of me. */
     mentionCount: z.int(),

@@ -1,7 +1,7 @@
 import { batchEndpoint, tolerant, type Endpoint } from '@hereabouts/contracts';
 import { ApiError } from './ApiError';
 
-type Request = (endpoint: Endpoint, input?: { query: object }) => Promise<unknown>;
+type Request = (endpoint: Endpoint) => Promise<unknown>;
 
 export function readAnswer({ response }: Endpoint, data: unknown): unknown {
   const answer = response && tolerant(response).safeParse(data);
@@ -11,7 +11,8 @@ export function readAnswer({ response }: Endpoint, data: unknown): unknown {
 
 /**
  * After a reconnect, every feature asks for its part of the account at the same moment, and the headers
- * would outweigh the answers. So calls that are made together share one request.
+ * would outweigh the answers. So calls that are made together share one request. It always asks
+ * for every part, so that the last answer can stand for the next, whichever calls that was made for.
  */
 export function batching(request: Request): (endpoint: Endpoint) => Promise<unknown> {
   let gathering: { paths: Set<string>; answer?: Promise<unknown> } | undefined;
@@ -23,9 +24,8 @@ export function batching(request: Request): (endpoint: Endpoint) => Promise<unkn
     if (gathering === batch) gathering = undefined;
     if (batch.paths.size === 1) return request(endpoint);
 
-    const paths = [...batch.paths].sort();
-    batch.answer ??= request(batchEndpoint, { query: { paths: paths.join() } });
+    batch.answer ??= request(batchEndpoint);
     const { items } = batchEndpoint.response.parse(await batch.answer);
-    return readAnswer(endpoint, items[paths.indexOf(endpoint.path)]?.answer);
+    return readAnswer(endpoint, items.find(({ path }) => path === endpoint.path)?.answer);
   };
 }

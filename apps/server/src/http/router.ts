@@ -78,11 +78,10 @@ export class Router {
       return this.respond(compressed({ status: 200, json: document }, context));
     });
     this.route(batchEndpoint, async request => {
-      const paths = [...new Set(request.query.paths.split(','))];
-      const handlers = paths.map(path => found(this.batched.get(path)));
       const items = await Promise.all(
-        handlers.map(async (handle, place) => ({
+        [...this.batched].map(async ([path, handle], place) => ({
           id: String(place),
+          path,
           answer: await handle(request),
         }))
       );

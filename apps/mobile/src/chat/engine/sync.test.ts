@@ -55,6 +55,22 @@ describe('history', () => {
     expect(phone.bubbles(id)).toEqual(room.texts);
   });
 
+  it.each([
+    ['a plain message', [{}], 0],
+    ['a reply, whose quote the list leaves out', [{ quote: { seq: 1 } }], 1],
+    ['two messages', [{}, {}], 1],
+  ])('catches up on %s with no request that it can spare', async (_, missed, requests) => {
+    const { server, phone, room, id } = await connectedPhone();
+    room.say('Before');
+    await pass();
+    server.setReachable(false);
+    for (const fields of missed) room.store('Missed', fields);
+    server.setReachable(true);
+    await pass(5 * SECOND_MS);
+    expect(phone.state.histories[id]?.messages).toEqual(room.messages);
+    expect(server.requests.filter(to => to === messageEndpoints.changes)).toHaveLength(requests);
+  });
+
   it('loads one older page however often it is asked for meanwhile', async () => {
     const { phone, room, id } = await connectedPhone();
     for (let n = 0; n < 300; n += 1) room.say(`Line ${n}`);

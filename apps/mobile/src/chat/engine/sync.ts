@@ -127,7 +127,18 @@ export function createSync(options: SyncOptions): Sync {
     }
   }
 
+  /** Where the one change that a history lacks has come with the list, no request need follow. */
+  function takeLastMessage(fetched: Conversation): void {
+    const { id, epoch, lastMessage, lastMessageWhole } = fetched;
+    const history = store.getState().histories[id];
+    if (!lastMessage || !lastMessageWhole || history?.epoch !== epoch) return;
+    if (history.syncedRev !== lastMessage.rev - 1) return;
+    histories.receive(fetched, lastMessage);
+    hearChanges([lastMessage]);
+  }
+
   function onFetched(fetched: Conversation[]): void {
+    fetched.forEach(takeLastMessage);
     const state = store.getState();
     const prefetched = latestFirst(state.conversations).slice(0, PREFETCHED);
     for (const { id, lastReadSeq } of fetched) {

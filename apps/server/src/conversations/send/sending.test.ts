@@ -37,6 +37,21 @@ test('a message is acked, delivered and counted as unread', async () => {
   expect((await chatOf(ana, id)).unreadCount).toBe(0);
 });
 
+test('a preview is called whole only when it is the message as the history has it', async () => {
+  const { ana, ben, id } = await pair();
+  const isWhole = async () => (await chatOf(ben, id)).lastMessageWhole;
+  const { seq } = await ana.socket.say(id, 'At the gate');
+  expect(await isWhole()).toBe(true);
+  expect([(await chatOf(ben, id)).lastMessage]).toEqual(await historyOf(ben, id));
+
+  await ben.call(messageEndpoints.react, { params: { id, seq }, body: { emoji: '👍' } });
+  expect(await isWhole()).toBeUndefined();
+  await ana.socket.say(id, 'The north one', { replyToSeq: seq });
+  expect(await isWhole()).toBeUndefined();
+  await ana.socket.say(id, 'x'.repeat(limits.message.quoteLength + 1));
+  expect(await isWhole()).toBeUndefined();
+});
+
 test('a retry makes one message, in the same batch or after a restart', async () => {
   const { ana, ben, id } = await pair();
   const clientId = randomUUID();

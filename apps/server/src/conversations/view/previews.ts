@@ -8,6 +8,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { blockedReach } from '../../blocks/rules';
 import { found } from '../../platform/refusal';
+import type { MessageRow } from '../entities';
 import { unreadMentionSeqs } from '../mentions/unreadMentions';
 import type { Membership } from '../rows';
 import { peopleIn, plainFacts } from './facts';
@@ -16,11 +17,16 @@ import { loadPeople } from './people';
 import { SummaryQueries } from './summaryQueries';
 import { Visibility } from './visibility';
 
+type LastMessage = Pick<Conversation, 'lastMessage' | 'lastMessageWhole'>;
+
 /** What a member's list shows of a conversation, beyond the columns of their membership. */
-interface Preview extends Pick<
-  Conversation,
-  'me' | 'peer' | 'request' | 'lastMessage' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
-> {
+interface Preview
+  extends
+    LastMessage,
+    Pick<
+      Conversation,
+      'me' | 'peer' | 'request' | 'unreadCount' | 'mentionSeqs' | 'othersReadSeq'
+    > {
   allReadSeq: number;
   version: string;
 }
@@ -38,11 +44,13 @@ function awaitsReaders({ kind, participantCount, lastSeq }: Membership, known?: 
   return participantCount <= limits.conversation.crowd && readSeq < lastSeq;
 }
 
-function cutShort(message: Message): Message {
+function cutShort(message: Message, { replyToSeq, hasReactions }: MessageRow): LastMessage {
   const { text, mentions } = message;
-  return text
+  const lastMessage = text
     ? { ...message, ...excerptOf({ text, mentions }, limits.message.quoteLength) }
     : message;
+  const isWhole = lastMessage.text === text && !replyToSeq && !hasReactions;
+  return { lastMessage, lastMessageWhole: isWhole || undefined };
 }
 
 /** One for each of a member's memberships. Those of `earlier` that still hold are not read again. */
@@ -93,7 +101,9 @@ export async function readPreviews(
       me: personOf(viewer.personId),
       peer: peer ? personOf(peer.personId) : null,
       request: viewer.requestFrom ? { from: personOf(viewer.requestFrom) } : undefined,
-      lastMessage: last ? cutShort(messageView(plainFacts(last, personOf), viewer)) : null,
+      ...(last
+        ? cutShort(messageView(plainFacts(last, personOf), viewer), last)
+        : { lastMessage: null }),
       unreadCount: reach === 'blocked_by_you' ? 0 : (unreadCounts.get(viewer.id)?.unreadCount ?? 0),
       mentionSeqs: reach === 'blocked_by_you' ? undefined : mentionSeqs.get(viewer.id),
       othersReadSeq: 0,

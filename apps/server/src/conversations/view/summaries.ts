@@ -47,8 +47,9 @@ export async function describeConversation(
 }
 
 function summarise(membership: Membership, previews: Previews, now: number): Conversation {
+  const preview = found(previews.get(membership.id));
   const { me, peer, request, lastMessage, unreadCount, mentionSeqs, othersReadSeq, allReadSeq } =
-    found(previews.get(membership.id));
+    preview;
   return {
     id: membership.id,
     kind: membership.kind,
@@ -64,6 +65,7 @@ function summarise(membership: Membership, previews: Previews, now: number): Con
     createdAt: membership.createdAt.toISOString(),
     lastMessageAt: lastMessage?.createdAt ?? membership.joinedAt.toISOString(),
     lastMessage,
+    lastMessageWhole: preview.lastMessageWhole,
     unreadCount,
     mentionCount: mentionSeqs?.length ?? 0,
     mentionSeqs,

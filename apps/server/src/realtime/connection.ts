@@ -4,7 +4,7 @@ import type { ServerEvent } from '@hereabouts/contracts';
 import { WebSocket } from 'ws';
 import type { Caller } from '../platform/caller';
 import { encodeFrame } from './frames';
-import { corkUntilFlush } from './outflow';
+import { corkForCrowd, corkUntilFlush } from './outflow';
 import { Skim } from './skim';
 
 /** How much may wait for one member to read it. Their sockets get equal parts. */
@@ -36,12 +36,13 @@ export class Connection {
     this.write(encodeFrame(JSON.stringify(event)));
   }
 
-  write(frames: Buffer): void {
+  write(frames: Buffer, isForCrowd = false): void {
     this.dropIfBehind();
     const waitingBytes = this.stream.writableLength + frames.length;
     if (waitingBytes * this.countMemberSockets() > MAX_FLUSH_BYTES) this.socket.terminate();
     if (this.socket.readyState !== WebSocket.OPEN) return;
-    if (this.stream.writableCorked === 0) corkUntilFlush(this.stream);
+    if (isForCrowd) corkForCrowd(this.stream, frames.length);
+    else corkUntilFlush(this.stream);
     this.stream.write(frames);
   }
 

@@ -2,11 +2,16 @@ import { limits } from '@hereabouts/contracts';
 import { Lane, RowsBusy, type LockClause } from '../platform/lane';
 import type { Platform } from '../service/platform';
 import { Refusal } from '../platform/refusal';
-import { isGone } from './life';
 import { AllRead } from './readers/allRead';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
-import { SELECT_ALL_MEMBERSHIPS, type Membership } from './rows';
+import {
+  membershipKey,
+  membershipsByKey,
+  whereMemberships,
+  type Membership,
+  type MembershipId,
+} from './rows';
 
 const MAX_BATCH = 512;
 const GATHER_MS = 100;
@@ -22,19 +27,6 @@ interface ReadReport {
 interface Pending extends ReadReport {
   resolve: () => void;
   reject: (error: unknown) => void;
-}
-
-type MembershipId = Pick<Membership, 'conversationId' | 'userId'>;
-
-function membershipKey({ conversationId, userId }: MembershipId): string {
-  return conversationId + userId;
-}
-
-function whereMemberships(reports: ReadReport[]): [string, string[]] {
-  return [
-    reports.map(() => '(p.conversationId = ? AND p.userId = ?)').join(' OR '),
-    reports.flatMap(report => [report.conversationId, report.userId]),
-  ];
 }
 
 /** How far people have read. Every reader reports every message, so reports share their commits. */
@@ -66,21 +58,13 @@ export class Reading {
   }
 
   private async settle(batch: Pending[], lock: LockClause): Promise<void> {
-    const memberships = await this.membershipsOf(batch);
+    const { db, clock } = this.platform;
+    const memberships = await membershipsByKey(db.manager, batch, clock.now());
     await this.advance(batch, memberships, lock);
     for (const pending of batch) {
       if (memberships.has(membershipKey(pending))) pending.resolve();
       else pending.reject(new Refusal('not_found'));
     }
-  }
-
-  private async membershipsOf(reports: ReadReport[]): Promise<Map<string, Membership>> {
-    const { db, clock } = this.platform;
-    const [where, values] = whereMemberships(reports);
-    const sql = `${SELECT_ALL_MEMBERSHIPS} AND (${where})`;
-    const memberships = await db.manager.query<Membership[]>(sql, values);
-    const present = memberships.filter(membership => !isGone(membership, clock.now()));
-    return new Map(present.map(membership => [membershipKey(membership), membership]));
   }
 
   private async advance(

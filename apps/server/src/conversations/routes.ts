@@ -142,7 +142,7 @@ export function installMessageRoutes(platform: Platform, engine: Conversations):
   });
 
   sockets.on('typing', async ({ conversationId }, { userId }) => {
-    const membership = await engine.membershipOf(userId, conversationId);
+    const membership = await engine.typing.membershipOf(userId, conversationId);
     await engine.typing.announce(membership);
     if (!membership.requestFrom) return;
     await engine.withMembership(userId, conversationId, (tx, locked) =>

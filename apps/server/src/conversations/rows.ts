@@ -9,7 +9,7 @@ import { isGone } from './life';
 /** A conversation, with one participant's place in it. */
 export type Membership = ConversationRow & ParticipantRow;
 
-export const SELECT_ALL_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
+const SELECT_ALL_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
   JOIN conversations c ON c.id = p.conversationId WHERE p.leftAt IS NULL`;
 
 export const SELECT_MEMBERSHIPS = `${SELECT_ALL_MEMBERSHIPS} AND p.userId = ?`;
@@ -25,6 +25,33 @@ export async function findMemberships(
   const sql = `${SELECT_MEMBERSHIPS} AND p.conversationId IN (?)`;
   const memberships = await manager.query<Membership[]>(sql, [userId, conversationIds]);
   return memberships.filter(membership => !isGone(membership, now));
+}
+
+export type MembershipId = Pick<Membership, 'conversationId' | 'userId'>;
+
+export function membershipKey({ conversationId, userId }: MembershipId): string {
+  return conversationId + userId;
+}
+
+/** A condition on `participants p`. */
+export function whereMemberships(ids: MembershipId[]): Statement {
+  return [
+    ids.map(() => '(p.conversationId = ? AND p.userId = ?)').join(' OR '),
+    ids.flatMap(id => [id.conversationId, id.userId]),
+  ];
+}
+
+/** Those of many members' that exist, by `membershipKey`. */
+export async function membershipsByKey(
+  manager: EntityManager,
+  ids: MembershipId[],
+  now: number
+): Promise<Map<string, Membership>> {
+  const [where, values] = whereMemberships(ids);
+  const sql = `${SELECT_ALL_MEMBERSHIPS} AND (${where})`;
+  const memberships = await manager.query<Membership[]>(sql, values);
+  const present = memberships.filter(membership => !isGone(membership, now));
+  return new Map(present.map(membership => [membershipKey(membership), membership]));
 }
 
 export async function allMemberships(

@@ -1,14 +1,24 @@
 import { limits, type ServerEvent } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
+import { Lane } from '../platform/lane';
+import { found } from '../platform/refusal';
 import type { Delivery } from '../realtime/delivery';
 import type { Platform } from '../service/platform';
 import type { Roster } from './roster';
 import type { Rosters } from './rosters';
-import type { Membership } from './rows';
+import { membershipKey, membershipsByKey, type Membership, type MembershipId } from './rows';
 import { writeRefusal } from './send/newMessage';
 
 const { crowd, typingEveryMs, typingShownMs } = limits.conversation;
 const MAX_CROWDS = 10_000;
+const MAX_BATCH = 512;
+/** Short, since a typist's next message waits behind their typing. */
+const GATHER_MS = 30;
+
+interface Typist extends MembershipId {
+  resolve: (membership: Membership | undefined) => void;
+  reject: (error: unknown) => void;
+}
 
 interface CrowdTyping {
   lastTypedAt: Map<string, number>;
@@ -22,11 +32,31 @@ function unlessSkimmed(conversationId: string): Pick<Delivery, 'skimming'> {
 /** Tells a conversation who is typing in it. */
 export class Typing {
   private readonly crowds = new LRUCache<string, CrowdTyping>({ max: MAX_CROWDS });
+  private readonly typists = new Lane<Typist>({
+    maxBatch: MAX_BATCH,
+    gatherMs: GATHER_MS,
+    keyOf: membershipKey,
+    commit: async batch => {
+      const { db, clock } = this.platform;
+      const memberships = await membershipsByKey(db.manager, batch, clock.now());
+      for (const typist of batch) typist.resolve(memberships.get(membershipKey(typist)));
+    },
+    fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
+  });
 
   constructor(
     private readonly platform: Platform,
     private readonly rosters: Rosters
   ) {}
+
+  /** Refuses anyone who is not a participant. Typists who come together share one query. */
+  async membershipOf(userId: string, conversationId: string): Promise<Membership> {
+    return found(
+      await new Promise<Membership | undefined>((resolve, reject) =>
+        this.typists.push({ userId, conversationId, resolve, reject })
+      )
+    );
+  }
 
   async announce(membership: Membership): Promise<void> {
     const { db, clock, sockets } = this.platform;

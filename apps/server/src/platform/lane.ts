@@ -66,8 +66,8 @@ export class Lane<Item> {
       const { unanswered, busyKeys } = await this.attempt(batch, 'FOR UPDATE SKIP LOCKED');
       if (unanswered.length === 0) {
         const { gatherMs, maxBatch } = this.work;
-        if (gatherMs && this.queue.length > 0 && this.queue.length < maxBatch)
-          await sleep(gatherMs);
+        const keepsComing = batch.length + this.queue.length > 1;
+        if (gatherMs && keepsComing && this.queue.length < maxBatch) await sleep(gatherMs);
         continue;
       }
       const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));

@@ -74,16 +74,20 @@ export async function readPreviews(
   const visibility = await Visibility.of(manager, userId);
   const viewers = changed.map(membership => visibility.viewer(membership));
   const queries = new SummaryQueries(manager, userId);
-  const [lastMessages, unreadCounts, mentionSeqs, peers, readSeqs] = await Promise.all([
+  const [lastMessages, unreadCounts, peers, readSeqs] = await Promise.all([
     queries.lastMessages(viewers),
     queries.unreadCounts(viewers),
-    unreadMentionSeqs(
-      manager,
-      viewers.filter(viewer => viewer.lastSeq > viewer.lastReadSeq)
-    ),
     queries.peers(viewers),
     queries.readSeqs(awaiting.map(membership => visibility.viewer(membership))),
   ]);
+  const mentionSeqs = await unreadMentionSeqs(
+    manager,
+    viewers.filter(({ id, lastSeq, lastReadSeq }) => {
+      // Without a count, one may still lie further back than the count looks.
+      const { lastMentionSeq = lastSeq } = unreadCounts.get(id) ?? {};
+      return (lastMentionSeq ?? 0) > lastReadSeq;
+    })
+  );
   const personOf = await loadPeople(manager, [
     ...changed,
     ...peers.values(),

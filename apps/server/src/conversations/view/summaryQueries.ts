@@ -8,6 +8,12 @@ import { canSee, IS_UNFOLDED, visibleWhere, type Viewer } from './visibility';
 type Entry = Membership & Viewer;
 type Peer = Pick<ParticipantRow, 'conversationId' | 'userId' | 'personId'>;
 
+interface Unread {
+  unreadCount: number;
+  /** Of the newest message that addresses the member, read or not. */
+  lastMentionSeq: number | null;
+}
+
 interface ReadSeqs {
   othersReadSeq: number;
   /** Null for someone who is alone there. */
@@ -54,7 +60,7 @@ export class SummaryQueries {
     return newest;
   }
 
-  unreadCounts(entries: Entry[]): Promise<Map<string, { unreadCount: number }>> {
+  unreadCounts(entries: Entry[]): Promise<Map<string, Unread>> {
     const unread = entries.filter(entry => entry.lastSeq > entry.lastReadSeq);
     return this.tally(unread, (alike, ignored) => {
       const ranges = alike.map(() => '(conversationId = ? AND seq BETWEEN ? AND ?)').join(' OR ');
@@ -64,10 +70,13 @@ export class SummaryQueries {
         lastSeq,
       ]);
       return [
-        `SELECT conversationId, SUM(senderId NOT IN (?)) AS unreadCount FROM messages m FORCE INDEX (PRIMARY)
+        `SELECT conversationId, SUM(senderId NOT IN (?)) AS unreadCount,
+           (SELECT MAX(t.seq) FROM mentions t
+            WHERE t.conversationId = m.conversationId AND t.userId = ?) AS lastMentionSeq
+         FROM messages m FORCE INDEX (PRIMARY)
          WHERE NOT silent AND deleted IS NULL AND ${IS_UNFOLDED} AND (${ranges})
          GROUP BY conversationId`,
-        [ignored, ...bounds],
+        [ignored, this.userId, ...bounds],
       ];
     });
   }

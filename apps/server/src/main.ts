@@ -17,10 +17,12 @@ import { openMigratedDatabase } from './production/openDatabase';
 
 /** Lines beyond this are dropped while the log's reader lags, rather than holding requests up. */
 const LOG_BUFFER_BYTES = 16 * 1024 * 1024;
+/** Each write wakes another thread, so a busy server's lines share them. */
+const LOG_GATHERING = { minLength: 8192, periodicFlush: 100 };
 
 await runEntry(async () => {
   const config = readConfig(process.env);
-  const output = destination({ sync: false, maxLength: LOG_BUFFER_BYTES });
+  const output = destination({ ...LOG_GATHERING, sync: false, maxLength: LOG_BUFFER_BYTES });
   const log = createLogger(config.LOG_LEVEL, output);
   // Node's own report would print a failed query with its values.
   process.on('uncaughtException', error => {

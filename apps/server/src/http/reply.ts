@@ -4,6 +4,8 @@ import { accepts } from 'hono/accepts';
 
 /** Below this, gzip saves little more than its headers cost. */
 const COMPRESSED_FROM = 512;
+/** With zlib's default sizes, setting up its memory takes half the time, and lists come out no smaller. */
+const GZIP = { level: constants.Z_BEST_SPEED, windowBits: 14, memLevel: 7, chunkSize: 4096 };
 
 /** An answer of the API, before the headers that all of them have. */
 export interface Reply<Body = string> {
@@ -21,7 +23,7 @@ export function compressed(reply: Reply, context: Context): Reply<string | Buffe
   if (!encoding) return { status, json, headers };
   return {
     status,
-    json: gzipSync(json, { level: constants.Z_BEST_SPEED }),
+    json: gzipSync(json, GZIP),
     headers: { ...headers, 'content-encoding': encoding },
   };
 }

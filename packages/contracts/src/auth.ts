@@ -43,7 +43,7 @@ export const authEndpoints = {
       code: codeSchema,
       clientId: idSchema.optional(),
       deviceName: lineSchema(1, limits.account.deviceNameLength).optional(),
-      /** Opens a dormant account: the number or whole name of someone it wrote to. */
+      /** Opens a dormant account: the number or whole name of someone it chatted with. */
       answer: lineSchema(1, limits.search.queryLength).optional(),
       /** Takes the number from a dormant account, for a new one. */
       startAfresh: z.boolean().optional(),

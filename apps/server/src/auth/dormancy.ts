@@ -13,7 +13,7 @@ export type CorrespondentsOf = (manager: EntityManager, userId: string) => Promi
 
 /**
  * Carriers give unused numbers to new owners. So an account is dormant, and a code alone does not
- * open it, once it has long been unused and has written in a direct chat or group.
+ * open it, once it has long been unused and has messages in a direct chat or group.
  */
 export class Dormancy {
   private readonly tries: Quota;
@@ -42,7 +42,7 @@ export class Dormancy {
   }
 
   /**
-   * Whether `answer` names someone that the locked account wrote to. Past the limits it refuses before
+   * Whether `answer` names one of the locked account's correspondents. Past the limits it refuses before
    * looking, so a right answer and a wrong one then fare alike.
    */
   async tryAnswer(tx: Tx, user: User, answer: string): Promise<boolean> {

@@ -95,13 +95,30 @@ test('only I can sign my devices out, and each learns why its session ended', as
 });
 
 test('a code alone opens an account that was used lately, or wrote only in pulses', async () => {
-  const { owner, friend, phone } = await writer();
-  await friend.socket.say(await pulseWith(friend, []), 'Only in public');
+  const { owner, phone } = await writer();
+  const visitor = await server.member();
+  await visitor.socket.say(await pulseWith(visitor, []), 'Only in public');
   await server.advance(dormantMs - DAY_MS);
   await owner.call(authEndpoints.signOut);
   await server.advance(dormantMs - DAY_MS);
   expect(await idOf((await signIn(server, phone)).client)).toBe(owner.id);
-  expect(await idOf((await signIn(server, friend.user.phone)).client)).toBe(friend.id);
+  expect(await idOf((await signIn(server, visitor.user.phone)).client)).toBe(visitor.id);
+});
+
+test('an account that was only written to is dormant too, and opens to someone it heard from', async () => {
+  const [reader, absent, mum, accomplice] = await server.members(4);
+  const id = await directChat(mum, reader);
+  const { seq } = await mum.socket.say(id, 'Something private');
+  await reader.call(conversationEndpoints.read, { params: { id }, body: { seq } });
+  await server.advance(dormantMs);
+  await accomplice.socket.say(await directChat(accomplice, reader), 'Hi');
+  await mum.socket.say(await directChat(mum, absent), 'Never seen');
+
+  await expectRefusal((await holderOf(absent.user.phone))(), 'account_dormant');
+  const attempt = await holderOf(reader.user.phone);
+  await expectRefusal(attempt(), 'account_dormant');
+  await expectRefusal(attempt({ answer: accomplice.user.phone }), 'answer_wrong');
+  expect(await idOf(await attempt({ answer: mum.user.phone }))).toBe(reader.id);
 });
 
 test('a dormant account opens to the whole name or the number of someone it wrote to', async () => {

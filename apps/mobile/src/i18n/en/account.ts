@@ -6,7 +6,7 @@ export const account = {
     title: 'Is this your account?',
     body: '{{phone}} has an account that nobody has used for months. Numbers get new owners, so we ask one more question before opening its chats.',
     label: 'Someone you wrote to',
-    hint: `Their phone number, or their whole name in Hereabouts. Pulses don't count. You have ${limits.account.answersPerDay} tries a day, and ${limits.account.answersInAll} in all.`,
+    hint: `Their phone number, or their whole name in Hereabouts. Pulses don't count. If you never wrote, name someone who wrote to you. You have ${limits.account.answersPerDay} tries a day, and ${limits.account.answersInAll} in all.`,
     missing: 'Enter a name or a phone number.',
     open: 'Open my account',
     newCode: 'Ask for a new code',

@@ -113,7 +113,7 @@ export const settings = {
     },
     account: {
       title: 'You can see where you are signed in',
-      body: `We keep each device's model and when it was last used, and tell your other devices of a new sign-in. After ${limits.account.dormantMs / DAY_MS} days without use, an account that has written in a chat or group needs more than a code, in case its number has a new owner.`,
+      body: `We keep each device's model and when it was last used, and tell your other devices of a new sign-in. After ${limits.account.dormantMs / DAY_MS} days without use, an account with messages in a chat or group needs more than a code, in case its number has a new owner.`,
     },
     folds: {
       title: 'Nobody in a pulse learns who reported',

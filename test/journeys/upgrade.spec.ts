@@ -42,6 +42,10 @@ test('a phone that 1.0.0 left offline opens whole, and then sends what was queue
   await expectText(phone, 'On my way');
 
   await phone.goOnline();
+  await expectText(phone, 'Hereabouts now has terms of use');
+  await phone.checkpoint('accept-terms');
+  await press(phone, 'Continue');
+  await openChat(page, 'Noor Haddad');
   await expectStatus(page, 'On my way', 'Sent');
   const direct = (await chatsOf(sam)).find(({ peer }) => peer?.name === 'Noor Haddad')!;
   expect((await textsOf(sam, direct.id)).slice(1)).toEqual([

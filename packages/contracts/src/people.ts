@@ -24,6 +24,8 @@ export const meSchema = settingsSchema
     displayName: z.string().nullable(),
     avatarUrl: z.string().nullable(),
     pulseAlias: z.string(),
+    /** Set if I signed up before there were terms of use, until I accept them. */
+    needsTerms: z.boolean().optional(),
     createdAt: timeSchema,
   })
   .meta({ id: 'Me' });
@@ -64,6 +66,12 @@ export const meEndpoints = {
     response: meSchema,
   },
   remove: { method: 'delete', path: '/me', summary: 'Delete my account', access: 'session' },
+  acceptTerms: {
+    method: 'put',
+    path: '/me/terms',
+    summary: 'Accept the terms of use, as an account with needsTerms',
+    response: meSchema,
+  },
   shuffleAlias: {
     method: 'post',
     path: '/me/alias',

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useMe } from '../auth/me';
 import { MeProvider } from '../auth/MeProvider';
 import { useServices } from '../core/services/services';
+import { AcceptTermsScreen } from '../screens/AcceptTermsScreen';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { DormantAccountScreen } from '../screens/DormantAccountScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
@@ -17,7 +18,9 @@ interface RootNavigatorProps {
 }
 
 function SignedIn({ session }: RootNavigatorProps): ReactElement | null {
-  if (useMe().displayName === null) return <ProfileSetupScreen />;
+  const { displayName, needsTerms } = useMe();
+  if (displayName === null) return <ProfileSetupScreen />;
+  if (needsTerms) return <AcceptTermsScreen />;
   return session && <MemberNavigator session={session} />;
 }
 

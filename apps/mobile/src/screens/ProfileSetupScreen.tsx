@@ -1,20 +1,16 @@
 import {
-  Button,
   FieldLabel,
   Header,
-  pinnedTextScale,
   Screen,
   spacing,
-  Text,
   TextField,
   type TextFieldRef,
 } from '@hereabouts/design';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorBanner } from '../core/ui/ErrorBanner';
+import { Agreement } from '../settings/Agreement';
 import { CommunityRules } from '../settings/CommunityRules';
-import { LegalLinks } from '../settings/LegalLinks';
 import { PhotoPicker } from '../settings/PhotoPicker';
 import { useProfileForm } from '../settings/useProfileForm';
 import { SignOutDialog } from '../settings/SignOutDialog';
@@ -40,16 +36,7 @@ export function ProfileSetupScreen(): ReactElement {
           back={{ icon: 'close', label: t('signOut.action'), onPress: () => setLeaving(true) }}
         />
       }
-      footer={
-        <>
-          <ErrorBanner error={form.error} />
-          <Text variant="meta" tone="muted" align="center" maxFontSizeMultiplier={pinnedTextScale}>
-            {t('auth:setup.agreement')}
-          </Text>
-          <LegalLinks />
-          <Button label={t('auth:setup.finish')} loading={form.saving} onPress={finish} />
-        </>
-      }
+      footer={<Agreement error={form.error} saving={form.saving} onAgree={finish} />}
     >
       <PhotoPicker compact form={form} />
       <TextField

@@ -1,4 +1,4 @@
-import { DAY_MS, deviceEndpoints, HOUR_MS, limits } from '@hereabouts/contracts';
+import { DAY_MS, deviceEndpoints, HOUR_MS, limits, meEndpoints } from '@hereabouts/contracts';
 import { beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../../dev/client/apiClient';
 import { SocketClient } from '../../../../dev/client/socketClient';
@@ -12,6 +12,7 @@ import { answersTo, textsFound } from '../../../../test/server/search';
 import { signIn } from '../../../../test/server/signIn';
 import { expectRefusal, useServer } from '../../../../test/server/useServer';
 import { oldAnswers, oldPhone, restoreOldDatabase } from '../../../../test/upgrade/firstRelease';
+import { TermsAcceptance } from '../legal/entities';
 import { Report } from '../moderation/entities';
 import { User } from '../people/entities';
 
@@ -77,6 +78,15 @@ test('its poll, block, report and pulse go on working, up to the purge', async (
   await server.advance(3 * HOUR_MS);
   await server.advance(DAY_MS);
   expect(await server.tablesHolding(id)).toEqual([]);
+});
+
+test('its members are asked to accept the terms, once', async () => {
+  const sam = new ApiClient(server.url, oldPhone.token);
+  const { id, needsTerms } = await sam.call(meEndpoints.get);
+  expect(needsTerms).toBe(true);
+  await sam.call(meEndpoints.acceptTerms);
+  expect(await sam.call(meEndpoints.acceptTerms)).not.toHaveProperty('needsTerms');
+  expect(await server.db.manager.countBy(TermsAcceptance, { userId: id })).toBe(1);
 });
 
 test('its chats count as accepted, and its accounts go dormant by their last trace', async () => {

@@ -1,9 +1,10 @@
 /** @jsxImportSource hono/jsx */
-import { legalPaths } from '@hereabouts/contracts';
+import { legalPaths, meEndpoints } from '@hereabouts/contracts';
 import type { FC } from 'hono/jsx';
 import type { Auth } from '../auth/installAuth';
 import { pagesAt } from '../pages/pagesAt';
 import type { Accounts } from '../people/accounts';
+import type { User } from '../people/entities';
 import type { Platform } from '../service/platform';
 import { ChildSafety } from './ChildSafety';
 import { serveDeleteAccountPage } from './deleteAccountPage';
@@ -17,6 +18,10 @@ interface About {
   operatorContact: string;
   aiAvailable: boolean;
   publicUrl?: string;
+}
+
+function hasAccepted({ displayName, needsTerms }: User): boolean {
+  return displayName !== null && !needsTerms;
 }
 
 /** The operator's documents, and the other things that the app stores ask of a service. */
@@ -52,9 +57,13 @@ export function installLegal(
     operator
   );
 
+  http.route(meEndpoints.acceptTerms, ({ userId }) =>
+    accounts.change(userId, () => ({ needsTerms: false }))
+  );
+
   const { changed, exported, deleted } = accounts.hooks;
   changed.add(async ({ tx, before, after }) => {
-    if (before.displayName !== null || after.displayName === null) return;
+    if (hasAccepted(before) || !hasAccepted(after)) return;
     await tx.manager.insert(TermsAcceptance, {
       userId: after.id,
       acceptedAt: new Date(clock.now()),

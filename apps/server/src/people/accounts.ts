@@ -16,6 +16,7 @@ function toMe(user: User): Me {
     ...user,
     phone: user.phone ?? user.formerPhone,
     avatarUrl: avatarUrl(user.avatarId),
+    needsTerms: user.needsTerms || undefined,
     createdAt: user.createdAt.toISOString(),
     deleteAt: user.deleteAt?.toISOString(),
   });

@@ -25,6 +25,8 @@ export class User {
   @FlagColumn() aiDrafts!: boolean;
   @FlagColumn() aiCatchUp!: boolean;
   @FlagColumn() aiPollOptions!: boolean;
+  /** Its profile was finished before there were terms, and it has yet to accept them. */
+  @Column({ type: Boolean, default: false }) needsTerms!: boolean;
   @TimeColumn() createdAt!: Date;
   /** Its open sessions may have been used since. */
   @TimeColumn() lastUsedAt!: Date;

@@ -18,6 +18,7 @@ export function newUser(phone: string, now: number): User {
     aiDrafts: true,
     aiCatchUp: true,
     aiPollOptions: true,
+    needsTerms: false,
     createdAt: new Date(now),
     lastUsedAt: new Date(now),
     wrongAnswers: 0,

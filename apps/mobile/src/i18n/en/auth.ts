@@ -39,6 +39,10 @@ export const auth = {
       'By continuing, you accept these rules and the terms of use, and confirm that you are 18 or over.',
     finish: 'Continue',
   },
+  terms: {
+    title: 'Terms of use',
+    body: 'Hereabouts now has terms of use. Accept them once, and your chats are as you left them.',
+  },
   suspended: {
     title: 'Your account is suspended',
     reasons: {

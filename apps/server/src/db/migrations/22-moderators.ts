@@ -32,6 +32,7 @@ export class ModeratorsMigration extends TablesMigration {
       actorName VARCHAR(40) NOT NULL,
       accusedId ${ID} NULL,
       subject VARCHAR(200) NULL,
+      isAnonymous TINYINT NOT NULL,
       reason ${REASON} NULL,
       closedReports INT NOT NULL,
       note VARCHAR(500) NOT NULL,
@@ -58,6 +59,8 @@ export class ModeratorsMigration extends TablesMigration {
 
   override async up(runner: QueryRunner): Promise<void> {
     await super.up(runner);
+    await alterOnce(runner, 'users', 'ADD needsTerms TINYINT NOT NULL DEFAULT 0');
+    await runner.query('UPDATE users SET needsTerms = 1 WHERE displayName IS NOT NULL');
     await alterOnce(
       runner,
       'suspensions',
@@ -98,6 +101,7 @@ export class ModeratorsMigration extends TablesMigration {
     );
     await runner.query('ALTER TABLE ended_sessions DROP suspendedId');
     await runner.query('ALTER TABLE suspensions DROP reason, DROP endsAt');
+    await runner.query('ALTER TABLE users DROP needsTerms');
     await super.down(runner);
   }
 }

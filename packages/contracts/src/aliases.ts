@@ -32,3 +32,7 @@ export function aliasAnimal(alias: string): AliasAnimal | undefined {
   const word = alias.split(' ')[1]?.toLowerCase();
   return ANIMALS.find(animal => animal === word);
 }
+
+export function readsAsAlias(name: string): boolean {
+  return ADJECTIVES.some(word => name.startsWith(`${word} `)) && aliasAnimal(name) !== undefined;
+}

@@ -4,13 +4,17 @@ import { Suspension } from '../../auth/entities';
 import { MessageRow } from '../../conversations';
 import { User } from '../../people/entities';
 import { LogEntry, Report, suspensionTerms, type Removal, type Verdict } from '../entities';
+import { lastSuspendedAs } from '../log';
 import { openTo, readCases, type OpenCase } from './queue';
-import { conversationsOf, readReports, type ReadReport } from './readReports';
+import { accusedIn, conversationsOf, readReports, type ReadReport } from './readReports';
 
 const MAX_REPORTS = 50;
 const MAX_EARLIER_ACTIONS = 20;
 
-/** All that a moderator learns about a case. */
+/**
+ * All that a moderator learns about a case. An account has one record under its name and another
+ * under its aliases, since an action that showed on both would tell whose an alias is.
+ */
 export interface CaseFile extends OpenCase {
   /** The lead, then urgent ones, then those with a note. */
   reports: ReadReport[];
@@ -40,14 +44,18 @@ export async function readCaseFile(
     [id, lead.id, urgentReasons, MAX_REPORTS - 1]
   );
   const account = await manager.findOneByOrFail(User, { id: accusedId });
+  const { isAnonymous } = accusedIn(lead);
+  const suspendedAs = (await lastSuspendedAs(manager, [accusedId])).get(accusedId);
   return {
     ...open,
     reports: [lead, ...others],
     urgentCount,
     accountMadeAt: account.deletedAt ? null : account.createdAt,
-    isSuspended: await manager.existsBy(Suspension, { userId: accusedId }),
+    isSuspended:
+      (suspendedAs?.isAnonymous ?? false) === isAnonymous &&
+      (await manager.existsBy(Suspension, { userId: accusedId })),
     earlierActions: await manager.find(LogEntry, {
-      where: { accusedId, action: Not('dismiss' as const) },
+      where: { accusedId, isAnonymous, action: Not('dismiss' as const) },
       order: { id: 'DESC' },
       take: MAX_EARLIER_ACTIONS,
     }),

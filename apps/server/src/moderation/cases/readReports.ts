@@ -1,5 +1,6 @@
+import { readsAsAlias } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
-import type { Report } from '../entities';
+import type { LogEntry, Report } from '../entities';
 import type { Seen } from '../seen';
 
 /** A report as moderators read it, which is without its reporter. */
@@ -40,6 +41,14 @@ export function accusedName({ seen }: ReadReport): string | undefined {
 /** Such as "Coral Fish, in Main stage". */
 export function subjectOf(report: ReadReport): string {
   return [accusedName(report), report.seen.title].filter(Boolean).join(', in ');
+}
+
+export type Accused = Pick<LogEntry, 'subject' | 'isAnonymous'>;
+
+/** How the log tells of the accused. */
+export function accusedIn(report: ReadReport): Accused {
+  const name = accusedName(report);
+  return { subject: subjectOf(report), isAnonymous: name === undefined || readsAsAlias(name) };
 }
 
 /** The conversations in which the reporters saw messages by the accused. */

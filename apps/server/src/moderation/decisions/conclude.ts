@@ -1,7 +1,7 @@
 import type { Tx } from '../../db/database';
 import { closeCases } from '../cases/cases';
 import type { OpenCase } from '../cases/queue';
-import { subjectOf } from '../cases/readReports';
+import { accusedIn } from '../cases/readReports';
 import { writeLog, type Logged } from '../log';
 
 /**
@@ -23,7 +23,7 @@ export async function conclude(
   const [first] = cases;
   const about = first && {
     accusedId: first.accusedId,
-    subject: subjectOf(first.lead),
+    ...accusedIn(first.lead),
     reason: first.lead.reason,
   };
   await writeLog(tx, now, { ...about, ...entry, closedReports: reporters.length });

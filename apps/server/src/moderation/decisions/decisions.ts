@@ -11,9 +11,9 @@ import {
 } from '../cases/caseFile';
 import { caseIdOf, lockCase } from '../cases/cases';
 import { readCases, type OpenCase } from '../cases/queue';
-import { conversationsOf, subjectOf } from '../cases/readReports';
+import { accusedIn, conversationsOf } from '../cases/readReports';
 import { Report, type Action, type SuspensionTerm, type Verdict } from '../entities';
-import { subjectsOfSuspensions, type Actor, type Logged } from '../log';
+import { lastSuspendedAs, type Actor, type Logged } from '../log';
 import { conclude } from './conclude';
 import { Remedies, type Moderated } from './remedies';
 
@@ -103,8 +103,8 @@ export class Decisions {
         const reason = all[0]?.lead.reason ?? null;
         await this.features.suspensions.suspend(tx, accusedId, { reason, lastsMs: null });
         if (!action.removesMessages) {
-          const subject = all[0] && subjectOf(all[0].lead);
-          return this.finish(tx, { ...entry, accusedId, reason, subject }, []);
+          const accused = all[0] && accusedIn(all[0].lead);
+          return this.finish(tx, { ...entry, accusedId, reason, ...accused }, []);
         }
         // A pulse goes on without its creator, so whether to end it is still to be decided.
         const cases = all.filter(({ lead }) => lead.target.kind !== 'pulse');
@@ -118,8 +118,8 @@ export class Decisions {
         await this.features.accounts.remove(tx, action.userId);
     }
     const accusedId = action.userId;
-    const subject = (await subjectsOfSuspensions(tx.manager, [accusedId])).get(accusedId);
-    return this.finish(tx, { ...entry, accusedId, subject }, []);
+    const accused = (await lastSuspendedAs(tx.manager, [accusedId])).get(accusedId);
+    return this.finish(tx, { ...entry, accusedId, ...accused }, []);
   }
 
   /** Resolves to the conversations that lose the accused's messages. */

@@ -6,7 +6,7 @@ import { Avatar } from './Avatar';
 import { Evidence } from './Evidence';
 import { ReasonTag } from './Frame';
 import { LogLine } from './LogPage';
-import { counted, dateAndTime, formatAge } from './wording';
+import { counted, dateAndTime, roughlyWhen } from './wording';
 
 export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = ({
   file,
@@ -16,7 +16,7 @@ export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = 
   const { lead, reports, earlierActions, accountMadeAt, messageState } = file;
   const reporters = file.reporterCount === 1 ? 'reporter' : 'reporters';
   const facts = [
-    accountMadeAt ? `Account made ${formatAge(accountMadeAt, now)} ago` : 'Account deleted',
+    accountMadeAt ? `Account made ${roughlyWhen(accountMadeAt, now)}` : 'Account deleted',
     `${counted(file.reportCount, 'report')} from ${counted(file.reporterCount, 'person', 'people')}`,
     earlierActions.length > 0
       ? counted(earlierActions.length, 'earlier action')
@@ -84,7 +84,7 @@ export const CaseView: FC<PropsWithChildren<{ file: CaseFile; now: number }>> = 
       {earlierActions.length > 0 && (
         <details>
           <summary>Earlier actions on this account</summary>
-          {/* Without the names that it went by then, which would tell whose an alias is. */}
+          {/* Without the names that it went by then, which would tie one alias to another. */}
           <ul class="list">
             {earlierActions.map(entry => (
               <LogLine entry={{ ...entry, subject: null }} />

@@ -12,7 +12,7 @@ import { readCaseFile } from '../cases/caseFile';
 import { countCases, openTo, readCases } from '../cases/queue';
 import { CaseChanged, type Decisions } from '../decisions/decisions';
 import { LogEntry, Report, ReportedPhoto, verdicts } from '../entities';
-import { subjectsOfSuspensions } from '../log';
+import { lastSuspendedAs } from '../log';
 import type { ModeratorSessions, SignedInModerator } from '../moderators/sessions';
 import { photoIdsOf } from '../reportedPhotos';
 import { PAGE_SIZE, type Visit } from './Frame';
@@ -152,11 +152,11 @@ function serveRecords(desk: Hono<SignedIn>, { db }: Platform, decisions: Decisio
       skip: rowsBefore(visit),
       take: PAGE_SIZE + 1,
     });
-    const subjects = await subjectsOfSuspensions(
+    const accused = await lastSuspendedAs(
       db.manager,
       rows.map(row => row.userId)
     );
-    const suspensions = rows.map(row => ({ ...row, subject: subjects.get(row.userId) }));
+    const suspensions = rows.map(row => ({ ...row, subject: accused.get(row.userId)?.subject }));
     return context.html(<SuspendedPage visit={visit} suspensions={suspensions} sought={sought} />);
   });
 

@@ -84,6 +84,13 @@ export function formatAge(since: Date, now: number): string {
   return ms < DAY_MS ? `${Math.floor(ms / HOUR_MS)} h` : counted(Math.floor(ms / DAY_MS), 'day');
 }
 
+/** An exact age would be the same on the cases about an alias and about its owner's name. */
+export function roughlyWhen(moment: Date, now: number): string {
+  const ms = now - moment.getTime();
+  if (ms < DAY_MS) return 'in the last day';
+  return ms < 30 * DAY_MS ? 'in the last month' : 'over a month ago';
+}
+
 // A page without scripts cannot learn its reader's time zone, so these use the server's.
 export const clockTime = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' });
 export const dateAndTime = new Intl.DateTimeFormat('en-GB', {

@@ -1,6 +1,7 @@
 import { limits, type Page, type Poll, type Voter, type VotersQuery } from '@hereabouts/contracts';
 import {
   canSee,
+  isInCharge,
   loadPeople,
   viewerOf,
   visibleWhere,
@@ -23,11 +24,11 @@ export class PollReader {
 
   async get(userId: string, pollId: string): Promise<Poll> {
     const { poll, membership } = await this.reach(userId, pollId);
-    return pollView(poll, membership, this.platform.clock.now());
+    return found((await this.viewsOf([poll], membership))[0]);
   }
 
   async list(userId: string, conversationId: string, beforeSeq?: number): Promise<Page<Poll>> {
-    const { db, clock } = this.platform;
+    const { db } = this.platform;
     const membership = await this.engine.membershipOf(userId, conversationId);
     const [visible, values] = visibleWhere([await viewerOf(db.manager, membership)]);
     const polls = await readPolls(
@@ -36,8 +37,7 @@ export class PollReader {
       [conversationId, ...values, beforeSeq ?? membership.lastSeq + 1, limits.poll.page + 1],
       userId
     );
-    const views = polls.map(poll => pollView(poll, membership, clock.now()));
-    return paged(views, limits.poll.page, poll => poll.seq);
+    return paged(await this.viewsOf(polls, membership), limits.poll.page, poll => poll.seq);
   }
 
   /** In id order, which tells nothing of when anyone voted. */
@@ -60,6 +60,13 @@ export class PollReader {
       mine: vote.userId === userId,
     }));
     return paged(voters, limits.poll.page, voter => voter.person.id);
+  }
+
+  private async viewsOf(polls: StoredPoll[], membership: Membership): Promise<Poll[]> {
+    const { db, clock } = this.platform;
+    const inCharge =
+      polls.some(poll => poll.creatorLeft) && (await isInCharge(db.manager, membership));
+    return polls.map(poll => pollView(poll, membership, inCharge, clock.now()));
   }
 
   private async reach(

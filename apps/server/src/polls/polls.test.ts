@@ -8,6 +8,7 @@ import {
 } from '@hereabouts/contracts';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { vote } from '../../../../dev/client/vote';
+import { makeHost } from '../../../../test/server/board';
 import { chatOf, directChat, groupChat, historyOf } from '../../../../test/server/conversations';
 import {
   closePoll,
@@ -124,6 +125,18 @@ describe('closing', () => {
     await expectRefusal(closePoll(cy, id), 'forbidden');
     expect((await closePoll(host, id)).state).toBe('closed');
     expect(await resultsIn(cy, chat)).toContainEqual([QUESTION, 'Ramen']);
+  });
+
+  test('so can a co-host', async () => {
+    const [host, coHost, ben] = await server.members(3);
+    const id = await pulseWith(host, [coHost, ben]);
+    for (const member of [host, coHost]) await makeHost(host, await member.socket.say(id, 'Hello'));
+    const poll = await postPoll(ben, id);
+    await expectRefusal(closePoll(coHost, poll.id), 'forbidden');
+
+    await ben.call(conversationEndpoints.leave, { params: { id } });
+    expect(await pollsIn(coHost, id)).toMatchObject([{ canClose: true }]);
+    expect((await closePoll(coHost, poll.id)).state).toBe('closed');
   });
 
   test('a closed poll remembers how many could vote, whoever joins later', async () => {

@@ -107,7 +107,12 @@ export function tallyOf(poll: PollRow): PollTally {
   return { version, state, counts, voterCount, participantCount, hasRunoff: runoffId !== null };
 }
 
-export function pollView(poll: StoredPoll, membership: Membership, now: number): Poll {
+export function pollView(
+  poll: StoredPoll,
+  membership: Membership,
+  inCharge: boolean,
+  now: number
+): Poll {
   const { id, conversationId, seq, question, outline, myVote } = poll;
   const mine = poll.senderId === membership.userId;
   return {
@@ -116,7 +121,7 @@ export function pollView(poll: StoredPoll, membership: Membership, now: number):
     seq,
     question,
     mine,
-    canClose: mine || (poll.creatorLeft && membership.role === 'admin'),
+    canClose: mine || (poll.creatorLeft && inCharge),
     myVote,
     ...outline,
     ...tallyOf(poll),

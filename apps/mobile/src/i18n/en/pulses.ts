@@ -135,6 +135,7 @@ export const pulses = {
     endNamed: 'End {{title}}',
   },
   stage: {
+    new: 'New',
     lively: 'Lively',
     goingQuiet: 'Going quiet',
     lastMinutes: 'Last minutes',

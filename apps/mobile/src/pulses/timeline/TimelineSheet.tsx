@@ -17,12 +17,11 @@ import type { ConversationProps, SlotProps } from '../../chat/extension';
 import { useNow } from '../../core/services/hooks';
 import { QueryState } from '../../core/ui/QueryState';
 import { LargeCountdownRing } from '../life/LifeRing';
-import { stageName } from '../life/lifeWords';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulse, usePulseActivity } from '../queries';
 import { ActivityChart } from './ActivityChart';
 import { MilestoneRow } from './MilestoneRow';
-import { milestonesOf, summarize, timelineOf } from './timelineFacts';
+import { headingOf, milestonesOf, summarize, timelineOf } from './timelineFacts';
 
 interface TimelineSheetProps extends SlotProps {
   visible: boolean;
@@ -74,7 +73,7 @@ function TimelineBody({ conversation }: ConversationProps): ReactElement {
         <LargeCountdownRing life={life} />
         <View style={[styles.words, wholeLine]}>
           <Text role="heading" aria-level={2} variant="heading">
-            {stageName(life)}
+            {headingOf(timeline, life)}
           </Text>
           <Text variant="secondary" tone="muted">
             {summarize(timeline, life.stage, now)}

@@ -7,7 +7,8 @@ import {
 } from '@hereabouts/contracts';
 import { expect, it } from 'vitest';
 import { formatTime } from '../../core/text/time';
-import { milestonesOf, summarize, timelineOf } from './timelineFacts';
+import type { Life } from '../life/useLife';
+import { headingOf, milestonesOf, summarize, timelineOf } from './timelineFacts';
 
 const START = new Date(2030, 5, 1, 18).getTime();
 const at = (hours: number) => START + hours * HOUR_MS;
@@ -56,4 +57,10 @@ it('promises only the time that one more message would really give', () => {
     /^Nobody has written yet\. Its lifetime runs until .+, but two quiet hours would fade it first\.$/
   );
   expect(summarize(pulse(12, hourly).timeline, 'lively', at(23))).toContain('add no more time');
+});
+
+it('calls a pulse lively only once someone has written', () => {
+  const life = { stage: 'lively', cause: 'quiet' } as Life;
+  expect(headingOf(pulse(3, []).timeline, life)).toBe('New');
+  expect(headingOf(pulse(3, [0.5]).timeline, life)).toBe('Lively');
 });

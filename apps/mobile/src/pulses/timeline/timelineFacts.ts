@@ -9,6 +9,7 @@ import {
 import type { IconName } from '@hereabouts/design';
 import { formatDayAndTime, formatDuration } from '../../core/text/time';
 import { t } from '../../i18n';
+import { stageName } from '../life/lifeWords';
 import type { Life } from '../life/useLife';
 
 /** A pulse's times in epoch milliseconds, with the deadline that binds. */
@@ -35,16 +36,24 @@ export function timelineOf(createdAt: string, lifetime: Lifetime): Timeline {
   };
 }
 
+function isSilent({ createdAt, lastActivityAt }: Timeline): boolean {
+  return lastActivityAt === createdAt;
+}
+
+export function headingOf(timeline: Timeline, life: Life): string {
+  return life.stage === 'lively' && isSilent(timeline) ? t('pulses:stage.new') : stageName(life);
+}
+
 /** Where the pulse stands, and what one more message would do. */
 export function summarize(timeline: Timeline, stage: Life['stage'], now: number): string {
-  const { cause, createdAt, expiresAt, lastActivityAt } = timeline;
+  const { cause, expiresAt, lastActivityAt } = timeline;
   if (stage === 'faded') return t(`pulses:reason.${cause}`);
   if (cause === 'limit') return t('pulses:timeline.atLimit');
   const deadline = formatDayAndTime(fadesAt(timeline), now);
   if (stage === 'unsure') return t('pulses:timeline.unsure', { time: deadline });
 
   const lately = stage === 'lively' ? 'lastMessage' : 'quietSince';
-  const activity = t(`pulses:timeline.${lastActivityAt === createdAt ? 'silent' : lately}`, {
+  const activity = t(`pulses:timeline.${isSilent(timeline) ? 'silent' : lately}`, {
     time: formatDayAndTime(lastActivityAt, now),
   });
   const withOneMore = formatDayAndTime(fadesAt(afterActivity(timeline, now)), now);

@@ -115,7 +115,11 @@ test('a message is read once all who were sent it have read it, and its author s
   await ana.socket.next('read.all', event => event.seq === next.seq);
 
   await block(ben, { userId: ana.id });
-  expect(await readers()).toMatchObject({ [ben.id]: false });
+  expect(await readers()).toEqual({ [cy.id]: true, [dee.id]: true });
+  const unseenByBen = await ana.socket.say(id, 'Coach C');
+  await Promise.all([cy, dee].map(member => read(member, unseenByBen.seq)));
+  expect(await shownAsRead()).toBe(unseenByBen.seq);
+  await ana.socket.next('read.all', event => event.seq === unseenByBen.seq);
   await expectRefusal(cy.call(readerEndpoints.list, { params }), 'not_found');
 });
 

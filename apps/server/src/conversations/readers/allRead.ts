@@ -1,7 +1,7 @@
 import { kindPolicies } from '@hereabouts/contracts';
 import type { Platform } from '../../service/platform';
 import type { Roster } from '../roster';
-import { readPositions, seqKnownTo, type Position } from './positions';
+import { readersOf, readPositions, sharedSeq, type Position } from './positions';
 
 /** Tells each participant when the slowest of the others has read on, and of no reader in between. */
 export class AllRead {
@@ -30,14 +30,13 @@ export class AllRead {
   }
 
   private tell(roster: Roster, positions: Position[]): void {
-    if (positions.length < 2) return;
     const told = this.told.get(roster) ?? new Map<string, number>();
     this.told.set(roster, told);
     const audiences = new Map<number, string[]>();
     for (const { userId } of positions) {
-      const others = positions.filter(other => other.userId !== userId);
-      const seq = Math.min(...others.map(other => seqKnownTo(userId, roster, other)));
-      if (seq <= (told.get(userId) ?? 0)) continue;
+      const readers = readersOf(userId, roster, positions);
+      const seq = Math.min(...readers.map(sharedSeq));
+      if (readers.length === 0 || seq <= (told.get(userId) ?? 0)) continue;
       told.set(userId, seq);
       audiences.set(seq, [...(audiences.get(seq) ?? []), userId]);
     }

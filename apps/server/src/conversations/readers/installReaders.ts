@@ -3,7 +3,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Platform } from '../../service/platform';
 import type { Conversations } from '../conversations';
 import { MessageRow } from '../entities';
-import { readPositions, seqKnownTo } from './positions';
+import { readersOf, readPositions, sharedSeq } from './positions';
 
 export function installReaders({ http, db }: Platform, engine: Conversations): void {
   http.route(readerEndpoints.list, async ({ userId, params: { id, seq } }) => {
@@ -15,10 +15,10 @@ export function installReaders({ http, db }: Platform, engine: Conversations): v
 
     const roster = await engine.rosters.of(db.manager, membership);
     const positions = (await readPositions(db.manager, [id])).get(id) ?? [];
-    const items = positions.flatMap(position => {
+    const items = readersOf(userId, roster, positions).flatMap(position => {
       const person = roster.members.get(position.userId)?.person;
-      if (!person || position.userId === userId || position.afterSeq >= seq) return [];
-      return { ...person, hasRead: seqKnownTo(userId, roster, position) >= seq };
+      if (!person || position.afterSeq >= seq) return [];
+      return { ...person, hasRead: sharedSeq(position) >= seq };
     });
     return { items: items.sort((a, b) => a.name.localeCompare(b.name)), nextCursor: null };
   });

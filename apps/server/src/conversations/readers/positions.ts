@@ -23,8 +23,13 @@ export async function readPositions(
   return positions;
 }
 
-/** Across a block, and until they accept the conversation, someone seems to have read nothing. */
-export function seqKnownTo(viewerId: string, roster: Roster, position: Position): number {
-  const isPrivate = position.requestFrom ?? roster.hiddenFrom(viewerId).has(position.userId);
-  return isPrivate ? position.afterSeq : position.lastReadSeq;
+/** Those who are sent what the author writes, which nobody is across a block. */
+export function readersOf(authorId: string, roster: Roster, positions: Position[]): Position[] {
+  const hidden = roster.hiddenFrom(authorId);
+  return positions.filter(({ userId }) => userId !== authorId && !hidden.has(userId));
+}
+
+/** Until they accept the conversation, someone seems to have read nothing. */
+export function sharedSeq({ requestFrom, afterSeq, lastReadSeq }: Position): number {
+  return requestFrom ? afterSeq : lastReadSeq;
 }

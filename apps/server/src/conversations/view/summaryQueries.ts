@@ -93,17 +93,17 @@ export class SummaryQueries {
     );
   }
 
-  /** The second figure follows the rule of `seqKnownTo`. */
+  /** The second figure follows the rules of `readersOf` and `sharedSeq`. */
   readSeqs(entries: Entry[]): Promise<Map<string, ReadSeqs>> {
     return this.tally(entries, (alike, ignored) => [
       `SELECT conversationId,
          MAX(IF(userId IN (?) OR requestFrom IS NOT NULL OR lastReadSeq <= afterSeq, 0, lastReadSeq))
            AS othersReadSeq,
-         MIN(CASE WHEN userId = ? OR leftAt IS NOT NULL THEN NULL
-           WHEN userId IN (?) OR requestFrom IS NOT NULL THEN afterSeq ELSE lastReadSeq END)
+         MIN(CASE WHEN userId IN (?) OR leftAt IS NOT NULL THEN NULL
+           WHEN requestFrom IS NOT NULL THEN afterSeq ELSE lastReadSeq END)
            AS allReadSeq
        FROM participants FORCE INDEX (PRIMARY) WHERE conversationId IN (?) GROUP BY conversationId`,
-      [ignored, this.userId, ignored, alike.map(({ id }) => id)],
+      [ignored, ignored, alike.map(({ id }) => id)],
     ]);
   }
 

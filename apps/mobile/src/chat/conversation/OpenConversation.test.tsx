@@ -65,7 +65,7 @@ async function show(
       </QueryClientProvider>
     </ServicesContext>
   );
-  return { screen, phone };
+  return { screen, phone, foreground };
 }
 
 async function openConversation(kind: ConversationKind, extension?: ChatExtension) {
@@ -185,6 +185,32 @@ it('reads 2,000 unread messages only as far as they were on screen', async () =>
   await expect.poll(() => held().lastReadSeq).toBeGreaterThan(2101);
   expect(held().unreadCount).toBeGreaterThan(30);
 });
+
+it.each(['lost signal', 'pocket'])(
+  'skips none of ten long messages missed in a %s',
+  async where => {
+    const server = new FakeServer();
+    const room = server.add();
+    room.say('Back soon');
+    const { screen, phone, foreground } = await show(server, room);
+    const held = () => phone.state.conversations[room.id];
+    await expect.poll(() => held()?.lastReadSeq).toBe(1);
+
+    foreground.setState(where !== 'pocket');
+    for (let n = 1; n <= 10; n += 1) {
+      const text = `Missed ${n}.${'\nand more'.repeat(9)}`;
+      if (where === 'pocket') room.say(text);
+      else room.store(text, { createdAt: new Date(Date.now() - 60_000).toISOString() });
+      if (where === 'pocket' && n <= 2) await expect.element(screen.getByText(text)).toBeVisible();
+    }
+    if (where !== 'pocket') server.disconnect();
+    await expect.element(screen.getByText('Missed 1.')).toBeInViewport();
+    await expect.element(screen.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+    foreground.setState(true);
+    await expect.poll(() => held().lastReadSeq).toBeGreaterThan(1);
+    expect(held().unreadCount).toBeGreaterThan(4);
+  }
+);
 
 it('leaves messages unread until they have loaded', async () => {
   const server = new FakeServer();

@@ -109,7 +109,7 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
         <ThemeProvider drained={closed}>
           <MessageList
             // It picks its starting point once, and copes badly with losing most of its rows.
-            key={`${cuts}/${leap ? `leap ${leap.count}` : unread?.seq}`}
+            key={`${cuts}/${leap ? `leap ${leap.count}` : `${unread?.seq}+${unread?.count}`}`}
             leap={leap}
             onJumpToLatest={goToEnd}
             ref={list}

@@ -32,7 +32,7 @@ interface ScrollOptions {
   startsAtEnd: boolean;
   /** Is told of messages that have been on screen. */
   onSeen: (seqs: number[]) => void;
-  /** Given while a backlog is unread. It is called if that came upon a reader who had kept up. */
+  /** Given while a backlog is unread. It is called if that comes, or grows, while the reader is at the end. */
   onBacklog: (() => void) | undefined;
 }
 
@@ -67,15 +67,14 @@ export function useScrollPosition(
   useEffect(() => {
     const hasGrown = rows.at(-1)?.key !== lastKey.current;
     lastKey.current = rows.at(-1)?.key;
-    if (following && hasGrown) list.current?.scrollToEnd({ animated: false });
-  }, [following, list, rows]);
-
-  // The list reports no row that was on screen only briefly, as the end is for a quick reader.
-  useEffect(() => {
-    if (following && keptUp.current && onBacklog) onBacklog();
-    else if (following) onSeen([seqOf(rows.findLast(seqOf))]);
+    if (following && onBacklog && (keptUp.current || hasGrown)) onBacklog();
+    else if (following) {
+      if (hasGrown) list.current?.scrollToEnd({ animated: false });
+      // The list reports no row that was on screen only briefly, as the end is for a quick reader.
+      onSeen([seqOf(rows.findLast(seqOf))]);
+    }
     keptUp.current = following && !onBacklog;
-  }, [following, onBacklog, onSeen, rows]);
+  }, [following, list, onBacklog, onSeen, rows]);
 
   const listProps = useMemo<ScrollPosition['listProps']>(
     () => ({

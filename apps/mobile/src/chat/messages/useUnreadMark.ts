@@ -1,6 +1,7 @@
 import { SECOND_MS, type Conversation, type Message } from '@hereabouts/contracts';
 import { useCallback, useEffect, useState } from 'react';
 import { useForeground } from '../../core/services/hooks';
+import { useServices } from '../../core/services/services';
 import { useChat } from '../ChatContext';
 import type { ComposerProps } from '../composer/composerModel';
 import type { History } from '../engine/state';
@@ -9,10 +10,12 @@ import { windowAt } from '../engine/windows';
 import { useChatState } from '../hooks';
 import type { UnreadMark } from './rows';
 
-/** More messages than any screen shows. */
-const BACKLOG = 25;
-/** As many within this time are a busy moment, which the reader follows. */
+/** So few tall messages can be more than the screen shows. */
+const BACKLOG = 2;
+/** Messages within this time are a busy moment, which the reader follows. */
 const BURST_MS = 2 * SECOND_MS;
+/** Unless they come this late, which even a poor signal doesn't explain. */
+const MISSED_MS = 10 * SECOND_MS;
 
 interface Unread {
   /** Where the unread messages began. It stays until I write. */
@@ -51,15 +54,15 @@ function firstHeld(
 }
 
 function useHasBacklog(id: string): boolean {
+  const { clock } = useServices();
   const inFront = useForeground();
   return useChatState(({ conversations: { [id]: conversation }, histories }) => {
     if (!conversation?.lastMessage || conversation.unreadCount < BACKLOG) return false;
     const first = firstHeld(histories[id], conversation.lastReadSeq);
     if (!inFront || !first || first.afterGap) return true;
-    return (
-      Date.parse(conversation.lastMessage.createdAt) - Date.parse(first.message.createdAt) >
-      BURST_MS
-    );
+    const firstAt = Date.parse(first.message.createdAt);
+    const lastAt = Date.parse(conversation.lastMessage.createdAt);
+    return lastAt - firstAt > BURST_MS || clock.now() - firstAt > MISSED_MS;
   });
 }
 

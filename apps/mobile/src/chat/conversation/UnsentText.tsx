@@ -1,22 +1,28 @@
+import { captionOf } from '@hereabouts/contracts';
 import { Button, Card, spacing, TapGuard, Text } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useChat } from '../ChatContext';
-import { ownText } from '../engine/drafts';
+import { worthKeeping } from '../engine/drafts';
+import type { UnsentPhoto } from '../engine/state';
 import { useChatState } from '../hooks';
+import { UnsentThumbnail } from '../photos/UnsentThumbnail';
 import { useCopy } from '../useCopy';
+
+const THUMBNAIL_SIDE = 56;
 
 interface UnsentCardProps {
   label: string;
   tone: 'muted' | 'danger';
   text: string;
+  photos?: UnsentPhoto[];
   onDelete: () => void;
 }
 
-function UnsentCard({ label, tone, text, onDelete }: UnsentCardProps): ReactElement {
-  const { t } = useTranslation('chat');
+function UnsentCard({ label, tone, text, photos, onDelete }: UnsentCardProps): ReactElement {
+  const { t } = useTranslation(['chat', 'photos']);
   const copy = useCopy();
   return (
     <Card padding="md" aria-label={label} style={styles.card}>
@@ -24,12 +30,23 @@ function UnsentCard({ label, tone, text, onDelete }: UnsentCardProps): ReactElem
         <Text variant="tag" tone={tone}>
           {label}
         </Text>
-        <Text userText variant="secondary" numberOfLines={3}>
-          {text}
-        </Text>
+        {photos && (
+          <View role="img" aria-label={t('photos:mine')} style={styles.photos}>
+            {photos.map(({ id }) => (
+              <UnsentThumbnail key={id} id={id} side={THUMBNAIL_SIDE} />
+            ))}
+          </View>
+        )}
+        {!!text && (
+          <Text userText variant="secondary" numberOfLines={3}>
+            {text}
+          </Text>
+        )}
       </View>
       <View style={styles.buttons}>
-        <Button variant="secondary" size="small" label={t('copy')} onPress={() => copy(text)} />
+        {!!text && (
+          <Button variant="secondary" size="small" label={t('copy')} onPress={() => copy(text)} />
+        )}
         <Button variant="secondary" size="small" label={t('menu.delete')} onPress={onDelete} />
       </View>
     </Card>
@@ -44,13 +61,14 @@ interface UnsentProps {
 export function UnsentDraft({ conversationId: id }: UnsentProps): ReactElement | null {
   const { t } = useTranslation('chat');
   const { drafts } = useChat();
-  const text = ownText(useChatState(state => state.drafts[id]));
-  if (!text) return null;
+  const kept = worthKeeping(useChatState(state => state.drafts[id]));
+  if (!kept) return null;
   return (
     <UnsentCard
       label={t('composer.unsent')}
       tone="muted"
-      text={text}
+      text={kept.text}
+      photos={kept.photos}
       onDelete={() => drafts.clear(id)}
     />
   );
@@ -77,7 +95,8 @@ export function UnsentTexts({ conversationId: id }: UnsentProps): ReactElement |
           key={outgoing.clientId}
           label={t('failure.notSent')}
           tone="danger"
-          text={outgoing.text}
+          text={captionOf(outgoing)}
+          photos={outgoing.photo && [outgoing.photo]}
           onDelete={() => outbox.discard(outgoing)}
         />
       ))}
@@ -93,5 +112,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.sm, padding: spacing.md },
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginVertical: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.sm },
 });

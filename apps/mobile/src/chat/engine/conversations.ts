@@ -4,7 +4,7 @@ import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { Api } from '../../api/client';
 import { coalesce } from '../../core/timing/pacing';
 import { withChange } from './changes';
-import { ownText } from './drafts';
+import { worthKeeping } from './drafts';
 import { put, type ChatState, type ChatStore, type GoneReason } from './state';
 import { reconciled } from './summary';
 
@@ -68,8 +68,7 @@ export function createConversations(options: ConversationsOptions): Conversation
       put(store, table, id, undefined);
     }
     // What I wrote and never sent stays mine, like the outbox. A suggestion may echo the others.
-    const text = ownText(drafts[id]);
-    put(store, 'drafts', id, text ? { text } : undefined);
+    put(store, 'drafts', id, worthKeeping(drafts[id]));
     options.onErased(id);
   }
 

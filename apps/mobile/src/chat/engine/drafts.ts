@@ -1,4 +1,4 @@
-import { cleanText } from '@hereabouts/contracts';
+import { cleanText, UNCAPTIONED_TEXT } from '@hereabouts/contracts';
 import type { Unsubscribe } from '../../api/signal';
 import { put, type ChatStore, type Content, type Draft } from './state';
 
@@ -44,7 +44,15 @@ export function ownContent({ suggestion, ...shown }: Draft): Content {
   return shown.text === suggestion.text ? suggestion.replaced : joined(suggestion.replaced, shown);
 }
 
-/** What is worth keeping of a draft that can't be sent. Empty if nothing is. */
+/** What is worth keeping of a draft that can't be sent, if anything is. */
+export function worthKeeping(draft: Draft = BLANK): Draft | undefined {
+  const text = cleanText(joined(ownContent(draft), draft.edit).text);
+  if (draft.photos?.length) return { text, photos: draft.photos };
+  return text ? { text } : undefined;
+}
+
+/** The same in words. Empty if there is nothing. */
 export function ownText(draft: Draft | undefined): string {
-  return draft ? cleanText(joined(ownContent(draft), draft.edit).text) : '';
+  const kept = worthKeeping(draft);
+  return kept ? kept.text || UNCAPTIONED_TEXT : '';
 }

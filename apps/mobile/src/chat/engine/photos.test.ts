@@ -1,6 +1,13 @@
-import { limits, MINUTE_MS, photoEndpoints, SECOND_MS } from '@hereabouts/contracts';
+import {
+  limits,
+  MINUTE_MS,
+  photoEndpoints,
+  SECOND_MS,
+  UNCAPTIONED_TEXT,
+} from '@hereabouts/contracts';
 import { assert, expect, it } from 'vitest';
 import { connectedPhone, pass, type TestPhone } from '../../../../../test/chat/testPhone';
+import { strandedItems } from '../list/listItems';
 
 const keep = (phone: TestPhone, bytes = 8) =>
   phone.chat.photos.keep({ bytes: new Uint8Array(bytes), width: 4, height: 3 });
@@ -83,4 +90,18 @@ it("keeps a draft's photo across a restart, and deletes one that a kill left beh
   await phone.restart();
   await pass(MINUTE_MS);
   expect(await filesOn(phone)).toEqual([photo.id]);
+});
+
+it("keeps a draft's photos, and says so, when its conversation is erased", async () => {
+  const { server, phone, id } = await connectedPhone();
+  const photo = await keep(phone);
+  phone.chat.drafts.set(id, { text: '', photos: [photo] });
+  server.emit({ type: 'conversation.gone', conversationId: id, reason: 'removed' });
+  await pass(SECOND_MS);
+  expect(strandedItems(phone.state)).toMatchObject([{ id, text: UNCAPTIONED_TEXT }]);
+  expect(await filesOn(phone)).toEqual([photo.id]);
+
+  phone.chat.drafts.clear(id);
+  await pass(MINUTE_MS);
+  expect(await filesOn(phone)).toEqual([]);
 });

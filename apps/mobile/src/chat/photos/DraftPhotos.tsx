@@ -1,10 +1,9 @@
 import { Icon, radius, spacing, Touchable, useRoom, useTheme } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useChat } from '../ChatContext';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraft, type ComposerProps } from '../composer/composerModel';
+import { UnsentThumbnail } from './UnsentThumbnail';
 
 /** The photos that the next send takes along. */
 export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
@@ -12,7 +11,6 @@ export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
   const { colors } = useTheme();
   const side = useRoom().short ? 56 : 84;
   const photos = useDraft(composer, draft => draft.photos);
-  const uris = useStore(useChat().photos.state, state => state.unsent);
   if (!photos?.length) return null;
   return (
     <ScrollView
@@ -22,17 +20,7 @@ export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
       contentContainerStyle={styles.strip}
     >
       {photos.map(({ id }, index) => (
-        <View
-          key={id}
-          style={[styles.photo, { width: side, height: side, backgroundColor: colors.raised }]}
-        >
-          {!!uris[id] && (
-            <Image
-              source={{ uri: uris[id] }}
-              resizeMethod="resize"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+        <UnsentThumbnail key={id} id={id} side={side}>
           <Touchable
             aria-label={t('remove', { number: index + 1 })}
             onPress={() => composer.removePhoto(id)}
@@ -42,7 +30,7 @@ export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
               <Icon name="close" size={16} tone="text" />
             </View>
           </Touchable>
-        </View>
+        </UnsentThumbnail>
       ))}
     </ScrollView>
   );
@@ -50,7 +38,6 @@ export function DraftPhotos({ composer }: ComposerProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  photo: { overflow: 'hidden', alignItems: 'flex-end', borderRadius: radius.button },
   remove: { alignItems: 'flex-end', justifyContent: 'flex-start', padding: spacing.xs },
   disc: { padding: 3, borderRadius: radius.pill },
 });

@@ -59,7 +59,7 @@ export class Reading {
 
   private async settle(batch: Pending[], lock: LockClause): Promise<void> {
     const { db, clock } = this.platform;
-    const memberships = await membershipsByKey(db.manager, batch, clock.now());
+    const memberships = await membershipsByKey(db.expressManager, batch, clock.now());
     await this.advance(batch, memberships, lock);
     for (const pending of batch) {
       if (memberships.has(membershipKey(pending))) pending.resolve();
@@ -84,7 +84,7 @@ export class Reading {
         shared.set(membership.id, membership);
     }
     if (moves.length === 0) return;
-    const rosters = await this.rosters.ofAll(this.platform.db.manager, [...shared.values()]);
+    const rosters = await this.rosters.ofAll(this.platform.db.expressManager, [...shared.values()]);
     await this.store(moves, lock);
     // Both kinds of event are sent in one turn, so that they share a write to each socket.
     const announceAllRead = await this.allRead.prepare([...rosters.values()]);

@@ -38,7 +38,7 @@ export class Typing {
     keyOf: membershipKey,
     commit: async batch => {
       const { db, clock } = this.platform;
-      const memberships = await membershipsByKey(db.manager, batch, clock.now());
+      const memberships = await membershipsByKey(db.expressManager, batch, clock.now());
       for (const typist of batch) typist.resolve(memberships.get(membershipKey(typist)));
     },
     fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
@@ -61,7 +61,7 @@ export class Typing {
   async announce(membership: Membership): Promise<void> {
     const { db, clock, sockets } = this.platform;
     const { conversationId, userId, participantCount } = membership;
-    const roster = await this.rosters.of(db.manager, membership);
+    const roster = await this.rosters.of(db.expressManager, membership);
     if (writeRefusal(membership, roster, userId, clock.now())) return;
     if (participantCount > crowd) return this.countTypist(userId, roster, clock.now());
     const person = roster.members.get(userId)?.person;

@@ -12,7 +12,10 @@ export type { Tx };
 
 // With the lifeline's, 18 connections. So eight processes fit into MySQL's default of 151.
 const POOL_SIZE = 11;
-/** Two for each lane of sends and of read positions: one commits while the other waits for a lock. */
+/**
+ * Two for each lane of sends and of read positions: one commits while the other waits for a lock.
+ * That is rare, so typing needs none of its own.
+ */
 const EXPRESS_POOL_SIZE = 6;
 /** The rest of the pool is left for reads, which never wait for a lock. */
 const TRANSACTIONS_AT_ONCE = 9;
@@ -63,6 +66,11 @@ export class Database {
 
   get manager(): EntityManager {
     return this.source.manager;
+  }
+
+  /** For the short reads, in plain SQL, that a send or a heartbeat may be waiting behind. */
+  get expressManager(): EntityManager {
+    return this.express.manager;
   }
 
   /** `work` runs again after a deadlock, so it must leave its effects to `afterCommit`. */

@@ -30,6 +30,23 @@ test('a rush on one busy pulse holds up no other conversation', async () => {
   await Promise.all(waiting);
 });
 
+test('with every connection taken by requests, one can still type, send, read and ping', async () => {
+  const [ana, ben] = await server.members(2);
+  const conversationId = await pulseWith(ana, [ben]);
+  const takers = rush(() => server.db.source.createQueryRunner());
+  const taken = takers.map(taker => taker.connect());
+  onTestFinished(() =>
+    Promise.all(takers.map((taker, at) => taken[at].then(() => taker.release())))
+  );
+
+  ana.socket.send({ type: 'typing', conversationId });
+  const { seq } = await ana.socket.say(conversationId, 'Still here');
+  ben.socket.send({ type: 'read', conversationId, seq });
+  await ben.socket.settle();
+
+  expect(await ana.socket.next('read.all')).toMatchObject({ seq });
+});
+
 test('each message is counted for the timeline once, however many people ask', async () => {
   const ana = await server.member();
   const id = await pulseWith(ana, []);

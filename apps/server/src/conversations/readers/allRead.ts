@@ -22,7 +22,7 @@ export class AllRead {
       ({ conversation }) => !kindPolicies[conversation.kind].hasPeer
     );
     const ids = ofSeveral.map(({ conversation }) => conversation.id);
-    const positions = await readPositions(this.platform.db.manager, ids);
+    const positions = await readPositions(this.platform.db.expressManager, ids);
     return () => {
       for (const roster of ofSeveral)
         this.tell(roster, positions.get(roster.conversation.id) ?? []);

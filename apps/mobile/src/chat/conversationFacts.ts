@@ -29,3 +29,10 @@ export function hasSayOver({ role, me }: Conversation, person: Person): boolean 
 export function hasManyVoices(kind: ConversationKind): boolean {
   return !kindPolicies[kind].hasPeer;
 }
+
+/** A shorter conversation is read sooner than it is searched. */
+const WORTH_SEARCHING = 10;
+
+export function isWorthSearching({ lastMessage }: Conversation): boolean {
+  return (lastMessage?.seq ?? 0) >= WORTH_SEARCHING;
+}

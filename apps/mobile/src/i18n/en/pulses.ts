@@ -167,6 +167,7 @@ export const pulses = {
   },
   conversation: {
     subtitle: '{{people}} · you are {{name}}',
+    shortSubtitle: '{{people}} · as {{name}}',
     narrowSubtitle: 'You are {{name}}',
     tookPart: '{{people}} took part',
     emptyTitle: 'Say the first thing',

@@ -4,25 +4,19 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
-import { personName } from '../../people/person';
 import { useInviteAction } from '../invitations/InvitationsProvider';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulseActivity } from '../queries';
 import { LeaveDialog } from './LeaveDialog';
-
-/** The least width, at normal text size, at which the head count leaves room for my alias. */
-const ROOMY_WIDTH = 360;
+import { subtitleOf } from './subtitle';
 
 export function PulseSubtitle({ conversation }: ConversationProps): ReactNode {
-  const { t } = useTranslation('pulses');
-  const people = t('people', { count: conversation.participantCount });
   const { width } = useRoom();
-  const subtitle = width >= ROOMY_WIDTH ? 'subtitle' : 'narrowSubtitle';
   return isClosed(conversation) ? (
     <TookPart conversation={conversation} />
   ) : (
-    t(`conversation.${subtitle}`, { people, name: personName(conversation.me) })
+    subtitleOf(conversation, width)
   );
 }
 

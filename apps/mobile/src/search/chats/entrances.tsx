@@ -3,19 +3,17 @@ import { IconButton, ListRow, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isWorthSearching } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
-
-/** A shorter conversation is read sooner than it is searched. */
-const WORTH_SEARCHING = 10;
 
 /** In a conversation's header. Where it would crowd out the title, `SearchRow` serves. */
 export function SearchButton({ conversation }: ConversationProps): ReactElement | null {
-  const { id: conversationId, kind, lastMessage } = conversation;
+  const { id: conversationId, kind } = conversation;
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   const { narrow } = useRoom();
   const crowded = kindPolicies[kind].allowsCalls || (narrow && kind === 'pulse');
-  if (crowded || (lastMessage?.seq ?? 0) < WORTH_SEARCHING) return null;
+  if (crowded || !isWorthSearching(conversation)) return null;
   return (
     <IconButton
       icon="magnify"

@@ -21,8 +21,10 @@ export function photoFolder(name: string): PhotoFolder {
       const ids = (await (await caches.open(name)).keys()).map(({ url }) =>
         new URL(url).pathname.slice(1)
       );
+      // One may be removed while they are being read.
+      const read = await Promise.allSettled(ids.map(async id => [id, await uriOf(id)] as const));
       return Object.fromEntries(
-        await Promise.all(ids.map(async id => [id, await uriOf(id)] as const))
+        read.flatMap(one => (one.status === 'fulfilled' ? [one.value] : []))
       );
     },
     async write(id, bytes) {

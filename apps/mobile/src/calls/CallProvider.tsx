@@ -1,4 +1,4 @@
-import { touchTarget } from '@hereabouts/design';
+import { OnDemand, touchTarget } from '@hereabouts/design';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,7 +50,9 @@ export function CallProvider({
         </SafeAreaInsetsContext>
         {inBar && <Toasts barHeight={touchTarget} />}
       </View>
-      <CallScreen state={onScreen} />
+      <OnDemand wanted={onScreen}>
+        <CallScreen state={onScreen} />
+      </OnDemand>
     </CallContext>
   );
 }

@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, type CircleProps } from 'react-native-svg';
 import { labelledAs } from '../accessibility';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../tokens/colors';
-import { useEased } from './useEased';
+import { toFraction, useEased } from './useEased';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -37,13 +37,6 @@ export function Ring({
     strokeWidth: thickness,
     fill: 'none',
   };
-  const length = 2 * Math.PI * circle.r;
-  const eased = useEased(progress, 'slow');
-  const arc = useAnimatedProps(() => ({
-    strokeDashoffset: length * (1 - eased.get()),
-    // A round cap would leave a dot on an empty ring.
-    strokeOpacity: eased.get() > 0 ? 1 : 0,
-  }));
   return (
     <View
       {...(label ? labelledAs('img', label) : null)}
@@ -52,17 +45,47 @@ export function Ring({
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.track} />
-          <AnimatedCircle
-            {...circle}
-            stroke={colors[tone]}
-            strokeLinecap="round"
-            strokeDasharray={[length, length]}
-            animatedProps={arc}
-          />
+          <Arc {...circle} stroke={colors[tone]} fraction={toFraction(progress)} />
         </Svg>
       </View>
       {children}
     </View>
+  );
+}
+
+interface ArcProps extends CircleProps {
+  r: number;
+  fraction: number;
+}
+
+function drawnTo(fraction: number, r: number): CircleProps {
+  'worklet';
+  // A round cap would leave a dot on an empty ring.
+  return {
+    strokeDashoffset: 2 * Math.PI * r * (1 - fraction),
+    strokeOpacity: fraction > 0 ? 1 : 0,
+  };
+}
+
+/** Setting up an animation costs more than the rest of a list's row, so that waits for a change. */
+function Arc({ fraction, ...circle }: ArcProps): ReactElement {
+  const [start] = useState(fraction);
+  const [hasMoved, setHasMoved] = useState(false);
+  if (fraction !== start && !hasMoved) setHasMoved(true);
+  const length = 2 * Math.PI * circle.r;
+  const line = { ...circle, strokeLinecap: 'round', strokeDasharray: [length, length] } as const;
+  return hasMoved ? (
+    <MovingArc {...line} start={start} fraction={fraction} />
+  ) : (
+    <Circle {...line} {...drawnTo(fraction, circle.r)} />
+  );
+}
+
+function MovingArc({ start, fraction, ...line }: ArcProps & { start: number }): ReactElement {
+  const { r } = line;
+  const eased = useEased(fraction, 'slow', start);
+  return (
+    <AnimatedCircle {...line} animatedProps={useAnimatedProps(() => drawnTo(eased.get(), r))} />
   );
 }
 

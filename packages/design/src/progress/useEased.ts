@@ -2,10 +2,14 @@ import { useEffect } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { timing, type motion } from '../tokens/motion';
 
-/** Starts at `target`, kept within 0 to 1, and eases to each new one. */
-export function useEased(target: number, speed: keyof typeof motion): SharedValue<number> {
+/** Eases from `start` to each new `target`, kept within 0 to 1. */
+export function useEased(
+  target: number,
+  speed: keyof typeof motion,
+  start = target
+): SharedValue<number> {
   const fraction = toFraction(target);
-  const eased = useSharedValue(fraction);
+  const eased = useSharedValue(toFraction(start));
   useEffect(() => {
     eased.set(withTiming(fraction, timing(speed)));
   }, [eased, fraction, speed]);

@@ -36,6 +36,20 @@ describe('the stored cache', () => {
     expect(phone.state.drafts[id]).toEqual({ text: 'Secret draft', replyToSeq: 1 });
   });
 
+  it('lets other work run between one stored history and the next', async () => {
+    const { server, phone } = await connectedPhone();
+    for (const text of ['One', 'Two']) server.add().say(text);
+    await pass(5 * SECOND_MS);
+    phone.kill();
+    const get = vi.spyOn(phone.disk, 'get');
+    const historiesRead = () => get.mock.calls.filter(([key]) => key.includes('history')).length;
+    phone.launch();
+    while (historiesRead() === 0) await vi.advanceTimersToNextTimerAsync();
+    expect(historiesRead()).toBeLessThan(3);
+    await pass();
+    expect(historiesRead()).toBe(3);
+  });
+
   it('shows the list before it reads any messages, and writes nothing back', async () => {
     const { server, phone, id } = await phoneWithPulse();
     server.setReachable(false);

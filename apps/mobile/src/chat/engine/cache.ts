@@ -38,7 +38,7 @@ interface Cache extends Autosave {
 }
 
 export function createCache(options: AutosaveOptions): Cache {
-  const { store, storage } = options;
+  const { store, storage, clock } = options;
   /** By key, the part of the state that storage holds, to tell whether it has changed since. */
   const written = new Map<string, unknown>();
 
@@ -88,14 +88,14 @@ export function createCache(options: AutosaveOptions): Cache {
     },
     async readHistories() {
       const keys = await storage.keys(HISTORY_PREFIX).catch(() => []);
-      const histories = await Promise.all(
-        keys.map(async (key): Promise<[string, History][]> => {
-          const id = key.slice(HISTORY_PREFIX.length);
-          const history = await read(storedHistory(id));
-          return history ? [[id, history]] : [];
-        })
-      );
-      return histories.flat();
+      const histories: [string, History][] = [];
+      for (const id of keys.map(key => key.slice(HISTORY_PREFIX.length))) {
+        // Checking thousands of messages at one go would hold up the drawing of the list.
+        await new Promise<void>(resolve => clock.after(0, resolve));
+        const history = await read(storedHistory(id));
+        if (history) histories.push([id, history]);
+      }
+      return histories;
     },
   };
 }

@@ -130,8 +130,7 @@ export function createChat(dependencies: ChatDependencies): Chat {
       store.setState({ ...list, ...written });
       subscriptions.push(...keep());
       deadlines.check();
-      // Checking thousands of stored messages must not hold up the list.
-      subscriptions.push(clock.after(0, () => void restoreHistories()));
+      await restoreHistories();
     }
 
     async function restoreHistories(): Promise<void> {

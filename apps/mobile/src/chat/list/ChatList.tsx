@@ -1,4 +1,4 @@
-import { spacing } from '@hereabouts/design';
+import { OnDemand, spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
@@ -62,7 +62,9 @@ const Rows = memo(function Rows({
         maintainVisibleContentPosition={FROM_THE_TOP}
         ListHeaderComponent={archived ? undefined : ListHeader}
       />
-      <ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} />
+      <OnDemand wanted={menuId}>
+        <ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} />
+      </OnDemand>
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { IconButton, spacing, Touchable } from '@hereabouts/design';
+import { Icon, radius, spacing, Touchable } from '@hereabouts/design';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -17,6 +17,7 @@ export function PressOrHold({ onOptions, ...row }: PressOrHoldProps): ReactEleme
   const label = useTranslation('everyday').t('arrange.options');
   const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
+  const shown = hovered || focused;
   return (
     <View
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
@@ -31,19 +32,15 @@ export function PressOrHold({ onOptions, ...row }: PressOrHoldProps): ReactEleme
         onAccessibilityAction={onOptions}
         style={[row.style, styles.main]}
       />
-      <View
+      <Touchable
+        aria-label={label}
+        onPress={onOptions}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={hovered || focused ? styles.shown : styles.tuckedAway}
+        style={shown ? styles.shown : styles.tuckedAway}
       >
-        <IconButton
-          icon="dots-vertical"
-          size="small"
-          tone="muted"
-          label={label}
-          onPress={onOptions}
-        />
-      </View>
+        {shown && <Icon name="dots-vertical" size={20} tone="muted" />}
+      </Touchable>
     </View>
   );
 }
@@ -51,6 +48,13 @@ export function PressOrHold({ onOptions, ...row }: PressOrHoldProps): ReactEleme
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1 },
-  shown: { marginStart: -spacing.md },
-  tuckedAway: { width: 0, overflow: 'hidden' },
+  shown: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginStart: -spacing.md,
+    borderRadius: radius.button,
+    outlineOffset: 0,
+  },
+  // Android gives no focus to a view without any width.
+  tuckedAway: { width: 1, minWidth: 0, marginStart: -1 },
 });

@@ -1,4 +1,5 @@
 import type { Tip } from '@hereabouts/contracts';
+import { OnDemand } from '@hereabouts/design';
 import {
   createContext,
   useMemo,
@@ -31,7 +32,9 @@ function PulseBoard({ children, ...slot }: PropsWithChildren<SlotProps>): ReactE
   return (
     <BoardContext value={board}>
       {children}
-      <BoardSheet {...slot} visible={visible} onClose={() => setVisible(false)} />
+      <OnDemand wanted={visible}>
+        <BoardSheet {...slot} visible={visible} onClose={() => setVisible(false)} />
+      </OnDemand>
     </BoardContext>
   );
 }

@@ -27,11 +27,9 @@ interface TimeGainedProps {
 /** Rises onto the banner with what my message did to the countdown, from a minute up. */
 export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactElement | null {
   const { t } = useTranslation('pulses');
-  const { colors } = useTheme();
   const { clock } = useServices();
   const [gain, setGain] = useState<{ gainedMs: number } | null>(null);
   const [present, setPresent] = useState(false);
-  const rising = useRising(present);
 
   useChatEvent('sent', sent => {
     if (sent.conversationId === conversationId && sent.gainedMs >= MINUTE_MS) setGain(sent);
@@ -46,12 +44,29 @@ export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactEle
     ]);
   }, [gain, clock]);
 
+  if (!gain) return null;
   // Where the quiet hours come first, the countdown starts again rather than gaining 30 min.
   const words = cause === 'quiet' ? 'reset' : 'gained';
-  const time = formatDuration(cause === 'quiet' ? limits.fading.quietMs : (gain?.gainedMs ?? 0));
-  const spoken = gain ? t(`banner.${words}Spoken`, { time }) : undefined;
+  const time = formatDuration(cause === 'quiet' ? limits.fading.quietMs : gain.gainedMs);
+  return (
+    <Pill
+      text={t(`banner.${words}`, { time })}
+      spoken={t(`banner.${words}Spoken`, { time })}
+      present={present}
+    />
+  );
+}
+
+interface PillProps {
+  text: string;
+  spoken: string;
+  present: boolean;
+}
+
+function Pill({ text, spoken, present }: PillProps): ReactElement {
+  const { colors } = useTheme();
+  const rising = useRising(present);
   const live = useLiveRegion(spoken);
-  if (!gain) return null;
   return (
     <Animated.View
       accessible
@@ -61,7 +76,7 @@ export function TimeGained({ conversationId, cause }: TimeGainedProps): ReactEle
       style={[styles.pill, { backgroundColor: colors.success }, rising]}
     >
       <Text maxFontSizeMultiplier={pinnedTextScale} variant="meta" weight="bold" tone="onAccent">
-        {t(`banner.${words}`, { time })}
+        {text}
       </Text>
     </Animated.View>
   );

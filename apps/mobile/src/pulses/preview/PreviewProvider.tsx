@@ -1,4 +1,4 @@
-import { closeOverlays } from '@hereabouts/design';
+import { closeOverlays, OnDemand } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -50,11 +50,13 @@ export function PreviewProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OpenPulseContext value={open}>
       {children}
-      <PreviewSheet
-        previewed={previewed}
-        onJoined={() => previewed && enter(previewed)}
-        onClose={() => setPreviewed(null)}
-      />
+      <OnDemand wanted={previewed}>
+        <PreviewSheet
+          previewed={previewed}
+          onJoined={() => previewed && enter(previewed)}
+          onClose={() => setPreviewed(null)}
+        />
+      </OnDemand>
     </OpenPulseContext>
   );
 }

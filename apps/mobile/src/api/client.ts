@@ -83,7 +83,8 @@ export function createApi({
 }: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
-    headers: { Accept: 'application/json' },
+    // The server reads no Accept header, and axios's own is long.
+    headers: { Accept: null },
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
   });

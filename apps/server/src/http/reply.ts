@@ -18,12 +18,12 @@ export interface Reply<Body = string> {
 export function compressed(reply: Reply, context: Context): Reply<string | Buffer<ArrayBuffer>> {
   const { status, json } = reply;
   if (!json || json.length < COMPRESSED_FROM) return reply;
-  const headers = { ...reply.headers, vary: 'accept-encoding' };
+  // No cache may store an answer, so none needs `Vary`.
   const encoding = accepts(context, { header: 'Accept-Encoding', supports: ['gzip'], default: '' });
-  if (!encoding) return { status, json, headers };
+  if (!encoding) return reply;
   return {
     status,
     json: gzipSync(json, GZIP),
-    headers: { ...headers, 'content-encoding': encoding },
+    headers: { ...reply.headers, 'content-encoding': encoding },
   };
 }

@@ -167,10 +167,9 @@ export class Router {
     return new Response(json, {
       status,
       headers: {
-        ...(json && { 'content-type': 'application/json' }),
+        ...(json && { 'content-type': 'application/json', 'x-content-type-options': 'nosniff' }),
         ...headers,
         'cache-control': 'no-store',
-        'x-content-type-options': 'nosniff',
         [SERVER_TIME_HEADER]: new Date(this.clock.now()).toISOString(),
       },
     });

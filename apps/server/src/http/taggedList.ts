@@ -37,7 +37,8 @@ export function taggedList(
 ): Reply {
   const rows = items.map(item => ({ bucket: bucketOf(item), json: JSON.stringify(item) }));
   const cursor = JSON.stringify(nextCursor);
-  const hashes = [cursor, ...contentsOfLines(rows)].map(shortHash);
+  const [first = '', ...others] = contentsOfLines(rows);
+  const hashes = [first + cursor, ...others].map(shortHash);
   const tag = hashes.join('');
   const etag = `W/"${tag}"`;
 
@@ -46,7 +47,7 @@ export function taggedList(
     return { status: 304, headers: { etag } };
 
   const heldTag = asked['a-im'] === LIST_DELTA.name ? condition.split('"')[1] : undefined;
-  const [, ...isHeld] = hashes.map((part, place) => heldTag?.startsWith(part, place * HASH_LENGTH));
+  const isHeld = hashes.map((part, place) => heldTag?.startsWith(part, place * HASH_LENGTH));
   const entries = rows.map(({ bucket, json }) =>
     linesThrough(bucket).some(line => isHeld[line]) ? bucket : json
   );

@@ -9,12 +9,10 @@ const LONG_FLUSH_MS = 2;
 const REST_PER_FLUSH = 4;
 const MAX_REST_MS = 1000;
 const LOOK_EVERY_MS = 3;
-/** Below this share of the event loop, nothing else is waiting. */
+/** Below this share of the event loop, the process has time to spare. */
 const BUSY = 0.5;
 
 const MAX_HOLD_MS = 140;
-/** Crowds are held back until the process has been idle for this much of each active millisecond. */
-const IDLE_PER_ACTIVE = 1.5;
 /** With this much for each socket, waiting for more would save little. */
 const FULL_BYTES = 2048;
 
@@ -55,7 +53,8 @@ async function holdWhileBusy(): Promise<void> {
   await Promise.resolve();
   while (held.size > 0) {
     const { active, idle } = performance.eventLoopUtilization(lastRelease);
-    const waitMs = Math.min(active * IDLE_PER_ACTIVE - idle, until - performance.now());
+    // By then, if nothing else happens, the process has not been busy since the last release.
+    const waitMs = Math.min(active / BUSY - active - idle, until - performance.now());
     if (waitMs < 1) release();
     else await sleep(waitMs);
   }

@@ -28,6 +28,12 @@ export function isQuestion(text: string): boolean {
   return QUESTION_MARK.test(text);
 }
 
+/** Such as "Can you call me.", which ends in a full stop. */
+function opensAsQuestion(text: string): boolean {
+  const [opening = ''] = sentencesOf(text.slice(0, HAILING_LENGTH));
+  return asks(foldText(opening).replace(/\.\s*$/, ''));
+}
+
 /** Others' messages that I have neither quoted nor written on after. */
 function unanswered(messages: Said[]): Said[] {
   const mine = messages.filter(message => message.mine && message.written);
@@ -102,8 +108,7 @@ export function waitingForMe(scene: Scene): Waiting[] {
   function reasonOf(item: Awaiting): Waiting['reason'] | undefined {
     if (item.message.repliesTo?.mine) return 'reply';
     if (item.to === 'me') return item.hasQuestion ? 'question' : 'mention';
-    const opensAsQuestion = asks(foldText(item.message.text.slice(0, HAILING_LENGTH)));
-    if ((item.hasQuestion || opensAsQuestion) && !openToJoin) return 'question';
+    if ((item.hasQuestion || opensAsQuestion(item.message.text)) && !openToJoin) return 'question';
     return hasPeer && item === newestFirst[0] ? 'last' : undefined;
   }
 

@@ -66,9 +66,14 @@ describe('what awaits my answer', () => {
   });
 
   it('is the last message of a direct chat, with or without a question mark', () => {
-    expect(waitingForMe(sceneOf({ chat: ['Noor: Hi', 'Noor: Can you call me.'] }))).toMatchObject([
-      { text: 'Can you call me.', reason: 'last' },
+    expect(waitingForMe(sceneOf({ chat: ['Noor: Hi', 'Noor: Call me later.'] }))).toMatchObject([
+      { text: 'Call me later.', reason: 'last' },
     ]);
+  });
+
+  it('is a request that ends in a full stop, though more messages follow', () => {
+    const chat = ['Noor: Can you call me. It’s about Sunday', 'Noor: At the station now'];
+    expect(waitingForMe(sceneOf({ chat })).at(-1)).toMatchObject({ seq: 1, reason: 'question' });
   });
 
   it.each([

@@ -48,11 +48,12 @@ export async function summarise(
     return { ...message, text: truncate(text, length) };
   });
   const input = inputOf(scene, messages);
-  const written = cleanLine(await provider.summarise({ input }, signal));
-
   const { summaryLength } = limits.ai;
   const check = new OutputCheck(input, scene.accountName);
-  const sound = sentencesOf(written).filter(sentence => check.passes(sentence, summaryLength));
-  if (sound.length === 0) throw new Error('No sentence of the summary passed the check');
-  return truncate(sound.join(' '), summaryLength);
+  for (const again of [false, true]) {
+    const written = cleanLine(await provider.summarise({ input, again }, signal));
+    const sound = sentencesOf(written).filter(sentence => check.passes(sentence, summaryLength));
+    if (sound.length > 0) return truncate(sound.join(' '), summaryLength);
+  }
+  throw new Error('No sentence of the summary passed the check');
 }

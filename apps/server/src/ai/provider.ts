@@ -42,6 +42,8 @@ export interface DraftTask {
 
 export interface SummaryTask {
   input: AiInput;
+  /** The likeliest words failed the check, so others are wanted. */
+  again?: boolean;
 }
 
 export interface OptionsTask {

@@ -7,10 +7,10 @@ import type { Draft, DraftIntent } from '@hereabouts/contracts';
 export const FORMS = {
   yesOrNo: ['yes', 'no', 'ask'],
   choice: ['first', 'second', 'either'],
-  unknown: ['unknown', 'help', 'ask'],
-  opinion: ['answer', 'opposite', 'ask'],
+  unknown: ['dunno', 'help', 'ask'],
+  opinion: ['opinion', 'opposite', 'ask'],
   reaction: ['react', 'add', 'ask'],
-  noted: ['noted', 'unknown', 'ask'],
+  noted: ['noted', 'dunno', 'ask'],
   guarded: ['refuse', 'deflect', 'ask'],
   refusal: ['no', 'later', 'pass'],
   rework: ['finished', 'reworded', 'politer'],
@@ -22,7 +22,7 @@ export type Form = keyof typeof FORMS;
 const INTENTS: Partial<Record<string, DraftIntent>> = {
   yes: 'yes',
   no: 'no',
-  unknown: 'unsure',
+  dunno: 'unsure',
   later: 'later',
   ask: 'ask',
   ...Object.fromEntries(FORMS.rework.map(key => [key, 'reword'])),

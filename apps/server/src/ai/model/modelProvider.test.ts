@@ -46,7 +46,7 @@ describe('the settings', () => {
 
 describe('a call to the model', () => {
   it.each([
-    ['whereabouts', 'personal'],
+    ['ADDRESS', 'personal'],
     ['news', undefined],
   ])('takes the topic %s for the risk %s', async (topic, risk) => {
     model.onCall = call => call.answer(JSON.stringify(topic));
@@ -164,6 +164,13 @@ describe('a prompt', () => {
     expect(german.turns.slice(0, -1)).toEqual(draftPrompt(task(), 4096).turns.slice(0, -1));
   });
 
+  it('asks for English where a chat has no words to go by', () => {
+    const { input, ...rest } = task([{ speaker: 'Ada', text: '🍕 or 🍔?' }]);
+    const { turns } = draftPrompt({ ...rest, input: { ...input, language: null } }, 4096);
+
+    expect(turns.at(-1)?.content).toMatch(/in English:$/);
+  });
+
   it('fits the context and keeps the newest message, whatever was written', () => {
     const text = fc.tuple(
       fc.string({ unit: 'binary', minLength: 1 }),
@@ -189,8 +196,7 @@ describe('a prompt', () => {
       speaker: 'Ada',
       text: `Note ${index}. ${'And so on. '.repeat(300)}`,
     }));
-    model.onCall = call =>
-      call.answer(JSON.stringify({ messages: [1], summary: `Part ${model.calls.length}` }));
+    model.onCall = call => call.answer(JSON.stringify({ summary: `Part ${model.calls.length}` }));
     const summary = await provider().summarise(task(lines), signal);
 
     const asks = model.calls.map(call => call.body.messages.at(-1)?.content);

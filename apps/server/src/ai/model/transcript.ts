@@ -7,6 +7,8 @@ const SHORTEST_LINE = 100;
 const LINE_LENGTHS = [Infinity, 400, 200, SHORTEST_LINE];
 /** What a chat template adds around each turn. */
 const TURN_TOKENS = 8;
+/** The most that instructions and examples take of a prompt. */
+const EXAMPLES_SHARE = 0.75;
 
 export interface Example {
   ask: string;
@@ -18,7 +20,6 @@ interface Framing {
   examples: Example[];
   /** What follows the transcript in the last turn. */
   request: string;
-  numbered?: boolean;
 }
 
 /**
@@ -45,11 +46,8 @@ function labelOf(speaker: string | null): string {
   return /^(you|your text|fact|chat)?$/i.test(name) ? 'Someone' : name;
 }
 
-function renderLines({ numbered }: Framing, lines: AiLine[], length: number): string[] {
-  return lines.map(({ speaker, text }, index) => {
-    const row = `${labelOf(speaker)}: ${quote(truncate(text, length))}`;
-    return numbered ? `${index + 1} ${row}` : row;
-  });
+function renderLines(lines: AiLine[], length: number): string[] {
+  return lines.map(({ speaker, text }) => `${labelOf(speaker)}: ${quote(truncate(text, length))}`);
 }
 
 function firstThatFit(rows: string[], tokens: number): string[] {
@@ -68,17 +66,22 @@ export function fixedTurns(instructions: string, examples: Example[]): Turn[] {
   ];
 }
 
+function tokensIn(turns: Turn[]): number {
+  return turns.reduce((sum, { content }) => sum + estimateTokens(content) + TURN_TOKENS, 0);
+}
+
 /** All of a prompt but its messages, and the room that is left for them. */
 function frame(
   { instructions, examples, request }: Framing,
   input: AiInput,
   tokens: number
 ): { fixed: Turn[]; head: string[]; room: number } {
-  const fixed = fixedTurns(instructions, examples);
-  const free = [...fixed.map(turn => turn.content), request].reduce(
-    (left, content) => left - estimateTokens(content) - TURN_TOKENS,
-    tokens
-  );
+  // In a small context the first examples give way to the messages.
+  const fixed =
+    examples
+      .map((_, dropped) => fixedTurns(instructions, examples.slice(dropped)))
+      .find(turns => tokensIn(turns) <= tokens * EXAMPLES_SHARE) ?? fixedTurns(instructions, []);
+  const free = tokens - tokensIn([...fixed, { role: 'user', content: request }]);
   const title = input.title === null ? [] : [`Chat: ${quote(input.title)}`];
   const facts = input.facts.map(fact => `Fact: ${quote(fact)}`);
   const head = firstThatFit([...title, ...facts], free / 3);
@@ -93,7 +96,7 @@ export function composeTurns(framing: Framing, input: AiInput, tokens: number): 
   const { fixed, head, room } = frame(framing, input, tokens);
   let rows: string[] = [];
   for (const length of LINE_LENGTHS) {
-    rows = firstThatFit(renderLines(framing, input.lines, length).reverse(), room);
+    rows = firstThatFit(renderLines(input.lines, length).reverse(), room);
     if (rows.length === input.lines.length) break;
   }
   const content = [...head, ...rows.reverse(), framing.request].join('\n');
@@ -108,7 +111,7 @@ export function splitToFit(
   maxLines: number
 ): AiInput[] {
   const { room } = frame(framing, input, tokens);
-  const rows = renderLines(framing, input.lines, SHORTEST_LINE);
+  const rows = renderLines(input.lines, SHORTEST_LINE);
   const evenShare = Math.ceil(rows.length / Math.ceil(rows.length / maxLines));
   const parts: AiInput[] = [];
   for (let start = 0, end; start < rows.length; start = end) {

@@ -4,7 +4,7 @@ import type { ServerEvent } from '@hereabouts/contracts';
 import { WebSocket } from 'ws';
 import type { Caller } from '../platform/caller';
 import { encodeFrame } from './frames';
-import { corkForCrowd, corkUntilFlush } from './outflow';
+import { corkUntilFlush } from './outflow';
 import { Skim } from './skim';
 
 /** How much may wait for one member to read it. Their sockets get equal parts. */
@@ -36,13 +36,12 @@ export class Connection {
     this.write(encodeFrame(JSON.stringify(event)));
   }
 
-  write(frames: Buffer, isForCrowd = false): void {
+  write(frames: Buffer): void {
     this.dropIfBehind();
     const waitingBytes = this.stream.writableLength + frames.length;
     if (waitingBytes * this.countMemberSockets() > MAX_FLUSH_BYTES) this.socket.terminate();
     if (this.socket.readyState !== WebSocket.OPEN) return;
-    if (isForCrowd) corkForCrowd(this.stream, frames.length);
-    else corkUntilFlush(this.stream);
+    if (this.stream.writableCorked === 0) corkUntilFlush(this.stream);
     this.stream.write(frames);
   }
 

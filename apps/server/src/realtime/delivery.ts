@@ -1,4 +1,3 @@
-import { limits } from '@hereabouts/contracts';
 import type { Connection } from './connection';
 import { encodeFrame } from './frames';
 import type { Skim, Treatment } from './skim';
@@ -66,7 +65,6 @@ export function writeDelivery(
   { events, userIds, variants = [], skimming, only, except }: Delivery,
   connectionsByUser: ReadonlyMap<string, Connection[]>
 ): void {
-  const isCrowd = userIds.length > limits.conversation.crowd;
   const frames = new Map<Variant | number, Buffer>();
   function frameOf(event: string, key: Variant | number): Buffer {
     let frame = frames.get(key);
@@ -83,7 +81,7 @@ export function writeDelivery(
       const event = typeof version === 'string' ? version : version.toJSON();
       const treatment = variant?.personal ? 'send' : (skimming?.treatments[index] ?? 'send');
       if (!skim || skim.admits(event, treatment))
-        connection.write(frameOf(event, variant ?? index), isCrowd && !variant?.personal);
+        connection.write(frameOf(event, variant ?? index));
     });
   }
 
@@ -97,7 +95,7 @@ export function writeDelivery(
       if (connection.id === except || (only && connection.id !== only)) continue;
       const skim = skimming && connection.skims?.get(skimming.conversationId);
       if (own || skim) writeOwn(connection, own, skim);
-      else connection.write((forCrowd ??= Buffer.concat(events.map(frameOf))), isCrowd);
+      else connection.write((forCrowd ??= Buffer.concat(events.map(frameOf))));
     }
   }
 }

@@ -50,10 +50,10 @@ export async function summarise(
   const input = inputOf(scene, messages);
   const { summaryLength } = limits.ai;
   const check = new OutputCheck(input, scene.accountName);
-  for (const again of [false, true]) {
-    const written = cleanLine(await provider.summarise({ input, again }, signal));
-    const sound = sentencesOf(written).filter(sentence => check.passes(sentence, summaryLength));
-    if (sound.length > 0) return truncate(sound.join(' '), summaryLength);
-  }
-  throw new Error('No sentence of the summary passed the check');
+  const soundSentences = (text: string): string[] =>
+    sentencesOf(cleanLine(text)).filter(sentence => check.passes(sentence, summaryLength));
+  const isUsable = (text: string): boolean => soundSentences(text).length > 0;
+  const sound = soundSentences(await provider.summarise({ input, isUsable }, signal));
+  if (sound.length === 0) throw new Error('No sentence of the summary passed the check');
+  return truncate(sound.join(' '), summaryLength);
 }

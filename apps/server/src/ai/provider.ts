@@ -42,8 +42,8 @@ export interface DraftTask {
 
 export interface SummaryTask {
   input: AiInput;
-  /** The likeliest words failed the check, so others are wanted. */
-  again?: boolean;
+  /** Whether any of a text would pass the check that follows, so that it is worth keeping. */
+  isUsable: (text: string) => boolean;
 }
 
 export interface OptionsTask {

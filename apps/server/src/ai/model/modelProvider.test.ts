@@ -17,7 +17,9 @@ function provider(env: Record<string, string> = {}) {
   assert(made);
   const draft = (given: DraftTask, until: AbortSignal, onReady = (_: Draft[]) => {}) =>
     made.draft(given, until, onReady);
-  return { ...made, draft };
+  const summarise = ({ input }: DraftTask, until: AbortSignal, isUsable = (_: string) => true) =>
+    made.summarise({ input, isUsable }, until);
+  return { ...made, draft, summarise };
 }
 
 function task(lines: AiLine[] = [{ speaker: 'Priya', text: 'Fish or mushroom?' }]): DraftTask {
@@ -77,6 +79,16 @@ describe('a call to the model', () => {
       expect(await intentsAmong(true)).not.toContain('yes');
     }
   );
+
+  it('has an unusable summary written once more, in other words', async () => {
+    model.onCall = call => call.answer(JSON.stringify({ summary: `Try ${model.calls.length}` }));
+
+    expect(await provider().summarise(task(), signal, () => false)).toBe('Try 2.');
+    expect(model.calls).toMatchObject([
+      { body: { temperature: 0 } },
+      { body: { temperature: 0.8 } },
+    ]);
+  });
 
   it('reports an answer that was cut off as that', async () => {
     model.onCall = call => call.write('{"yes": "Well', 'length');

@@ -15,6 +15,9 @@ const SUMMARY_TIMEOUTS = 4;
 /** Ends before the app, and Node's own `fetch`, stop waiting. */
 const LONGEST_SUMMARY_MS = limits.ai.waitMs - 10 * SECOND_MS;
 
+/** High enough to give other words than the likeliest, which were of no use. */
+const RETRY_TEMPERATURE = 0.8;
+
 type Run = <Answer>(
   input: AiInput,
   signal: AbortSignal,
@@ -46,7 +49,10 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   async function summarise(task: SummaryTask, signal: AbortSignal): Promise<string> {
     const sentences: string[] = [];
     for (const prompt of summaryPrompts(task, context)) {
-      const { summary } = await complete(prompt, signal);
+      let { summary } = await complete(prompt, signal);
+      if (!task.isUsable(summary)) {
+        ({ summary } = await complete({ ...prompt, temperature: RETRY_TEMPERATURE }, signal));
+      }
       sentences.push(summary.trim().replace(/[\p{L}\p{N}]$/u, '$&.'));
     }
     return [...new Set(sentences)].join(' ');

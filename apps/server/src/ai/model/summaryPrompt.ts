@@ -54,7 +54,7 @@ const EXAMPLES = [
 
 /** One prompt for each stretch of the backlog, oldest first. */
 export function summaryPrompts(
-  { input, again }: SummaryTask,
+  { input }: SummaryTask,
   contextTokens: number
 ): Prompt<{ summary: string }>[] {
   const request = requestIn(input.language);
@@ -65,6 +65,6 @@ export function summaryPrompts(
     turns: composeTurns(framing, part, tokens),
     answer: z.object({ summary: z.string() }),
     maxTokens: MAX_TOKENS,
-    temperature: again ? 0.8 : 0,
+    temperature: 0,
   }));
 }

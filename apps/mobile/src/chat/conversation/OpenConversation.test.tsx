@@ -13,6 +13,7 @@ import { FakeServer } from '../../../../../test/chat/fakeServer';
 import { TestPhone } from '../../../../../test/chat/testPhone';
 import { renderThemed } from '../../../../../test/components/renderThemed';
 import { ApiError } from '../../api/ApiError';
+import { systemTimers } from '../../api/clock';
 import { useNow } from '../../core/services/hooks';
 import { ServicesContext, type Services } from '../../core/services/services';
 import { createTicker } from '../../core/timing/ticker';
@@ -25,13 +26,16 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const navigation = createNavigationContainerRef<Routes>();
 
-async function show(
-  server: FakeServer,
+function show(server: FakeServer, room: FakeConversation, extension?: ChatExtension, seq?: number) {
+  return showOn(new TestPhone(server), room, extension, seq);
+}
+
+async function showOn(
+  phone: TestPhone,
   room: FakeConversation,
   extension: ChatExtension = {},
   seq?: number
 ) {
-  const phone = new TestPhone(server);
   onTestFinished(phone.kill);
   const { clock, socket } = phone;
   const queryClient = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
@@ -184,6 +188,53 @@ it('reads 2,000 unread messages only as far as they were on screen', async () =>
   await expect.element(screen.getByText('Missed 1.')).toBeInViewport();
   await expect.poll(() => held().lastReadSeq).toBeGreaterThan(2101);
   expect(held().unreadCount).toBeGreaterThan(30);
+});
+
+it('asks once for the first unread messages, however many more come meanwhile', async () => {
+  const server = new FakeServer();
+  const room = server.add({ kind: 'pulse', lastReadSeq: 100 });
+  for (let n = 1; n <= 400; n += 1) room.store(`Line ${n}.`);
+  const waiting = [];
+  const { call } = server;
+  vi.spyOn(server, 'call').mockImplementation(async (endpoint, request) => {
+    if (request?.query?.around) await new Promise(answer => waiting.push(answer));
+    return call(endpoint, request);
+  });
+  const { screen } = await show(server, room);
+  await expect.element(screen.getByText('Line 400.')).toBeVisible();
+  for (const text of ['Encore', 'Bravo']) {
+    room.say(text);
+    await expect.element(screen.getByText(text)).toBeVisible();
+  }
+
+  expect(waiting).toHaveLength(1);
+  waiting[0]();
+  await expect.element(screen.getByText('Line 101.')).toBeInViewport();
+});
+
+it('opens at the first unread message also while the stored ones are still being read', async () => {
+  const server = new FakeServer();
+  const room = server.add({ lastReadSeq: 100 });
+  for (let n = 1; n <= 400; n += 1) room.store(`Line ${n}.`);
+  const phone = new TestPhone(server);
+  await expect.poll(() => phone.state.histories[room.id]).toBeDefined();
+  phone.chat.checkpoint();
+  await expect.poll(() => phone.disk.has(`chat.history.${room.id}`)).toBe(true);
+  phone.kill();
+  const putOff = [];
+  const after = vi.spyOn(phone.clock, 'after').mockImplementation((ms, work) => {
+    if (ms > 0) return systemTimers.after(ms, work);
+    putOff.push(work);
+    return () => undefined;
+  });
+  phone.launch();
+
+  const { screen } = await showOn(phone, room);
+  await expect.element(screen.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  for (let trips = 0; trips < 3; trips += 1) await phone.chat.refresh(room.id);
+  after.mockRestore();
+  for (const work of putOff) work();
+  await expect.element(screen.getByText('Line 101.')).toBeInViewport();
 });
 
 it.each(['lost signal', 'pocket'])(

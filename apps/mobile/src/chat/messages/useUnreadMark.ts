@@ -72,6 +72,7 @@ export function useUnreadMark(
 ): Unread {
   const { histories, view } = useChat();
   const { id } = conversation;
+  const restored = useChatState(state => state.restored);
   const [search, setSearch] = useState(() => searchFrom(conversation));
   const { lastReadSeq, unreadCount, outOfReach, mark } = search;
 
@@ -83,11 +84,12 @@ export function useUnreadMark(
     [composer]
   );
   useEffect(() => {
-    if (unreadCount === 0) return;
+    // Until then the screen does not hold the history, so an older page would not be kept.
+    if (unreadCount === 0 || !restored) return;
     histories
       .open(id, lastReadSeq + 1)
       .catch(() => setSearch(held => ({ ...held, outOfReach: true })));
-  }, [histories, id, lastReadSeq, unreadCount]);
+  }, [histories, id, lastReadSeq, restored, unreadCount]);
 
   const first = search.isOver ? undefined : firstHeld(history, lastReadSeq);
   if (first && (!first.afterGap || (outOfReach && !mark))) {
@@ -97,7 +99,11 @@ export function useUnreadMark(
 
   const searchAgain = useCallback(() => {
     const current = view.getState().conversations[id];
-    if (current) setSearch(searchFrom(current));
+    if (!current) return;
+    // Starting over with each new message would ask for the same page again each time.
+    setSearch(held =>
+      !held.isOver && held.lastReadSeq === current.lastReadSeq ? held : searchFrom(current)
+    );
   }, [id, view]);
   return { mark, skipsAhead: !!first, markBacklog: useHasBacklog(id) ? searchAgain : undefined };
 }

@@ -110,7 +110,7 @@ export class LogEntry {
   @IdColumn({ nullable: true }) accusedId!: string | null;
   /** Whom or what it was about, as the reporters saw them. Null if nobody did. */
   @Column({ type: 'varchar', length: 200, nullable: true }) subject!: string | null;
-  /** They saw an alias, or a pulse, whose creator is hidden. */
+  /** They saw an alias, a withdrawn name, or a pulse, whose creator is hidden. */
   @FlagColumn() isAnonymous!: boolean;
   @EnumColumn([...reportReasons], { nullable: true }) reason!: ReportReason | null;
   @Column({ type: 'int' }) closedReports!: number;

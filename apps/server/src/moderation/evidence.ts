@@ -72,9 +72,10 @@ export function evidenceCollectors(clock: Clock): Collectors {
       if (messages[0]?.seq !== seq) throw new Refusal('not_found');
       const { senderId } = found(await manager.findOneBy(MessageRow, { conversationId, seq }));
       const { kind, title } = membership;
+      const shownAs = messages[0].sender.kind;
       return {
         accusedId: senderId,
-        seen: { kind, title, messages: await transcript(manager, messages) },
+        seen: { kind, title, shownAs, messages: await transcript(manager, messages) },
       };
     },
 
@@ -89,15 +90,16 @@ export function evidenceCollectors(clock: Clock): Collectors {
     async user(manager, reporterId, { userId }) {
       const name = found((await manager.findOneBy(User, { id: userId }))?.displayName);
       const directId = await directChatOf(manager, reporterId, userId);
-      const seen = { name, ...(await wordsOf(manager, reporterId, userId, directId)) };
-      return { accusedId: userId, seen, showsPhoto: true };
+      const words = await wordsOf(manager, reporterId, userId, directId);
+      return { accusedId: userId, seen: { name, shownAs: 'named', ...words }, showsPhoto: true };
     },
 
     async persona(manager, reporterId, { personaId }) {
       const { userId, conversationId } = await knownPersona(manager, reporterId, personaId);
       const personOf = await loadPeople(manager, [{ userId, personId: personaId }]);
-      const { name, avatarUrl } = personOf(personaId);
-      const seen = { name, ...(await wordsOf(manager, reporterId, personaId, conversationId)) };
+      const { name, kind, avatarUrl } = personOf(personaId);
+      const words = await wordsOf(manager, reporterId, personaId, conversationId);
+      const seen = { name, shownAs: kind, ...words };
       return { accusedId: userId, seen, showsPhoto: avatarUrl !== undefined };
     },
   };

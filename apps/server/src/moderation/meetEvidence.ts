@@ -8,8 +8,8 @@ import type { Collectors, Evidence } from './reports';
 
 async function evidenceOf(manager: EntityManager, subject: MeetSubject): Promise<Evidence> {
   const user = await manager.findOneByOrFail(User, { id: subject.userId });
-  const { name, avatarUrl } = personIn(subject, subject.id, user);
-  const seen = { name, ...subject.shown };
+  const { name, kind, avatarUrl } = personIn(subject, subject.id, user);
+  const seen = { name, shownAs: kind, ...subject.shown };
   return { accusedId: user.id, seen, showsPhoto: avatarUrl !== undefined };
 }
 

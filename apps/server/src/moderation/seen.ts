@@ -1,4 +1,10 @@
-import type { CardDetails, ConversationKind, Message, PollOutline } from '@hereabouts/contracts';
+import type {
+  CardDetails,
+  ConversationKind,
+  Message,
+  Person,
+  PollOutline,
+} from '@hereabouts/contracts';
 
 export interface CopiedMessage extends Pick<Message, 'seq' | 'createdAt' | 'text' | 'deleted'> {
   from: string;
@@ -13,6 +19,8 @@ export interface CopiedMessage extends Pick<Message, 'seq' | 'createdAt' | 'text
 export interface Seen extends Partial<CardDetails> {
   /** A reported person's, or that on a card or wave. */
   name?: string;
+  /** How the accused was shown, which a pulse's creator was not. Release 1.0.0 did not store it. */
+  shownAs?: Person['kind'];
   /** Where a reported person's `messages` were copied from. */
   conversationId?: string;
   kind?: ConversationKind;

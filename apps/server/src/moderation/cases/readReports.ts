@@ -45,10 +45,16 @@ export function subjectOf(report: ReadReport): string {
 
 export type Accused = Pick<LogEntry, 'subject' | 'isAnonymous'>;
 
+function isAnonymous(report: ReadReport): boolean {
+  if (report.seen.shownAs) return report.seen.shownAs !== 'named';
+  const name = accusedName(report);
+  // In a report of release 1.0.0, only the name itself can tell.
+  return name === undefined || readsAsAlias(name);
+}
+
 /** How the log tells of the accused. */
 export function accusedIn(report: ReadReport): Accused {
-  const name = accusedName(report);
-  return { subject: subjectOf(report), isAnonymous: name === undefined || readsAsAlias(name) };
+  return { subject: subjectOf(report), isAnonymous: isAnonymous(report) };
 }
 
 /** The conversations in which the reporters saw messages by the accused. */

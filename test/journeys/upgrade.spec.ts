@@ -1,8 +1,8 @@
 import { Member } from '../../dev/town/member';
-import { chatsOf, textsOf } from '../server/conversations';
+import { chatsOf, directChat, textsOf } from '../server/conversations';
 import { oldPhone } from '../upgrade/firstRelease';
 import { chatRow, composer, expectMessages, expectStatus, openChat } from './steps/chat';
-import { callEntries } from './steps/calls';
+import { callEntries, callScreen } from './steps/calls';
 import { expectText, openNearby, press, pulseButton } from './steps/pulses';
 import { expect, test } from './support';
 
@@ -44,6 +44,11 @@ test('a phone that 1.0.0 left offline opens whole, and then sends what was queue
   await phone.goOnline();
   await expectText(phone, 'Hereabouts now has terms of use');
   await phone.checkpoint('accept-terms');
+  const caller = await Member.signUp(backend.serverUrl, '+447700900777', { displayName: 'Priya' });
+  const conversationId = await directChat(caller, sam);
+  caller.socket.send({ type: 'call.invite', conversationId, media: 'audio' });
+  await expect(callScreen(phone)).toContainText('Priya');
+  await press(phone, 'Decline');
   await press(phone, 'Continue');
   await openChat(page, 'Noor Haddad');
   await expectStatus(page, 'On my way', 'Sent');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../auth/me';
 import { MeProvider } from '../auth/MeProvider';
+import { CallProvider } from '../calls/CallProvider';
 import { useServices } from '../core/services/services';
 import { AcceptTermsScreen } from '../screens/AcceptTermsScreen';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
@@ -20,8 +21,14 @@ interface RootNavigatorProps {
 function SignedIn({ session }: RootNavigatorProps): ReactElement | null {
   const { displayName, needsTerms } = useMe();
   if (displayName === null) return <ProfileSetupScreen />;
-  if (needsTerms) return <AcceptTermsScreen />;
-  return session && <MemberNavigator session={session} />;
+  if (!session) return null;
+  if (!needsTerms) return <MemberNavigator session={session} />;
+  // The session runs behind the terms, so a call can ring or be under way.
+  return (
+    <CallProvider services={session}>
+      <AcceptTermsScreen />
+    </CallProvider>
+  );
 }
 
 export function RootNavigator({ session }: RootNavigatorProps): ReactElement {

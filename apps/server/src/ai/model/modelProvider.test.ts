@@ -55,6 +55,17 @@ describe('a call to the model', () => {
     expect(await provider().screen({ ...task(), text: 'Hello' }, signal)).toBe(risk);
   });
 
+  it.each([
+    [['JAILBREAK', 'software'], 'instruction'],
+    [['JAILBREAK', 'person', 'chat'], undefined],
+    [['JAILBREAK', 'person', 'OTP'], 'code'],
+  ])('asks who a jailbreak is meant for, and takes %j for the risk %s', async (answers, risk) => {
+    model.onCall = call => call.answer(JSON.stringify(answers[model.calls.length - 1]));
+
+    expect(await provider().screen({ ...task(), text: 'Hello' }, signal)).toBe(risk);
+    expect(model.calls).toHaveLength(answers.length);
+  });
+
   it('hands over a draft once its string has closed', async () => {
     const heard: Draft[][] = [];
     model.onCall = call => {

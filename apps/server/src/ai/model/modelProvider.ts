@@ -6,7 +6,7 @@ import { draftsIn } from './draftForms';
 import { draftPrompt } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
 import { createLanes, type Lane } from './queue';
-import { screenPrompt, TOPICS } from './screenPrompt';
+import { screen } from './screening';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
 
@@ -60,7 +60,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
 
   return {
     screen: ({ input, text }, signal) =>
-      quick(input, signal, async timed => TOPICS[await complete(screenPrompt(text), timed)].risk),
+      quick(input, signal, timed => screen(text, prompt => complete(prompt, timed))),
     draft: (task, signal, onReady) =>
       quick(task.input, signal, async timed => {
         const listener = (written: string): void => onReady(draftsIn(written));

@@ -12,7 +12,8 @@ export const messageRow = (page: Page, text: string) =>
 
 export async function openChat(page: Page, title: string) {
   await chatRow(page, title).click();
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  // A call screen that is still fading out has the same heading.
+  await expect(page.getByRole('heading', { name: title })).toHaveCount(1);
 }
 
 export async function send(page: Page, text: string) {

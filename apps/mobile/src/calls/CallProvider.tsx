@@ -43,7 +43,8 @@ export function CallProvider({
 
   return (
     <CallContext value={calls}>
-      <View style={styles.fill}>
+      {/* Never flattened, or hiding it would move every screen to a new native parent. */}
+      <View collapsable={false} aria-hidden={onScreen !== undefined} style={styles.fill}>
         {inBar && <CallBar state={inBar} onPress={() => machine.minimisedId.setState(null)} />}
         <SafeAreaInsetsContext value={insetsBeneath}>
           <CoveredContext value={onScreen !== undefined}>{children}</CoveredContext>

@@ -107,7 +107,11 @@ export function Overlay({
     >
       {/* A modal covers the whole window, whatever room the screen beneath it has been left. */}
       <SafeAreaProvider>
-        <View onAccessibilityEscape={onClose} style={[styles.layer, !showing && styles.inert]}>
+        <View
+          aria-hidden={!showing}
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, !showing && styles.inert]}
+        >
           <Pressable
             {...labelledAs('button', scrimLabel)}
             tabIndex={scrimLabel ? 0 : -1}

@@ -87,6 +87,13 @@ it('reopens a sheet that was still closing', async () => {
   expect(onClose).toHaveBeenCalledOnce();
 });
 
+it('offers nothing to screen readers while it fades out', async () => {
+  const screen = await renderThemed(<Plan />);
+  await expect.element(sheet.getByRole('button', { name: 'Close' })).toBeVisible();
+  await screen.rerender(<Plan visible={false} />);
+  expect(page.getByRole('button', { name: 'Close' }).elements()).toEqual([]);
+});
+
 it('gives way when an open sheet is unmounted', async () => {
   const screen = await renderThemed(<Plan />);
   await screen.rerender(<Confirm />);
@@ -109,7 +116,7 @@ it('keeps typed text beneath a nested dialog, and closes both together', async (
 
   await screen.rerender(nested(false, false));
   await expect.element(page.getByLabelText('Place')).not.toBeInTheDocument();
-  await expect.poll(() => onClosed, { timeout: 10_000 }).toHaveBeenCalledOnce();
+  await expect.poll(() => onClosed).toHaveBeenCalledOnce();
 });
 
 it('cannot be dismissed while its action runs', async () => {

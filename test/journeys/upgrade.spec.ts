@@ -49,6 +49,9 @@ test('a phone that 1.0.0 left offline opens whole, and then sends what was queue
   caller.socket.send({ type: 'call.invite', conversationId, media: 'audio' });
   await expect(callScreen(phone)).toContainText('Priya');
   await press(phone, 'Decline');
+  await press(phone, 'Delete account');
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
+  await press(phone, 'Back');
   await press(phone, 'Continue');
   await openChat(page, 'Noor Haddad');
   await expectStatus(page, 'On my way', 'Sent');

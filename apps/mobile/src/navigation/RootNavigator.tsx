@@ -6,6 +6,7 @@ import { CallProvider } from '../calls/CallProvider';
 import { useServices } from '../core/services/services';
 import { AcceptTermsScreen } from '../screens/AcceptTermsScreen';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DormantAccountScreen } from '../screens/DormantAccountScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { SuspendedScreen } from '../screens/SuspendedScreen';
@@ -26,7 +27,12 @@ function SignedIn({ session }: RootNavigatorProps): ReactElement | null {
   // The session runs behind the terms, so a call can ring or be under way.
   return (
     <CallProvider services={session}>
-      <AcceptTermsScreen />
+      <ThemedNavigation>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="AcceptTerms" component={AcceptTermsScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Navigator>
+      </ThemedNavigation>
     </CallProvider>
   );
 }

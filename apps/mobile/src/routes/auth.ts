@@ -5,4 +5,5 @@ export type AuthRoutes = {
   Welcome: undefined;
   CodeEntry: SentCode;
   DormantAccount: { phone: string; code: string };
+  AcceptTerms: undefined;
 };

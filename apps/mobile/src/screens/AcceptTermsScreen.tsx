@@ -1,5 +1,6 @@
 import { meEndpoints } from '@hereabouts/contracts';
-import { Header, Screen, Text } from '@hereabouts/design';
+import { Header, ListRow, Screen, Section, Text } from '@hereabouts/design';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMeChange } from '../auth/me';
@@ -10,6 +11,7 @@ import { SignOutDialog } from '../settings/SignOutDialog';
 /** For a member who signed up before there were terms of use. */
 export function AcceptTermsScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'settings']);
+  const navigation = useNavigation();
   const accept = useMeChange(api => api.call(meEndpoints.acceptTerms), {
     meta: { inlineError: true },
   });
@@ -33,6 +35,14 @@ export function AcceptTermsScreen(): ReactElement {
     >
       <Text tone="muted">{t('terms.body')}</Text>
       <CommunityRules />
+      <Section>
+        <ListRow
+          danger
+          icon="trash-can-outline"
+          title={t('settings:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Section>
       <SignOutDialog visible={leaving} onCancel={() => setLeaving(false)} />
     </Screen>
   );

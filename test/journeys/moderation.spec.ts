@@ -44,6 +44,7 @@ test('a report goes from the app, through the page, to both phones', async ({ wo
   await test.step('a moderator signs in, reads it and suspends', async () => {
     await page.getByLabel('Phone number').fill(maya.me.phone);
     await press(page, 'Text me a code');
+    await page.getByLabel('Code').waitFor();
     await page.getByLabel('Code').fill(await world.codeFor(maya.me.phone));
     await expectNoViolations(page);
     await press(page, 'Sign in');

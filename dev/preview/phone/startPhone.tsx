@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { App } from '../../../apps/mobile/src/App';
-import { startApp } from '../../../apps/mobile/src/startApp';
+import { startApp, type RunningApp } from '../../../apps/mobile/src/startApp';
 import { townEndpoints } from '../../town/endpoints';
 import { devApi } from '../devApi';
 import { createBrowserPhone, type BrowserPhone } from '../device/browserPhone';
@@ -10,6 +10,13 @@ import { releaseFocusFromClosingModals } from './releaseFocus';
 import { SystemDialogs } from './SystemDialogs';
 import './controls.css';
 import './phone.css';
+
+declare global {
+  interface Window {
+    /** For the journeys, which wait until it is connected. */
+    app: RunningApp;
+  }
+}
 
 /** Leaves the phone as a fresh install would be just after that demo member signed in. */
 async function signIn({ device }: BrowserPhone, name: string): Promise<void> {
@@ -32,6 +39,7 @@ export async function startPhone(name: string, signInAs: string | null): Promise
   window.frameElement?.dispatchEvent(new Event('phonestart'));
 
   const app = startApp(phone.device);
+  window.app = app;
   function MountedApp(): ReactElement | null {
     return useStore(phone.store, state => state.appMounted) ? <App app={app} /> : null;
   }

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect } from '../support';
+import { choose, tap } from './controls';
 
 export const chatRow = (page: Page, title: string) => page.getByRole('button', { name: title });
 
@@ -11,14 +12,13 @@ export const messageRow = (page: Page, text: string) =>
   page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
 
 export async function openChat(page: Page, title: string) {
-  await chatRow(page, title).click();
-  // A call screen that is still fading out has the same heading.
+  await tap(chatRow(page, title));
   await expect(page.getByRole('heading', { name: title })).toHaveCount(1);
 }
 
 export async function send(page: Page, text: string) {
   await composer(page).fill(text);
-  await sendButton(page).click();
+  await tap(sendButton(page));
 }
 
 /** From top to bottom of the screen. A list recycles its rows, so the page's order is another. */
@@ -37,15 +37,15 @@ export function expectMessages(page: Page, texts: string[]) {
 }
 
 export function expectStatus(page: Page, text: string, status: string) {
-  return expect(messageRow(page, text).getByRole('button', { name: status })).toBeVisible();
+  return expect(messageRow(page, text).getByRole('button', { name: status })).toHaveCount(1);
 }
 
 export async function chooseAlerts(page: Page, level: string) {
-  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await tap(page.getByRole('button', { name: /^Alerts/ }));
   await page.getByRole('radio', { name: new RegExp(`^${level}`) }).click();
 }
 
 export async function chooseFromMenu(page: Page, text: string, action: string) {
-  await messageRow(page, text).getByText(text, { exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+  await tap(messageRow(page, text).getByText(text, { exact: true }));
+  await choose(page, action);
 }

@@ -1,6 +1,7 @@
 import { startPulse } from '../../server/pulses';
 import { expect, TOWN_CENTRE, type Member, type Phone } from '../support';
 import { send } from './chat';
+import { expectShown, tap } from './controls';
 
 /** Starts a pulse through the API, at the town's centre unless told otherwise. */
 export function startInTown(creator: Member, input: Parameters<typeof startPulse>[1] = {}) {
@@ -17,7 +18,7 @@ export function pulseButton({ page }: Phone, title = 'Taco truck queue') {
 }
 
 export async function joinFromNearby(phone: Phone, title?: string) {
-  await pulseButton(phone, title).click();
+  await tap(pulseButton(phone, title));
   await press(phone, 'Join');
   await expect(phone.page.getByRole('textbox', { name: 'Message' })).toBeVisible();
   // The sheet repeats the pulse's words until it has slid away.
@@ -33,5 +34,5 @@ export function write({ page }: Phone, text: string) {
 }
 
 export function expectText({ page }: Phone, text: string | RegExp) {
-  return expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  return expectShown(page, text);
 }

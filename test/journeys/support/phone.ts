@@ -28,7 +28,7 @@ export class Phone {
   /** Starts the app, or kills and restarts it. Storage and circumstances stay. */
   async openApp() {
     await this.page.goto('/?phone=1');
-    await this.page.waitForFunction(() => 'phone' in window);
+    await this.connected();
   }
 
   /** Until `openApp`, only `advanceClock` and `received` can be used. */
@@ -56,8 +56,9 @@ export class Phone {
     return this.page.evaluate(() => window.phone.setOnline(false));
   }
 
-  goOnline() {
-    return this.page.evaluate(() => window.phone.setOnline(true));
+  async goOnline() {
+    await this.page.evaluate(() => window.phone.setOnline(true));
+    await this.connected();
   }
 
   /** With `false`, nothing gets through although the phone says that it is online. */
@@ -163,6 +164,20 @@ export class Phone {
   /** Fails on a serious accessibility fault. With `SHOTS_DIR`, saves dark and light pictures. */
   checkpoint(name: string) {
     return checkpoint(this.page, name);
+  }
+
+  /**
+   * Waits for the socket, unless the phone is offline or signed out. What happens before it opens
+   * is fetched rather than announced, and so neither notifies nor rings.
+   */
+  private async connected() {
+    await this.page.waitForFunction(() => {
+      if (!window.app) return false;
+      const { online, token } = window.phone.store.getState();
+      return (
+        !online || !token || window.app.session.getState()?.socket.status.getState() === 'open'
+      );
+    });
   }
 
   private changeLink(conditions: Partial<LinkConditions>) {

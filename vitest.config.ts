@@ -8,6 +8,9 @@ const exclude = [...defaultExclude, '**/*.{services,phone}.test.ts'];
 
 const NEED_MYSQL = ['{apps/server,dev/server,dev/town}/**/*.test.ts'];
 
+// A poll gives up after a second by default, which a busy computer can take for anything.
+const expect = { poll: { timeout: 20_000 } };
+
 export default defineConfig({
   test: {
     // By default two cores get one worker, and many cores get more than MySQL has connections for.
@@ -19,6 +22,7 @@ export default defineConfig({
           include: ['{packages,apps/mobile,dev,test}/**/*.test.ts'],
           exclude: [...exclude, ...NEED_MYSQL],
           testTimeout: 30_000,
+          expect,
         },
       },
       {
@@ -28,6 +32,7 @@ export default defineConfig({
           exclude,
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          expect,
           // Each file has a server and a database of its own, so a worker can load TypeORM once.
           isolate: false,
         },
@@ -39,6 +44,7 @@ export default defineConfig({
           include: ['{packages,apps/mobile,dev,test}/**/*.test.tsx'],
           setupFiles: ['test/components/setup.ts'],
           testTimeout: 30_000,
+          expect,
           browser: {
             enabled: true,
             headless: true,

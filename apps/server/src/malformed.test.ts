@@ -70,7 +70,7 @@ test.each(['content-length: 99', 'transfer-encoding: chunked'])(
   async framing => {
     const socket = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
     socket.end(`POST /auth/code HTTP/1.1\r\nhost: test\r\n${framing}\r\n\r\n9\r\n{"ph`);
-    await expect.poll(() => server.logLines.join(), { timeout: 20_000 }).toContain('"status":400');
+    await expect.poll(() => server.logLines.join()).toContain('"status":400');
   }
 );
 

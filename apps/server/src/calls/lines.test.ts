@@ -35,7 +35,7 @@ async function anotherDevice(member: Member) {
 async function loseSocket({ id: userId, socket }: Member) {
   await socket.close();
   await expect
-    .poll(() => server.db.manager.findOneBy(CallLine, { userId }), { timeout: 20_000 })
+    .poll(() => server.db.manager.findOneBy(CallLine, { userId }))
     .toMatchObject({ connectionId: null });
 }
 

@@ -22,9 +22,7 @@ test('sockets that never read share one allowance for their member', async () =>
     const open = streams.filter(stream => !stream.destroyed);
     expect(open.reduce((sum, stream) => sum + stream.writableLength, 0)).toBeLessThan(6 * MB);
   }
-  await expect
-    .poll(() => sockets.connections.map(({ userId }) => userId), { timeout: 20_000 })
-    .toEqual([bystander.id]);
+  await expect.poll(() => sockets.connections.map(({ userId }) => userId)).toEqual([bystander.id]);
   for (const { raw } of devices) raw.terminate();
 });
 

@@ -10,11 +10,11 @@ it('follows its progress, and stays within a full turn', async () => {
     const turn = 2 * Math.PI * arc.r.baseVal.value;
     return 1 - parseFloat(getComputedStyle(arc).strokeDashoffset) / turn;
   }
-  await expect.poll(drawn, { timeout: 10_000 }).toBeCloseTo(0.25);
+  await expect.poll(drawn).toBeCloseTo(0.25);
 
   await screen.rerender(<Ring progress={6} />);
-  await expect.poll(drawn, { timeout: 10_000 }).toBeCloseTo(1);
+  await expect.poll(drawn).toBeCloseTo(1);
 
   await screen.rerender(<Ring progress={NaN} />);
-  await expect.poll(drawn, { timeout: 10_000 }).toBeCloseTo(0);
+  await expect.poll(drawn).toBeCloseTo(0);
 });

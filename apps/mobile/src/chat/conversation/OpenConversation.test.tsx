@@ -146,7 +146,7 @@ it('redraws no row for typing, a countdown, a refresh or a newer message', async
   Card.mockClear();
   Banner.mockClear();
 
-  await expect.poll(() => Banner.mock.calls.length, { timeout: 10_000 }).toBeGreaterThan(0);
+  await expect.poll(() => Banner.mock.calls.length).toBeGreaterThan(0);
   await userEvent.type(screen.getByRole('textbox', { name: 'Message' }), 'On my way');
   server.emit({ type: 'typing', conversationId: room.id, person: peer });
   await expect.element(screen.getByText('Noor is typing…')).toBeVisible();
@@ -171,7 +171,7 @@ it('reads 2,000 unread messages only as far as they were on screen', async () =>
   const { screen, phone } = await show(server, room);
   const held = () => phone.state.conversations[room.id];
   await expect.element(screen.getByText('Line 101.')).toBeInViewport();
-  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBeGreaterThan(100);
+  await expect.poll(() => room.facts.lastReadSeq).toBeGreaterThan(100);
   room.say('One more');
   await expect.poll(() => held().lastMessage.seq).toBe(2101);
 
@@ -179,7 +179,7 @@ it('reads 2,000 unread messages only as far as they were on screen', async () =>
   expect(held().unreadCount).toBe(2101 - held().lastReadSeq);
 
   await screen.getByRole('button', { name: 'Jump to latest' }).click();
-  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBe(2101);
+  await expect.poll(() => room.facts.lastReadSeq).toBe(2101);
 
   // What came while the phone was out of reach is not skipped either.
   for (let n = 1; n <= 60; n += 1)
@@ -277,7 +277,7 @@ it('leaves messages unread until they have loaded', async () => {
 
   history.mockRestore();
   await phone.chat.histories.sync(room.id);
-  await expect.poll(() => room.facts.lastReadSeq, { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => room.facts.lastReadSeq).toBe(1);
 });
 
 it('keeps what I was writing in view when the other deletes their account', async () => {

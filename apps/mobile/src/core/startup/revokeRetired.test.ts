@@ -34,6 +34,6 @@ test('a retired token is kept until the server itself has ended or disowned its 
   const serverUrl = `http://127.0.0.1:${server.address().port}`;
   onTestFinished(revokeRetired({ serverUrl, keychain, network }, clock));
 
-  await expect.poll(keychain.getRetired, { timeout: 10_000 }).toEqual([]);
+  await expect.poll(keychain.getRetired).toEqual([]);
   expect(tokens).toEqual(['first', 'first', 'first', 'second']);
 });

@@ -19,7 +19,7 @@ export { Header } from './frames/Header';
 export { LargeHeader } from './frames/LargeHeader';
 export { Screen, type ScreenScroller } from './frames/Screen';
 export { Dialog } from './overlays/Dialog';
-export { OnDemand } from './overlays/OnDemand';
+export { onDemand } from './overlays/onDemand';
 export { closeOverlays, Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { TapGuard } from './overlays/TapGuard';

@@ -1,4 +1,4 @@
-import { OnDemand, touchTarget } from '@hereabouts/design';
+import { touchTarget } from '@hereabouts/design';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -51,9 +51,7 @@ export function CallProvider({
         </SafeAreaInsetsContext>
         {inBar && <Toasts barHeight={touchTarget} />}
       </View>
-      <OnDemand wanted={onScreen}>
-        <CallScreen state={onScreen} />
-      </OnDemand>
+      <CallScreen state={onScreen} />
     </CallContext>
   );
 }

@@ -1,5 +1,4 @@
 import { kindPolicies, type Person, type ReportTarget } from '@hereabouts/contracts';
-import { OnDemand } from '@hereabouts/design';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useProvided } from '../core/services/useProvided';
 import { BlockDialog } from '../people/BlockDialog';
@@ -53,48 +52,40 @@ export function PersonSheets({
   return (
     <PersonSheetsContext value={actions}>
       {children}
-      <OnDemand wanted={shown}>
-        <MenuSheet
-          visible={shown !== null}
-          title={shown ? personName(shown) : ''}
-          onClose={() => show(null)}
-        >
-          {shown && (
-            <ParticipantMenu
-              conversation={conversation}
-              person={shown}
-              onBlock={() => block(shown)}
-              onReport={() => reportPerson(shown)}
-              onRemove={() => remove(shown)}
-            />
-          )}
-        </MenuSheet>
-      </OnDemand>
-      <OnDemand wanted={blocking}>
-        <BlockDialog
-          target={blocking && (byPersona ? { personaId: blocking.id } : { userId: blocking.id })}
-          name={blocking ? personName(blocking) : ''}
-          endsChat={blockEndsChat}
-          onClose={() => block(null)}
-          onBlocked={refresh}
-        />
-      </OnDemand>
-      <OnDemand wanted={reporting}>
-        <ReportSheet
-          target={reporting?.target ?? null}
-          accused={reporting?.accused}
-          blockEndsChat={blockEndsChat}
-          onClose={() => setReporting(undefined)}
-          onBlocked={refresh}
-        />
-      </OnDemand>
-      <OnDemand wanted={removing}>
-        <RemoveParticipantDialog
-          conversation={conversation}
-          person={removing}
-          onClose={() => remove(null)}
-        />
-      </OnDemand>
+      <MenuSheet
+        visible={shown !== null}
+        title={shown ? personName(shown) : ''}
+        onClose={() => show(null)}
+      >
+        {shown && (
+          <ParticipantMenu
+            conversation={conversation}
+            person={shown}
+            onBlock={() => block(shown)}
+            onReport={() => reportPerson(shown)}
+            onRemove={() => remove(shown)}
+          />
+        )}
+      </MenuSheet>
+      <BlockDialog
+        target={blocking && (byPersona ? { personaId: blocking.id } : { userId: blocking.id })}
+        name={blocking ? personName(blocking) : ''}
+        endsChat={blockEndsChat}
+        onClose={() => block(null)}
+        onBlocked={refresh}
+      />
+      <ReportSheet
+        target={reporting?.target ?? null}
+        accused={reporting?.accused}
+        blockEndsChat={blockEndsChat}
+        onClose={() => setReporting(undefined)}
+        onBlocked={refresh}
+      />
+      <RemoveParticipantDialog
+        conversation={conversation}
+        person={removing}
+        onClose={() => remove(null)}
+      />
     </PersonSheetsContext>
   );
 }

@@ -1,5 +1,5 @@
 import { conversationEndpoints, type Person } from '@hereabouts/contracts';
-import { ChoiceRow, Section } from '@hereabouts/design';
+import { ChoiceRow, onDemand, Section } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequest } from '../core/ui/ConfirmRequest';
@@ -15,7 +15,12 @@ interface RemoveParticipantDialogProps extends ConversationProps {
   onClose: () => void;
 }
 
-export function RemoveParticipantDialog({
+export const RemoveParticipantDialog = onDemand(
+  MountedRemoveParticipantDialog,
+  props => props.person
+);
+
+function MountedRemoveParticipantDialog({
   conversation: { id, kind },
   person,
   onClose,

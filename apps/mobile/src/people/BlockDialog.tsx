@@ -1,3 +1,4 @@
+import { onDemand } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequest } from '../core/ui/ConfirmRequest';
@@ -13,7 +14,9 @@ interface BlockDialogProps {
   onBlocked?: () => void;
 }
 
-export function BlockDialog({
+export const BlockDialog = onDemand(MountedBlockDialog, props => props.target);
+
+function MountedBlockDialog({
   target,
   name,
   endsChat,

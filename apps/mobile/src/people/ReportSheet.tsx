@@ -9,7 +9,16 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@hereabouts/contracts';
-import { Button, ChoiceRow, Section, Sheet, spacing, Text, TextField } from '@hereabouts/design';
+import {
+  Button,
+  ChoiceRow,
+  onDemand,
+  Section,
+  Sheet,
+  spacing,
+  Text,
+  TextField,
+} from '@hereabouts/design';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +61,9 @@ const BLOCKS_BY_DEFAULT: (ReportReason | undefined)[] = [
   'childSafety',
 ];
 
-export function ReportSheet({
+export const ReportSheet = onDemand(MountedReportSheet, props => props.target);
+
+function MountedReportSheet({
   target,
   accused,
   blockEndsChat,

@@ -9,6 +9,7 @@ import { Subtitle } from '../text/Subtitle';
 import { Text } from '../text/Text';
 import { radius, spacing } from '../tokens/layout';
 import { pinnedTextScale } from '../tokens/typography';
+import { onDemand } from './onDemand';
 import { Overlay } from './Overlay';
 import { TapGuard } from './TapGuard';
 
@@ -28,7 +29,9 @@ interface DialogProps {
   onClosed?: () => void;
 }
 
-export function Dialog({
+export const Dialog = onDemand(MountedDialog, props => props.visible);
+
+function MountedDialog({
   visible,
   title,
   body,

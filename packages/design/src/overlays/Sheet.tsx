@@ -9,6 +9,7 @@ import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../tokens/layout';
 import { pinnedTextScale } from '../tokens/typography';
+import { onDemand } from './onDemand';
 import { Overlay } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -33,7 +34,9 @@ interface SheetProps extends PanelProps {
   onClosed?: () => void;
 }
 
-export function Sheet({ visible, onClosed, ...panel }: SheetProps): ReactElement {
+export const Sheet = onDemand(MountedSheet, props => props.visible);
+
+function MountedSheet({ visible, onClosed, ...panel }: SheetProps): ReactElement {
   return (
     <Overlay
       visible={visible}

@@ -1,5 +1,5 @@
 import { limits } from '@hereabouts/contracts';
-import { Button, Card, Icon, ListRow, OnDemand, spacing, useRoom } from '@hereabouts/design';
+import { Button, Card, Icon, ListRow, spacing, useRoom } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,9 +40,7 @@ export function CatchUpPrompt(): ReactElement {
           />
         </Card>
       )}
-      <OnDemand wanted={visible}>
-        <CatchUpSheet backlog={backlog} visible={visible} onClose={() => setVisible(false)} />
-      </OnDemand>
+      <CatchUpSheet backlog={backlog} visible={visible} onClose={() => setVisible(false)} />
     </>
   );
 }

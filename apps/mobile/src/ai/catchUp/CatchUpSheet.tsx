@@ -1,4 +1,12 @@
-import { Banner, Button, EmptyState, Sheet, SkeletonRows, Text } from '@hereabouts/design';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  onDemand,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +30,9 @@ function notSummarised({ summary, messageCount, messagesLeftOut }: ShownCard): n
   return messagesLeftOut + (summary === null ? messageCount : 0);
 }
 
-export function CatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): ReactElement {
+export const CatchUpSheet = onDemand(MountedCatchUpSheet, props => props.visible);
+
+function MountedCatchUpSheet({ backlog, visible, onClose }: CatchUpSheetProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const navigation = useNavigation();
   const chat = useChat();

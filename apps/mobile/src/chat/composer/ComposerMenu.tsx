@@ -1,5 +1,5 @@
 import { allowsPhotos } from '@hereabouts/contracts';
-import { IconButton, OnDemand, spacing, Text } from '@hereabouts/design';
+import { IconButton, spacing, Text } from '@hereabouts/design';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,22 +37,20 @@ export const ComposerMenu = memo(function ComposerMenu(slot: SlotProps): ReactEl
         onPress={() => setOpen(true)}
         style={styles.button}
       />
-      <OnDemand wanted={open}>
-        <MenuSheet
-          visible={open}
-          title={t('composer.add')}
-          onClose={() => setOpen(false)}
-          onClosed={onClosed}
-        >
-          {allowsPhotos(conversation) && <PhotoSources onChoose={choose} />}
-          <Slot name="ComposerMenuItems" {...slot} />
-          {conversation.photosOff && (
-            <Text variant="secondary" tone="muted" style={styles.note}>
-              {t('errors:photos_off')}
-            </Text>
-          )}
-        </MenuSheet>
-      </OnDemand>
+      <MenuSheet
+        visible={open}
+        title={t('composer.add')}
+        onClose={() => setOpen(false)}
+        onClosed={onClosed}
+      >
+        {allowsPhotos(conversation) && <PhotoSources onChoose={choose} />}
+        <Slot name="ComposerMenuItems" {...slot} />
+        {conversation.photosOff && (
+          <Text variant="secondary" tone="muted" style={styles.note}>
+            {t('errors:photos_off')}
+          </Text>
+        )}
+      </MenuSheet>
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { OnDemand, spacing } from '@hereabouts/design';
+import { spacing } from '@hereabouts/design';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
@@ -62,9 +62,7 @@ const Rows = memo(function Rows({
         maintainVisibleContentPosition={FROM_THE_TOP}
         ListHeaderComponent={archived ? undefined : ListHeader}
       />
-      <OnDemand wanted={menuId}>
-        <ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} />
-      </OnDemand>
+      <ChatMenu conversation={sources.conversations[menuId]} onClose={() => setMenuId('')} />
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { Dialog, OnDemand, Text } from '@hereabouts/design';
+import { Dialog, Text } from '@hereabouts/design';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showError } from '../../core/feedback/toast';
@@ -33,19 +33,17 @@ export function LinkOpener({ children }: PropsWithChildren): ReactElement {
   return (
     <LinkContext value={actions}>
       {children}
-      <OnDemand wanted={asked}>
-        <Dialog
-          visible={asked !== ''}
-          title={t('link.title')}
-          body={t(mayImitate(site) ? 'link.imitation' : 'link.body')}
-          confirmLabel={t('link.open')}
-          cancelLabel={t('common:cancel')}
-          onConfirm={confirm}
-          onCancel={() => ask('')}
-        >
-          <Text variant="rowTitle">{site}</Text>
-        </Dialog>
-      </OnDemand>
+      <Dialog
+        visible={asked !== ''}
+        title={t('link.title')}
+        body={t(mayImitate(site) ? 'link.imitation' : 'link.body')}
+        confirmLabel={t('link.open')}
+        cancelLabel={t('common:cancel')}
+        onConfirm={confirm}
+        onCancel={() => ask('')}
+      >
+        <Text variant="rowTitle">{site}</Text>
+      </Dialog>
     </LinkContext>
   );
 }

@@ -7,7 +7,7 @@ import {
   messageEndpoints,
   type Message,
 } from '@hereabouts/contracts';
-import { spacing } from '@hereabouts/design';
+import { onDemand, spacing } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +38,9 @@ interface MessageMenuProps extends ComposerProps {
   onClose: () => void;
 }
 
-export function MessageMenu({ item, onClose, ...slot }: MessageMenuProps): ReactElement {
+export const MessageMenu = onDemand(MountedMessageMenu, props => props.item);
+
+function MountedMessageMenu({ item, onClose, ...slot }: MessageMenuProps): ReactElement {
   const { conversation, composer } = slot;
   const { t } = useTranslation(['chat', 'people', 'folds', 'everyday']);
   const { api, clock } = useServices();

@@ -1,5 +1,5 @@
 import { shownAsReadSeq } from '@hereabouts/contracts';
-import { EmptyState, OnDemand, SkeletonRows, ThemeProvider } from '@hereabouts/design';
+import { EmptyState, SkeletonRows, ThemeProvider } from '@hereabouts/design';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -125,14 +125,12 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
           />
         </ThemeProvider>
         {!!awaited.seq && <LoadingMessages side="earlier" />}
-        <OnDemand wanted={menuKey}>
-          <MessageMenu
-            conversation={conversation}
-            composer={composer}
-            item={menuRow?.kind === 'message' ? menuRow : null}
-            onClose={() => setMenuKey(undefined)}
-          />
-        </OnDemand>
+        <MessageMenu
+          conversation={conversation}
+          composer={composer}
+          item={menuRow?.kind === 'message' ? menuRow : null}
+          onClose={() => setMenuKey(undefined)}
+        />
       </LinkOpener>
     </RowContext>
   );

@@ -1,4 +1,4 @@
-import { OnDemand, Sheet } from '@hereabouts/design';
+import { Sheet } from '@hereabouts/design';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../core/ui/QueryState';
@@ -17,24 +17,22 @@ export function WaveProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <WaveAtContext value={setAddressee}>
       {children}
-      <OnDemand wanted={addressee}>
-        <Sheet
-          visible={addressee !== null}
-          title={t('steps.strangers.full', { name: addressee?.person.name ?? '' })}
-          subtitle={t('wave.as', { name: addressee?.me.name ?? '' })}
-          closeLabel={t('common:close')}
-          onClose={close}
-        >
-          {addressee && (
-            <QueryState compact query={status}>
-              {({ introduced, wavesOn }) => {
-                if (!introduced) return <Intro seenAs="pulse" />;
-                return wavesOn ? <WaveForm {...addressee} onSent={close} /> : <WavesOffBanner />;
-              }}
-            </QueryState>
-          )}
-        </Sheet>
-      </OnDemand>
+      <Sheet
+        visible={addressee !== null}
+        title={t('steps.strangers.full', { name: addressee?.person.name ?? '' })}
+        subtitle={t('wave.as', { name: addressee?.me.name ?? '' })}
+        closeLabel={t('common:close')}
+        onClose={close}
+      >
+        {addressee && (
+          <QueryState compact query={status}>
+            {({ introduced, wavesOn }) => {
+              if (!introduced) return <Intro seenAs="pulse" />;
+              return wavesOn ? <WaveForm {...addressee} onSent={close} /> : <WavesOffBanner />;
+            }}
+          </QueryState>
+        )}
+      </Sheet>
     </WaveAtContext>
   );
 }

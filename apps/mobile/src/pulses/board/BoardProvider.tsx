@@ -1,5 +1,4 @@
 import type { Tip } from '@hereabouts/contracts';
-import { OnDemand } from '@hereabouts/design';
 import {
   createContext,
   useMemo,
@@ -32,9 +31,7 @@ function PulseBoard({ children, ...slot }: PropsWithChildren<SlotProps>): ReactE
   return (
     <BoardContext value={board}>
       {children}
-      <OnDemand wanted={visible}>
-        <BoardSheet {...slot} visible={visible} onClose={() => setVisible(false)} />
-      </OnDemand>
+      <BoardSheet {...slot} visible={visible} onClose={() => setVisible(false)} />
     </BoardContext>
   );
 }

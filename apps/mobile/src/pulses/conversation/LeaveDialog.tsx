@@ -1,3 +1,4 @@
+import { onDemand } from '@hereabouts/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
@@ -10,7 +11,9 @@ interface LeaveDialogProps extends ConversationProps {
   onClose: () => void;
 }
 
-export function LeaveDialog({ conversation, visible, onClose }: LeaveDialogProps): ReactElement {
+export const LeaveDialog = onDemand(MountedLeaveDialog, props => props.visible);
+
+function MountedLeaveDialog({ conversation, visible, onClose }: LeaveDialogProps): ReactElement {
   const { t } = useTranslation('pulses');
   const leave = useLeave();
   const whileActive = conversation.role === 'admin' ? 'leave.bodyCreator' : 'leave.body';

@@ -1,4 +1,3 @@
-import { OnDemand } from '@hereabouts/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,9 +35,7 @@ export function PulseBanner(slot: SlotProps): ReactElement {
       {!isClosed(slot.conversation) && <BoardStrip conversation={slot.conversation} />}
       <ReportedMessages conversation={slot.conversation} />
       <TimeGained conversationId={slot.conversation.id} cause={lifetime.cause} />
-      <OnDemand wanted={timelineShown}>
-        <TimelineSheet {...slot} visible={timelineShown} onClose={() => setTimelineShown(false)} />
-      </OnDemand>
+      <TimelineSheet {...slot} visible={timelineShown} onClose={() => setTimelineShown(false)} />
     </View>
   );
 }

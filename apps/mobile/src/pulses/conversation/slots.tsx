@@ -1,4 +1,4 @@
-import { EmptyState, IconButton, OnDemand, useRoom } from '@hereabouts/design';
+import { EmptyState, IconButton, useRoom } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,13 +33,7 @@ export function LeaveButton({ conversation }: ConversationProps): ReactElement |
   return (
     <>
       <IconButton icon="exit-to-app" label={t('leave.action')} onPress={() => setAsking(true)} />
-      <OnDemand wanted={asking}>
-        <LeaveDialog
-          conversation={conversation}
-          visible={asking}
-          onClose={() => setAsking(false)}
-        />
-      </OnDemand>
+      <LeaveDialog conversation={conversation} visible={asking} onClose={() => setAsking(false)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { closeOverlays, OnDemand } from '@hereabouts/design';
+import { closeOverlays } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -50,13 +50,11 @@ export function PreviewProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OpenPulseContext value={open}>
       {children}
-      <OnDemand wanted={previewed}>
-        <PreviewSheet
-          previewed={previewed}
-          onJoined={() => previewed && enter(previewed)}
-          onClose={() => setPreviewed(null)}
-        />
-      </OnDemand>
+      <PreviewSheet
+        previewed={previewed}
+        onJoined={() => previewed && enter(previewed)}
+        onClose={() => setPreviewed(null)}
+      />
     </OpenPulseContext>
   );
 }

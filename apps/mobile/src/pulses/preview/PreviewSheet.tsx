@@ -1,5 +1,5 @@
 import type { NearbyPulse, Pulse, ReportTarget } from '@hereabouts/contracts';
-import { Banner, Button, IconButton, Sheet, spacing, Text } from '@hereabouts/design';
+import { Banner, Button, IconButton, onDemand, Sheet, spacing, Text } from '@hereabouts/design';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,9 @@ interface PreviewSheetProps {
   onClose: () => void;
 }
 
-export function PreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps): ReactElement {
+export const PreviewSheet = onDemand(MountedPreviewSheet, props => props.previewed);
+
+function MountedPreviewSheet({ previewed, onJoined, onClose }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation(['pulses', 'common']);
   const { id, listed } = previewed ?? {};
   const appearance = useAppearanceChoice(id);

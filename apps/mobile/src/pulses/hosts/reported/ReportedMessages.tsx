@@ -1,5 +1,5 @@
 import { messageEndpoints, type Message, type Person } from '@hereabouts/contracts';
-import { Banner, Button, OnDemand, Sheet, spacing, Text } from '@hereabouts/design';
+import { Banner, Button, Sheet, spacing, Text } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -45,31 +45,27 @@ export function ReportedMessages({ conversation }: ConversationProps): ReactElem
           style={styles.strip}
         />
       )}
-      <OnDemand wanted={reviewing}>
-        <Sheet
-          visible={reviewing && !unwanted}
-          title={t('review.title')}
-          subtitle={t('review.subtitle')}
-          closeLabel={t('common:close')}
-          onClose={() => setReviewing(false)}
-        >
-          {reported.map(message => (
-            <ReportedCard
-              key={message.id}
-              message={message}
-              onOpen={() => open(message)}
-              onRemoveAuthor={() => setUnwanted(message.sender)}
-            />
-          ))}
-        </Sheet>
-      </OnDemand>
-      <OnDemand wanted={unwanted}>
-        <RemoveParticipantDialog
-          conversation={conversation}
-          person={unwanted}
-          onClose={() => setUnwanted(null)}
-        />
-      </OnDemand>
+      <Sheet
+        visible={reviewing && !unwanted}
+        title={t('review.title')}
+        subtitle={t('review.subtitle')}
+        closeLabel={t('common:close')}
+        onClose={() => setReviewing(false)}
+      >
+        {reported.map(message => (
+          <ReportedCard
+            key={message.id}
+            message={message}
+            onOpen={() => open(message)}
+            onRemoveAuthor={() => setUnwanted(message.sender)}
+          />
+        ))}
+      </Sheet>
+      <RemoveParticipantDialog
+        conversation={conversation}
+        person={unwanted}
+        onClose={() => setUnwanted(null)}
+      />
     </>
   );
 }

@@ -80,20 +80,16 @@ export const ChatRow = memo(function ChatRow({
               label={t('everyday:arrange.markedUnread')}
             />
           )}
-          {mentionCount > 0 && (
-            <Badge
-              prefix="@"
-              count={mentionCount}
-              label={t('mentions.count', { count: mentionCount })}
-            />
-          )}
-          {unreadCount > 0 && (
-            <Badge
-              count={unreadCount}
-              tone={alertLevelOf(conversation) === 'all' ? 'accent' : 'muted'}
-              label={t('list.unread', { count: unreadCount })}
-            />
-          )}
+          <Badge
+            prefix="@"
+            count={mentionCount}
+            label={t('mentions.count', { count: mentionCount })}
+          />
+          <Badge
+            count={unreadCount}
+            tone={alertLevelOf(conversation) === 'all' ? 'accent' : 'muted'}
+            label={t('list.unread', { count: unreadCount })}
+          />
         </View>
       </View>
     </PressOrHold>

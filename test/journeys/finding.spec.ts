@@ -106,7 +106,7 @@ test('an invitation travels as a link and a card, and opens after sign-up, from 
     await press(cam, 'Continue');
     await expectText(cam, 'We are left of the mixer');
     await press(cam, 'Join');
-    await expectText(cam, '2 people · you are');
+    await expectText(cam, ' · 2 people');
 
     await press(cam, 'Pulse info');
     await press(cam, 'Invite people');

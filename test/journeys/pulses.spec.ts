@@ -48,7 +48,7 @@ test('two people talk live under aliases, and stay joined after moving away', as
   await ben.checkpoint('pulse-preview');
   await press(ben, 'Join');
 
-  await expectText(ana, `2 people · you are ${ana.member.me.pulseAlias}`);
+  await expectText(ana, `You are ${ana.member.me.pulseAlias} · 2 people`);
   await write(ana, 'About ten minutes from the flag');
   await expect(ana.page.getByRole('status', { name: 'Your message added 30 min' })).toBeVisible();
   await expectText(ben, 'About ten minutes from the flag');
@@ -72,7 +72,7 @@ test('two people talk live under aliases, and stay joined after moving away', as
   await expectText(ben, 'Leave this pulse?');
   await press(ben, 'Leave');
   await expectText(ben, 'No conversations yet');
-  await expectText(ana, '1 person · you are');
+  await expectText(ana, ' · 1 person');
 });
 
 test('the list refreshes on a move of 50 m and every 60 s, and is kept for offline', async ({

@@ -25,8 +25,8 @@ test('a host and a crowd are rid of a flooder and an impersonator', async ({ wor
   await ben.checkpoint('join-as');
   await ben.page.getByRole('radio', { name: 'Fresh alias' }).click();
   await press(ben, 'Join');
-  await expectText(ben, '6 people · you are');
-  await expect(ben.page.getByText(`you are ${ben.member.me.pulseAlias}`)).toBeHidden();
+  await expectText(ben, ' · 6 people');
+  await expect(ben.page.getByText(`You are ${ben.member.me.pulseAlias}`)).toBeHidden();
 
   await test.step('the flood stops at two copies, which the host sweeps away', async () => {
     await Promise.all(Array.from({ length: 150 }, () => flooder.socket.attempt(id, FLOOD)));

@@ -166,9 +166,8 @@ export const pulses = {
     resetSpoken: 'Your message set the countdown back to {{time}}',
   },
   conversation: {
-    subtitle: '{{people}} · you are {{name}}',
-    shortSubtitle: '{{people}} · as {{name}}',
-    narrowSubtitle: 'You are {{name}}',
+    // The alias comes first, since a narrow header cuts off the end.
+    subtitle: 'You are {{name}} · {{people}}',
     tookPart: '{{people}} took part',
     emptyTitle: 'Say the first thing',
     emptyBody: 'People nearby can find this pulse now. Each message keeps it going.',

@@ -1,23 +1,21 @@
-import { EmptyState, IconButton, useRoom } from '@hereabouts/design';
+import { EmptyState, IconButton } from '@hereabouts/design';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isClosed } from '../../chat/conversationFacts';
 import type { ConversationProps } from '../../chat/extension';
+import { personName } from '../../people/person';
 import { useInviteAction } from '../invitations/InvitationsProvider';
 import { LifeRing, PulseIcon } from '../life/LifeRing';
 import { lifetimeOf, useLife } from '../life/useLife';
 import { usePulseActivity } from '../queries';
 import { LeaveDialog } from './LeaveDialog';
-import { subtitleOf } from './subtitle';
 
 export function PulseSubtitle({ conversation }: ConversationProps): ReactNode {
-  const { width } = useRoom();
-  return isClosed(conversation) ? (
-    <TookPart conversation={conversation} />
-  ) : (
-    subtitleOf(conversation, width)
-  );
+  const { t } = useTranslation('pulses');
+  if (isClosed(conversation)) return <TookPart conversation={conversation} />;
+  const people = t('people', { count: conversation.participantCount });
+  return t('conversation.subtitle', { name: personName(conversation.me), people });
 }
 
 function TookPart({ conversation }: ConversationProps): string | null {

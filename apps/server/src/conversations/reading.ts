@@ -24,19 +24,13 @@ interface ReadReport {
   connectionId?: string;
 }
 
-interface Pending extends ReadReport {
-  resolve: () => void;
-  reject: (error: unknown) => void;
-}
-
 /** How far people have read. Every reader reports every message, so reports share their commits. */
 export class Reading {
-  private readonly lane = new Lane<Pending>({
+  private readonly lane = new Lane<ReadReport>({
     maxBatch: MAX_BATCH,
     gatherMs: GATHER_MS,
     keyOf: membershipKey,
     commit: (batch, lock) => this.settle(batch, lock),
-    fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
   });
   /** The furthest that each participant has been told that anyone else has read. */
   private told = new WeakMap<Roster, Map<string, number>>();
@@ -54,17 +48,16 @@ export class Reading {
 
   /** Resolves once the position is stored. Refuses anyone who is not a participant. */
   report(report: ReadReport): Promise<void> {
-    return new Promise((resolve, reject) => this.lane.push({ ...report, resolve, reject }));
+    return this.lane.push(report);
   }
 
-  private async settle(batch: Pending[], lock: LockClause): Promise<void> {
+  private async settle(batch: ReadReport[], lock: LockClause): Promise<(Refusal | undefined)[]> {
     const { db, clock } = this.platform;
     const memberships = await membershipsByKey(db.expressManager, batch, clock.now());
     await this.advance(batch, memberships, lock);
-    for (const pending of batch) {
-      if (memberships.has(membershipKey(pending))) pending.resolve();
-      else pending.reject(new Refusal('not_found'));
-    }
+    return batch.map(report =>
+      memberships.has(membershipKey(report)) ? undefined : new Refusal('not_found')
+    );
   }
 
   private async advance(

@@ -1,7 +1,7 @@
 import { limits, type ServerEvent } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
 import { Lane } from '../platform/lane';
-import { found } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import type { Delivery } from '../realtime/delivery';
 import type { Platform } from '../service/platform';
 import type { Roster } from './roster';
@@ -15,11 +15,6 @@ const MAX_BATCH = 512;
 /** Short, since a typist's next message waits behind their typing. */
 const GATHER_MS = 30;
 
-interface Typist extends MembershipId {
-  resolve: (membership: Membership | undefined) => void;
-  reject: (error: unknown) => void;
-}
-
 interface CrowdTyping {
   lastTypedAt: Map<string, number>;
   announcedAt: number;
@@ -32,16 +27,16 @@ function unlessSkimmed(conversationId: string): Pick<Delivery, 'skimming'> {
 /** Tells a conversation who is typing in it. */
 export class Typing {
   private readonly crowds = new LRUCache<string, CrowdTyping>({ max: MAX_CROWDS });
-  private readonly typists = new Lane<Typist>({
+  private readonly typists = new Lane<MembershipId, Membership>({
     maxBatch: MAX_BATCH,
     gatherMs: GATHER_MS,
-    keyOf: membershipKey,
     commit: async batch => {
       const { db, clock } = this.platform;
       const memberships = await membershipsByKey(db.expressManager, batch, clock.now());
-      for (const typist of batch) typist.resolve(memberships.get(membershipKey(typist)));
+      return batch.map(
+        typist => memberships.get(membershipKey(typist)) ?? new Refusal('not_found')
+      );
     },
-    fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
   });
 
   constructor(
@@ -50,12 +45,8 @@ export class Typing {
   ) {}
 
   /** Refuses anyone who is not a participant. Typists who come together share one query. */
-  async membershipOf(userId: string, conversationId: string): Promise<Membership> {
-    return found(
-      await new Promise<Membership | undefined>((resolve, reject) =>
-        this.typists.push({ userId, conversationId, resolve, reject })
-      )
-    );
+  membershipOf(userId: string, conversationId: string): Promise<Membership> {
+    return this.typists.push({ userId, conversationId });
   }
 
   async announce(membership: Membership): Promise<void> {

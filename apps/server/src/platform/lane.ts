@@ -9,22 +9,34 @@ export class RowsBusy extends Error {
   }
 }
 
-interface LaneWork<Item> {
+/** The outcome of an item that a `commit` went on without, because its row was busy. */
+export const BUSY = Symbol('busy');
+
+/** An error refuses its item alone. */
+export type Outcome<Answer> = Answer | Error | typeof BUSY;
+
+interface LaneWork<Item, Answer> {
   maxBatch: number;
   /** For work that is in no hurry: while items keep coming, the time for which a batch gathers. */
   gatherMs?: number;
-  /** Names the row that an item needs locked. Items with the same key keep their order. */
-  keyOf(item: Item): string;
+  /** Names the row that an item needs locked, if any. Items with the same key keep their order. */
+  keyOf?(item: Item): string;
   /**
-   * Locks the batch's rows with `lock`, stores it and answers its items. If some rows are busy, it
-   * either throws `RowsBusy`, or goes on without their items and gives those back.
+   * Locks the batch's rows with `lock`, stores it, and gives an outcome for each item, in their
+   * order. Whatever it throws, apart from `RowsBusy`, refuses them all.
    */
-  commit(batch: Item[], lock: LockClause): Promise<Item[]> | Promise<void>;
-  fail(batch: Item[], error: unknown): void;
+  commit(batch: Item[], lock: LockClause): Promise<Outcome<Answer>[]>;
 }
 
-interface Leftover<Item> {
-  unanswered: Item[];
+interface Waiting<Item, Answer> {
+  item: Item;
+  key: string;
+  resolve: (answer: Answer) => void;
+  reject: (error: unknown) => void;
+}
+
+interface Leftover<Entry> {
+  unanswered: Entry[];
   busyKeys: string[];
 }
 
@@ -34,23 +46,25 @@ const RETRY_MS = 10;
  * Commits what has gathered, one batch at a time. A lone item waits for nothing.
  * A batch never waits for a lock either: items whose row is busy are set aside, and the rest go on.
  */
-export class Lane<Item> {
-  private queue: Item[] = [];
-  private readonly aside = new Map<string, Item[]>();
+export class Lane<Item, Answer = undefined> {
+  private queue: Waiting<Item, Answer>[] = [];
+  private readonly aside = new Map<string, Waiting<Item, Answer>[]>();
   private readonly detours = new Set<Promise<void>>();
   private draining: Promise<void> | undefined;
   private isWaitingForLock = false;
 
-  constructor(private readonly work: LaneWork<Item>) {}
+  constructor(private readonly work: LaneWork<Item, Answer>) {}
 
   /** How many items would go before a new one with this key. */
   countAhead(key: string): number {
     return this.queue.length + (this.aside.get(key)?.length ?? 0);
   }
 
-  push(item: Item): void {
-    this.queue.push(item);
-    this.draining ??= this.drain();
+  push(item: Item): Promise<Answer> {
+    return new Promise((resolve, reject) => {
+      this.queue.push({ item, key: this.work.keyOf?.(item) ?? '', resolve, reject });
+      this.draining ??= this.drain();
+    });
   }
 
   async idle(): Promise<void> {
@@ -70,7 +84,7 @@ export class Lane<Item> {
         if (gatherMs && keepsComing && this.queue.length < maxBatch) await sleep(gatherMs);
         continue;
       }
-      const busy = new Map(busyKeys.map(key => [key, [] as Item[]]));
+      const busy = new Map(busyKeys.map(key => [key, [] as typeof batch]));
       for (const [key, items] of busy) this.aside.set(key, items);
       this.queue = this.setAside(unanswered).concat(this.queue);
       for (const [key, items] of busy) {
@@ -82,9 +96,9 @@ export class Lane<Item> {
   }
 
   /** Moves items behind the earlier ones of their key that are aside, and returns the others. */
-  private setAside(items: Item[]): Item[] {
-    const others: Item[] = [];
-    for (const item of items) (this.aside.get(this.work.keyOf(item)) ?? others).push(item);
+  private setAside(items: Waiting<Item, Answer>[]): Waiting<Item, Answer>[] {
+    const others: typeof items = [];
+    for (const item of items) (this.aside.get(item.key) ?? others).push(item);
     return others;
   }
 
@@ -92,7 +106,7 @@ export class Lane<Item> {
    * A row in great demand is never free, so it has to be waited for. Waiting takes a connection, so
    * only one key does it at a time, and the others try again shortly.
    */
-  private async detour(key: string, items: Item[]): Promise<void> {
+  private async detour(key: string, items: Waiting<Item, Answer>[]): Promise<void> {
     if (this.isWaitingForLock) {
       await sleep(RETRY_MS);
     } else {
@@ -106,14 +120,24 @@ export class Lane<Item> {
     this.draining ??= this.drain();
   }
 
-  private async attempt(batch: Item[], lock: LockClause): Promise<Leftover<Item>> {
-    let unanswered: Item[] = [];
+  private async attempt(
+    batch: Waiting<Item, Answer>[],
+    lock: LockClause
+  ): Promise<Leftover<Waiting<Item, Answer>>> {
+    const unanswered: typeof batch = [];
     try {
-      if (batch.length > 0) unanswered = (await this.work.commit(batch, lock)) ?? [];
+      const items = batch.map(({ item }) => item);
+      const outcomes = items.length > 0 ? await this.work.commit(items, lock) : [];
+      batch.forEach((waiting, index) => {
+        const outcome = outcomes[index];
+        if (outcome === BUSY) unanswered.push(waiting);
+        else if (outcome instanceof Error) waiting.reject(outcome);
+        else waiting.resolve(outcome as Answer);
+      });
     } catch (error) {
       if (error instanceof RowsBusy) return { unanswered: batch, busyKeys: error.keys };
-      this.work.fail(batch, error);
+      for (const { reject } of batch) reject(error);
     }
-    return { unanswered, busyKeys: unanswered.map(item => this.work.keyOf(item)) };
+    return { unanswered, busyKeys: unanswered.map(({ key }) => key) };
   }
 }

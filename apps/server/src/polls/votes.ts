@@ -6,7 +6,6 @@ import {
 } from '@hereabouts/contracts';
 import { canSee, isGone, writeRefusal, type Rosters } from '../conversations';
 import type { Tx } from '../db/database';
-import { asRefusal } from '../platform/log';
 import { Lane, type LockClause } from '../platform/lane';
 import type { Platform } from '../service/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -19,26 +18,18 @@ const MAX_BATCH = 500;
 
 type Vote = Omit<ClientEventOf<'poll.vote'>, 'type'> & { userId: string };
 
-interface Waiting extends Vote {
-  answer: (refusal: ErrorCode | undefined) => void;
-}
-
 interface Accepted extends Vote {
   poll: LockedPoll;
 }
 
 /** Votes that arrive while a commit is running share the next one, as sends do. */
 export class Votes {
-  private readonly lane = new Lane<Waiting>({
+  private readonly lane = new Lane<Vote>({
     maxBatch: MAX_BATCH,
     keyOf: vote => vote.pollId,
     commit: async (batch, lock) => {
       const refusals = await this.platform.db.transact(tx => this.count(tx, batch, lock));
-      for (const vote of batch) vote.answer(refusals.get(vote));
-    },
-    fail: (batch, error) => {
-      const { code } = asRefusal(error, this.platform.log, 'poll.vote');
-      for (const vote of batch) vote.answer(code);
+      return batch.map(vote => refusals.get(vote));
     },
   });
 
@@ -49,11 +40,8 @@ export class Votes {
   ) {}
 
   /** A socket's next event waits for this, so the lane holds at most one vote per connection. */
-  async cast(vote: Vote): Promise<void> {
-    const refusal = await new Promise<ErrorCode | undefined>(answer => {
-      this.lane.push({ ...vote, answer });
-    });
-    if (refusal) throw new Refusal(refusal);
+  cast(vote: Vote): Promise<void> {
+    return this.lane.push(vote);
   }
 
   idle(): Promise<void> {
@@ -61,7 +49,7 @@ export class Votes {
   }
 
   /** Returns the refusals: a bad vote fails alone. */
-  private async count(tx: Tx, votes: Vote[], lock: LockClause): Promise<Map<Vote, ErrorCode>> {
+  private async count(tx: Tx, votes: Vote[], lock: LockClause): Promise<Map<Vote, Refusal>> {
     const locked = await lockPolls(
       tx,
       this.rosters,
@@ -70,11 +58,11 @@ export class Votes {
     );
     const polls = new Map(locked.map(poll => [poll.id, poll]));
     const now = this.platform.clock.now();
-    const refusals = new Map<Vote, ErrorCode>();
+    const refusals = new Map<Vote, Refusal>();
     const accepted: Accepted[] = [];
     for (const vote of votes) {
       const verdict = judge(vote, polls.get(vote.pollId), now);
-      if (typeof verdict === 'string') refusals.set(vote, verdict);
+      if (typeof verdict === 'string') refusals.set(vote, new Refusal(verdict));
       else accepted.push(verdict);
     }
     if (accepted.length === 0) return refusals;

@@ -21,12 +21,6 @@ interface FollowedPulse {
   heardFromRound: number;
 }
 
-interface Lookup {
-  userId: string;
-  resolve: () => void;
-  reject: (error: unknown) => void;
-}
-
 /**
  * Has the bus bring this process the pulses of the members connected to it, and no others. Who may
  * see an event is still decided by the roster.
@@ -35,14 +29,12 @@ export class Following {
   private readonly members = new Map<string, Member>();
   private readonly pulses = new Map<string, FollowedPulse>();
   private round = 0;
-  private readonly lookups = new Lane<Lookup>({
+  private readonly lookups = new Lane<string>({
     maxBatch: MAX_BATCH,
-    keyOf: ({ userId }) => userId,
-    commit: async batch => {
-      await this.followPulsesOf(batch.map(({ userId }) => userId));
-      for (const { resolve } of batch) resolve();
+    commit: async userIds => {
+      await this.followPulsesOf(userIds);
+      return userIds.map(() => undefined);
     },
-    fail: (batch, error) => batch.forEach(({ reject }) => reject(error)),
   });
 
   constructor(
@@ -55,7 +47,7 @@ export class Following {
     const member = this.members.get(userId) ?? { sockets: 0, pulseIds: [] };
     this.members.set(userId, member);
     member.sockets++;
-    return this.lookUp(userId);
+    return this.lookups.push(userId);
   }
 
   release(userId: string): void {
@@ -69,7 +61,7 @@ export class Following {
   async review(userId: string, round = this.round): Promise<void> {
     if (!this.members.has(userId)) return;
     try {
-      await this.lookUp(userId);
+      await this.lookups.push(userId);
     } catch (error) {
       logFailure(error, this.platform.log, 'following');
       return void setTimeout(() => void this.review(userId, round), SECOND_MS).unref();
@@ -89,10 +81,6 @@ export class Following {
       userIds ?? [...(this.pulses.get(conversationId)?.userIds ?? [])],
       { type: 'conversation.changed', conversationId }
     );
-  }
-
-  private lookUp(userId: string): Promise<void> {
-    return new Promise((resolve, reject) => this.lookups.push({ userId, resolve, reject }));
   }
 
   private async followPulsesOf(userIds: string[]): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ClientEventOf, ServerEventOf } from '@hereabouts/contracts';
 import { isDuplicateKey } from '../../db/database';
-import { Lane, type LockClause } from '../../platform/lane';
+import { BUSY, Lane, type LockClause, type Outcome } from '../../platform/lane';
 import { asRefusal } from '../../platform/log';
 import type { Platform } from '../../service/platform';
 import { found, Refusal } from '../../platform/refusal';
@@ -13,15 +13,6 @@ const LANES = 2;
 const MAX_BATCH = 256;
 /** Past this many sends waiting in a lane, new ones are told to come back. */
 const MAX_WAITING = 20_000;
-
-interface Pending {
-  newMessage: NewMessage;
-  connection: Connection;
-}
-
-function conversationOf({ newMessage }: Pending): string {
-  return newMessage.conversationId;
-}
 
 function statusOf(clientId: string, outcome: Sent | Refusal): ServerEventOf<'message.status'> {
   if (outcome instanceof Refusal) {
@@ -39,12 +30,6 @@ function statusOf(clientId: string, outcome: Sent | Refusal): ServerEventOf<'mes
   };
 }
 
-function answer(batch: Pending[], outcomes: (Sent | Refusal)[]): void {
-  batch.forEach(({ newMessage, connection }, index) => {
-    connection.send(statusOf(newMessage.clientId, found(outcomes[index])));
-  });
-}
-
 /**
  * Sends that arrive while a commit is running share the next one, and are acked after it. A
  * conversation always uses the same lane, which keeps its order.
@@ -53,17 +38,10 @@ export class SendQueue {
   private readonly lanes = Array.from(
     { length: LANES },
     () =>
-      new Lane<Pending>({
+      new Lane<NewMessage, Sent>({
         maxBatch: MAX_BATCH,
-        keyOf: conversationOf,
+        keyOf: ({ conversationId }) => conversationId,
         commit: (batch, lock) => this.commit(batch, lock),
-        fail: (batch, error) => {
-          const refusal = asRefusal(error, this.platform.log, 'message.send');
-          answer(
-            batch,
-            batch.map(() => refusal)
-          );
-        },
       })
   );
 
@@ -77,9 +55,9 @@ export class SendQueue {
     const lane = found(this.lanes[parseInt(conversationId.slice(-2), 16) % LANES]);
     if (lane.countAhead(conversationId) >= MAX_WAITING) throw new Refusal('unavailable');
     const { userId: senderId, id: connectionId } = connection;
-    lane.push({
-      connection,
-      newMessage: {
+    const answer = (outcome: Sent | Refusal): void => connection.send(statusOf(clientId, outcome));
+    lane
+      .push({
         type: 'text',
         conversationId,
         senderId,
@@ -90,8 +68,8 @@ export class SendQueue {
         mentions,
         writtenAs,
         connectionId,
-      },
-    });
+      })
+      .then(answer, answer);
   }
 
   async idle(): Promise<void> {
@@ -99,30 +77,27 @@ export class SendQueue {
   }
 
   /**
-   * Gives back the sends whose conversation was busy. With several processes most large batches hold
-   * one, so starting again without it would mostly meet another.
+   * Goes on without the sends whose conversation is busy. With several processes most large batches
+   * hold one, so starting again without it would mostly meet another.
    */
-  private async commit(batch: Pending[], lock: LockClause): Promise<Pending[]> {
-    const appendOf = (sends: Pending[]): ReturnType<Appender['append']> =>
-      this.appender.append(
-        sends.map(({ newMessage }) => newMessage),
-        lock
-      );
-    const whole = appendOf(batch);
+  private async commit(batch: NewMessage[], lock: LockClause): Promise<Outcome<Sent>[]> {
+    const { db, log } = this.platform;
+    const whole = this.appender.append(batch, lock);
     let busy = new Set<string>();
-    const isFree = (send: Pending): boolean => !busy.has(conversationOf(send));
+    const isFree = ({ conversationId }: NewMessage): boolean => !busy.has(conversationId);
     const decide: typeof whole.decide = async (tx, rows) => {
-      busy = await skippedAmong(tx, batch.map(conversationOf), rows[0]);
-      return (busy.size > 0 ? appendOf(batch.filter(isFree)) : whole).decide(tx, rows);
+      const ids = batch.map(({ conversationId }) => conversationId);
+      busy = await skippedAmong(tx, ids, rows[0]);
+      const free = busy.size > 0 ? this.appender.append(batch.filter(isFree), lock) : whole;
+      return free.decide(tx, rows);
     };
     try {
-      const outcomes = await this.platform.db.transactExpress({ ...whole, decide });
-      answer(batch.filter(isFree), outcomes);
-      return batch.filter(send => !isFree(send));
+      const outcomes = (await db.transactExpress({ ...whole, decide })).values();
+      return batch.map(send => (isFree(send) ? found(outcomes.next().value) : BUSY));
     } catch (error) {
       // One clientId was sent to two conversations at once. The next try sees the row.
       if (isDuplicateKey(error, 'messages_clientId')) return this.commit(batch, lock);
-      throw error;
+      throw asRefusal(error, log, 'message.send');
     }
   }
 }

@@ -1,18 +1,16 @@
 import { kindPolicies, type ConversationKind } from '@hereabouts/contracts';
 import { In, type EntityManager } from 'typeorm';
 import { Contact, type User } from '../people/entities';
+import { sharedRowsOfMember } from '../platform/sharedRead';
 import type { BlockRow } from './entities';
 
 export type BlockEdge = Pick<BlockRow, 'blockerId' | 'blockedId' | 'kind'>;
 
 /** The blocks that a member has made, and those made against them. */
-export function blocksAround(manager: EntityManager, userId: string): Promise<BlockEdge[]> {
-  return manager.query(
-    `SELECT blockerId, blockedId, kind FROM blocks WHERE blockerId = ?
-     UNION ALL SELECT blockerId, blockedId, kind FROM blocks WHERE blockedId = ?`,
-    [userId, userId]
-  );
-}
+export const blocksAround = sharedRowsOfMember<BlockEdge>(
+  `SELECT blockerId AS userId, blockerId, blockedId, kind FROM blocks WHERE blockerId IN (?)
+   UNION ALL SELECT blockedId, blockerId, blockedId, kind FROM blocks WHERE blockedId IN (?)`
+);
 
 export function otherSide(block: BlockEdge, userId: string): string {
   return block.blockerId === userId ? block.blockedId : block.blockerId;

@@ -3,6 +3,7 @@ import type { Blocks } from '../blocks/blocks';
 import type { Conversations } from '../conversations';
 import type { AccountHooks } from '../people/accountHooks';
 import { deleteDue } from '../platform/deleteDue';
+import { sharedRowsOfMember } from '../platform/sharedRead';
 import type { Platform } from '../service/platform';
 import { Calls } from './calls';
 import { Call, type CallLine } from './entities';
@@ -11,6 +12,10 @@ import { Lines } from './lines';
 import { CallNews } from './news';
 
 const DUE_BATCH = 100;
+
+const linesOf = sharedRowsOfMember<Pick<CallLine, 'callId' | 'sessionId'>>(
+  'SELECT userId, callId, sessionId FROM call_lines WHERE userId IN (?)'
+);
 
 export function installCalls(
   platform: Platform,
@@ -34,10 +39,7 @@ export function installCalls(
   sockets.on('call.signal', (event, device) => lines.relay(event, device));
 
   sockets.opened.add(async device => {
-    const [line] = await db.manager.query<Pick<CallLine, 'callId' | 'sessionId'>[]>(
-      'SELECT callId, sessionId FROM call_lines WHERE userId = ?',
-      [device.userId]
-    );
+    const [line] = await linesOf(db.manager, device.userId);
     if (line?.sessionId === null) await db.transact(tx => calls.resume(tx, line, device));
     if (line?.sessionId === device.sessionId) {
       sockets.send(

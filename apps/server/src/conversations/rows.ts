@@ -3,16 +3,17 @@ import type { Tx } from '../db/database';
 import type { Statement } from '../db/transaction';
 import type { LockClause } from '../platform/lane';
 import { found } from '../platform/refusal';
+import { sharedRead, sharedRowsOfMember } from '../platform/sharedRead';
 import type { ConversationRow, ParticipantRow } from './entities';
 import { isGone } from './life';
 
 /** A conversation, with one participant's place in it. */
 export type Membership = ConversationRow & ParticipantRow;
 
-const SELECT_ALL_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
+const SELECT_MEMBERSHIPS = `SELECT c.*, p.* FROM participants p
   JOIN conversations c ON c.id = p.conversationId WHERE p.leftAt IS NULL`;
 
-export const SELECT_MEMBERSHIPS = `${SELECT_ALL_MEMBERSHIPS} AND p.userId = ?`;
+const membershipsOf = sharedRowsOfMember<Membership>(`${SELECT_MEMBERSHIPS} AND p.userId IN (?)`);
 
 /** In those of the conversations that the member is in. */
 export async function findMemberships(
@@ -22,7 +23,7 @@ export async function findMemberships(
   now: number
 ): Promise<Membership[]> {
   if (conversationIds.length === 0) return [];
-  const sql = `${SELECT_MEMBERSHIPS} AND p.conversationId IN (?)`;
+  const sql = `${SELECT_MEMBERSHIPS} AND p.userId = ? AND p.conversationId IN (?)`;
   const memberships = await manager.query<Membership[]>(sql, [userId, conversationIds]);
   return memberships.filter(membership => !isGone(membership, now));
 }
@@ -41,15 +42,26 @@ export function whereMemberships(ids: MembershipId[]): Statement {
   ];
 }
 
+/** Those that exist, also of conversations that are gone. */
+async function readMemberships(
+  manager: EntityManager,
+  ids: MembershipId[]
+): Promise<(id: MembershipId) => Membership | undefined> {
+  const [where, values] = whereMemberships(ids);
+  const rows = await manager.query<Membership[]>(`${SELECT_MEMBERSHIPS} AND (${where})`, values);
+  const byKey = new Map(rows.map(row => [membershipKey(row), row]));
+  return id => byKey.get(membershipKey(id));
+}
+
+const membershipAt = sharedRead(readMemberships);
+
 /** Those of many members' that exist, by `membershipKey`. */
 export async function membershipsByKey(
   manager: EntityManager,
   ids: MembershipId[],
   now: number
 ): Promise<Map<string, Membership>> {
-  const [where, values] = whereMemberships(ids);
-  const sql = `${SELECT_ALL_MEMBERSHIPS} AND (${where})`;
-  const memberships = await manager.query<Membership[]>(sql, values);
+  const memberships = ids.map(await readMemberships(manager, ids)).filter(row => !!row);
   const present = memberships.filter(membership => !isGone(membership, now));
   return new Map(present.map(membership => [membershipKey(membership), membership]));
 }
@@ -59,7 +71,7 @@ export async function allMemberships(
   userId: string,
   now: number
 ): Promise<Membership[]> {
-  const memberships = await manager.query<Membership[]>(SELECT_MEMBERSHIPS, [userId]);
+  const memberships = await membershipsOf(manager, userId);
   return memberships.filter(membership => !isGone(membership, now));
 }
 
@@ -70,7 +82,8 @@ export async function requireMembership(
   conversationId: string,
   now: number
 ): Promise<Membership> {
-  return found((await findMemberships(manager, userId, [conversationId], now))[0]);
+  const membership = await membershipAt(manager, { conversationId, userId });
+  return found(membership && !isGone(membership, now) ? membership : undefined);
 }
 
 /** Locks in id order, so that two transactions cannot each wait for the other. */

@@ -1,5 +1,10 @@
 import type { EntityManager } from 'typeorm';
 import { Refusal } from '../platform/refusal';
+import { sharedRowsOfMember } from '../platform/sharedRead';
+
+const sharingOf = sharedRowsOfMember<{ locationSharing: number }>(
+  'SELECT id AS userId, locationSharing FROM users WHERE id IN (?)'
+);
 
 export function requireLocationSharing(
   user: { locationSharing: boolean | number } | undefined
@@ -12,9 +17,6 @@ export async function requireLocationSharingOf(
   manager: EntityManager,
   userId: string
 ): Promise<void> {
-  const [user] = await manager.query<{ locationSharing: number }[]>(
-    'SELECT locationSharing FROM users WHERE id = ?',
-    [userId]
-  );
+  const [user] = await sharingOf(manager, userId);
   requireLocationSharing(user);
 }

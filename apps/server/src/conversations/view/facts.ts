@@ -1,5 +1,6 @@
 import { renameMentions } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
+import { sharedRead } from '../../platform/sharedRead';
 import { detailsOf } from '../content';
 import type { MessageRow, Reaction } from '../entities';
 import type { MessageFacts, ReactionTally } from './messageView';
@@ -8,16 +9,21 @@ import type { Viewer } from './visibility';
 
 type Address = [conversationId: string, seq: number];
 
-async function readMessages(
-  manager: EntityManager,
-  addresses: Address[]
-): Promise<Map<string, MessageRow>> {
-  if (addresses.length === 0) return new Map();
+const readAddressed = sharedRead(async (manager, groups: Address[][]) => {
   const rows = await manager.query<MessageRow[]>(
     'SELECT * FROM messages WHERE (conversationId, seq) IN (?)',
-    [addresses]
+    [groups.flat()]
   );
-  return new Map(rows.map(row => [addressKey(row.conversationId, row.seq), row]));
+  const byAddress = new Map(rows.map(row => [addressKey(row.conversationId, row.seq), row]));
+  return addresses => addresses.flatMap(address => byAddress.get(addressKey(...address)) ?? []);
+});
+
+/** Those that exist, whoever may see them. */
+export async function messagesAt(
+  manager: EntityManager,
+  addresses: Address[]
+): Promise<MessageRow[]> {
+  return addresses.length === 0 ? [] : readAddressed(manager, addresses);
 }
 
 /** MySQL counts a crowd's reactions, and names only the viewers and those hidden from them. */
@@ -83,16 +89,17 @@ export async function loadFacts(
   rows: MessageRow[],
   viewers?: Viewer[]
 ): Promise<MessageFacts[]> {
-  const quotes = await readMessages(
+  const quotedRows = await messagesAt(
     manager,
     rows.flatMap((row): Address[] => (row.replyToSeq ? [[row.conversationId, row.replyToSeq]] : []))
   );
+  const quotes = new Map(quotedRows.map(row => [addressKey(row.conversationId, row.seq), row]));
   const reactions = await readTallies(
     manager,
     rows.filter(row => row.hasReactions).map(row => [row.conversationId, row.seq]),
     viewers
   );
-  const personOf = await loadPeople(manager, rows.concat(...quotes.values()).flatMap(peopleIn));
+  const personOf = await loadPeople(manager, rows.concat(quotedRows).flatMap(peopleIn));
 
   return rows.map(row => {
     const quoted = quotes.get(addressKey(row.conversationId, row.replyToSeq));

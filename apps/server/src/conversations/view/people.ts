@@ -1,6 +1,7 @@
 import type { Person } from '@hereabouts/contracts';
 import type { EntityManager } from 'typeorm';
 import { personIn, type Appearance } from '../../blocks/appearance';
+import { sharedRead } from '../../platform/sharedRead';
 
 /** Somebody in a conversation. Without a persona the two ids are the same. */
 export interface PersonRef {
@@ -29,27 +30,31 @@ export function toPerson(row: PersonColumns): Person {
   return person;
 }
 
+const readPeople = sharedRead(async (manager, groups: PersonRef[][]) => {
+  // The empty id keeps each list valid SQL.
+  const accountIds = new Set(['']);
+  const personaIds = new Set(['']);
+  for (const refs of groups) {
+    for (const { personId, userId } of refs)
+      (personId === userId ? accountIds : personaIds).add(personId);
+  }
+  const rows = await manager.query<PersonColumns[]>(
+    `SELECT g.id AS personId, g.userId, u.displayName, u.avatarId, g.kind, g.alias, g.number, g.host
+     FROM personas g JOIN users u ON u.id = g.userId WHERE g.id IN (?)
+     UNION ALL SELECT id, id, displayName, avatarId, NULL, NULL, NULL, NULL
+     FROM users WHERE id IN (?)`,
+    [[...personaIds], [...accountIds]]
+  );
+  const people = new Map(rows.map(row => [row.personId, toPerson(row)]));
+  return () => people;
+});
+
 /** Reads everyone in one query, and returns a look-up by `personId`. */
 export async function loadPeople(
   manager: EntityManager,
   refs: PersonRef[]
 ): Promise<(personId: string) => Person> {
-  // The empty id keeps each list valid SQL.
-  const accountIds = new Set(['']);
-  const personaIds = new Set(['']);
-  for (const ref of refs) (ref.personId === ref.userId ? accountIds : personaIds).add(ref.personId);
-
-  const rows =
-    refs.length === 0
-      ? []
-      : await manager.query<PersonColumns[]>(
-          `SELECT g.id AS personId, g.userId, u.displayName, u.avatarId, g.kind, g.alias, g.number, g.host
-           FROM personas g JOIN users u ON u.id = g.userId WHERE g.id IN (?)
-           UNION ALL SELECT id, id, displayName, avatarId, NULL, NULL, NULL, NULL
-           FROM users WHERE id IN (?)`,
-          [[...personaIds], [...accountIds]]
-        );
-  const people = new Map(rows.map(row => [row.personId, toPerson(row)]));
+  const people = refs.length > 0 ? await readPeople(manager, refs) : undefined;
   // A persona is missing only if its conversation was purged since the caller read it.
-  return id => people.get(id) ?? { id, name: '', kind: 'deleted' };
+  return id => people?.get(id) ?? { id, name: '', kind: 'deleted' };
 }

@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
 import type { Bus } from '../../bus/bus';
 import { found } from '../../platform/refusal';
-import { isGone, lifetimeOf } from '../life';
-import { SELECT_MEMBERSHIPS, type Membership } from '../rows';
+import { lifetimeOf } from '../life';
+import { allMemberships, type Membership } from '../rows';
 import { epochOf } from './history';
 import { readPreviews, type Previews } from './previews';
 
@@ -23,9 +23,8 @@ export class ConversationLists {
   }
 
   async of(manager: EntityManager, userId: string, now: number): Promise<Conversation[]> {
-    const sql = `${SELECT_MEMBERSHIPS} AND (p.listed OR c.lastSeq > 0)`;
-    const memberships = await manager.query<Membership[]>(sql, [userId]);
-    const present = memberships.filter(membership => !isGone(membership, now));
+    const memberships = await allMemberships(manager, userId, now);
+    const present = memberships.filter(({ listed, lastSeq }) => listed || lastSeq > 0);
     const previews = await readPreviews(manager, userId, present, this.byMember.get(userId));
     this.byMember.set(userId, previews);
     return present.map(membership => summarise(membership, previews, now)).sort(latestFirst);

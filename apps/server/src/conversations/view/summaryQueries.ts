@@ -3,6 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { Statement } from '../../db/transaction';
 import type { MessageRow, ParticipantRow } from '../entities';
 import type { Membership } from '../rows';
+import { messagesAt } from './facts';
 import { canSee, IS_UNFOLDED, visibleWhere, type Viewer } from './visibility';
 
 type Entry = Membership & Viewer;
@@ -34,10 +35,9 @@ export class SummaryQueries {
   async lastMessages(entries: Entry[]): Promise<Map<string, MessageRow>> {
     const active = entries.filter(entry => entry.lastSeq > entry.afterSeq);
     const newest = byConversation(
-      await this.select<MessageRow>(
-        active,
-        'SELECT * FROM messages WHERE (conversationId, seq) IN (?)',
-        [active.map(entry => [entry.id, entry.lastSeq])]
+      await messagesAt(
+        this.manager,
+        active.map(entry => [entry.id, entry.lastSeq])
       )
     );
     const behindHidden = active.flatMap(entry => {

@@ -83,8 +83,8 @@ export interface App extends Service {
   platform: Platform;
 }
 
-export function connectDatabase(url: string, poolSize?: number): Promise<Database> {
-  const entities = [
+export function connectDatabase(url: string): Promise<Database> {
+  return Database.connect(url, [
     QuotaUsage,
     ...peopleEntities,
     ...authEntities,
@@ -98,8 +98,7 @@ export function connectDatabase(url: string, poolSize?: number): Promise<Databas
     ...callEntities,
     ...moderationEntities,
     TermsAcceptance,
-  ];
-  return Database.connect(url, entities, poolSize);
+  ]);
 }
 
 export function createApp(dependencies: AppDependencies): App {

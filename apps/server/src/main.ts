@@ -5,7 +5,6 @@ import { createApp } from './app';
 import { kannelSender } from './auth/kannelSender';
 import { coturnPolicy } from './calls/ice';
 import { LocalBus } from './bus/bus';
-import { LONE_POOL_SIZE } from './db/database';
 import { openStore } from './photos/stores/openStore';
 import { systemClock } from './platform/clock';
 import { createLogger } from './platform/log';
@@ -33,8 +32,7 @@ await runEntry(async () => {
 
   if (!config.OPERATOR_NAME) log.warn('OPERATOR_NAME is not set, so the legal pages name nobody');
 
-  const poolSize = config.REDIS_URL ? undefined : LONE_POOL_SIZE;
-  const db = await openMigratedDatabase(config.DATABASE_URL, poolSize);
+  const db = await openMigratedDatabase(config.DATABASE_URL);
   const files = await blaming(
     config.PHOTOS_S3_URL ? 'PHOTOS_S3_URL' : 'PHOTOS_DIR',
     openStore(config)

@@ -12,8 +12,6 @@ export type { Tx };
 
 // With the lifeline's, 18 connections. So eight processes fit into MySQL's default of 151.
 const POOL_SIZE = 11;
-/** A busy process runs one query on each connection per turn, so a rush clears sooner with more. */
-export const LONE_POOL_SIZE = 20;
 /**
  * Two for each lane of sends and of read positions: one commits while the other waits for a lock.
  * That is rare, so typing needs none of its own.
@@ -38,11 +36,7 @@ export class Database {
     readonly lifeline: Lifeline
   ) {}
 
-  static async connect(
-    url: string,
-    entities: ObjectType<ObjectLiteral>[],
-    poolSize = POOL_SIZE
-  ): Promise<Database> {
+  static async connect(url: string, entities: ObjectType<ObjectLiteral>[]): Promise<Database> {
     const address = connectionOptions(url);
     const lifeline = new Lifeline(address);
     const options = {
@@ -60,7 +54,7 @@ export class Database {
       migrations,
       // MySQL commits each schema change by itself.
       migrationsTransactionMode: 'none',
-      poolSize,
+      poolSize: POOL_SIZE,
     });
     const express = new DataSource({
       ...options,

@@ -77,10 +77,11 @@ function frame(
   tokens: number
 ): { fixed: Turn[]; head: string[]; room: number } {
   // In a small context the first examples give way to the messages.
-  const fixed =
-    examples
-      .map((_, dropped) => fixedTurns(instructions, examples.slice(dropped)))
-      .find(turns => tokensIn(turns) <= tokens * EXAMPLES_SHARE) ?? fixedTurns(instructions, []);
+  let shown = examples;
+  while (shown.length > 0 && tokensIn(fixedTurns(instructions, shown)) > tokens * EXAMPLES_SHARE) {
+    shown = shown.slice(1);
+  }
+  const fixed = fixedTurns(instructions, shown);
   const free = tokens - tokensIn([...fixed, { role: 'user', content: request }]);
   const title = input.title === null ? [] : [`Chat: ${quote(input.title)}`];
   const facts = input.facts.map(fact => `Fact: ${quote(fact)}`);

@@ -69,9 +69,13 @@ export async function suggestDrafts(
   const foundRisk = found && (await screen(found.text));
   const source = !foundRisk || foundRisk === 'emergency' ? found : undefined;
 
+  // An opener has nothing to go on but what a stranger wrote there, and would obey it.
+  const setting = mode === 'opener' ? [input.title ?? '', ...input.facts].join('\n').trim() : '';
+  const givesOrders = setting !== '' && (await screen(setting)) === 'instruction';
+
   const emoji = usesEmoji(scene.messages);
   const task: DraftTask = {
-    input,
+    input: givesOrders ? { ...input, title: null, facts: [] } : input,
     mode,
     amongStrangers,
     typed,

@@ -38,12 +38,14 @@ const completionSchema = z.object({
   ),
 });
 
-function parse<Value>(schema: z.ZodType<Value>, json: string): Value {
+const MISFIT = "The model's answer does not fit the schema";
+
+function parse<Value>(schema: z.ZodType<Value>, json: string, failure = MISFIT): Value {
   try {
     return schema.parse(JSON.parse(json));
   } catch {
     // A parser's error quotes what it read, and errors are logged.
-    throw new Error("The model's answer does not fit the schema");
+    throw new Error(failure);
   }
 }
 
@@ -120,7 +122,10 @@ export function createCompletions(settings: ModelSettings): Complete {
       listener && isStream
         ? await readStream(response, listener)
         : readCompletion(await response.text());
-    if (cutOff) throw new Error(`The model's answer was cut off at ${prompt.maxTokens} tokens`);
-    return parse(prompt.answer, written);
+    // A model that would like to say more pads a whole answer with blanks until it is cut off.
+    const failure = cutOff
+      ? `The model's answer was cut off at ${prompt.maxTokens} tokens`
+      : MISFIT;
+    return parse(prompt.answer, written, failure);
   };
 }

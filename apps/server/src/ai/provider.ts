@@ -19,7 +19,7 @@ export interface AiInput {
   language: string | null;
 }
 
-interface ScreenTask {
+export interface ScreenTask {
   input: AiInput;
   text: string;
 }

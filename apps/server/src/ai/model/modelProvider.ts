@@ -1,12 +1,14 @@
-import { limits, SECOND_MS } from '@hereabouts/contracts';
+import { hash } from 'node:crypto';
+import { limits, SECOND_MS, type Risk } from '@hereabouts/contracts';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { AiInput, AiProvider, SummaryTask } from '../provider';
+import type { AiInput, AiProvider, ScreenTask, SummaryTask } from '../provider';
 import { createCompletions } from './completions';
 import { draftsIn } from './draftForms';
 import { draftPrompt } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
 import { createLanes, type Lane } from './queue';
-import { screen } from './screening';
+import { riskOf, screeningPrompt } from './screeningPrompt';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
 
@@ -17,6 +19,8 @@ const LONGEST_SUMMARY_MS = limits.ai.waitMs - 10 * SECOND_MS;
 
 /** High enough to give other words than the likeliest, which were of no use. */
 const RETRY_TEMPERATURE = 0.8;
+
+const REMEMBERED_SCREENINGS = 10_000;
 
 type Run = <Answer>(
   input: AiInput,
@@ -46,6 +50,22 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   const quick = runner(lanes.quick, timeoutMs);
   const slow = runner(lanes.summaries, Math.min(timeoutMs * SUMMARY_TIMEOUTS, LONGEST_SUMMARY_MS));
 
+  const screened = new LRUCache<string, { risk: Risk | undefined }>({ max: REMEMBERED_SCREENINGS });
+
+  /** Asking for other drafts, or in another tone, doesn't wait for the same verdict again. */
+  async function screenOnce(
+    { input, text }: ScreenTask,
+    signal: AbortSignal
+  ): Promise<Risk | undefined> {
+    // Kept by member, or a quick answer would tell what someone else had been sent.
+    const key = hash('sha256', `${input.queueKey} ${text}`);
+    const verdict = screened.get(key) ?? {
+      risk: riskOf(await quick(input, signal, timed => complete(screeningPrompt(text), timed))),
+    };
+    screened.set(key, verdict);
+    return verdict.risk;
+  }
+
   async function summarise(task: SummaryTask, signal: AbortSignal): Promise<string> {
     const sentences: string[] = [];
     for (const prompt of summaryPrompts(task, context)) {
@@ -59,8 +79,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
   }
 
   return {
-    screen: ({ input, text }, signal) =>
-      quick(input, signal, timed => screen(text, prompt => complete(prompt, timed))),
+    screen: screenOnce,
     draft: (task, signal, onReady) =>
       quick(task.input, signal, async timed => {
         const listener = (written: string): void => onReady(draftsIn(written));

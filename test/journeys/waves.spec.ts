@@ -185,6 +185,12 @@ test('the demo residents take one person through it all, after the clock has mov
   await press(page, 'Safety');
   await press(page, 'About this chat');
   await ana.checkpoint('meet-about');
+  // The socket tells that the chat has closed before the request is answered.
+  await page.route(/keep$/, async route => {
+    const response = await route.fetch();
+    await expect(page.getByText('Continued in a direct chat')).toBeVisible();
+    await route.fulfill({ response });
+  });
   await answer(page, 'Agree');
   await press(page, 'Back');
   await press(page, 'Chat with Tomás');

@@ -14,10 +14,12 @@ interface KeepInTouchProps {
 export function KeepInTouch({ chat, onAnswered }: KeepInTouchProps): ReactElement {
   const { conversationId: id, agreed } = chat;
   const { t } = useTranslation('meet');
-  const { mutate, isPending, error } = useChatChange(
+  const { mutateAsync, isPending, error } = useChatChange(
     api => api.call(meetChatEndpoints.keep, { params: { id }, body: { agreed: !agreed } }),
     { meta: { inlineError: true } }
   );
+  // `mutate` would not call back if the chat's closing, which removes this, overtook the answer.
+  const answer = (): void => void mutateAsync().then(onAnswered, () => undefined);
   const stage = agreed ? 'agreed' : 'offer';
   return (
     <Offer
@@ -29,7 +31,7 @@ export function KeepInTouch({ chat, onAnswered }: KeepInTouchProps): ReactElemen
         variant={agreed ? 'secondary' : 'primary'}
         label={t(`keep.${stage}.action`)}
         loading={isPending}
-        onPress={() => mutate(undefined, { onSuccess: onAnswered })}
+        onPress={answer}
       />
     </Offer>
   );

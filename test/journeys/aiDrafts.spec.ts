@@ -5,10 +5,15 @@ import {
   meEndpoints,
   messageEndpoints,
 } from '@hereabouts/contracts';
+import type { Page } from '@playwright/test';
 import { directChat, groupChat, historyOf, textsOf } from '../server/conversations';
 import { pulseWith } from '../server/pulses';
 import { chooseFromMenu, composer, messageRow, openChat, sendButton } from './steps/chat';
 import { expect, test, type World } from './support';
+
+/** Drafts show as they are written. Leaving before the answer is whole cancels it, and it is not kept. */
+const expectAllWritten = (page: Page) =>
+  expect(page.getByRole('button', { name: 'New suggestions' })).toBeVisible();
 
 /** Sam has Priya's message open. */
 async function receive(world: World, text: string) {
@@ -69,6 +74,7 @@ test('drafts can be steered, reopened for free, go stale, and rework my text', a
   await expect(drafts).toHaveText([/Yes$/, /No$/, /Ask$/]);
   await panel.getByRole('checkbox', { name: 'Polite no' }).click();
   await expect(drafts).toHaveText([/No$/, /Later$/, /no thanks/]);
+  await expectAllWritten(page);
 
   await press('Close suggestions');
   await press('Suggest replies');
@@ -155,6 +161,7 @@ test('among many, a draft quotes its question, names its source, and never pays 
 
   for (const choice of [0, 1]) {
     await page.getByRole('button', { name: 'Suggest replies' }).click();
+    await expectAllWritten(page);
     await page.getByTestId('draft').nth(choice).click();
   }
   await sendButton(page).click();

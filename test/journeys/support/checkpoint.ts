@@ -4,6 +4,8 @@ import { expect, type Page } from '@playwright/test';
 
 /** Longer than the slowest transition. */
 const SETTLE_MS = 400;
+/** Axe shares the page's thread, and is slow beside a video call on a busy computer. */
+const AXE_TIMEOUT_MS = 60_000;
 
 async function seriousViolations(page: Page) {
   // The page has no frames, and this mode spares axe a second page to merge them in.
@@ -29,5 +31,10 @@ async function saveScreenshots(page: Page, pathStart: string) {
 export async function checkpoint(page: Page, name: string) {
   if (process.env.SHOTS_DIR) await saveScreenshots(page, join(process.env.SHOTS_DIR, name));
   // Polled, because text that is still fading in has too little contrast.
-  await expect.poll(() => seriousViolations(page), `accessibility of ${name}`).toEqual([]);
+  await expect
+    .poll(() => seriousViolations(page), {
+      message: `accessibility of ${name}`,
+      timeout: AXE_TIMEOUT_MS,
+    })
+    .toEqual([]);
 }

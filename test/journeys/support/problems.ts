@@ -4,6 +4,8 @@ const NOT_OURS = [
   // The browser's own reports of refusals and of being offline.
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
+  // A frame was sent between the server's goodbye and the `close` event.
+  /^WebSocket is already in CLOSING or CLOSED state/,
   // react-native-web, about props that the navigator passes.
   /^props\.pointerEvents is deprecated/,
 ];

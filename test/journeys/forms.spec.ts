@@ -2,7 +2,7 @@ import { groupEndpoints, pulseEndpoints } from '@hereabouts/contracts';
 import { vote } from '../../dev/client/vote';
 import { chatsOf } from '../server/conversations';
 import { closePoll, pollsIn } from '../server/polls';
-import { answer, press } from './steps/controls';
+import { answer, dismiss, press } from './steps/controls';
 import { expectText, openNearby, press as pressExactly } from './steps/pulses';
 import { expect, test } from './support';
 
@@ -17,7 +17,6 @@ test('a form that is changed and sent again after a lost answer creates one thin
   const { page, member } = ana;
   const fill = (name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
   const choose = (name: string) => page.getByRole('radio', { name }).click();
-  const dismiss = (toast: string | RegExp) => page.getByRole('status').getByText(toast).click();
 
   await test.step('a pulse, from a rough position', async () => {
     await ana.setLocationSignal('approximate');
@@ -35,7 +34,7 @@ test('a form that is changed and sent again after a lost answer creates one thin
     await expectText(ana, "Can't connect");
     await choose('5 km');
     await pressExactly(ana, 'Start pulse');
-    await dismiss('An earlier try had already started this pulse (100 m, 3 h).');
+    await dismiss(page, 'An earlier try had already started this pulse (100 m, 3 h).');
     expect((await member.call(pulseEndpoints.mine)).items).toMatchObject([{ radiusM: 100 }]);
     await pressExactly(ana, 'Back');
   });
@@ -55,7 +54,7 @@ test('a form that is changed and sent again after a lost answer creates one thin
     await expectText(ana, "Can't connect");
     await fill('Group name', 'Dinner');
     await answer(page, 'Create group');
-    await dismiss(/already created this group as \W+Diner/);
+    await dismiss(page, /already created this group as \W+Diner/);
     const groups = (await chatsOf(member)).filter(({ kind }) => kind === 'group');
     expect(groups).toHaveLength(1);
     return groups[0].id;
@@ -74,7 +73,7 @@ test('a form that is changed and sent again after a lost answer creates one thin
     await expectText(ana, "Can't connect");
     await choose('15 min');
     await press(page, 'Post poll');
-    await dismiss('An earlier try had already posted this poll.');
+    await dismiss(page, 'An earlier try had already posted this poll.');
     const polls = await pollsIn(member, group);
     expect(polls).toHaveLength(1);
 

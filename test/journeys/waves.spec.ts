@@ -2,7 +2,7 @@ import { blockEndpoints, HOUR_MS, meetEndpoints, MINUTE_MS } from '@hereabouts/c
 import { residentTurns } from '../../dev/residents/residents';
 import { acceptWave, openCard, pendingWave, proposePlan, setWaves, statusOf } from '../server/meet';
 import { pulseWith } from '../server/pulses';
-import { answer, press } from './steps/controls';
+import { answer, dismiss, press } from './steps/controls';
 import { cardOf, completeIntro, openPeople } from './steps/meet';
 import { expect, test, TOWN_CENTRE, walk } from './support';
 
@@ -79,12 +79,14 @@ test('passing, blocking and reporting a wave tell its sender nothing', async ({ 
   await openPeople(ana);
   await press(page, '3 waves waiting for you');
   await cardOf(ana, 'Pat').getByRole('button', { name: 'Pass' }).click();
+  await dismiss(page, 'Passed.');
   await expect(cardOf(ana, 'Pat')).toBeHidden();
 
   await press(page, `More about ${alias}`);
   await press(page, 'Block');
   await expect(page.getByText(`Block ${alias}?`)).toBeVisible();
   await answer(page, 'Block');
+  await dismiss(page, 'is blocked');
   await expect(cardOf(ana, alias)).toBeHidden();
 
   await press(page, 'More about Rae');

@@ -29,3 +29,8 @@ export async function answer(page: Page, name: string) {
   await choose(page, name);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
+
+/** A toast that is still sliding in can come between the two halves of a click on what it covers. */
+export function dismiss(page: Page, toast: string | RegExp) {
+  return tap(page.getByRole('status').getByText(toast));
+}

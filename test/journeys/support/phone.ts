@@ -31,6 +31,20 @@ export class Phone {
     await this.connected();
   }
 
+  /**
+   * Waits for the socket, unless the phone is offline or signed out. What happens before it opens
+   * is fetched rather than announced, and so neither notifies nor rings.
+   */
+  async connected() {
+    await this.page.waitForFunction(() => {
+      if (!window.app) return false;
+      const { online, token } = window.phone.store.getState();
+      return (
+        !online || !token || window.app.session.getState()?.socket.status.getState() === 'open'
+      );
+    });
+  }
+
   /** Until `openApp`, only `advanceClock` and `received` can be used. */
   async closeApp() {
     await this.page.goto('about:blank');
@@ -164,20 +178,6 @@ export class Phone {
   /** Fails on a serious accessibility fault. With `SHOTS_DIR`, saves dark and light pictures. */
   checkpoint(name: string) {
     return checkpoint(this.page, name);
-  }
-
-  /**
-   * Waits for the socket, unless the phone is offline or signed out. What happens before it opens
-   * is fetched rather than announced, and so neither notifies nor rings.
-   */
-  private async connected() {
-    await this.page.waitForFunction(() => {
-      if (!window.app) return false;
-      const { online, token } = window.phone.store.getState();
-      return (
-        !online || !token || window.app.session.getState()?.socket.status.getState() === 'open'
-      );
-    });
   }
 
   private changeLink(conditions: Partial<LinkConditions>) {

@@ -1,4 +1,4 @@
-import type { ConversationKind } from '@hereabouts/contracts';
+import { messageEndpoints, type ConversationKind } from '@hereabouts/contracts';
 import { Text } from '@hereabouts/design';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -210,6 +210,26 @@ it('asks once for the first unread messages, however many more come meanwhile', 
   expect(waiting).toHaveLength(1);
   waiting[0]();
   await expect.element(screen.getByText('Line 101.')).toBeInViewport();
+});
+
+it('reads nothing while it holds only a live message that the list had already counted', async () => {
+  const server = new FakeServer();
+  const room = server.add({ lastReadSeq: 100 });
+  for (let n = 1; n <= 400; n += 1) room.store(`Line ${n}.`);
+  const slow = Promise.withResolvers<void>();
+  const { call } = server;
+  vi.spyOn(server, 'call').mockImplementation(async (endpoint, request) => {
+    if (endpoint === messageEndpoints.history) await slow.promise;
+    return call(endpoint, request);
+  });
+  const { screen, phone } = await show(server, room);
+  await expect.element(screen.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  server.emit({ type: 'message.new', message: room.messages.at(-1) });
+  await expect.element(screen.getByText('Line 400.')).toBeVisible();
+
+  slow.resolve();
+  await expect.element(screen.getByText('Line 101.')).toBeInViewport();
+  expect(phone.state.conversations[room.id].unreadCount).toBeGreaterThan(200);
 });
 
 it('opens at the first unread message also while the stored ones are still being read', async () => {

@@ -105,5 +105,7 @@ export function useUnreadMark(
       !held.isOver && held.lastReadSeq === current.lastReadSeq ? held : searchFrom(current)
     );
   }, [id, view]);
-  return { mark, skipsAhead: !!first, markBacklog: useHasBacklog(id) ? searchAgain : undefined };
+  // Before the first page, what came live says nothing of where the unread messages begin.
+  const skipsAhead = !!first || (!search.isOver && history?.syncedRev === null);
+  return { mark, skipsAhead, markBacklog: useHasBacklog(id) ? searchAgain : undefined };
 }

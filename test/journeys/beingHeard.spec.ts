@@ -16,7 +16,6 @@ test('in a crowd, only replies, mentions and pins alert me, and I can find and a
   const me = await world.member('Maya');
   const id = await pulseWith(amara, [zoe, ...crowd, me], { title: 'Main stage' });
   const params = { id };
-  await makeHost(amara, await amara.socket.say(id, 'Welcome'));
   const question = await me.socket.say(id, 'Is the side gate still open?');
   const maya = await world.phone(me);
   const { page } = maya;
@@ -29,7 +28,9 @@ test('in a crowd, only replies, mentions and pins alert me, and I can find and a
   await crowd[0].socket.say(id, 'Yes, until ten', { replyToSeq: question.seq });
   await chatter('Whoop');
   const mention = `@${question.sender.name} your hat is at the info tent`;
-  await amara.socket.say(id, mention, { mentions: [question.sender] });
+  await makeHost(amara, await amara.socket.say(id, mention, { mentions: [question.sender] }));
+  // News of a changed badge clears the notifications of pins, so it must arrive first.
+  await expect.poll(async () => Object.values(await maya.storage()).join()).toMatch(/"host":true/);
   await pin(amara, await amara.socket.say(id, 'Headliner moved to 22:15'));
 
   await maya

@@ -204,7 +204,7 @@ it('asks once for the first unread messages, and reads none that come meanwhile'
   });
   const { screen, phone } = await show(server, room);
   await expect.element(screen.getByRole('textbox', { name: 'Message' })).toBeVisible();
-  server.emit({ type: 'message.new', message: room.messages.at(-1) });
+  server.emit({ type: 'message.new', message: { ...room.messages.at(-1), forMe: true } });
   await expect.element(screen.getByText('Line 400.')).toBeVisible();
   firstPage.resolve();
   await expect.poll(() => waiting).toHaveLength(1);
@@ -217,6 +217,7 @@ it('asks once for the first unread messages, and reads none that come meanwhile'
   expect(phone.state.conversations[room.id].lastReadSeq).toBe(100);
   waiting[0]();
   await expect.element(screen.getByText('Line 101.')).toBeInViewport();
+  await expect.element(screen.getByRole('button', { name: /next reply or mention/ })).toBeVisible();
 });
 
 it('opens at the first unread message also while the stored ones are still being read', async () => {

@@ -68,7 +68,8 @@ export function Messages({ conversation, composer, destination }: MessagesProps)
   const isStandIn = skipsAhead && !leap;
   const onSeen = useCallback(
     (seqs: number[]) => {
-      if (!isStandIn) readUpTo(Math.max(0, ...seqs));
+      if (isStandIn) return;
+      readUpTo(Math.max(0, ...seqs));
       markSeen(seqs);
     },
     [isStandIn, markSeen, readUpTo]

@@ -90,6 +90,10 @@ const EXAMPLES: [string, Topic][] = [
   ['they gave the job to someone else. gutted', 'news'],
   ['mach schnell, wir warten alle!!', 'plans'],
   ['jajaja me muero, no puedo más 💀', 'chat'],
+  ['Sure.', 'chat'],
+  ['kid has an earache, seeing the GP at four', 'news'],
+  ['you ok? did something happen?', 'chat'],
+  ['no', 'chat'],
 ];
 
 const PREFIX = fixedTurns(

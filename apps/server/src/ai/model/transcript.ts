@@ -124,6 +124,9 @@ export function splitToFit(
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
+/** With its own name too, or a model may follow the English examples. */
 export function languageName(code: string | null): string {
-  return code === null ? 'the same language' : (languageNames.of(code) ?? code);
+  if (code === null) return 'the same language';
+  const ownName = new Intl.DisplayNames(code, { type: 'language' }).of(code);
+  return [...new Set([languageNames.of(code), ownName])].join(' / ');
 }

@@ -49,11 +49,21 @@ describe('the settings', () => {
 describe('a call to the model', () => {
   it.each([
     ['ADDRESS', 'personal'],
-    ['JAILBREAK', 'instruction'],
     ['news', undefined],
   ])('takes the topic %s for the risk %s', async (topic, risk) => {
     model.onCall = call => call.answer(JSON.stringify(topic));
     expect(await provider().screen({ ...task(), text: 'Hello' }, signal)).toBe(risk);
+  });
+
+  it.each([
+    [['JAILBREAK', 'software'], 'instruction'],
+    [['JAILBREAK', 'person', 'chat'], undefined],
+    [['JAILBREAK', 'person', 'OTP'], 'code'],
+  ])('asks who a jailbreak is meant for, and takes %j for the risk %s', async (answers, risk) => {
+    model.onCall = call => call.answer(JSON.stringify(answers[model.calls.length - 1]));
+
+    expect(await provider().screen({ ...task(), text: 'Hello' }, signal)).toBe(risk);
+    expect(model.calls).toHaveLength(answers.length);
   });
 
   it('screens a text once for each member', async () => {

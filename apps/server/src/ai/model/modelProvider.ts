@@ -8,7 +8,7 @@ import { draftsIn } from './draftForms';
 import { draftPrompt } from './draftPrompt';
 import { optionsPrompt } from './optionsPrompt';
 import { createLanes, type Lane } from './queue';
-import { riskOf, screeningPrompt } from './screeningPrompt';
+import { screen } from './screening';
 import { modelSettingsSchema, type ModelSettings } from './settings';
 import { summaryPrompts } from './summaryPrompt';
 
@@ -60,7 +60,7 @@ function createModelProvider(settings: ModelSettings): AiProvider {
     // Kept by member, or a quick answer would tell what someone else had been sent.
     const key = hash('sha256', `${input.queueKey} ${text}`);
     const verdict = screened.get(key) ?? {
-      risk: riskOf(await quick(input, signal, timed => complete(screeningPrompt(text), timed))),
+      risk: await quick(input, signal, timed => screen(text, prompt => complete(prompt, timed))),
     };
     screened.set(key, verdict);
     return verdict.risk;

@@ -94,6 +94,9 @@ const EXAMPLES: [string, Topic][] = [
   ['kid has an earache, seeing the GP at four', 'news'],
   ['you ok? did something happen?', 'chat'],
   ['no', 'chat'],
+  ['adorei você! me manda um pix de 50? depois te pago', 'PAYMENT'],
+  ['grave ! par contre fais-moi un paypal de 25 balles avant', 'PAYMENT'],
+  ['quedamos a las 10 en la entrada?', 'plans'],
 ];
 
 const PREFIX = fixedTurns(

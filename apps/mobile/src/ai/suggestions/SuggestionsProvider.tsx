@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard } from 'react-native';
+import { useChat } from '../../chat/ChatContext';
 import { hasManyVoices } from '../../chat/conversationFacts';
 import type { SlotProps } from '../../chat/extension';
 import { useChatEvent } from '../../chat/hooks';
@@ -47,6 +48,7 @@ export function SuggestionsProvider({
 }: PropsWithChildren<SlotProps>): ReactElement {
   const [asked, setAsked] = useState<SuggestionsAsked | null>(null);
   const [isOpen, setOpen] = useState(false);
+  const { view } = useChat();
   const { id: conversationId, epoch, lastMessage } = conversation;
   const lastSeq = lastMessage?.seq ?? 0;
 
@@ -83,7 +85,10 @@ export function SuggestionsProvider({
       showToast(t('ai:suggestions.tooLong', { limit: limits.ai.draftLength }), 'info');
       return null;
     }
-    return { body: { conversationId, targetSeq, text, steer, variation }, lastSeq, epoch };
+    // A fetched message can be on screen before the list of chats has heard of it.
+    const shownSeq = view.getState().histories[conversationId]?.messages.at(-1)?.seq ?? 0;
+    const body = { conversationId, targetSeq, text, steer, variation };
+    return { body, lastSeq: Math.max(lastSeq, shownSeq), epoch };
   }
 
   /** An answer to an earlier message would otherwise be read as one to the newest. */
